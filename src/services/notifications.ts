@@ -1,0 +1,18 @@
+export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
+
+export interface TimerReminder {
+  entryId: string;
+  dueAtMs: number;
+  title: string;
+  body: string;
+}
+
+export interface Notifications {
+  getPermission(): Promise<NotificationPermission>;
+  requestPermission(): Promise<NotificationPermission>;
+  /** At most one reminder is scheduled: this call replaces the previous one. */
+  scheduleReminder(reminder: TimerReminder): Promise<void>;
+  cancelReminder(): Promise<void>;
+  /** Also reports the press that launched the app. Returns the unsubscribe function. */
+  subscribeToReminderPresses(listener: (entryId: string) => void): () => void;
+}

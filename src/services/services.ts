@@ -1,0 +1,21 @@
+import type { ComponentType } from 'react';
+import type { DateFieldProps, TimeFieldProps } from './dateTimeFields';
+import type { Dialogs } from './dialogs';
+import type { Files } from './files';
+import type { Notifications } from './notifications';
+import type { KeyValueStorage } from './storage';
+
+/** The services that every entry point takes from its platform: a phone or a browser. */
+export interface PlatformServices {
+  storage: KeyValueStorage;
+  dialogs: Dialogs;
+  files: Files;
+  notifications: Notifications;
+  DateField: ComponentType<DateFieldProps>;
+  TimeField: ComponentType<TimeFieldProps>;
+  /** `null` on a platform without a floating window. */
+  FloatingWindowButton: ComponentType | null;
+}
+
+/** Every outside system that the app uses. An entry point creates these and passes them to `App`. */
+export type Services = PlatformServices;
