@@ -1,0 +1,15 @@
+import { setUpTests } from 'react-native-reanimated';
+
+// Reanimated's Jest resolver selects the web build of worklets. Its `getUIRuntimeHolder` throws,
+// and gesture-handler calls it on import.
+jest.mock('react-native-worklets', () => ({
+  ...jest.requireActual('react-native-worklets'),
+  getUIRuntimeHolder: () => ({}),
+}));
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+setUpTests();
