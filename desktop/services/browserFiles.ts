@@ -1,0 +1,64 @@
+import type { Files } from '../../src/services/files';
+
+// Safari reads the object URL some time after the click.
+const OBJECT_URL_LIFETIME_MS = 60_000;
+
+function pickFile(): Promise<File | undefined> {
+  return new Promise((resolve) => {
+    const input = document.createElement('input');
+    input.type = 'file';
+    input.addEventListener('change', () => resolve(input.files?.[0]));
+    input.addEventListener('cancel', () => resolve(undefined));
+    input.click();
+  });
+}
+
+/** Loads `html` into an invisible frame in which no script runs. */
+function loadPrintFrame(html: string): Promise<HTMLIFrameElement> {
+  return new Promise((resolve) => {
+    const frame = document.createElement('iframe');
+    frame.sandbox.add('allow-same-origin', 'allow-modals');
+    frame.style.cssText = 'position: fixed; width: 0; height: 0; border: 0; visibility: hidden';
+    frame.srcdoc = html;
+    frame.addEventListener('load', () => resolve(frame));
+    document.body.append(frame);
+  });
+}
+
+export const browserFiles: Files = {
+  async shareTextFile({ fileName, mimeType, text }) {
+    const link = document.createElement('a');
+    link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+    link.download = fileName;
+    link.click();
+    setTimeout(() => URL.revokeObjectURL(link.href), OBJECT_URL_LIFETIME_MS);
+  },
+
+  /** Opens the print dialog, which offers "Save as PDF". */
+  async sharePdf({ fileName, html, paperSize }) {
+    const frame = await loadPrintFrame(`${html}<style>@page { size: ${paperSize} }</style>`);
+    const frameWindow = frame.contentWindow;
+    if (frameWindow === null) {
+      throw new Error('The print frame was removed before it could be printed');
+    }
+    // The dialog proposes the top-level document's title as the file name.
+    const appTitle = document.title;
+    document.title = fileName.replace(/\.pdf$/, '');
+    frameWindow.addEventListener('afterprint', () => {
+      document.title = appTitle;
+      setTimeout(() => frame.remove());
+    });
+    frameWindow.print();
+  },
+
+  async pickTextFile({ maxBytes }) {
+    const file = await pickFile();
+    if (file === undefined) {
+      return { status: 'cancelled' };
+    }
+    if (file.size > maxBytes) {
+      return { status: 'tooLarge' };
+    }
+    return { status: 'picked', fileName: file.name, text: await file.text() };
+  },
+};

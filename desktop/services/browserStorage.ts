@@ -1,0 +1,17 @@
+import { createStore, get, keys, set } from 'idb-keyval';
+import type { KeyValueStorage } from '../../src/services/storage';
+
+export const DATABASE_NAME = 'afterbell';
+export const OBJECT_STORE_NAME = 'values';
+
+export function createBrowserStorage(): KeyValueStorage {
+  const objectStore = createStore(DATABASE_NAME, OBJECT_STORE_NAME);
+  // Asks the browser not to evict the data when the disk is low. Storage also works if it refuses.
+  void navigator.storage.persist();
+
+  return {
+    listKeys: () => keys<string>(objectStore),
+    readValue: async (key) => (await get<string>(key, objectStore)) ?? null,
+    writeValue: (key, value) => set(key, value, objectStore),
+  };
+}

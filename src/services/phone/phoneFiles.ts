@@ -1,0 +1,58 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import type { Files } from '../files';
+
+const PAGE_SIZE_POINTS = {
+  a4: { width: 595, height: 842 },
+  letter: { width: 612, height: 792 },
+};
+
+// Only iOS reads this option. Android takes its margins from the document's `@page` rule.
+const PAGE_MARGIN_POINTS = { top: 40, right: 40, bottom: 40, left: 40 };
+
+const UNIFORM_TYPE_IDENTIFIERS = {
+  'text/csv': 'public.comma-separated-values-text',
+  'application/json': 'public.json',
+  'application/pdf': 'com.adobe.pdf',
+};
+
+function shareFile(file: File, mimeType: keyof typeof UNIFORM_TYPE_IDENTIFIERS): Promise<void> {
+  return shareAsync(file.uri, { mimeType, UTI: UNIFORM_TYPE_IDENTIFIERS[mimeType] });
+}
+
+export const phoneFiles: Files = {
+  async shareTextFile({ fileName, mimeType, text }) {
+    const file = new File(Paths.cache, fileName);
+    file.create({ overwrite: true });
+    await file.write(text);
+    await shareFile(file, mimeType);
+  },
+
+  async sharePdf({ fileName, html, paperSize }) {
+    const { uri } = await printToFileAsync({
+      html,
+      ...PAGE_SIZE_POINTS[paperSize],
+      margins: PAGE_MARGIN_POINTS,
+    });
+    // expo-print chooses a random file name, which the recipient would see.
+    const file = new File(Paths.cache, fileName);
+    await new File(uri).move(file, { overwrite: true });
+    await shareFile(file, 'application/pdf');
+  },
+
+  async pickTextFile({ maxBytes }) {
+    // No type filter: Android providers report inconsistent MIME types for .ics and .json files.
+    const { assets } = await getDocumentAsync();
+    const asset = assets?.[0];
+    if (asset === undefined) {
+      return { status: 'cancelled' };
+    }
+    const file = new File(asset.uri);
+    if (file.size > maxBytes) {
+      return { status: 'tooLarge' };
+    }
+    return { status: 'picked', fileName: asset.name, text: await file.text() };
+  },
+};

@@ -1,0 +1,67 @@
+import * as ExpoNotifications from 'expo-notifications';
+import type { NotificationPermission, Notifications } from '../notifications';
+
+// Scheduling under an existing identifier replaces that notification.
+const REMINDER_IDENTIFIER = 'timer-reminder';
+
+// Android 13 reports the status `denied` before the first request, so `canAskAgain` decides.
+function toPermission({
+  granted,
+  canAskAgain,
+}: ExpoNotifications.NotificationPermissionsStatus): NotificationPermission {
+  if (granted) {
+    return 'granted';
+  }
+  return canAskAgain ? 'undetermined' : 'denied';
+}
+
+export function createPhoneNotifications(): Notifications {
+  // Without a handler, a notification that arrives while the app is open is not shown.
+  ExpoNotifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+  });
+
+  return {
+    async getPermission() {
+      return toPermission(await ExpoNotifications.getPermissionsAsync());
+    },
+
+    async requestPermission() {
+      const { granted } = await ExpoNotifications.requestPermissionsAsync();
+      return granted ? 'granted' : 'denied';
+    },
+
+    async scheduleReminder({ entryId, dueAtMs, title, body }) {
+      await ExpoNotifications.scheduleNotificationAsync({
+        identifier: REMINDER_IDENTIFIER,
+        content: { title, body, data: { entryId } },
+        trigger: { type: ExpoNotifications.SchedulableTriggerInputTypes.DATE, date: dueAtMs },
+      });
+    },
+
+    async cancelReminder() {
+      await ExpoNotifications.cancelScheduledNotificationAsync(REMINDER_IDENTIFIER);
+    },
+
+    subscribeToReminderPresses(listener) {
+      function handleResponse(response: ExpoNotifications.NotificationResponse | null) {
+        const entryId = response?.notification.request.content.data?.entryId;
+        if (typeof entryId === 'string') {
+          // Otherwise the next subscription would report the same press again.
+          ExpoNotifications.clearLastNotificationResponse();
+          listener(entryId);
+        }
+      }
+
+      handleResponse(ExpoNotifications.getLastNotificationResponse());
+      const subscription =
+        ExpoNotifications.addNotificationResponseReceivedListener(handleResponse);
+      return () => subscription.remove();
+    },
+  };
+}
