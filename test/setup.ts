@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { setUpTests } from 'react-native-reanimated';
 
 // Reanimated's Jest resolver selects the web build of worklets. Its `getUIRuntimeHolder` throws,
@@ -13,3 +14,6 @@ jest.mock(
 );
 
 setUpTests();
+
+// Importing Reanimated schedules a frame, which would otherwise run after a short test file ends.
+beforeAll(() => setTimeout(1));

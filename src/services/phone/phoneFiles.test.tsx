@@ -1,0 +1,63 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { phoneFiles } from './phoneFiles';
+
+// jest-expo provides an in-memory file system.
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+async function createCacheFile(fileName, text) {
+  const file = new File(Paths.cache, fileName);
+  file.create({ overwrite: true });
+  await file.write(text);
+  return file.uri;
+}
+
+async function readSharedFile() {
+  const file = new File(shareAsync.mock.lastCall[0]);
+  return { fileName: file.name, text: await file.text() };
+}
+
+async function mockPickedFile(text) {
+  const uri = await createCacheFile('copy', text);
+  getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ uri, name: 'holidays.ics' }] });
+}
+
+it('replaces an earlier export of the same name', async () => {
+  await createCacheFile('hours.csv', 'a longer, earlier export');
+
+  await phoneFiles.shareTextFile({ fileName: 'hours.csv', mimeType: 'text/csv', text: 'date' });
+
+  expect(await readSharedFile()).toEqual({ fileName: 'hours.csv', text: 'date' });
+});
+
+it('shares a PDF under the requested file name', async () => {
+  printToFileAsync.mockResolvedValue({ uri: await createCacheFile('5f3a.pdf', '%PDF') });
+
+  await phoneFiles.sharePdf({ fileName: 'hours.pdf', html: '<p>7:05</p>', paperSize: 'a4' });
+
+  expect(await readSharedFile()).toEqual({ fileName: 'hours.pdf', text: '%PDF' });
+});
+
+it('reads a picked file of exactly maxBytes', async () => {
+  await mockPickedFile('BEGIN');
+
+  const result = await phoneFiles.pickTextFile({ maxBytes: 5 });
+
+  expect(result).toEqual({ status: 'picked', fileName: 'holidays.ics', text: 'BEGIN' });
+});
+
+it('refuses a picked file larger than maxBytes', async () => {
+  await mockPickedFile('BEGIN');
+
+  expect(await phoneFiles.pickTextFile({ maxBytes: 4 })).toEqual({ status: 'tooLarge' });
+});
+
+it('reports a cancelled picker', async () => {
+  getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
+
+  expect(await phoneFiles.pickTextFile({ maxBytes: 5 })).toEqual({ status: 'cancelled' });
+});

@@ -1,0 +1,61 @@
+import * as ExpoNotifications from 'expo-notifications';
+import { createPhoneNotifications } from './phoneNotifications';
+
+jest.mock('expo-notifications', () => ({
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  setNotificationHandler: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  cancelScheduledNotificationAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(() => null),
+  clearLastNotificationResponse: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(),
+}));
+
+const REMINDER = { entryId: 'entry-1', dueAtMs: 1_800_000_000_000, title: 'Title', body: 'Body' };
+const PRESS_RESPONSE = { notification: { request: { content: { data: { entryId: 'entry-1' } } } } };
+
+it.each([
+  ['granted', { status: 'granted', granted: true, canAskAgain: true }],
+  ['undetermined', { status: 'denied', granted: false, canAskAgain: true }],
+  ['denied', { status: 'denied', granted: false, canAskAgain: false }],
+])('reports the permission as %s for %j', async (expected, response) => {
+  ExpoNotifications.getPermissionsAsync.mockResolvedValue(response);
+
+  expect(await createPhoneNotifications().getPermission()).toBe(expected);
+});
+
+it('schedules the reminder for its due time', async () => {
+  await createPhoneNotifications().scheduleReminder(REMINDER);
+
+  const [request] = ExpoNotifications.scheduleNotificationAsync.mock.lastCall;
+  expect(request.trigger).toEqual({ type: 'date', date: 1_800_000_000_000 });
+});
+
+it('cancels a reminder that an earlier launch scheduled', async () => {
+  await createPhoneNotifications().scheduleReminder(REMINDER);
+
+  await createPhoneNotifications().cancelReminder();
+
+  const [{ identifier }] = ExpoNotifications.scheduleNotificationAsync.mock.lastCall;
+  expect(ExpoNotifications.cancelScheduledNotificationAsync).toHaveBeenCalledWith(identifier);
+});
+
+it('reports the press that launched the app', () => {
+  ExpoNotifications.getLastNotificationResponse.mockReturnValueOnce(PRESS_RESPONSE);
+  const listener = jest.fn();
+
+  createPhoneNotifications().subscribeToReminderPresses(listener);
+
+  expect(listener.mock.calls).toEqual([['entry-1']]);
+});
+
+it('reports a press while the app runs', () => {
+  const listener = jest.fn();
+  createPhoneNotifications().subscribeToReminderPresses(listener);
+  const [emitResponse] = ExpoNotifications.addNotificationResponseReceivedListener.mock.lastCall;
+
+  emitResponse(PRESS_RESPONSE);
+
+  expect(listener.mock.calls).toEqual([['entry-1']]);
+});
