@@ -1,0 +1,26 @@
+import type { RecordSet } from '../domain/records';
+import { DEFAULT_DEVICE_DATA, type DeviceData } from './deviceData';
+import { EMPTY_ENTRY_INDEX, type EntryIndex } from './entryIndex';
+import type { ReadProblem } from './readStorage';
+
+/** The record lists include tombstones. Selectors return the views that screens need. */
+export interface AppState extends Omit<RecordSet, 'entries'>, DeviceData {
+  status: 'loading' | 'ready' | 'unreadable';
+  readProblems: readonly ReadProblem[];
+  /** Whether a change is in memory only, because its write failed. */
+  hasWriteFailed: boolean;
+  entries: EntryIndex;
+}
+
+export const INITIAL_STATE: AppState = {
+  ...DEFAULT_DEVICE_DATA,
+  status: 'loading',
+  readProblems: [],
+  hasWriteFailed: false,
+  categories: [],
+  workSchedules: [],
+  absences: [],
+  timetableSlots: [],
+  settings: [],
+  entries: EMPTY_ENTRY_INDEX,
+};

@@ -1,0 +1,170 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { selectNewerVersions, stampChange, upsertRecords } from '../domain/merge';
+import {
+  RECORD_TYPES,
+  type RecordsByType,
+  type RecordSet,
+  type RecordType,
+  type SyncedRecord,
+  type TimeEntry,
+} from '../domain/records';
+import { recordChangesSchema } from '../domain/recordSchemas';
+import type { KeyValueStorage } from '../services/storage';
+import { type AppState, INITIAL_STATE } from './appState';
+import { type DeviceData, type DeviceDataKey } from './deviceData';
+import { includeSupersededEntries, indexStoredMonths, updateEntryIndex } from './entryUpdates';
+import { readStorage } from './readStorage';
+import { getMonthName } from './storageFormat';
+import { createWriteQueue } from './writeQueue';
+
+export type RecordChanges = Partial<RecordSet>;
+
+/**
+ * A change shows in the state at once. Its promise resolves to `true` when it is stored. On
+ * `false` the change stays in memory, `hasWriteFailed` is set, and the next write retries it.
+ */
+export interface AppStore extends Pick<
+  StoreApi<AppState>,
+  'getState' | 'getInitialState' | 'subscribe'
+> {
+  /** Reads the storage once. After a failure, another call tries again. */
+  load(): Promise<void>;
+  createId(): string;
+  /** Finds tombstones too. */
+  findRecord<Type extends RecordType>(type: Type, id: string): RecordsByType[Type] | undefined;
+  /** Saves changes made on this device, and sets their `updatedAt`. */
+  saveRecords(changes: RecordChanges): Promise<boolean>;
+  /** Takes those versions that are newer than the store's, with their own `updatedAt`. */
+  mergeRecords(incoming: RecordChanges): Promise<boolean>;
+  saveDeviceData<Key extends DeviceDataKey>(key: Key, value: DeviceData[Key]): Promise<boolean>;
+  /** Resolves when every change so far is stored, and retries a failed write. */
+  flushWrites(): Promise<boolean>;
+}
+
+/** Picks or transforms the records of one type, given a lookup of their current versions. */
+type RecordMapper = <Item extends SyncedRecord>(
+  records: readonly Item[],
+  findCurrent: (id: string) => Item | undefined,
+) => Item[];
+
+export function createAppStore(options: {
+  storage: KeyValueStorage;
+  createId: () => string;
+}): AppStore {
+  const { getState, getInitialState, setState, subscribe } = createStore(() => INITIAL_STATE);
+  const writeQueue = createWriteQueue(options.storage);
+  let entriesById = new Map<string, TimeEntry>();
+  let pendingLoad: Promise<void> | null = null;
+
+  function findRecord<Type extends RecordType>(type: Type, id: string) {
+    const state = getState();
+    const findById = (record: SyncedRecord) => record.id === id;
+    const finders: { [Key in RecordType]: () => RecordsByType[Key] | undefined } = {
+      categories: () => state.categories.find(findById),
+      workSchedules: () => state.workSchedules.find(findById),
+      absences: () => state.absences.find(findById),
+      timetableSlots: () => state.timetableSlots.find(findById),
+      settings: () => state.settings.find(findById),
+      entries: () => entriesById.get(id),
+    };
+    return finders[type]();
+  }
+
+  function mapChanges(changes: RecordChanges, mapRecords: RecordMapper): RecordSet {
+    function mapType<Type extends RecordType>(type: Type) {
+      const records: readonly RecordsByType[Type][] = changes[type] ?? [];
+      return mapRecords(records, (id) => findRecord(type, id));
+    }
+    return {
+      categories: mapType('categories'),
+      workSchedules: mapType('workSchedules'),
+      absences: mapType('absences'),
+      timetableSlots: mapType('timetableSlots'),
+      settings: mapType('settings'),
+      entries: mapType('entries'),
+    };
+  }
+
+  /** Returns `state` with the changes, and enqueues their writes. */
+  function applyChanges(state: AppState, changes: RecordChanges): AppState {
+    const nextState = { ...state };
+    for (const type of RECORD_TYPES) {
+      const records = changes[type];
+      if (type === 'entries' || !records?.length) continue;
+      const list = upsertRecords<SyncedRecord>(state[type], records);
+      Object.assign(nextState, { [type]: list });
+      writeQueue.enqueue(type, list);
+    }
+    if (changes.entries?.length) {
+      const entries = includeSupersededEntries(state.entries, changes.entries);
+      const { index, writes } = updateEntryIndex(state.entries, entries, (id) =>
+        entriesById.get(id),
+      );
+      nextState.entries = index;
+      for (const entry of entries) entriesById.set(entry.id, entry);
+      for (const write of writes) writeQueue.enqueue(getMonthName(write.month), write.entries);
+    }
+    return nextState;
+  }
+
+  async function flushWrites(): Promise<boolean> {
+    const isStored = await writeQueue.flush();
+    if (getState().hasWriteFailed === isStored) setState({ hasWriteFailed: !isStored });
+    return isStored;
+  }
+
+  /** A write before a successful load would replace data that was not read. */
+  function assertReady(): void {
+    const { status } = getState();
+    if (status !== 'ready') throw new Error(`A write needs status "ready", received "${status}"`);
+  }
+
+  function commitChanges(changes: RecordChanges, mapRecords: RecordMapper): Promise<boolean> {
+    assertReady();
+    // An invalid record would make the storage unreadable at the next launch.
+    const validChanges = recordChangesSchema.parse(changes);
+    setState(applyChanges(getState(), mapChanges(validChanges, mapRecords)));
+    return flushWrites();
+  }
+
+  async function readIntoState(): Promise<void> {
+    const result = await readStorage(options.storage);
+    if ('problems' in result) {
+      pendingLoad = null;
+      setState({ status: 'unreadable', readProblems: result.problems });
+      return;
+    }
+    const { index, runningEntries, ...loaded } = indexStoredMonths(result.data.months);
+    entriesById = loaded.entriesById;
+    const state: AppState = {
+      ...INITIAL_STATE,
+      ...result.data.values,
+      status: 'ready',
+      entries: { ...index, running: runningEntries[0] ?? null },
+    };
+    const needsRepair = runningEntries.length > 1;
+    setState(needsRepair ? applyChanges(state, { entries: runningEntries }) : state);
+    await flushWrites();
+  }
+
+  return {
+    getState,
+    getInitialState,
+    subscribe,
+    createId: options.createId,
+    findRecord,
+    flushWrites,
+    load: () => (pendingLoad ??= readIntoState()),
+    saveRecords: (changes) =>
+      commitChanges(changes, (records, findCurrent) =>
+        records.map((record) => stampChange(record, findCurrent(record.id), Date.now())),
+      ),
+    mergeRecords: (incoming) => commitChanges(incoming, selectNewerVersions),
+    saveDeviceData(key, value) {
+      assertReady();
+      writeQueue.enqueue(key, value);
+      setState({ [key]: value });
+      return flushWrites();
+    },
+  };
+}

@@ -1,0 +1,41 @@
+import * as z from 'zod/mini';
+
+export const APPEARANCES = ['system', 'light', 'dark'] as const;
+export type Appearance = (typeof APPEARANCES)[number];
+
+/** The values that stay on this device, one storage key each. */
+export const deviceDataSchemas = {
+  preferences: z.object({
+    appearance: z.enum(APPEARANCES),
+    syncEnabled: z.boolean(),
+    remindersEnabled: z.boolean(),
+    lastBackupAt: z.nullable(z.number()),
+    isSetupCardDismissed: z.boolean(),
+  }),
+  entitlement: z.nullable(
+    z.object({
+      active: z.boolean(),
+      productId: z.nullable(z.string()),
+      expiresAt: z.nullable(z.number()),
+      lastCheckedAt: z.number(),
+    }),
+  ),
+  /** The ids of the latest timer commands, so that a second delivery changes nothing. */
+  appliedCommandIds: z.array(z.string()),
+};
+
+export type DeviceDataKey = keyof typeof deviceDataSchemas;
+export type DeviceData = { [Key in DeviceDataKey]: z.infer<(typeof deviceDataSchemas)[Key]> };
+export type Preferences = DeviceData['preferences'];
+
+export const DEFAULT_DEVICE_DATA: DeviceData = {
+  preferences: {
+    appearance: 'system',
+    syncEnabled: false,
+    remindersEnabled: true,
+    lastBackupAt: null,
+    isSetupCardDismissed: false,
+  },
+  entitlement: null,
+  appliedCommandIds: [],
+};

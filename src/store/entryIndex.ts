@@ -1,0 +1,57 @@
+import { type DateRange, MS_PER_DAY } from '../domain/calendarDate';
+import { getUtcBounds } from '../domain/countedTime';
+import type { TimeEntry } from '../domain/records';
+import { MAX_ENTRY_MS } from '../domain/timeEntry';
+
+/** All entries, grouped so that reading a week or writing an entry does not grow with history. */
+export interface EntryIndex {
+  /** By the UTC month of `start` as `YYYY-MM`. Includes tombstones. */
+  byMonth: ReadonlyMap<string, readonly TimeEntry[]>;
+  running: TimeEntry | null;
+  /** Ended entries over 24 hours, which can touch dates far from their start month. */
+  overLimit: readonly TimeEntry[];
+}
+
+export const EMPTY_ENTRY_INDEX: EntryIndex = { byMonth: new Map(), running: null, overLimit: [] };
+
+export function getMonthKey(timestampMs: number): string {
+  return new Date(timestampMs).toISOString().slice(0, 7);
+}
+
+export function isEndedOverLimit(entry: TimeEntry): boolean {
+  return entry.end !== null && entry.end - entry.start > MAX_ENTRY_MS && !entry.deleted;
+}
+
+/** Returns every entry that can touch `range`, and others from the same months. */
+export function listEntriesNear(index: EntryIndex, range: DateRange): TimeEntry[] {
+  const { fromMs, toMs } = getUtcBounds(range);
+  const firstMonth = getMonthKey(fromMs - MS_PER_DAY);
+  const lastMonth = getMonthKey(toMs);
+  const months: (readonly TimeEntry[])[] = [];
+  index.byMonth.forEach((entries, month) => {
+    if (month >= firstMonth && month <= lastMonth) months.push(entries);
+  });
+  const unboundedEntries = index.running ? [...index.overLimit, index.running] : index.overLimit;
+  return unboundedEntries
+    .filter((entry) => getMonthKey(entry.start) < firstMonth)
+    .concat(...months);
+}
+
+/** Includes tombstones. */
+export function listAllEntries(index: EntryIndex): TimeEntry[] {
+  return [...index.byMonth.values()].flat();
+}
+
+/** Returns the entry of the category that started last. */
+export function findLatestEntry(index: EntryIndex, categoryId: string): TimeEntry | undefined {
+  const newestMonthsFirst = [...index.byMonth.keys()].sort().reverse();
+  for (const month of newestMonthsFirst) {
+    let latest: TimeEntry | undefined;
+    for (const entry of index.byMonth.get(month) ?? []) {
+      if (entry.categoryId !== categoryId || entry.deleted) continue;
+      if (!latest || entry.start > latest.start) latest = entry;
+    }
+    if (latest) return latest;
+  }
+  return undefined;
+}

@@ -1,0 +1,58 @@
+import type { DateRange } from '../domain/calendarDate';
+import { DEFAULT_SETTINGS, getDefaultPlace } from '../domain/defaults';
+import { type Moment, toLocalTime } from '../domain/localTime';
+import type { Category, Place, RecordSet, Settings } from '../domain/records';
+import type { ReportInput } from '../domain/report';
+import type { AppState } from './appState';
+import { findLatestEntry, listAllEntries, listEntriesNear } from './entryIndex';
+
+// A selector that builds a new array needs zustand's `useShallow` in a component.
+
+export function selectIsOnboarded(state: AppState): boolean {
+  return state.workSchedules.some((schedule) => !schedule.deleted);
+}
+
+export function selectSettings(state: AppState): Settings {
+  return state.settings[0] ?? DEFAULT_SETTINGS;
+}
+
+/** Returns the categories in the user's order, archived ones included. */
+export function selectCategories(state: AppState): Category[] {
+  return state.categories
+    .filter((category) => !category.deleted)
+    .sort((left, right) => left.sortIndex - right.sortIndex || (left.id < right.id ? -1 : 1));
+}
+
+export function selectActiveCategories(state: AppState): Category[] {
+  return selectCategories(state).filter((category) => !category.archived);
+}
+
+export function selectQuickStartCategories(state: AppState): Category[] {
+  return selectActiveCategories(state).filter((category) => category.quickStart);
+}
+
+export function selectLastPlace(state: AppState, categoryId: string): Place {
+  return findLatestEntry(state.entries, categoryId)?.place ?? getDefaultPlace(categoryId);
+}
+
+export function selectReportInput(
+  state: Pick<AppState, 'entries' | 'absences' | 'workSchedules'>,
+  range: DateRange,
+  now: Moment,
+): ReportInput {
+  return {
+    entries: listEntriesNear(state.entries, range),
+    absences: state.absences,
+    workSchedules: state.workSchedules,
+    range,
+    nowMs: now.timestampMs,
+    todayDate: toLocalTime(now).date,
+  };
+}
+
+/** Includes tombstones. */
+export function selectAllRecords(state: AppState): RecordSet {
+  const { categories, workSchedules, absences, timetableSlots, settings } = state;
+  const entries = listAllEntries(state.entries);
+  return { categories, workSchedules, absences, timetableSlots, settings, entries };
+}
