@@ -2,6 +2,7 @@ import type { Files } from '../../src/services/files';
 
 // Safari reads the object URL some time after the click.
 const OBJECT_URL_LIFETIME_MS = 60_000;
+const PRINT_FRAME_ID = 'print-frame';
 
 function pickFile(): Promise<File | undefined> {
   return new Promise((resolve) => {
@@ -16,7 +17,10 @@ function pickFile(): Promise<File | undefined> {
 /** Loads `html` into an invisible frame in which no script runs. */
 function loadPrintFrame(html: string): Promise<HTMLIFrameElement> {
   return new Promise((resolve) => {
+    // A frame stays until the next print, because a browser may still read it after `print` returns.
+    document.getElementById(PRINT_FRAME_ID)?.remove();
     const frame = document.createElement('iframe');
+    frame.id = PRINT_FRAME_ID;
     frame.sandbox.add('allow-same-origin', 'allow-modals');
     frame.style.cssText = 'position: fixed; width: 0; height: 0; border: 0; visibility: hidden';
     frame.srcdoc = html;
@@ -44,11 +48,8 @@ export const browserFiles: Files = {
     // The dialog proposes the top-level document's title as the file name.
     const appTitle = document.title;
     document.title = fileName.replace(/\.pdf$/, '');
-    frameWindow.addEventListener('afterprint', () => {
-      document.title = appTitle;
-      setTimeout(() => frame.remove());
-    });
     frameWindow.print();
+    document.title = appTitle;
   },
 
   async pickTextFile({ maxBytes }) {

@@ -1,0 +1,19 @@
+import type { PlatformServices } from '../../src/services/services';
+import { BrowserDateField, BrowserTimeField } from './BrowserDateTimeFields';
+import { browserDialogs } from './browserDialogs';
+import { browserFiles } from './browserFiles';
+import { createBrowserNotifications } from './browserNotifications';
+import { createBrowserStorage } from './browserStorage';
+
+/** The entry point must also render `DialogHost` as a child of `App`. */
+export function createBrowserServices(): PlatformServices {
+  return {
+    storage: createBrowserStorage(),
+    dialogs: browserDialogs,
+    files: browserFiles,
+    notifications: createBrowserNotifications(),
+    DateField: BrowserDateField,
+    TimeField: BrowserTimeField,
+    FloatingWindowButton: null,
+  };
+}
