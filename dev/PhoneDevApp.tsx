@@ -1,0 +1,20 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import { App } from '../src/App';
+import { createPhoneServices } from '../src/services/phone/phoneServices';
+import { createAppStore } from '../src/store/appStore';
+import { DataSection } from './menu/DataSection';
+import { DevMenu } from './menu/DevMenu';
+
+const services = createPhoneServices();
+const store = createAppStore({ storage: services.storage, createId: randomUUID });
+
+export default function PhoneDevApp() {
+  return (
+    <App store={store} services={services}>
+      <DevMenu>
+        <DataSection clearStorage={() => AsyncStorage.clear()} />
+      </DevMenu>
+    </App>
+  );
+}

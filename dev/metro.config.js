@@ -1,0 +1,17 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const path = require('node:path');
+
+// Expo's dev server calls this on each reload and Fast Refresh. Node has it from version 22.
+Promise.withResolvers ??= () => {
+  const resolvers = {};
+  resolvers.promise = new Promise((resolve, reject) =>
+    Object.assign(resolvers, { resolve, reject }),
+  );
+  return resolvers;
+};
+
+const config = getDefaultConfig(__dirname);
+// Metro resolves and watches only the project root by default, and src/ lies outside it.
+config.watchFolders = [path.join(__dirname, '..')];
+
+module.exports = config;
