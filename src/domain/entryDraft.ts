@@ -106,6 +106,20 @@ function findStartMoment(draft: EntryDraft, context: DraftContext): Moment | und
   return findDraftMoments(localTime, originalStart, context)[0];
 }
 
+function toEditingLocalTime(timestampMs: number, context: DraftContext): LocalTime {
+  return toLocalTime(toMoment(timestampMs, getEditingTimeZone(context)));
+}
+
+function endDraftAt(draft: EntryDraft, endMs: number, context: DraftContext): EntryDraft {
+  const end = toEditingLocalTime(endMs, context);
+  const endDayOffset = getDayDifference(draft.date, end.date);
+  return { ...draft, endMinuteOfDay: end.minuteOfDay, endDayOffset, isOvernightChosen: false };
+}
+
+export function endDraftNow(draft: EntryDraft, context: DraftContext): EntryDraft {
+  return endDraftAt(draft, context.nowMs, context);
+}
+
 /** Moves the end to `durationMinutes` of elapsed time after the start. */
 export function changeDraftDuration(
   draft: EntryDraft,
@@ -114,15 +128,28 @@ export function changeDraftDuration(
 ): EntryDraft {
   const start = findStartMoment(draft, context);
   if (!start) return draft;
-  const endMs = start.timestampMs + durationMinutes * MS_PER_MINUTE;
-  const end = toLocalTime(toMoment(endMs, getEditingTimeZone(context)));
+  return endDraftAt(draft, start.timestampMs + durationMinutes * MS_PER_MINUTE, context);
+}
+
+/** Moves the start of a running entry by `shiftMinutes` of elapsed time. */
+export function shiftDraftStart(
+  draft: EntryDraft,
+  shiftMinutes: number,
+  context: DraftContext,
+): EntryDraft {
+  const start = findStartMoment(draft, context);
+  if (!start) return draft;
+  const shifted = toEditingLocalTime(start.timestampMs + shiftMinutes * MS_PER_MINUTE, context);
+  return { ...draft, date: shifted.date, startMinuteOfDay: shifted.minuteOfDay };
+}
+
+/** Takes over the end of a timer that was stopped elsewhere while its editor was open. */
+export function followEndedEntry(draft: EntryDraft, entry: TimeEntry | undefined): EntryDraft {
+  const endMoment = entry && getEndMoment(entry);
+  if (draft.endMinuteOfDay !== null || !endMoment) return draft;
+  const end = toLocalTime(endMoment);
   const endDayOffset = getDayDifference(draft.date, end.date);
-  return {
-    ...draft,
-    endMinuteOfDay: end.minuteOfDay,
-    endDayOffset,
-    isOvernightChosen: endDayOffset > 0,
-  };
+  return { ...draft, endMinuteOfDay: end.minuteOfDay, endDayOffset };
 }
 
 export type DraftResolution =

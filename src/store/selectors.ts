@@ -6,8 +6,6 @@ import type { ReportInput } from '../domain/report';
 import type { AppState } from './appState';
 import { findLatestEntry, listAllEntries, listEntriesNear } from './entryIndex';
 
-// A selector that builds a new array needs zustand's `useShallow` in a component.
-
 export function selectIsOnboarded(state: AppState): boolean {
   return state.workSchedules.some((schedule) => !schedule.deleted);
 }

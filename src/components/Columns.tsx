@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../hooks/useLayout';
+import { spacing } from '../theme/tokens';
+
+/** Side by side in a wide window; otherwise `leading` above `trailing`. */
+export function Columns({ leading, trailing }: { leading: ReactNode; trailing: ReactNode }) {
+  const { isWide, isLargeText } = useLayout();
+  const isSideBySide = isWide && !isLargeText;
+  const columnStyle = [styles.stack, isSideBySide && styles.column];
+  return (
+    <View style={isSideBySide ? styles.row : styles.stack}>
+      <View style={columnStyle}>{leading}</View>
+      <View style={columnStyle}>{trailing}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.lg },
+  column: { flex: 1 },
+});

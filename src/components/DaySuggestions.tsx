@@ -1,0 +1,5 @@
+import type { CalendarDate } from '../domain/calendarDate';
+
+export function DaySuggestions(_props: { date: CalendarDate }) {
+  return null;
+}

@@ -1,0 +1,96 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Category } from '../domain/records';
+import { useAppState } from '../hooks/useAppState';
+import { useCategoryLookup } from '../hooks/useCategoryLookup';
+import { useLayout } from '../hooks/useLayout';
+import { useLocale } from '../locales/LocaleProvider';
+import type { CategoryAppearance } from '../theme/categoryAppearance';
+import { useTheme } from '../theme/ThemeProvider';
+import { CARD_SHADOW, radius, spacing } from '../theme/tokens';
+import { AppText } from './AppText';
+import { getTintGradient, GradientFill } from './GradientFill';
+import { IconChip } from './IconChip';
+import { getTileLayout, TILE_GAP, TILE_PADDING, type TileLayout } from './tileLayout';
+import { Touchable } from './Touchable';
+
+interface CategoryTileProps {
+  category: CategoryAppearance;
+  layout: TileLayout;
+  isRunning: boolean;
+  onPress: () => void;
+}
+
+function CategoryTile({ category, layout, isRunning, onPress }: CategoryTileProps) {
+  const { colors } = useTheme();
+  const { t } = useLocale();
+  const { name, color, icon } = category;
+  return (
+    <Touchable
+      accessibilityLabel={t(isRunning ? 'timer.stopNamed' : 'timer.start', { name })}
+      onPress={onPress}
+      style={[
+        styles.tile,
+        { width: layout.tileWidth, backgroundColor: isRunning ? color : colors.surface },
+      ]}
+    >
+      {!isRunning && <GradientFill colors={getTintGradient(color)} borderRadius={radius.card} />}
+      <IconChip icon={isRunning ? 'stop' : icon} color={isRunning ? colors.onSolid : color} />
+      <AppText
+        variant={layout.variant}
+        tone={isRunning ? 'onSolid' : 'text'}
+        maxFontSizeMultiplier={layout.maxTextScale}
+      >
+        {name}
+      </AppText>
+    </Touchable>
+  );
+}
+
+interface QuickStartGridProps {
+  categories: readonly Category[];
+  onToggle: (categoryId: string) => void;
+}
+
+export function QuickStartGrid({ categories, onToggle }: QuickStartGridProps) {
+  const { t } = useLocale();
+  const { windowWidth, fontScale } = useLayout();
+  const getCategory = useCategoryLookup();
+  const runningCategoryId = useAppState((state) => state.entries.running?.categoryId);
+  const [gridWidth, setGridWidth] = useState(windowWidth - 2 * spacing.lg);
+  const names = categories.map((category) => category.name);
+  const layout = getTileLayout(names, gridWidth, fontScale);
+  return (
+    <View
+      role="group"
+      aria-label={t('today.quickStart')}
+      // A hidden tab measures 0.
+      onLayout={(event) => setGridWidth(event.nativeEvent.layout.width || gridWidth)}
+      style={styles.grid}
+    >
+      {categories.map(({ id }) => (
+        <CategoryTile
+          key={id}
+          category={getCategory(id)}
+          layout={layout}
+          isRunning={id === runningCategoryId}
+          onPress={() => onToggle(id)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: TILE_GAP },
+  tile: {
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+    minHeight: 102,
+    padding: TILE_PADDING,
+    paddingBottom: spacing.md,
+    borderRadius: radius.card,
+    borderCurve: 'continuous',
+    boxShadow: CARD_SHADOW,
+  },
+});

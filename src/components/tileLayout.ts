@@ -1,0 +1,44 @@
+import { spacing, textVariants } from '../theme/tokens';
+
+export const TILE_GAP = spacing.sm;
+export const TILE_PADDING = 10;
+
+/** The mean width of a letter of Inter SemiBold, as a share of the font size. */
+const LETTER_WIDTH_EM = 0.52;
+const MIN_TILE_WIDTH = 96;
+
+/** In order of preference. */
+const LAYOUTS = [
+  { columnCount: 3, variant: 'calloutStrong' },
+  { columnCount: 3, variant: 'footnoteStrong' },
+  { columnCount: 2, variant: 'calloutStrong' },
+  { columnCount: 2, variant: 'footnoteStrong' },
+  { columnCount: 1, variant: 'calloutStrong' },
+] as const;
+
+export interface TileLayout {
+  variant: (typeof LAYOUTS)[number]['variant'];
+  tileWidth: number;
+  /** The largest text scale at which the longest word fits on a line. */
+  maxTextScale: number;
+}
+
+/** Picks the densest grid in which no word of any name has to break. */
+export function getTileLayout(
+  names: readonly string[],
+  gridWidth: number,
+  fontScale: number,
+): TileLayout {
+  const words = names.flatMap((name) => name.split(/[\s-]+/));
+  const longestWordEm = Math.max(...words.map((word) => word.length)) * LETTER_WIDTH_EM;
+  function measureLayout({ columnCount, variant }: (typeof LAYOUTS)[number]): TileLayout {
+    const tileWidth = Math.floor((gridWidth - TILE_GAP * (columnCount - 1)) / columnCount);
+    const wordWidth = longestWordEm * textVariants[variant].fontSize;
+    return { variant, tileWidth, maxTextScale: (tileWidth - 2 * TILE_PADDING) / wordWidth };
+  }
+  const layout =
+    LAYOUTS.map(measureLayout).find(
+      ({ tileWidth, maxTextScale }) => tileWidth >= MIN_TILE_WIDTH && maxTextScale >= fontScale,
+    ) ?? measureLayout(LAYOUTS[4]);
+  return { ...layout, maxTextScale: Math.max(1, Math.min(layout.maxTextScale, 2)) };
+}

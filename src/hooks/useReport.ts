@@ -1,0 +1,28 @@
+import { useMemo } from 'react';
+import { type CalendarDate, type DateRange, getDayRange } from '../domain/calendarDate';
+import { buildReport, type DayReport, type Report } from '../domain/report';
+import { selectReportInput } from '../store/selectors';
+import { useAppState } from './useAppState';
+import { useNow } from './useClock';
+
+/** Follows the store and the clock. */
+export function useReport({ fromDate, toDate }: DateRange): Report {
+  const records = useAppState(({ entries, absences, workSchedules }) => ({
+    entries,
+    absences,
+    workSchedules,
+  }));
+  const now = useNow();
+  return useMemo(
+    () => buildReport(selectReportInput(records, { fromDate, toDate }, now)),
+    [records, fromDate, toDate, now],
+  );
+}
+
+/** Returns the report over one date, and its only day. */
+export function useDayReport(date: CalendarDate): { report: Report; day: DayReport } {
+  const report = useReport(getDayRange(date));
+  const [day] = report.days;
+  if (!day) throw new RangeError(`date must be YYYY-MM-DD, received ${date}`);
+  return { report, day };
+}

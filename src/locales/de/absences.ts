@@ -1,0 +1,3 @@
+import type { absences as english } from '../en/absences';
+
+export const absences: typeof english = {};

@@ -1,0 +1,47 @@
+import { absences } from './absences';
+import { annualAccount } from './annualAccount';
+import { backup } from './backup';
+import { categories } from './categories';
+import { common } from './common';
+import { desktopApp } from './desktopApp';
+import { entryEditor } from './entryEditor';
+import { exports } from './exports';
+import { holidays } from './holidays';
+import { onboarding } from './onboarding';
+import { recovery } from './recovery';
+import { reminders } from './reminders';
+import { reports } from './reports';
+import { settings } from './settings';
+import { subscription } from './subscription';
+import { surfaces } from './surfaces';
+import { sync } from './sync';
+import { timer } from './timer';
+import { timetable } from './timetable';
+import { today } from './today';
+import { week } from './week';
+import { workTerms } from './workTerms';
+
+export const de = {
+  absences,
+  annualAccount,
+  backup,
+  categories,
+  common,
+  desktopApp,
+  entryEditor,
+  exports,
+  holidays,
+  onboarding,
+  recovery,
+  reminders,
+  reports,
+  settings,
+  subscription,
+  surfaces,
+  sync,
+  timer,
+  timetable,
+  today,
+  week,
+  workTerms,
+};

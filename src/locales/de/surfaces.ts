@@ -1,0 +1,3 @@
+import type { surfaces as english } from '../en/surfaces';
+
+export const surfaces: typeof english = {};

@@ -1,0 +1,17 @@
+import type { today as english } from '../en/today';
+
+export const today: typeof english = {
+  quickStart: 'Schnellstart',
+  entries: 'Heute erfasst',
+  empty: 'Noch keine Zeit erfasst – tippe zum Starten auf eine Kategorie.',
+  noQuickStart: {
+    title: 'Keine Schnellstart-Kategorien',
+    message: 'Wähle, welche Kategorien hier eine Kachel bekommen.',
+    action: 'Kategorien wählen',
+  },
+  earlierDays: {
+    message: 'Die bisherigen Tage dieser Woche sind leer und zählen deshalb als Minus.',
+    fillIn: 'Nachtragen',
+    countFromToday: 'Ab heute zählen',
+  },
+};

@@ -1,0 +1,15 @@
+export const today = {
+  quickStart: 'Quick start',
+  entries: 'Recorded today',
+  empty: 'No time recorded yet — tap a category to start.',
+  noQuickStart: {
+    title: 'No quick-start categories',
+    message: 'Choose which categories get a tile here.',
+    action: 'Choose categories',
+  },
+  earlierDays: {
+    message: 'This week’s earlier days are empty, so they count against your balance.',
+    fillIn: 'Fill them in',
+    countFromToday: 'Count from today',
+  },
+};

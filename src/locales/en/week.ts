@@ -1,0 +1,18 @@
+export const week = {
+  previous: 'Previous week',
+  next: 'Next week',
+  thisWeek: 'Back to this week',
+  dayOff: 'Day off',
+  noPlan: 'No plan yet',
+  absences: 'Absences',
+  byCategory: 'By category',
+  addAbsence: 'Add absence',
+  entries: 'Entries',
+  gap: 'Gap %{times}',
+  fillGap: 'Add time for the gap %{times}',
+  emptyDay: {
+    title: 'Nothing recorded on this day',
+    message: 'Add the time you worked, at school or at home.',
+    action: 'Add time worked',
+  },
+};

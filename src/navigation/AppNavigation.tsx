@@ -1,0 +1,40 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { type ReactNode, useMemo, useState } from 'react';
+import { ToastProvider } from '../components/ToastProvider';
+import { useEntitlementCheck } from '../hooks/useEntitlementCheck';
+import { useSync } from '../hooks/useSync';
+import { useTimerLinks } from '../hooks/useTimerLinks';
+import { useTimerReminder } from '../hooks/useTimerReminder';
+import { useTheme } from '../theme/ThemeProvider';
+import { RootNavigator } from './RootNavigator';
+
+function BackgroundTasks() {
+  useEntitlementCheck();
+  useSync();
+  useTimerLinks();
+  useTimerReminder();
+  return null;
+}
+
+/** The app once its data is loaded. `children` mount when the navigator accepts actions. */
+export function AppNavigation({ children }: { children: ReactNode }) {
+  const { scheme, colors } = useTheme();
+  const [isReady, setIsReady] = useState(false);
+  const navigationTheme = useMemo(() => {
+    const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+    return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+  }, [scheme, colors]);
+  return (
+    <NavigationContainer
+      theme={navigationTheme}
+      documentTitle={{ enabled: false }}
+      onReady={() => setIsReady(true)}
+    >
+      <ToastProvider>
+        <RootNavigator />
+        {isReady && <BackgroundTasks />}
+        {isReady && children}
+      </ToastProvider>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,63 @@
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import { Platform } from 'react-native';
+import { useAppState } from '../hooks/useAppState';
+import { AbsenceEditorSheet } from '../screens/absenceEditor/AbsenceEditorSheet';
+import { AnnualAccountEditorSheet } from '../screens/annualAccountEditor/AnnualAccountEditorSheet';
+import { CalendarImportSheet } from '../screens/calendarImport/CalendarImportSheet';
+import { CategoryEditorSheet } from '../screens/categoryEditor/CategoryEditorSheet';
+import { EntryEditorSheet } from '../screens/entryEditor/EntryEditorSheet';
+import { ExportSheet } from '../screens/export/ExportSheet';
+import { MoveEntriesSheet } from '../screens/moveEntries/MoveEntriesSheet';
+import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { PublicHolidaysSheet } from '../screens/publicHolidays/PublicHolidaysSheet';
+import { RestoreSheet } from '../screens/restore/RestoreSheet';
+import { ScheduleEditorSheet } from '../screens/scheduleEditor/ScheduleEditorSheet';
+import { SlotEditorSheet } from '../screens/slotEditor/SlotEditorSheet';
+import { SubscriptionSheet } from '../screens/subscription/SubscriptionSheet';
+import { TimetableFromWeekSheet } from '../screens/timetableFromWeek/TimetableFromWeekSheet';
+import { selectIsOnboarded } from '../store/selectors';
+import type { RootParamList } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Root = createNativeStackNavigator<RootParamList>();
+
+const SHEET_OPTIONS: NativeStackNavigationOptions =
+  Platform.OS === 'ios'
+    ? { presentation: 'modal' }
+    : { presentation: 'transparentModal', animation: 'fade_from_bottom' };
+
+export function RootNavigator() {
+  const isOnboarded = useAppState(selectIsOnboarded);
+  return (
+    <Root.Navigator screenOptions={{ headerShown: false }}>
+      {isOnboarded ? (
+        <Root.Screen name="Tabs" component={TabNavigator} />
+      ) : (
+        <Root.Screen name="Onboarding" component={OnboardingScreen} />
+      )}
+      {/* The key closes a sheet that ends onboarding, as a restore does. */}
+      <Root.Group navigationKey={String(isOnboarded)} screenOptions={SHEET_OPTIONS}>
+        <Root.Screen
+          name="EntryEditor"
+          component={EntryEditorSheet}
+          getId={({ params }) => params.entryId}
+        />
+        <Root.Screen name="AbsenceEditor" component={AbsenceEditorSheet} />
+        <Root.Screen name="CategoryEditor" component={CategoryEditorSheet} />
+        <Root.Screen name="MoveEntries" component={MoveEntriesSheet} />
+        <Root.Screen name="SlotEditor" component={SlotEditorSheet} />
+        <Root.Screen name="TimetableFromWeek" component={TimetableFromWeekSheet} />
+        <Root.Screen name="ScheduleEditor" component={ScheduleEditorSheet} />
+        <Root.Screen name="AnnualAccountEditor" component={AnnualAccountEditorSheet} />
+        <Root.Screen name="PublicHolidays" component={PublicHolidaysSheet} />
+        <Root.Screen name="CalendarImport" component={CalendarImportSheet} />
+        <Root.Screen name="Restore" component={RestoreSheet} />
+        <Root.Screen name="Export" component={ExportSheet} />
+        <Root.Screen name="Subscription" component={SubscriptionSheet} />
+      </Root.Group>
+    </Root.Navigator>
+  );
+}

@@ -1,0 +1,66 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { CalendarDate, DateRange } from '../domain/calendarDate';
+import type { EntryDraft } from '../domain/entryDraft';
+
+/** The screens of a tab's stack. Every tab can push every screen, so Back returns to that tab. */
+export type StackParamList = {
+  Today: undefined;
+  /** Shows the week that contains `date`, and this week without one. */
+  Week: { date?: CalendarDate } | undefined;
+  Reports: undefined;
+  Settings: undefined;
+  DayDetail: { date: CalendarDate };
+  Absences: { date?: CalendarDate } | undefined;
+  Categories: undefined;
+  Timetable: undefined;
+  WorkSchedules: undefined;
+  QuickAccess: undefined;
+  Privacy: undefined;
+  Licences: undefined;
+};
+
+export type TabParamList = {
+  TodayTab: NavigatorScreenParams<StackParamList> | undefined;
+  WeekTab: NavigatorScreenParams<StackParamList> | undefined;
+  ReportsTab: NavigatorScreenParams<StackParamList> | undefined;
+  SettingsTab: NavigatorScreenParams<StackParamList> | undefined;
+};
+
+/** An editor without a record's id creates a new record. */
+export type SheetParamList = {
+  /** `draft` fills in a new entry, which takes `entryId` as its id if one is given. */
+  EntryEditor: { entryId?: string; draft?: Partial<EntryDraft> };
+  AbsenceEditor: { absenceId?: string; date?: CalendarDate };
+  CategoryEditor: { categoryId?: string };
+  MoveEntries: { categoryId: string };
+  SlotEditor: { slotId?: string; weekday?: number };
+  TimetableFromWeek: undefined;
+  ScheduleEditor: { scheduleId?: string };
+  AnnualAccountEditor: undefined;
+  /** `date` picks the school year that is offered first. */
+  PublicHolidays: { date?: CalendarDate } | undefined;
+  CalendarImport: { date?: CalendarDate } | undefined;
+  Restore: undefined;
+  Export: { range: DateRange };
+  Subscription: undefined;
+};
+
+export type RootParamList = SheetParamList & {
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+};
+
+type AppParamList = RootParamList & StackParamList;
+
+export type ScreenProps<Name extends keyof AppParamList> = NativeStackScreenProps<
+  AppParamList,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging
+    interface RootParamList extends AppParamList {}
+  }
+}

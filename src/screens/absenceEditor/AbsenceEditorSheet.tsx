@@ -1,0 +1,3 @@
+export function AbsenceEditorSheet() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AbsencesScreen() {
+  return null;
+}

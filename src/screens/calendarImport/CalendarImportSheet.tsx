@@ -1,0 +1,3 @@
+export function CalendarImportSheet() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CategoryEditorSheet() {
+  return null;
+}

@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { Row } from '../../components/Row';
+import { RowGroup } from '../../components/RowGroup';
+import type { CalendarDate } from '../../domain/calendarDate';
+import { omitDeleted } from '../../domain/records';
+import { useAppState } from '../../hooks/useAppState';
+import { useLocale } from '../../locales/LocaleProvider';
+import { ABSENCE_STYLES } from '../../theme/absenceStyles';
+import { useTheme } from '../../theme/ThemeProvider';
+
+export function DayAbsences({ date }: { date: CalendarDate }) {
+  const navigation = useNavigation();
+  const { getHueColor } = useTheme();
+  const { t, formatDateRange } = useLocale();
+  const absences = useAppState((state) =>
+    omitDeleted(state.absences).filter((item) => item.startDate <= date && date <= item.endDate),
+  );
+  return (
+    <RowGroup>
+      {absences.map(({ id, type, startDate, endDate, note }) => (
+        <Row
+          key={id}
+          isEmphasized
+          icon={ABSENCE_STYLES[type].icon}
+          iconColor={getHueColor(ABSENCE_STYLES[type].hue)}
+          title={t(`common.absenceTypes.${type}`)}
+          subtitle={formatDateRange({ fromDate: startDate, toDate: endDate })}
+          note={note}
+          onPress={() => navigation.navigate('AbsenceEditor', { absenceId: id })}
+        />
+      ))}
+      <Row
+        icon="sun"
+        iconColor={getHueColor('amber')}
+        title={t('week.addAbsence')}
+        onPress={() => navigation.navigate('AbsenceEditor', { date })}
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,80 @@
+import { Button } from '../../components/Button';
+import { DaySuggestions } from '../../components/DaySuggestions';
+import { EmptyState } from '../../components/EmptyState';
+import { EntryRow } from '../../components/EntryRow';
+import { IconButton } from '../../components/IconButton';
+import { LongEntryNotice } from '../../components/LongEntryNotice';
+import { RowGroup } from '../../components/RowGroup';
+import { Screen } from '../../components/Screen';
+import { BackHeader } from '../../components/ScreenHeader';
+import { Section } from '../../components/Section';
+import { UntrackedTimeNotice } from '../../components/UntrackedTimeNotice';
+import { buildDayTimeline, type TimelineItem } from '../../domain/dayTimeline';
+import type { EntryDraft } from '../../domain/entryDraft';
+import { useNow } from '../../hooks/useClock';
+import { useDayReport } from '../../hooks/useReport';
+import { useLocale } from '../../locales/LocaleProvider';
+import type { ScreenProps } from '../../navigation/routes';
+import { DayAbsences } from './DayAbsences';
+import { DaySummary } from './DaySummary';
+import { GapRow } from './GapRow';
+
+export function DayDetailScreen({ navigation, route }: ScreenProps<'DayDetail'>) {
+  const { date } = route.params;
+  const { t, formatDate } = useLocale();
+  const nowMs = useNow().timestampMs;
+  const { report, day } = useDayReport(date);
+  const timeline = buildDayTimeline(report);
+
+  function addTime(draft?: Partial<EntryDraft>): void {
+    navigation.navigate('EntryEditor', { draft: { ...draft, date } });
+  }
+
+  function renderItem(item: TimelineItem) {
+    if (item.kind === 'entry') {
+      const { entry, countedMinutes } = item;
+      return (
+        <EntryRow
+          key={entry.id}
+          entry={entry}
+          date={date}
+          countedMinutes={countedMinutes}
+          nowMs={nowMs}
+        />
+      );
+    }
+    const times = { startMinuteOfDay: item.startMinuteOfDay, endMinuteOfDay: item.endMinuteOfDay };
+    return <GapRow key={item.startMinuteOfDay} {...times} onPress={() => addTime(times)} />;
+  }
+
+  const header = (
+    <BackHeader
+      title={formatDate(date, 'weekday')}
+      eyebrow={formatDate(date, 'medium')}
+      actions={<IconButton icon="add" accessibilityLabel={t('common.addTime')} onPress={addTime} />}
+    />
+  );
+
+  return (
+    <Screen header={header}>
+      <DaySummary day={day} totals={report} />
+      <LongEntryNotice entries={report.entries} />
+      <UntrackedTimeNotice report={report} />
+      <DaySuggestions date={date} />
+      {timeline.length > 0 ? (
+        <Section title={t('week.entries')}>
+          <RowGroup>{timeline.map(renderItem)}</RowGroup>
+        </Section>
+      ) : (
+        <EmptyState
+          icon="clock"
+          title={t('week.emptyDay.title')}
+          message={t('week.emptyDay.message')}
+        >
+          <Button isSmall label={t('week.emptyDay.action')} onPress={addTime} />
+        </EmptyState>
+      )}
+      <DayAbsences date={date} />
+    </Screen>
+  );
+}

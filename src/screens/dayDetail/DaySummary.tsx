@@ -1,0 +1,30 @@
+import { AbsenceBadges } from '../../components/AbsenceBadges';
+import { Card } from '../../components/Card';
+import { DayBar, getDayBarScale } from '../../components/DayBar';
+import { getBalanceTone } from '../../components/DurationText';
+import { Stat, StatRow } from '../../components/Stat';
+import type { DayReport, Totals } from '../../domain/report';
+import { useLocale } from '../../locales/LocaleProvider';
+import { useTheme } from '../../theme/ThemeProvider';
+
+export function DaySummary({ day, totals }: { day: DayReport; totals: Totals }) {
+  const { colors } = useTheme();
+  const { t } = useLocale();
+  return (
+    <Card tint={colors.accent}>
+      <StatRow>
+        <Stat variant="title" label={t('common.recorded')} minutes={day.recordedMinutes} />
+        <Stat variant="title" label={t('common.planned')} minutes={day.plan.dueMinutes} />
+        <Stat
+          variant="title"
+          label={t('common.balance')}
+          minutes={totals.balanceMinutes}
+          isBalance
+          tone={getBalanceTone(totals.balanceMinutes, totals.isInProgress)}
+        />
+      </StatRow>
+      {day.recordedMinutes > 0 && <DayBar day={day} scaleMinutes={getDayBarScale([day])} />}
+      <AbsenceBadges plan={day.plan} />
+    </Card>
+  );
+}

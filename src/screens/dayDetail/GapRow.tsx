@@ -1,0 +1,51 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { DurationText } from '../../components/DurationText';
+import { Icon } from '../../components/Icon';
+import { Touchable } from '../../components/Touchable';
+import { useLocale } from '../../locales/LocaleProvider';
+import { useTheme } from '../../theme/ThemeProvider';
+import { spacing } from '../../theme/tokens';
+
+interface GapRowProps {
+  startMinuteOfDay: number;
+  endMinuteOfDay: number;
+  onPress: () => void;
+}
+
+export function GapRow({ startMinuteOfDay, endMinuteOfDay, onPress }: GapRowProps) {
+  const { colors } = useTheme();
+  const { t, formatTimeRange } = useLocale();
+  const times = formatTimeRange(startMinuteOfDay, endMinuteOfDay);
+  return (
+    <Touchable
+      accessibilityLabel={t('week.fillGap', { times })}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <View style={styles.iconColumn}>
+        <Icon name="add" color={colors.accent} size={18} />
+      </View>
+      <AppText variant="footnote" tone="accent" style={styles.label}>
+        {t('week.gap', { times })}
+      </AppText>
+      <DurationText
+        variant="footnote"
+        tone="secondaryText"
+        minutes={endMinuteOfDay - startMinuteOfDay}
+      />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+  },
+  iconColumn: { width: 36, alignItems: 'center' },
+  label: { flex: 1 },
+});

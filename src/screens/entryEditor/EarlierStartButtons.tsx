@@ -1,0 +1,26 @@
+import { Button } from '../../components/Button';
+import { ChipGroup } from '../../components/ChoiceChip';
+import { Section } from '../../components/Section';
+import { useLocale } from '../../locales/LocaleProvider';
+
+const STEP_MINUTES = [5, 10, 20];
+
+export function EarlierStartButtons({ onPress }: { onPress: (minutes: number) => void }) {
+  const { t } = useLocale();
+  return (
+    <Section title={t('entryEditor.startedEarlier')}>
+      <ChipGroup>
+        {STEP_MINUTES.map((count) => (
+          <Button
+            key={count}
+            variant="secondary"
+            isSmall
+            label={t('entryEditor.earlierBy', { count })}
+            accessibilityLabel={t('entryEditor.earlierBySpoken', { count })}
+            onPress={() => onPress(count)}
+          />
+        ))}
+      </ChipGroup>
+    </Section>
+  );
+}

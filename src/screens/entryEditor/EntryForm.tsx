@@ -1,0 +1,99 @@
+import { useState } from 'react';
+import { Button } from '../../components/Button';
+import { CategoryPicker } from '../../components/CategoryPicker';
+import { NoteField } from '../../components/NoteField';
+import { Notice } from '../../components/Notice';
+import { PlacePicker } from '../../components/PlacePicker';
+import { Sheet } from '../../components/Sheet';
+import {
+  type DraftContext,
+  type EntryDraft,
+  followEndedEntry,
+  resolveEntryDraft,
+} from '../../domain/entryDraft';
+import { deviceTimeZone } from '../../domain/localTime';
+import { markDeleted, type TimeEntry } from '../../domain/records';
+import { isForgottenTimer } from '../../domain/timeEntry';
+import { useAppState, useAppStore } from '../../hooks/useAppState';
+import { useNow } from '../../hooks/useClock';
+import { useEditorSheet } from '../../hooks/useEditorSheet';
+import { useLocale } from '../../locales/LocaleProvider';
+import { selectLastPlace } from '../../store/selectors';
+import { EntryTimeFields } from './EntryTimeFields';
+import { OverlapNotice } from './OverlapNotice';
+
+export interface EntryFormProps {
+  entryId: string;
+  isNew: boolean;
+  initialDraft: EntryDraft;
+}
+
+export function EntryForm({ entryId, isNew, initialDraft }: EntryFormProps) {
+  const store = useAppStore();
+  const { t } = useLocale();
+  const nowMs = useNow().timestampMs;
+  const original = useAppState(() => (isNew ? undefined : store.findRecord('entries', entryId)));
+  const [editedDraft, setDraft] = useState(initialDraft);
+  const [isPlaceChosen, setIsPlaceChosen] = useState(!isNew);
+  const [isDurationValid, setIsDurationValid] = useState(true);
+  const sheet = useEditorSheet(editedDraft);
+
+  const draft = followEndedEntry(editedDraft, original);
+  const context: DraftContext = { id: entryId, original, timeZone: deviceTimeZone, nowMs };
+  const resolution = resolveEntryDraft(draft, context);
+  const entry = isDurationValid ? resolution.entry : undefined;
+  const editTitleKey =
+    original?.end === null ? 'entryEditor.runningTitle' : 'entryEditor.editTitle';
+
+  function saveEntry(): void {
+    if (entry) void sheet.submit(() => store.saveRecords({ entries: [entry] }));
+  }
+
+  function deleteEntry(storedEntry: TimeEntry): void {
+    void sheet.submitDeletion(
+      { title: t('entryEditor.deleteTitle'), message: t('entryEditor.deleteMessage') },
+      () => store.saveRecords({ entries: [markDeleted(storedEntry)] }),
+    );
+  }
+
+  function changeCategory(categoryId: string): void {
+    const place = isPlaceChosen ? draft.place : selectLastPlace(store.getState(), categoryId);
+    setDraft({ ...draft, categoryId, place });
+  }
+
+  return (
+    <Sheet
+      title={t(isNew ? 'common.addTime' : editTitleKey)}
+      action={{ label: t('common.save'), onPress: saveEntry, isDisabled: !entry }}
+    >
+      {original && isForgottenTimer(original, nowMs) && (
+        <Notice kind="warning" message={t('entryEditor.forgotten')} />
+      )}
+      <CategoryPicker categoryId={draft.categoryId} onChange={changeCategory} />
+      <EntryTimeFields
+        draft={draft}
+        context={context}
+        resolution={resolution}
+        onChange={setDraft}
+        onDurationValidityChange={setIsDurationValid}
+      />
+      {entry && <OverlapNotice entry={entry} date={draft.date} nowMs={nowMs} onSave={saveEntry} />}
+      <PlacePicker
+        place={draft.place}
+        onChange={(place) => {
+          setIsPlaceChosen(true);
+          setDraft({ ...draft, place });
+        }}
+      />
+      <NoteField text={draft.note} onChange={(note) => setDraft({ ...draft, note })} />
+      {original && (
+        <Button
+          variant="destructive"
+          icon="trash"
+          label={t('entryEditor.delete')}
+          onPress={() => deleteEntry(original)}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,128 @@
+import { useState } from 'react';
+import { DateRow, TimeRow } from '../../components/DateTimeRows';
+import { NumberRow } from '../../components/NumberRow';
+import { RowGroup } from '../../components/RowGroup';
+import { SwitchRow } from '../../components/SwitchRow';
+import { addDays, MINUTES_PER_DAY } from '../../domain/calendarDate';
+import { formatDuration } from '../../domain/duration';
+import {
+  changeDraftDuration,
+  shiftDraftStart,
+  changeDraftTimes,
+  type DraftContext,
+  type DraftResolution,
+  endDraftNow,
+  type EntryDraft,
+} from '../../domain/entryDraft';
+import { toEpochMinute } from '../../domain/localTime';
+import { parseHours } from '../../domain/numberInput';
+import { useLocale } from '../../locales/LocaleProvider';
+import { EarlierStartButtons } from './EarlierStartButtons';
+
+interface EntryTimeFieldsProps {
+  draft: EntryDraft;
+  context: DraftContext;
+  resolution: DraftResolution;
+  onChange: (draft: EntryDraft) => void;
+  onDurationValidityChange: (isValid: boolean) => void;
+}
+
+function parseEntryDuration(text: string): number | null {
+  const minutes = parseHours(text);
+  return minutes !== null && minutes > 0 && minutes <= MINUTES_PER_DAY ? minutes : null;
+}
+
+export function EntryTimeFields({ draft, context, resolution, ...props }: EntryTimeFieldsProps) {
+  const { t, formatDate } = useLocale();
+  // What the user typed as the duration. It is `null` while the duration follows the times.
+  const [durationText, setDurationText] = useState<string | null>(null);
+  const { entry, error } = resolution;
+  const hasEnd = draft.endMinuteOfDay !== null;
+  const isDurationInvalid = durationText !== null && parseEntryDuration(durationText) === null;
+  const entryMinutes = entry?.end ? toEpochMinute(entry.end) - toEpochMinute(entry.start) : null;
+  const timeError =
+    error && error !== 'unsupportedDate' && error !== 'noteTooLong'
+      ? t(`entryEditor.errors.${error}`)
+      : undefined;
+  const endDate = formatDate(addDays(draft.date, draft.endDayOffset), 'short');
+
+  function changeTimes(changedDraft: EntryDraft): void {
+    setDurationText(null);
+    props.onDurationValidityChange(true);
+    props.onChange(changedDraft);
+  }
+
+  function changeDuration(text: string): void {
+    const minutes = parseEntryDuration(text);
+    setDurationText(text);
+    props.onDurationValidityChange(minutes !== null);
+    if (minutes !== null) props.onChange(changeDraftDuration(draft, minutes, context));
+  }
+
+  return (
+    <>
+      <RowGroup>
+        <DateRow
+          title={t('common.date')}
+          value={draft.date}
+          error={error === 'unsupportedDate' ? t('common.unsupportedDate') : undefined}
+          onChange={(date) => changeTimes({ ...draft, date })}
+        />
+        <TimeRow
+          title={t('common.start')}
+          value={draft.startMinuteOfDay}
+          error={hasEnd ? undefined : timeError}
+          onChange={(startMinuteOfDay) =>
+            changeTimes(changeDraftTimes(draft, { startMinuteOfDay }))
+          }
+        />
+        {context.original?.end === null && (
+          <SwitchRow
+            title={t('entryEditor.stillRunning')}
+            value={!hasEnd}
+            onChange={(isRunning) =>
+              changeTimes(
+                isRunning ? { ...draft, endMinuteOfDay: null } : endDraftNow(draft, context),
+              )
+            }
+          />
+        )}
+        {draft.endMinuteOfDay !== null && (
+          <TimeRow
+            title={t('common.end')}
+            value={draft.endMinuteOfDay}
+            error={timeError}
+            onChange={(endMinuteOfDay) => changeTimes(changeDraftTimes(draft, { endMinuteOfDay }))}
+          />
+        )}
+        {hasEnd && (
+          <NumberRow
+            kind="hours"
+            title={t('entryEditor.duration')}
+            text={durationText ?? (entryMinutes === null ? '' : formatDuration(entryMinutes))}
+            error={isDurationInvalid ? t('entryEditor.errors.invalidDuration') : undefined}
+            onChangeText={changeDuration}
+            onBlur={isDurationInvalid ? undefined : () => setDurationText(null)}
+          />
+        )}
+        {hasEnd && (
+          <SwitchRow
+            title={t('entryEditor.endsNextDay')}
+            subtitle={
+              draft.endDayOffset > 0 ? t('entryEditor.endsOn', { date: endDate }) : undefined
+            }
+            value={draft.endDayOffset > 0}
+            onChange={(isOvernightChosen) =>
+              changeTimes({ ...draft, isOvernightChosen, endDayOffset: isOvernightChosen ? 1 : 0 })
+            }
+          />
+        )}
+      </RowGroup>
+      {!hasEnd && (
+        <EarlierStartButtons
+          onPress={(minutes) => changeTimes(shiftDraftStart(draft, -minutes, context))}
+        />
+      )}
+    </>
+  );
+}

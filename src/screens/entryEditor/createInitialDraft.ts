@@ -1,0 +1,36 @@
+import { getDayRange } from '../../domain/calendarDate';
+import type { EntryDraft } from '../../domain/entryDraft';
+import { suggestEntryTimes } from '../../domain/freeTime';
+import { type Moment, toLocalTime } from '../../domain/localTime';
+import { buildReport } from '../../domain/report';
+import type { AppState } from '../../store/appState';
+import {
+  selectActiveCategories,
+  selectCategories,
+  selectLastPlace,
+  selectReportInput,
+} from '../../store/selectors';
+
+/** Completes `values` to the draft of a new entry. Returns `null` when there is no category. */
+export function createInitialDraft(
+  state: AppState,
+  values: Partial<EntryDraft>,
+  now: Moment,
+): EntryDraft | null {
+  const firstCategory = selectActiveCategories(state)[0] ?? selectCategories(state)[0];
+  const categoryId = values.categoryId ?? firstCategory?.id;
+  if (!categoryId) return null;
+  const today = toLocalTime(now);
+  const date = values.date ?? today.date;
+  const { segments } = buildReport(selectReportInput(state, getDayRange(date), now));
+  return {
+    categoryId,
+    date,
+    ...suggestEntryTimes(segments, date === today.date ? today.minuteOfDay : null),
+    endDayOffset: 0,
+    isOvernightChosen: false,
+    place: selectLastPlace(state, categoryId),
+    note: '',
+    ...values,
+  };
+}

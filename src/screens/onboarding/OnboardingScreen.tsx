@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { BrandMark } from '../../components/BrandMark';
+import { Button } from '../../components/Button';
+import { Hero } from '../../components/Hero';
+import { Screen } from '../../components/Screen';
+import { WorkTermsForm } from '../../components/WorkTermsForm';
+import { createDefaultCategories } from '../../domain/defaults';
+import {
+  createWorkTermsDraft,
+  DEFAULT_WORK_TERMS,
+  parseWorkTermsDraft,
+} from '../../domain/workTermsDraft';
+import { useAppStore } from '../../hooks/useAppState';
+import { useTodayDate } from '../../hooks/useClock';
+import { useLocale } from '../../locales/LocaleProvider';
+import type { ScreenProps } from '../../navigation/routes';
+import { completeOnboarding } from '../../store/settingsActions';
+
+export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
+  const store = useAppStore();
+  const todayDate = useTodayDate();
+  const { t, formatNumber } = useLocale();
+  const [draft, setDraft] = useState(() => createWorkTermsDraft(DEFAULT_WORK_TERMS, formatNumber));
+  const { terms } = parseWorkTermsDraft(draft);
+
+  function startTracking(): void {
+    if (!terms) return;
+    const categories = createDefaultCategories((key) => t(`onboarding.categories.${key}`));
+    void completeOnboarding(store, { terms, categories, todayDate });
+  }
+
+  return (
+    <Screen width="form">
+      <Hero title={t('onboarding.title')} message={t('onboarding.subtitle')}>
+        <BrandMark size={72} />
+      </Hero>
+      <WorkTermsForm draft={draft} onChange={setDraft} />
+      <Button label={t('onboarding.start')} isDisabled={!terms} onPress={startTracking} />
+      <Button
+        variant="plain"
+        isSmall
+        label={t('onboarding.restore')}
+        onPress={() => navigation.navigate('Restore')}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+export function QuickAccessScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RestoreSheet() {
+  return null;
+}

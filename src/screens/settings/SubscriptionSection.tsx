@@ -1,0 +1,3 @@
+export function SubscriptionSection() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SlotEditorSheet() {
+  return null;
+}

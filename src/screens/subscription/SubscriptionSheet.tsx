@@ -1,0 +1,3 @@
+export function SubscriptionSheet() {
+  return null;
+}

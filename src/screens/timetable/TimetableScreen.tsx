@@ -1,0 +1,3 @@
+export function TimetableScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TimetableFromWeekSheet() {
+  return null;
+}

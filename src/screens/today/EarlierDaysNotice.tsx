@@ -1,0 +1,37 @@
+import { Notice } from '../../components/Notice';
+import type { CalendarDate } from '../../domain/calendarDate';
+import type { Report } from '../../domain/report';
+import { listEffectiveSchedules } from '../../domain/workSchedule';
+import { useAppState, useAppStore } from '../../hooks/useAppState';
+import { useLocale } from '../../locales/LocaleProvider';
+import { useTabNavigation } from '../../navigation/useTabNavigation';
+import { setTrackingStart } from '../../store/settingsActions';
+
+/** In the first tracked week, while the days before today have a plan but no time. */
+export function EarlierDaysNotice({ week, todayDate }: { week: Report; todayDate: CalendarDate }) {
+  const store = useAppStore();
+  const { openWeek } = useTabNavigation();
+  const { t } = useLocale();
+  const trackingStart = useAppState(
+    (state) => listEffectiveSchedules(state.workSchedules)[0]?.validFromDate,
+  );
+  const earlierDays = week.days.filter((day) => day.date < todayDate);
+  const isRelevant =
+    trackingStart === week.range.fromDate &&
+    earlierDays.some((day) => day.plan.dueMinutes > 0) &&
+    earlierDays.every((day) => day.recordedMinutes === 0);
+  if (!isRelevant) return null;
+  return (
+    <Notice
+      kind="info"
+      message={t('today.earlierDays.message')}
+      actions={[
+        { label: t('today.earlierDays.fillIn'), onPress: () => openWeek(todayDate) },
+        {
+          label: t('today.earlierDays.countFromToday'),
+          onPress: () => setTrackingStart(store, todayDate),
+        },
+      ]}
+    />
+  );
+}

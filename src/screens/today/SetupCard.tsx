@@ -1,0 +1,3 @@
+export function SetupCard() {
+  return null;
+}

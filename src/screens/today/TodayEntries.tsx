@@ -1,0 +1,31 @@
+import { EmptyState } from '../../components/EmptyState';
+import { EntryRow } from '../../components/EntryRow';
+import { RowGroup } from '../../components/RowGroup';
+import { Section } from '../../components/Section';
+import { sumMinutesByEntry } from '../../domain/countedTime';
+import type { Report } from '../../domain/report';
+import { useLocale } from '../../locales/LocaleProvider';
+
+/** `report` covers today alone. The running entry is on the timer card instead. */
+export function TodayEntries({ report, nowMs }: { report: Report; nowMs: number }) {
+  const { t } = useLocale();
+  if (report.entries.length === 0) return <EmptyState icon="clock" message={t('today.empty')} />;
+  const newestFirst = report.entries.filter((entry) => entry.end !== null).reverse();
+  if (newestFirst.length === 0) return null;
+  const minutesByEntryId = sumMinutesByEntry(report.segments);
+  return (
+    <Section title={t('today.entries')}>
+      <RowGroup>
+        {newestFirst.map((entry) => (
+          <EntryRow
+            key={entry.id}
+            entry={entry}
+            date={report.range.fromDate}
+            countedMinutes={minutesByEntryId.get(entry.id) ?? 0}
+            nowMs={nowMs}
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}

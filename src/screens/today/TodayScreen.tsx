@@ -1,0 +1,108 @@
+import { AbsenceBadges } from '../../components/AbsenceBadges';
+import { Button } from '../../components/Button';
+import { ChipGroup } from '../../components/ChoiceChip';
+import { Columns } from '../../components/Columns';
+import { DaySuggestions } from '../../components/DaySuggestions';
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { LongEntryNotice } from '../../components/LongEntryNotice';
+import { QuickStartGrid } from '../../components/QuickStartGrid';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { SyncNotice } from '../../components/SyncNotice';
+import { TimerCard } from '../../components/TimerCard';
+import { getWeekRange } from '../../domain/calendarDate';
+import { toLocalTime } from '../../domain/localTime';
+import { useAppState } from '../../hooks/useAppState';
+import { useNow } from '../../hooks/useClock';
+import { useDayReport, useReport } from '../../hooks/useReport';
+import { useServices } from '../../hooks/useServices';
+import { useTimer } from '../../hooks/useTimer';
+import { useLocale } from '../../locales/LocaleProvider';
+import type { ScreenProps } from '../../navigation/routes';
+import { useTabNavigation } from '../../navigation/useTabNavigation';
+import { selectQuickStartCategories } from '../../store/selectors';
+import { EarlierDaysNotice } from './EarlierDaysNotice';
+import { SetupCard } from './SetupCard';
+import { TodayEntries } from './TodayEntries';
+import { TodayTotals } from './TodayTotals';
+
+export function TodayScreen({ navigation }: ScreenProps<'Today'>) {
+  const { FloatingWindowButton } = useServices();
+  const { t, formatDate } = useLocale();
+  const { openWeek } = useTabNavigation();
+  const timer = useTimer();
+  const now = useNow();
+  const todayDate = toLocalTime(now).date;
+  const { report, day } = useDayReport(todayDate);
+  const week = useReport(getWeekRange(todayDate));
+  const categories = useAppState(selectQuickStartCategories);
+  const overLimitEntries = useAppState((state) => state.entries.overLimit);
+
+  // Whatever a timer tap can show or hide comes after the tiles, so that they never move.
+  const controls = (
+    <>
+      <TimerCard
+        onEdit={(entryId) => navigation.navigate('EntryEditor', { entryId })}
+        onStop={timer.stop}
+      />
+      <TodayTotals
+        day={day}
+        week={week}
+        onOpenDay={() => navigation.navigate('DayDetail', { date: todayDate })}
+        onOpenWeek={() => openWeek(todayDate)}
+      />
+      {categories.length > 0 ? (
+        <QuickStartGrid categories={categories} onToggle={timer.toggle} />
+      ) : (
+        <EmptyState
+          icon="grid"
+          title={t('today.noQuickStart.title')}
+          message={t('today.noQuickStart.message')}
+        >
+          <Button
+            isSmall
+            label={t('today.noQuickStart.action')}
+            onPress={() => navigation.navigate('Categories')}
+          />
+        </EmptyState>
+      )}
+    </>
+  );
+
+  const details = (
+    <>
+      <LongEntryNotice entries={[...overLimitEntries, ...report.entries]} />
+      <SyncNotice />
+      <DaySuggestions date={todayDate} />
+      <TodayEntries report={report} nowMs={now.timestampMs} />
+      <EarlierDaysNotice week={week} todayDate={todayDate} />
+      <SetupCard />
+    </>
+  );
+
+  return (
+    <Screen width="columns">
+      <ScreenHeader
+        title={t('common.tabs.today')}
+        eyebrow={formatDate(todayDate, 'full')}
+        actions={
+          <>
+            {FloatingWindowButton && <FloatingWindowButton />}
+            <IconButton
+              icon="add"
+              accessibilityLabel={t('common.addTime')}
+              onPress={() => navigation.navigate('EntryEditor', {})}
+            />
+          </>
+        }
+      />
+      {day.plan.absenceHalves.length > 0 && (
+        <ChipGroup>
+          <AbsenceBadges plan={day.plan} />
+        </ChipGroup>
+      )}
+      <Columns leading={controls} trailing={details} />
+    </Screen>
+  );
+}

@@ -1,0 +1,102 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { DurationText, getBalanceTone } from '../../components/DurationText';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Touchable } from '../../components/Touchable';
+import { formatBalance, formatDuration } from '../../domain/duration';
+import type { DayReport, Report } from '../../domain/report';
+import { useLayout } from '../../hooks/useLayout';
+import { useLocale } from '../../locales/LocaleProvider';
+import { spacing } from '../../theme/tokens';
+
+interface TotalCardProps {
+  title: string;
+  spokenValues: string[];
+  onPress: () => void;
+  children: ReactNode;
+}
+
+function TotalCard({ title, spokenValues, onPress, children }: TotalCardProps) {
+  const { isLargeText } = useLayout();
+  return (
+    <Touchable
+      accessibilityLabel={[title, ...spokenValues].join(', ')}
+      onPress={onPress}
+      style={!isLargeText && styles.half}
+    >
+      <Card style={styles.card}>
+        <AppText variant="footnote" tone="secondaryText">
+          {title}
+        </AppText>
+        {children}
+      </Card>
+    </Touchable>
+  );
+}
+
+interface TodayTotalsProps {
+  day: DayReport;
+  week: Report;
+  onOpenDay: () => void;
+  onOpenWeek: () => void;
+}
+
+export function TodayTotals({ day, week, onOpenDay, onOpenWeek }: TodayTotalsProps) {
+  const { t, formatSpokenBalance, formatSpokenDuration } = useLocale();
+  const { isLargeText } = useLayout();
+  const { dueMinutes } = day.plan;
+  return (
+    <View style={[styles.totals, !isLargeText && styles.sideBySide]}>
+      <TotalCard
+        title={t('common.tabs.today')}
+        spokenValues={[
+          formatSpokenDuration(day.recordedMinutes),
+          t('common.ofPlanned', { duration: formatSpokenDuration(dueMinutes) }),
+        ]}
+        onPress={onOpenDay}
+      >
+        <View style={styles.figures}>
+          <DurationText variant="title" minutes={day.recordedMinutes} />
+          <AppText variant="footnote" tone="secondaryText" isTabular>
+            {t('common.ofPlanned', { duration: formatDuration(dueMinutes) })}
+          </AppText>
+        </View>
+        <View style={styles.progress}>
+          <ProgressBar value={day.recordedMinutes} maximum={dueMinutes} height={6} />
+        </View>
+      </TotalCard>
+      <TotalCard
+        title={t('common.weekBalance')}
+        spokenValues={[
+          formatSpokenBalance(week.balanceMinutes),
+          t('common.soFar', { balance: formatSpokenBalance(week.balanceToDateMinutes) }),
+        ]}
+        onPress={onOpenWeek}
+      >
+        <DurationText
+          variant="title"
+          isBalance
+          minutes={week.balanceMinutes}
+          tone={getBalanceTone(week.balanceMinutes, true)}
+        />
+        <AppText
+          variant="footnoteStrong"
+          tone={week.balanceToDateMinutes > 0 ? 'positive' : 'secondaryText'}
+        >
+          {t('common.soFar', { balance: formatBalance(week.balanceToDateMinutes) })}
+        </AppText>
+      </TotalCard>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  totals: { gap: spacing.sm },
+  sideBySide: { flexDirection: 'row' },
+  half: { flex: 1 },
+  card: { flexGrow: 1, gap: 0, paddingVertical: spacing.md },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
+  progress: { paddingVertical: 6 },
+});

@@ -1,0 +1,91 @@
+import { StyleSheet, View } from 'react-native';
+import { AbsenceBadges, describeAbsences } from '../../components/AbsenceBadges';
+import { AppText } from '../../components/AppText';
+import { Badge } from '../../components/Badge';
+import { DayBar } from '../../components/DayBar';
+import { DurationText } from '../../components/DurationText';
+import { Touchable } from '../../components/Touchable';
+import { formatDuration } from '../../domain/duration';
+import type { DayReport } from '../../domain/report';
+import { useLayout } from '../../hooks/useLayout';
+import { useLocale } from '../../locales/LocaleProvider';
+import { useTheme } from '../../theme/ThemeProvider';
+import { radius, spacing } from '../../theme/tokens';
+
+interface DayRowProps {
+  day: DayReport;
+  isToday: boolean;
+  hasForgottenTimer: boolean;
+  scaleMinutes: number;
+  onPress: () => void;
+}
+
+function DayContent({ day, hasForgottenTimer, scaleMinutes }: DayRowProps) {
+  const { colors } = useTheme();
+  const { t } = useLocale();
+  const { plan } = day;
+  const hasBar = day.recordedMinutes > 0 || plan.dueMinutes > 0;
+  return (
+    <>
+      {hasBar && <DayBar day={day} scaleMinutes={scaleMinutes} />}
+      <AbsenceBadges plan={plan} />
+      {hasForgottenTimer && (
+        <Badge icon="warning" label={t('timer.overTwelveHours')} color={colors.warning} />
+      )}
+      {!hasBar && plan.absenceHalves.length === 0 && (
+        <AppText variant="footnote" tone="secondaryText">
+          {t(plan.isTracked ? 'week.dayOff' : 'week.noPlan')}
+        </AppText>
+      )}
+    </>
+  );
+}
+
+export function DayRow(props: DayRowProps) {
+  const { day, isToday } = props;
+  const { colors } = useTheme();
+  const { isLargeText } = useLayout();
+  const { t, formatDate, formatSpokenDuration } = useLocale();
+  const spokenParts = [
+    formatDate(day.date, 'full'),
+    formatSpokenDuration(day.recordedMinutes),
+    t('common.ofPlanned', { duration: formatSpokenDuration(day.plan.dueMinutes) }),
+    ...describeAbsences(day.plan, t, formatSpokenDuration).map(({ label }) => label),
+    ...(props.hasForgottenTimer ? [t('timer.overTwelveHours')] : []),
+  ];
+  return (
+    <Touchable
+      accessibilityLabel={spokenParts.join(', ')}
+      onPress={props.onPress}
+      style={[styles.row, isLargeText && styles.largeTextRow]}
+    >
+      <View style={styles.line}>
+        <View style={[styles.date, isToday && { backgroundColor: colors.accent }]}>
+          <AppText variant="caption" tone={isToday ? 'onSolid' : 'secondaryText'}>
+            {formatDate(day.date, 'weekdayShort')}
+          </AppText>
+          <AppText variant="calloutStrong" tone={isToday ? 'onSolid' : 'text'} isTabular>
+            {Number(day.date.slice(8))}
+          </AppText>
+        </View>
+        <View style={styles.content}>{!isLargeText && <DayContent {...props} />}</View>
+        <View style={styles.figures}>
+          <DurationText variant="calloutStrong" minutes={day.recordedMinutes} />
+          <AppText variant="footnote" tone="secondaryText" isTabular>
+            {t('common.ofPlanned', { duration: formatDuration(day.plan.dueMinutes) })}
+          </AppText>
+        </View>
+      </View>
+      {isLargeText && <DayContent {...props} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: spacing.sm, paddingLeft: spacing.md, paddingRight: spacing.lg, paddingVertical: 6 },
+  largeTextRow: { paddingVertical: spacing.md },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  date: { alignItems: 'center', minWidth: 40, padding: spacing.xs, borderRadius: radius.control },
+  content: { flex: 1, gap: spacing.sm, paddingVertical: spacing.xs },
+  figures: { alignItems: 'flex-end', minWidth: 60 },
+});

@@ -1,0 +1,28 @@
+import { DurationText } from '../../components/DurationText';
+import { Row } from '../../components/Row';
+import { RowGroup } from '../../components/RowGroup';
+import { Section } from '../../components/Section';
+import type { Report } from '../../domain/report';
+import { useCategoryLookup } from '../../hooks/useCategoryLookup';
+import { useLocale } from '../../locales/LocaleProvider';
+
+/** The key to the colors of the day bars. */
+export function WeekCategories({ week }: { week: Report }) {
+  const { t } = useLocale();
+  const getCategory = useCategoryLookup();
+  if (week.categories.length === 0) return null;
+  return (
+    <Section title={t('week.byCategory')}>
+      <RowGroup>
+        {week.categories.map(({ categoryId, recordedMinutes }) => {
+          const { name, icon, color } = getCategory(categoryId);
+          return (
+            <Row key={categoryId} title={name} icon={icon} iconColor={color}>
+              <DurationText variant="calloutStrong" minutes={recordedMinutes} />
+            </Row>
+          );
+        })}
+      </RowGroup>
+    </Section>
+  );
+}

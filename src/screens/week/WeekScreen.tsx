@@ -1,0 +1,113 @@
+import { Button } from '../../components/Button';
+import { Columns } from '../../components/Columns';
+import { getDayBarScale } from '../../components/DayBar';
+import { IconButton } from '../../components/IconButton';
+import { LongEntryNotice } from '../../components/LongEntryNotice';
+import { Row } from '../../components/Row';
+import { RowGroup } from '../../components/RowGroup';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { UntrackedTimeNotice } from '../../components/UntrackedTimeNotice';
+import { addDays, getIsoWeek, getWeekRange, isInRange } from '../../domain/calendarDate';
+import { toLocalTime } from '../../domain/localTime';
+import { isForgottenTimer } from '../../domain/timeEntry';
+import { useNow } from '../../hooks/useClock';
+import { useReport } from '../../hooks/useReport';
+import { useLocale } from '../../locales/LocaleProvider';
+import type { ScreenProps } from '../../navigation/routes';
+import { useTheme } from '../../theme/ThemeProvider';
+import { DayRow } from './DayRow';
+import { WeekCategories } from './WeekCategories';
+import { WeekSuggestions } from './WeekSuggestions';
+import { WeekSummary } from './WeekSummary';
+import { WeekSwipe } from './WeekSwipe';
+
+export function WeekScreen({ navigation, route }: ScreenProps<'Week'>) {
+  const { t, formatDateRange } = useLocale();
+  const { getHueColor } = useTheme();
+  const now = useNow();
+  const todayDate = toLocalTime(now).date;
+  const range = getWeekRange(route.params?.date ?? todayDate);
+  const week = useReport(range);
+  const scaleMinutes = getDayBarScale(week.days);
+  const { weekNumber } = getIsoWeek(range.fromDate);
+
+  function moveByWeeks(weekCount: number): void {
+    const target = getWeekRange(addDays(range.fromDate, weekCount * 7));
+    // Without a date the screen follows the clock into the next week.
+    navigation.setParams({ date: isInRange(todayDate, target) ? undefined : target.fromDate });
+  }
+
+  const overview = (
+    <>
+      <WeekSummary week={week} />
+      <LongEntryNotice entries={week.entries} />
+      <UntrackedTimeNotice report={week} />
+      <WeekSuggestions range={range} />
+      <RowGroup>
+        {week.days.map((day) => (
+          <DayRow
+            key={day.plan.weekday}
+            day={day}
+            isToday={day.date === todayDate}
+            hasForgottenTimer={day.segments.some(({ entry }) =>
+              isForgottenTimer(entry, now.timestampMs),
+            )}
+            scaleMinutes={scaleMinutes}
+            onPress={() => navigation.navigate('DayDetail', { date: day.date })}
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+
+  const details = (
+    <>
+      <RowGroup>
+        <Row
+          isEmphasized
+          icon="sun"
+          iconColor={getHueColor('amber')}
+          title={t('week.absences')}
+          onPress={() => navigation.navigate('Absences', { date: route.params?.date })}
+        />
+      </RowGroup>
+      <WeekCategories week={week} />
+    </>
+  );
+
+  return (
+    <Screen width="columns">
+      <ScreenHeader
+        title={t('common.tabs.week')}
+        eyebrow={`${t('common.weekNumber', { number: weekNumber })} · ${formatDateRange(range)}`}
+        actions={
+          <>
+            {!isInRange(todayDate, range) && (
+              <Button
+                variant="secondary"
+                isSmall
+                label={t('common.tabs.today')}
+                accessibilityLabel={t('week.thisWeek')}
+                onPress={() => navigation.setParams({ date: undefined })}
+              />
+            )}
+            <IconButton
+              icon="back"
+              accessibilityLabel={t('week.previous')}
+              onPress={() => moveByWeeks(-1)}
+            />
+            <IconButton
+              icon="forward"
+              accessibilityLabel={t('week.next')}
+              onPress={() => moveByWeeks(1)}
+            />
+          </>
+        }
+      />
+      <WeekSwipe onSwipe={moveByWeeks}>
+        <Columns leading={overview} trailing={details} />
+      </WeekSwipe>
+    </Screen>
+  );
+}

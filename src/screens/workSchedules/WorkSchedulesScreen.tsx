@@ -1,0 +1,3 @@
+export function WorkSchedulesScreen() {
+  return null;
+}

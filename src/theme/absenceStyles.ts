@@ -1,0 +1,10 @@
+import type { AbsenceType } from '../domain/records';
+import type { IconName } from './icons';
+import type { Hue } from './palette';
+
+export const ABSENCE_STYLES: Record<AbsenceType, { hue: Hue; icon: IconName }> = {
+  publicHoliday: { hue: 'violet', icon: 'flag' },
+  holiday: { hue: 'amber', icon: 'sun' },
+  sick: { hue: 'red', icon: 'medical' },
+  leave: { hue: 'teal', icon: 'airplane' },
+};

@@ -1,0 +1,25 @@
+import type { Category } from '../domain/records';
+import { type CategoryIconName, getCategoryIconName } from './icons';
+import { type ColorScheme, getCategoryColor, HUES } from './palette';
+
+export interface CategoryAppearance {
+  name: string;
+  color: string;
+  icon: CategoryIconName;
+}
+
+/** The lookup covers archived, deleted and unknown categories, so that every entry stays visible. */
+export function createCategoryLookup(
+  categories: readonly Category[],
+  scheme: ColorScheme,
+  unknownName: string,
+): (categoryId: string) => CategoryAppearance {
+  const appearancesById = new Map(
+    categories.map(({ id, name, colour, icon }) => [
+      id,
+      { name, color: getCategoryColor(colour, scheme), icon: getCategoryIconName(icon) },
+    ]),
+  );
+  const unknown: CategoryAppearance = { name: unknownName, color: HUES.slate[scheme], icon: 'tag' };
+  return (categoryId) => appearancesById.get(categoryId) ?? unknown;
+}
