@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import path from 'node:path';
 import { COLOR_SCHEMES, setColorScheme, waitForLayout } from './support/appearance';
-import { loadScenes } from './support/scenes';
+import { loadScenes, openScene } from './support/scenes';
 import { test } from './support/test';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '..', 'screenshots');
@@ -29,13 +29,7 @@ async function captureColorSchemes(page: Page, pathPrefix: string): Promise<void
 for (const scene of loadScenes()) {
   test(scene.name, async ({ page, t }, { project }) => {
     const pathPrefix = path.join(OUTPUT_DIRECTORY, project.name, scene.name);
-    await scene.steps({ page, t });
-    // Ends the hover state of the last control that the steps pressed.
-    await page.mouse.move(0, 0);
-    // A focused date or time input uses the browser's own language, not the project's.
-    await page
-      .locator('input:is([type=date], [type=time]):focus')
-      .evaluateAll((inputs) => inputs.forEach((input) => input.blur()));
+    await openScene(scene, { page, t });
     await captureColorSchemes(page, pathPrefix);
 
     const viewport = page.viewportSize();

@@ -4,10 +4,15 @@ import { createRequire } from 'node:module';
 import path from 'node:path';
 import type { Translate } from '../../src/locales/locale';
 
+interface SceneContext {
+  page: Page;
+  t: Translate;
+}
+
 /** One state of one screen. `steps` opens the app and ends when that state is visible. */
 export interface Scene {
   name: string;
-  steps(context: { page: Page; t: Translate }): Promise<void>;
+  steps(context: SceneContext): Promise<void>;
 }
 
 const SCENE_DIRECTORY = path.join(__dirname, '..', 'scenes');
@@ -23,4 +28,14 @@ export function loadScenes(): Scene[] {
       const scenes: Scene[] = loadModule(path.join(SCENE_DIRECTORY, fileName)).scenes;
       return scenes.map((scene) => ({ ...scene, name: `${feature}-${scene.name}` }));
     });
+}
+
+export async function openScene(scene: Scene, { page, t }: SceneContext): Promise<void> {
+  await scene.steps({ page, t });
+  // Ends the hover state of the last control that the steps pressed.
+  await page.mouse.move(0, 0);
+  // A focused date or time input uses the browser's own language, not the project's.
+  await page
+    .locator('input:is([type=date], [type=time]):focus')
+    .evaluateAll((inputs) => inputs.forEach((input) => input.blur()));
 }

@@ -1,0 +1,45 @@
+import type { Page } from '@playwright/test';
+import type { Translate } from '../../src/locales/locale';
+import { openApp } from '../support/openApp';
+import type { Scene } from '../support/scenes';
+
+async function openAddTime(page: Page, t: Translate, start: string, end: string): Promise<void> {
+  await openApp(page, { data: 'sample' });
+  await page.getByRole('button', { name: t('common.addTime') }).click();
+  await page.getByLabel(t('common.start'), { exact: true }).fill(start);
+  await page.getByLabel(t('common.end'), { exact: true }).fill(end);
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'add',
+    async steps({ page, t }) {
+      await openAddTime(page, t, '06:00', '07:00');
+    },
+  },
+  {
+    name: 'overlap',
+    async steps({ page, t }) {
+      await openAddTime(page, t, '11:00', '14:30');
+      await page
+        .getByRole('button', { name: t('entryEditor.saveAnyway') })
+        .first()
+        .waitFor();
+    },
+  },
+  {
+    name: 'end-before-start',
+    async steps({ page, t }) {
+      await openAddTime(page, t, '15:30', '14:00');
+      await page.getByText(t('entryEditor.errors.endNotAfterStart')).waitFor();
+    },
+  },
+  {
+    name: 'discard',
+    async steps({ page, t }) {
+      await openAddTime(page, t, '06:00', '07:00');
+      await page.getByRole('button', { name: t('common.cancel') }).click();
+      await page.getByRole('dialog', { name: t('common.discard.title') }).waitFor();
+    },
+  },
+];

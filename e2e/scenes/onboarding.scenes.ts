@@ -1,0 +1,28 @@
+import { openApp } from '../support/openApp';
+import type { Scene } from '../support/scenes';
+
+export const scenes: Scene[] = [
+  {
+    name: 'start',
+    async steps({ page }) {
+      await openApp(page, { data: 'fresh' });
+    },
+  },
+  {
+    name: 'teaching-load',
+    async steps({ page, t }) {
+      await openApp(page, { data: 'fresh' });
+      await page.getByRole('radio', { name: t('workTerms.models.teachingLoad') }).click();
+      await page.getByLabel(t('workTerms.lessons')).fill('20');
+    },
+  },
+  {
+    name: 'invalid-hours',
+    async steps({ page, t }) {
+      await openApp(page, { data: 'fresh' });
+      await page.getByLabel(t('workTerms.weeklyHours')).fill('200');
+      await page.keyboard.press('Tab');
+      await page.getByText(t('workTerms.errors.invalidHours')).waitFor();
+    },
+  },
+];

@@ -1,0 +1,58 @@
+import type { Page } from '@playwright/test';
+import type { Translate } from '../../src/locales/locale';
+import { openApp } from '../support/openApp';
+import type { Scene } from '../support/scenes';
+
+async function startMarking(page: Page, t: Translate): Promise<void> {
+  const name = t('onboarding.categories.marking');
+  await page.getByRole('button', { name: t('timer.start', { name }) }).click();
+  await page
+    .getByRole('button', { name: t('timer.stopNamed', { name }) })
+    .first()
+    .waitFor();
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'empty',
+    async steps({ page }) {
+      await openApp(page);
+    },
+  },
+  {
+    name: 'idle',
+    async steps({ page }) {
+      await openApp(page, { data: 'sample' });
+    },
+  },
+  {
+    name: 'running',
+    async steps({ page, t }) {
+      await openApp(page, { data: 'sample' });
+      await startMarking(page, t);
+      await page.clock.fastForward('47:12');
+    },
+  },
+  {
+    name: 'stopped',
+    async steps({ page, t }) {
+      await openApp(page, { data: 'sample' });
+      await startMarking(page, t);
+      await page.clock.fastForward('47:12');
+      await page
+        .getByRole('button', { name: t('timer.stop') })
+        .first()
+        .click();
+      await page.getByRole('button', { name: t('common.undo') }).waitFor();
+    },
+  },
+  {
+    name: 'forgotten-timer',
+    async steps({ page, t }) {
+      await openApp(page, { data: 'sample' });
+      await startMarking(page, t);
+      await page.clock.fastForward('13:00:00');
+      await page.getByRole('button', { name: t('timer.correct') }).waitFor();
+    },
+  },
+];

@@ -1,0 +1,53 @@
+import type { Page } from '@playwright/test';
+import type { Translate } from '../../src/locales/locale';
+import { openApp } from '../support/openApp';
+import type { Scene } from '../support/scenes';
+
+async function openWeek(page: Page, t: Translate): Promise<void> {
+  await page.getByRole('tab', { name: t('common.tabs.week') }).click();
+  await page.getByRole('button', { name: t('week.previous') }).waitFor();
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'empty',
+    async steps({ page, t }) {
+      await openApp(page);
+      await openWeek(page, t);
+    },
+  },
+  {
+    name: 'current',
+    async steps({ page, t }) {
+      await openApp(page, { data: 'sample' });
+      await openWeek(page, t);
+    },
+  },
+  {
+    name: 'holidays',
+    async steps({ page, t }) {
+      await openApp(page, { data: 'sample' });
+      await openWeek(page, t);
+      await page.getByRole('button', { name: t('week.previous') }).click();
+      await page.getByRole('button', { name: t('week.thisWeek') }).waitFor();
+    },
+  },
+  {
+    name: 'day-detail',
+    async steps({ page, t }) {
+      await openApp(page, { data: 'sample' });
+      await openWeek(page, t);
+      await page.getByRole('button', { name: /^(Tuesday|Dienstag)/ }).click();
+      await page.getByRole('heading', { name: t('week.entries') }).waitFor();
+    },
+  },
+  {
+    name: 'empty-day',
+    async steps({ page, t }) {
+      await openApp(page);
+      await openWeek(page, t);
+      await page.getByRole('button', { name: /^(Tuesday|Dienstag)/ }).click();
+      await page.getByText(t('week.emptyDay.title')).waitFor();
+    },
+  },
+];
