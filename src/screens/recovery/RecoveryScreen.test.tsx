@@ -1,0 +1,54 @@
+import { screen } from '@testing-library/react-native';
+import { press, renderApp } from '../../../test/renderApp';
+import { createSeededStore } from '../../../test/stores';
+
+const MONTH_KEY = 'afterbell/entries/2026-11';
+
+async function renderWithMonth(text) {
+  const { storage } = await createSeededStore();
+  storage.values.set(MONTH_KEY, text);
+  return renderApp({ storage });
+}
+
+it('names the month that is damaged and writes nothing', async () => {
+  const { storage } = await renderWithMonth('{"version":1,"data":[{');
+
+  expect(screen.getByText('Entries from November 2026')).toBeOnTheScreen();
+  expect(storage.writtenKeys).toEqual([]);
+});
+
+it('asks for an update when the data has a newer format', async () => {
+  await renderWithMonth('{"version":2,"data":[]}');
+
+  expect(screen.getByText('Saved by a newer version. Update Afterbell.')).toBeOnTheScreen();
+});
+
+it('exports the damaged text as it is', async () => {
+  const { services } = await renderWithMonth('{"version":1,"data":[{');
+
+  await press('Export raw data');
+
+  const [{ text }] = services.files.shareTextFile.mock.lastCall;
+  expect(JSON.parse(text)['entries/2026-11']).toBe('{"version":1,"data":[{');
+});
+
+it('opens the app when a retry can read the data', async () => {
+  const { storage } = await renderWithMonth('');
+  storage.values.set(MONTH_KEY, '{"version":1,"data":[]}');
+
+  await press('Try again');
+
+  expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
+});
+
+it('shows a failure screen when a component throws', async () => {
+  jest.spyOn(console, 'error').mockImplementation();
+  function FailingField(): never {
+    throw new Error('DateField failed to render');
+  }
+  await renderApp({ services: { DateField: FailingField } });
+
+  await press('Add time');
+
+  expect(screen.getByRole('heading', { name: 'Something went wrong' })).toBeOnTheScreen();
+});

@@ -1,0 +1,95 @@
+import { act, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { createAbsence, createEntry, createSchedule } from '../../../test/records';
+import { advanceTime, press, renderApp } from '../../../test/renderApp';
+
+async function renderWeek(options = {}) {
+  await renderApp(options);
+  await press('Week', 'tab');
+}
+
+async function swipe(translationX) {
+  await act(() =>
+    fireGestureHandler(getByGestureTestId('week-swipe'), [{ state: State.END, translationX }]),
+  );
+  await advanceTime(20);
+}
+
+it('shows the balance and the balance so far', async () => {
+  const entries = [
+    createEntry('2027-01-11 08:00', '17:20'),
+    createEntry('2027-01-12 08:00', '16:45'),
+    createEntry('2027-01-14 08:00', '15:12'),
+  ];
+  await renderWeek({ records: { entries, absences: [createAbsence('sick', '2027-01-13')] } });
+
+  expect(screen.getByText('−6:43')).toBeOnTheScreen();
+  expect(screen.getByText('+2:05 so far')).toBeOnTheScreen();
+});
+
+it('moves to the previous week with its button', async () => {
+  await renderWeek();
+
+  await press('Previous week');
+
+  expect(screen.getByText('Week 1 · 4 Jan – 10 Jan 2027')).toBeOnTheScreen();
+});
+
+it('moves to the next week on a swipe to the left', async () => {
+  await renderWeek();
+
+  await swipe(-120);
+
+  expect(screen.getByText('Week 3 · 18 Jan – 24 Jan 2027')).toBeOnTheScreen();
+});
+
+it('ignores a short drag', async () => {
+  await renderWeek();
+
+  await swipe(-20);
+
+  expect(screen.getByText('Week 2 · 11 Jan – 17 Jan 2027')).toBeOnTheScreen();
+});
+
+it('returns to this week in one tap', async () => {
+  await renderWeek();
+  await press('Previous week');
+  await press('Previous week');
+
+  await press('Back to this week');
+
+  expect(screen.getByText('Week 2 · 11 Jan – 17 Jan 2027')).toBeOnTheScreen();
+});
+
+it('marks the day of a timer that ran for over 12 hours', async () => {
+  await renderWeek({ records: { entries: [createEntry('2027-01-12 07:00', '20:00')] } });
+
+  expect(screen.getByRole('button', { name: /12 January.*Over 12 hours$/ })).toBeOnTheScreen();
+});
+
+it('counts a week before the plan once the user asks for it', async () => {
+  const workSchedules = [createSchedule({ validFromDate: '2027-01-11' })];
+  const entries = [createEntry('2027-01-05 08:00', '10:00')];
+  await renderWeek({ records: { workSchedules, entries } });
+  await press('Previous week');
+
+  await press('Count from 4 Jan 2027');
+
+  expect(screen.getByText('−38:00')).toBeOnTheScreen();
+});
+
+it('opens Add time with the times of a gap in Day detail', async () => {
+  const entries = [
+    createEntry('2027-01-12 08:00', '13:00'),
+    createEntry('2027-01-12 15:00', '16:00'),
+  ];
+  await renderWeek({ records: { entries } });
+  await press(/^Tuesday,? 12 January/);
+
+  await press('Add time for the gap 13:00–15:00');
+
+  expect(screen.getByLabelText('Date')).toHaveDisplayValue('2027-01-12');
+  expect(screen.getByLabelText('Start')).toHaveDisplayValue('13:00');
+  expect(screen.getByLabelText('End')).toHaveDisplayValue('15:00');
+});

@@ -1,0 +1,42 @@
+import { TextInput } from 'react-native';
+import { formatMinuteOfDay } from '../src/domain/duration';
+import { parseHours } from '../src/domain/numberInput';
+import type { DateFieldProps, TimeFieldProps } from '../src/services/dateTimeFields';
+import type { KeyValueStorage } from '../src/services/storage';
+
+function DateField({ accessibilityLabel, value, onChange }: DateFieldProps) {
+  return <TextInput aria-label={accessibilityLabel} value={value} onChangeText={onChange} />;
+}
+
+function TimeField({ accessibilityLabel, value, onChange }: TimeFieldProps) {
+  return (
+    <TextInput
+      aria-label={accessibilityLabel}
+      value={formatMinuteOfDay(value)}
+      onChangeText={(text) => onChange(parseHours(text)!)}
+    />
+  );
+}
+
+/** Mocks that succeed. The date and time fields take `YYYY-MM-DD` and `HH:mm` as text. */
+export function createTestServices(storage: KeyValueStorage) {
+  return {
+    storage,
+    DateField,
+    TimeField,
+    FloatingWindowButton: null,
+    dialogs: { requestConfirmation: jest.fn().mockResolvedValue(true) },
+    files: {
+      shareTextFile: jest.fn().mockResolvedValue(undefined),
+      sharePdf: jest.fn().mockResolvedValue(undefined),
+      pickTextFile: jest.fn().mockResolvedValue({ status: 'cancelled' }),
+    },
+    notifications: {
+      getPermission: jest.fn().mockResolvedValue('granted'),
+      requestPermission: jest.fn().mockResolvedValue('granted'),
+      scheduleReminder: jest.fn().mockResolvedValue(undefined),
+      cancelReminder: jest.fn().mockResolvedValue(undefined),
+      subscribeToReminderPresses: jest.fn().mockReturnValue(() => {}),
+    },
+  };
+}
