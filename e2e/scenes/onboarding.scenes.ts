@@ -20,7 +20,7 @@ export const scenes: Scene[] = [
     name: 'invalid-hours',
     async steps({ page, t }) {
       await openApp(page, { data: 'fresh' });
-      await page.getByLabel(t('workTerms.weeklyHours')).fill('200');
+      await page.getByLabel(t('workTerms.weeklyHours'), { exact: true }).fill('200');
       await page.keyboard.press('Tab');
       await page.getByText(t('workTerms.errors.invalidHours')).waitFor();
     },
