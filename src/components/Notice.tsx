@@ -27,7 +27,7 @@ export function Notice({ kind, message, actions = [] }: NoticeProps) {
   const { colors } = useTheme();
   const { isLargeText } = useLayout();
   const { tone, icon } = KINDS[kind];
-  const backgroundColor = mixColors(colors.surface, colors[tone], tintAlpha.label);
+  const backgroundColor = mixColors(colors.surface, colors[tone], tintAlpha.notice);
   useAnnouncement(kind === 'error' ? message : null);
   return (
     <View style={[styles.notice, isLargeText && styles.stacked, { backgroundColor }]}>

@@ -36,9 +36,13 @@ export function getTileLayout(
     const wordWidth = longestWordEm * textVariants[variant].fontSize;
     return { variant, tileWidth, maxTextScale: (tileWidth - 2 * TILE_PADDING) / wordWidth };
   }
+  // A user who has enlarged text never gets the smaller variant.
+  const candidates = LAYOUTS.filter(({ variant }) => fontScale <= 1 || variant === 'calloutStrong');
   const layout =
-    LAYOUTS.map(measureLayout).find(
-      ({ tileWidth, maxTextScale }) => tileWidth >= MIN_TILE_WIDTH && maxTextScale >= fontScale,
-    ) ?? measureLayout(LAYOUTS[4]);
+    candidates
+      .map(measureLayout)
+      .find(
+        ({ tileWidth, maxTextScale }) => tileWidth >= MIN_TILE_WIDTH && maxTextScale >= fontScale,
+      ) ?? measureLayout(LAYOUTS[4]);
   return { ...layout, maxTextScale: Math.max(1, Math.min(layout.maxTextScale, 2)) };
 }

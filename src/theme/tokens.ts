@@ -7,8 +7,14 @@ export const MIN_TOUCH_SIZE = 44;
 export const CARD_SHADOW = '0 2px 8px rgba(20, 20, 50, 0.05)';
 export const FLOATING_SHADOW = '0 8px 32px rgba(0, 0, 0, 0.24)';
 
-/** The alpha of a color behind an icon, behind text, and at the two ends of a card's gradient. */
-export const tintAlpha = { chip: 0.14, label: 0.1, cardStart: 0.16, cardEnd: 0.03 } as const;
+/** The alpha of a color behind an icon, a notice, text in that color, and at a card's two ends. */
+export const tintAlpha = {
+  chip: 0.14,
+  notice: 0.1,
+  label: 0.06,
+  cardStart: 0.16,
+  cardEnd: 0.03,
+} as const;
 
 export const fontFamily = {
   extraLight: 'Inter_200ExtraLight',
