@@ -1,0 +1,12 @@
+import { getIsoWeek } from '../domain/calendarDate';
+import type { GridLine, TimeLabel } from '../domain/charts/chartFrame';
+import type { Locale } from './locale';
+
+export function formatGridLabel({ hours }: GridLine): string {
+  return `${hours}h`.replace('-', '\u2212');
+}
+
+export function formatTimeLabel({ unit, date }: TimeLabel, { t, formatDate }: Locale): string {
+  if (unit === 'week') return t('reports.chart.weekLabel', { number: getIsoWeek(date).weekNumber });
+  return unit === 'month' ? formatDate(date, 'monthShort') : date.slice(0, 4);
+}
