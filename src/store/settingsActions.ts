@@ -1,6 +1,13 @@
 import { type CalendarDate, getWeekRange } from '../domain/calendarDate';
 import { DEFAULT_SETTINGS } from '../domain/defaults';
-import { type Category, markDeleted, omitDeleted, type Settings } from '../domain/records';
+import {
+  type Category,
+  markDeleted,
+  omitDeleted,
+  type Settings,
+  type WorkSchedule,
+} from '../domain/records';
+import { findCurrentSchedule, listSchedulesEndingBefore } from '../domain/scheduleHistory';
 import { listEffectiveSchedules, type WorkTerms } from '../domain/workSchedule';
 import type { AppStore } from './appStore';
 import type { Preferences } from './deviceData';
@@ -28,14 +35,36 @@ export function savePreferences(store: AppStore, changes: Partial<Preferences>):
 
 /** Makes `date` the first date with a plan. Schedules that end before it are deleted. */
 export function setTrackingStart(store: AppStore, date: CalendarDate): Promise<boolean> {
-  const { workSchedules } = store.getState();
-  const schedules = listEffectiveSchedules(workSchedules);
-  const first = schedules.filter((item) => item.validFromDate <= date).pop() ?? schedules[0];
-  if (!first) throw new Error(`setTrackingStart needs a schedule, found none for date ${date}`);
-  const endedSchedules = omitDeleted(workSchedules).filter(
-    (schedule) => schedule.id !== first.id && schedule.validFromDate <= first.validFromDate,
-  );
-  return store.saveRecords({
-    workSchedules: [...endedSchedules.map(markDeleted), { ...first, validFromDate: date }],
+  const schedules = listEffectiveSchedules(store.getState().workSchedules);
+  const first = findCurrentSchedule(schedules, date);
+  const endedDates = listSchedulesEndingBefore(schedules, date).map((item) => item.validFromDate);
+  return replaceSchedules(store, [...endedDates, first.validFromDate], {
+    ...first,
+    validFromDate: date,
   });
+}
+
+/** Saves `schedule` as the only one that starts on its date. */
+export function saveSchedule(store: AppStore, schedule: WorkSchedule): Promise<boolean> {
+  const previous = store.findRecord('workSchedules', schedule.id) ?? schedule;
+  return replaceSchedules(store, [previous.validFromDate, schedule.validFromDate], schedule);
+}
+
+export function deleteSchedule(store: AppStore, schedule: WorkSchedule): Promise<boolean> {
+  return replaceSchedules(store, [schedule.validFromDate], markDeleted(schedule));
+}
+
+/**
+ * Saves `schedule` and deletes the others that start on `dates`. A merge can leave several on one
+ * date, and an overridden one must not take effect when the newest is moved or deleted.
+ */
+function replaceSchedules(
+  store: AppStore,
+  dates: readonly CalendarDate[],
+  schedule: WorkSchedule,
+): Promise<boolean> {
+  const replacedSchedules = omitDeleted(store.getState().workSchedules).filter(
+    (item) => item.id !== schedule.id && dates.includes(item.validFromDate),
+  );
+  return store.saveRecords({ workSchedules: [...replacedSchedules.map(markDeleted), schedule] });
 }

@@ -1,1 +1,106 @@
-export const settings = {};
+export const settings = {
+  sections: {
+    plan: 'Your plan',
+    recording: 'Recording',
+    calendar: 'Calendar',
+    appearance: 'Appearance',
+    about: 'About',
+  },
+  workingTime: 'Working time',
+  perWeek: '%{duration} a week',
+  absences: 'Absences',
+  absencesHint: 'Holidays, leave and sick days',
+  annualAccount: 'Annual account',
+  annualAccountHint: 'Leave days and yearly hours',
+  categories: 'Categories',
+  timetable: 'Timetable',
+  quickAccess: 'Quick access',
+  trackingStart: {
+    title: 'Tracking start',
+    hint: 'First day with a plan',
+    deletesSchedules: {
+      one: 'Starting on %{date} deletes the working time that ends before then. Your entries stay.',
+      other:
+        'Starting on %{date} deletes the %{count} working times that end before then. Your entries stay.',
+    },
+    confirm: 'Delete and move the start',
+  },
+  schoolYear: {
+    title: 'School year starts',
+    hint: 'Same day every year',
+    leapDay: '29 February is not in every year. Choose another day.',
+  },
+  weekStart: 'Week starts',
+  weekStartHint: 'Fixed, as in calendar weeks',
+  appearances: {
+    system: 'System',
+    light: 'Light',
+    dark: 'Dark',
+  },
+  version: 'Version',
+  schedules: {
+    change: 'Change working time',
+    history: 'History',
+    historyHint: 'Each day is planned with the working time that applied then. Tap one to edit it.',
+    since: 'Since %{date}',
+    from: 'From %{date}',
+    load: '%{lessons} of %{fullLoad} lessons',
+  },
+  scheduleEditor: {
+    editTitle: 'Edit working time',
+    scope: 'When does it apply?',
+    fromDate: 'From a date',
+    fromDateHint: 'Earlier weeks keep their plan',
+    correction: 'Correct the current one',
+    correctionHint: 'Changes the plan from %{date} on',
+    validFrom: 'Applies from',
+    replaces: 'This replaces the working time that already starts on %{date}.',
+    endsBefore: 'It applies until %{date}. After that, your next working time takes over.',
+    movesTrackingStart: 'This also moves your tracking start to %{date}.',
+    dateTaken: 'Another working time starts on that day. Choose a different one.',
+    delete: 'Delete working time',
+    deleteTitle: 'Delete this working time?',
+    deleteMessage: 'The working time before it then applies to its days. Your entries stay.',
+    deleteFirstMessage: 'Your plan then starts with the next working time. Your entries stay.',
+  },
+  privacy: {
+    title: 'Privacy',
+    headline: 'Your hours are yours',
+    summary: 'Afterbell collects no data about you.',
+    device: {
+      title: 'Stored on this device',
+      text: 'Your entries, absences and settings are saved on this device. Its own system backup may include them.',
+    },
+    tracking: {
+      title: 'No account, no tracking',
+      text: 'There are no ads, analytics or crash reports. Neither we nor your school can see your hours.',
+    },
+    files: {
+      title: 'You decide what to share',
+      text: 'Exports and backups go only where you send them. They are not encrypted and can contain your notes and sick days.',
+    },
+    purchases: {
+      title: 'Purchases',
+      text: 'Your app store handles Afterbell Plus. Afterbell asks it whether your subscription is active, and never sees your payment details.',
+    },
+    reminders: {
+      title: 'Reminders',
+      text: 'Your device schedules them itself. No server is involved.',
+    },
+    deletion: {
+      title: 'Deleting your data',
+      text: 'What you delete is hidden but stays in the app’s storage and in backups. To erase everything on this device, delete the app, or its site data in a browser.',
+    },
+  },
+  licences: {
+    title: 'Licences',
+    introduction: 'Afterbell is built on the work of others. Tap an item to open its page.',
+    fontsAndData: 'Fonts and data',
+    libraries: 'Libraries',
+    holidayData: 'Public holiday data',
+    holidayCredit:
+      'From date-holidays by commenthol and contributors, based on Wikipedia articles. Afterbell uses it unchanged.',
+    holidayLicence: 'Licence of the holiday data',
+    linkFailed: 'The page could not be opened.',
+  },
+};

@@ -1,3 +1,35 @@
+import { Columns } from '../../components/Columns';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { useLocale } from '../../locales/LocaleProvider';
+import { AboutSection } from './AboutSection';
+import { AppearanceSection } from './AppearanceSection';
+import { CalendarSection } from './CalendarSection';
+import { PlanSection } from './PlanSection';
+import { RecordingSection } from './RecordingSection';
+import { SubscriptionSection } from './SubscriptionSection';
+
 export function SettingsScreen() {
-  return null;
+  const { t } = useLocale();
+  return (
+    <Screen width="columns">
+      <ScreenHeader title={t('common.tabs.settings')} />
+      <Columns
+        leading={
+          <>
+            <PlanSection />
+            <RecordingSection />
+            <CalendarSection />
+          </>
+        }
+        trailing={
+          <>
+            <AppearanceSection />
+            <SubscriptionSection />
+            <AboutSection />
+          </>
+        }
+      />
+    </Screen>
+  );
 }

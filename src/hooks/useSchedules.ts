@@ -1,0 +1,8 @@
+import type { WorkSchedule } from '../domain/records';
+import { listEffectiveSchedules } from '../domain/workSchedule';
+import { useAppState } from './useAppState';
+
+/** Returns the schedules in force, oldest first. */
+export function useSchedules(): WorkSchedule[] {
+  return useAppState((state) => listEffectiveSchedules(state.workSchedules));
+}

@@ -1,0 +1,22 @@
+import { Section } from '../../components/Section';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { useAppState, useAppStore } from '../../hooks/useAppState';
+import { useLocale } from '../../locales/LocaleProvider';
+import { APPEARANCES } from '../../store/deviceData';
+import { savePreferences } from '../../store/settingsActions';
+
+export function AppearanceSection() {
+  const store = useAppStore();
+  const { t } = useLocale();
+  const appearance = useAppState((state) => state.preferences.appearance);
+  return (
+    <Section title={t('settings.sections.appearance')}>
+      <SegmentedControl
+        accessibilityLabel={t('settings.sections.appearance')}
+        options={APPEARANCES.map((value) => ({ value, label: t(`settings.appearances.${value}`) }))}
+        value={appearance}
+        onChange={(value) => void savePreferences(store, { appearance: value })}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import { Row } from '../../components/Row';
+import { RowGroup } from '../../components/RowGroup';
+import { Section } from '../../components/Section';
+import { formatDuration } from '../../domain/duration';
+import { findCurrentSchedule } from '../../domain/scheduleHistory';
+import { getWeeklyTargetMinutes } from '../../domain/workSchedule';
+import { useTodayDate } from '../../hooks/useClock';
+import { useSchedules } from '../../hooks/useSchedules';
+import { useLocale } from '../../locales/LocaleProvider';
+import { useTheme } from '../../theme/ThemeProvider';
+
+export function PlanSection() {
+  const navigation = useNavigation();
+  const { getHueColor } = useTheme();
+  const { t, formatSpokenDuration } = useLocale();
+  const schedule = findCurrentSchedule(useSchedules(), useTodayDate());
+
+  function describeSchedule(format: (minutes: number) => string): string {
+    const duration = format(getWeeklyTargetMinutes(schedule));
+    return `${t(`workTerms.models.${schedule.model}`)} · ${t('settings.perWeek', { duration })}`;
+  }
+
+  return (
+    <Section title={t('settings.sections.plan')}>
+      <RowGroup>
+        <Row
+          icon="clock"
+          title={t('settings.workingTime')}
+          subtitle={describeSchedule(formatDuration)}
+          accessibilityLabel={`${t('settings.workingTime')}, ${describeSchedule(formatSpokenDuration)}`}
+          onPress={() => navigation.navigate('WorkSchedules')}
+        />
+        <Row
+          icon="sun"
+          iconColor={getHueColor('amber')}
+          title={t('settings.absences')}
+          subtitle={t('settings.absencesHint')}
+          onPress={() => navigation.navigate('Absences')}
+        />
+        <Row
+          icon="trend"
+          iconColor={getHueColor('green')}
+          title={t('settings.annualAccount')}
+          subtitle={t('settings.annualAccountHint')}
+          onPress={() => navigation.navigate('AnnualAccountEditor')}
+        />
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import { Row } from '../../components/Row';
+import { RowGroup } from '../../components/RowGroup';
+import { Section } from '../../components/Section';
+import { useLocale } from '../../locales/LocaleProvider';
+import { useTheme } from '../../theme/ThemeProvider';
+
+export function RecordingSection() {
+  const navigation = useNavigation();
+  const { getHueColor } = useTheme();
+  const { t } = useLocale();
+  return (
+    <Section title={t('settings.sections.recording')}>
+      <RowGroup>
+        <Row
+          icon="grid"
+          iconColor={getHueColor('violet')}
+          title={t('settings.categories')}
+          onPress={() => navigation.navigate('Categories')}
+        />
+        <Row
+          icon="calendar"
+          iconColor={getHueColor('teal')}
+          title={t('settings.timetable')}
+          onPress={() => navigation.navigate('Timetable')}
+        />
+        <Row
+          icon="bolt"
+          iconColor={getHueColor('pink')}
+          title={t('settings.quickAccess')}
+          onPress={() => navigation.navigate('QuickAccess')}
+        />
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,33 @@
+import { useState } from 'react';
+import { DateRow } from '../../components/DateTimeRows';
+import { type CalendarDate, getSchoolYearRange } from '../../domain/calendarDate';
+import { toSchoolYearStart } from '../../domain/schoolYearStart';
+import { useAppState, useAppStore } from '../../hooks/useAppState';
+import { useTodayDate } from '../../hooks/useClock';
+import { useLocale } from '../../locales/LocaleProvider';
+import { selectSettings } from '../../store/selectors';
+import { saveSettings } from '../../store/settingsActions';
+
+export function SchoolYearRow() {
+  const store = useAppStore();
+  const { t } = useLocale();
+  const { schoolYearStart } = useAppState(selectSettings);
+  const { fromDate } = getSchoolYearRange(useTodayDate(), schoolYearStart);
+  const [rejectedDate, setRejectedDate] = useState<CalendarDate | null>(null);
+
+  function changeDate(date: CalendarDate): void {
+    const newStart = toSchoolYearStart(date);
+    setRejectedDate(newStart ? null : date);
+    if (newStart) void saveSettings(store, { schoolYearStart: newStart });
+  }
+
+  return (
+    <DateRow
+      title={t('settings.schoolYear.title')}
+      subtitle={t('settings.schoolYear.hint')}
+      value={rejectedDate ?? fromDate}
+      error={rejectedDate ? t('settings.schoolYear.leapDay') : undefined}
+      onChange={changeDate}
+    />
+  );
+}
