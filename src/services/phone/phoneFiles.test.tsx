@@ -42,6 +42,26 @@ it('shares a PDF under the requested file name', async () => {
   expect(await readSharedFile()).toEqual({ fileName: 'hours.pdf', text: '%PDF' });
 });
 
+it.each([
+  ['a4', 595, 842],
+  ['letter', 612, 792],
+])(
+  'prints %s at %d by %d points, with margins and unscaled text',
+  async (paperSize, width, height) => {
+    printToFileAsync.mockResolvedValue({ uri: await createCacheFile('5f3a.pdf', '%PDF') });
+
+    await phoneFiles.sharePdf({ fileName: 'hours.pdf', html: '<p>7:05</p>', paperSize });
+
+    expect(printToFileAsync).toHaveBeenCalledWith({
+      html: '<p>7:05</p>',
+      width,
+      height,
+      margins: { top: 40, right: 40, bottom: 40, left: 40 },
+      textZoom: 100,
+    });
+  },
+);
+
 it('reads a picked file of exactly maxBytes', async () => {
   await mockPickedFile('BEGIN');
 

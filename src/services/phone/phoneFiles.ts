@@ -35,6 +35,8 @@ export const phoneFiles: Files = {
       html,
       ...PAGE_SIZE_POINTS[paperSize],
       margins: PAGE_MARGIN_POINTS,
+      // Android's WebView would otherwise apply the system's font scale and break the page layout.
+      textZoom: 100,
     });
     // expo-print chooses a random file name, which the recipient would see.
     const file = new File(Paths.cache, fileName);
