@@ -5,10 +5,14 @@ import { DATABASE_NAME, OBJECT_STORE_NAME } from '../desktop/services/browserSto
 import { DialogHost } from '../desktop/services/DialogHost';
 import { App } from '../src/App';
 import { createAppStore } from '../src/store/appStore';
+import { createFakeServices } from './fakeServices';
 import { DataSection } from './menu/DataSection';
 import { DevMenu } from './menu/DevMenu';
 
-const services = createBrowserServices();
+const services = {
+  ...createBrowserServices(),
+  ...createFakeServices(new URLSearchParams(location.search)),
+};
 const store = createAppStore({ storage: services.storage, createId: randomUUID });
 
 export default function BrowserDevApp() {

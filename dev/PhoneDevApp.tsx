@@ -3,10 +3,11 @@ import { randomUUID } from 'expo-crypto';
 import { App } from '../src/App';
 import { createPhoneServices } from '../src/services/phone/phoneServices';
 import { createAppStore } from '../src/store/appStore';
+import { createFakeServices } from './fakeServices';
 import { DataSection } from './menu/DataSection';
 import { DevMenu } from './menu/DevMenu';
 
-const services = createPhoneServices();
+const services = { ...createPhoneServices(), ...createFakeServices() };
 const store = createAppStore({ storage: services.storage, createId: randomUUID });
 
 export default function PhoneDevApp() {

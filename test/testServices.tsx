@@ -1,4 +1,5 @@
 import { TextInput } from 'react-native';
+import { createFakeBilling } from '../dev/billing.fake';
 import { formatMinuteOfDay } from '../src/domain/duration';
 import { parseHours } from '../src/domain/numberInput';
 import type { DateFieldProps, TimeFieldProps } from '../src/services/dateTimeFields';
@@ -22,6 +23,8 @@ function TimeField({ accessibilityLabel, value, onChange }: TimeFieldProps) {
 export function createTestServices(storage: KeyValueStorage) {
   return {
     storage,
+    billing: createFakeBilling(),
+    syncClient: null,
     DateField,
     TimeField,
     FloatingWindowButton: null,

@@ -1,1 +1,22 @@
-export function useEntitlementCheck(): void {}
+import { useCallback, useEffect } from 'react';
+import { MS_PER_HOUR } from '../domain/calendarDate';
+import { checkEntitlement } from '../store/entitlementActions';
+import { useAppStore } from './useAppState';
+import { useForegroundEffect } from './useForegroundEffect';
+import { useServices } from './useServices';
+
+/** A desktop window can stay in the foreground for longer than the saved state holds. */
+const RECHECK_INTERVAL_MS = 6 * MS_PER_HOUR;
+
+export function useEntitlementCheck(): void {
+  const store = useAppStore();
+  const { billing } = useServices();
+  const runCheck = useCallback(() => void checkEntitlement(store, billing), [store, billing]);
+
+  useForegroundEffect(runCheck);
+  useEffect(() => billing.subscribeToUpdates(runCheck), [billing, runCheck]);
+  useEffect(() => {
+    const intervalId = setInterval(runCheck, RECHECK_INTERVAL_MS);
+    return () => clearInterval(intervalId);
+  }, [runCheck]);
+}

@@ -1,9 +1,11 @@
 import type { ComponentType } from 'react';
+import type { Billing } from './billing';
 import type { DateFieldProps, TimeFieldProps } from './dateTimeFields';
 import type { Dialogs } from './dialogs';
 import type { Files } from './files';
 import type { Notifications } from './notifications';
 import type { KeyValueStorage } from './storage';
+import type { SyncClient } from './syncClient';
 
 /** The services that every entry point takes from its platform: a phone or a browser. */
 export interface PlatformServices {
@@ -18,4 +20,8 @@ export interface PlatformServices {
 }
 
 /** Every outside system that the app uses. An entry point creates these and passes them to `App`. */
-export type Services = PlatformServices;
+export interface Services extends PlatformServices {
+  billing: Billing;
+  /** `null` in a release without a sync server. */
+  syncClient: SyncClient | null;
+}

@@ -18,6 +18,7 @@ export const deviceDataSchemas = {
       productId: z.nullable(z.string()),
       expiresAt: z.nullable(z.number()),
       lastCheckedAt: z.number(),
+      lastFailedAt: z.optional(z.number()),
     }),
   ),
   /** The ids of the latest timer commands, so that a second delivery changes nothing. */

@@ -1,0 +1,88 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { MS_PER_DAY } from '../src/domain/calendarDate';
+import { NO_ENTITLEMENT, type StoreEntitlement } from '../src/domain/entitlement';
+import { type Product, PRODUCT_IDS } from '../src/domain/plans';
+import type { Billing, BillingResult, Storefront } from '../src/services/billing';
+
+/**
+ * - `active`, `expired`: the store answers at once, and a purchase succeeds.
+ * - `slow`: as `active`, after 15 seconds.
+ * - `unreachable`: every call rejects.
+ * - `refused`: the check rejects, and a purchase or restore is refused.
+ * - `cancelled`, `pending`: there is no subscription, and a purchase ends that way.
+ * - `noStore`: the device has no store.
+ */
+export const BILLING_OUTCOMES = [
+  'active',
+  'expired',
+  'slow',
+  'unreachable',
+  'refused',
+  'cancelled',
+  'pending',
+  'noStore',
+] as const;
+
+export type BillingOutcome = (typeof BILLING_OUTCOMES)[number];
+
+export interface FakeBilling extends Billing {
+  /** Setting it also notifies the app, as a store does when a subscription changes. */
+  outcome: StoreApi<BillingOutcome>;
+}
+
+const SLOW_DELAY_MS = 15_000;
+
+const STOREFRONT: Storefront = {
+  name: 'Test Store',
+  managementUrl: 'https://example.com/subscriptions',
+  termsUrl: 'https://example.com/terms',
+};
+
+const PRODUCTS: Product[] = [
+  { id: PRODUCT_IDS.monthly, price: 2.49, formattedPrice: '€2.49' },
+  { id: PRODUCT_IDS.yearly, price: 19.99, formattedPrice: '€19.99' },
+];
+
+export function createFakeBilling(initialOutcome: BillingOutcome = 'active'): FakeBilling {
+  const outcome = createStore(() => initialOutcome);
+  let productId = PRODUCT_IDS.yearly;
+
+  async function waitForStore(): Promise<BillingOutcome> {
+    const current = outcome.getState();
+    if (current === 'unreachable') throw new Error('The fake store has outcome "unreachable"');
+    if (current === 'slow') await new Promise((resolve) => setTimeout(resolve, SLOW_DELAY_MS));
+    return current;
+  }
+
+  function createEntitlement(current: BillingOutcome): StoreEntitlement {
+    if (current !== 'active' && current !== 'slow') return NO_ENTITLEMENT;
+    const periodDays = productId === PRODUCT_IDS.yearly ? 365 : 30;
+    return { active: true, productId, expiresAt: Date.now() + periodDays * MS_PER_DAY };
+  }
+
+  return {
+    outcome,
+    subscribeToUpdates: outcome.subscribe,
+    getStorefront: async () => (outcome.getState() === 'noStore' ? null : STOREFRONT),
+    listProducts: () => waitForStore().then(() => PRODUCTS),
+    async getEntitlement() {
+      const current = await waitForStore();
+      if (current === 'refused') throw new Error('The fake store has outcome "refused"');
+      return createEntitlement(current);
+    },
+    async purchase(purchasedProductId): Promise<BillingResult> {
+      const current = await waitForStore();
+      if (current === 'refused' || current === 'cancelled' || current === 'pending') {
+        return { status: current };
+      }
+      productId = purchasedProductId;
+      if (current === 'expired') outcome.setState('active');
+      return { status: 'completed', entitlement: createEntitlement('active') };
+    },
+    async restore(): Promise<BillingResult> {
+      const current = await waitForStore();
+      if (current === 'refused' || current === 'cancelled') return { status: current };
+      return { status: 'completed', entitlement: createEntitlement(current) };
+    },
+  };
+}

@@ -1,0 +1,61 @@
+import { Platform } from 'react-native';
+import type { NativePurchase, StoreBillingModule } from '../../../modules/store-billing';
+import { NO_ENTITLEMENT, type StoreEntitlement } from '../../domain/entitlement';
+import { findPlan, PRODUCT_IDS } from '../../domain/plans';
+import type { Billing, Storefront } from '../billing';
+
+const APP_STORE: Storefront = {
+  name: 'App Store',
+  managementUrl: 'https://apps.apple.com/account/subscriptions',
+  termsUrl: 'https://www.apple.com/legal/internet-services/itunes/dev/stdeula/',
+};
+
+const GOOGLE_PLAY: Storefront = {
+  name: 'Google Play',
+  managementUrl: 'https://play.google.com/store/account/subscriptions',
+  termsUrl: 'https://play.google.com/about/play-terms/',
+};
+
+function isPaidPlan(purchase: NativePurchase): boolean {
+  return purchase.isPurchased && findPlan(purchase.productId) !== undefined;
+}
+
+export function createPhoneBilling(nativeModule: StoreBillingModule): Billing {
+  const isAppStore = Platform.OS === 'ios';
+
+  /** Play refunds a purchase that is not acknowledged within three days. */
+  function acknowledgePurchase({ unacknowledgedToken }: NativePurchase): void {
+    if (!unacknowledgedToken) return;
+    // The purchase is paid either way, and the next check acknowledges it again.
+    nativeModule.acknowledgePurchase(unacknowledgedToken).catch(() => {});
+  }
+
+  async function getEntitlement(): Promise<StoreEntitlement> {
+    const purchases = (await nativeModule.getPurchases()).filter(isPaidPlan);
+    purchases.forEach(acknowledgePurchase);
+    const [purchase] = purchases;
+    if (!purchase) return NO_ENTITLEMENT;
+    return { active: true, productId: purchase.productId, expiresAt: purchase.expiresAt ?? null };
+  }
+
+  return {
+    getEntitlement,
+    getStorefront: async () => (isAppStore ? APP_STORE : GOOGLE_PLAY),
+    listProducts: () => nativeModule.getProducts(Object.values(PRODUCT_IDS)),
+    async purchase(productId) {
+      const status = await nativeModule.purchase(productId);
+      if (status !== 'completed') return { status };
+      const entitlement = await getEntitlement();
+      // Play closes its sheet with success also when the payment is still to be made.
+      return entitlement.active ? { status, entitlement } : { status: 'pending' };
+    },
+    async restore() {
+      const status = isAppStore ? await nativeModule.syncPurchases() : 'completed';
+      return status === 'completed' ? { status, entitlement: await getEntitlement() } : { status };
+    },
+    subscribeToUpdates(listener) {
+      const subscription = nativeModule.addListener('onPurchasesChanged', listener);
+      return () => subscription.remove();
+    },
+  };
+}

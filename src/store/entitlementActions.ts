@@ -1,0 +1,23 @@
+import { markCheckFailed } from '../domain/entitlement';
+import type { Billing } from '../services/billing';
+import { withTimeout } from '../services/withTimeout';
+import type { AppStore } from './appStore';
+
+/** Applies to calls that show no store UI. A purchase or a sign-in takes as long as the user does. */
+export const BILLING_TIMEOUT_MS = 10_000;
+
+/** Asks the store and saves its answer. After a timeout or a failure the saved state stays. */
+export async function checkEntitlement(store: AppStore, billing: Billing): Promise<void> {
+  const startedAt = Date.now();
+  const answer = await withTimeout(billing.getEntitlement(), BILLING_TIMEOUT_MS).catch(() => null);
+
+  const nowMs = Date.now();
+  const saved = store.getState().entitlement;
+  // A purchase or a later check that finished in the meantime has the newer answer.
+  if (saved && saved.lastCheckedAt > startedAt && saved.lastCheckedAt <= nowMs) return;
+  if (answer) {
+    await store.saveDeviceData('entitlement', { ...answer, lastCheckedAt: startedAt });
+  } else if (saved?.active) {
+    await store.saveDeviceData('entitlement', markCheckFailed(saved, nowMs));
+  }
+}
