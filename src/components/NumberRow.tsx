@@ -5,7 +5,7 @@ import { MIN_TOUCH_SIZE, radius, spacing } from '../theme/tokens';
 import { Row, type RowProps } from './Row';
 import { TextField } from './TextField';
 
-const FIELD_WIDTH = 88;
+const FIELD_WIDTH = 80;
 
 interface NumberRowProps extends Pick<RowProps, 'title' | 'subtitle' | 'error'> {
   /** `hours` also takes `38:30`. */

@@ -16,7 +16,7 @@ export type ContentWidth = keyof typeof MAX_WIDTHS;
 function useContentStyle(width: ContentWidth) {
   const { isWide, windowWidth } = useLayout();
   const paddingHorizontal = isWide && windowWidth >= 1000 ? spacing.xxl : spacing.lg;
-  const paddingTop = isWide ? spacing.xl : spacing.sm;
+  const paddingTop = isWide ? spacing.xl : spacing.md;
   return [styles.content, { maxWidth: MAX_WIDTHS[width], paddingHorizontal, paddingTop }];
 }
 

@@ -63,8 +63,8 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 const styles = StyleSheet.create({
   container: {
     position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
+    left: spacing.xxl,
+    right: spacing.xxl,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
@@ -78,6 +78,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
     borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.thumb,
     backgroundColor: colors.fill,
     boxShadow: FLOATING_SHADOW,
   },

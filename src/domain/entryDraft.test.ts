@@ -127,6 +127,19 @@ describe('an edit', () => {
     expect(getMinutes(entry)).toBe(120);
   });
 
+  it('edits an end that was recorded in another time zone in that zone', () => {
+    const original = createEntry('2026-11-09 10:00', '12:00', { endOffsetMinutes: 180 });
+
+    expect(getMinutes(editEnd(original, '14:30'))).toBe(150);
+  });
+
+  it('keeps the end of a long night when only the start changes', () => {
+    const original = createEntry('2027-01-11 18:00', '2027-01-12 08:00');
+    const draft = changeDraftTimes(toEntryDraft(original), { startMinuteOfDay: 19 * 60 });
+
+    expect(resolveEntryDraft(draft, createContext({ original })).entry.end).toBe(original.end);
+  });
+
   it('keeps seconds and source when only the note changes', () => {
     const original = createEntry('2027-01-11 08:00:20', '08:00:50', { id: 'entry' });
     const draft = { ...toEntryDraft(original), note: 'Register' };

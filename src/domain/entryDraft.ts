@@ -29,7 +29,7 @@ export interface EntryDraft {
   endMinuteOfDay: number | null;
   /** Days from `date` to the end's date. Only a forgotten timer has more than 1. */
   endDayOffset: number;
-  /** Whether the user switched on "Ends next day", which later time changes then leave on. */
+  /** Whether "Ends next day" was stored or switched on by hand. Time changes then leave it on. */
   isOvernightChosen: boolean;
   place: Place;
   note: string;
@@ -55,13 +55,14 @@ export function toEntryDraft(entry: TimeEntry): EntryDraft {
   const start = toLocalTime(getStartMoment(entry));
   const endMoment = getEndMoment(entry);
   const end = endMoment && toLocalTime(endMoment);
+  const endDayOffset = end ? getDayDifference(start.date, end.date) : 0;
   return {
     categoryId: entry.categoryId,
     date: start.date,
     startMinuteOfDay: start.minuteOfDay,
     endMinuteOfDay: end?.minuteOfDay ?? null,
-    endDayOffset: end ? getDayDifference(start.date, end.date) : 0,
-    isOvernightChosen: false,
+    endDayOffset,
+    isOvernightChosen: endDayOffset === 1,
     place: entry.place,
     note: entry.note,
   };
@@ -81,43 +82,45 @@ export function changeDraftTimes(
   return { ...changed, endDayOffset: endsNextDay ? 1 : 0 };
 }
 
-/** An entry recorded in another time zone is edited in that zone, so travel never moves it. */
-function getEditingTimeZone({ original, timeZone }: DraftContext): TimeZone {
-  if (!original || timeZone(original.start) === original.startOffsetMinutes) return timeZone;
-  return () => original.startOffsetMinutes;
+type Edge = 'start' | 'end';
+
+function getOriginalMoment({ original }: DraftContext, edge: Edge): Moment | null {
+  if (!original) return null;
+  return edge === 'start' ? getStartMoment(original) : getEndMoment(original);
+}
+
+/** A time recorded in another time zone is edited in that zone, so travel never moves it. */
+function getEditingTimeZone(context: DraftContext, edge: Edge): TimeZone {
+  const moment = getOriginalMoment(context, edge) ?? getOriginalMoment(context, 'start');
+  if (!moment || context.timeZone(moment.timestampMs) === moment.offsetMinutes) {
+    return context.timeZone;
+  }
+  return () => moment.offsetMinutes;
 }
 
 /** Returns the moments that `localTime` can mean. A time that was not touched keeps its instant. */
-function findDraftMoments(
-  localTime: LocalTime,
-  originalMoment: Moment | null | undefined,
-  context: DraftContext,
-): Moment[] {
+function findDraftMoments(localTime: LocalTime, edge: Edge, context: DraftContext): Moment[] {
+  const originalMoment = getOriginalMoment(context, edge);
   if (originalMoment) {
     const { date, minuteOfDay } = toLocalTime(originalMoment);
     if (date === localTime.date && minuteOfDay === localTime.minuteOfDay) return [originalMoment];
   }
-  return findMoments(localTime, getEditingTimeZone(context));
+  return findMoments(localTime, getEditingTimeZone(context, edge));
 }
 
 function findStartMoment(draft: EntryDraft, context: DraftContext): Moment | undefined {
   const localTime = { date: draft.date, minuteOfDay: draft.startMinuteOfDay };
-  const originalStart = context.original && getStartMoment(context.original);
-  return findDraftMoments(localTime, originalStart, context)[0];
+  return findDraftMoments(localTime, 'start', context)[0];
 }
 
-function toEditingLocalTime(timestampMs: number, context: DraftContext): LocalTime {
-  return toLocalTime(toMoment(timestampMs, getEditingTimeZone(context)));
-}
-
-function endDraftAt(draft: EntryDraft, endMs: number, context: DraftContext): EntryDraft {
-  const end = toEditingLocalTime(endMs, context);
+function setDraftEnd(draft: EntryDraft, endMoment: Moment): EntryDraft {
+  const end = toLocalTime(endMoment);
   const endDayOffset = getDayDifference(draft.date, end.date);
-  return { ...draft, endMinuteOfDay: end.minuteOfDay, endDayOffset, isOvernightChosen: false };
+  return { ...draft, endMinuteOfDay: end.minuteOfDay, endDayOffset };
 }
 
 export function endDraftNow(draft: EntryDraft, context: DraftContext): EntryDraft {
-  return endDraftAt(draft, context.nowMs, context);
+  return setDraftEnd(draft, toMoment(context.nowMs, getEditingTimeZone(context, 'end')));
 }
 
 /** Moves the end to `durationMinutes` of elapsed time after the start. */
@@ -128,7 +131,8 @@ export function changeDraftDuration(
 ): EntryDraft {
   const start = findStartMoment(draft, context);
   if (!start) return draft;
-  return endDraftAt(draft, start.timestampMs + durationMinutes * MS_PER_MINUTE, context);
+  const endMs = start.timestampMs + durationMinutes * MS_PER_MINUTE;
+  return setDraftEnd(draft, toMoment(endMs, getEditingTimeZone(context, 'end')));
 }
 
 /** Moves the start of a running entry by `shiftMinutes` of elapsed time. */
@@ -139,17 +143,15 @@ export function shiftDraftStart(
 ): EntryDraft {
   const start = findStartMoment(draft, context);
   if (!start) return draft;
-  const shifted = toEditingLocalTime(start.timestampMs + shiftMinutes * MS_PER_MINUTE, context);
+  const startMs = start.timestampMs + shiftMinutes * MS_PER_MINUTE;
+  const shifted = toLocalTime(toMoment(startMs, getEditingTimeZone(context, 'start')));
   return { ...draft, date: shifted.date, startMinuteOfDay: shifted.minuteOfDay };
 }
 
 /** Takes over the end of a timer that was stopped elsewhere while its editor was open. */
 export function followEndedEntry(draft: EntryDraft, entry: TimeEntry | undefined): EntryDraft {
   const endMoment = entry && getEndMoment(entry);
-  if (draft.endMinuteOfDay !== null || !endMoment) return draft;
-  const end = toLocalTime(endMoment);
-  const endDayOffset = getDayDifference(draft.date, end.date);
-  return { ...draft, endMinuteOfDay: end.minuteOfDay, endDayOffset };
+  return draft.endMinuteOfDay === null && endMoment ? setDraftEnd(draft, endMoment) : draft;
 }
 
 export type DraftResolution =
@@ -171,7 +173,7 @@ export function resolveEntryDraft(draft: EntryDraft, context: DraftContext): Dra
   } else {
     const endDate = addDays(draft.date, draft.endDayOffset);
     const localEnd = { date: endDate, minuteOfDay: draft.endMinuteOfDay };
-    const ends = findDraftMoments(localEnd, original && getEndMoment(original), context);
+    const ends = findDraftMoments(localEnd, 'end', context);
     if (ends.length === 0) return { error: 'skippedTime' };
     end = ends.find((moment) => moment.timestampMs > start.timestampMs);
     if (!end) return { error: 'endNotAfterStart' };

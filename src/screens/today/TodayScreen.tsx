@@ -75,8 +75,8 @@ export function TodayScreen({ navigation }: ScreenProps<'Today'>) {
       <LongEntryNotice entries={[...overLimitEntries, ...report.entries]} />
       <SyncNotice />
       <DaySuggestions date={todayDate} />
-      <TodayEntries report={report} nowMs={now.timestampMs} />
       <EarlierDaysNotice week={week} todayDate={todayDate} />
+      <TodayEntries report={report} nowMs={now.timestampMs} />
       <SetupCard />
     </>
   );
