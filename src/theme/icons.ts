@@ -89,6 +89,7 @@ export const ICONS = {
   timerOutline: { symbol: 'stopwatch', ionicon: 'timer-outline' },
   trash: { symbol: 'trash.fill', ionicon: 'trash' },
   trend: { symbol: 'chart.line.uptrend.xyaxis', ionicon: 'trending-up' },
+  up: { symbol: 'chevron.up', ionicon: 'chevron-up' },
   warning: { symbol: 'exclamationmark.triangle.fill', ionicon: 'warning' },
   watch: { symbol: 'applewatch', ionicon: 'watch' },
 } as const satisfies Record<string, IconGlyphs>;
