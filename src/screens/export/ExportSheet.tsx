@@ -1,3 +1,70 @@
-export function ExportSheet() {
-  return null;
+import { useState } from 'react';
+import { LockedFeatureCard } from '../../components/LockedFeatureCard';
+import { RangePicker } from '../../components/RangePicker';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { Sheet } from '../../components/Sheet';
+import { findRangePreset } from '../../domain/reportRange';
+import { useAppState } from '../../hooks/useAppState';
+import { useIsEntitled } from '../../hooks/useIsEntitled';
+import { useRangeSelection } from '../../hooks/useRangeSelection';
+import { useReport } from '../../hooks/useReport';
+import { useLocale } from '../../locales/LocaleProvider';
+import type { ScreenProps } from '../../navigation/routes';
+import { DEFAULT_PDF_OPTIONS } from '../../pdf/pdfContent';
+import { selectSettings } from '../../store/selectors';
+import { AnnualCreditNotice } from './AnnualCreditNotice';
+import { AuthorFields } from './AuthorFields';
+import { EXPORT_FORMATS, type ExportFormat } from './createExportFile';
+import { ExportAction } from './ExportAction';
+import { ExportContents } from './ExportContents';
+import { PdfOptionsFields } from './PdfOptionsFields';
+
+export function ExportSheet({ route }: ScreenProps<'Export'>) {
+  const { t } = useLocale();
+  const isEntitled = useIsEntitled();
+  const schoolYearStart = useAppState((state) => selectSettings(state).schoolYearStart);
+  const selection = useRangeSelection(route.params.range);
+  const report = useReport(selection.range);
+  const [format, setFormat] = useState<ExportFormat>(isEntitled ? 'pdf' : 'csv');
+  // Not stored: each export starts without notes and absence types.
+  const [options, setOptions] = useState(DEFAULT_PDF_OPTIONS);
+  const { range } = report;
+  const isSchoolYear = findRangePreset(range, schoolYearStart) === 'schoolYear';
+
+  return (
+    <Sheet title={t('exports.title')}>
+      <SegmentedControl
+        accessibilityLabel={t('exports.format')}
+        options={EXPORT_FORMATS.map((value) => ({ value, label: t(`exports.formats.${value}`) }))}
+        value={format}
+        onChange={setFormat}
+      />
+      {format === 'pdf' && !isEntitled ? (
+        <LockedFeatureCard
+          title={t('exports.locked.title')}
+          message={t('exports.locked.message')}
+        />
+      ) : (
+        <>
+          <RangePicker selection={selection} />
+          <ExportContents format={format} report={report} isSchoolYear={isSchoolYear} />
+          {format === 'pdf' && (
+            <>
+              <AuthorFields />
+              <PdfOptionsFields options={options} onChange={setOptions} />
+              {isSchoolYear && !options.includesAbsenceTypes && (
+                <AnnualCreditNotice range={range} />
+              )}
+            </>
+          )}
+          <ExportAction
+            format={format}
+            range={range}
+            options={options}
+            isDisabled={selection.problem !== null}
+          />
+        </>
+      )}
+    </Sheet>
+  );
 }

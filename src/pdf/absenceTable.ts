@@ -1,0 +1,60 @@
+import {
+  type AbsencePeriod,
+  countAbsentWorkdays,
+  listAbsencePeriods,
+} from '../domain/absencePeriods';
+import { formatDuration } from '../domain/duration';
+import type { DayPlan } from '../domain/plannedTime';
+import { omitDeleted } from '../domain/records';
+import { html, type HtmlValue } from './html';
+import type { PdfContent } from './pdfContent';
+import { renderPagedTable, renderSection } from './table';
+
+export function renderAbsenceTable({ report, absences, options, locale }: PdfContent): HtmlValue {
+  const { t, formatDateRange, formatNumber } = locale;
+
+  function getLabel({ absenceHalves }: DayPlan): string {
+    const isHalfDay = absenceHalves.length === 1;
+    if (!options.includesAbsenceTypes) {
+      return t(isHalfDay ? 'exports.pdf.absences.halfDay' : 'exports.pdf.absences.wholeDay');
+    }
+    const typeNames = [...new Set(absenceHalves)].map((type) => t(`common.absenceTypes.${type}`));
+    const label = typeNames.join(' / ');
+    return isHalfDay ? t('common.halfDayOf', { type: label }) : label;
+  }
+
+  function getNote({ range, plans }: AbsencePeriod): string {
+    // A note such as "Flu" gives the type away.
+    if (!options.includesNotes || !options.includesAbsenceTypes) return '';
+    return omitDeleted(absences)
+      .filter(({ startDate, endDate }) => startDate <= range.toDate && endDate >= range.fromDate)
+      .filter(({ type, note }) => note && plans.some((plan) => plan.absenceHalves.includes(type)))
+      .map(({ note }) => note)
+      .join('\n');
+  }
+
+  function listFigures(plans: readonly DayPlan[]): string[] {
+    const minutes = plans.reduce((sum, plan) => sum + plan.baseMinutes - plan.dueMinutes, 0);
+    return [formatNumber(countAbsentWorkdays(plans)), formatDuration(minutes)];
+  }
+
+  const title = t('exports.pdf.absences.title');
+  const allPlans = report.days.map(({ plan }) => plan);
+  const periods = listAbsencePeriods(allPlans, getLabel);
+  if (periods.length === 0) {
+    return renderSection(title, html`<p class="muted">${t('exports.pdf.absences.none')}</p>`);
+  }
+  return renderPagedTable(title, {
+    columns: [
+      { title: t('exports.pdf.period'), widthPercent: 33 },
+      { title: t('exports.pdf.absences.absence') },
+      { title: t('workTerms.workdays'), widthPercent: 16, isNumeric: true },
+      { title: t('exports.pdf.hours'), widthPercent: 16, isNumeric: true },
+    ],
+    rows: periods.map((period) => ({
+      cells: [formatDateRange(period.range), period.label, ...listFigures(period.plans)],
+      note: getNote(period),
+    })),
+    totalCells: [t('exports.pdf.total'), '', ...listFigures(allPlans)],
+  });
+}

@@ -1,0 +1,80 @@
+import { addPercentages } from '../domain/charts/percentages';
+import { buildPieSlices, getRingPath, PIE_HOLE_RATIO } from '../domain/charts/pieChart';
+import { formatDuration } from '../domain/duration';
+import { html, type Html } from './html';
+import type { PdfContent } from './pdfContent';
+import { renderSection, renderTable } from './table';
+
+const PIE_SIZE = 144;
+const CENTER = PIE_SIZE / 2;
+const LABEL_RADIUS = (CENTER * (1 + PIE_HOLE_RATIO)) / 2;
+/** A narrower slice has no room for its number. */
+const MIN_LABELLED_PERCENTAGE = 3;
+
+/** Slices and table rows carry the same numbers, so the chart also reads in black and white. */
+function renderPie({ report, getCategory }: PdfContent): Html {
+  let cumulativeMinutes = 0;
+  const slices = buildPieSlices(addPercentages(report.categories), PIE_SIZE).map((slice, index) => {
+    const middleMinutes = cumulativeMinutes + slice.recordedMinutes / 2;
+    cumulativeMinutes += slice.recordedMinutes;
+    const angle = (2 * Math.PI * middleMinutes) / report.recordedMinutes;
+    const x = CENTER + LABEL_RADIUS * Math.sin(angle);
+    const y = CENTER - LABEL_RADIUS * Math.cos(angle);
+    const { color } = getCategory(slice.categoryId);
+    const label = html`<text class="slice-number" x="${x}" y="${y}" dy="0.35em"
+      >${index + 1}</text
+    >`;
+    return [
+      html`<path class="slice" fill="${color}" d="${slice.path}" />`,
+      slice.percentage >= MIN_LABELLED_PERCENTAGE && label,
+    ];
+  });
+  return html`<svg
+    width="${PIE_SIZE}"
+    height="${PIE_SIZE}"
+    viewBox="0 0 ${PIE_SIZE} ${PIE_SIZE}"
+    text-anchor="middle"
+  >
+    ${slices.length > 0 ? slices : html`<path class="planned" d="${getRingPath(PIE_SIZE)}" />`}
+    <text class="pie-total" x="${CENTER}" y="${CENTER}" dy="0.35em">
+      ${formatDuration(report.recordedMinutes)}
+    </text>
+  </svg>`;
+}
+
+function renderCategoryTable({ report, getCategory, locale: { t } }: PdfContent): Html {
+  if (report.categories.length === 0) return html`<p class="muted">${t('exports.pdf.noTime')}</p>`;
+  const rows = addPercentages(report.categories).map((share, index) => {
+    const { name, color } = getCategory(share.categoryId);
+    return {
+      cells: [
+        html`<b class="category-number" style="background: ${color}">${index + 1}</b>${name}`,
+        formatDuration(share.recordedMinutes),
+        t('exports.pdf.percentage', { value: share.percentage }),
+      ],
+    };
+  });
+  return renderTable({
+    columns: [
+      { title: t('common.category') },
+      { title: t('exports.pdf.hours'), widthPercent: 18, isNumeric: true },
+      { title: t('exports.pdf.share'), widthPercent: 18, isNumeric: true },
+    ],
+    rows,
+    totalCells: [
+      t('exports.pdf.total'),
+      formatDuration(report.recordedMinutes),
+      t('exports.pdf.percentage', { value: 100 }),
+    ],
+  });
+}
+
+export function renderCategoryChart(content: PdfContent): Html {
+  return renderSection(
+    content.locale.t('exports.pdf.byCategory'),
+    html`<div class="categories">
+      ${renderPie(content)}
+      <div>${renderCategoryTable(content)}</div>
+    </div>`,
+  );
+}

@@ -1,0 +1,51 @@
+import { addPercentages } from '../domain/charts/percentages';
+import { formatDuration } from '../domain/duration';
+import { sumTimedMinutes } from '../domain/reportFigures';
+import { isOverLimit } from '../domain/timeEntry';
+import { html, type Html } from './html';
+import type { PdfContent } from './pdfContent';
+import { renderFigures } from './summary';
+import { renderSection } from './table';
+
+function renderSourceShares({ report, locale: { t } }: PdfContent): Html {
+  const timedMinutes = sumTimedMinutes(report);
+  const shares = addPercentages([
+    { label: t('exports.pdf.method.timer'), recordedMinutes: timedMinutes },
+    {
+      label: t('exports.pdf.method.manual'),
+      recordedMinutes: report.recordedMinutes - timedMinutes,
+    },
+  ]);
+  return renderFigures(
+    shares.map(({ label, percentage, recordedMinutes }) => ({
+      label,
+      value: `${t('exports.pdf.percentage', { value: percentage })} · ${formatDuration(recordedMinutes)}`,
+    })),
+  );
+}
+
+/** Says how the time was recorded and counted, and ends with the signature lines. */
+export function renderClosing(content: PdfContent): Html {
+  const { report, settings, nowMs } = content;
+  const { t, formatDateRange } = content.locale;
+  // The signatures can end up on a page of their own, which must say what is signed.
+  const statementParts = [
+    settings.teacherName.trim(),
+    formatDateRange(report.range),
+    t('exports.pdf.signatures.total', { duration: formatDuration(report.recordedMinutes) }),
+  ];
+  const overLimitCount = report.entries.filter((entry) => isOverLimit(entry, nowMs)).length;
+  return renderSection(
+    t('exports.pdf.method.title'),
+    html`${report.recordedMinutes > 0 && renderSourceShares(content)}
+      <p>
+        ${t('exports.pdf.method.rules')} ${report.isInProgress && t('exports.pdf.method.soFar')}
+        ${overLimitCount > 0 && t('exports.pdf.method.overLimit', { count: overLimitCount })}
+      </p>
+      <p class="statement">${statementParts.filter(Boolean).join(' · ')}</p>
+      <div class="signatures">
+        <p>${t('exports.pdf.signatures.teacher')}</p>
+        <p>${t('exports.pdf.signatures.management')}</p>
+      </div>`,
+  );
+}

@@ -1,0 +1,51 @@
+import { maskSickDays } from '../domain/absenceMasking';
+import { type AnnualAccount, buildAnnualAccount } from '../domain/annualAccount';
+import { type EntryRow, listEntryRows } from '../domain/entryRows';
+import type { Category, Settings } from '../domain/records';
+import { buildReport, type Report, type ReportInput } from '../domain/report';
+import { findRangePreset } from '../domain/reportRange';
+import type { Locale } from '../locales/locale';
+import { type CategoryAppearance, createCategoryLookup } from '../theme/categoryAppearance';
+
+export interface PdfOptions {
+  includesEntries: boolean;
+  includesNotes: boolean;
+  includesAbsenceTypes: boolean;
+}
+
+export const DEFAULT_PDF_OPTIONS: PdfOptions = {
+  includesEntries: false,
+  includesNotes: false,
+  includesAbsenceTypes: false,
+};
+
+export interface PdfInput extends ReportInput {
+  categories: readonly Category[];
+  settings: Settings;
+  options: PdfOptions;
+  locale: Locale;
+}
+
+/** All that the parts of the document can read. While types are hidden, it holds no sick day. */
+export interface PdfContent extends PdfInput {
+  report: Report;
+  entryRows: EntryRow[];
+  /** `null` unless the range is one whole school year. */
+  annualAccount: AnnualAccount | null;
+  getCategory: (categoryId: string) => CategoryAppearance;
+}
+
+export function buildPdfContent(input: PdfInput): PdfContent {
+  const { range, categories, settings, options, locale } = input;
+  const absences = options.includesAbsenceTypes ? input.absences : maskSickDays(input);
+  const report = buildReport({ ...input, absences });
+  const isSchoolYear = findRangePreset(range, settings.schoolYearStart) === 'schoolYear';
+  return {
+    ...input,
+    absences,
+    report,
+    entryRows: listEntryRows(report, input.nowMs),
+    annualAccount: isSchoolYear ? buildAnnualAccount({ ...input, absences, report }) : null,
+    getCategory: createCategoryLookup(categories, 'light', locale.t('common.unknownCategory')),
+  };
+}

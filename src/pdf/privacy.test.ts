@@ -1,0 +1,104 @@
+import fc from 'fast-check';
+import { createPdfInput, extractText } from '../../test/pdf';
+import { createAbsence, createEntry, createSchedule } from '../../test/records';
+import { addDays } from '../domain/calendarDate';
+import { ABSENCE_TYPES } from '../domain/records';
+import { buildReport } from '../domain/report';
+import { buildPdfHtml } from './buildPdfHtml';
+import { buildPdfContent, DEFAULT_PDF_OPTIONS } from './pdfContent';
+
+const PROPERTY_OPTIONS = { seed: 20_270_114, numRuns: 40 };
+const SCHOOL_YEAR = { fromDate: '2026-08-01', toDate: '2027-07-31' };
+const HOLIDAY = createAbsence('holiday', '2026-12-23', { endDate: '2027-01-06' });
+const ENTRY = createEntry('2027-01-11 08:00', '09:00', { note: 'Call with a parent' });
+const SICK_DAY = createAbsence('sick', '2027-01-13', { note: 'Migraine' });
+
+const absenceArbitrary = fc
+  .tuple(fc.constantFrom(...ABSENCE_TYPES), fc.nat(20), fc.nat(6), fc.boolean())
+  .map(([type, dayIndex, extraDayCount, halfDay]) => {
+    const startDate = addDays('2027-01-01', dayIndex);
+    return createAbsence(type, startDate, { endDate: addDays(startDate, extraDayCount), halfDay });
+  });
+
+function buildText(options) {
+  const input = { entries: [ENTRY], absences: [SICK_DAY] };
+  return extractText(
+    buildPdfHtml(createPdfInput({ ...input, options: { ...DEFAULT_PDF_OPTIONS, ...options } })),
+  );
+}
+
+it('takes the sick credit off planned time while types are hidden', () => {
+  expect(buildText({})).toContain('Planned 32:00 Balance −31:00');
+});
+
+it('shows the sick credit once types are included', () => {
+  expect(buildText({ includesAbsenceTypes: true })).toContain(
+    'Sick credit 8:00 Planned 40:00 Balance −31:00',
+  );
+});
+
+it('does not mention sickness while types are hidden', () => {
+  expect(buildText({ includesEntries: true, includesNotes: true })).not.toMatch(/sick|Migraine/i);
+});
+
+it('omits notes unless they are included', () => {
+  expect(buildText({ includesEntries: true, includesAbsenceTypes: true })).not.toMatch(
+    /Call with a parent|Migraine/,
+  );
+});
+
+it('prints the notes of entries and absences with every option on', () => {
+  expect(
+    buildText({ includesEntries: true, includesNotes: true, includesAbsenceTypes: true }),
+  ).toMatch(/Migraine.*Call with a parent/);
+});
+
+it('builds the same school-year document for sick days as for leave', () => {
+  const buildMarkup = (absences) =>
+    buildPdfHtml(
+      createPdfInput({
+        range: SCHOOL_YEAR,
+        now: '2027-01-14 16:00',
+        entries: [ENTRY],
+        absences: [HOLIDAY, ...absences],
+        options: { includesEntries: true, includesNotes: true, includesAbsenceTypes: false },
+      }),
+    );
+
+  fc.assert(
+    fc.property(fc.array(absenceArbitrary, { minLength: 1, maxLength: 4 }), (absences) => {
+      const retype = (type) => absences.map((absence) => ({ ...absence, type, note: type }));
+
+      expect(buildMarkup(retype('sick'))).toBe(buildMarkup(retype('leave')));
+    }),
+    PROPERTY_OPTIONS,
+  );
+});
+
+it('does not reveal a sick day within leave', () => {
+  const leave = createAbsence('leave', '2027-01-11', { endDate: '2027-01-15' });
+
+  expect(buildPdfHtml(createPdfInput({ absences: [leave, SICK_DAY] }))).toBe(
+    buildPdfHtml(createPdfInput({ absences: [leave] })),
+  );
+});
+
+it('keeps the balance of every week while types are hidden', () => {
+  const listBalances = ({ weeks }) =>
+    weeks.map((week) => [week.balanceMinutes, week.balanceToDateMinutes]);
+
+  fc.assert(
+    fc.property(fc.array(absenceArbitrary, { maxLength: 8 }), (absences) => {
+      const input = createPdfInput({
+        absences,
+        range: { fromDate: '2027-01-03', toDate: '2027-01-24' },
+        now: '2027-01-14 16:00',
+        // Its days have an odd number of minutes, so their halves differ.
+        workSchedules: [createSchedule({ targetWeeklyMinutes: 1965 })],
+      });
+
+      expect(listBalances(buildPdfContent(input).report)).toEqual(listBalances(buildReport(input)));
+    }),
+    { ...PROPERTY_OPTIONS, numRuns: 200 },
+  );
+});

@@ -1,0 +1,88 @@
+import { THEME_COLORS } from '../theme/palette';
+import type { Html } from './html';
+
+const { text, secondaryText, accent, separator, muted, surface, background } = THEME_COLORS.light;
+/** Light enough to differ from the accent in greyscale. */
+const PLANNED_COLOR = '#D2D2DA';
+const FONT_FAMILY = '-apple-system, Roboto, "Segoe UI", Helvetica, Arial, sans-serif';
+const FOOTER_STYLE = `font: 9px ${FONT_FAMILY}; color: ${secondaryText}`;
+
+/**
+ * The smallest page is Letter on iOS: 665 by 890 CSS pixels inside the margins, because WebKit
+ * prints a pixel as 0.8 points where Chromium uses 0.75. Only Chromium prints the page footer.
+ */
+const RULES = `
+@page {
+  margin: 40pt;
+  @bottom-right { content: counter(page) " / " counter(pages); ${FOOTER_STYLE} }
+}
+* { box-sizing: border-box; margin: 0; padding: 0 }
+html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none }
+body {
+  font: 11px/15px ${FONT_FAMILY};
+  font-variant-numeric: tabular-nums;
+  color: ${text};
+  overflow-wrap: anywhere;
+}
+.muted { color: ${secondaryText} }
+.first-page { break-after: page }
+
+header { display: flex; justify-content: space-between; align-items: flex-end; gap: 24px; padding-bottom: 10px; border-bottom: 2px solid ${accent} }
+header > :first-child { flex: none }
+h1 { font-size: 26px; line-height: 32px; letter-spacing: -0.4px }
+.period { font-size: 14px; line-height: 20px }
+.author { text-align: right }
+.name { font-size: 14px; line-height: 20px; font-weight: 700 }
+
+section { break-inside: avoid; margin-bottom: 20px }
+section:last-child { margin-bottom: 0 }
+h2 { margin-bottom: 6px; font-size: 13px; line-height: 18px }
+
+dl { display: flex; margin-bottom: 6px }
+dl > div { flex: 1; padding: 0 10px; border-left: 1px solid ${PLANNED_COLOR} }
+dl > :first-child { padding-left: 0; border-left: 0 }
+dt { color: ${secondaryText} }
+.value { font-size: 15px; line-height: 21px; font-weight: 700 }
+.totals { margin: 14px 0 20px; padding: 12px 16px 6px; border-radius: 8px; background: ${background} }
+.totals dl > * + div { padding-left: 16px }
+.totals .value { font-size: 24px; line-height: 30px; letter-spacing: -0.3px }
+.totals dd.muted { font-size: 9.5px }
+.totals p { margin-bottom: 6px }
+
+table { width: 100%; table-layout: fixed; border-spacing: 0; font-size: 10.5px; line-height: 15px }
+tbody, tr { break-inside: avoid }
+th { border-bottom: 1px solid ${text}; color: ${secondaryText}; font-size: 9.5px; line-height: 18px }
+th, td { padding: 0 5px; text-align: left; vertical-align: top }
+tbody:nth-of-type(even) { background: ${background} }
+tbody.total { background: none; font-weight: 700; line-height: 20px }
+.total td { border-top: 1px solid ${text} }
+.numeric { text-align: right; white-space: nowrap }
+.note { color: ${secondaryText}; font-size: 9.5px; font-style: italic; white-space: pre-line }
+
+svg { display: block; flex: none }
+text { fill: ${secondaryText} }
+.grid { stroke: ${separator}; stroke-width: 0.5 }
+.axis { stroke: ${muted} }
+.actual { fill: ${accent}; background: ${accent} }
+.planned { fill: ${PLANNED_COLOR}; background: ${PLANNED_COLOR} }
+.legend { float: right; color: ${secondaryText}; font-size: 10px; font-weight: 400 }
+.swatch { display: inline-block; width: 8px; height: 8px; margin: 0 4px 0 10px }
+
+.categories { display: flex; align-items: center; gap: 28px }
+.categories > div { flex: 1 }
+.categories table { line-height: 17px }
+.slice { stroke: ${surface}; stroke-width: 1.5 }
+.slice-number { fill: ${surface}; font-size: 9px; font-weight: 700 }
+.pie-total { fill: ${text}; font-size: 14px; font-weight: 700 }
+.category-number { display: inline-block; width: 15px; margin-right: 7px; border-radius: 3px; color: ${surface}; font-size: 8.5px; line-height: 12px; text-align: center }
+
+.statement { margin-top: 18px; font-weight: 700 }
+.signatures { display: flex; gap: 40px; margin-top: 48px }
+.signatures p { flex: 1; padding-top: 4px; border-top: 1px solid ${text}; color: ${secondaryText}; font-size: 9.5px }
+`;
+
+/** `footerText` is not escaped for HTML, so it must not hold a user's text. */
+export function renderStylesheet(footerText: string): Html {
+  const footerRule = `@bottom-left { content: ${JSON.stringify(footerText)}; ${FOOTER_STYLE} }`;
+  return { markup: `<style>${RULES}@page { ${footerRule} }</style>` };
+}

@@ -1,0 +1,25 @@
+import { useMemo } from 'react';
+import { Notice } from '../../components/Notice';
+import { getMaskedTargetIncreaseMinutes } from '../../domain/absenceMasking';
+import type { DateRange } from '../../domain/calendarDate';
+import { formatDuration } from '../../domain/duration';
+import { useAppState } from '../../hooks/useAppState';
+import { useLocale } from '../../locales/LocaleProvider';
+import { selectSettings } from '../../store/selectors';
+
+/** Says by how much hiding absence types raises the annual target. `range` is a school year. */
+export function AnnualCreditNotice({ range }: { range: DateRange }) {
+  const { t } = useLocale();
+  const { absences, workSchedules, settings } = useAppState((state) => ({
+    absences: state.absences,
+    workSchedules: state.workSchedules,
+    settings: selectSettings(state),
+  }));
+  const increaseMinutes = useMemo(
+    () => getMaskedTargetIncreaseMinutes({ absences, workSchedules, range }, settings),
+    [absences, workSchedules, range, settings],
+  );
+  if (increaseMinutes === 0) return null;
+  const duration = formatDuration(increaseMinutes);
+  return <Notice kind="warning" message={t('exports.options.annualCredit', { duration })} />;
+}

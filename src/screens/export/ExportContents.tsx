@@ -1,0 +1,77 @@
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { IconChip } from '../../components/IconChip';
+import { LongEntryNotice } from '../../components/LongEntryNotice';
+import { Notice } from '../../components/Notice';
+import { formatDuration } from '../../domain/duration';
+import { listEntryRows } from '../../domain/entryRows';
+import type { Report } from '../../domain/report';
+import { useNow } from '../../hooks/useClock';
+import { useLayout } from '../../hooks/useLayout';
+import { useLocale } from '../../locales/LocaleProvider';
+import { useTheme } from '../../theme/ThemeProvider';
+import { spacing } from '../../theme/tokens';
+import type { ExportFormat } from './createExportFile';
+
+interface ExportContentsProps {
+  format: ExportFormat;
+  report: Report;
+  isSchoolYear: boolean;
+}
+
+/** Says what the file will hold, and why its rows may show less than end minus start. */
+export function ExportContents({ format, report, isSchoolYear }: ExportContentsProps) {
+  const { colors } = useTheme();
+  const { isLargeText } = useLayout();
+  const { t, formatDateRange, formatSpokenDuration } = useLocale();
+  const nowMs = useNow().timestampMs;
+  const overlapMinutes = useMemo(
+    () => listEntryRows(report, nowMs).reduce((sum, row) => sum + row.overlapMinutes, 0),
+    [report, nowMs],
+  );
+  const count = report.entries.length;
+  const formatTotal = (duration: string) => t('exports.contents.total', { count, duration });
+  const descriptionKey = format === 'pdf' && isSchoolYear ? 'pdfSchoolYear' : format;
+
+  return (
+    <>
+      <Card tint={colors.accent}>
+        <View style={styles.heading}>
+          {!isLargeText && (
+            <IconChip icon={format === 'pdf' ? 'document' : 'grid'} color={colors.accent} />
+          )}
+          <View style={styles.texts}>
+            <AppText role="heading" variant="headline">
+              {t(`exports.contents.${format}Title`)}
+            </AppText>
+            <AppText variant="footnote" tone="secondaryText">
+              {formatDateRange(report.range)}
+            </AppText>
+          </View>
+        </View>
+        <AppText variant="callout">{t(`exports.contents.${descriptionKey}`)}</AppText>
+        <AppText
+          variant="calloutStrong"
+          accessibilityLabel={formatTotal(formatSpokenDuration(report.recordedMinutes))}
+        >
+          {formatTotal(formatDuration(report.recordedMinutes))}
+        </AppText>
+      </Card>
+      {count === 0 && <Notice kind="info" message={t('exports.contents.empty')} />}
+      <LongEntryNotice entries={report.entries} />
+      {overlapMinutes > 0 && (
+        <Notice
+          kind="info"
+          message={t('exports.contents.overlap', { duration: formatDuration(overlapMinutes) })}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  texts: { flex: 1, gap: 1 },
+});
