@@ -11,7 +11,18 @@ export default defineConfig({
       name: 'german',
       use: { deviceScaleFactor: 2, locale: 'de-DE', viewport: { width: 320, height: 640 } },
     },
+    {
+      name: 'large-text',
+      use: {
+        deviceScaleFactor: 2,
+        launchOptions: {
+          ...baseConfig.use?.launchOptions,
+          args: ['--blink-settings=defaultFontSize=32'],
+        },
+      },
+    },
     { name: 'tablet', use: { viewport: { width: 820, height: 1180 } } },
     { name: 'desktop', use: { viewport: { width: 1280, height: 800 } } },
+    { name: 'large-desktop', use: { viewport: { width: 1920, height: 1080 } } },
   ],
 });

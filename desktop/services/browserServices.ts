@@ -5,7 +5,7 @@ import { browserFiles } from './browserFiles';
 import { createBrowserNotifications } from './browserNotifications';
 import { createBrowserStorage } from './browserStorage';
 
-/** The entry point must also render `DialogHost` as a child of `App`. */
+/** `BrowserApp` renders the UI that these services need. */
 export function createBrowserServices(): PlatformServices {
   return {
     storage: createBrowserStorage(),
