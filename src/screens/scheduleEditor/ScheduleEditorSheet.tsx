@@ -1,3 +1,88 @@
-export function ScheduleEditorSheet() {
-  return null;
+import { useState } from 'react';
+import { Button } from '../../components/Button';
+import { Sheet } from '../../components/Sheet';
+import { WorkTermsForm } from '../../components/WorkTermsForm';
+import {
+  checkValidFromDate,
+  findCurrentSchedule,
+  getFirstSchedule,
+} from '../../domain/scheduleHistory';
+import { createWorkTermsDraft, parseWorkTermsDraft } from '../../domain/workTermsDraft';
+import { useAppStore } from '../../hooks/useAppState';
+import { useTodayDate } from '../../hooks/useClock';
+import { useEditorSheet } from '../../hooks/useEditorSheet';
+import { useSchedules } from '../../hooks/useSchedules';
+import { useLocale } from '../../locales/LocaleProvider';
+import type { ScreenProps } from '../../navigation/routes';
+import { deleteSchedule, saveSchedule } from '../../store/settingsActions';
+import { ChangeScopePicker } from './ChangeScopePicker';
+import { ValidFromField } from './ValidFromField';
+
+/** Without `scheduleId`, it changes the current schedule: from a date, or as a correction. */
+export function ScheduleEditorSheet({ route }: ScreenProps<'ScheduleEditor'>) {
+  const { scheduleId } = route.params;
+  const isChange = scheduleId === undefined;
+  const store = useAppStore();
+  const schedules = useSchedules();
+  const todayDate = useTodayDate();
+  const { t, formatNumber } = useLocale();
+  const [original] = useState(
+    () =>
+      schedules.find(({ id }) => id === scheduleId) ?? findCurrentSchedule(schedules, todayDate),
+  );
+  const [newId] = useState(store.createId);
+  const [termsDraft, setTermsDraft] = useState(() => createWorkTermsDraft(original, formatNumber));
+  const [isCorrection, setIsCorrection] = useState(false);
+  const [pickedDate, setPickedDate] = useState(
+    isChange && todayDate > original.validFromDate ? todayDate : original.validFromDate,
+  );
+  const sheet = useEditorSheet({ termsDraft, pickedDate });
+
+  const target = isCorrection
+    ? original
+    : { ...original, id: isChange ? newId : original.id, validFromDate: pickedDate };
+  const dateCheck = checkValidFromDate(schedules, target);
+  const { terms } = parseWorkTermsDraft(termsDraft);
+  const schedule = terms && !dateCheck.error ? { ...target, ...terms } : null;
+
+  function submitSchedule(): void {
+    if (schedule) void sheet.submit(() => saveSchedule(store, schedule));
+  }
+
+  function submitDeletion(): void {
+    const isFirst = getFirstSchedule(schedules).id === original.id;
+    const message = t(
+      `settings.scheduleEditor.${isFirst ? 'deleteFirstMessage' : 'deleteMessage'}`,
+    );
+    void sheet.submitDeletion({ title: t('settings.scheduleEditor.deleteTitle'), message }, () =>
+      deleteSchedule(store, original),
+    );
+  }
+
+  return (
+    <Sheet
+      title={t(isChange ? 'settings.schedules.change' : 'settings.scheduleEditor.editTitle')}
+      action={{ label: t('common.save'), onPress: submitSchedule, isDisabled: !schedule }}
+    >
+      {isChange && (
+        <ChangeScopePicker
+          currentFromDate={original.validFromDate}
+          isCorrection={isCorrection}
+          onChange={setIsCorrection}
+        />
+      )}
+      {!isCorrection && (
+        <ValidFromField date={pickedDate} check={dateCheck} onChange={setPickedDate} />
+      )}
+      <WorkTermsForm draft={termsDraft} onChange={setTermsDraft} />
+      {!isChange && schedules.length > 1 && (
+        <Button
+          variant="destructive"
+          icon="trash"
+          label={t('settings.scheduleEditor.delete')}
+          onPress={submitDeletion}
+        />
+      )}
+    </Sheet>
+  );
 }

@@ -1,3 +1,79 @@
-export function WorkSchedulesScreen() {
-  return null;
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { DurationText } from '../../components/DurationText';
+import { Row } from '../../components/Row';
+import { RowGroup } from '../../components/RowGroup';
+import { Screen } from '../../components/Screen';
+import { BackHeader } from '../../components/ScreenHeader';
+import { Section } from '../../components/Section';
+import { Stat } from '../../components/Stat';
+import { WORK_MODEL_STYLES } from '../../components/WorkModelPicker';
+import type { WorkSchedule } from '../../domain/records';
+import { findCurrentSchedule, findValidToDate } from '../../domain/scheduleHistory';
+import { getWeeklyTargetMinutes } from '../../domain/workSchedule';
+import { useTodayDate } from '../../hooks/useClock';
+import { useSchedules } from '../../hooks/useSchedules';
+import { useLocale } from '../../locales/LocaleProvider';
+import type { ScreenProps } from '../../navigation/routes';
+import { useTheme } from '../../theme/ThemeProvider';
+import { describeModel, describeValidity, describeWorkdays } from './describeSchedule';
+
+export function WorkSchedulesScreen({ navigation }: ScreenProps<'WorkSchedules'>) {
+  const schedules = useSchedules();
+  const todayDate = useTodayDate();
+  const { colors, getHueColor } = useTheme();
+  const locale = useLocale();
+  const { t } = locale;
+  const current = findCurrentSchedule(schedules, todayDate);
+
+  function renderScheduleRow(schedule: WorkSchedule) {
+    const { icon, hue } = WORK_MODEL_STYLES[schedule.model];
+    const fromDate = schedule.validFromDate;
+    const toDate = findValidToDate(schedules, fromDate);
+    const title = describeValidity({ fromDate, toDate }, todayDate, locale);
+    const subtitle = describeModel(schedule, locale);
+    const minutes = getWeeklyTargetMinutes(schedule);
+    const spokenTarget = t('settings.perWeek', { duration: locale.formatSpokenDuration(minutes) });
+    return (
+      <Row
+        key={schedule.id}
+        isEmphasized
+        icon={icon}
+        iconColor={getHueColor(hue)}
+        title={title}
+        subtitle={subtitle}
+        accessibilityLabel={`${title}, ${subtitle}, ${spokenTarget}`}
+        onPress={() => navigation.navigate('ScheduleEditor', { scheduleId: schedule.id })}
+      >
+        <DurationText minutes={minutes} variant="calloutStrong" />
+      </Row>
+    );
+  }
+
+  return (
+    <Screen header={<BackHeader title={t('settings.workingTime')} />}>
+      <Card tint={colors.accent}>
+        <Stat
+          label={t('workTerms.weeklyHours')}
+          minutes={getWeeklyTargetMinutes(current)}
+          variant="display"
+        />
+        <View>
+          <AppText variant="calloutStrong">{describeModel(current, locale)}</AppText>
+          <AppText variant="callout" tone="secondaryText">
+            {describeWorkdays(current, locale)}
+          </AppText>
+        </View>
+        <Button
+          label={t('settings.schedules.change')}
+          onPress={() => navigation.navigate('ScheduleEditor', {})}
+        />
+      </Card>
+      <Section title={t('settings.schedules.history')} footer={t('settings.schedules.historyHint')}>
+        <RowGroup>{[...schedules].reverse().map(renderScheduleRow)}</RowGroup>
+      </Section>
+    </Screen>
+  );
 }
