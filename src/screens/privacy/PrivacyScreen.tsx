@@ -1,3 +1,41 @@
+import { Hero } from '../../components/Hero';
+import { IconChip } from '../../components/IconChip';
+import { Row } from '../../components/Row';
+import { RowGroup } from '../../components/RowGroup';
+import { Screen } from '../../components/Screen';
+import { BackHeader } from '../../components/ScreenHeader';
+import { useLocale } from '../../locales/LocaleProvider';
+import { useTheme } from '../../theme/ThemeProvider';
+
+const TOPICS = [
+  { key: 'device', icon: 'smartphone', hue: 'blue' },
+  { key: 'tracking', icon: 'lock', hue: 'violet' },
+  { key: 'files', icon: 'document', hue: 'teal' },
+  { key: 'purchases', icon: 'card', hue: 'pink' },
+  { key: 'reminders', icon: 'bell', hue: 'amber' },
+  { key: 'deletion', icon: 'trash', hue: 'slate' },
+] as const;
+
 export function PrivacyScreen() {
-  return null;
+  const { t } = useLocale();
+  const { getHueColor } = useTheme();
+  return (
+    <Screen header={<BackHeader title={t('settings.privacy.title')} />}>
+      <Hero title={t('settings.privacy.headline')} message={t('settings.privacy.summary')}>
+        <IconChip icon="shield" color={getHueColor('green')} size={72} />
+      </Hero>
+      <RowGroup>
+        {TOPICS.map(({ key, icon, hue }) => (
+          <Row
+            key={key}
+            isEmphasized
+            icon={icon}
+            iconColor={getHueColor(hue)}
+            title={t(`settings.privacy.${key}.title`)}
+            subtitle={t(`settings.privacy.${key}.text`)}
+          />
+        ))}
+      </RowGroup>
+    </Screen>
+  );
 }
