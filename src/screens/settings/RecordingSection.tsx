@@ -4,6 +4,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
+import { ReminderRow } from './ReminderRow';
 
 export function RecordingSection() {
   const navigation = useNavigation();
@@ -30,6 +31,7 @@ export function RecordingSection() {
           title={t('settings.quickAccess')}
           onPress={() => navigation.navigate('QuickAccess')}
         />
+        <ReminderRow />
       </RowGroup>
     </Section>
   );

@@ -1,7 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { DateRow } from '../../components/DateTimeRows';
-import { Notice } from '../../components/Notice';
 import { type CalendarDate, isInRange, SUPPORTED_DATES } from '../../domain/calendarDate';
 import { getFirstSchedule, listSchedulesEndingBefore } from '../../domain/scheduleHistory';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -9,7 +7,7 @@ import { useAppStore } from '../../hooks/useAppState';
 import { useSchedules } from '../../hooks/useSchedules';
 import { useLocale } from '../../locales/LocaleProvider';
 import { setTrackingStart } from '../../store/settingsActions';
-import { spacing } from '../../theme/tokens';
+import { RowNotice } from './RowNotice';
 
 /** Asks inline, because a date field reports each intermediate date and a dialog would interrupt. */
 export function TrackingStartRow() {
@@ -49,21 +47,15 @@ export function TrackingStartRow() {
         onChange={changeDate}
       />
       {question && (
-        <View style={styles.question}>
-          <Notice
-            kind="warning"
-            message={question}
-            actions={[
-              { label: t('settings.trackingStart.confirm'), onPress: () => saveDate(date) },
-              { label: t('common.cancel'), onPress: () => setUnsavedDate(null) },
-            ]}
-          />
-        </View>
+        <RowNotice
+          kind="warning"
+          message={question}
+          actions={[
+            { label: t('settings.trackingStart.confirm'), onPress: () => saveDate(date) },
+            { label: t('common.cancel'), onPress: () => setUnsavedDate(null) },
+          ]}
+        />
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  question: { paddingHorizontal: spacing.sm, paddingBottom: spacing.sm },
-});

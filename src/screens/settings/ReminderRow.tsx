@@ -1,0 +1,41 @@
+import { openSettings } from 'expo-linking';
+import { Platform } from 'react-native';
+import { SwitchRow } from '../../components/SwitchRow';
+import { useAppState, useAppStore } from '../../hooks/useAppState';
+import { useNotificationPermission } from '../../hooks/useNotificationPermission';
+import { useLocale } from '../../locales/LocaleProvider';
+import { savePreferences } from '../../store/settingsActions';
+import { useTheme } from '../../theme/ThemeProvider';
+import { RowNotice } from './RowNotice';
+
+export function ReminderRow() {
+  const store = useAppStore();
+  const { t } = useLocale();
+  const { getHueColor } = useTheme();
+  const { permission, requestPermission } = useNotificationPermission();
+  const isEnabled = useAppState((state) => state.preferences.remindersEnabled);
+  // A web page cannot open the browser's settings.
+  const actions =
+    Platform.OS === 'web' ? [] : [{ label: t('reminders.openSettings'), onPress: openSettings }];
+
+  async function setEnabled(remindersEnabled: boolean): Promise<void> {
+    if (remindersEnabled && permission !== 'granted') await requestPermission();
+    await savePreferences(store, { remindersEnabled });
+  }
+
+  return (
+    <>
+      <SwitchRow
+        icon="bell"
+        iconColor={getHueColor('red')}
+        title={t('reminders.title')}
+        subtitle={t('reminders.hint')}
+        value={isEnabled}
+        onChange={setEnabled}
+      />
+      {isEnabled && permission === 'denied' && (
+        <RowNotice kind="info" message={t('reminders.blocked')} actions={actions} />
+      )}
+    </>
+  );
+}

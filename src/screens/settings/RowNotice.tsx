@@ -1,0 +1,17 @@
+import type { ComponentProps } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Notice } from '../../components/Notice';
+import { spacing } from '../../theme/tokens';
+
+/** A notice under a row, inside its `RowGroup`. */
+export function RowNotice(props: ComponentProps<typeof Notice>) {
+  return (
+    <View style={styles.inset}>
+      <Notice {...props} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  inset: { paddingHorizontal: spacing.sm, paddingBottom: spacing.sm },
+});
