@@ -1,3 +1,41 @@
+import { Button } from '../../components/Button';
+import { Hero } from '../../components/Hero';
+import { IconChip } from '../../components/IconChip';
+import { Notice } from '../../components/Notice';
+import { Sheet } from '../../components/Sheet';
+import { MAX_BACKUP_MEGABYTES } from '../../domain/backup';
+import type { Translate } from '../../locales/locale';
+import { useLocale } from '../../locales/LocaleProvider';
+import { useTheme } from '../../theme/ThemeProvider';
+import { RestorePreview } from './RestorePreview';
+import { type PickFailure, useBackupPicker } from './useBackupPicker';
+
+function describeFailure(failure: PickFailure, t: Translate): string {
+  const cause =
+    failure.cause === 'invalidRecords'
+      ? t('backup.failures.invalidRecords', { part: t(`backup.recordTypes.${failure.recordType}`) })
+      : t(`backup.failures.${failure.cause}`, { megabytes: MAX_BACKUP_MEGABYTES });
+  return `${cause} ${t('backup.unchanged')}`;
+}
+
 export function RestoreSheet() {
-  return null;
+  const { t } = useLocale();
+  const { colors } = useTheme();
+  const { result, isReading, pickBackup } = useBackupPicker();
+  if (result && 'backup' in result) {
+    return <RestorePreview backup={result.backup} onPickAnother={pickBackup} />;
+  }
+  return (
+    <Sheet title={t('backup.restore')}>
+      <Hero title={t('backup.introduction.title')} message={t('backup.introduction.message')}>
+        <IconChip icon="download" color={colors.accent} size={72} />
+      </Hero>
+      {result && <Notice kind="error" message={describeFailure(result.failure, t)} />}
+      <Button
+        label={t(result ? 'backup.chooseAnotherFile' : 'backup.chooseFile')}
+        isBusy={isReading}
+        onPress={pickBackup}
+      />
+    </Sheet>
+  );
 }

@@ -4,6 +4,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { useLocale } from '../../locales/LocaleProvider';
 import { AboutSection } from './AboutSection';
 import { AppearanceSection } from './AppearanceSection';
+import { BackupSection } from './BackupSection';
 import { CalendarSection } from './CalendarSection';
 import { PlanSection } from './PlanSection';
 import { RecordingSection } from './RecordingSection';
@@ -25,6 +26,7 @@ export function SettingsScreen() {
         trailing={
           <>
             <AppearanceSection />
+            <BackupSection />
             <SubscriptionSection />
             <AboutSection />
           </>

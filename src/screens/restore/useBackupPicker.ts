@@ -1,0 +1,42 @@
+import { useState } from 'react';
+import {
+  type Backup,
+  type BackupFailure,
+  MAX_BACKUP_BYTES,
+  parseBackup,
+} from '../../domain/backup';
+import { useServices } from '../../hooks/useServices';
+import type { Files } from '../../services/files';
+
+export type PickFailure = BackupFailure | { cause: 'tooLarge' | 'readFailed' };
+type PickResult = { backup: Backup } | { failure: PickFailure };
+
+interface BackupPicker {
+  /** `null` until a file is picked. */
+  result: PickResult | null;
+  isReading: boolean;
+  pickBackup: () => Promise<void>;
+}
+
+/** Resolves to `null` when the user cancels. */
+async function readBackupFile(files: Files): Promise<PickResult | null> {
+  const file = await files.pickTextFile({ maxBytes: MAX_BACKUP_BYTES }).catch(() => null);
+  if (!file) return { failure: { cause: 'readFailed' } };
+  if (file.status === 'tooLarge') return { failure: { cause: 'tooLarge' } };
+  return file.status === 'picked' ? parseBackup(file.text) : null;
+}
+
+export function useBackupPicker(): BackupPicker {
+  const { files } = useServices();
+  const [result, setResult] = useState<PickResult | null>(null);
+  const [isReading, setIsReading] = useState(false);
+
+  async function pickBackup(): Promise<void> {
+    setResult(null);
+    setIsReading(true);
+    setResult(await readBackupFile(files));
+    setIsReading(false);
+  }
+
+  return { result, isReading, pickBackup };
+}

@@ -1,0 +1,27 @@
+import { useMemo, useState } from 'react';
+import type { Backup } from '../../domain/backup';
+import { compareBackup } from '../../domain/backupComparison';
+import { countRestoreEffects, planRestore, type RestoreOptions } from '../../domain/restorePlan';
+import { useAppStore } from '../../hooks/useAppState';
+import { selectAllRecords } from '../../store/selectors';
+
+/**
+ * Compares once, so the preview does not change while the restore is written. A record that
+ * changes in the meantime is safe, because the store's merge keeps the newer version.
+ */
+export function useRestorePlan(backup: Backup) {
+  const store = useAppStore();
+  const [nowMs] = useState(Date.now);
+  const [comparison] = useState(() =>
+    compareBackup(backup.records, selectAllRecords(store.getState()), nowMs),
+  );
+  const [options, setOptions] = useState<RestoreOptions>({
+    recoversDeleted: false,
+    replacesOnboardingSchedule: comparison.isFreshInstall,
+  });
+  const plan = useMemo(() => {
+    const { changes, runningEntry } = planRestore(comparison, options, nowMs);
+    return { changes, runningEntry, effectCounts: countRestoreEffects(changes, comparison.device) };
+  }, [comparison, options, nowMs]);
+  return { ...plan, comparison, options, setOptions, nowMs };
+}
