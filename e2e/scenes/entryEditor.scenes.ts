@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { Translate } from '../../src/locales/locale';
+import { createEntry } from '../../test/records';
 import { openApp } from '../support/openApp';
 import type { Scene } from '../support/scenes';
 
@@ -40,6 +41,14 @@ export const scenes: Scene[] = [
       await openAddTime(page, t, '06:00', '07:00');
       await page.getByRole('button', { name: t('common.cancel') }).click();
       await page.getByRole('dialog', { name: t('common.discard.title') }).waitFor();
+    },
+  },
+  {
+    name: 'forgotten-timer',
+    async steps({ page, t }) {
+      await openApp(page, { records: { entries: [createEntry('2027-01-14 04:00', null)] } });
+      await page.getByRole('button', { name: t('timer.correct') }).click();
+      await page.getByText(t('entryEditor.startedEarlier')).waitFor();
     },
   },
 ];

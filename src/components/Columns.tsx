@@ -18,6 +18,6 @@ export function Columns({ leading, trailing }: { leading: ReactNode; trailing: R
 
 const styles = StyleSheet.create({
   stack: { gap: spacing.md },
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.lg },
+  row: { flexDirection: 'row', gap: spacing.lg },
   column: { flex: 1 },
 });

@@ -38,7 +38,7 @@ export function isTimeEntry(value: unknown): value is TimeEntry {
   return (
     typeof entry.id === 'string' &&
     typeof entry.categoryId === 'string' &&
-    typeof entry.updatedAt === 'number' &&
+    Number.isFinite(entry.updatedAt) &&
     typeof entry.deleted === 'boolean' &&
     typeof note === 'string' &&
     note.length <= MAX_NOTE_LENGTH &&

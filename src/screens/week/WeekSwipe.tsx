@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { Platform } from 'react-native';
+import { GestureDetector, PointerType, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -7,6 +8,15 @@ const MIN_SWIPE_DISTANCE = 60;
 const MIN_SWIPE_VELOCITY = 600;
 /** The share of the finger's travel that the content follows. */
 const FOLLOW_RATIO = 0.4;
+
+/** A browser ends a mouse drag with a click, which would open the day under the pointer. */
+function suppressNextClick(): void {
+  if (Platform.OS !== 'web') return;
+  window.addEventListener('click', (event) => event.stopPropagation(), {
+    capture: true,
+    once: true,
+  });
+}
 
 interface WeekSwipeProps {
   /** `weekCount` is 1 for the next week and -1 for the previous one. */
@@ -20,6 +30,9 @@ export function WeekSwipe({ onSwipe, children }: WeekSwipeProps) {
     testID: 'week-swipe',
     activeOffsetX: [-16, 16],
     failOffsetY: [-16, 16],
+    onActivate: ({ pointerType }) => {
+      if (pointerType === PointerType.MOUSE) scheduleOnRN(suppressNextClick);
+    },
     onUpdate: ({ translationX }) => {
       offset.set(translationX * FOLLOW_RATIO);
     },
