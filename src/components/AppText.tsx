@@ -1,8 +1,9 @@
 import { Text, type TextProps } from 'react-native';
 import type { ThemeColors } from '../theme/palette';
 import { useTheme } from '../theme/ThemeProvider';
-import type { TextVariant } from '../theme/tokens';
+import { type TextVariant, textVariants } from '../theme/tokens';
 import { useTextStyle } from '../theme/useTextStyle';
+import { estimateLongestWordWidth } from '../theme/wordWidth';
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -21,8 +22,14 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps) {
-  const { colors } = useTheme();
-  const textStyle = useTextStyle(variant, maxFontSizeMultiplier ?? undefined);
+  const { colors, maxWordWidth } = useTheme();
+  let maxScale = maxFontSizeMultiplier ?? textVariants[variant].maxScale;
+  // Enlarged text stops growing where its longest word would have to break.
+  if (maxWordWidth !== null && typeof textProps.children === 'string') {
+    const fittingScale = maxWordWidth / estimateLongestWordWidth(textProps.children, variant);
+    maxScale = Math.max(1, Math.min(maxScale, fittingScale));
+  }
+  const textStyle = useTextStyle(variant, maxScale);
   return (
     <Text
       maxFontSizeMultiplier={textStyle.maxFontSizeMultiplier}

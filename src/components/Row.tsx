@@ -4,11 +4,14 @@ import { useLayout } from '../hooks/useLayout';
 import type { IconName } from '../theme/icons';
 import { useTheme } from '../theme/ThemeProvider';
 import { spacing } from '../theme/tokens';
+import { estimateLongestWordWidth } from '../theme/wordWidth';
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';
 import { Icon } from './Icon';
 import { IconChip } from './IconChip';
 import { Touchable, type TouchableProps } from './Touchable';
+
+const MIN_TEXTS_WIDTH = 110;
 
 export interface RowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'disabled'> {
   title: string;
@@ -35,14 +38,19 @@ export interface RowProps extends Pick<TouchableProps, 'role' | 'aria-checked' |
 
 export function Row({ title, subtitle, value, icon, onPress, children, ...props }: RowProps) {
   const { colors } = useTheme();
-  const { isLargeText } = useLayout();
+  const { isLargeText, fontScale } = useLayout();
   const { trailingIcon = onPress ? 'forward' : null } = props;
+  // With less room than this beside it, the trailing content wraps under the texts.
+  const flexBasis = Math.max(
+    MIN_TEXTS_WIDTH,
+    estimateLongestWordWidth(title, 'calloutStrong') * fontScale,
+  );
 
   const content = (
     <>
       {icon && !isLargeText && <IconChip icon={icon} color={props.iconColor ?? colors.accent} />}
       <View style={isLargeText ? styles.stackedBody : styles.body}>
-        <View style={!isLargeText && styles.texts}>
+        <View style={!isLargeText && [styles.texts, { flexBasis }]}>
           <AppText variant={props.isEmphasized ? 'calloutStrong' : 'callout'}>{title}</AppText>
           {subtitle && (
             <AppText variant="footnote" tone="secondaryText">
@@ -112,7 +120,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
   },
   stackedBody: { flex: 1, alignItems: 'flex-start', gap: spacing.xs, paddingVertical: spacing.xs },
-  // The basis is the least width at which the texts share a line with the trailing content.
-  texts: { flexGrow: 1, flexBasis: 110, gap: 1, paddingVertical: spacing.xs },
+  texts: { flexGrow: 1, flexShrink: 1, gap: 1, paddingVertical: spacing.xs },
   error: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });

@@ -1,10 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { ISO_WEEKDAYS } from '../domain/calendarDate';
+import { useLayout } from '../hooks/useLayout';
 import { useLocale } from '../locales/LocaleProvider';
 import { useTheme } from '../theme/ThemeProvider';
-import { radius, spacing } from '../theme/tokens';
+import { radius } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
+
+/** Seven targets of 44 pt fit on one line from this window width. */
+const MIN_SINGLE_LINE_WIDTH = 360;
 
 interface WeekdayPickerProps {
   accessibilityLabel: string;
@@ -17,6 +21,8 @@ interface WeekdayPickerProps {
 export function WeekdayPicker({ selectedWeekdays, role, ...props }: WeekdayPickerProps) {
   const { colors } = useTheme();
   const { formatWeekday } = useLocale();
+  const { windowWidth, isLargeText } = useLayout();
+  const isSingleLine = windowWidth >= MIN_SINGLE_LINE_WIDTH && !isLargeText;
   return (
     <View
       role={role === 'radio' ? 'radiogroup' : 'group'}
@@ -32,7 +38,11 @@ export function WeekdayPicker({ selectedWeekdays, role, ...props }: WeekdayPicke
             accessibilityLabel={formatWeekday(weekday, 'weekday')}
             aria-checked={isSelected}
             onPress={() => props.onPress(weekday)}
-            style={[styles.day, { backgroundColor: isSelected ? colors.accent : colors.surface }]}
+            style={[
+              styles.day,
+              isSingleLine ? styles.seventh : styles.quarter,
+              { backgroundColor: isSelected ? colors.accent : colors.surface },
+            ]}
           >
             <AppText variant="footnoteStrong" tone={isSelected ? 'onSolid' : 'secondaryText'}>
               {formatWeekday(weekday, 'weekdayShort')}
@@ -45,13 +55,12 @@ export function WeekdayPicker({ selectedWeekdays, role, ...props }: WeekdayPicke
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: 3 },
   day: {
-    flexGrow: 1,
-    maxWidth: 88,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 6,
     borderRadius: radius.field,
   },
+  seventh: { flex: 1 },
+  quarter: { width: '24%' },
 });

@@ -1,10 +1,9 @@
-import { spacing, textVariants } from '../theme/tokens';
+import { spacing } from '../theme/tokens';
+import { estimateLongestWordWidth } from '../theme/wordWidth';
 
 export const TILE_GAP = spacing.sm;
 export const TILE_PADDING = 10;
 
-/** The mean width of a letter of Inter SemiBold, as a share of the font size. */
-const LETTER_WIDTH_EM = 0.52;
 const MIN_TILE_WIDTH = 96;
 
 /** In order of preference. */
@@ -29,11 +28,9 @@ export function getTileLayout(
   gridWidth: number,
   fontScale: number,
 ): TileLayout {
-  const words = names.flatMap((name) => name.split(/[\s-]+/));
-  const longestWordEm = Math.max(...words.map((word) => word.length)) * LETTER_WIDTH_EM;
   function measureLayout({ columnCount, variant }: (typeof LAYOUTS)[number]): TileLayout {
     const tileWidth = Math.floor((gridWidth - TILE_GAP * (columnCount - 1)) / columnCount);
-    const wordWidth = longestWordEm * textVariants[variant].fontSize;
+    const wordWidth = estimateLongestWordWidth(names.join(' '), variant);
     return { variant, tileWidth, maxTextScale: (tileWidth - 2 * TILE_PADDING) / wordWidth };
   }
   // A user who has enlarged text never gets the smaller variant.

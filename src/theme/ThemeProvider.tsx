@@ -1,26 +1,32 @@
 import { createContext, type ReactNode, use, useMemo } from 'react';
-import { useColorScheme } from 'react-native';
+import { useColorScheme, useWindowDimensions } from 'react-native';
 import type { Appearance } from '../store/deviceData';
 import { type ColorScheme, type Hue, HUES, THEME_COLORS, type ThemeColors } from './palette';
+
+/** The window's width less this is the text width of a card that has a trailing icon. */
+const CARD_MARGINS = 100;
 
 export interface Theme {
   scheme: ColorScheme;
   colors: ThemeColors;
   /** Enlarges text on a platform that does not do so itself. It is 1 on phones. */
   textScale: number;
+  /** The width that an enlarged word may reach. It is `null` while text is not enlarged. */
+  maxWordWidth: number | null;
   getHueColor: (hue: Hue) => string;
 }
 
-function createTheme(scheme: ColorScheme, textScale: number): Theme {
+function createTheme(scheme: ColorScheme, textScale: number, maxWordWidth: number | null): Theme {
   return {
     scheme,
     colors: THEME_COLORS[scheme],
     textScale,
+    maxWordWidth,
     getHueColor: (hue) => HUES[hue][scheme],
   };
 }
 
-const ThemeContext = createContext(createTheme('light', 1));
+const ThemeContext = createContext(createTheme('light', 1, null));
 
 interface ThemeProviderProps {
   appearance: Appearance;
@@ -31,7 +37,12 @@ interface ThemeProviderProps {
 export function ThemeProvider({ appearance, textScale, children }: ThemeProviderProps) {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = appearance === 'system' ? systemScheme : appearance;
-  const theme = useMemo(() => createTheme(scheme, textScale), [scheme, textScale]);
+  const { width, fontScale } = useWindowDimensions();
+  const maxWordWidth = fontScale * textScale > 1 ? width - CARD_MARGINS : null;
+  const theme = useMemo(
+    () => createTheme(scheme, textScale, maxWordWidth),
+    [scheme, textScale, maxWordWidth],
+  );
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
 
