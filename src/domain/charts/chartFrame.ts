@@ -1,4 +1,4 @@
-import { type CalendarDate, type DateRange, getDayDifference } from '../calendarDate';
+import { type CalendarDate, type DateRange, getDayDifference, getWeekRange } from '../calendarDate';
 
 export interface Rectangle {
   x: number;
@@ -61,12 +61,16 @@ function listGridHours(minuteValues: readonly number[]): number[] {
 }
 
 function getLabelUnit(columns: readonly DateRange[]): TimeLabel['unit'] {
-  const dayCount = columns.reduce(
-    (count, { fromDate, toDate }) => count + getDayDifference(fromDate, toDate) + 1,
-    0,
-  );
+  const [first, last] = [columns[0], columns[columns.length - 1]];
+  const dayCount = first && last ? getDayDifference(first.fromDate, last.toDate) + 1 : 0;
   if (dayCount <= MAX_DAYS_WITH_WEEK_LABELS) return 'week';
   return dayCount <= MAX_DAYS_WITH_MONTH_LABELS ? 'month' : 'year';
+}
+
+/** Returns the first date of the week, month or year that contains `date`. */
+function getUnitStart(unit: TimeLabel['unit'], date: CalendarDate): CalendarDate {
+  if (unit === 'week') return getWeekRange(date).fromDate;
+  return unit === 'month' ? `${date.slice(0, 7)}-01` : `${date.slice(0, 4)}-01-01`;
 }
 
 /** Labels the columns in which a week, month or year starts, thinned evenly until they fit. */
@@ -77,18 +81,16 @@ function listTimeLabels(
 ): TimeLabel[] {
   const unit = getLabelUnit(columns);
   const columnWidth = plot.width / columns.length;
-  const labels = columns.flatMap(({ fromDate, toDate }, index) => {
-    const startDate = {
-      week: fromDate,
-      month: `${toDate.slice(0, 7)}-01`,
-      year: `${toDate.slice(0, 4)}-01-01`,
-    }[unit];
-    const x = plot.x + (index + 0.5) * columnWidth;
-    return startDate >= fromDate ? [{ unit, date: startDate, x, y: height - fontSize * 0.3 }] : [];
-  });
   const labelWidth = fontSize * TIME_LABEL_WIDTH;
+  const labels = columns.flatMap(({ fromDate, toDate }, index) => {
+    const date = getUnitStart(unit, toDate);
+    // A clipped first week has no column with its Monday, but is as wide as the other weeks.
+    const isClippedWeek = unit === 'week' && index === 0 && columnWidth >= labelWidth;
+    const x = plot.x + (index + 0.5) * columnWidth;
+    return date >= fromDate || isClippedWeek ? { unit, date, x, y: height - fontSize * 0.3 } : [];
+  });
   const stride = Math.ceil((labels.length * labelWidth) / plot.width);
-  const maxX = plot.x + plot.width - labelWidth * 0.35;
+  const maxX = plot.x + plot.width - labelWidth * 0.4;
   return labels.filter((label, index) => index % stride === 0 && label.x <= maxX);
 }
 

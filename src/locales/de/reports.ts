@@ -30,5 +30,52 @@ export const reports: typeof english = {
     actual: 'Ist',
     weekLabel: 'KW%{number}',
     averaged: 'Jeder Balken zeigt den Wochenschnitt aus %{count} Wochen.',
+    description: 'Balkendiagramm der Stunden pro Woche. Insgesamt %{actual} Ist, %{planned} Soll.',
+    values: '%{actual} von %{planned}',
+    averageValues: '%{actual} von %{planned} pro Woche',
+    previousBar: 'Vorheriger Balken',
+    nextBar: 'Nächster Balken',
+  },
+  export: 'Exportieren',
+  balanceToDate: 'Saldo bisher',
+  periodBalance: 'Ganzer Zeitraum',
+  percentage: '%{percentage}\u00a0%',
+  categories: {
+    title: 'Nach Kategorie',
+    description: 'Kreisdiagramm: %{duration} nach Kategorie',
+    empty:
+      'In diesem Zeitraum ist nichts erfasst. Starte unter „Heute“ einen Timer oder wähle einen anderen Zeitraum.',
+  },
+  table: {
+    title: 'Wochen im Detail',
+    credit: 'mit %{duration} Krank-Gutschrift',
+    untracked: '%{duration} vor Beginn deines Solls',
+  },
+  locked: {
+    title: 'Erweiterte Berichte',
+    message:
+      'Sieh den Verlauf deines Saldos, deine Stunden nach Ort, deine Arbeit am Abend, am Wochenende und in den Ferien sowie lange Tage und kurze Nächte.',
+  },
+  runningBalance: {
+    title: 'Saldoverlauf',
+    description:
+      'Liniendiagramm des Saldos. Tiefster Stand %{lowest}, höchster %{highest}, letzter %{last}.',
+  },
+  byPlace: 'Nach Ort',
+  offHours: {
+    title: 'Abende, Wochenenden und Ferien',
+    eveningMinutes: 'Abends ab %{time}',
+    weekendMinutes: 'Wochenenden',
+    holidayMinutes: 'Ferien',
+    footnote:
+      'Zu den Ferien zählen auch Feiertage und Urlaub. Eine Stunde kann in mehreren Zeilen zählen.',
+  },
+  longHours: {
+    title: 'Lange Tage und kurze Nächte',
+    days: 'Tage über %{hours} Stunden',
+    weeks: 'Wochen über %{hours} Stunden',
+    rests: 'Nächte mit unter %{hours} Stunden Ruhe',
+    showMore: 'Mehr anzeigen',
+    footnote: 'Gezählt wird die in diesem Zeitraum erfasste Zeit.',
   },
 };

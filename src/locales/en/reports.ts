@@ -28,5 +28,50 @@ export const reports = {
     actual: 'Actual',
     weekLabel: 'W%{number}',
     averaged: 'Each bar shows the weekly average of %{count} weeks.',
+    description: 'Bar chart of hours per week. In total %{actual} actual, %{planned} planned.',
+    values: '%{actual} of %{planned}',
+    averageValues: '%{actual} of %{planned} a week',
+    previousBar: 'Previous bar',
+    nextBar: 'Next bar',
+  },
+  export: 'Export',
+  balanceToDate: 'Balance so far',
+  periodBalance: 'Whole period',
+  percentage: '%{percentage}%',
+  categories: {
+    title: 'By category',
+    description: 'Pie chart of %{duration} by category',
+    empty: 'No time recorded in this period. Start a timer on Today, or choose another period.',
+  },
+  table: {
+    title: 'Weekly details',
+    credit: 'includes %{duration} sick credit',
+    untracked: '%{duration} before your plan starts',
+  },
+  locked: {
+    title: 'Advanced reports',
+    message:
+      'See your running balance, your hours by place, your work in evenings, at weekends and in holidays, and your long days and short nights.',
+  },
+  runningBalance: {
+    title: 'Running balance',
+    description: 'Line chart of the balance. Lowest %{lowest}, highest %{highest}, last %{last}.',
+  },
+  byPlace: 'By place',
+  offHours: {
+    title: 'Evenings, weekends and holidays',
+    eveningMinutes: 'Evenings from %{time}',
+    weekendMinutes: 'Weekends',
+    holidayMinutes: 'Holidays',
+    footnote:
+      'Holidays include public holidays and leave. An hour can count in more than one line.',
+  },
+  longHours: {
+    title: 'Long days and short nights',
+    days: 'Days over %{hours} hours',
+    weeks: 'Weeks over %{hours} hours',
+    rests: 'Nights with under %{hours} hours’ rest',
+    showMore: 'Show more',
+    footnote: 'Counted from the time recorded in this period.',
   },
 };

@@ -1,3 +1,92 @@
+import { useState } from 'react';
+import { NumberRow } from '../../components/NumberRow';
+import { RowGroup } from '../../components/RowGroup';
+import { Section } from '../../components/Section';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { Sheet } from '../../components/Sheet';
+import {
+  createAnnualTermsDraft,
+  MAX_ANNUAL_HOURS,
+  MAX_LEAVE_DAYS,
+  parseAnnualTermsDraft,
+  TARGET_SOURCES,
+} from '../../domain/annualTermsDraft';
+import { useAppState, useAppStore } from '../../hooks/useAppState';
+import { useEditorSheet } from '../../hooks/useEditorSheet';
+import { useLocale } from '../../locales/LocaleProvider';
+import { selectSettings } from '../../store/selectors';
+import { saveSettings } from '../../store/settingsActions';
+import { CountedCategories } from './CountedCategories';
+import { TargetPreview } from './TargetPreview';
+
 export function AnnualAccountEditorSheet() {
-  return null;
+  const store = useAppStore();
+  const { t, formatNumber } = useLocale();
+  const settings = useAppState(selectSettings);
+  const [draft, setDraft] = useState(() => createAnnualTermsDraft(settings, formatNumber));
+  const sheet = useEditorSheet(draft);
+  const { terms, invalidFields } = parseAnnualTermsDraft(draft, settings);
+  // The field starts empty, and the footer already asks for the hours.
+  const hasHoursError = invalidFields.includes('contractHoursText') && !!draft.contractHoursText;
+
+  function saveTerms(): void {
+    if (terms) void sheet.submit(() => saveSettings(store, terms));
+  }
+
+  return (
+    <Sheet
+      title={t('annualAccount.title')}
+      action={{ label: t('common.save'), onPress: saveTerms, isDisabled: !terms }}
+    >
+      <Section
+        title={t('annualAccount.editor.source')}
+        footer={t(`annualAccount.editor.sourceHints.${draft.source}`)}
+      >
+        <SegmentedControl
+          accessibilityLabel={t('annualAccount.editor.source')}
+          options={TARGET_SOURCES.map((value) => ({
+            value,
+            label: t(`annualAccount.editor.sources.${value}`),
+          }))}
+          value={draft.source}
+          onChange={(source) => setDraft({ ...draft, source })}
+        />
+        <RowGroup>
+          {draft.source === 'leaveDays' ? (
+            <NumberRow
+              kind="decimal"
+              title={t('annualAccount.editor.leaveDays')}
+              text={draft.leaveDaysText}
+              onChangeText={(leaveDaysText) => setDraft({ ...draft, leaveDaysText })}
+              error={
+                invalidFields.includes('leaveDaysText')
+                  ? t('annualAccount.editor.invalidLeaveDays', { limit: MAX_LEAVE_DAYS })
+                  : undefined
+              }
+            />
+          ) : (
+            <NumberRow
+              kind="hours"
+              title={t('annualAccount.editor.contractHours')}
+              text={draft.contractHoursText}
+              onChangeText={(contractHoursText) => setDraft({ ...draft, contractHoursText })}
+              error={
+                hasHoursError
+                  ? t('annualAccount.editor.invalidHours', { limit: MAX_ANNUAL_HOURS })
+                  : undefined
+              }
+            />
+          )}
+        </RowGroup>
+      </Section>
+      {draft.source === 'contractHours' && (
+        <CountedCategories
+          categoryIds={draft.categoryIds}
+          isInvalid={invalidFields.includes('categoryIds')}
+          onChange={(categoryIds) => setDraft({ ...draft, categoryIds })}
+        />
+      )}
+      {terms && <TargetPreview terms={terms} schoolYearStart={settings.schoolYearStart} />}
+    </Sheet>
+  );
 }

@@ -1,3 +1,60 @@
-export function ReportsScreen() {
-  return null;
+import { FlatList, StyleSheet, View } from 'react-native';
+import { IconButton } from '../../components/IconButton';
+import { RangePicker } from '../../components/RangePicker';
+import { ScreenFrame, useScreenScrollProps } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { useRangeSelection } from '../../hooks/useRangeSelection';
+import { useLocale } from '../../locales/LocaleProvider';
+import type { ScreenProps } from '../../navigation/routes';
+import { spacing } from '../../theme/tokens';
+import { ReportCards } from './ReportCards';
+import { useFocusedReport } from './useFocusedReport';
+import { WeekTableHeader, WeekTableRow } from './WeekTable';
+
+export function ReportsScreen({ navigation }: ScreenProps<'Reports'>) {
+  const { t, formatDateRange } = useLocale();
+  const scrollProps = useScreenScrollProps('columns');
+  const selection = useRangeSelection('month');
+  const { range } = selection;
+  const report = useFocusedReport(range);
+  if (!report) return null;
+
+  const header = (
+    <View style={styles.header}>
+      <ScreenHeader
+        title={t('common.tabs.reports')}
+        eyebrow={formatDateRange(range)}
+        actions={
+          <IconButton
+            icon="share"
+            accessibilityLabel={t('reports.export')}
+            onPress={() => navigation.navigate('Export', { range })}
+          />
+        }
+      />
+      <RangePicker selection={selection} hasColumns />
+      <ReportCards report={report} />
+      <WeekTableHeader />
+    </View>
+  );
+
+  return (
+    <ScreenFrame width="columns">
+      <FlatList
+        {...scrollProps}
+        contentContainerStyle={[scrollProps.contentContainerStyle, styles.table]}
+        ListHeaderComponent={header}
+        data={report.weeks}
+        keyExtractor={(week) => week.range.fromDate}
+        renderItem={({ item, index }) => (
+          <WeekTableRow week={item} isLast={index === report.weeks.length - 1} />
+        )}
+      />
+    </ScreenFrame>
+  );
 }
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md },
+  table: { gap: 0 },
+});

@@ -1,0 +1,97 @@
+import type { Page } from '@playwright/test';
+import type { Translate } from '../../src/locales/locale';
+import { DEFAULT_NOW, openApp, type OpenAppOptions } from '../support/openApp';
+import type { Scene } from '../support/scenes';
+
+const SUBSCRIBER: OpenAppOptions = {
+  data: 'sample',
+  deviceData: {
+    entitlement: {
+      active: true,
+      productId: null,
+      expiresAt: null,
+      lastCheckedAt: Date.parse(DEFAULT_NOW),
+    },
+  },
+};
+
+type Mode = 'week' | 'month' | 'schoolYear' | 'custom';
+
+async function openReports(page: Page, t: Translate, mode: Mode): Promise<void> {
+  await page.getByRole('tab', { name: t('common.tabs.reports') }).click();
+  await page.getByRole('radio', { name: t(`reports.range.modes.${mode}`) }).click();
+  await page.getByRole('heading', { name: t('reports.chart.title') }).waitFor();
+}
+
+async function openEditor(page: Page, t: Translate): Promise<void> {
+  await openApp(page, { data: 'sample' });
+  await openReports(page, t, 'schoolYear');
+  await page.getByRole('button', { name: t('annualAccount.adjustLabel') }).click();
+  await page.getByText(t('annualAccount.editor.preview')).waitFor();
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'empty',
+    async steps({ page, t }) {
+      await openApp(page);
+      await openReports(page, t, 'schoolYear');
+    },
+  },
+  {
+    name: 'month-locked',
+    async steps({ page, t }) {
+      await openApp(page, { data: 'sample' });
+      await openReports(page, t, 'month');
+      await page.getByRole('button', { name: t('reports.range.previous.month') }).click();
+      await page.getByRole('button', { name: t('reports.range.previous.month') }).click();
+    },
+  },
+  {
+    name: 'week',
+    async steps({ page, t }) {
+      await openApp(page, SUBSCRIBER);
+      await openReports(page, t, 'week');
+    },
+  },
+  {
+    name: 'school-year',
+    async steps({ page, t }) {
+      await openApp(page, SUBSCRIBER);
+      await openReports(page, t, 'schoolYear');
+      await page.getByRole('button', { name: t('reports.longHours.weeks', { hours: 48 }) }).click();
+    },
+  },
+  {
+    name: 'several-years',
+    async steps({ page, t }) {
+      await openApp(page, SUBSCRIBER);
+      await openReports(page, t, 'custom');
+      await page.getByLabel(t('reports.range.from'), { exact: true }).fill('2023-08-01');
+    },
+  },
+  {
+    name: 'invalid-range',
+    async steps({ page, t }) {
+      await openApp(page, { data: 'sample' });
+      await openReports(page, t, 'custom');
+      await page.getByLabel(t('reports.range.to'), { exact: true }).fill('2026-12-01');
+      await page.getByText(t('reports.range.endBeforeStart')).waitFor();
+    },
+  },
+  {
+    name: 'annual-leave-days',
+    steps: ({ page, t }) => openEditor(page, t),
+  },
+  {
+    name: 'annual-contract-hours',
+    async steps({ page, t }) {
+      await openEditor(page, t);
+      const name = t('annualAccount.editor.sources.contractHours');
+      await page.getByRole('radio', { name }).click();
+      await page.getByLabel(t('annualAccount.editor.contractHours')).fill('1265');
+      await page.getByRole('switch', { name: t('annualAccount.editor.limitCategories') }).click();
+      await page.getByRole('checkbox').nth(1).click();
+    },
+  },
+];

@@ -1,0 +1,35 @@
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Stat } from '../../components/Stat';
+import type { AnnualTerms } from '../../domain/annualAccount';
+import { getSchoolYearRange } from '../../domain/calendarDate';
+import { useAnnualAccount } from '../../hooks/useAnnualAccount';
+import { useTodayDate } from '../../hooks/useClock';
+import { useReport } from '../../hooks/useReport';
+import { useLocale } from '../../locales/LocaleProvider';
+import { useTheme } from '../../theme/ThemeProvider';
+
+interface TargetPreviewProps {
+  terms: AnnualTerms;
+  schoolYearStart: string;
+}
+
+/** The target that `terms` give for the current school year. */
+export function TargetPreview({ terms, schoolYearStart }: TargetPreviewProps) {
+  const { colors } = useTheme();
+  const { t, formatDateRange } = useLocale();
+  const range = getSchoolYearRange(useTodayDate(), schoolYearStart);
+  const account = useAnnualAccount(useReport(range), terms);
+  return (
+    <Card tint={colors.accent}>
+      <Stat
+        variant="title"
+        label={t('annualAccount.editor.preview')}
+        minutes={account.yearTargetMinutes}
+      />
+      <AppText variant="footnote" tone="secondaryText">
+        {t('annualAccount.editor.previewHint', { range: formatDateRange(range) })}
+      </AppText>
+    </Card>
+  );
+}

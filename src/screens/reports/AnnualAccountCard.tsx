@@ -1,0 +1,106 @@
+import { useNavigation } from '@react-navigation/native';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { ChipGroup } from '../../components/ChoiceChip';
+import { Columns } from '../../components/Columns';
+import { getBalanceTone } from '../../components/DurationText';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Stat, StatRow } from '../../components/Stat';
+import type { AnnualAccount, AnnualTerms } from '../../domain/annualAccount';
+import type { CalendarDate } from '../../domain/calendarDate';
+import type { Report } from '../../domain/report';
+import { useAnnualAccount } from '../../hooks/useAnnualAccount';
+import { useCategoryLookup } from '../../hooks/useCategoryLookup';
+import { useLocale } from '../../locales/LocaleProvider';
+import { ReportCard } from './ReportCard';
+
+function HolidayPrompt({ date }: { date: CalendarDate }) {
+  const navigation = useNavigation();
+  const { t } = useLocale();
+  return (
+    <>
+      <AppText variant="callout">{t('annualAccount.needsHolidays')}</AppText>
+      <ChipGroup>
+        <Button
+          isSmall
+          label={t('annualAccount.importHolidays')}
+          onPress={() => navigation.navigate('CalendarImport', { date })}
+        />
+        <Button
+          isSmall
+          variant="secondary"
+          label={t('annualAccount.enterHolidays')}
+          onPress={() => navigation.navigate('Absences', { date })}
+        />
+      </ChipGroup>
+    </>
+  );
+}
+
+function AccountFigures(props: { account: AnnualAccount; isInProgress: boolean }) {
+  const { account, isInProgress } = props;
+  const { t } = useLocale();
+  const { balanceToDateMinutes, requiredWeeklyMinutes } = account;
+  const balances = (
+    <StatRow>
+      <Stat
+        label={t(isInProgress ? 'annualAccount.balanceToDate' : 'annualAccount.balance')}
+        minutes={balanceToDateMinutes}
+        isBalance
+        variant="largeTitle"
+        tone={getBalanceTone(balanceToDateMinutes, isInProgress)}
+      />
+    </StatRow>
+  );
+  const totals = (
+    <StatRow>
+      <Stat label={t('common.recorded')} minutes={account.recordedToDateMinutes} />
+      {isInProgress && (
+        <Stat label={t('annualAccount.targetToDate')} minutes={account.targetToDateMinutes} />
+      )}
+      <Stat label={t('annualAccount.target')} minutes={account.targetMinutes} />
+    </StatRow>
+  );
+  return (
+    <>
+      <Columns leading={balances} trailing={totals} />
+      <ProgressBar value={account.recordedMinutes} maximum={account.targetMinutes} />
+      {requiredWeeklyMinutes !== null && (
+        <StatRow>
+          <Stat label={t('annualAccount.requiredWeekly')} minutes={requiredWeeklyMinutes} />
+        </StatRow>
+      )}
+    </>
+  );
+}
+
+/** `report` covers one whole school year. */
+export function AnnualAccountCard({ report, settings }: { report: Report; settings: AnnualTerms }) {
+  const navigation = useNavigation();
+  const { t } = useLocale();
+  const getCategory = useCategoryLookup();
+  const account = useAnnualAccount(report, settings);
+  const names = settings.annualCategoryIds?.map((id) => getCategory(id).name).join(', ');
+  return (
+    <ReportCard
+      title={t('annualAccount.title')}
+      accessory={
+        <Button
+          isSmall
+          variant="secondary"
+          label={t('annualAccount.adjust')}
+          accessibilityLabel={t('annualAccount.adjustLabel')}
+          onPress={() => navigation.navigate('AnnualAccountEditor')}
+        />
+      }
+      footnote={t('annualAccount.explanation')}
+    >
+      {account.hasSchoolHolidays ? (
+        <AccountFigures account={account} isInProgress={report.isInProgress} />
+      ) : (
+        <HolidayPrompt date={report.range.fromDate} />
+      )}
+      {names && <AppText variant="footnote">{t('annualAccount.limitedTo', { names })}</AppText>}
+    </ReportCard>
+  );
+}

@@ -1,0 +1,93 @@
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { AppText } from '../../components/AppText';
+import { DurationText } from '../../components/DurationText';
+import { addPercentages } from '../../domain/charts/percentages';
+import { buildPieSlices, getRingPath } from '../../domain/charts/pieChart';
+import type { Report } from '../../domain/report';
+import { useCategoryLookup } from '../../hooks/useCategoryLookup';
+import { useLayout } from '../../hooks/useLayout';
+import { useLocale } from '../../locales/LocaleProvider';
+import { useTheme } from '../../theme/ThemeProvider';
+import { spacing } from '../../theme/tokens';
+import { ColorDot, ReportCard } from './ReportCard';
+import { ShareRow } from './ShareRow';
+
+const PIE_SIZE = 156;
+const SLICE_GAP = 2;
+const MIN_LEGEND_WIDTH = 260;
+
+export function CategoryCard({ report }: { report: Report }) {
+  const { colors } = useTheme();
+  const { t, formatSpokenDuration } = useLocale();
+  const { fontScale } = useLayout();
+  const getCategory = useCategoryLookup();
+  const slices = buildPieSlices(addPercentages(report.categories), PIE_SIZE).map((slice) => ({
+    ...slice,
+    ...getCategory(slice.categoryId),
+  }));
+
+  return (
+    <ReportCard title={t('reports.categories.title')}>
+      <View style={styles.content}>
+        <View
+          accessible
+          role="img"
+          aria-label={t('reports.categories.description', {
+            duration: formatSpokenDuration(report.recordedMinutes),
+          })}
+          style={styles.pie}
+        >
+          <Svg width={PIE_SIZE} height={PIE_SIZE} style={StyleSheet.absoluteFill}>
+            {slices.length === 0 && <Path d={getRingPath(PIE_SIZE)} fill={colors.fill} />}
+            {slices.map(({ categoryId, path, color }) => (
+              <Path
+                key={categoryId}
+                testID="pie-slice"
+                d={path}
+                fill={color}
+                stroke={colors.surface}
+                strokeWidth={SLICE_GAP}
+              />
+            ))}
+          </Svg>
+          <DurationText
+            variant="headline"
+            minutes={report.recordedMinutes}
+            maxFontSizeMultiplier={1.1}
+          />
+        </View>
+        <View style={[styles.legend, { flexBasis: MIN_LEGEND_WIDTH * fontScale }]}>
+          {slices.length === 0 && (
+            <AppText variant="callout" tone="secondaryText" isCentered>
+              {t('reports.categories.empty')}
+            </AppText>
+          )}
+          {slices.map(({ categoryId, name, color, recordedMinutes, percentage }) => (
+            <ShareRow
+              key={categoryId}
+              marker={<ColorDot color={color} />}
+              label={name}
+              minutes={recordedMinutes}
+              percentage={percentage}
+            />
+          ))}
+        </View>
+      </View>
+    </ReportCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.lg,
+  },
+  pie: { width: PIE_SIZE, height: PIE_SIZE, alignItems: 'center', justifyContent: 'center' },
+  legend: { flexGrow: 1, flexShrink: 1, gap: spacing.md },
+});

@@ -1,0 +1,65 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { IconButton } from '../../components/IconButton';
+import type { BarColumn } from '../../domain/charts/barChart';
+import { formatDuration } from '../../domain/duration';
+import { useLocale } from '../../locales/LocaleProvider';
+import { useTheme } from '../../theme/ThemeProvider';
+import { radius, spacing } from '../../theme/tokens';
+
+interface ColumnValuesProps {
+  column: BarColumn;
+  isAverage: boolean;
+  previousColumn: BarColumn | undefined;
+  nextColumn: BarColumn | undefined;
+  onSelect: (column: BarColumn) => void;
+}
+
+/** The exact values of the selected bar. Its buttons reach bars that are too narrow to tap. */
+export function ColumnValues({ column, previousColumn, nextColumn, ...props }: ColumnValuesProps) {
+  const { colors } = useTheme();
+  const { t, formatDateRange, formatSpokenDuration } = useLocale();
+  const formatValues = (format: (minutes: number) => string) =>
+    t(props.isAverage ? 'reports.chart.averageValues' : 'reports.chart.values', {
+      actual: format(column.actualMinutes),
+      planned: format(column.plannedMinutes),
+    });
+  const period = formatDateRange(column.range);
+  return (
+    <View style={[styles.container, { backgroundColor: colors.fill }]}>
+      <IconButton
+        isPlain
+        icon="back"
+        accessibilityLabel={t('reports.chart.previousBar')}
+        isDisabled={!previousColumn}
+        onPress={() => previousColumn && props.onSelect(previousColumn)}
+      />
+      <View
+        accessible
+        role="group"
+        aria-live="polite"
+        aria-label={`${period}, ${formatValues(formatSpokenDuration)}`}
+        style={styles.texts}
+      >
+        <AppText variant="footnote" tone="secondaryText" isCentered>
+          {period}
+        </AppText>
+        <AppText variant="calloutStrong" isTabular isCentered maxFontSizeMultiplier={1.6}>
+          {formatValues(formatDuration)}
+        </AppText>
+      </View>
+      <IconButton
+        isPlain
+        icon="forward"
+        accessibilityLabel={t('reports.chart.nextBar')}
+        isDisabled={!nextColumn}
+        onPress={() => nextColumn && props.onSelect(nextColumn)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexDirection: 'row', alignItems: 'center', borderRadius: radius.field },
+  texts: { flex: 1, paddingVertical: spacing.xs },
+});

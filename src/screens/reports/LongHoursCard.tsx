@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { Separator } from '../../components/RowGroup';
+import type { DateRange } from '../../domain/calendarDate';
+import type { Report } from '../../domain/report';
+import {
+  listLongDays,
+  listLongWeeks,
+  listShortRests,
+  LONG_DAY_MINUTES,
+  LONG_WEEK_MINUTES,
+  MIN_REST_MINUTES,
+} from '../../domain/workPatterns';
+import { useLocale } from '../../locales/LocaleProvider';
+import { useTabNavigation } from '../../navigation/useTabNavigation';
+import { spacing } from '../../theme/tokens';
+import { PeriodList } from './PeriodList';
+import { ReportCard } from './ReportCard';
+
+export function LongHoursCard({ report }: { report: Report }) {
+  const navigation = useNavigation();
+  const { openWeek } = useTabNavigation();
+  const { t, formatDate, formatDateRange } = useLocale();
+  const openDay = ({ fromDate }: DateRange) => navigation.navigate('DayDetail', { date: fromDate });
+  return (
+    <ReportCard title={t('reports.longHours.title')} footnote={t('reports.longHours.footnote')}>
+      <View style={styles.lists}>
+        <PeriodList
+          title={t('reports.longHours.days', { hours: LONG_DAY_MINUTES / 60 })}
+          periods={listLongDays(report)}
+          formatRange={({ fromDate }) => formatDate(fromDate, 'shortWithYear')}
+          onOpen={openDay}
+        />
+        <Separator />
+        <PeriodList
+          title={t('reports.longHours.weeks', { hours: LONG_WEEK_MINUTES / 60 })}
+          periods={listLongWeeks(report)}
+          formatRange={formatDateRange}
+          onOpen={({ fromDate }) => openWeek(fromDate)}
+        />
+        <Separator />
+        <PeriodList
+          title={t('reports.longHours.rests', { hours: MIN_REST_MINUTES / 60 })}
+          periods={listShortRests(report)}
+          formatRange={formatDateRange}
+          onOpen={openDay}
+        />
+      </View>
+    </ReportCard>
+  );
+}
+
+// The rows bring their own padding.
+const styles = StyleSheet.create({
+  lists: { marginHorizontal: -spacing.lg, marginVertical: -spacing.sm },
+});

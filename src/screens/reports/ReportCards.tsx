@@ -1,0 +1,63 @@
+import { memo } from 'react';
+import { Columns } from '../../components/Columns';
+import { LockedFeatureCard } from '../../components/LockedFeatureCard';
+import { LongEntryNotice } from '../../components/LongEntryNotice';
+import { UntrackedTimeNotice } from '../../components/UntrackedTimeNotice';
+import type { Report } from '../../domain/report';
+import { findRangePreset } from '../../domain/reportRange';
+import { useAppState } from '../../hooks/useAppState';
+import { useIsEntitled } from '../../hooks/useIsEntitled';
+import { useLocale } from '../../locales/LocaleProvider';
+import { selectSettings } from '../../store/selectors';
+import { AnnualAccountCard } from './AnnualAccountCard';
+import { CategoryCard } from './CategoryCard';
+import { LongHoursCard } from './LongHoursCard';
+import { ReportSummary } from './ReportSummary';
+import { RunningBalanceCard } from './RunningBalanceCard';
+import { OffHoursCard, PlaceCard } from './ShareCards';
+import { WeeklyHoursCard } from './WeeklyHoursCard';
+
+const AdvancedCards = memo(function AdvancedCards({ report }: { report: Report }) {
+  return (
+    <>
+      <Columns
+        leading={<RunningBalanceCard report={report} />}
+        trailing={<LongHoursCard report={report} />}
+      />
+      <Columns
+        leading={<PlaceCard report={report} />}
+        trailing={<OffHoursCard report={report} />}
+      />
+    </>
+  );
+});
+
+function AdvancedReports({ report }: { report: Report }) {
+  const { t } = useLocale();
+  return useIsEntitled() ? (
+    <AdvancedCards report={report} />
+  ) : (
+    <LockedFeatureCard title={t('reports.locked.title')} message={t('reports.locked.message')} />
+  );
+}
+
+/** Memoized, because the screen renders each minute even while its report is unchanged. */
+export const ReportCards = memo(function ReportCards({ report }: { report: Report }) {
+  const settings = useAppState(selectSettings);
+  const hasAnnualAccount =
+    findRangePreset(report.range, settings.schoolYearStart) === 'schoolYear' &&
+    report.days.some((day) => day.plan.isTracked);
+  return (
+    <>
+      <ReportSummary report={report} />
+      <LongEntryNotice entries={report.entries} />
+      <UntrackedTimeNotice report={report} />
+      {hasAnnualAccount && <AnnualAccountCard report={report} settings={settings} />}
+      <Columns
+        leading={<WeeklyHoursCard report={report} />}
+        trailing={<CategoryCard report={report} />}
+      />
+      <AdvancedReports report={report} />
+    </>
+  );
+});

@@ -1,0 +1,281 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import {
+  CATEGORIES,
+  CATEGORY_IDS,
+  createAbsence,
+  createEntry,
+  createSchedule,
+} from '../../../test/records';
+import { advanceTime, fillIn, press, renderApp } from '../../../test/renderApp';
+import * as reportModule from '../../domain/report';
+
+async function renderReports(options = {}) {
+  const app = await renderApp(options);
+  await press('Reports', 'tab');
+  return app;
+}
+
+async function chooseCustomRange(fromDate: string, toDate: string) {
+  await press('Custom', 'radio');
+  await fillIn('From', fromDate);
+  await fillIn('To', toDate);
+}
+
+async function renderAdvancedReports(entries) {
+  const { store } = await renderReports({ records: { entries } });
+  const entitlement = { active: true, productId: null, expiresAt: null, lastCheckedAt: Date.now() };
+  await act(() => store.saveDeviceData('entitlement', entitlement));
+}
+
+it('acceptance 8: shows three slices whose sum equals the total of a custom range', async () => {
+  const entries = [
+    createEntry('2026-11-03 08:00', '13:00'),
+    createEntry('2026-11-10 14:00', '17:00', { categoryId: CATEGORY_IDS.marking }),
+    createEntry('2026-11-20 14:00', '15:00', { categoryId: CATEGORY_IDS.tests }),
+    createEntry('2026-11-21 14:00', '15:00', { categoryId: CATEGORY_IDS.parentMeetings }),
+  ];
+  await renderReports({ records: { entries } });
+
+  await chooseCustomRange('2026-11-03', '2026-11-20');
+
+  expect(screen.getAllByTestId('pie-slice')).toHaveLength(3);
+  expect(screen.getByLabelText('School, 5 hours, 56%')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Marking, 3 hours, 33%')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Tests, 1 hour, 11%')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Recorded, 9 hours')).toBeOnTheScreen();
+});
+
+it.each(['2027-01-11', '2027-01-12'])(
+  'acceptance 11: credits 1 hour of 23:00–01:00 to %s',
+  async (date) => {
+    await renderApp();
+    await press('Add time');
+    await fillIn('Date', '2027-01-11');
+    await fillIn('Start', '23:00');
+    await fillIn('End', '01:00');
+    await press('Save');
+    await press('Reports', 'tab');
+
+    await chooseCustomRange(date, date);
+
+    expect(screen.getByLabelText('Recorded, 1 hour')).toBeOnTheScreen();
+  },
+);
+
+describe('the summary', () => {
+  it('leads with the balance so far while the period is running', async () => {
+    const entries = [
+      createEntry('2027-01-11 08:00', '17:20'),
+      createEntry('2027-01-12 08:00', '16:45'),
+      createEntry('2027-01-14 08:00', '15:12'),
+    ];
+    await renderReports({ records: { entries, absences: [createAbsence('sick', '2027-01-13')] } });
+
+    await press('This week', 'radio');
+
+    expect(screen.getByLabelText('Balance so far, plus 2 hours 5 minutes')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Whole period, minus 6 hours 43 minutes')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Recorded, 25 hours 17 minutes')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Sick credit, 8 hours')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Planned, 40 hours')).toBeOnTheScreen();
+  });
+
+  it('shows empty charts and 0:00 without entries', async () => {
+    await renderReports();
+
+    expect(screen.getByLabelText('Recorded, 0 minutes')).toHaveTextContent('Recorded0:00');
+    expect(screen.getByText(/^No time recorded in this period/)).toBeOnTheScreen();
+    expect(screen.queryByTestId('pie-slice')).toBeNull();
+  });
+
+  it('names an entry over 24 hours', async () => {
+    const entries = [createEntry('2027-01-11 08:00', '2027-01-12 09:00')];
+
+    await renderReports({ records: { entries } });
+
+    expect(screen.getByText(/24 hours/)).toBeOnTheScreen();
+  });
+});
+
+describe('the range', () => {
+  it.each([
+    ['This week', 'Previous week', '4 Jan – 10 Jan 2027'],
+    ['Month', 'Previous month', '1 Dec – 31 Dec 2026'],
+    ['Month', 'Next month', '1 Feb – 28 Feb 2027'],
+    ['School year', 'Next school year', '1 Aug 2027 – 31 Jul 2028'],
+  ])('moves from "%s" with "%s" to %s', async (preset, buttonName, expectedRange) => {
+    await renderReports();
+    await press(preset, 'radio');
+
+    await press(buttonName);
+
+    expect(screen.getAllByText(expectedRange)[0]).toBeOnTheScreen();
+  });
+
+  it('follows the clock into the next month', async () => {
+    await renderReports({ now: '2027-01-31 23:59' });
+
+    await advanceTime(60_000);
+
+    expect(screen.getByText('February 2027')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['To', '2026-12-31', 'The last day is before the first. Change one of the two dates.'],
+    ['From', '2010-01-01', 'Choose a period of up to 10 years.'],
+  ])('keeps the last valid range when %s is %s', async (label, date, expectedError) => {
+    await renderReports();
+    await press('Custom', 'radio');
+
+    await fillIn(label, date);
+
+    expect(screen.getByRole('alert')).toHaveTextContent(expectedError);
+    expect(screen.getByText('1 Jan – 31 Jan 2027')).toBeOnTheScreen();
+  });
+});
+
+describe('the charts and the table', () => {
+  const records = { entries: [createEntry('2027-01-05 08:00', '13:30')] };
+
+  it('shows the exact values of a tapped bar', async () => {
+    await renderReports({ records });
+
+    await fireEvent(screen.getByRole('img', { name: /^Bar chart/ }), 'responderRelease', {
+      nativeEvent: { locationX: 120 },
+    });
+
+    expect(screen.getByText('5:30 of 40:00')).toBeOnTheScreen();
+  });
+
+  it('selects the previous bar with its button', async () => {
+    await renderReports({ records });
+
+    await press('Previous bar');
+
+    expect(screen.getByText('5:30 of 40:00')).toBeOnTheScreen();
+  });
+
+  it('keeps the history of an archived category', async () => {
+    const categories = CATEGORIES.map((category) => ({ ...category, archived: true }));
+
+    await renderReports({ records: { ...records, categories } });
+
+    expect(screen.getByLabelText('School, 5 hours 30 minutes, 100%')).toBeOnTheScreen();
+  });
+
+  it('opens a week from its row', async () => {
+    await renderReports({ records });
+
+    await press(
+      'Week 1, 4 Jan – 10 Jan 2027, Actual 5 hours 30 minutes, Planned 40 hours, Balance minus 34 hours 30 minutes',
+    );
+
+    expect(screen.getByText('Week 1 · 4 Jan – 10 Jan 2027')).toBeOnTheScreen();
+  });
+
+  it('renders only the first rows of ten years', async () => {
+    await renderReports();
+
+    await chooseCustomRange('2017-02-01', '2027-01-31');
+
+    expect(screen.getAllByRole('button', { name: /^Week \d+,/ }).length).toBeLessThan(30);
+  });
+});
+
+describe('while another tab is focused', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  it('builds no report for a timer tap or a clock tick', async () => {
+    await renderReports();
+    await press('Today', 'tab');
+    const buildReport = jest.spyOn(reportModule, 'buildReport');
+
+    await press(/^Start Marking/);
+    await advanceTime(60_000);
+
+    const fromDates = new Set(buildReport.mock.calls.map(([input]) => input.range.fromDate));
+    expect(fromDates).toContain('2027-01-11');
+    expect(fromDates).not.toContain('2027-01-01');
+  });
+
+  it('shows the changes on return', async () => {
+    await renderReports();
+    await press('Today', 'tab');
+    await press(/^Start Marking/);
+    await advanceTime(5 * 60_000);
+
+    await press('Reports', 'tab');
+
+    expect(screen.getByLabelText('Recorded, 5 minutes')).toBeOnTheScreen();
+  });
+});
+
+describe('the advanced reports', () => {
+  const entries = [
+    createEntry('2027-01-09 10:00', '12:00', { place: 'home' }),
+    createEntry('2027-01-11 09:00', '20:00'),
+  ];
+
+  it('are locked without the subscription', async () => {
+    await renderReports({ records: { entries } });
+
+    expect(screen.getByRole('heading', { name: 'Advanced reports' })).toBeOnTheScreen();
+    expect(screen.queryByRole('heading', { name: 'Running balance' })).toBeNull();
+  });
+
+  it('show the hours by place, in evenings and at weekends', async () => {
+    await renderAdvancedReports(entries);
+
+    expect(screen.getByLabelText('Home, 2 hours, 15%')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Evenings from 18:00, 2 hours, 15%')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Weekends, 2 hours, 15%')).toBeOnTheScreen();
+  });
+
+  it('describe the running balance in text', async () => {
+    await renderAdvancedReports(entries);
+
+    const name =
+      'Line chart of the balance. Lowest minus 59 hours, highest 0 minutes, last minus 59 hours.';
+    expect(screen.getByRole('img', { name })).toBeOnTheScreen();
+  });
+
+  it('open a long day from its list', async () => {
+    await renderAdvancedReports(entries);
+    await press('Days over 10 hours, 1');
+
+    await press(/11 Jan 2027, 11 hours$/);
+
+    expect(screen.getByRole('heading', { name: 'Entries' })).toBeOnTheScreen();
+  });
+});
+
+describe('the annual account', () => {
+  it('asks for the school holidays until they are entered', async () => {
+    await renderReports();
+
+    await press('School year', 'radio');
+
+    expect(screen.getByText(/^Add this year’s school holidays/)).toBeOnTheScreen();
+    expect(screen.queryByLabelText(/^Annual target/)).toBeNull();
+  });
+
+  it('shows the target without the subscription', async () => {
+    const absences = [createAbsence('holiday', '2026-10-19', { endDate: '2026-10-30' })];
+    await renderReports({ records: { absences } });
+
+    await press('School year', 'radio');
+
+    // 260 weekdays of 8:00, less six weeks of leave.
+    expect(screen.getByLabelText('Annual target, 1840 hours')).toBeOnTheScreen();
+  });
+
+  it('is absent from a year before the first schedule', async () => {
+    const workSchedules = [createSchedule({ validFromDate: '2027-01-11' })];
+    await renderReports({ records: { workSchedules } });
+    await press('School year', 'radio');
+
+    await press('Previous school year');
+
+    expect(screen.queryByRole('heading', { name: 'Annual account' })).toBeNull();
+  });
+});

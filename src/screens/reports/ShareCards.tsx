@@ -1,0 +1,75 @@
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { ProgressBar } from '../../components/ProgressBar';
+import { addPercentages } from '../../domain/charts/percentages';
+import type { Place } from '../../domain/records';
+import type { Report } from '../../domain/report';
+import { EVENING_START_MINUTE, type OffHours, sumOffHours } from '../../domain/workPatterns';
+import { useLocale } from '../../locales/LocaleProvider';
+import type { IconName } from '../../theme/icons';
+import { useTheme } from '../../theme/ThemeProvider';
+import { spacing } from '../../theme/tokens';
+import { ReportCard } from './ReportCard';
+import { ShareRow } from './ShareRow';
+
+const PLACE_ICONS: Record<Place, IconName> = { school: 'school', home: 'home', other: 'globe' };
+
+const OFF_HOURS_ROWS: { key: keyof OffHours; icon: IconName }[] = [
+  { key: 'eveningMinutes', icon: 'moon' },
+  { key: 'weekendMinutes', icon: 'calendar' },
+  { key: 'holidayMinutes', icon: 'sun' },
+];
+
+interface ShareBarProps {
+  icon: IconName;
+  label: string;
+  minutes: number;
+  percentage: number;
+}
+
+function ShareBar({ icon, ...rowProps }: ShareBarProps) {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.share}>
+      <ShareRow marker={<Icon name={icon} color={colors.accent} size={16} />} {...rowProps} />
+      <ProgressBar value={rowProps.percentage} maximum={100} height={6} />
+    </View>
+  );
+}
+
+export function PlaceCard({ report }: { report: Report }) {
+  const { t } = useLocale();
+  return (
+    <ReportCard title={t('reports.byPlace')}>
+      {addPercentages(report.places).map(({ place, recordedMinutes, percentage }) => (
+        <ShareBar
+          key={place}
+          icon={PLACE_ICONS[place]}
+          label={t(`common.places.${place}`)}
+          minutes={recordedMinutes}
+          percentage={percentage}
+        />
+      ))}
+    </ReportCard>
+  );
+}
+
+export function OffHoursCard({ report }: { report: Report }) {
+  const { t, formatTime } = useLocale();
+  const offHours = sumOffHours(report);
+  return (
+    <ReportCard title={t('reports.offHours.title')} footnote={t('reports.offHours.footnote')}>
+      {OFF_HOURS_ROWS.map(({ key, icon }) => (
+        <ShareBar
+          key={key}
+          icon={icon}
+          label={t(`reports.offHours.${key}`, { time: formatTime(EVENING_START_MINUTE) })}
+          minutes={offHours[key]}
+          percentage={Math.round((offHours[key] * 100) / Math.max(report.recordedMinutes, 1))}
+        />
+      ))}
+    </ReportCard>
+  );
+}
+
+const styles = StyleSheet.create({ share: { gap: spacing.sm, paddingBottom: spacing.xs } });

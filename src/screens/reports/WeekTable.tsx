@@ -1,0 +1,149 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { DurationText, getBalanceTone } from '../../components/DurationText';
+import { Icon } from '../../components/Icon';
+import { Separator } from '../../components/RowGroup';
+import { Section } from '../../components/Section';
+import { Stat, StatRow } from '../../components/Stat';
+import { Touchable } from '../../components/Touchable';
+import { getIsoWeek } from '../../domain/calendarDate';
+import { formatDuration } from '../../domain/duration';
+import type { WeekReport } from '../../domain/report';
+import { useLayout } from '../../hooks/useLayout';
+import { useLocale } from '../../locales/LocaleProvider';
+import { useTabNavigation } from '../../navigation/useTabNavigation';
+import { useTheme } from '../../theme/ThemeProvider';
+import { radius, spacing } from '../../theme/tokens';
+
+const ICON_SIZE = 16;
+const COLUMN_KEYS = ['reports.chart.actual', 'common.planned', 'common.balance'] as const;
+
+/** The top of the table's card. Each row carries the labels too, so a screen reader skips them. */
+export function WeekTableHeader() {
+  const { colors } = useTheme();
+  const { t } = useLocale();
+  const { isLargeText } = useLayout();
+  return (
+    <Section title={t('reports.table.title')}>
+      <View aria-hidden style={[styles.header, { backgroundColor: colors.surface }]}>
+        <View style={styles.weekCell} />
+        {!isLargeText &&
+          COLUMN_KEYS.map((key) => (
+            <AppText key={key} variant="footnote" tone="secondaryText" style={styles.figureCell}>
+              {t(key)}
+            </AppText>
+          ))}
+      </View>
+    </Section>
+  );
+}
+
+interface WeekTableRowProps {
+  week: WeekReport;
+  isLast: boolean;
+}
+
+/** Shows the balance so far, so that the column adds up to the summary's leading figure. */
+export const WeekTableRow = memo(function WeekTableRow({ week, isLast }: WeekTableRowProps) {
+  const { colors } = useTheme();
+  const { isLargeText } = useLayout();
+  const { openWeek } = useTabNavigation();
+  const { t, formatDateRange, formatSpokenBalance, formatSpokenDuration } = useLocale();
+  const title = t('common.weekNumber', { number: getIsoWeek(week.range.fromDate).weekNumber });
+  const balanceLabel = t(week.isInProgress ? 'reports.balanceToDate' : 'common.balance');
+  const balanceProps = {
+    isBalance: true,
+    minutes: week.balanceToDateMinutes,
+    tone: getBalanceTone(week.balanceToDateMinutes, week.isInProgress),
+  };
+
+  function listDetails(format: (minutes: number) => string): string[] {
+    const details = [formatDateRange(week.range)];
+    if (week.creditedMinutes > 0) {
+      details.push(t('reports.table.credit', { duration: format(week.creditedMinutes) }));
+    }
+    if (week.untrackedMinutes > 0) {
+      details.push(t('reports.table.untracked', { duration: format(week.untrackedMinutes) }));
+    }
+    return details;
+  }
+
+  const spokenParts = [
+    title,
+    ...listDetails(formatSpokenDuration),
+    `${t('reports.chart.actual')} ${formatSpokenDuration(week.actualMinutes)}`,
+    `${t('common.planned')} ${formatSpokenDuration(week.plannedMinutes)}`,
+    `${balanceLabel} ${formatSpokenBalance(week.balanceToDateMinutes)}`,
+  ];
+
+  return (
+    <View style={[isLast && styles.lastRow, { backgroundColor: colors.surface }]}>
+      <Touchable
+        accessibilityLabel={spokenParts.join(', ')}
+        onPress={() => openWeek(week.range.fromDate)}
+        style={styles.row}
+      >
+        <View style={styles.body}>
+          <View style={styles.line}>
+            <AppText variant="calloutStrong" style={styles.weekCell}>
+              {title}
+            </AppText>
+            {!isLargeText && (
+              <>
+                <DurationText
+                  variant="callout"
+                  minutes={week.actualMinutes}
+                  style={styles.figureCell}
+                />
+                <DurationText
+                  variant="callout"
+                  minutes={week.plannedMinutes}
+                  style={styles.figureCell}
+                />
+                <DurationText variant="calloutStrong" {...balanceProps} style={styles.figureCell} />
+              </>
+            )}
+          </View>
+          <AppText variant="footnote" tone="secondaryText">
+            {listDetails(formatDuration).join(' · ')}
+          </AppText>
+          {isLargeText && (
+            <StatRow>
+              <Stat label={t('reports.chart.actual')} minutes={week.actualMinutes} />
+              <Stat label={t('common.planned')} minutes={week.plannedMinutes} />
+              <Stat label={balanceLabel} {...balanceProps} />
+            </StatRow>
+          )}
+        </View>
+        <Icon name="forward" color={colors.muted} size={ICON_SIZE} />
+      </Touchable>
+      {!isLast && <Separator />}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    minHeight: radius.card,
+    paddingTop: spacing.md,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.md + spacing.xs + ICON_SIZE,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  lastRow: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+  body: { flex: 1, gap: 2 },
+  line: { flexDirection: 'row' },
+  weekCell: { flex: 1.15 },
+  figureCell: { flex: 1, textAlign: 'right' },
+});
