@@ -1,19 +1,17 @@
 import type { Page } from '@playwright/test';
+import { getWeekday, listDates } from '../../src/domain/calendarDate';
 import type { Translate } from '../../src/locales/locale';
-import { DEFAULT_NOW, openApp, type OpenAppOptions } from '../support/openApp';
+import { createEntry, createSchedule } from '../../test/records';
+import { openApp } from '../support/openApp';
 import type { Scene } from '../support/scenes';
 
-const SUBSCRIBER: OpenAppOptions = {
-  data: 'sample',
-  deviceData: {
-    entitlement: {
-      active: true,
-      productId: null,
-      expiresAt: null,
-      lastCheckedAt: Date.parse(DEFAULT_NOW),
-    },
-  },
-};
+/** Three school years before the sample data, with workdays of 7 to 10 hours. */
+function createEarlierYears() {
+  const entries = listDates({ fromDate: '2023-08-01', toDate: '2026-07-31' })
+    .filter((date) => getWeekday(date) <= 5)
+    .map((date, index) => createEntry(`${date} 07:00`, `${14 + (Math.floor(index / 17) % 4)}:00`));
+  return { entries, workSchedules: [createSchedule({ validFromDate: '2023-08-01' })] };
+}
 
 type Mode = 'week' | 'month' | 'schoolYear' | 'custom';
 
@@ -41,7 +39,7 @@ export const scenes: Scene[] = [
   {
     name: 'month-locked',
     async steps({ page, t }) {
-      await openApp(page, { data: 'sample' });
+      await openApp(page, { data: 'sample', path: '/?billing=expired' });
       await openReports(page, t, 'month');
       await page.getByRole('button', { name: t('reports.range.previous.month') }).click();
       await page.getByRole('button', { name: t('reports.range.previous.month') }).click();
@@ -50,22 +48,34 @@ export const scenes: Scene[] = [
   {
     name: 'week',
     async steps({ page, t }) {
-      await openApp(page, SUBSCRIBER);
+      await openApp(page, { data: 'sample' });
       await openReports(page, t, 'week');
     },
   },
   {
     name: 'school-year',
     async steps({ page, t }) {
-      await openApp(page, SUBSCRIBER);
+      await openApp(page, { data: 'sample' });
       await openReports(page, t, 'schoolYear');
-      await page.getByRole('button', { name: t('reports.longHours.weeks', { hours: 48 }) }).click();
+      await page.getByRole('button', { name: t('reports.longHours.days', { hours: 10 }) }).click();
+    },
+  },
+  {
+    name: 'large-text',
+    async steps({ page, t }) {
+      await page.addInitScript(() => {
+        const styleSheet = new CSSStyleSheet();
+        styleSheet.replaceSync('html { font-size: 200% }');
+        document.adoptedStyleSheets.push(styleSheet);
+      });
+      await openApp(page, { data: 'sample' });
+      await openReports(page, t, 'schoolYear');
     },
   },
   {
     name: 'several-years',
     async steps({ page, t }) {
-      await openApp(page, SUBSCRIBER);
+      await openApp(page, { data: 'sample', records: createEarlierYears() });
       await openReports(page, t, 'custom');
       await page.getByLabel(t('reports.range.from'), { exact: true }).fill('2023-08-01');
     },

@@ -7,6 +7,7 @@ export function formatGridLabel({ hours }: GridLine): string {
 }
 
 export function formatTimeLabel({ unit, date }: TimeLabel, { t, formatDate }: Locale): string {
+  if (unit === 'day') return formatDate(date, 'weekdayShort');
   if (unit === 'week') return t('reports.chart.weekLabel', { number: getIsoWeek(date).weekNumber });
   return unit === 'month' ? formatDate(date, 'monthShort') : date.slice(0, 4);
 }

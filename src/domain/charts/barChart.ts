@@ -27,6 +27,8 @@ const MIN_COLUMN_LIMIT = 54;
 const MIN_COLUMN_WIDTH = 6;
 const MIN_PAIRED_COLUMN_WIDTH = 18;
 const MAX_PAIR_WIDTH = 96;
+/** Without it, antialiasing draws a seam between two planned bars of the band. */
+const BAND_OVERLAP = 0.5;
 
 function groupWeeks(weeks: readonly ChartWeek[], groupSize: number): ChartWeek[] {
   return weeks.flatMap((firstWeek, index) => {
@@ -75,7 +77,7 @@ export function buildBarChart(weeks: readonly ChartWeek[], size: ChartSize): Bar
         : createBar(group.actualMinutes, x + columnWidth * 0.2, columnWidth * 0.6),
       plannedBar: isPaired
         ? createBar(group.plannedMinutes, pairX + pairWidth * 0.62, pairWidth * 0.38)
-        : createBar(group.plannedMinutes, x, columnWidth),
+        : createBar(group.plannedMinutes, x, columnWidth + BAND_OVERLAP),
     };
   });
   return { ...frame, columns, weeksPerColumn, isPaired };

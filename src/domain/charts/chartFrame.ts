@@ -23,7 +23,7 @@ export interface GridLine {
 }
 
 export interface TimeLabel {
-  unit: 'week' | 'month' | 'year';
+  unit: 'day' | 'week' | 'month' | 'year';
   date: CalendarDate;
   /** The label's center, and its baseline. */
   x: number;
@@ -63,17 +63,19 @@ function listGridHours(minuteValues: readonly number[]): number[] {
 function getLabelUnit(columns: readonly DateRange[]): TimeLabel['unit'] {
   const [first, last] = [columns[0], columns[columns.length - 1]];
   const dayCount = first && last ? getDayDifference(first.fromDate, last.toDate) + 1 : 0;
+  if (dayCount <= 7 && dayCount === columns.length) return 'day';
   if (dayCount <= MAX_DAYS_WITH_WEEK_LABELS) return 'week';
   return dayCount <= MAX_DAYS_WITH_MONTH_LABELS ? 'month' : 'year';
 }
 
-/** Returns the first date of the week, month or year that contains `date`. */
+/** Returns the first date of the `unit` that contains `date`. */
 function getUnitStart(unit: TimeLabel['unit'], date: CalendarDate): CalendarDate {
+  if (unit === 'day') return date;
   if (unit === 'week') return getWeekRange(date).fromDate;
   return unit === 'month' ? `${date.slice(0, 7)}-01` : `${date.slice(0, 4)}-01-01`;
 }
 
-/** Labels the columns in which a week, month or year starts, thinned evenly until they fit. */
+/** Labels the columns in which a unit starts, thinned evenly until they fit. */
 function listTimeLabels(
   columns: readonly DateRange[],
   plot: Rectangle,

@@ -48,6 +48,7 @@ export const reports: typeof english = {
   },
   table: {
     title: 'Wochen im Detail',
+    inProgress: 'Saldo bisher',
     credit: 'mit %{duration} Krank-Gutschrift',
     untracked: '%{duration} vor Beginn deines Solls',
   },

@@ -45,6 +45,7 @@ export const reports = {
   },
   table: {
     title: 'Weekly details',
+    inProgress: 'balance so far',
     credit: 'includes %{duration} sick credit',
     untracked: '%{duration} before your plan starts',
   },

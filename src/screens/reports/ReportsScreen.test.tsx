@@ -1,4 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createFakeBilling } from '../../../dev/billing.fake';
 import {
   CATEGORIES,
   CATEGORY_IDS,
@@ -9,10 +10,10 @@ import {
 import { advanceTime, fillIn, press, renderApp } from '../../../test/renderApp';
 import * as reportModule from '../../domain/report';
 
+/** Without the subscription, unless `options` has other services. */
 async function renderReports(options = {}) {
-  const app = await renderApp(options);
+  await renderApp({ services: { billing: createFakeBilling('expired') }, ...options });
   await press('Reports', 'tab');
-  return app;
 }
 
 async function chooseCustomRange(fromDate: string, toDate: string) {
@@ -22,9 +23,7 @@ async function chooseCustomRange(fromDate: string, toDate: string) {
 }
 
 async function renderAdvancedReports(entries) {
-  const { store } = await renderReports({ records: { entries } });
-  const entitlement = { active: true, productId: null, expiresAt: null, lastCheckedAt: Date.now() };
-  await act(() => store.saveDeviceData('entitlement', entitlement));
+  await renderReports({ records: { entries }, services: { billing: createFakeBilling('active') } });
 }
 
 it('acceptance 8: shows three slices whose sum equals the total of a custom range', async () => {

@@ -3,6 +3,7 @@ import { IconButton } from '../../components/IconButton';
 import { RangePicker } from '../../components/RangePicker';
 import { ScreenFrame, useScreenScrollProps } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { useTodayDate } from '../../hooks/useClock';
 import { useRangeSelection } from '../../hooks/useRangeSelection';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { ScreenProps } from '../../navigation/routes';
@@ -16,6 +17,7 @@ export function ReportsScreen({ navigation }: ScreenProps<'Reports'>) {
   const scrollProps = useScreenScrollProps('columns');
   const selection = useRangeSelection('month');
   const { range } = selection;
+  const todayDate = useTodayDate();
   const report = useFocusedReport(range);
   if (!report) return null;
 
@@ -47,7 +49,11 @@ export function ReportsScreen({ navigation }: ScreenProps<'Reports'>) {
         data={report.weeks}
         keyExtractor={(week) => week.range.fromDate}
         renderItem={({ item, index }) => (
-          <WeekTableRow week={item} isLast={index === report.weeks.length - 1} />
+          <WeekTableRow
+            todayDate={todayDate}
+            week={item}
+            isLast={index === report.weeks.length - 1}
+          />
         )}
       />
     </ScreenFrame>

@@ -7,7 +7,7 @@ import { Separator } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { Stat, StatRow } from '../../components/Stat';
 import { Touchable } from '../../components/Touchable';
-import { getIsoWeek } from '../../domain/calendarDate';
+import { type CalendarDate, getIsoWeek, isInRange } from '../../domain/calendarDate';
 import { formatDuration } from '../../domain/duration';
 import type { WeekReport } from '../../domain/report';
 import { useLayout } from '../../hooks/useLayout';
@@ -42,10 +42,12 @@ export function WeekTableHeader() {
 interface WeekTableRowProps {
   week: WeekReport;
   isLast: boolean;
+  todayDate: CalendarDate;
 }
 
 /** Shows the balance so far, so that the column adds up to the summary's leading figure. */
-export const WeekTableRow = memo(function WeekTableRow({ week, isLast }: WeekTableRowProps) {
+export const WeekTableRow = memo(function WeekTableRow(props: WeekTableRowProps) {
+  const { week, isLast, todayDate } = props;
   const { colors } = useTheme();
   const { isLargeText } = useLayout();
   const { openWeek } = useTabNavigation();
@@ -60,6 +62,7 @@ export const WeekTableRow = memo(function WeekTableRow({ week, isLast }: WeekTab
 
   function listDetails(format: (minutes: number) => string): string[] {
     const details = [formatDateRange(week.range)];
+    if (isInRange(todayDate, week.range)) details.push(t('reports.table.inProgress'));
     if (week.creditedMinutes > 0) {
       details.push(t('reports.table.credit', { duration: format(week.creditedMinutes) }));
     }
@@ -101,7 +104,17 @@ export const WeekTableRow = memo(function WeekTableRow({ week, isLast }: WeekTab
                   minutes={week.plannedMinutes}
                   style={styles.figureCell}
                 />
-                <DurationText variant="calloutStrong" {...balanceProps} style={styles.figureCell} />
+                {week.range.fromDate > todayDate ? (
+                  <AppText variant="callout" tone="secondaryText" style={styles.figureCell}>
+                    –
+                  </AppText>
+                ) : (
+                  <DurationText
+                    variant="calloutStrong"
+                    {...balanceProps}
+                    style={styles.figureCell}
+                  />
+                )}
               </>
             )}
           </View>
