@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import type { Billing } from './billing';
 import type { DateFieldProps, TimeFieldProps } from './dateTimeFields';
 import type { Dialogs } from './dialogs';
@@ -6,6 +6,12 @@ import type { Files } from './files';
 import type { Notifications } from './notifications';
 import type { KeyValueStorage } from './storage';
 import type { SyncClient } from './syncClient';
+
+export interface SheetBoundaryProps {
+  /** The sheet's confirming action, while it is enabled. */
+  onConfirm?: () => void;
+  children: ReactNode;
+}
 
 /** The services that every entry point takes from its platform: a phone or a browser. */
 export interface PlatformServices {
@@ -17,6 +23,10 @@ export interface PlatformServices {
   TimeField: ComponentType<TimeFieldProps>;
   /** `null` on a platform without a floating window. */
   FloatingWindowButton: ComponentType | null;
+  /** Wraps each sheet on a platform that does not manage a dialog's keyboard focus itself. */
+  SheetBoundary?: ComponentType<SheetBoundaryProps>;
+  /** The section of Quick access that lists the keyboard shortcuts, on a platform that has them. */
+  ShortcutSection?: ComponentType;
 }
 
 /** Every outside system that the app uses. An entry point creates these and passes them to `App`. */

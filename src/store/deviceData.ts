@@ -11,6 +11,7 @@ export const deviceDataSchemas = {
     remindersEnabled: z.boolean(),
     lastBackupAt: z.nullable(z.number()),
     isSetupCardDismissed: z.boolean(),
+    areShortcutsDisabled: z.optional(z.boolean()),
   }),
   entitlement: z.nullable(
     z.object({
