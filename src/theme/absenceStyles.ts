@@ -8,3 +8,10 @@ export const ABSENCE_STYLES: Record<AbsenceType, { hue: Hue; icon: IconName }> =
   sick: { hue: 'red', icon: 'medical' },
   leave: { hue: 'teal', icon: 'airplane' },
 };
+
+export const ABSENCE_DISPLAY_ORDER: readonly AbsenceType[] = [
+  'sick',
+  'leave',
+  'holiday',
+  'publicHoliday',
+];

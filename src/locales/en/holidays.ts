@@ -1,1 +1,59 @@
-export const holidays = {};
+export const holidays = {
+  add: 'Add',
+  addCount: 'Add %{count}',
+  added: { one: '1 absence added', other: '%{count} absences added' },
+  alreadyAdded: 'Already added',
+  setup: {
+    title: 'Set up your school year',
+    message: 'With your holidays entered, your balance is right all year.',
+    dismiss: 'Hide this card',
+    done: 'Done',
+    publicHoliday: { title: 'Add public holidays', hint: 'For your country and region' },
+    holiday: { title: 'Import school holidays', hint: 'From a calendar file' },
+    timetable: { title: 'Enter your timetable', hint: 'Record a school day in one tap' },
+  },
+  public: {
+    title: 'Public holidays',
+    loading: 'Loading public holidays',
+    loadFailed: 'The list of public holidays could not be loaded.',
+    country: 'Country',
+    region: 'Region',
+    district: 'District',
+    choose: 'Choose',
+    noArea: 'None of these',
+    search: 'Search',
+    noMatch: 'Nothing has that name. Try the local name or fewer letters.',
+    noCountry: 'Choose your country to see its public holidays.',
+    noDays: 'No public holidays are known for this school year. You can enter them as absences.',
+    nationwideOnly: 'These are the nationwide days. Choose your region to get its holidays too.',
+    attribution:
+      'Holiday data from date-holidays by commenthol and contributors, based on Wikipedia, under the CC BY-SA 4.0 licence. Check the dates against your school’s calendar.',
+  },
+  import: {
+    title: 'School holidays',
+    introTitle: 'A whole year from one file',
+    intro:
+      'Most schools and education authorities offer their holiday dates as a calendar file (.ics). Download it, then choose it here. It stays on this device.',
+    chooseFile: 'Choose a file',
+    chooseAnother: 'Choose another file',
+    addAs: 'Add as',
+    checkDates: 'Check each last day: some files end a day early.',
+    selectAll: 'Select all',
+    selectNone: 'Select none',
+    edit: 'Change %{name}',
+    closeEditor: 'Finish changing %{name}',
+    mixedCalendar: 'This calendar has many events. Select only the days without school.',
+    allAdded: 'Everything in this file is already in your absences for this school year.',
+    problems: {
+      unreadable: 'The file could not be read. Save it to this device and choose it again.',
+      tooLarge: 'The file is larger than 5 MB. Choose a calendar that has only the holidays.',
+      notCalendar: 'This is not a calendar file. Choose a file that ends in .ics.',
+      damaged: 'The calendar file is damaged or incomplete. Download it again.',
+      unsupportedRecurrence:
+        'An event in this calendar repeats more than once a day, or by a rule that Afterbell cannot follow. Choose a calendar that has only the holidays.',
+      tooManyEvents:
+        'This calendar has too many events or repeats. Choose one that has only the holidays.',
+      noEvents: 'This calendar has no events in %{range}. Choose another school year or file.',
+    },
+  },
+};

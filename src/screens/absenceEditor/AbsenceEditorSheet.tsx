@@ -1,3 +1,33 @@
-export function AbsenceEditorSheet() {
-  return null;
+import { useState } from 'react';
+import { EmptyState } from '../../components/EmptyState';
+import { Sheet } from '../../components/Sheet';
+import { toAbsence } from '../../domain/absence';
+import { useAppStore } from '../../hooks/useAppState';
+import { useTodayDate } from '../../hooks/useClock';
+import { useLocale } from '../../locales/LocaleProvider';
+import type { ScreenProps } from '../../navigation/routes';
+import { AbsenceForm } from './AbsenceForm';
+
+export function AbsenceEditorSheet({ route }: ScreenProps<'AbsenceEditor'>) {
+  const store = useAppStore();
+  const { t } = useLocale();
+  const todayDate = useTodayDate();
+  const { absenceId, date = todayDate } = route.params;
+  const [initialAbsence] = useState(() =>
+    absenceId
+      ? store.findRecord('absences', absenceId)
+      : toAbsence(
+          { type: 'sick', startDate: date, endDate: date, halfDay: false, note: '' },
+          store.createId(),
+        ),
+  );
+
+  if (initialAbsence && !initialAbsence.deleted) {
+    return <AbsenceForm initialAbsence={initialAbsence} isNew={!absenceId} />;
+  }
+  return (
+    <Sheet title={t('absences.edit')}>
+      <EmptyState icon="trash" message={t('absences.missing')} />
+    </Sheet>
+  );
 }

@@ -1,3 +1,85 @@
-export function CalendarImportSheet() {
-  return null;
+import { useState } from 'react';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Notice } from '../../components/Notice';
+import { PeriodStepper } from '../../components/PeriodStepper';
+import { Row } from '../../components/Row';
+import { RowGroup } from '../../components/RowGroup';
+import { RowList } from '../../components/RowList';
+import { SheetFrame, useSheetScrollProps } from '../../components/Sheet';
+import { useHolidaySubmission } from '../../hooks/useHolidaySubmission';
+import { useSchoolYear } from '../../hooks/useSchoolYear';
+import { useLocale } from '../../locales/LocaleProvider';
+import type { ScreenProps } from '../../navigation/routes';
+import { CalendarPeriodRow } from './CalendarPeriodRow';
+import { PreviewControls } from './PreviewControls';
+import { useCalendarCandidates } from './useCalendarCandidates';
+import { useCalendarFile } from './useCalendarFile';
+
+export function CalendarImportSheet({ route }: ScreenProps<'CalendarImport'>) {
+  const { t, formatDateRange } = useLocale();
+  const scrollProps = useSheetScrollProps();
+  const { range, moveYear } = useSchoolYear(route.params?.date);
+  const { fileName, periods, problem, isPicking, pickFile } = useCalendarFile(range);
+  const preview = useCalendarCandidates(periods);
+  const action = useHolidaySubmission(preview.candidates, preview.editsByKey);
+  const [expandedKey, setExpandedKey] = useState<string | null>(null);
+
+  const header = (
+    <>
+      <PeriodStepper preset="schoolYear" range={range} onMove={moveYear} />
+      {problem && (
+        <Notice
+          kind="error"
+          message={t(`holidays.import.problems.${problem}`, { range: formatDateRange(range) })}
+        />
+      )}
+      {fileName === undefined ? (
+        <EmptyState
+          icon="calendar"
+          title={t('holidays.import.introTitle')}
+          message={t('holidays.import.intro')}
+        >
+          <Button
+            icon="document"
+            label={t('holidays.import.chooseFile')}
+            isBusy={isPicking}
+            onPress={pickFile}
+          />
+        </EmptyState>
+      ) : (
+        <RowGroup>
+          <Row
+            isEmphasized
+            icon="document"
+            title={fileName}
+            subtitle={t('holidays.import.chooseAnother')}
+            onPress={pickFile}
+          />
+        </RowGroup>
+      )}
+      {periods.length > 0 && <PreviewControls preview={preview} />}
+    </>
+  );
+
+  return (
+    <SheetFrame title={t('holidays.import.title')} action={action}>
+      <RowList
+        scrollProps={scrollProps}
+        header={header}
+        items={preview.candidates}
+        getKey={({ key }) => key}
+        renderRow={(candidate) => (
+          <CalendarPeriodRow
+            candidate={candidate}
+            showsType={candidate.draft.type !== preview.calendarType}
+            isExpanded={candidate.key === expandedKey}
+            onExpand={(isExpanded) => setExpandedKey(isExpanded ? candidate.key : null)}
+            onToggle={() => preview.setSelected([candidate.key], !candidate.isSelected)}
+            onEdit={(changes) => preview.editCandidate(candidate.key, changes)}
+          />
+        )}
+      />
+    </SheetFrame>
+  );
 }

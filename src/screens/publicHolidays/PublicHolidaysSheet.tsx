@@ -1,3 +1,43 @@
-export function PublicHolidaysSheet() {
-  return null;
+import { useEffect, useState } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { Notice } from '../../components/Notice';
+import { Sheet } from '../../components/Sheet';
+import { useLocale } from '../../locales/LocaleProvider';
+import type { ScreenProps } from '../../navigation/routes';
+import { useTheme } from '../../theme/ThemeProvider';
+import { spacing } from '../../theme/tokens';
+import { type HolidaySource, PublicHolidaysForm } from './PublicHolidaysForm';
+
+export function PublicHolidaysSheet({ route }: ScreenProps<'PublicHolidays'>) {
+  const { t } = useLocale();
+  const { colors } = useTheme();
+  const [source, setSource] = useState<HolidaySource | 'loading' | 'failed'>('loading');
+
+  useEffect(() => {
+    if (source !== 'loading') return;
+    import('../../domain/publicHolidays').then(setSource, () => setSource('failed'));
+  }, [source]);
+
+  if (typeof source === 'object') {
+    return <PublicHolidaysForm source={source} initialDate={route.params?.date} />;
+  }
+  return (
+    <Sheet title={t('holidays.public.title')}>
+      {source === 'loading' ? (
+        <ActivityIndicator
+          aria-label={t('holidays.public.loading')}
+          color={colors.accent}
+          style={styles.spinner}
+        />
+      ) : (
+        <Notice
+          kind="error"
+          message={t('holidays.public.loadFailed')}
+          actions={[{ label: t('common.retry'), onPress: () => setSource('loading') }]}
+        />
+      )}
+    </Sheet>
+  );
 }
+
+const styles = StyleSheet.create({ spinner: { padding: spacing.xxl } });

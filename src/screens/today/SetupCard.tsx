@@ -1,3 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { HolidaySetupRow } from '../../components/HolidaySetupRow';
+import { IconButton } from '../../components/IconButton';
+import { Row } from '../../components/Row';
+import { getSchoolYearRange, isInRange } from '../../domain/calendarDate';
+import { omitDeleted } from '../../domain/records';
+import { useAppState, useAppStore } from '../../hooks/useAppState';
+import { useTodayDate } from '../../hooks/useClock';
+import { useLocale } from '../../locales/LocaleProvider';
+import { selectSettings } from '../../store/selectors';
+import { savePreferences } from '../../store/settingsActions';
+import { useTheme } from '../../theme/ThemeProvider';
+import { spacing } from '../../theme/tokens';
+
+/** Shown until it is dismissed, while a step is open for the current school year. */
 export function SetupCard() {
-  return null;
+  const navigation = useNavigation();
+  const store = useAppStore();
+  const { t } = useLocale();
+  const { colors, getHueColor } = useTheme();
+  const todayDate = useTodayDate();
+  const isDismissed = useAppState((state) => state.preferences.isSetupCardDismissed);
+  const { hasPublicHolidays, hasSchoolHolidays, hasTimetable } = useAppState((state) => {
+    const range = getSchoolYearRange(todayDate, selectSettings(state).schoolYearStart);
+    const absences = omitDeleted(state.absences).filter((item) => isInRange(item.startDate, range));
+    return {
+      hasPublicHolidays: absences.some(({ type }) => type === 'publicHoliday'),
+      hasSchoolHolidays: absences.some(({ type }) => type === 'holiday'),
+      hasTimetable: state.timetableSlots.some((slot) => !slot.deleted),
+    };
+  });
+  if (isDismissed || (hasPublicHolidays && hasSchoolHolidays && hasTimetable)) return null;
+
+  return (
+    <Card tint={colors.accent} style={styles.card}>
+      <View style={styles.header}>
+        <View style={styles.texts}>
+          <AppText role="heading" variant="headline">
+            {t('holidays.setup.title')}
+          </AppText>
+          <AppText variant="footnote" tone="secondaryText">
+            {t('holidays.setup.message')}
+          </AppText>
+        </View>
+        <IconButton
+          isPlain
+          icon="close"
+          accessibilityLabel={t('holidays.setup.dismiss')}
+          onPress={() => savePreferences(store, { isSetupCardDismissed: true })}
+        />
+      </View>
+      <HolidaySetupRow type="publicHoliday" date={todayDate} isDone={hasPublicHolidays} />
+      <HolidaySetupRow type="holiday" date={todayDate} isDone={hasSchoolHolidays} />
+      <Row
+        isEmphasized
+        icon={hasTimetable ? 'check' : 'calendar'}
+        iconColor={getHueColor(hasTimetable ? 'green' : 'blue')}
+        title={t('holidays.setup.timetable.title')}
+        subtitle={t(hasTimetable ? 'holidays.setup.done' : 'holidays.setup.timetable.hint')}
+        onPress={() => navigation.navigate('Timetable')}
+      />
+    </Card>
+  );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingHorizontal: 0, paddingVertical: spacing.sm },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+  },
+  texts: { flex: 1, gap: 2, paddingVertical: spacing.sm },
+});

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { HolidayCandidate } from '../domain/holidayCandidates';
+import { formatAbsenceDates, formatAbsenceType } from '../locales/absenceLabels';
+import { useLocale } from '../locales/LocaleProvider';
+import { spacing } from '../theme/tokens';
+import { Row } from './Row';
+
+interface HolidayCandidateRowProps {
+  candidate: HolidayCandidate;
+  isAdded: boolean;
+  /** Names the type also for a full day. */
+  showsType?: boolean;
+  error?: string;
+  onToggle: () => void;
+  /** A button at the trailing edge. */
+  children?: ReactNode;
+}
+
+export function HolidayCandidateRow({ candidate, isAdded, ...props }: HolidayCandidateRowProps) {
+  const locale = useLocale();
+  const { draft, isSelected } = candidate;
+  const title = draft.note || formatAbsenceType(draft, locale);
+  const details = [formatAbsenceDates(draft, locale)];
+  if (isAdded) details.push(locale.t('holidays.alreadyAdded'));
+  else if (props.showsType || draft.halfDay) details.push(formatAbsenceType(draft, locale));
+  const subtitle = details.join(' · ');
+
+  return (
+    <View style={styles.line}>
+      <View style={styles.row}>
+        {isAdded ? (
+          <Row title={title} subtitle={subtitle} trailingIcon="check" />
+        ) : (
+          <Row
+            role="checkbox"
+            aria-checked={isSelected}
+            isEmphasized
+            title={title}
+            subtitle={subtitle}
+            error={props.error}
+            trailingIcon={isSelected ? 'checkCircle' : 'circle'}
+            onPress={props.onToggle}
+          />
+        )}
+      </View>
+      {props.children && <View style={styles.button}>{props.children}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center' },
+  row: { flex: 1 },
+  button: { paddingRight: spacing.sm },
+});

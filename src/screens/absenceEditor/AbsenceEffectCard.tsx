@@ -1,0 +1,73 @@
+import { useMemo } from 'react';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Notice } from '../../components/Notice';
+import { Stat, StatRow } from '../../components/Stat';
+import { type AbsenceEffect, getAbsenceEffect, toAbsence, toDateRange } from '../../domain/absence';
+import { formatDuration } from '../../domain/duration';
+import type { Absence } from '../../domain/records';
+import { useAppState } from '../../hooks/useAppState';
+import { useNow } from '../../hooks/useClock';
+import { useLocale } from '../../locales/LocaleProvider';
+import { selectReportInput } from '../../store/selectors';
+import { ABSENCE_STYLES } from '../../theme/absenceStyles';
+import { useTheme } from '../../theme/ThemeProvider';
+
+function useAbsenceEffect({ id, type, startDate, endDate, halfDay }: Absence): AbsenceEffect {
+  const state = useAppState((appState) => appState);
+  const now = useNow();
+  // The note is left out, so that typing it builds no reports.
+  return useMemo(() => {
+    const absence = toAbsence({ type, startDate, endDate, halfDay, note: '' }, id);
+    return getAbsenceEffect(selectReportInput(state, toDateRange(absence), now), absence);
+  }, [state, now, id, type, startDate, endDate, halfDay]);
+}
+
+function getExplanationKey(effect: AbsenceEffect) {
+  if (effect.addedCreditMinutes > 0) return 'credited';
+  if (effect.plannedMinutes < effect.previousPlannedMinutes) return 'excused';
+  if (effect.workdayCount > 0) return 'covered';
+  return effect.hasUntrackedDates ? 'untracked' : 'noWorkdays';
+}
+
+export function AbsenceEffectCard(props: { absence: Absence; onUseHalfDay: () => void }) {
+  const { absence } = props;
+  const { t } = useLocale();
+  const { getHueColor } = useTheme();
+  const effect = useAbsenceEffect(absence);
+  const [dayWithEntries] = effect.daysWithEntries;
+  const explanationKey = getExplanationKey(effect);
+  const isSingleDate = absence.startDate === absence.endDate;
+  return (
+    <>
+      {dayWithEntries && isSingleDate && !absence.halfDay && explanationKey !== 'covered' && (
+        <Notice
+          kind="info"
+          message={t('absences.suggestHalfDay', {
+            duration: formatDuration(dayWithEntries.recordedMinutes),
+          })}
+          actions={[{ label: t('absences.useHalfDay'), onPress: props.onUseHalfDay }]}
+        />
+      )}
+      <Card tint={getHueColor(ABSENCE_STYLES[absence.type].hue)}>
+        <AppText variant="calloutStrong">
+          {t(`absences.effect.${explanationKey}`, { count: effect.workdayCount })}
+        </AppText>
+        {effect.workdayCount > 0 && (
+          <StatRow>
+            <Stat label={t('absences.plannedBefore')} minutes={effect.previousPlannedMinutes} />
+            <Stat label={t('absences.plannedAfter')} minutes={effect.plannedMinutes} />
+            {effect.addedCreditMinutes !== 0 && (
+              <Stat label={t('common.credited')} minutes={effect.addedCreditMinutes} isBalance />
+            )}
+          </StatRow>
+        )}
+        {dayWithEntries && !isSingleDate && (
+          <AppText variant="footnote" tone="secondaryText">
+            {t('absences.hasEntries', { count: effect.daysWithEntries.length })}
+          </AppText>
+        )}
+      </Card>
+    </>
+  );
+}

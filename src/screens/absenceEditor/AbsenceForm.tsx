@@ -1,0 +1,77 @@
+import { useState } from 'react';
+import { AbsenceTypePicker, PeriodRows } from '../../components/AbsenceFields';
+import { Button } from '../../components/Button';
+import { NoteField } from '../../components/NoteField';
+import { RowGroup } from '../../components/RowGroup';
+import { Section } from '../../components/Section';
+import { Sheet } from '../../components/Sheet';
+import { SwitchRow } from '../../components/SwitchRow';
+import { type AbsenceDraft, toAbsence, toDateRange } from '../../domain/absence';
+import { type Absence, markDeleted, MAX_NOTE_LENGTH } from '../../domain/records';
+import { findRangeProblem } from '../../domain/reportRange';
+import { useAppStore } from '../../hooks/useAppState';
+import { useEditorSheet } from '../../hooks/useEditorSheet';
+import { useLocale } from '../../locales/LocaleProvider';
+import { AbsenceEffectCard } from './AbsenceEffectCard';
+
+export function AbsenceForm({
+  initialAbsence,
+  isNew,
+}: {
+  initialAbsence: Absence;
+  isNew: boolean;
+}) {
+  const store = useAppStore();
+  const { t } = useLocale();
+  const [draft, setDraft] = useState<AbsenceDraft>(initialAbsence);
+  const sheet = useEditorSheet(draft);
+  const absence = toAbsence(draft, initialAbsence.id);
+  const hasValidDates = findRangeProblem(toDateRange(draft)) === null;
+
+  function changeDraft(changes: Partial<AbsenceDraft>): void {
+    setDraft((current) => ({ ...current, ...changes }));
+  }
+
+  function deleteAbsence(): void {
+    void sheet.submitDeletion(
+      { title: t('absences.deleteTitle'), message: t('absences.deleteMessage') },
+      () => store.saveRecords({ absences: [markDeleted(initialAbsence)] }),
+    );
+  }
+
+  return (
+    <Sheet
+      title={t(isNew ? 'absences.add' : 'absences.edit')}
+      action={{
+        label: t('common.save'),
+        isDisabled: !hasValidDates || absence.note.length > MAX_NOTE_LENGTH,
+        onPress: () => void sheet.submit(() => store.saveRecords({ absences: [absence] })),
+      }}
+    >
+      <Section title={t('absences.type')}>
+        <AbsenceTypePicker type={draft.type} onChange={(type) => changeDraft({ type })} />
+      </Section>
+      <RowGroup>
+        <PeriodRows period={draft} onChange={changeDraft} />
+        <SwitchRow
+          title={t('absences.halfDay')}
+          subtitle={draft.startDate < draft.endDate ? t('absences.halfDayHint') : undefined}
+          value={draft.halfDay}
+          onChange={(halfDay) => changeDraft({ halfDay })}
+        />
+      </RowGroup>
+      {hasValidDates && (
+        <AbsenceEffectCard absence={absence} onUseHalfDay={() => changeDraft({ halfDay: true })} />
+      )}
+      <NoteField text={draft.note} onChange={(note) => changeDraft({ note })} />
+      {!isNew && (
+        <Button
+          variant="destructive"
+          icon="trash"
+          label={t('absences.delete')}
+          onPress={deleteAbsence}
+        />
+      )}
+    </Sheet>
+  );
+}

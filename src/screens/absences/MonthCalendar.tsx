@@ -1,0 +1,83 @@
+import { StyleSheet, View } from 'react-native';
+import { Calendar } from 'react-native-calendars';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { PeriodStepper } from '../../components/PeriodStepper';
+import {
+  type CalendarDate,
+  getMonthRange,
+  getMonthStart,
+  isInRange,
+  ISO_WEEKDAYS,
+} from '../../domain/calendarDate';
+import { buildDayPlans } from '../../domain/plannedTime';
+import { useAppState } from '../../hooks/useAppState';
+import { useTodayDate } from '../../hooks/useClock';
+import { useLocale } from '../../locales/LocaleProvider';
+import { spacing } from '../../theme/tokens';
+import { CalendarDay, MAX_CALENDAR_TEXT_SCALE, MonthContext } from './CalendarDay';
+
+const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 1 };
+
+interface MonthCalendarProps {
+  /** Any date of the month to show. */
+  date: CalendarDate;
+  onChangeDate: (date: CalendarDate) => void;
+  onPressDate: (date: CalendarDate) => void;
+}
+
+function WeekdayHeader() {
+  const { formatWeekday } = useLocale();
+  return (
+    <View aria-hidden style={styles.weekdays}>
+      {ISO_WEEKDAYS.map((weekday) => (
+        <AppText
+          key={weekday}
+          variant="captionStrong"
+          tone="secondaryText"
+          isCentered
+          maxFontSizeMultiplier={MAX_CALENDAR_TEXT_SCALE}
+          style={styles.weekday}
+        >
+          {formatWeekday(weekday, 'weekdayShort')}
+        </AppText>
+      ))}
+    </View>
+  );
+}
+
+export function MonthCalendar({ date, onChangeDate, onPressDate }: MonthCalendarProps) {
+  const todayDate = useTodayDate();
+  const records = useAppState(({ absences, workSchedules }) => ({ absences, workSchedules }));
+  const range = getMonthRange(date);
+  const plans = buildDayPlans({ ...records, range });
+
+  function moveMonth(direction: -1 | 1): void {
+    const month = getMonthRange(getMonthStart(date, direction));
+    onChangeDate(isInRange(todayDate, month) ? todayDate : month.fromDate);
+  }
+
+  return (
+    <Card style={styles.card}>
+      <PeriodStepper preset="month" range={range} onMove={moveMonth} />
+      <MonthContext value={{ plans, todayDate, onPressDate }}>
+        {/* When its own month changes, the calendar announces that in English. The key avoids it. */}
+        <Calendar
+          key={range.fromDate}
+          current={range.fromDate}
+          firstDay={1}
+          hideExtraDays
+          theme={CALENDAR_THEME}
+          customHeader={WeekdayHeader}
+          dayComponent={CalendarDay}
+        />
+      </MonthContext>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs, paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
+  weekdays: { flexDirection: 'row', paddingBottom: spacing.xs },
+  weekday: { flex: 1 },
+});

@@ -1,0 +1,64 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { IconChip } from '../../components/IconChip';
+import { PeriodStepper } from '../../components/PeriodStepper';
+import { countAbsenceDays } from '../../domain/absence';
+import type { DateRange } from '../../domain/calendarDate';
+import { useAppState } from '../../hooks/useAppState';
+import { useLayout } from '../../hooks/useLayout';
+import { useLocale } from '../../locales/LocaleProvider';
+import { ABSENCE_DISPLAY_ORDER, ABSENCE_STYLES } from '../../theme/absenceStyles';
+import { useTheme } from '../../theme/ThemeProvider';
+import { spacing } from '../../theme/tokens';
+
+/** The workdays used per type. It is also the calendar's legend. */
+export function YearSummary(props: { range: DateRange; onMoveYear: (direction: -1 | 1) => void }) {
+  const { range } = props;
+  const { t, formatNumber } = useLocale();
+  const { colors, getHueColor } = useTheme();
+  const { isLargeText } = useLayout();
+  const records = useAppState(({ absences, workSchedules }) => ({ absences, workSchedules }));
+  const dayCounts = countAbsenceDays({ ...records, range });
+  return (
+    <Card tint={colors.accent}>
+      <PeriodStepper preset="schoolYear" range={range} onMove={props.onMoveYear} />
+      <View style={styles.grid}>
+        {ABSENCE_DISPLAY_ORDER.map((type) => {
+          const name = t(`common.absenceTypes.${type}`);
+          const count = dayCounts[type];
+          const days = t('absences.days', { count, number: formatNumber(count) });
+          const { icon, hue } = ABSENCE_STYLES[type];
+          return (
+            <View
+              key={type}
+              accessible
+              role="group"
+              aria-label={`${name}, ${days}`}
+              style={[styles.item, { width: isLargeText ? '100%' : '50%' }]}
+            >
+              <IconChip icon={icon} color={getHueColor(hue)} />
+              <View style={styles.texts}>
+                <AppText variant="footnote" tone="secondaryText">
+                  {name}
+                </AppText>
+                <AppText variant="headline" isTabular>
+                  {days}
+                </AppText>
+              </View>
+            </View>
+          );
+        })}
+      </View>
+      <AppText variant="footnote" tone="secondaryText">
+        {t('absences.daysHint')}
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
+  item: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,70 @@
+import { StyleSheet, View } from 'react-native';
+import { AbsenceTypePicker, PERIOD_PROBLEM_KEYS, PeriodRows } from '../../components/AbsenceFields';
+import { HolidayCandidateRow } from '../../components/HolidayCandidateRow';
+import { IconButton } from '../../components/IconButton';
+import { RowGroup } from '../../components/RowGroup';
+import { type AbsenceDraft, toDateRange } from '../../domain/absence';
+import { findRangeProblem } from '../../domain/reportRange';
+import { formatAbsenceDates } from '../../locales/absenceLabels';
+import { useLocale } from '../../locales/LocaleProvider';
+import { useTheme } from '../../theme/ThemeProvider';
+import { radius, spacing } from '../../theme/tokens';
+import type { CalendarCandidate } from './useCalendarCandidates';
+
+interface CalendarPeriodRowProps {
+  candidate: CalendarCandidate;
+  showsType: boolean;
+  isExpanded: boolean;
+  onExpand: (isExpanded: boolean) => void;
+  onToggle: () => void;
+  onEdit: (changes: Partial<AbsenceDraft>) => void;
+}
+
+export function CalendarPeriodRow({ candidate, isExpanded, ...props }: CalendarPeriodRowProps) {
+  const locale = useLocale();
+  const { colors } = useTheme();
+  const { t } = locale;
+  const { draft, isAdded, isSelected } = candidate;
+  const name = draft.note || formatAbsenceDates(draft, locale);
+  const problem = isSelected && !isExpanded && findRangeProblem(toDateRange(draft));
+  return (
+    <>
+      <HolidayCandidateRow
+        candidate={candidate}
+        isAdded={isAdded}
+        showsType={props.showsType}
+        error={problem ? t(PERIOD_PROBLEM_KEYS[problem]) : undefined}
+        onToggle={props.onToggle}
+      >
+        {!isAdded && (
+          <IconButton
+            isPlain
+            icon={isExpanded ? 'close' : 'edit'}
+            accessibilityLabel={t(`holidays.import.${isExpanded ? 'closeEditor' : 'edit'}`, {
+              name,
+            })}
+            onPress={() => props.onExpand(!isExpanded)}
+          />
+        )}
+      </HolidayCandidateRow>
+      {isExpanded && !isAdded && (
+        <View style={[styles.editor, { backgroundColor: colors.background }]}>
+          <AbsenceTypePicker type={draft.type} onChange={(type) => props.onEdit({ type })} />
+          <RowGroup>
+            <PeriodRows period={draft} onChange={props.onEdit} />
+          </RowGroup>
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  editor: {
+    gap: spacing.sm,
+    margin: spacing.xs,
+    marginTop: 0,
+    padding: spacing.sm,
+    borderRadius: radius.card,
+  },
+});

@@ -1,0 +1,57 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { Section } from '../../components/Section';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { isMixedCalendar } from '../../domain/holidayCandidates';
+import { useLocale } from '../../locales/LocaleProvider';
+import { spacing } from '../../theme/tokens';
+import type { CalendarType, useCalendarCandidates } from './useCalendarCandidates';
+
+/** The controls that apply to every period of the preview. */
+export function PreviewControls(props: { preview: ReturnType<typeof useCalendarCandidates> }) {
+  const { candidates, calendarType, setCalendarType, setSelected } = props.preview;
+  const { t } = useLocale();
+  const newCandidates = candidates.filter(({ isAdded }) => !isAdded);
+  if (newCandidates.length === 0) {
+    return <Notice kind="success" message={t('holidays.import.allAdded')} />;
+  }
+
+  const newKeys = newCandidates.map(({ key }) => key);
+  const isAllSelected = newCandidates.every(({ isSelected }) => isSelected);
+  return (
+    <>
+      <Section title={t('holidays.import.addAs')}>
+        <SegmentedControl<CalendarType>
+          accessibilityLabel={t('holidays.import.addAs')}
+          options={[
+            { value: 'holiday', label: t('holidays.import.title') },
+            { value: 'publicHoliday', label: t('holidays.public.title') },
+          ]}
+          value={calendarType}
+          onChange={setCalendarType}
+        />
+      </Section>
+      {isMixedCalendar(candidates.length) && (
+        <Notice kind="info" message={t('holidays.import.mixedCalendar')} />
+      )}
+      <View style={styles.selection}>
+        <AppText variant="footnote" tone="secondaryText" style={styles.hint}>
+          {t('holidays.import.checkDates')}
+        </AppText>
+        <Button
+          isSmall
+          variant="plain"
+          label={t(isAllSelected ? 'holidays.import.selectNone' : 'holidays.import.selectAll')}
+          onPress={() => setSelected(newKeys, !isAllSelected)}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  selection: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  hint: { flexGrow: 1, flexBasis: 130, paddingLeft: spacing.xs },
+});

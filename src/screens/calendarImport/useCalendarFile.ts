@@ -1,0 +1,51 @@
+import { useMemo, useState } from 'react';
+import type { DateRange } from '../../domain/calendarDate';
+import {
+  type HolidayPeriod,
+  MAX_CALENDAR_BYTES,
+  parseHolidayCalendar,
+} from '../../domain/holidayCalendar';
+import { CalendarError, type CalendarProblem } from '../../domain/ical/CalendarError';
+import { useServices } from '../../hooks/useServices';
+
+type FileProblem = CalendarProblem | 'unreadable';
+type PickedFile = { fileName: string; text: string } | { problem: FileProblem };
+
+interface CalendarContent {
+  fileName?: string;
+  periods: readonly HolidayPeriod[];
+  problem?: FileProblem;
+}
+
+function readContent(file: PickedFile | null, range: DateRange): CalendarContent {
+  if (!file || 'problem' in file) return { periods: [], problem: file?.problem };
+  try {
+    return { fileName: file.fileName, periods: parseHolidayCalendar(file.text, range) };
+  } catch (error) {
+    if (!(error instanceof CalendarError)) throw error;
+    return { fileName: file.fileName, periods: [], problem: error.problem };
+  }
+}
+
+/** Keeps the picked file's text, so that another school year needs no second pick. */
+export function useCalendarFile(range: DateRange) {
+  const { files } = useServices();
+  const [file, setFile] = useState<PickedFile | null>(null);
+  const [isPicking, setIsPicking] = useState(false);
+  const content = useMemo(() => readContent(file, range), [file, range]);
+
+  async function pickFile(): Promise<void> {
+    if (isPicking) return;
+    setIsPicking(true);
+    try {
+      const result = await files.pickTextFile({ maxBytes: MAX_CALENDAR_BYTES });
+      if (result.status === 'picked') setFile(result);
+      if (result.status === 'tooLarge') setFile({ problem: 'tooLarge' });
+    } catch {
+      setFile({ problem: 'unreadable' });
+    }
+    setIsPicking(false);
+  }
+
+  return { ...content, isPicking, pickFile };
+}

@@ -1,0 +1,74 @@
+import { screen } from '@testing-library/react-native';
+import { createAbsence } from '../../../test/records';
+import { fillIn, press, renderApp } from '../../../test/renderApp';
+import { omitDeleted } from '../../domain/records';
+
+const mockEvaluation = { count: 0 };
+jest.mock('date-holidays', () => {
+  mockEvaluation.count += 1;
+  return jest.requireActual('date-holidays');
+});
+
+async function openPublicHolidays(options = {}) {
+  const app = await renderApp(options);
+  await press(/^Add public holidays/);
+  return app;
+}
+
+// Runs first, because Jest evaluates a module once per test file.
+it('evaluates date-holidays only when the sheet opens', async () => {
+  await renderApp();
+  expect(mockEvaluation.count).toBe(0);
+
+  await press(/^Add public holidays/);
+
+  expect(mockEvaluation.count).toBe(1);
+});
+
+it("suggests the device's country and credits the data", async () => {
+  await openPublicHolidays();
+
+  expect(screen.getByRole('button', { name: 'Country, United Kingdom' })).toBeOnTheScreen();
+  expect(screen.getByRole('link', { name: 'CC BY-SA 4.0' })).toBeOnTheScreen();
+});
+
+it('finds another country by search and previews its days', async () => {
+  await openPublicHolidays();
+  await press(/^Country/);
+
+  await fillIn('Search', ' AUSTRIA');
+  await press('Austria', 'radio');
+
+  expect(screen.getByRole('checkbox', { name: /^National Holiday, Mon,? 26 Oct/ })).toBeChecked();
+});
+
+it('returns to the preview when the list of regions is closed', async () => {
+  await openPublicHolidays();
+  await press(/^Region/);
+
+  await press('Close');
+
+  expect(screen.getByRole('button', { name: 'Region, Choose' })).toBeOnTheScreen();
+});
+
+it('leaves out a day that is unselected or already entered', async () => {
+  const absences = [createAbsence('publicHoliday', '2026-12-25')];
+  const { store } = await openPublicHolidays({ records: { absences } });
+
+  await press(/^Good Friday/, 'checkbox');
+  await press('Add 6');
+
+  expect(store.getState().absences.map(({ startDate }) => startDate)).toEqual([
+    ...['2026-12-25', '2026-12-26', '2026-12-28', '2027-01-01'],
+    ...['2027-03-29', '2027-05-03', '2027-05-31'],
+  ]);
+});
+
+it('removes the added days on Undo', async () => {
+  const { store } = await openPublicHolidays();
+  await press('Add 8');
+
+  await press('Undo');
+
+  expect(omitDeleted(store.getState().absences)).toEqual([]);
+});

@@ -1,0 +1,37 @@
+import { useMemo, useState } from 'react';
+import type { Area, AreaPath } from '../../domain/publicHolidays';
+import { useLocale } from '../../locales/LocaleProvider';
+
+const LEVEL_NAMES = ['country', 'region', 'district'] as const;
+
+export interface AreaLevel {
+  /** The level's index in the `AreaPath`. */
+  index: number;
+  title: string;
+  areas: readonly Area[];
+  selectedArea: Area | undefined;
+}
+
+/** Starts with the device's country. `levels` holds those that offer a choice. */
+export function useAreaSelection(listAreas: (path: AreaPath, language: string) => Area[]) {
+  const { t, language, regionCode } = useLocale();
+  const countries = useMemo(() => listAreas([], language), [listAreas, language]);
+  const [path, setPath] = useState<AreaPath>(() =>
+    countries.filter(({ code }) => code === regionCode).map(({ code }) => code),
+  );
+
+  const levels = LEVEL_NAMES.slice(0, path.length + 1)
+    .map((levelName, index): AreaLevel => {
+      const areas = index === 0 ? countries : listAreas(path.slice(0, index), language);
+      const selectedArea = areas.find(({ code }) => code === path[index]);
+      return { index, title: t(`holidays.public.${levelName}`), areas, selectedArea };
+    })
+    .filter(({ areas }) => areas.length > 0);
+
+  /** Clears the levels below `index`. An empty `code` clears that level too. */
+  function selectArea(index: number, code: string): void {
+    setPath([...path.slice(0, index), code].filter(Boolean));
+  }
+
+  return { path, levels, selectArea };
+}

@@ -1,0 +1,55 @@
+import { screen } from '@testing-library/react-native';
+import { SCHOOL_CALENDAR } from '../../../test/calendars';
+import { CATEGORY_IDS, createAbsence } from '../../../test/records';
+import { press, renderApp } from '../../../test/renderApp';
+
+it("sets up a year's public and school holidays in seven presses", async () => {
+  const { services } = await renderApp();
+  const file = { status: 'picked', fileName: 'holidays.ics', text: SCHOOL_CALENDAR };
+  services.files.pickTextFile.mockResolvedValue(file);
+
+  await press(/^Add public holidays/);
+  await press(/^Region/);
+  await press('England', 'radio');
+  await press('Add 9');
+  await press(/^Import school holidays/);
+  await press('Choose a file');
+  await press('Add 3');
+
+  await press('Week', 'tab');
+  await press('Absences');
+  expect(screen.getByLabelText('Public holiday, 8 days')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Holiday, 21 days')).toBeOnTheScreen();
+});
+
+it('stays hidden after a restart once it is dismissed', async () => {
+  const { storage } = await renderApp();
+  await press('Hide this card');
+  await screen.unmount();
+
+  await renderApp({ storage });
+
+  expect(screen.queryByText('Set up your school year')).toBeNull();
+});
+
+it('marks a step as done', async () => {
+  await renderApp({ records: { absences: [createAbsence('holiday', '2026-10-26')] } });
+
+  expect(screen.getByRole('button', { name: 'Import school holidays, Done' })).toBeOnTheScreen();
+});
+
+it('is hidden when every step is done', async () => {
+  const absences = [
+    createAbsence('holiday', '2026-10-26'),
+    createAbsence('publicHoliday', '2026-12-25'),
+  ];
+  const slot = {
+    ...{ id: 'slot', updatedAt: 1, deleted: false, categoryId: CATEGORY_IDS.school },
+    ...{ weekday: 1, startMinuteOfDay: 480, endMinuteOfDay: 525, place: 'school' },
+    ...{ rotation: 'every', validFromDate: '2027-01-18' },
+  };
+
+  await renderApp({ records: { absences, timetableSlots: [slot] } });
+
+  expect(screen.queryByText('Set up your school year')).toBeNull();
+});
