@@ -59,3 +59,17 @@ it('reports a press while the app runs', () => {
 
   expect(listener.mock.calls).toEqual([['entry-1']]);
 });
+
+it.each([
+  ['timer-reminder', true],
+  ['running-timer', false],
+])('lists %s while the app is open, with banner and sound: %s', async (identifier, expected) => {
+  createPhoneNotifications();
+  const [{ handleNotification }] = ExpoNotifications.setNotificationHandler.mock.lastCall;
+
+  expect(await handleNotification({ request: { identifier } })).toMatchObject({
+    shouldShowList: true,
+    shouldShowBanner: expected,
+    shouldPlaySound: expected,
+  });
+});

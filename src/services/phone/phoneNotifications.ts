@@ -18,12 +18,16 @@ function toPermission({
 export function createPhoneNotifications(): Notifications {
   // Without a handler, a notification that arrives while the app is open is not shown.
   ExpoNotifications.setNotificationHandler({
-    handleNotification: async () => ({
-      shouldShowBanner: true,
-      shouldShowList: true,
-      shouldPlaySound: true,
-      shouldSetBadge: false,
-    }),
+    async handleNotification({ request }) {
+      // The other notification shows the running timer, and must not interrupt.
+      const isReminder = request.identifier === REMINDER_IDENTIFIER;
+      return {
+        shouldShowBanner: isReminder,
+        shouldShowList: true,
+        shouldPlaySound: isReminder,
+        shouldSetBadge: false,
+      };
+    },
   });
 
   return {

@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { Platform } from 'react-native';
+import { Row } from '../../components/Row';
+import { RowGroup } from '../../components/RowGroup';
+import { Section } from '../../components/Section';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { useAppState } from '../../hooks/useAppState';
+import { useLocale } from '../../locales/LocaleProvider';
+import { selectActiveCategories } from '../../store/selectors';
+import { HUES } from '../../theme/palette';
+import { useTheme } from '../../theme/ThemeProvider';
+
+const PHONE_SYSTEMS = ['ios', 'android'] as const;
+type PhoneSystem = (typeof PHONE_SYSTEMS)[number];
+
+/** `key` names the guide's texts under `surfaces`. */
+const GUIDES = {
+  ios: [
+    { key: 'ios.widget', icon: 'grid', hue: 'indigo' },
+    { key: 'ios.lockScreen', icon: 'lock', hue: 'slate' },
+    { key: 'ios.liveActivity', icon: 'timer', hue: 'violet' },
+    { key: 'ios.voice', icon: 'microphone', hue: 'pink' },
+    { key: 'ios.actionButton', icon: 'bolt', hue: 'amber' },
+    { key: 'ios.watch', icon: 'watch', hue: 'teal' },
+    { key: 'appIcon', icon: 'smartphone', hue: 'blue' },
+  ],
+  android: [
+    { key: 'android.widget', icon: 'grid', hue: 'indigo' },
+    { key: 'android.notification', icon: 'bell', hue: 'violet' },
+    { key: 'android.voice', icon: 'microphone', hue: 'pink' },
+    { key: 'appIcon', icon: 'smartphone', hue: 'blue' },
+  ],
+} as const;
+
+/** A phone shows its own guides. The desktop app lets the user choose the phone. */
+export function SetupSection() {
+  const { t } = useLocale();
+  const { scheme } = useTheme();
+  const [system, setSystem] = useState<PhoneSystem>(Platform.OS === 'android' ? 'android' : 'ios');
+  const name = useAppState((state) => selectActiveCategories(state)[0]?.name ?? '…');
+  return (
+    <Section title={t('surfaces.setup')} footer={t(`surfaces.${system}.footer`)}>
+      {Platform.OS === 'web' && (
+        <SegmentedControl
+          accessibilityLabel={t('surfaces.phone')}
+          options={PHONE_SYSTEMS.map((value) => ({ value, label: t(`surfaces.${value}.name`) }))}
+          value={system}
+          onChange={setSystem}
+        />
+      )}
+      <RowGroup>
+        {GUIDES[system].map(({ key, icon, hue }) => (
+          <Row
+            key={key}
+            icon={icon}
+            iconColor={HUES[hue][scheme]}
+            title={t(`surfaces.${key}.title`)}
+            subtitle={t(`surfaces.${key}.steps`, { name })}
+            isEmphasized
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}

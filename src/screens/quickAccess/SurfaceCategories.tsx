@@ -1,0 +1,45 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { IconChip } from '../../components/IconChip';
+import { useAppState } from '../../hooks/useAppState';
+import { useCategoryLookup } from '../../hooks/useCategoryLookup';
+import { useLocale } from '../../locales/LocaleProvider';
+import { selectSurfaceCategories } from '../../surfaces/timerSnapshot';
+import { spacing } from '../../theme/tokens';
+
+/** The categories that the widgets and the watch offer. */
+export function SurfaceCategories() {
+  const { t } = useLocale();
+  const categories = useAppState(selectSurfaceCategories);
+  const getCategory = useCategoryLookup();
+  if (categories.length === 0) {
+    return <AppText variant="calloutStrong">{t('surfaces.noCategories')}</AppText>;
+  }
+  return (
+    <View style={styles.list}>
+      {categories.map(({ id }) => {
+        const { name, icon, color } = getCategory(id);
+        return (
+          <View key={id} style={styles.category}>
+            <IconChip icon={icon} color={color} size={32} />
+            <AppText variant="footnoteStrong" style={styles.name}>
+              {name}
+            </AppText>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
+  category: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minWidth: '50%',
+    maxWidth: '100%',
+  },
+  name: { flexShrink: 1 },
+});

@@ -1,0 +1,301 @@
+import { CATEGORIES, CATEGORY_IDS, createEntry, parseTimestamp } from '../../../test/records';
+import { createSeededStore } from '../../../test/stores';
+import { describeEntries, grantEntitlement } from '../../../test/timerCommands';
+import { findModifier, listNodes, loadWidgetRuntime } from '../../../test/widgetRuntime';
+import { createLocale } from '../../locales/locale';
+import { getCurrentMoment } from '../../store/clock';
+import { stopTimer } from '../../store/timerActions';
+import { startSurfaceSync } from '../surfaceSync';
+import { createLiveActivitySurface } from './liveActivitySurface';
+import { createIosWidgetSurface } from './widgetSurface';
+
+// What the native module stores. The layouts are the strings that Babel made of them.
+const mockNative = { widgetLayout: '', widgetProps: undefined, activityLayout: '', activities: [] };
+const mockAppState = { currentState: 'active' };
+
+jest.mock('react-native', () => ({
+  get AppState() {
+    return mockAppState;
+  },
+}));
+jest.mock('@expo/ui/swift-ui', () => ({}));
+jest.mock('@expo/ui/swift-ui/modifiers', () => ({}));
+jest.mock('expo-widgets', () => ({
+  addUserInteractionListener: jest.fn(),
+  createWidget(_name, layout) {
+    mockNative.widgetLayout = layout;
+    return {
+      getTimeline: async () => (mockNative.widgetProps ? [{ props: mockNative.widgetProps }] : []),
+      updateSnapshot: (props) => (mockNative.widgetProps = props),
+    };
+  },
+  createLiveActivity(_name, layout) {
+    mockNative.activityLayout = layout;
+    return {
+      getInstances: () => mockNative.activities,
+      start(props) {
+        const activity = {
+          props,
+          update: async (nextProps) => (activity.props = nextProps),
+          end: async () => (mockNative.activities = []),
+        };
+        mockNative.activities = [activity];
+      },
+    };
+  },
+}));
+
+const FAMILIES = [
+  'systemSmall',
+  'systemMedium',
+  'accessoryCircular',
+  'accessoryRectangular',
+  'accessoryInline',
+];
+const MORNING_ENTRY = createEntry('2027-01-14 08:00', '13:00');
+const RUNNING_MARKING = createEntry('2027-01-14 15:00', null, {
+  id: 'marking',
+  categoryId: CATEGORY_IDS.marking,
+});
+let runtime;
+
+beforeAll(() => {
+  runtime = loadWidgetRuntime();
+}, 300_000);
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: parseTimestamp('2027-01-14 16:00') });
+  Object.assign(mockNative, { widgetProps: undefined, activities: [] });
+  mockAppState.currentState = 'active';
+});
+
+async function launchApp(records = {}, { isEntitled = true, language = 'en' } = {}) {
+  const { store, storage } = await createSeededStore(records);
+  if (isEntitled) await grantEntitlement(store);
+  const locale = createLocale({
+    languageCodes: [language],
+    regionCode: 'GB',
+    decimalSeparator: '.',
+    uses24hourClock: true,
+  });
+  const surfaces = [createIosWidgetSurface(), createLiveActivitySurface()];
+  const sync = startSurfaceSync(store, surfaces, () => locale);
+  await sync();
+  return { store, storage, sync };
+}
+
+function renderWidget(widgetFamily = 'systemMedium', colorScheme = 'light') {
+  const environment = { widgetFamily, colorScheme, widgetRenderingMode: 'fullColor' };
+  return listNodes(runtime.render(mockNative.widgetLayout, mockNative.widgetProps, environment));
+}
+
+const listTexts = (nodes) => nodes.flatMap(({ props }) => props.text ?? []);
+const getLabel = (node) => findModifier(node, 'accessibilityLabel')?.label;
+const listButtonLabels = (nodes) => nodes.filter(({ type }) => type === 'Button').map(getLabel);
+
+/** Merges the result into the stored props, as the extension does. */
+function pressWidget(label, time) {
+  jest.setSystemTime(parseTimestamp(time));
+  const { target } = renderWidget().find((node) => getLabel(node) === label).props;
+  const environment = { widgetFamily: 'systemMedium', target };
+  const changes = runtime.press(mockNative.widgetLayout, mockNative.widgetProps, environment);
+  mockNative.widgetProps = { ...mockNative.widgetProps, ...changes };
+}
+
+describe('the widget', () => {
+  it.each([
+    ['systemSmall', ['Start School', 'Start Lesson preparation', 'Start Marking', 'Start Tests']],
+    ['systemMedium', ['Start School', 'Start Lesson preparation', 'Start Marking', 'Start Tests']],
+    ['accessoryCircular', ['Start School']],
+    ['accessoryRectangular', ['Start School']],
+  ])('offers its starts as %s', async (family, expected) => {
+    await launchApp();
+
+    expect(listButtonLabels(renderWidget(family))).toEqual(expected);
+  });
+
+  it.each(FAMILIES.filter((family) => family !== 'accessoryCircular'))(
+    'ticks from the timer’s start as %s',
+    async (family) => {
+      await launchApp({ entries: [RUNNING_MARKING] });
+
+      const ticking = renderWidget(family).find(({ props }) => props.dateStyle === 'timer');
+      expect(ticking.props.date).toBe(parseTimestamp('2027-01-14 15:00'));
+    },
+  );
+
+  it.each(FAMILIES.filter((family) => family !== 'accessoryInline'))(
+    'offers only Stop as %s without an entitlement',
+    async (family) => {
+      await launchApp({ entries: [RUNNING_MARKING] }, { isEntitled: false });
+
+      expect(listButtonLabels(renderWidget(family))).toEqual(['Stop Marking']);
+    },
+  );
+
+  it.each(FAMILIES)(
+    'opens the app as %s once the last entitlement check is 7 days old',
+    async (family) => {
+      await launchApp();
+      jest.setSystemTime(parseTimestamp('2027-01-21 16:01'));
+
+      const nodes = renderWidget(family);
+
+      expect(listButtonLabels(nodes)).toEqual([]);
+      expect(findModifier(nodes[0], 'widgetURL').url).toBe('afterbell://quick-access');
+    },
+  );
+
+  it('renders before the first snapshot', () => {
+    createIosWidgetSurface();
+
+    expect(renderWidget()[0].props.systemName).toBe('bell.fill');
+  });
+
+  it('says what to do without quick-start categories', async () => {
+    await launchApp({
+      categories: CATEGORIES.map((category) => ({ ...category, quickStart: false })),
+    });
+
+    expect(listTexts(renderWidget())).toContain('Choose your quick-start categories in Afterbell.');
+  });
+
+  it('uses the dark colors and the app’s language', async () => {
+    await launchApp({}, { language: 'de' });
+
+    const nodes = renderWidget('systemMedium', 'dark');
+
+    expect(findModifier(nodes[0], 'containerBackground').style.color).toBe('#1C1C1E');
+    expect(listButtonLabels(nodes)[0]).toBe('School starten');
+  });
+
+  it('stores no null or undefined, which a property list rejects', async () => {
+    await launchApp();
+    const values = [];
+
+    JSON.stringify(mockNative.widgetProps, (_key, value) => (values.push(value), value));
+
+    expect(values.filter((value) => value === null || value === undefined)).toEqual([]);
+  });
+
+  it('adds the presses that the app has not seen to the total', async () => {
+    await launchApp({ entries: [MORNING_ENTRY] });
+
+    pressWidget('Start Marking', '2027-01-14 17:00');
+    pressWidget('Stop Marking', '2027-01-14 17:45');
+
+    expect(listTexts(renderWidget()).slice(0, 2)).toEqual(['Thu 14 Jan', '5:45']);
+  });
+
+  it('does not show yesterday’s total as today’s', async () => {
+    await launchApp({ entries: [MORNING_ENTRY] });
+
+    jest.setSystemTime(parseTimestamp('2027-01-15 00:01'));
+
+    expect(listTexts(renderWidget()).slice(0, 2)).toEqual(['Fri 15 Jan', '0:00']);
+  });
+
+  it('counts a timer from yesterday from midnight to midnight', async () => {
+    await launchApp({ entries: [MORNING_ENTRY, RUNNING_MARKING] });
+
+    jest.setSystemTime(parseTimestamp('2027-01-15 00:30'));
+
+    expect(renderWidget().find(({ props }) => props.timerInterval).props.timerInterval).toEqual({
+      lower: parseTimestamp('2027-01-15 00:00'),
+      upper: parseTimestamp('2027-01-16 00:00'),
+    });
+  });
+
+  it('delivers a day of presses at their own times when the app opens', async () => {
+    const { store, sync } = await launchApp({ entries: [RUNNING_MARKING] });
+    pressWidget('Start Tests', '2027-01-14 17:00');
+    pressWidget('Stop Tests', '2027-01-14 17:30');
+    pressWidget('Start School', '2027-01-14 18:00');
+    jest.setSystemTime(parseTimestamp('2027-01-14 21:00'));
+
+    await sync();
+
+    expect(describeEntries(store)).toEqual([
+      'Marking 15:00–17:00',
+      'Tests 17:00–17:30',
+      'School 18:00–',
+    ]);
+    expect(mockNative.widgetProps.pendingCommands).toEqual([]);
+  });
+
+  it('keeps a press that arrives while the open app writes', async () => {
+    const { storage, sync } = await launchApp();
+    pressWidget('Start Tests', '2027-01-14 17:00');
+    const { writeValue } = storage;
+    storage.writeValue = (key, value) => {
+      storage.writeValue = writeValue;
+      pressWidget('Stop Tests', '2027-01-14 17:01');
+      return writeValue(key, value);
+    };
+
+    await sync();
+
+    expect(listButtonLabels(renderWidget())).not.toContain('Stop Tests');
+  });
+});
+
+describe('the Live Activity', () => {
+  it('shows the timer in every section, with a link that stops only that timer', async () => {
+    await launchApp({ entries: [RUNNING_MARKING] });
+
+    const [{ props }] = mockNative.activities;
+    const sections = runtime.render(mockNative.activityLayout, props, { colorScheme: 'light' });
+
+    const banner = listNodes(sections.banner);
+    expect(listTexts(banner)).toEqual(['Marking', 'Since 15:00']);
+    expect(banner.find(({ type }) => type === 'LinkView').props.destination).toBe(
+      'afterbell://stop/marking',
+    );
+    expect(sections.compactTrailing.props.date).toBe(parseTimestamp('2027-01-14 15:00'));
+    expect(sections.minimal.props.systemName).toBe('square.and.pencil');
+  });
+
+  it('follows a switch', async () => {
+    const { sync } = await launchApp({ entries: [RUNNING_MARKING] });
+    pressWidget('Start Tests', '2027-01-14 17:00');
+
+    await sync();
+
+    expect(mockNative.activities.map(({ props }) => props.category.name)).toEqual(['Tests']);
+  });
+
+  it('ends with the timer', async () => {
+    const { store, sync } = await launchApp({ entries: [RUNNING_MARKING] });
+
+    stopTimer(store, getCurrentMoment());
+    await sync();
+
+    expect(mockNative.activities).toEqual([]);
+  });
+
+  it('starts only once the app is in the foreground', async () => {
+    mockAppState.currentState = 'background';
+    const { sync } = await launchApp({ entries: [RUNNING_MARKING] });
+    expect(mockNative.activities).toHaveLength(0);
+
+    mockAppState.currentState = 'active';
+    await sync();
+
+    expect(mockNative.activities).toHaveLength(1);
+  });
+
+  it('does not return after the user dismissed it', async () => {
+    const { sync } = await launchApp({ entries: [RUNNING_MARKING] });
+    mockNative.activities = [];
+
+    await sync();
+
+    expect(mockNative.activities).toEqual([]);
+  });
+
+  it('does not start without an entitlement', async () => {
+    await launchApp({ entries: [RUNNING_MARKING] }, { isEntitled: false });
+
+    expect(mockNative.activities).toEqual([]);
+  });
+});

@@ -1,0 +1,55 @@
+import { AppState, Platform } from 'react-native';
+import { registerWidgetTaskHandler } from 'react-native-android-widget';
+import { createDeviceLocale } from '../locales/deviceLocale';
+import type { Notifications } from '../services/notifications';
+import type { AppStore } from '../store/appStore';
+import { updateTimerReminder } from '../store/timerReminder';
+import { createNotificationSurface, subscribeToStopPresses } from './android/notificationSurface';
+import { createAndroidWidgetSurface } from './android/widgetSurface';
+import { appIconSurface } from './appIconSurface';
+import { enqueueLink } from './linkInbox';
+import type { Surface } from './surface';
+import { startSurfaceSync } from './surfaceSync';
+import { subscribeToSystemLinks } from './systemLinks';
+
+function connectSurfaces(
+  store: AppStore,
+  notifications: Notifications,
+  platformSurfaces: readonly Surface[],
+) {
+  // A timer that starts or stops while no screen is mounted needs its reminder updated too.
+  const reminderSurface: Surface = {
+    name: 'reminder',
+    publish: () => updateTimerReminder(store, notifications, createDeviceLocale().t),
+  };
+  const surfaces = [...platformSurfaces, appIconSurface, reminderSurface];
+  const sync = startSurfaceSync(store, surfaces, createDeviceLocale);
+  // Queued commands are older than the link, so they apply first.
+  const openLink = (url: string) => void sync().then(() => enqueueLink(url));
+  AppState.addEventListener('change', (status) => {
+    if (status === 'active') void sync();
+  });
+  subscribeToSystemLinks(openLink);
+  return { sync, openLink };
+}
+
+/**
+ * Connects the store to every surface of this platform. The entry point calls it once at its top
+ * level, where Android looks for the widget's headless task. It needs a native build.
+ */
+export async function startPhoneSurfaces(
+  store: AppStore,
+  notifications: Notifications,
+): Promise<void> {
+  if (Platform.OS === 'ios') {
+    // These modules throw on import where their native code is not linked.
+    const { createIosSurfaces } = await import('./ios/iosSurfaces');
+    connectSurfaces(store, notifications, createIosSurfaces());
+    return;
+  }
+  const widget = createAndroidWidgetSurface(store.createId);
+  const androidSurfaces = [widget, createNotificationSurface()];
+  const { sync, openLink } = connectSurfaces(store, notifications, androidSurfaces);
+  registerWidgetTaskHandler((task) => widget.handleTask(task, sync));
+  subscribeToStopPresses(openLink);
+}

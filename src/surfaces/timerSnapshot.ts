@@ -1,0 +1,124 @@
+import { getDayRange, toEpochDay } from '../domain/calendarDate';
+import { isEntitled, OFFLINE_GRACE_MS } from '../domain/entitlement';
+import { type Moment, toLocalTime } from '../domain/localTime';
+import type { Category } from '../domain/records';
+import { buildReport } from '../domain/report';
+import { getStartMoment } from '../domain/timeEntry';
+import type { Locale } from '../locales/locale';
+import type { AppState } from '../store/appState';
+import {
+  selectActiveCategories,
+  selectQuickStartCategories,
+  selectReportInput,
+} from '../store/selectors';
+import { createCategoryLookup } from '../theme/categoryAppearance';
+import { type IconGlyphs, ICONS } from '../theme/icons';
+import type { ColorScheme } from '../theme/palette';
+
+const QUICK_START_COUNT = 4;
+
+export interface SnapshotCategory extends IconGlyphs {
+  id: string;
+  name: string;
+  startLabel: string;
+  stopLabel: string;
+  colors: Record<ColorScheme, string>;
+}
+
+export interface SnapshotTimer {
+  entryId: string;
+  startMs: number;
+  category: SnapshotCategory;
+}
+
+/**
+ * All that a surface shows. It holds no `null`, which iOS cannot store in a property list.
+ * `targets/watch/_shared/TimerSnapshot.swift` decodes it.
+ */
+export interface TimerSnapshot {
+  createdAtMs: number;
+  /** The date that `todayMinutes` belongs to, as days since 1970-01-01. */
+  todayEpochDay: number;
+  /** Counted up to `createdAtMs`. */
+  todayMinutes: number;
+  /** After this instant a surface offers no start. It is 0 without an entitlement. */
+  unlockedUntilMs: number;
+  running?: SnapshotTimer & { sinceText: string };
+  quickStartCategories: SnapshotCategory[];
+  /** Every category that can be started by name. */
+  activeCategories: { id: string; name: string }[];
+  /** The commands whose effect is stored. A surface removes these from its queue. */
+  appliedCommandIds: string[];
+  languageTag: string;
+  texts: Record<
+    'stop' | 'todayTotal' | 'date' | 'idle' | 'locked' | 'lockedHint' | 'noCategories',
+    string
+  >;
+}
+
+export function isSnapshotLocked(snapshot: TimerSnapshot): boolean {
+  return snapshot.createdAtMs > snapshot.unlockedUntilMs;
+}
+
+export function selectSurfaceCategories(state: AppState): Category[] {
+  return selectQuickStartCategories(state).slice(0, QUICK_START_COUNT);
+}
+
+export function countTodayMinutes(state: AppState, now: Moment): number {
+  const range = getDayRange(toLocalTime(now).date);
+  return buildReport(selectReportInput(state, range, now)).recordedMinutes;
+}
+
+export function buildTimerSnapshot(state: AppState, now: Moment, locale: Locale): TimerSnapshot {
+  const { t } = locale;
+  const { entitlement } = state;
+  const { running } = state.entries;
+  const todayDate = toLocalTime(now).date;
+
+  function describeCategory(id: string): SnapshotCategory {
+    const getAppearance = (scheme: ColorScheme) =>
+      createCategoryLookup(state.categories, scheme, t('common.unknownCategory'))(id);
+    const { name, icon, color } = getAppearance('light');
+    return {
+      ...ICONS[icon],
+      id,
+      name,
+      startLabel: t('timer.start', { name }),
+      stopLabel: t('timer.stopNamed', { name }),
+      colors: { light: color, dark: getAppearance('dark').color },
+    };
+  }
+
+  return {
+    createdAtMs: now.timestampMs,
+    todayEpochDay: toEpochDay(todayDate),
+    todayMinutes: countTodayMinutes(state, now),
+    unlockedUntilMs:
+      entitlement && isEntitled(entitlement, now.timestampMs)
+        ? entitlement.lastCheckedAt + OFFLINE_GRACE_MS
+        : 0,
+    ...(running && {
+      running: {
+        entryId: running.id,
+        startMs: running.start,
+        category: describeCategory(running.categoryId),
+        sinceText: t('timer.since', {
+          time: locale.formatTime(toLocalTime(getStartMoment(running)).minuteOfDay),
+        }),
+      },
+    }),
+    quickStartCategories: selectSurfaceCategories(state).map(({ id }) => describeCategory(id)),
+    activeCategories: selectActiveCategories(state).map(({ id, name }) => ({ id, name })),
+    appliedCommandIds: state.appliedCommandIds,
+    languageTag: locale.languageTag,
+    texts: {
+      stop: t('surfaces.stopTimer'),
+      todayTotal: t('surfaces.todayTotal'),
+      date: locale.formatDate(todayDate, 'short'),
+      idle: t('timer.idleTitle'),
+      locked: t('common.locked.badge'),
+      lockedHint: t('surfaces.lockedHint'),
+      noCategories: t('surfaces.noCategories'),
+    },
+  };
+}
