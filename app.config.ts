@@ -2,6 +2,89 @@ import type { ExpoConfig } from 'expo/config';
 
 const APPLICATION_ID = 'app.afterbell';
 const ACCENT_COLOR = '#4F46E5';
+const LANGUAGES = ['en', 'de'];
+
+/** The template and the libraries declare these. */
+const UNUSED_PERMISSIONS = [
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  // Files go through the system's picker and share sheet.
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  // The widget's background work never runs as a foreground service.
+  'android.permission.FOREGROUND_SERVICE',
+  // expo-notifications brings push messages, the install referrer and launcher badges.
+  'com.google.android.c2dm.permission.RECEIVE',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
+
+/** The native side of widgets, voice and the watch. See docs/surfaces.md. */
+export const SURFACE_PLUGINS: NonNullable<ExpoConfig['plugins']> = [
+  [
+    'expo-widgets',
+    {
+      bundleIdentifier: `${APPLICATION_ID}.widgets`,
+      groupIdentifier: `group.${APPLICATION_ID}`,
+      widgets: [
+        {
+          name: 'TimerWidget',
+          displayName: 'Timer',
+          description: 'Start and stop timers, and see today’s total.',
+          ios: {
+            supportedFamilies: [
+              'systemSmall',
+              'systemMedium',
+              'accessoryCircular',
+              'accessoryRectangular',
+              'accessoryInline',
+            ],
+          },
+        },
+      ],
+    },
+  ],
+  [
+    'react-native-android-widget',
+    {
+      fonts: [
+        './node_modules/@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf',
+      ],
+      widgets: [
+        {
+          name: 'TimerWidget',
+          label: 'Timer',
+          description: '@string/timer_widget_summary',
+          minWidth: '250dp',
+          minHeight: '128dp',
+          targetCellWidth: 4,
+          targetCellHeight: 2,
+          resizeMode: 'horizontal|vertical',
+          updatePeriodMillis: 30 * 60 * 1000,
+        },
+      ],
+    },
+  ],
+  'expo-app-intents',
+  '@bacons/apple-targets',
+  './plugins/withAndroidShortcuts',
+  './plugins/withLinkLaunches',
+  ['./plugins/withKnownRegions', { languages: LANGUAGES }],
+];
 
 const config: ExpoConfig = {
   name: 'Afterbell',
@@ -13,6 +96,7 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    appleTeamId: process.env.APPLE_TEAM_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
@@ -27,16 +111,12 @@ const config: ExpoConfig = {
       backgroundImage: './assets/adaptive-icon-background.png',
       monochromeImage: './assets/adaptive-icon-monochrome.png',
     },
-    // The template and libraries declare these. Files go through the system's picker and share sheet.
-    blockedPermissions: [
-      'android.permission.SYSTEM_ALERT_WINDOW',
-      'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
-    ],
+    blockedPermissions: UNUSED_PERMISSIONS,
   },
   web: { favicon: './assets/web/favicon.png' },
+  experiments: { inlineModules: { watchedDirectories: ['app-intents'] } },
   plugins: [
-    ['expo-localization', { supportedLocales: ['en', 'de'] }],
+    ['expo-localization', { supportedLocales: LANGUAGES }],
     [
       'expo-notifications',
       {
@@ -56,6 +136,7 @@ const config: ExpoConfig = {
       },
     ],
     ['./plugins/withAsyncStorageSize', { sizeMegabytes: 200 }],
+    ...SURFACE_PLUGINS,
   ],
 };
 

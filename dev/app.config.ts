@@ -1,9 +1,16 @@
 // Expo compiles only this file. The hook lets it import another TypeScript file.
 import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
-import rootConfig from '../app.config';
+import rootConfig, { SURFACE_PLUGINS } from '../app.config';
+
+// Native projects are generated from the repository root, which holds the surfaces' Swift sources.
+const scriptConfig: ExpoConfig = {
+  ...rootConfig,
+  experiments: { ...rootConfig.experiments, inlineModules: undefined },
+  plugins: rootConfig.plugins?.filter((plugin) => !SURFACE_PLUGINS.includes(plugin)),
+};
 
 /** The root config's asset and plugin paths start with `./`, and this project root is one level down. */
-const config: ExpoConfig = JSON.parse(JSON.stringify(rootConfig).replaceAll('"./', '"../'));
+const config: ExpoConfig = JSON.parse(JSON.stringify(scriptConfig).replaceAll('"./', '"../'));
 
 export default config;

@@ -1,0 +1,132 @@
+// Generates both native projects in a temporary copy, and checks their targets and permissions.
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+const REPOSITORY_ROOT = path.join(__dirname, '..');
+const PREBUILD_INPUTS = [
+  'app.config.ts',
+  'package.json',
+  'app-intents',
+  'assets',
+  'modules',
+  'plugins',
+  'targets',
+];
+/** docs/surfaces.md gives the use of each. */
+const EXPECTED_PERMISSIONS = [
+  'android.permission.INTERNET',
+  'android.permission.POST_NOTIFICATIONS',
+  'android.permission.RECEIVE_BOOT_COMPLETED',
+  'android.permission.VIBRATE',
+];
+
+const projectRoot = mkdtempSync(path.join(tmpdir(), 'afterbell-prebuild-'));
+
+function runTool(modulePath: string, toolArguments: string[]): string {
+  return execFileSync(process.execPath, [require.resolve(modulePath), ...toolArguments], {
+    cwd: projectRoot,
+    encoding: 'utf8',
+    env: { ...process.env, CI: '1', EXPO_NO_TELEMETRY: '1' },
+  });
+}
+
+function readProjectFile(relativePath: string): string {
+  return readFileSync(path.join(projectRoot, relativePath), 'utf8');
+}
+
+function listMatches(text: string, pattern: RegExp): string[] {
+  return [...new Set([...text.matchAll(pattern)].map((match) => match[1] ?? match[0]))].sort();
+}
+
+function assertIncludes(relativePath: string, expectedTexts: string[]): void {
+  const text = readProjectFile(relativePath);
+  for (const expected of expectedTexts) {
+    assert.ok(text.includes(expected), `${relativePath} does not contain ${expected}`);
+  }
+}
+
+function checkIosProject(): void {
+  const projectPath = 'ios/Afterbell.xcodeproj/project.pbxproj';
+  assert.deepEqual(
+    listMatches(readProjectFile(projectPath), /PRODUCT_BUNDLE_IDENTIFIER = (.+);/g),
+    ['app.afterbell', 'app.afterbell.watch', 'app.afterbell.widgets'],
+  );
+  assertIncludes(projectPath, [
+    'ExpoWidgetsTarget.appex in Embed Foundation Extensions',
+    'AfterbellWatch.app in Embed Watch Content',
+    'path = ../app-intents',
+    '_shared/TimerSnapshot.swift',
+  ]);
+  assert.match(readProjectFile(projectPath), /knownRegions = \([^)]*\bde,/);
+
+  for (const target of ['Afterbell', 'ExpoWidgetsTarget']) {
+    const entitlements = readProjectFile(`ios/${target}/${target}.entitlements`);
+    assert.deepEqual(listMatches(entitlements, /<(?:key|string)>(.+?)</g), [
+      'com.apple.security.application-groups',
+      'group.app.afterbell',
+    ]);
+  }
+  const infoPlist = readProjectFile('ios/Afterbell/Info.plist');
+  assert.deepEqual(listMatches(infoPlist, /\w+UsageDescription|UIBackgroundModes/g), []);
+  assert.match(infoPlist, /<key>NSSupportsLiveActivities<\/key>\s*<true\/>/);
+  assertIncludes('ios/Afterbell/Info.plist', ['<string>afterbell</string>']);
+  assertIncludes('ios/Afterbell/AppDelegate.swift', ['performActionFor']);
+  assertIncludes('ios/ExpoWidgetsTarget/index.swift', ['TimerWidget()', 'WidgetLiveActivity()']);
+}
+
+/** Returns the source directories of the libraries that the Android build links. */
+function listAndroidLibraries(): string[] {
+  const resolveLibraries = (command: string) =>
+    runTool('expo/bin/autolinking', [command, '--platform', 'android', '--json']);
+  const output = resolveLibraries('resolve') + resolveLibraries('react-native-config');
+  return listMatches(output, /"sourceDir": ?(".+?")/g).map((json): string => JSON.parse(json));
+}
+
+function checkAndroidProject(): void {
+  const manifestPath = 'android/app/src/main/AndroidManifest.xml';
+  assertIncludes(manifestPath, [
+    '.widget.TimerWidget',
+    'android:scheme="afterbell"',
+    '@xml/shortcuts',
+  ]);
+  assertIncludes('android/app/src/main/res/xml/shortcuts.xml', ['afterbell://stop']);
+  assertIncludes('android/app/src/main/java/app/afterbell/MainActivity.kt', ['toLinkIntent']);
+  assert.ok(existsSync(path.join(projectRoot, 'android/app/src/main/assets/fonts/Ionicons.ttf')));
+
+  // Only iOS uses these, and the Android source of the second one does not match its own spec.
+  const libraries = listAndroidLibraries();
+  assert.deepEqual(listMatches(libraries.join(), /expo-widgets|watch-connectivity/g), []);
+
+  const manifests = libraries
+    .map((directory) => path.join(directory, 'src/main/AndroidManifest.xml'))
+    .filter(existsSync)
+    .map((libraryManifestPath) => readFileSync(libraryManifestPath, 'utf8'))
+    .concat(readProjectFile(manifestPath))
+    .join();
+  const removed = listMatches(manifests, /<uses-permission [^>]*?name="([^"]+)"[^>]*"remove"/g);
+  const declared = listMatches(manifests, /<uses-permission [^>]*?name="([^"]+)"/g);
+  assert.deepEqual(
+    declared.filter((permission) => !removed.includes(permission)),
+    EXPECTED_PERMISSIONS,
+  );
+}
+
+try {
+  for (const input of PREBUILD_INPUTS) {
+    cpSync(path.join(REPOSITORY_ROOT, input), path.join(projectRoot, input), { recursive: true });
+  }
+  symlinkSync(
+    path.join(REPOSITORY_ROOT, 'node_modules'),
+    path.join(projectRoot, 'node_modules'),
+    'junction',
+  );
+  runTool('expo/bin/cli', ['prebuild', '--no-install']);
+  checkIosProject();
+  checkAndroidProject();
+  console.log('Both native projects have the expected targets, App Group and permissions');
+} finally {
+  rmSync(projectRoot, { recursive: true });
+}
