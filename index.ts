@@ -6,6 +6,7 @@ import { App } from './src/App';
 import { createPhoneBilling } from './src/services/phone/phoneBilling';
 import { createPhoneServices } from './src/services/phone/phoneServices';
 import { createAppStore } from './src/store/appStore';
+import { startPhoneSurfaces } from './src/surfaces/startPhoneSurfaces';
 
 const services = {
   ...createPhoneServices(),
@@ -13,6 +14,7 @@ const services = {
   syncClient: null,
 };
 const store = createAppStore({ storage: services.storage, createId: randomUUID });
+void startPhoneSurfaces(store, services.notifications);
 
 function PhoneApp() {
   return createElement(App, { store, services });

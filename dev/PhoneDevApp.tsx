@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { isRunningInExpoGo } from 'expo';
 import { randomUUID } from 'expo-crypto';
 import { App } from '../src/App';
 import { createPhoneServices } from '../src/services/phone/phoneServices';
@@ -9,6 +10,13 @@ import { DevMenu } from './menu/DevMenu';
 
 const services = { ...createPhoneServices(), ...createFakeServices() };
 const store = createAppStore({ storage: services.storage, createId: randomUUID });
+
+// Expo Go lacks the surfaces' native modules.
+if (!isRunningInExpoGo()) {
+  void import('../src/surfaces/startPhoneSurfaces').then(({ startPhoneSurfaces }) =>
+    startPhoneSurfaces(store, services.notifications),
+  );
+}
 
 export default function PhoneDevApp() {
   return (
