@@ -7,6 +7,7 @@ import { createAppStore } from '../src/store/appStore';
 import { createFakeServices } from './fakeServices';
 import { DataSection } from './menu/DataSection';
 import { DevMenu } from './menu/DevMenu';
+import { FakeServiceSections } from './menu/FakeServiceSections';
 
 const services = {
   ...createBrowserServices(),
@@ -19,6 +20,7 @@ export default function BrowserDevApp() {
     <BrowserApp store={store} services={services}>
       <DevMenu>
         <DataSection clearStorage={() => clear(createStore(DATABASE_NAME, OBJECT_STORE_NAME))} />
+        <FakeServiceSections services={services} />
       </DevMenu>
     </BrowserApp>
   );

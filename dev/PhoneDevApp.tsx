@@ -7,6 +7,7 @@ import { createAppStore } from '../src/store/appStore';
 import { createFakeServices } from './fakeServices';
 import { DataSection } from './menu/DataSection';
 import { DevMenu } from './menu/DevMenu';
+import { FakeServiceSections } from './menu/FakeServiceSections';
 
 const services = { ...createPhoneServices(), ...createFakeServices() };
 const store = createAppStore({ storage: services.storage, createId: randomUUID });
@@ -23,6 +24,7 @@ export default function PhoneDevApp() {
     <App store={store} services={services}>
       <DevMenu>
         <DataSection clearStorage={() => AsyncStorage.clear()} />
+        <FakeServiceSections services={services} />
       </DevMenu>
     </App>
   );

@@ -1,15 +1,9 @@
 import { isNewerVersion } from '../src/domain/merge';
-import {
-  RECORD_TYPES,
-  type RecordSet,
-  type RecordType,
-  type SyncedRecord,
-} from '../src/domain/records';
+import type { RecordSet } from '../src/domain/records';
 import type { PullResponse } from '../src/services/syncClient';
+import { flattenRecords, groupRecords, type TypedRecord } from '../src/store/syncOutbox';
 
-interface StoredVersion {
-  type: RecordType;
-  record: SyncedRecord;
+interface StoredVersion extends TypedRecord {
   sequenceNumber: number;
 }
 
@@ -33,7 +27,7 @@ export function createFakeSyncServer({
   const versionsByKey = new Map<string, StoredVersion>();
   let lastSequenceNumber = 0;
 
-  function storeRecord(type: RecordType, record: SyncedRecord): void {
+  function storeRecord({ type, record }: TypedRecord): void {
     const key = `${type}/${record.id}`;
     const current = versionsByKey.get(key);
     if (current && !isNewerVersion(record, current.record)) return;
@@ -44,20 +38,13 @@ export function createFakeSyncServer({
 
   return {
     accountId,
-    storeChanges(changes) {
-      const received = copyAsJson(changes);
-      for (const type of RECORD_TYPES) {
-        for (const record of received[type] ?? []) storeRecord(type, record);
-      }
-    },
+    storeChanges: (changes) => flattenRecords(copyAsJson(changes)).forEach(storeRecord),
     readChanges(since) {
       const sinceNumber = Number(since ?? 0);
       const newer = [...versionsByKey.values()].filter((item) => item.sequenceNumber > sinceNumber);
       const page = newer.slice(0, pageSize);
-      const changes: Partial<Record<RecordType, SyncedRecord[]>> = {};
-      for (const { type, record } of page) (changes[type] ??= []).push(record);
       const cursor = String(page.at(-1)?.sequenceNumber ?? sinceNumber);
-      return copyAsJson({ changes, cursor, hasMore: newer.length > pageSize });
+      return copyAsJson({ changes: groupRecords(page), cursor, hasMore: newer.length > pageSize });
     },
   };
 }

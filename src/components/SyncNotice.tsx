@@ -1,3 +1,28 @@
+import { useStore } from 'zustand';
+import { useAppState } from '../hooks/useAppState';
+import { useIsEntitled } from '../hooks/useIsEntitled';
+import { useSyncEngine } from '../hooks/useSync';
+import { useLocale } from '../locales/LocaleProvider';
+import type { SyncEngine } from '../store/syncEngine';
+import { Notice } from './Notice';
+
+function SyncProblemNotice({ engine }: { engine: SyncEngine }) {
+  const { t } = useLocale();
+  const result = useStore(engine.status, (status) => status.result);
+  if (result === 'synced' || result === 'off') return null;
+  return (
+    <Notice
+      kind={result === 'offline' ? 'info' : 'error'}
+      message={t(`sync.problems.${result}`)}
+      actions={[{ label: t('common.retry'), onPress: engine.requestSync }]}
+    />
+  );
+}
+
+/** The banner that shows for as long as sync is on and its last round did not succeed. */
 export function SyncNotice() {
-  return null;
+  const engine = useSyncEngine();
+  const isSyncEnabled = useAppState((state) => state.preferences.syncEnabled);
+  const isEntitled = useIsEntitled();
+  return engine && isSyncEnabled && isEntitled ? <SyncProblemNotice engine={engine} /> : null;
 }

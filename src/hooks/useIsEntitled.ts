@@ -1,8 +1,12 @@
-import { isEntitled } from '../domain/entitlement';
+import { type EntitlementStatus, getEntitlementStatus } from '../domain/entitlement';
 import { useAppState } from './useAppState';
 import { useNow } from './useClock';
 
-export function useIsEntitled(): boolean {
+export function useEntitlementStatus(): EntitlementStatus {
   const entitlement = useAppState((state) => state.entitlement);
-  return isEntitled(entitlement, useNow().timestampMs);
+  return getEntitlementStatus(entitlement, useNow().timestampMs);
+}
+
+export function useIsEntitled(): boolean {
+  return useEntitlementStatus() === 'active';
 }

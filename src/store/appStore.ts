@@ -15,6 +15,7 @@ import { type DeviceData, type DeviceDataKey } from './deviceData';
 import { includeSupersededEntries, indexStoredMonths, updateEntryIndex } from './entryUpdates';
 import { readStorage } from './readStorage';
 import { getMonthName } from './storageFormat';
+import { addToOutbox } from './syncOutbox';
 import { createWriteQueue } from './writeQueue';
 
 export type RecordChanges = Partial<RecordSet>;
@@ -36,6 +37,8 @@ export interface AppStore extends Pick<
   saveRecords(changes: RecordChanges): Promise<boolean>;
   /** Takes those versions that are newer than the store's, with their own `updatedAt`. */
   mergeRecords(incoming: RecordChanges): Promise<boolean>;
+  /** Like `mergeRecords`, for versions that the sync server has and that need no push. */
+  mergePulledRecords(pulled: RecordChanges): Promise<boolean>;
   saveDeviceData<Key extends DeviceDataKey>(key: Key, value: DeviceData[Key]): Promise<boolean>;
   /** Resolves when every change so far is stored, and retries a failed write. */
   flushWrites(): Promise<boolean>;
@@ -46,6 +49,11 @@ type RecordMapper = <Item extends SyncedRecord>(
   records: readonly Item[],
   findCurrent: (id: string) => Item | undefined,
 ) => Item[];
+
+const stampChanges: RecordMapper = (records, findCurrent) =>
+  records.map((record) => stampChange(record, findCurrent(record.id), Date.now()));
+
+type ChangeOrigin = 'device' | 'server';
 
 export function createAppStore(options: {
   storage: KeyValueStorage;
@@ -86,8 +94,19 @@ export function createAppStore(options: {
   }
 
   /** Returns `state` with the changes, and enqueues their writes. */
-  function applyChanges(state: AppState, changes: RecordChanges): AppState {
-    const nextState = { ...state };
+  function applyChanges(state: AppState, changes: RecordChanges, origin: ChangeOrigin): AppState {
+    const receivedEntries = new Set(changes.entries);
+    const entries = includeSupersededEntries(state.entries, changes.entries ?? []);
+    const syncOutbox = addToOutbox(
+      state.syncOutbox,
+      origin === 'device'
+        ? { ...changes, entries }
+        : { entries: entries.filter((entry) => !receivedEntries.has(entry)) },
+    );
+    // The outbox is written first, so a crash never leaves a stored change that is not in it.
+    if (syncOutbox !== state.syncOutbox) writeQueue.enqueue('syncOutbox', syncOutbox);
+
+    const nextState = { ...state, syncOutbox };
     for (const type of RECORD_TYPES) {
       const records = changes[type];
       if (type === 'entries' || !records?.length) continue;
@@ -95,8 +114,7 @@ export function createAppStore(options: {
       Object.assign(nextState, { [type]: list });
       writeQueue.enqueue(type, list);
     }
-    if (changes.entries?.length) {
-      const entries = includeSupersededEntries(state.entries, changes.entries);
+    if (entries.length > 0) {
       const { index, writes } = updateEntryIndex(state.entries, entries, (id) =>
         entriesById.get(id),
       );
@@ -119,11 +137,15 @@ export function createAppStore(options: {
     if (status !== 'ready') throw new Error(`A write needs status "ready", received "${status}"`);
   }
 
-  function commitChanges(changes: RecordChanges, mapRecords: RecordMapper): Promise<boolean> {
+  function commitChanges(
+    changes: RecordChanges,
+    mapRecords: RecordMapper,
+    origin: ChangeOrigin,
+  ): Promise<boolean> {
     assertReady();
     // An invalid record would make the storage unreadable at the next launch.
     const validChanges = recordChangesSchema.parse(changes);
-    setState(applyChanges(getState(), mapChanges(validChanges, mapRecords)));
+    setState(applyChanges(getState(), mapChanges(validChanges, mapRecords), origin));
     return flushWrites();
   }
 
@@ -143,7 +165,7 @@ export function createAppStore(options: {
       entries: { ...index, running: runningEntries[0] ?? null },
     };
     const needsRepair = runningEntries.length > 1;
-    setState(needsRepair ? applyChanges(state, { entries: runningEntries }) : state);
+    setState(needsRepair ? applyChanges(state, { entries: runningEntries }, 'device') : state);
     await flushWrites();
   }
 
@@ -155,11 +177,9 @@ export function createAppStore(options: {
     findRecord,
     flushWrites,
     load: () => (pendingLoad ??= readIntoState()),
-    saveRecords: (changes) =>
-      commitChanges(changes, (records, findCurrent) =>
-        records.map((record) => stampChange(record, findCurrent(record.id), Date.now())),
-      ),
-    mergeRecords: (incoming) => commitChanges(incoming, selectNewerVersions),
+    saveRecords: (changes) => commitChanges(changes, stampChanges, 'device'),
+    mergeRecords: (incoming) => commitChanges(incoming, selectNewerVersions, 'device'),
+    mergePulledRecords: (pulled) => commitChanges(pulled, selectNewerVersions, 'server'),
     saveDeviceData(key, value) {
       assertReady();
       writeQueue.enqueue(key, value);

@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import { syncOutboxSchema } from './syncOutbox';
 
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
 export type Appearance = (typeof APPEARANCES)[number];
@@ -24,6 +25,9 @@ export const deviceDataSchemas = {
   ),
   /** The ids of the latest timer commands, so that a second delivery changes nothing. */
   appliedCommandIds: z.array(z.string()),
+  syncOutbox: syncOutboxSchema,
+  /** The account that `syncOutbox` refers to, and the server's cursor after the last pull. */
+  syncPosition: z.nullable(z.object({ accountId: z.string(), cursor: z.nullable(z.string()) })),
 };
 
 export type DeviceDataKey = keyof typeof deviceDataSchemas;
@@ -40,4 +44,6 @@ export const DEFAULT_DEVICE_DATA: DeviceData = {
   },
   entitlement: null,
   appliedCommandIds: [],
+  syncOutbox: 'all',
+  syncPosition: null,
 };

@@ -1,5 +1,5 @@
 import { markCheckFailed } from '../domain/entitlement';
-import type { Billing } from '../services/billing';
+import type { Billing, BillingResult } from '../services/billing';
 import { withTimeout } from '../services/withTimeout';
 import type { AppStore } from './appStore';
 
@@ -20,4 +20,19 @@ export async function checkEntitlement(store: AppStore, billing: Billing): Promi
   } else if (saved?.active) {
     await store.saveDeviceData('entitlement', markCheckFailed(saved, nowMs));
   }
+}
+
+export type BillingFlowOutcome =
+  'active' | 'notFound' | 'unreachable' | Exclude<BillingResult['status'], 'completed'>;
+
+/** Waits for a purchase or a restore, without a timeout. Only a completed one changes the state. */
+export async function finishBillingFlow(
+  store: AppStore,
+  flow: Promise<BillingResult>,
+): Promise<BillingFlowOutcome> {
+  const result = await flow.catch(() => null);
+  if (!result) return 'unreachable';
+  if (result.status !== 'completed') return result.status;
+  await store.saveDeviceData('entitlement', { ...result.entitlement, lastCheckedAt: Date.now() });
+  return result.entitlement.active ? 'active' : 'notFound';
 }

@@ -1,3 +1,61 @@
 import type { subscription as english } from '../en/subscription';
 
-export const subscription: typeof english = {};
+export const subscription: typeof english = {
+  title: 'Afterbell Plus',
+  section: 'Abo',
+  headline: 'Jede Stunde zählt',
+  introduction: 'Sieh, wo die Mehrarbeit steckt, und leg sie auf den Tisch.',
+  thanks: 'Du hast Afterbell Plus',
+  benefits: {
+    reports: {
+      title: 'Erweiterte Berichte',
+      message: 'Saldoverlauf, Orte, Abende und Wochenenden, lange Tage und kurze Ruhezeiten',
+    },
+    pdf: { title: 'PDF-Bericht', message: 'Fertig für das Gespräch mit der Schulleitung' },
+    widgets: {
+      title: 'Widgets, Uhr und Sprache',
+      message: 'Timer am Handy starten, ohne die App zu öffnen',
+    },
+    sync: { title: 'Sync', message: 'Dieselben Einträge auf all deinen Geräten' },
+  },
+  alwaysFree: {
+    title: 'Deine Stunden bleiben deine',
+    message:
+      'Erfassen, deine Woche, einfache Berichte, CSV-Export und Backups sind immer kostenlos, mit oder ohne Plus.',
+  },
+  statuses: {
+    active: 'Aktiv',
+    inactive: 'Nicht abonniert',
+    unverified: 'Konnte nicht bestätigt werden',
+  },
+  paidUntil: 'bezahlt bis %{date}',
+  choosePlan: 'Tarif',
+  plans: { yearly: 'Jährlich', monthly: 'Monatlich' },
+  prices: { yearly: '%{price} pro Jahr', monthly: '%{price} pro Monat' },
+  saving: 'Spare %{percent} %',
+  renewal: 'Verlängert sich für %{price}, bis du kündigst.',
+  subscribe: 'Abonnieren',
+  restore: 'Käufe wiederherstellen',
+  restoring: 'Der Store wird gefragt …',
+  manage: 'Abo verwalten',
+  loadingPrices: 'Preise werden geladen …',
+  pricesFailed:
+    'Die Preise konnten nicht geladen werden. Prüfe deine Verbindung und versuche es erneut.',
+  notSold: 'Der Store bietet Afterbell Plus für dein Konto gerade nicht an.',
+  noStore:
+    'Dieses Gerät hat keinen App-Store, den Afterbell nutzen kann. Plus lässt sich hier deshalb weder kaufen noch wiederherstellen. Ein Abo vom Handy gilt hier nicht, aber du kannst dort ein Backup einspielen und Plus mit diesen Stunden nutzen.',
+  unverified:
+    'Dein Abo konnte nicht bestätigt werden, deshalb pausiert Plus. Geh online und prüfe, ob das Datum auf diesem Gerät stimmt.',
+  outcomes: {
+    active: 'Dein Abo ist aktiv.',
+    notFound: 'Der Store kennt für dieses Konto kein aktives Abo.',
+    pending: 'Dein Kauf wartet auf Zahlung oder Freigabe. Plus startet, sobald er bestätigt ist.',
+    cancelled: 'Abgebrochen. Es hat sich nichts geändert.',
+    refused: 'Der Store hat das abgelehnt. Prüfe dort dein Konto und deine Zahlungsmethode.',
+    unreachable: 'Der Store ist nicht erreichbar. Prüfe deine Verbindung und versuche es erneut.',
+  },
+  terms:
+    'Die Zahlung wird bei der Bestätigung über dein Konto (%{store}) abgerechnet. Das Abo verlängert sich automatisch um dieselbe Laufzeit, wenn du es nicht spätestens 24 Stunden vor Ablauf in den Kontoeinstellungen kündigst. Es gilt auf all deinen Geräten mit diesem Konto.',
+  termsOfUse: 'Bedingungen',
+  privacy: 'Datenschutz',
+};

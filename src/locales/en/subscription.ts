@@ -1,1 +1,58 @@
-export const subscription = {};
+export const subscription = {
+  title: 'Afterbell Plus',
+  section: 'Subscription',
+  headline: 'Make your hours count',
+  introduction: 'See where the extra time goes, and put it on the table.',
+  thanks: 'You have Afterbell Plus',
+  benefits: {
+    reports: {
+      title: 'Advanced reports',
+      message: 'Running balance, places, evenings and weekends, long days and short rests',
+    },
+    pdf: { title: 'PDF report', message: 'Ready to hand to school management' },
+    widgets: {
+      title: 'Widgets, watch and voice',
+      message: 'Start a timer on your phone without opening the app',
+    },
+    sync: { title: 'Sync', message: 'The same entries on all your devices' },
+  },
+  alwaysFree: {
+    title: 'Your hours stay yours',
+    message:
+      'Recording, your week, basic reports, CSV export and backups are always free, with or without Plus.',
+  },
+  statuses: {
+    active: 'Active',
+    inactive: 'Not subscribed',
+    unverified: 'Could not be confirmed',
+  },
+  paidUntil: 'paid until %{date}',
+  choosePlan: 'Plan',
+  plans: { yearly: 'Yearly', monthly: 'Monthly' },
+  prices: { yearly: '%{price} a year', monthly: '%{price} a month' },
+  saving: 'Save %{percent}%',
+  renewal: 'Renews at %{price} until you cancel.',
+  subscribe: 'Subscribe',
+  restore: 'Restore purchases',
+  restoring: 'Asking the store…',
+  manage: 'Manage subscription',
+  loadingPrices: 'Loading prices…',
+  pricesFailed: 'The prices could not be loaded. Check your connection and try again.',
+  notSold: 'The store does not offer Afterbell Plus for your account at the moment.',
+  noStore:
+    'This device has no app store that Afterbell can use, so Plus cannot be bought or restored here. A subscription from your phone does not carry over, but you can restore a backup there and use Plus with these hours.',
+  unverified:
+    'Your subscription could not be confirmed, so Plus is paused. Go online and check that the date on this device is right.',
+  outcomes: {
+    active: 'Your subscription is active.',
+    notFound: 'The store has no active subscription for this account.',
+    pending: 'Your purchase is waiting for payment or approval. Plus starts once it is confirmed.',
+    cancelled: 'Cancelled. Nothing has changed.',
+    refused: 'The store declined this. Check your account and payment method there.',
+    unreachable: 'The store could not be reached. Check your connection and try again.',
+  },
+  terms:
+    'Payment is charged to your %{store} account when you confirm. The subscription renews automatically for the same period unless you cancel in your account settings at least 24 hours before the period ends. It covers all your devices that use this account.',
+  termsOfUse: 'Terms of use',
+  privacy: 'Privacy policy',
+};

@@ -1,3 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { openURL } from 'expo-linking';
+import { Row } from '../../components/Row';
+import { RowGroup } from '../../components/RowGroup';
+import { Section } from '../../components/Section';
+import { useEntitlementStatus } from '../../hooks/useIsEntitled';
+import { useLocale } from '../../locales/LocaleProvider';
+import { useTheme } from '../../theme/ThemeProvider';
+import { BillingFlowNotice } from '../subscription/BillingFlowNotice';
+import { useBillingFlow } from '../subscription/useBillingFlow';
+import { useStorefront } from '../subscription/useStorefront';
+import { useSubscriptionSummary } from '../subscription/useSubscriptionSummary';
+import { SyncSection } from './SyncSection';
+
 export function SubscriptionSection() {
-  return null;
+  const navigation = useNavigation();
+  const { t } = useLocale();
+  const { getHueColor } = useTheme();
+  const status = useEntitlementStatus();
+  const summary = useSubscriptionSummary();
+  const storefront = useStorefront();
+  const flow = useBillingFlow();
+  return (
+    <>
+      <Section title={t('subscription.section')}>
+        <RowGroup>
+          <Row
+            icon="sparkles"
+            iconColor={getHueColor('violet')}
+            title={t('subscription.title')}
+            subtitle={summary}
+            onPress={() => navigation.navigate('Subscription')}
+          />
+          {storefront && status !== 'inactive' && (
+            <Row
+              icon="card"
+              iconColor={getHueColor('teal')}
+              title={t('subscription.manage')}
+              trailingIcon="external"
+              onPress={() => openURL(storefront.managementUrl)}
+            />
+          )}
+          {storefront && (
+            <Row
+              icon="refresh"
+              iconColor={getHueColor('green')}
+              title={t('subscription.restore')}
+              subtitle={flow.runningKind ? t('subscription.restoring') : undefined}
+              trailingIcon={null}
+              onPress={flow.restore}
+            />
+          )}
+        </RowGroup>
+        {flow.outcome && <BillingFlowNotice outcome={flow.outcome} />}
+      </Section>
+      <SyncSection />
+    </>
+  );
 }

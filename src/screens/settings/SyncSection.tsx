@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import { useStore } from 'zustand';
+import { Row } from '../../components/Row';
+import { RowGroup } from '../../components/RowGroup';
+import { Section } from '../../components/Section';
+import { SwitchRow } from '../../components/SwitchRow';
+import { SyncNotice } from '../../components/SyncNotice';
+import { useAppState, useAppStore } from '../../hooks/useAppState';
+import { useIsEntitled } from '../../hooks/useIsEntitled';
+import { useSyncEngine } from '../../hooks/useSync';
+import { useLocale } from '../../locales/LocaleProvider';
+import { savePreferences } from '../../store/settingsActions';
+import type { SyncEngine, SyncStatus } from '../../store/syncEngine';
+import { useTheme } from '../../theme/ThemeProvider';
+
+function getStatusKey({ result, isSyncing }: SyncStatus, isSyncEnabled: boolean) {
+  if (!isSyncEnabled) return result === 'noAccount' ? 'noAccount' : 'off';
+  if (isSyncing || result === 'off') return 'syncing';
+  return result === 'synced' ? 'synced' : 'waiting';
+}
+
+function SyncSwitchRow(props: { subtitle: string; value: boolean; isDisabled: boolean }) {
+  const store = useAppStore();
+  const { t } = useLocale();
+  return (
+    <SwitchRow
+      {...props}
+      icon="cloud"
+      iconColor={useTheme().getHueColor('blue')}
+      title={t('sync.title')}
+      onChange={(syncEnabled) => savePreferences(store, { syncEnabled })}
+    />
+  );
+}
+
+function AvailableSyncRow({ engine }: { engine: SyncEngine }) {
+  const navigation = useNavigation();
+  const { t } = useLocale();
+  const { getHueColor } = useTheme();
+  const isEntitled = useIsEntitled();
+  const isSyncEnabled = useAppState((state) => state.preferences.syncEnabled);
+  const statusKey = useStore(engine.status, (status) => getStatusKey(status, isSyncEnabled));
+  if (!isEntitled) {
+    return (
+      <Row
+        icon="cloud"
+        iconColor={getHueColor('blue')}
+        title={t('sync.title')}
+        subtitle={t('sync.locked')}
+        trailingIcon="lock"
+        onPress={() => navigation.navigate('Subscription')}
+      />
+    );
+  }
+  return (
+    <SyncSwitchRow
+      subtitle={t(`sync.statuses.${statusKey}`)}
+      value={isSyncEnabled}
+      isDisabled={statusKey === 'noAccount'}
+    />
+  );
+}
+
+export function SyncSection() {
+  const { t } = useLocale();
+  const engine = useSyncEngine();
+  return (
+    <Section title={t('sync.section')}>
+      <RowGroup>
+        {engine ? (
+          <AvailableSyncRow engine={engine} />
+        ) : (
+          <SyncSwitchRow subtitle={t('sync.unavailable')} value={false} isDisabled />
+        )}
+      </RowGroup>
+      <SyncNotice />
+    </Section>
+  );
+}

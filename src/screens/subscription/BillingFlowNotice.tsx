@@ -1,0 +1,26 @@
+import { Notice } from '../../components/Notice';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsEntitled } from '../../hooks/useIsEntitled';
+import { useLocale } from '../../locales/LocaleProvider';
+import type { BillingFlowOutcome } from '../../store/entitlementActions';
+
+const NOTICE_KINDS = {
+  active: 'success',
+  notFound: 'info',
+  pending: 'info',
+  cancelled: 'info',
+  refused: 'error',
+  unreachable: 'error',
+} as const;
+
+export function BillingFlowNotice(props: { outcome: BillingFlowOutcome }) {
+  const { t } = useLocale();
+  const isEntitled = useIsEntitled();
+  // The store can confirm a pending purchase while this notice is shown.
+  const outcome = props.outcome === 'pending' && isEntitled ? 'active' : props.outcome;
+  const kind = NOTICE_KINDS[outcome];
+  const message = t(`subscription.outcomes.${outcome}`);
+  // `Notice` announces an error itself.
+  useAnnouncement(kind === 'error' ? null : message);
+  return <Notice kind={kind} message={message} />;
+}

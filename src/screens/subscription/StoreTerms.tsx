@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { openURL } from 'expo-linking';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { ChipGroup } from '../../components/ChoiceChip';
+import { useLocale } from '../../locales/LocaleProvider';
+import type { Storefront } from '../../services/billing';
+
+/** The terms and links that the stores require beside a subscription offer. */
+export function StoreTerms({ storefront }: { storefront: Storefront }) {
+  const navigation = useNavigation();
+  const { t } = useLocale();
+
+  function openPrivacy(): void {
+    const params = { screen: 'Privacy', initial: false } as const;
+    navigation.navigate('Tabs', { screen: 'SettingsTab', params }, { pop: true });
+  }
+
+  return (
+    <>
+      <AppText variant="footnote" tone="secondaryText" isCentered>
+        {t('subscription.terms', { store: storefront.name })}
+      </AppText>
+      <ChipGroup style={styles.links}>
+        <Button
+          isSmall
+          variant="plain"
+          label={t('subscription.termsOfUse')}
+          onPress={() => openURL(storefront.termsUrl)}
+        />
+        <Button isSmall variant="plain" label={t('subscription.privacy')} onPress={openPrivacy} />
+      </ChipGroup>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: { justifyContent: 'center', gap: 0 },
+});

@@ -1,0 +1,175 @@
+import { act, screen } from '@testing-library/react-native';
+import { openURL } from 'expo-linking';
+import { createFakeBilling } from '../../../dev/billing.fake';
+import { createFakeSyncClient } from '../../../dev/syncClient.fake';
+import { returnToForeground } from '../../../test/appLifecycle';
+import { advanceTime, press, renderApp } from '../../../test/renderApp';
+
+jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openURL: jest.fn() }));
+
+async function openSettings(outcome, options = {}) {
+  const billing = createFakeBilling(outcome);
+  const app = await renderApp({ ...options, services: { billing, ...options.services } });
+  await press('Settings', 'tab');
+  return { ...app, billing };
+}
+
+async function openSheet(outcome, options = {}) {
+  const app = await openSettings(outcome, options);
+  await press(/^Afterbell Plus/);
+  return app;
+}
+
+describe('the sheet', () => {
+  it('shows the store’s prices and the renewal terms', async () => {
+    await openSheet('expired');
+
+    expect(screen.getByRole('radio', { name: 'Yearly, €19.99 a year, Save 33%' })).toBeChecked();
+    expect(screen.getByRole('radio', { name: 'Monthly, €2.49 a month' })).not.toBeChecked();
+    expect(screen.getByText('Renews at €19.99 a year until you cancel.')).toBeOnTheScreen();
+    expect(screen.getByText(/charged to your Test Store account/)).toBeOnTheScreen();
+  });
+
+  it('buys the chosen plan', async () => {
+    await openSheet('expired');
+
+    await press(/^Monthly/, 'radio');
+    await press('Subscribe');
+
+    expect(screen.getByRole('heading', { name: 'You have Afterbell Plus' })).toBeOnTheScreen();
+    expect(screen.getByText('Active · Monthly · paid until 13 Feb 2027')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['refused', /^The store declined this/],
+    ['cancelled', /^Cancelled. Nothing has changed/],
+    ['pending', /^Your purchase is waiting for payment or approval/],
+  ])('says that a purchase was %s and stays locked', async (outcome, expectedMessage) => {
+    await openSheet(outcome);
+
+    await press('Subscribe');
+
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Subscribe' })).toBeEnabled();
+  });
+
+  it('unlocks when the store confirms a pending purchase', async () => {
+    const { billing } = await openSheet('pending');
+    await press('Subscribe');
+
+    await act(() => billing.outcome.setState('active'));
+
+    expect(screen.getByText('Your subscription is active.')).toBeOnTheScreen();
+  });
+
+  it('starts one purchase on a double tap', async () => {
+    const { billing } = await openSheet('expired');
+    const purchase = jest.spyOn(billing, 'purchase').mockReturnValue(new Promise(() => {}));
+
+    await press('Subscribe');
+    await press('Subscribe');
+
+    expect(purchase).toHaveBeenCalledTimes(1);
+  });
+
+  it('stops waiting for prices after 10 seconds', async () => {
+    await openSheet('slow');
+
+    await advanceTime(10_000);
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/^The prices could not be loaded/);
+  });
+
+  it('loads the prices on a retry', async () => {
+    const { billing } = await openSheet('unreachable');
+    await act(() => billing.outcome.setState('expired'));
+
+    await press('Try again');
+
+    expect(screen.getAllByRole('radio')).toHaveLength(2);
+  });
+
+  it('offers nothing on a device without a store', async () => {
+    await openSheet('noStore');
+
+    expect(screen.getByText(/^This device has no app store/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Subscribe|Restore/ })).toBeNull();
+  });
+
+  it.each([
+    ['without', null, 0],
+    ['with', createFakeSyncClient(), 1],
+  ])('%s a sync client lists sync accordingly', async (_name, syncClient, expectedCount) => {
+    await openSheet('expired', { services: { syncClient } });
+
+    expect(screen.queryAllByText('The same entries on all your devices')).toHaveLength(
+      expectedCount,
+    );
+  });
+
+  it('leads to the privacy policy', async () => {
+    await openSheet('expired');
+
+    await press('Privacy policy');
+
+    expect(screen.getByRole('heading', { name: /^Privacy/ })).toBeOnTheScreen();
+  });
+});
+
+describe('Settings', () => {
+  it('opens the store’s management page', async () => {
+    await openSettings('active');
+
+    await press('Manage subscription');
+
+    expect(openURL).toHaveBeenCalledWith('https://example.com/subscriptions');
+  });
+
+  it('restores a purchase', async () => {
+    const { billing } = await openSettings('expired');
+    billing.restore = createFakeBilling('active').restore;
+
+    await press('Restore purchases');
+
+    expect(screen.getByRole('button', { name: /^Afterbell Plus, Active/ })).toBeOnTheScreen();
+  });
+
+  it('says when there is nothing to restore', async () => {
+    await openSettings('expired');
+
+    await press('Restore purchases');
+
+    expect(screen.getByText(/^The store has no active subscription/)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['2027-01-21 16:42', /^Afterbell Plus, Active/],
+    ['2027-01-21 16:43', /^Afterbell Plus, Could not be confirmed/],
+  ])('without a store answer since 14 January 16:42, at %s shows %s', async (now, expectedName) => {
+    const { storage } = await renderApp();
+    await screen.unmount();
+
+    await openSettings('unreachable', { storage, now });
+
+    expect(screen.getByRole('button', { name: expectedName })).toBeOnTheScreen();
+  });
+});
+
+describe('the check', () => {
+  it('does not delay the first screen', async () => {
+    await renderApp({ services: { billing: createFakeBilling('slow') } });
+
+    expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
+  });
+
+  it('runs again on return to the foreground', async () => {
+    const { billing } = await openSettings('active');
+    billing.getEntitlement = createFakeBilling('expired').getEntitlement;
+
+    await returnToForeground();
+
+    expect(
+      screen.getByRole('button', { name: 'Afterbell Plus, Not subscribed' }),
+    ).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,26 @@
+import { useCallback, useEffect, useState } from 'react';
+import { useServices } from '../../hooks/useServices';
+import { listOffers, type Offer } from '../../domain/plans';
+import { withTimeout } from '../../services/withTimeout';
+import { BILLING_TIMEOUT_MS } from '../../store/entitlementActions';
+
+type Offers = readonly Offer[] | 'loading' | 'unreachable';
+
+export function useOffers(): { offers: Offers; reloadOffers: () => void } {
+  const { billing } = useServices();
+  const [offers, setOffers] = useState<Offers>('loading');
+  const loadOffers = useCallback(() => {
+    withTimeout(billing.listProducts(), BILLING_TIMEOUT_MS).then(
+      (products) => setOffers(listOffers(products)),
+      () => setOffers('unreachable'),
+    );
+  }, [billing]);
+  useEffect(loadOffers, [loadOffers]);
+
+  function reloadOffers(): void {
+    setOffers('loading');
+    loadOffers();
+  }
+
+  return { offers, reloadOffers };
+}

@@ -1,0 +1,25 @@
+import { deviceTimeZone, toLocalTime, toMoment } from '../../domain/localTime';
+import { findPlan } from '../../domain/plans';
+import { useAppState } from '../../hooks/useAppState';
+import { useNow } from '../../hooks/useClock';
+import { useEntitlementStatus } from '../../hooks/useIsEntitled';
+import { useLocale } from '../../locales/LocaleProvider';
+
+/** Returns one line such as "Active · Yearly · paid until 14 Jan 2028". */
+export function useSubscriptionSummary(): string {
+  const { t, formatDate } = useLocale();
+  const status = useEntitlementStatus();
+  const entitlement = useAppState((state) => state.entitlement);
+  const nowMs = useNow().timestampMs;
+  const parts = [t(`subscription.statuses.${status}`)];
+  if (status === 'active' && entitlement) {
+    const plan = findPlan(entitlement.productId);
+    if (plan) parts.push(t(`subscription.plans.${plan}`));
+    // In the store's billing grace period the date is in the past.
+    if (entitlement.expiresAt !== null && entitlement.expiresAt > nowMs) {
+      const { date } = toLocalTime(toMoment(entitlement.expiresAt, deviceTimeZone));
+      parts.push(t('subscription.paidUntil', { date: formatDate(date, 'medium') }));
+    }
+  }
+  return parts.join(' · ');
+}
