@@ -1,3 +1,87 @@
-export function CategoriesScreen() {
-  return null;
+import { useState } from 'react';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import Sortable from 'react-native-sortables';
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { ScreenFrame, useScreenScrollProps } from '../../components/Screen';
+import { BackHeader } from '../../components/ScreenHeader';
+import { Section } from '../../components/Section';
+import { AppText } from '../../components/AppText';
+import { useAppState, useAppStore } from '../../hooks/useAppState';
+import { useLocale } from '../../locales/LocaleProvider';
+import type { ScreenProps } from '../../navigation/routes';
+import { moveCategory } from '../../store/categoryActions';
+import { selectActiveCategories } from '../../store/selectors';
+import { spacing } from '../../theme/tokens';
+import { ArchivedCategories } from './ArchivedCategories';
+import { CategoryRow } from './CategoryRow';
+
+export function CategoriesScreen({ navigation }: ScreenProps<'Categories'>) {
+  const store = useAppStore();
+  const { t } = useLocale();
+  const scrollProps = useScreenScrollProps();
+  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const categories = useAppState(selectActiveCategories);
+  const [showsMoveButtons, setShowsMoveButtons] = useState(false);
+
+  const header = (
+    <BackHeader
+      title={t('categories.title')}
+      actions={
+        <>
+          <IconButton
+            icon={showsMoveButtons ? 'check' : 'list'}
+            accessibilityLabel={t(`categories.${showsMoveButtons ? 'hide' : 'show'}MoveButtons`)}
+            onPress={() => setShowsMoveButtons(!showsMoveButtons)}
+          />
+          <IconButton
+            icon="add"
+            accessibilityLabel={t('categories.add')}
+            onPress={() => navigation.navigate('CategoryEditor', {})}
+          />
+        </>
+      }
+    />
+  );
+
+  return (
+    <ScreenFrame header={header}>
+      <Animated.ScrollView ref={scrollRef} {...scrollProps}>
+        {categories.length > 0 ? (
+          <Section>
+            <AppText variant="footnote" tone="secondaryText" style={{ padding: spacing.xs }}>
+              {t('categories.hint')}
+            </AppText>
+            <Sortable.Grid
+              data={categories}
+              renderItem={({ item, index }) => (
+                <CategoryRow
+                  category={item}
+                  index={index}
+                  categoryCount={categories.length}
+                  showsMoveButtons={showsMoveButtons}
+                />
+              )}
+              onDragEnd={({ key, toIndex }) => void moveCategory(store, key, toIndex)}
+              scrollableRef={scrollRef}
+              customHandle
+              dragActivationDelay={0}
+              overDrag="vertical"
+              activeItemScale={1.02}
+              inactiveItemOpacity={1}
+              rowGap={spacing.sm}
+              hapticsEnabled
+            />
+          </Section>
+        ) : (
+          <EmptyState
+            icon="archive"
+            title={t('categories.empty.title')}
+            message={t('categories.empty.message')}
+          />
+        )}
+        <ArchivedCategories />
+      </Animated.ScrollView>
+    </ScreenFrame>
+  );
 }

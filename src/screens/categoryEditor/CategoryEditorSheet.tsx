@@ -1,3 +1,144 @@
-export function CategoryEditorSheet() {
-  return null;
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { FieldError } from '../../components/FieldError';
+import { IconChip } from '../../components/IconChip';
+import { RowGroup } from '../../components/RowGroup';
+import { Section } from '../../components/Section';
+import { Sheet } from '../../components/Sheet';
+import { SwitchRow } from '../../components/SwitchRow';
+import { TextField } from '../../components/TextField';
+import {
+  type CategoryDraft,
+  findCategoryNameError,
+  normalizeCategoryName,
+  toCategoryDraft,
+} from '../../domain/categoryDraft';
+import { type Category, MAX_CATEGORY_NAME_LENGTH } from '../../domain/records';
+import { useAppState, useAppStore } from '../../hooks/useAppState';
+import { useEditorSheet } from '../../hooks/useEditorSheet';
+import { useLocale } from '../../locales/LocaleProvider';
+import type { ScreenProps } from '../../navigation/routes';
+import { deleteCategory, isCategoryInUse, saveCategory } from '../../store/categoryActions';
+import { selectCategories } from '../../store/selectors';
+import { getCategoryIconName } from '../../theme/icons';
+import { getCategoryColor, HUES } from '../../theme/palette';
+import { useTheme } from '../../theme/ThemeProvider';
+import { spacing } from '../../theme/tokens';
+import { ColorPicker, IconPicker } from './AppearancePickers';
+
+/** A new category takes the first color that no other has, so that charts can tell them apart. */
+function createInitialDraft(categories: readonly Category[]): CategoryDraft {
+  const usedColors = new Set(categories.map(({ colour }) => colour));
+  const hue = Object.values(HUES).find(({ light }) => !usedColors.has(light)) ?? HUES.slate;
+  return { name: '', colour: hue.light, icon: 'tag', quickStart: true, archived: false };
 }
+
+export function CategoryEditorSheet({ navigation, route }: ScreenProps<'CategoryEditor'>) {
+  const store = useAppStore();
+  const { t } = useLocale();
+  const { scheme } = useTheme();
+  const categories = useAppState(selectCategories);
+  const [id] = useState(() => route.params.categoryId ?? store.createId());
+  const [original] = useState(() => store.findRecord('categories', id));
+  const [draft, setDraft] = useState(() =>
+    original ? toCategoryDraft(original) : createInitialDraft(categories),
+  );
+  const [isNameEdited, setIsNameEdited] = useState(false);
+  const sheet = useEditorSheet(draft);
+  const isRunning = useAppState((state) => state.entries.running?.categoryId === id);
+
+  const color = getCategoryColor(draft.colour, scheme);
+  const icon = getCategoryIconName(draft.icon);
+  const nameError = findCategoryNameError(draft.name, id, categories);
+  const isLastCategory = categories.every((category) => category.id === id);
+
+  function requestDeletion({ name }: Category): void {
+    if (isCategoryInUse(store.getState(), id)) {
+      navigation.replace('MoveEntries', { categoryId: id });
+      return;
+    }
+    void sheet.submitDeletion(
+      {
+        title: t('categories.deleteTitle', { name }),
+        message: t('categories.editor.deleteMessage'),
+      },
+      () => deleteCategory(store, id, null),
+    );
+  }
+
+  return (
+    <Sheet
+      title={t(original ? 'categories.editor.editTitle' : 'categories.editor.newTitle')}
+      action={{
+        label: t('common.save'),
+        isDisabled: nameError !== null,
+        onPress: () => sheet.submit(() => saveCategory(store, id, draft)),
+      }}
+    >
+      <Section title={t('categories.editor.name')}>
+        <View style={styles.nameLine}>
+          <IconChip icon={icon} color={color} size={52} />
+          <TextField
+            accessibilityLabel={t('categories.editor.name')}
+            placeholder={t('categories.editor.namePlaceholder')}
+            value={draft.name}
+            onChangeText={(name) => {
+              setIsNameEdited(true);
+              setDraft({ ...draft, name });
+            }}
+            autoFocus={!original}
+            returnKeyType="done"
+            style={styles.nameField}
+          />
+        </View>
+        {nameError && isNameEdited && (
+          <FieldError
+            message={t(`categories.editor.errors.${nameError}`, {
+              length: normalizeCategoryName(draft.name).length,
+              limit: MAX_CATEGORY_NAME_LENGTH,
+            })}
+          />
+        )}
+      </Section>
+      <ColorPicker colour={draft.colour} onChange={(colour) => setDraft({ ...draft, colour })} />
+      <IconPicker
+        icon={icon}
+        color={color}
+        onChange={(name) => setDraft({ ...draft, icon: name })}
+      />
+      <RowGroup>
+        <SwitchRow
+          title={t('categories.quickStart')}
+          value={draft.quickStart && !draft.archived}
+          isDisabled={draft.archived}
+          onChange={(quickStart) => setDraft({ ...draft, quickStart })}
+        />
+        {original && (
+          <SwitchRow
+            title={t('categories.archived')}
+            subtitle={t(`categories.editor.${isRunning ? 'archiveRunningHint' : 'archiveHint'}`)}
+            value={draft.archived}
+            onChange={(archived) => setDraft({ ...draft, archived })}
+          />
+        )}
+      </RowGroup>
+      {original && (
+        <Section footer={isLastCategory ? t('categories.editor.lastCategory') : undefined}>
+          <Button
+            variant="destructive"
+            icon="trash"
+            label={t('categories.editor.delete')}
+            isDisabled={isLastCategory}
+            onPress={() => requestDeletion(original)}
+          />
+        </Section>
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  nameLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  nameField: { flex: 1, minWidth: 0 },
+});

@@ -1,3 +1,93 @@
-export function MoveEntriesSheet() {
-  return null;
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Notice } from '../../components/Notice';
+import { Row } from '../../components/Row';
+import { RowGroup } from '../../components/RowGroup';
+import { Section } from '../../components/Section';
+import { Sheet } from '../../components/Sheet';
+import { getAnnualAccountEffect } from '../../domain/categoryDraft';
+import { useAppState, useAppStore } from '../../hooks/useAppState';
+import { useCategoryLookup } from '../../hooks/useCategoryLookup';
+import { useEditorSheet } from '../../hooks/useEditorSheet';
+import { useLocale } from '../../locales/LocaleProvider';
+import type { ScreenProps } from '../../navigation/routes';
+import { deleteCategory, selectCategoryUsage } from '../../store/categoryActions';
+import { selectCategories, selectSettings } from '../../store/selectors';
+
+/** Opens in place of a deletion that the category's entries or timetable slots block. */
+export function MoveEntriesSheet({ route }: ScreenProps<'MoveEntries'>) {
+  const { categoryId } = route.params;
+  const store = useAppStore();
+  const { t } = useLocale();
+  const getCategory = useCategoryLookup();
+  const categories = useAppState(selectCategories);
+  const [usage] = useState(() => selectCategoryUsage(store.getState(), categoryId));
+  const [targetId, setTargetId] = useState<string | null>(null);
+  const sheet = useEditorSheet(null);
+
+  const source = categories.find(({ id }) => id === categoryId);
+  const targets = categories.filter(({ id }) => id !== categoryId);
+  const target = targets.find(({ id }) => id === targetId);
+  const { name } = getCategory(categoryId);
+  const records = [
+    usage.entries.length > 0 && t('categories.move.entryCount', { count: usage.entries.length }),
+    usage.timetableSlots.length > 0 &&
+      t('categories.move.slotCount', { count: usage.timetableSlots.length }),
+  ]
+    .filter(Boolean)
+    .join(t('categories.move.and'));
+
+  function requestDeletion(): void {
+    if (!target) return;
+    const { annualCategoryIds } = selectSettings(store.getState());
+    const effect = getAnnualAccountEffect(annualCategoryIds, categoryId, target.id);
+    const values = { name, records, target: target.name };
+    const sentences = [t('categories.move.confirmation', values)];
+    if (effect) sentences.push(t(`categories.move.annualAccount.${effect}`, values));
+    void sheet.submitDeletion(
+      { title: t('categories.deleteTitle', { name }), message: sentences.join(' ') },
+      () => deleteCategory(store, categoryId, target.id),
+    );
+  }
+
+  const archiveAction = source && {
+    label: t('categories.move.archiveInstead'),
+    onPress: () =>
+      sheet.submit(() => store.saveRecords({ categories: [{ ...source, archived: true }] })),
+  };
+
+  return (
+    <Sheet
+      title={t('categories.move.title')}
+      action={{ label: t('categories.move.action'), isDisabled: !target, onPress: requestDeletion }}
+    >
+      <Notice
+        kind="info"
+        message={t('categories.move.blocked', { name, records })}
+        actions={archiveAction && !source.archived ? [archiveAction] : []}
+      />
+      <Section title={t('categories.move.target')}>
+        <View role="radiogroup" aria-label={t('categories.move.target')}>
+          <RowGroup>
+            {targets.map(({ id, archived }) => {
+              const appearance = getCategory(id);
+              return (
+                <Row
+                  key={id}
+                  role="radio"
+                  aria-checked={id === targetId}
+                  title={appearance.name}
+                  subtitle={archived ? t('categories.archived') : undefined}
+                  icon={appearance.icon}
+                  iconColor={appearance.color}
+                  trailingIcon={id === targetId ? 'checkCircle' : 'circle'}
+                  onPress={() => setTargetId(id)}
+                />
+              );
+            })}
+          </RowGroup>
+        </View>
+      </Section>
+    </Sheet>
+  );
 }

@@ -1,0 +1,60 @@
+import type { Page } from '@playwright/test';
+import { createExtraCategories } from '../test/categories';
+import { openApp } from './support/openApp';
+import { openSettingsRow } from './support/openSettingsRow';
+import { expect, test } from './support/test';
+
+function getHandle(page: Page, name: string) {
+  return page.getByRole('img', { name: `Reorder ${name}`, exact: true });
+}
+
+/** Presses the handle of `name` and moves the pointer to `targetY` without releasing it. */
+async function dragHandle(page: Page, name: string, targetY: number): Promise<void> {
+  await getHandle(page, name).hover();
+  const { x, width } = await getHandle(page, name).boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2, targetY, { steps: 30 });
+}
+
+async function expectFirstTile(page: Page, name: string): Promise<void> {
+  const tiles = page.getByRole('group', { name: 'Quick start' }).getByRole('button');
+  await expect(tiles.first()).toHaveAccessibleName(`Start ${name}`);
+}
+
+test('acceptance 12: dragging Tests to the top shows it first on Today', async ({ page, t }) => {
+  await openApp(page);
+  await openSettingsRow(page, t, 'settings.categories');
+  const firstHandle = await getHandle(page, 'School').boundingBox();
+
+  await dragHandle(page, 'Tests', firstHandle.y);
+  await page.mouse.up();
+  await page.getByRole('tab', { name: 'Today' }).click();
+
+  await expectFirstTile(page, 'Tests');
+  await page.reload();
+  await expectFirstTile(page, 'Tests');
+});
+
+test('scrolls a list of 100 categories during a drag', async ({ page, t }) => {
+  await openApp(page, { records: { categories: createExtraCategories(94) } });
+  await openSettingsRow(page, t, 'settings.categories');
+
+  await dragHandle(page, 'School', 830);
+  await expect(getHandle(page, 'Course 12')).toBeInViewport();
+  await page.mouse.up();
+  await page.getByRole('tab', { name: 'Today' }).click();
+
+  await expectFirstTile(page, 'Lesson preparation');
+});
+
+test('reorders with the keyboard', async ({ page, t }) => {
+  await openApp(page);
+  await openSettingsRow(page, t, 'settings.categories');
+
+  await page.getByRole('button', { name: 'Reorder with buttons' }).press('Enter');
+  await page.getByRole('button', { name: 'Move up: Marking' }).press('Enter');
+  await page.keyboard.press('Enter');
+  await page.getByRole('tab', { name: 'Today' }).click();
+
+  await expectFirstTile(page, 'Marking');
+});

@@ -1,0 +1,72 @@
+import type { Page } from '@playwright/test';
+import type { Translate } from '../../src/locales/locale';
+import { createExtraCategories, LONGEST_CATEGORY_NAME } from '../../test/categories';
+import { CATEGORIES } from '../../test/records';
+import { createSchoolDay } from '../../test/timetable';
+import { openApp, type OpenAppOptions } from '../support/openApp';
+import { openSettingsRow } from '../support/openSettingsRow';
+import type { Scene } from '../support/scenes';
+
+async function openCategories(page: Page, t: Translate, options?: OpenAppOptions): Promise<void> {
+  await openApp(page, options);
+  await openSettingsRow(page, t, 'settings.categories');
+}
+
+async function openSchoolEditor(page: Page, t: Translate): Promise<void> {
+  const name = t('categories.editNamed', { name: t('onboarding.categories.school') });
+  await page.getByRole('button', { name }).click();
+  await page.getByRole('dialog').waitFor();
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'list',
+    steps: ({ page, t }) => {
+      const categories = createExtraCategories(3).map((category, index) => ({
+        ...category,
+        archived: index > 0,
+      }));
+      return openCategories(page, t, { records: { categories } });
+    },
+  },
+  {
+    name: 'hundred',
+    async steps({ page, t }) {
+      await openCategories(page, t, { records: { categories: createExtraCategories(94) } });
+      await page.getByRole('button', { name: t('categories.showMoveButtons') }).click();
+    },
+  },
+  {
+    name: 'all-archived',
+    steps: ({ page, t }) => {
+      const categories = CATEGORIES.map((item) => ({ ...item, archived: true, updatedAt: 2 }));
+      return openCategories(page, t, { records: { categories } });
+    },
+  },
+  {
+    name: 'editor',
+    async steps({ page, t }) {
+      await openCategories(page, t);
+      await openSchoolEditor(page, t);
+    },
+  },
+  {
+    name: 'name-too-long',
+    async steps({ page, t }) {
+      await openCategories(page, t);
+      await page.getByRole('button', { name: t('categories.add') }).click();
+      await page.getByRole('dialog').getByRole('textbox').fill(`${LONGEST_CATEGORY_NAME} b`);
+      await page.getByRole('alert').waitFor();
+    },
+  },
+  {
+    name: 'move-entries',
+    async steps({ page, t }) {
+      const records = { timetableSlots: createSchoolDay(1) };
+      await openCategories(page, t, { data: 'sample', records });
+      await openSchoolEditor(page, t);
+      await page.getByRole('button', { name: t('categories.editor.delete') }).click();
+      await page.getByRole('radio', { name: t('onboarding.categories.outsideLessons') }).click();
+    },
+  },
+];

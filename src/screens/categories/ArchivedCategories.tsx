@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { ActionRow } from '../../components/ActionRow';
+import { IconButton } from '../../components/IconButton';
+import { RowGroup } from '../../components/RowGroup';
+import { Section } from '../../components/Section';
+import { useAppState, useAppStore } from '../../hooks/useAppState';
+import { useCategoryLookup } from '../../hooks/useCategoryLookup';
+import { useLocale } from '../../locales/LocaleProvider';
+import { selectCategories } from '../../store/selectors';
+
+export function ArchivedCategories() {
+  const store = useAppStore();
+  const navigation = useNavigation();
+  const { t } = useLocale();
+  const getCategory = useCategoryLookup();
+  const categories = useAppState((state) =>
+    selectCategories(state).filter((category) => category.archived),
+  );
+  if (categories.length === 0) return null;
+  return (
+    <Section title={t('categories.archived')} footer={t('categories.archivedHint')}>
+      <RowGroup>
+        {categories.map((category) => {
+          const { name, color, icon } = getCategory(category.id);
+          return (
+            <ActionRow
+              key={category.id}
+              title={name}
+              icon={icon}
+              iconColor={color}
+              accessibilityLabel={t('categories.editNamed', { name })}
+              onPress={() => navigation.navigate('CategoryEditor', { categoryId: category.id })}
+              actions={
+                <IconButton
+                  isPlain
+                  icon="refresh"
+                  accessibilityLabel={t('categories.unarchiveNamed', { name })}
+                  onPress={() =>
+                    store.saveRecords({ categories: [{ ...category, archived: false }] })
+                  }
+                />
+              }
+            />
+          );
+        })}
+      </RowGroup>
+    </Section>
+  );
+}
