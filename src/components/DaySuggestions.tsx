@@ -1,5 +1,88 @@
-import type { CalendarDate } from '../domain/calendarDate';
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { type CalendarDate, getDayRange } from '../domain/calendarDate';
+import { type Suggestion, toAdjustmentDraft } from '../domain/suggestions';
+import { useCategoryLookup } from '../hooks/useCategoryLookup';
+import { useSuggestedDays, useSuggestionDecision } from '../hooks/useSuggestions';
+import { useLocale } from '../locales/LocaleProvider';
+import { ActionRow } from './ActionRow';
+import { Button } from './Button';
+import { IconButton } from './IconButton';
+import { Separator } from './RowGroup';
+import { SuggestionCard } from './SuggestionCard';
 
-export function DaySuggestions(_props: { date: CalendarDate }) {
-  return null;
+function SuggestionRow({ suggestion }: { suggestion: Suggestion }) {
+  const navigation = useNavigation();
+  const { t, formatTimeRange } = useLocale();
+  const decide = useSuggestionDecision();
+  const { name, color, icon } = useCategoryLookup()(suggestion.slot.categoryId);
+  const times = suggestion.intervals
+    .map((interval) => formatTimeRange(interval.startMinuteOfDay, interval.endMinuteOfDay))
+    .join(', ');
+
+  return (
+    <ActionRow
+      icon={icon}
+      iconColor={color}
+      title={name}
+      subtitle={`${times} · ${t(`common.places.${suggestion.slot.place}`)}`}
+      accessibilityLabel={t('timetable.suggestions.adjust', { name, times })}
+      onPress={() =>
+        navigation.navigate('EntryEditor', {
+          entryId: suggestion.id,
+          draft: toAdjustmentDraft(suggestion),
+        })
+      }
+      actions={
+        <>
+          <IconButton
+            isPlain
+            icon="close"
+            accessibilityLabel={t('timetable.suggestions.dismiss', { name, times })}
+            onPress={() => decide([suggestion], 'dismissed')}
+          />
+          <IconButton
+            isPlain
+            icon="checkCircle"
+            accessibilityLabel={t('timetable.suggestions.confirm', { name, times })}
+            onPress={() => decide([suggestion], 'confirmed')}
+          />
+        </>
+      }
+    />
+  );
+}
+
+/** The timetable slots of `date` that have ended and are not recorded. */
+export function DaySuggestions({ date }: { date: CalendarDate }) {
+  const { t } = useLocale();
+  const decide = useSuggestionDecision();
+  const [day] = useSuggestedDays(getDayRange(date));
+  if (!day) return null;
+  const { suggestions } = day;
+  return (
+    <SuggestionCard
+      suggestions={suggestions}
+      confirmLabel={t('timetable.suggestions.confirmDay')}
+      hint={day.hasHalfDayAbsence ? t('timetable.suggestions.halfDay') : undefined}
+    >
+      {suggestions.map((suggestion) => (
+        <View key={suggestion.id}>
+          <Separator />
+          <SuggestionRow suggestion={suggestion} />
+        </View>
+      ))}
+      {suggestions.length > 1 && (
+        <>
+          <Separator />
+          <Button
+            isSmall
+            variant="plain"
+            label={t('timetable.suggestions.dismissDay')}
+            onPress={() => decide(suggestions, 'dismissed')}
+          />
+        </>
+      )}
+    </SuggestionCard>
+  );
 }

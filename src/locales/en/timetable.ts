@@ -1,1 +1,66 @@
-export const timetable = {};
+export const timetable = {
+  title: 'Timetable',
+  slotCount: { one: '1 slot', other: '%{count} slots' },
+  add: 'Add slot',
+  copyWeek: 'Copy a recorded week',
+  clear: 'Clear timetable',
+  clearTitle: 'Delete all slots?',
+  entriesStay: 'Time that you already confirmed stays recorded.',
+  repeats: 'Repeats',
+  validFrom: 'Suggest from',
+  currentWeek: 'This week is',
+  currentWeekHint: 'A and B alternate every week, in the holidays too.',
+  rotations: {
+    every: 'Every week',
+    a: 'Week A',
+    b: 'Week B',
+  },
+  empty: {
+    title: 'Record a school day in one tap',
+    message:
+      'Enter your lessons and duties once. Afterbell then suggests them each day, and nothing counts until you confirm.',
+    action: 'Add your first slot',
+  },
+  editor: {
+    newTitle: 'New slot',
+    editTitle: 'Edit slot',
+    weekday: 'Day',
+    weekdays: 'Days',
+    noWeekday: 'Choose at least one day.',
+    conflict: 'Overlaps %{name} on %{weekday}, %{times}.',
+    currentWeek: 'This week is %{week}. You can change that in the timetable.',
+    delete: 'Delete slot',
+    deleteTitle: 'Delete this slot?',
+  },
+  fromWeek: {
+    title: 'Copy a week',
+    action: 'Add %{count}',
+    hint: 'Choose what repeats. Times from a timer are rounded to 5 minutes.',
+    conflict: 'Overlaps your timetable',
+    empty: {
+      title: 'Nothing recorded in this week',
+      message: 'Choose another week, or record a normal week and come back.',
+    },
+  },
+  suggestions: {
+    title: 'From your timetable',
+    summary: {
+      one: '1 slot · %{duration} to confirm',
+      other: '%{count} slots · %{duration} to confirm',
+    },
+    confirmDay: 'Confirm all',
+    confirmDays: { one: 'Confirm 1 day', other: 'Confirm %{count} days' },
+    dismissDay: 'Dismiss all',
+    confirm: 'Confirm %{name}, %{times}',
+    dismiss: 'Dismiss %{name}, %{times}',
+    adjust: 'Adjust %{name}, %{times}',
+    confirmed: {
+      one: '1 slot recorded (%{duration})',
+      other: '%{count} slots recorded (%{duration})',
+    },
+    dismissed: { one: '1 slot dismissed', other: '%{count} slots dismissed' },
+    halfDay: 'You were away for half of this day. Dismiss what you missed.',
+    halfDaysInWeek: 'After a half-day absence, choose the timetable slots that you worked.',
+    openDay: 'Open %{weekday}',
+  },
+};

@@ -1,3 +1,121 @@
-export function SlotEditorSheet() {
-  return null;
+import { useState } from 'react';
+import { Button } from '../../components/Button';
+import { CategoryPicker } from '../../components/CategoryPicker';
+import { DateRow } from '../../components/DateTimeRows';
+import { PlacePicker } from '../../components/PlacePicker';
+import { RotationPicker } from '../../components/RotationPicker';
+import { RowGroup } from '../../components/RowGroup';
+import { Sheet } from '../../components/Sheet';
+import { type CalendarDate, getWeekRange } from '../../domain/calendarDate';
+import { DEFAULT_CATEGORY_IDS } from '../../domain/defaults';
+import { TIMETABLE_ROTATIONS } from '../../domain/records';
+import {
+  findSlotDraftError,
+  listDraftSlots,
+  type SlotDraft,
+  suggestSlotTimes,
+  toSlotDraft,
+} from '../../domain/slotDraft';
+import { getRotationWeek } from '../../domain/timetable';
+import { useAppState, useAppStore } from '../../hooks/useAppState';
+import { useTodayDate } from '../../hooks/useClock';
+import { useEditorSheet } from '../../hooks/useEditorSheet';
+import { useLocale } from '../../locales/LocaleProvider';
+import type { ScreenProps } from '../../navigation/routes';
+import type { AppState } from '../../store/appState';
+import { selectActiveCategories, selectCategories } from '../../store/selectors';
+import {
+  deleteSlots,
+  saveSlots,
+  selectSlots,
+  selectWeekAStartDate,
+} from '../../store/timetableActions';
+import { SlotTimeFields } from './SlotTimeFields';
+
+/** Continues the weekday's last slot. */
+function createInitialDraft(state: AppState, weekday: number, todayDate: CalendarDate): SlotDraft {
+  const lastSlot = selectSlots(state).findLast((slot) => slot.weekday === weekday);
+  const firstCategory = selectActiveCategories(state)[0] ?? selectCategories(state)[0];
+  return {
+    ...suggestSlotTimes(lastSlot),
+    weekdays: [weekday],
+    categoryId: lastSlot?.categoryId ?? firstCategory?.id ?? DEFAULT_CATEGORY_IDS.school,
+    place: lastSlot?.place ?? 'school',
+    rotation: 'every',
+    validFromDate: getWeekRange(todayDate).fromDate,
+  };
+}
+
+export function SlotEditorSheet({ route }: ScreenProps<'SlotEditor'>) {
+  const { slotId, weekday = 1 } = route.params;
+  const store = useAppStore();
+  const { t } = useLocale();
+  const todayDate = useTodayDate();
+  const weekAStartDate = useAppState((state) => selectWeekAStartDate(state, todayDate));
+  const [original] = useState(() => selectSlots(store.getState()).find(({ id }) => id === slotId));
+  const [draft, setDraft] = useState<SlotDraft>(() =>
+    original ? toSlotDraft(original) : createInitialDraft(store.getState(), weekday, todayDate),
+  );
+  // The ids are fixed, so that saving again after a failed write adds no second slot.
+  const [idPrefix] = useState(store.createId);
+  const otherSlots = useAppState((state) =>
+    selectSlots(state).filter(({ id }) => id !== slotId && !id.startsWith(idPrefix)),
+  );
+  const sheet = useEditorSheet(draft);
+  const error = findSlotDraftError(draft, otherSlots);
+
+  function saveDraft(): void {
+    const slots = listDraftSlots(draft).map((slot) => ({
+      ...slot,
+      id: original?.id ?? `${idPrefix}_${slot.weekday}`,
+    }));
+    void sheet.submit(() => saveSlots(store, slots, weekAStartDate));
+  }
+
+  return (
+    <Sheet
+      title={t(original ? 'timetable.editor.editTitle' : 'timetable.editor.newTitle')}
+      action={{ label: t('common.save'), isDisabled: error !== null, onPress: saveDraft }}
+    >
+      <SlotTimeFields draft={draft} error={error} isNew={!original} onChange={setDraft} />
+      <RotationPicker
+        rotations={TIMETABLE_ROTATIONS}
+        rotation={draft.rotation}
+        footer={
+          draft.rotation === 'every'
+            ? undefined
+            : t('timetable.editor.currentWeek', {
+                week: t(`timetable.rotations.${getRotationWeek(todayDate, weekAStartDate)}`),
+              })
+        }
+        onChange={(rotation) => setDraft({ ...draft, rotation })}
+      />
+      <CategoryPicker
+        categoryId={draft.categoryId}
+        onChange={(categoryId) => setDraft({ ...draft, categoryId })}
+      />
+      <PlacePicker place={draft.place} onChange={(place) => setDraft({ ...draft, place })} />
+      <RowGroup>
+        <DateRow
+          title={t('timetable.validFrom')}
+          value={draft.validFromDate}
+          error={error?.cause === 'unsupportedDate' ? t('common.unsupportedDate') : undefined}
+          onChange={(validFromDate) => setDraft({ ...draft, validFromDate })}
+        />
+      </RowGroup>
+      {original && (
+        <Button
+          variant="destructive"
+          icon="trash"
+          label={t('timetable.editor.delete')}
+          onPress={() =>
+            sheet.submitDeletion(
+              { title: t('timetable.editor.deleteTitle'), message: t('timetable.entriesStay') },
+              () => deleteSlots(store, [original]),
+            )
+          }
+        />
+      )}
+    </Sheet>
+  );
 }

@@ -1,3 +1,127 @@
+import { useState } from 'react';
+import { DateRow } from '../../components/DateTimeRows';
+import { EmptyState } from '../../components/EmptyState';
+import { RotationPicker } from '../../components/RotationPicker';
+import { RowGroup } from '../../components/RowGroup';
+import { Section } from '../../components/Section';
+import { Sheet } from '../../components/Sheet';
+import { SlotRow } from '../../components/SlotRow';
+import {
+  type CalendarDate,
+  getWeekRange,
+  ISO_WEEKDAYS,
+  isInRange,
+  SUPPORTED_DATES,
+} from '../../domain/calendarDate';
+import {
+  findTypicalWeek,
+  getRecentWeeksRange,
+  listSlotCandidates,
+} from '../../domain/slotsFromWeek';
+import { findConflictingSlot, getRotationWeek } from '../../domain/timetable';
+import { useAppState, useAppStore } from '../../hooks/useAppState';
+import { useTodayDate } from '../../hooks/useClock';
+import { useEditorSheet } from '../../hooks/useEditorSheet';
+import { useReport } from '../../hooks/useReport';
+import { useLocale } from '../../locales/LocaleProvider';
+import { saveSlots, selectSlots, selectWeekAStartDate } from '../../store/timetableActions';
+import { WeekStepper } from './WeekStepper';
+
 export function TimetableFromWeekSheet() {
-  return null;
+  const store = useAppStore();
+  const { t, formatWeekday } = useLocale();
+  const todayDate = useTodayDate();
+  const recentWeeks = useReport(getRecentWeeksRange(todayDate)).weeks;
+  const [sourceDate, setSourceDate] = useState(() => findTypicalWeek(recentWeeks) ?? todayDate);
+  const [isRotating, setIsRotating] = useState(false);
+  const [validFromDate, setValidFromDate] = useState(getWeekRange(todayDate).fromDate);
+  // Holds the rows that the user toggled. The others follow their default.
+  const [selectionById, setSelectionById] = useState<Record<string, boolean>>({});
+  // The timetable as it was on opening, so that the saved slots do not conflict with themselves.
+  const [existingSlots] = useState(() => selectSlots(store.getState()));
+  const [idPrefix] = useState(store.createId);
+  const sheet = useEditorSheet(selectionById);
+
+  const week = useReport(getWeekRange(sourceDate));
+  const weekAStartDate = useAppState((state) => selectWeekAStartDate(state, sourceDate));
+  const rotationWeek = getRotationWeek(sourceDate, weekAStartDate);
+  const rotation = isRotating ? rotationWeek : 'every';
+  const candidates = week.days.flatMap(listSlotCandidates);
+  const hasSchoolTime = candidates.some(({ place }) => place === 'school');
+  const rows = candidates.map((candidate) => {
+    const id = `${idPrefix}_${candidate.weekday}_${candidate.startMinuteOfDay}`;
+    const slot = { ...candidate, id, rotation, validFromDate } as const;
+    const hasConflict = findConflictingSlot(slot, existingSlots) !== undefined;
+    const isDefault = slot.place === 'school' || !hasSchoolTime;
+    return { slot, hasConflict, isSelected: !hasConflict && (selectionById[id] ?? isDefault) };
+  });
+  const selectedSlots = rows.filter((row) => row.isSelected).map((row) => row.slot);
+  const isDateSupported = isInRange(validFromDate, SUPPORTED_DATES);
+
+  function changeWeek(date: CalendarDate): void {
+    setSourceDate(date);
+    setSelectionById({});
+  }
+
+  function renderWeekday(weekday: number) {
+    const weekdayRows = rows.filter(({ slot }) => slot.weekday === weekday);
+    if (weekdayRows.length === 0) return null;
+    return (
+      <Section key={weekday} title={formatWeekday(weekday, 'weekday')}>
+        <RowGroup>
+          {weekdayRows.map(({ slot, hasConflict, isSelected }) => (
+            <SlotRow
+              key={slot.id}
+              slot={slot}
+              detail={hasConflict ? t('timetable.fromWeek.conflict') : undefined}
+              role="checkbox"
+              aria-checked={isSelected}
+              disabled={hasConflict}
+              trailingIcon={isSelected ? 'checkCircle' : 'circle'}
+              onPress={() => setSelectionById({ ...selectionById, [slot.id]: !isSelected })}
+            />
+          ))}
+        </RowGroup>
+      </Section>
+    );
+  }
+
+  return (
+    <Sheet
+      title={t('timetable.fromWeek.title')}
+      action={{
+        label: t('timetable.fromWeek.action', { count: selectedSlots.length }),
+        isDisabled: selectedSlots.length === 0 || !isDateSupported,
+        onPress: () => sheet.submit(() => saveSlots(store, selectedSlots, weekAStartDate)),
+      }}
+    >
+      <WeekStepper week={week.range} onChange={changeWeek} />
+      {rows.length === 0 ? (
+        <EmptyState
+          icon="clock"
+          title={t('timetable.fromWeek.empty.title')}
+          message={t('timetable.fromWeek.empty.message')}
+        />
+      ) : (
+        <>
+          <RotationPicker
+            rotations={['every', rotationWeek]}
+            rotation={rotation}
+            onChange={(value) => setIsRotating(value !== 'every')}
+          />
+          <Section footer={t('timetable.fromWeek.hint')}>
+            <RowGroup>
+              <DateRow
+                title={t('timetable.validFrom')}
+                value={validFromDate}
+                error={isDateSupported ? undefined : t('common.unsupportedDate')}
+                onChange={setValidFromDate}
+              />
+            </RowGroup>
+          </Section>
+          {ISO_WEEKDAYS.map(renderWeekday)}
+        </>
+      )}
+    </Sheet>
+  );
 }

@@ -1,5 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import { Notice } from '../../components/Notice';
+import { SuggestionCard } from '../../components/SuggestionCard';
 import type { DateRange } from '../../domain/calendarDate';
+import { useTodayDate } from '../../hooks/useClock';
+import { useSuggestedDays } from '../../hooks/useSuggestions';
+import { useLocale } from '../../locales/LocaleProvider';
 
-export function WeekSuggestions(_props: { range: DateRange }) {
-  return null;
+/** Confirms the days before today at once, except those with a half-day absence. */
+export function WeekSuggestions({ range }: { range: DateRange }) {
+  const navigation = useNavigation();
+  const { t, formatDate } = useLocale();
+  const todayDate = useTodayDate();
+  const pastDays = useSuggestedDays(range).filter((day) => day.date < todayDate);
+  const fullDays = pastDays.filter((day) => !day.hasHalfDayAbsence);
+  const halfDays = pastDays.filter((day) => day.hasHalfDayAbsence);
+
+  return (
+    <>
+      {fullDays.length > 0 && (
+        <SuggestionCard
+          suggestions={fullDays.flatMap((day) => day.suggestions)}
+          confirmLabel={t('timetable.suggestions.confirmDays', { count: fullDays.length })}
+          hint={fullDays.map(({ date }) => formatDate(date, 'weekdayShort')).join(', ')}
+        />
+      )}
+      {halfDays.length > 0 && (
+        <Notice
+          kind="info"
+          message={t('timetable.suggestions.halfDaysInWeek')}
+          actions={halfDays.map(({ date }) => ({
+            label: t('timetable.suggestions.openDay', { weekday: formatDate(date, 'weekday') }),
+            onPress: () => navigation.navigate('DayDetail', { date }),
+          }))}
+        />
+      )}
+    </>
+  );
 }

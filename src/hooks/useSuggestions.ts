@@ -1,0 +1,65 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import type { CalendarDate, DateRange } from '../domain/calendarDate';
+import { formatDuration } from '../domain/duration';
+import { deviceTimeZone } from '../domain/localTime';
+import { listSuggestions, type Suggestion, sumSuggestedMinutes } from '../domain/suggestions';
+import { useLocale } from '../locales/LocaleProvider';
+import { selectSettings } from '../store/selectors';
+import {
+  decideSuggestions,
+  reopenSuggestions,
+  selectSlots,
+  type SuggestionDecision,
+} from '../store/timetableActions';
+import { useAppState, useAppStore } from './useAppState';
+import { useNow } from './useClock';
+import { useReport } from './useReport';
+import { useToast } from './useToast';
+
+export interface SuggestedDay {
+  date: CalendarDate;
+  /** The timetable cannot tell which slots such an absence cancelled. */
+  hasHalfDayAbsence: boolean;
+  suggestions: Suggestion[];
+}
+
+/** Returns the dates of `range` that have suggestions. Follows the store and the clock. */
+export function useSuggestedDays(range: DateRange): SuggestedDay[] {
+  const store = useAppStore();
+  const { days } = useReport(range);
+  const context = {
+    slots: useAppState(selectSlots),
+    weekAStartDate: useAppState((state) => selectSettings(state).weekAStartDate),
+    findEntry: (id: string) => store.findRecord('entries', id),
+    now: useNow(),
+    timeZone: deviceTimeZone,
+  };
+  return days
+    .map((day) => ({
+      date: day.date,
+      hasHalfDayAbsence: day.plan.absenceHalves.length === 1,
+      suggestions: listSuggestions(day, context),
+    }))
+    .filter((day) => day.suggestions.length > 0);
+}
+
+type DecideSuggestions = (suggestions: readonly Suggestion[], decision: SuggestionDecision) => void;
+
+/** Returns the function that confirms or dismisses suggestions and offers Undo. */
+export function useSuggestionDecision(): DecideSuggestions {
+  const store = useAppStore();
+  const showToast = useToast();
+  const { t } = useLocale();
+  return (suggestions, decision) => {
+    const entries = decideSuggestions(store, suggestions, decision);
+    if (entries.length === 0) return;
+    void impactAsync(ImpactFeedbackStyle.Light);
+    showToast({
+      message: t(`timetable.suggestions.${decision}`, {
+        count: suggestions.length,
+        duration: formatDuration(sumSuggestedMinutes(suggestions)),
+      }),
+      action: { label: t('common.undo'), onPress: () => reopenSuggestions(store, entries) },
+    });
+  };
+}

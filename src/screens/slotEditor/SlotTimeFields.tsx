@@ -1,0 +1,73 @@
+import { TimeRow } from '../../components/DateTimeRows';
+import { FieldError } from '../../components/FieldError';
+import { RowGroup } from '../../components/RowGroup';
+import { Section } from '../../components/Section';
+import { WeekdayPicker } from '../../components/WeekdayPicker';
+import { MINUTES_PER_DAY } from '../../domain/calendarDate';
+import { moveIntervalStart, type SlotDraft, type SlotDraftError } from '../../domain/slotDraft';
+import { useCategoryLookup } from '../../hooks/useCategoryLookup';
+import { useLocale } from '../../locales/LocaleProvider';
+
+interface SlotTimeFieldsProps {
+  draft: SlotDraft;
+  error: SlotDraftError | null;
+  /** A new slot can be added to several weekdays at once. */
+  isNew: boolean;
+  onChange: (draft: SlotDraft) => void;
+}
+
+export function SlotTimeFields({ draft, error, isNew, onChange }: SlotTimeFieldsProps) {
+  const { t, formatTimeRange, formatWeekday } = useLocale();
+  const getCategory = useCategoryLookup();
+  const weekdayTitle = t(isNew ? 'timetable.editor.weekdays' : 'timetable.editor.weekday');
+
+  function toggleWeekday(weekday: number): void {
+    const otherWeekdays = isNew ? draft.weekdays.filter((other) => other !== weekday) : [];
+    const isRemoved = isNew && draft.weekdays.includes(weekday);
+    onChange({ ...draft, weekdays: isRemoved ? otherWeekdays : [...otherWeekdays, weekday] });
+  }
+
+  function changeStart(startMinuteOfDay: number): void {
+    // While the end is before the start, there is no length to keep.
+    const times =
+      error?.cause === 'endNotAfterStart'
+        ? { startMinuteOfDay }
+        : moveIntervalStart(draft, startMinuteOfDay);
+    onChange({ ...draft, ...times });
+  }
+
+  function getTimeError(): string | undefined {
+    if (error?.cause === 'endNotAfterStart') return t('entryEditor.errors.endNotAfterStart');
+    if (error?.cause !== 'conflict') return undefined;
+    const { slot } = error;
+    return t('timetable.editor.conflict', {
+      name: getCategory(slot.categoryId).name,
+      weekday: formatWeekday(slot.weekday, 'weekday'),
+      times: formatTimeRange(slot.startMinuteOfDay, slot.endMinuteOfDay),
+    });
+  }
+
+  return (
+    <>
+      <Section title={weekdayTitle}>
+        <WeekdayPicker
+          role={isNew ? 'checkbox' : 'radio'}
+          accessibilityLabel={weekdayTitle}
+          selectedWeekdays={draft.weekdays}
+          onPress={toggleWeekday}
+        />
+        {error?.cause === 'noWeekday' && <FieldError message={t('timetable.editor.noWeekday')} />}
+      </Section>
+      <RowGroup>
+        <TimeRow title={t('common.start')} value={draft.startMinuteOfDay} onChange={changeStart} />
+        <TimeRow
+          title={t('common.end')}
+          value={draft.endMinuteOfDay % MINUTES_PER_DAY}
+          error={getTimeError()}
+          // An end at 00:00 is the end of the day.
+          onChange={(minute) => onChange({ ...draft, endMinuteOfDay: minute || MINUTES_PER_DAY })}
+        />
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+import { Section } from '../../components/Section';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { getRotationWeek, getWeekAStartDate, ROTATION_WEEKS } from '../../domain/timetable';
+import { useAppState, useAppStore } from '../../hooks/useAppState';
+import { useTodayDate } from '../../hooks/useClock';
+import { useLocale } from '../../locales/LocaleProvider';
+import { selectSettings } from '../../store/selectors';
+import { saveSettings } from '../../store/settingsActions';
+
+export function CurrentWeekPicker() {
+  const store = useAppStore();
+  const { t } = useLocale();
+  const todayDate = useTodayDate();
+  const { weekAStartDate } = useAppState(selectSettings);
+  return (
+    <Section title={t('timetable.currentWeek')} footer={t('timetable.currentWeekHint')}>
+      <SegmentedControl
+        accessibilityLabel={t('timetable.currentWeek')}
+        options={ROTATION_WEEKS.map((value) => ({
+          value,
+          label: t(`timetable.rotations.${value}`),
+        }))}
+        // Sync can deliver A/B slots with settings that have no `weekAStartDate`.
+        value={weekAStartDate === null ? 'unknown' : getRotationWeek(todayDate, weekAStartDate)}
+        onChange={(week) => {
+          if (week === 'unknown') return;
+          void saveSettings(store, { weekAStartDate: getWeekAStartDate(todayDate, week) });
+        }}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,173 @@
+import { screen } from '@testing-library/react-native';
+import { CATEGORY_IDS, createEntry } from '../../../test/records';
+import { fillIn, press, renderApp } from '../../../test/renderApp';
+import { createSchoolDay, createSlot } from '../../../test/timetable';
+
+const MONDAY_LESSON = { timetableSlots: [createSlot(1, '08:00-09:30')] };
+
+async function openTimetable(records = {}) {
+  const app = await renderApp({ records });
+  await press('Settings', 'tab');
+  await press('Timetable');
+  return app;
+}
+
+function listSlotLabels() {
+  return screen
+    .queryAllByRole('button', { name: /day, \d\d:\d\d–/ })
+    .map((row) => row.props.accessibilityLabel);
+}
+
+it('adds a slot to several weekdays at once', async () => {
+  await openTimetable();
+
+  await press('Add your first slot');
+  await press('Thursday', 'checkbox');
+  await fillIn('Start', '09:00');
+  await press('Save');
+
+  expect(listSlotLabels()).toEqual([
+    'School, Monday, 09:00–09:45, School',
+    'School, Thursday, 09:00–09:45, School',
+  ]);
+});
+
+it("continues the weekday's last slot", async () => {
+  await openTimetable(MONDAY_LESSON);
+
+  await press('Add slot, Monday');
+  await press('Save');
+
+  expect(listSlotLabels()[1]).toBe('School, Monday, 09:30–11:00, School');
+});
+
+it('edits a slot', async () => {
+  await openTimetable(MONDAY_LESSON);
+
+  await press(/^School, Monday/);
+  await press('Saturday', 'radio');
+  await press('Marking', 'radio');
+  await press('Home', 'radio');
+  await fillIn('End', '00:00');
+  await press('Save');
+
+  expect(listSlotLabels()).toEqual(['Marking, Saturday, 08:00–00:00, Home']);
+});
+
+it.each([
+  ['End', '09:00', 'The end must be later than the start.'],
+  ['Start', '09:29', 'Overlaps School on Monday, 08:00–09:30.'],
+  ['Suggest from', '0027-01-11', 'Choose a date between 2000 and 2099.'],
+])('blocks Save when %s is %s', async (label, text, expectedMessage) => {
+  await openTimetable(MONDAY_LESSON);
+  await press('Add slot, Monday');
+
+  await fillIn(label, text);
+
+  expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+});
+
+it('blocks Save without a weekday', async () => {
+  await openTimetable();
+  await press('Add slot');
+
+  await press('Monday', 'checkbox');
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Choose at least one day.');
+});
+
+it('accepts the same time in week A and week B', async () => {
+  await openTimetable({ timetableSlots: [createSlot(1, '08:00-09:30', { rotation: 'a' })] });
+
+  await press('Add slot, Monday');
+  await fillIn('Start', '08:00');
+  await press('Week B', 'radio');
+  await press('Save');
+
+  expect(listSlotLabels()).toHaveLength(2);
+  expect(screen.getByRole('radio', { name: 'Week A' })).toBeChecked();
+});
+
+it('suggests a B slot once this week is set to week B', async () => {
+  await openTimetable({ timetableSlots: [createSlot(4, '08:00-09:30', { rotation: 'b' })] });
+
+  await press('Week B', 'radio');
+  await press('Today', 'tab');
+
+  expect(screen.getByRole('button', { name: 'Confirm School, 08:00–09:30' })).toBeOnTheScreen();
+});
+
+it('deletes a slot', async () => {
+  await openTimetable(MONDAY_LESSON);
+
+  await press(/^School, Monday/);
+  await press('Delete slot');
+
+  expect(screen.getByText('Record a school day in one tap')).toBeOnTheScreen();
+});
+
+it('keeps confirmed time when the timetable is cleared', async () => {
+  await renderApp({ records: { timetableSlots: createSchoolDay(4) } });
+  await press('Confirm all');
+  await press('Settings', 'tab');
+  await press('Timetable');
+
+  await press('Clear timetable');
+
+  expect(listSlotLabels()).toEqual([]);
+  await press('Today', 'tab');
+  expect(screen.getByRole('button', { name: /^Today, / })).toHaveTextContent(/5:50/);
+});
+
+describe('copying a recorded week', () => {
+  const entries = [
+    createEntry('2026-12-14 07:58', '13:11'),
+    createEntry('2026-12-14 19:00', '20:00', { categoryId: CATEGORY_IDS.marking, place: 'home' }),
+    createEntry('2026-12-15 08:47', '09:32', { source: 'manual' }),
+    createEntry('2026-12-15 09:32', '10:18'),
+    createEntry('2026-12-15 11:02', '11:04'),
+    createEntry('2027-01-11 08:00', '09:00'),
+  ];
+
+  it('takes the school time of the last typical week, and rounds only timer times', async () => {
+    await openTimetable({ entries });
+
+    await press('Copy a recorded week');
+    await press('Add 3');
+
+    expect(listSlotLabels()).toEqual([
+      'School, Monday, 08:00–13:10, School',
+      'School, Tuesday, 08:47–09:32, School',
+      'School, Tuesday, 09:32–10:20, School',
+    ]);
+  });
+
+  it('takes the selected rows for week A only', async () => {
+    await openTimetable({ entries });
+    await press('Copy a recorded week');
+
+    await press(/^Marking, Monday/, 'checkbox');
+    await press('Week A', 'radio');
+    await press('Add 4');
+
+    expect(listSlotLabels()[1]).toBe('Marking, Monday, 19:00–20:00, Home, Week A');
+  });
+
+  it('disables a row that overlaps the timetable', async () => {
+    await openTimetable({ entries, ...MONDAY_LESSON });
+
+    await press('Copy a recorded week');
+
+    expect(screen.getByRole('checkbox', { name: /^School, Monday/ })).toBeDisabled();
+  });
+
+  it('says when a week has no entries', async () => {
+    await openTimetable({ entries });
+    await press('Copy a recorded week');
+
+    await press('Next week');
+
+    expect(screen.getByText('Nothing recorded in this week')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import { Button } from '../../components/Button';
+import { RowGroup } from '../../components/RowGroup';
+import { Section } from '../../components/Section';
+import { SlotRow } from '../../components/SlotRow';
+import type { TimetableSlot } from '../../domain/records';
+import { useLocale } from '../../locales/LocaleProvider';
+
+interface WeekdaySlotsProps {
+  weekday: number;
+  slots: readonly TimetableSlot[];
+}
+
+export function WeekdaySlots({ weekday, slots }: WeekdaySlotsProps) {
+  const navigation = useNavigation();
+  const { t, formatWeekday } = useLocale();
+  const weekdayName = formatWeekday(weekday, 'weekday');
+  return (
+    <Section title={weekdayName}>
+      <RowGroup>
+        {slots.map((slot) => (
+          <SlotRow
+            key={slot.id}
+            slot={slot}
+            detail={
+              slot.rotation === 'every' ? undefined : t(`timetable.rotations.${slot.rotation}`)
+            }
+            onPress={() => navigation.navigate('SlotEditor', { slotId: slot.id })}
+          />
+        ))}
+        <Button
+          isSmall
+          variant="plain"
+          icon="add"
+          label={t('timetable.add')}
+          accessibilityLabel={`${t('timetable.add')}, ${weekdayName}`}
+          onPress={() => navigation.navigate('SlotEditor', { weekday })}
+        />
+      </RowGroup>
+    </Section>
+  );
+}
