@@ -1,14 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { type DateRange, getIsoWeek } from '../domain/calendarDate';
-import { MAX_RANGE_YEARS, RANGE_PRESETS, type RangePreset } from '../domain/reportRange';
+import { MAX_RANGE_YEARS, RANGE_PRESETS } from '../domain/reportRange';
 import type { RangeMode, RangeSelection } from '../hooks/useRangeSelection';
-import type { Locale } from '../locales/locale';
 import { useLocale } from '../locales/LocaleProvider';
 import { spacing } from '../theme/tokens';
-import { AppText } from './AppText';
 import { Columns } from './Columns';
 import { DateRow } from './DateTimeRows';
-import { IconButton } from './IconButton';
+import { PeriodStepper } from './PeriodStepper';
 import { RowGroup } from './RowGroup';
 import { SegmentedControl } from './SegmentedControl';
 
@@ -25,37 +22,6 @@ interface RangePickerProps {
   selection: RangeSelection;
   /** Puts the presets and the period side by side in a wide window. */
   hasColumns?: boolean;
-}
-
-function formatPeriod(preset: RangePreset, range: DateRange, { t, formatDate }: Locale): string {
-  if (preset === 'month') return formatDate(range.fromDate, 'monthYear');
-  if (preset === 'week') {
-    const { weekNumber, year } = getIsoWeek(range.fromDate);
-    return `${t('common.weekNumber', { number: weekNumber })} · ${year}`;
-  }
-  const [fromYear, toYear] = [range.fromDate.slice(0, 4), range.toDate.slice(0, 4)];
-  return fromYear === toYear ? fromYear : `${fromYear}/${toYear.slice(2)}`;
-}
-
-function PeriodStepper({ preset, selection }: { preset: RangePreset; selection: RangeSelection }) {
-  const locale = useLocale();
-  return (
-    <View style={styles.stepper}>
-      <IconButton
-        icon="back"
-        accessibilityLabel={locale.t(`reports.range.previous.${preset}`)}
-        onPress={() => selection.movePeriod(-1)}
-      />
-      <AppText aria-live="polite" variant="headline" isCentered style={styles.period}>
-        {formatPeriod(preset, selection.range, locale)}
-      </AppText>
-      <IconButton
-        icon="forward"
-        accessibilityLabel={locale.t(`reports.range.next.${preset}`)}
-        onPress={() => selection.movePeriod(1)}
-      />
-    </View>
-  );
 }
 
 function CustomRangeFields({ selection }: { selection: RangeSelection }) {
@@ -98,7 +64,7 @@ export function RangePicker({ selection, hasColumns }: RangePickerProps) {
     mode === 'custom' ? (
       <CustomRangeFields selection={selection} />
     ) : (
-      <PeriodStepper preset={mode} selection={selection} />
+      <PeriodStepper preset={mode} range={selection.range} onMove={selection.movePeriod} />
     );
 
   if (hasColumns) return <Columns leading={presets} trailing={period} />;
@@ -112,6 +78,4 @@ export function RangePicker({ selection, hasColumns }: RangePickerProps) {
 
 const styles = StyleSheet.create({
   stack: { gap: spacing.md },
-  stepper: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  period: { flex: 1 },
 });

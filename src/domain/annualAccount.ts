@@ -3,7 +3,8 @@ import { getSegmentMinutes } from './countedTime';
 import { buildDayPlans, type DayPlan } from './plannedTime';
 import type { Absence, Settings, WorkSchedule } from './records';
 import type { DayReport, Report } from './report';
-import { getWeeklyTargetMinutes, listEffectiveSchedules } from './workSchedule';
+import { getWeeklyTargetMinutes } from './workSchedule';
+import { listSchedulesFrom } from './yearSchedules';
 
 export type AnnualTerms = Pick<
   Settings,
@@ -51,11 +52,7 @@ function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): 
 
 /** Returns the whole year's plan, in which the dates before the first schedule borrow it. */
 function listYearDays({ report: { range }, absences, workSchedules }: AnnualAccountInput) {
-  const schedules = listEffectiveSchedules(workSchedules).map((schedule, index) =>
-    index === 0 && schedule.validFromDate > range.fromDate
-      ? { ...schedule, validFromDate: range.fromDate }
-      : schedule,
-  );
+  const schedules = listSchedulesFrom(workSchedules, range.fromDate);
   return buildDayPlans({ absences, workSchedules: schedules, range }).map((plan): YearDay => {
     const schedule = schedules.filter((item) => item.validFromDate <= plan.date).pop();
     return { plan, weeklyTargetMinutes: schedule ? getWeeklyTargetMinutes(schedule) : 0 };
