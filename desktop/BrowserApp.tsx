@@ -1,9 +1,32 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
+import { enableScreens } from 'react-native-screens';
+import { useStore } from 'zustand';
 import { App } from '../src/App';
+import { LocaleProvider, useLocale } from '../src/locales/LocaleProvider';
 import type { Services } from '../src/services/services';
 import type { AppStore } from '../src/store/appStore';
+import { ThemeProvider, useTheme } from '../src/theme/ThemeProvider';
+import { FloatingWindow } from './floatingWindow/FloatingWindow';
+import { handleControlKey } from './keyboard/controlKeys';
+import { KeyboardShortcuts } from './keyboard/KeyboardShortcuts';
+import { useKeyDown } from './keyboard/useKeyDown';
+import { PageStyle } from './PageStyle';
 import { DialogHost } from './services/DialogHost';
 import { getTextScale } from './textScale';
+import { useUnloadWarning } from './unsavedWork';
+import { WindowTitle } from './WindowTitle';
+import { AlreadyOpenScreen } from './writerLock/AlreadyOpenScreen';
+import { createWriterLock } from './writerLock/writerLock';
+
+// Without this, the Tab key reaches the controls of the tabs behind the selected one.
+enableScreens();
+
+/** Tells the browser the page's language and the color of an installed app's title bar. */
+function PageMetadata() {
+  const { language } = useLocale();
+  useEffect(() => document.documentElement.setAttribute('lang', language), [language]);
+  return <meta name="theme-color" content={useTheme().colors.surface} />;
+}
 
 interface BrowserAppProps {
   store: AppStore;
@@ -13,10 +36,32 @@ interface BrowserAppProps {
 
 /** `App` with everything that a browser window adds to it. */
 export function BrowserApp({ store, services, children }: BrowserAppProps) {
+  const [writerLock] = useState(() => createWriterLock(store));
+  const [textScale] = useState(getTextScale);
+  const lockStatus = useStore(writerLock.status);
+  const appearance = useStore(store, (state) => state.preferences.appearance);
+  useUnloadWarning(store);
+  useKeyDown(window, handleControlKey);
+
+  if (lockStatus === 'requesting') return null;
+  // These providers serve what must also work without loaded data, as on the recovery screen.
   return (
-    <App store={store} services={services} textScale={getTextScale()}>
-      <DialogHost />
-      {children}
-    </App>
+    <LocaleProvider>
+      <ThemeProvider appearance={appearance} textScale={textScale}>
+        <PageMetadata />
+        <PageStyle />
+        <DialogHost />
+        {lockStatus === 'held' ? (
+          <App store={store} services={services} textScale={textScale}>
+            <WindowTitle />
+            <KeyboardShortcuts targetWindow={window} />
+            <FloatingWindow />
+            {children}
+          </App>
+        ) : (
+          <AlreadyOpenScreen status={lockStatus} onTakeOver={writerLock.takeOver} />
+        )}
+      </ThemeProvider>
+    </LocaleProvider>
   );
 }

@@ -3,15 +3,18 @@ import path from 'node:path';
 
 export const PHONE_PLATFORMS = ['ios', 'android'];
 
-const BUNDLE_DIRECTORY = path.join(__dirname, '..', 'dist', 'phone', '_expo', 'static', 'js');
+const PHONE_EXPORT_DIRECTORY = path.join(__dirname, '..', 'dist', 'phone');
 
 interface IndexSourceMap {
   sections: { map: { sources: string[] } }[];
 }
 
-/** Returns the paths in the platform's source maps. Each starts with `/` at the repository root. */
-export function listBundleSources(platform: string): string[] {
-  const directory = path.join(BUNDLE_DIRECTORY, platform);
+/** Returns the paths in the platform's source maps. `/` stands for the exported project's root. */
+export function listBundleSources(
+  platform: string,
+  exportDirectory = PHONE_EXPORT_DIRECTORY,
+): string[] {
+  const directory = path.join(exportDirectory, '_expo', 'static', 'js', platform);
   return readdirSync(directory)
     .filter((fileName) => fileName.endsWith('.map'))
     .map((fileName): IndexSourceMap =>

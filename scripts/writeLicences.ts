@@ -36,9 +36,9 @@ function readLibrary(packageDirectory: string): Library {
 
 /** The direct dependencies add the packages that are native only or used by the desktop app. */
 function listLibraries(): Library[] {
-  const bundledDirectories = PHONE_PLATFORMS.flatMap(listBundleSources).flatMap(
-    (source) => PACKAGE_DIRECTORY_PATTERN.exec(source)?.[0] ?? [],
-  );
+  const bundledDirectories = PHONE_PLATFORMS.flatMap((platform) =>
+    listBundleSources(platform),
+  ).flatMap((source) => PACKAGE_DIRECTORY_PATTERN.exec(source)?.[0] ?? []);
   const directDirectories = Object.keys(dependencies).map((name) => `/node_modules/${name}`);
   const libraries = [...new Set([...bundledDirectories, ...directDirectories])]
     .sort()

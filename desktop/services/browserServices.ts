@@ -1,4 +1,7 @@
 import type { PlatformServices } from '../../src/services/services';
+import { FloatingWindowButton } from '../floatingWindow/FloatingWindowButton';
+import { SheetBoundary } from '../keyboard/SheetBoundary';
+import { ShortcutSection } from '../keyboard/ShortcutSection';
 import { BrowserDateField, BrowserTimeField } from './BrowserDateTimeFields';
 import { browserDialogs } from './browserDialogs';
 import { browserFiles } from './browserFiles';
@@ -14,6 +17,8 @@ export function createBrowserServices(): PlatformServices {
     notifications: createBrowserNotifications(),
     DateField: BrowserDateField,
     TimeField: BrowserTimeField,
-    FloatingWindowButton: null,
+    FloatingWindowButton,
+    SheetBoundary,
+    ShortcutSection,
   };
 }

@@ -14,9 +14,12 @@ import { IconChip } from './IconChip';
 import { getTileLayout, TILE_GAP, TILE_PADDING, type TileLayout } from './tileLayout';
 import { Touchable } from './Touchable';
 
+const COMPACT_CHIP_SIZE = 28;
+
 interface CategoryTileProps {
   category: CategoryAppearance;
-  layout: TileLayout;
+  /** Without a layout, the tile is one line high and as wide as its name needs. */
+  layout: TileLayout | null;
   isRunning: boolean;
   onPress: () => void;
 }
@@ -31,15 +34,20 @@ function CategoryTile({ category, layout, isRunning, onPress }: CategoryTileProp
       onPress={onPress}
       style={[
         styles.tile,
-        { width: layout.tileWidth, backgroundColor: isRunning ? color : colors.surface },
+        layout ? [styles.fullTile, { width: layout.tileWidth }] : styles.compactTile,
+        { backgroundColor: isRunning ? color : colors.surface },
       ]}
     >
       {!isRunning && <GradientFill colors={getTintGradient(color)} borderRadius={radius.card} />}
-      <IconChip icon={isRunning ? 'stop' : icon} color={isRunning ? colors.onSolid : color} />
+      <IconChip
+        icon={isRunning ? 'stop' : icon}
+        color={isRunning ? colors.onSolid : color}
+        size={layout ? undefined : COMPACT_CHIP_SIZE}
+      />
       <AppText
-        variant={layout.variant}
+        variant={layout?.variant ?? 'footnoteStrong'}
         tone={isRunning ? 'onSolid' : 'text'}
-        maxFontSizeMultiplier={layout.maxTextScale}
+        maxFontSizeMultiplier={layout?.maxTextScale}
       >
         {name}
       </AppText>
@@ -50,16 +58,18 @@ function CategoryTile({ category, layout, isRunning, onPress }: CategoryTileProp
 interface QuickStartGridProps {
   categories: readonly Category[];
   onToggle: (categoryId: string) => void;
+  /** For the floating window. */
+  isCompact?: boolean;
 }
 
-export function QuickStartGrid({ categories, onToggle }: QuickStartGridProps) {
+export function QuickStartGrid({ categories, onToggle, isCompact }: QuickStartGridProps) {
   const { t } = useLocale();
   const { windowWidth, fontScale } = useLayout();
   const getCategory = useCategoryLookup();
   const runningCategoryId = useAppState((state) => state.entries.running?.categoryId);
   const [gridWidth, setGridWidth] = useState(windowWidth - 2 * spacing.lg);
   const names = categories.map((category) => category.name);
-  const layout = getTileLayout(names, gridWidth, fontScale);
+  const layout = isCompact ? null : getTileLayout(names, gridWidth, fontScale);
   return (
     <View
       role="group"
@@ -83,14 +93,21 @@ export function QuickStartGrid({ categories, onToggle }: QuickStartGridProps) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: TILE_GAP },
-  tile: {
+  tile: { borderRadius: radius.card, borderCurve: 'continuous', boxShadow: CARD_SHADOW },
+  fullTile: {
     justifyContent: 'space-between',
     gap: spacing.xs,
     minHeight: 102,
     padding: TILE_PADDING,
     paddingBottom: spacing.md,
-    borderRadius: radius.card,
-    borderCurve: 'continuous',
-    boxShadow: CARD_SHADOW,
+  },
+  compactTile: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexGrow: 1,
+    gap: spacing.sm,
+    minWidth: '48%',
+    maxWidth: '100%',
+    paddingHorizontal: spacing.sm,
   },
 });

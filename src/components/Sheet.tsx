@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '../hooks/useLayout';
+import { useServices } from '../hooks/useServices';
 import { SCRIM_COLOR } from '../theme/palette';
 import { useTheme } from '../theme/ThemeProvider';
 import { FLOATING_SHADOW, radius, spacing } from '../theme/tokens';
@@ -26,6 +27,7 @@ export function useSheetScrollProps() {
  */
 export function SheetFrame({ children, ...headerProps }: SheetProps) {
   const navigation = useNavigation();
+  const { SheetBoundary } = useServices();
   const { colors } = useTheme();
   const { isWide } = useLayout();
   const { top } = useSafeAreaInsets();
@@ -39,7 +41,7 @@ export function SheetFrame({ children, ...headerProps }: SheetProps) {
   );
 
   if (Platform.OS === 'ios') return <View style={[styles.fill, backgroundStyle]}>{content}</View>;
-  return (
+  const sheet = (
     <KeyboardSafeView style={[styles.scrim, { paddingTop: top + spacing.md }]}>
       <Pressable
         aria-hidden
@@ -50,12 +52,20 @@ export function SheetFrame({ children, ...headerProps }: SheetProps) {
       <View
         role="dialog"
         aria-modal
+        tabIndex={-1}
         aria-label={headerProps.title}
         style={[isWide ? styles.dialog : styles.sheet, backgroundStyle]}
       >
         {content}
       </View>
     </KeyboardSafeView>
+  );
+  if (!SheetBoundary) return sheet;
+  const { action } = headerProps;
+  return (
+    <SheetBoundary onConfirm={action?.isDisabled ? undefined : action?.onPress}>
+      {sheet}
+    </SheetBoundary>
   );
 }
 

@@ -1,33 +1,42 @@
-import { useCallback, useMemo, useSyncExternalStore } from 'react';
+import { createContext, use, useCallback, useMemo, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { type CalendarDate, MS_PER_MINUTE } from '../domain/calendarDate';
 import { deviceTimeZone, type Moment, toLocalTime, toMoment } from '../domain/localTime';
+
+interface ClockTimers {
+  setTimeout(callback: () => void, delayMs: number): number;
+  clearTimeout(timeoutId: number | undefined): void;
+}
+
+/** The floating window provides its own timers, because a browser throttles a hidden window's. */
+export const ClockTimersContext = createContext<ClockTimers>(globalThis);
 
 /**
  * Returns the current time, cut down to whole intervals since `originMs`. The component renders
  * again at each interval and on return from the background, where timeouts do not fire.
  */
 export function useClock(intervalMs: number, originMs = 0): number {
+  const timers = use(ClockTimersContext);
   const getLastTickMs = useCallback(
     () => originMs + Math.floor((Date.now() - originMs) / intervalMs) * intervalMs,
     [intervalMs, originMs],
   );
   const subscribe = useCallback(
     (onTick: () => void) => {
-      let timeoutId: ReturnType<typeof setTimeout> | undefined;
+      let timeoutId: number | undefined;
       function tick(): void {
-        clearTimeout(timeoutId);
-        timeoutId = setTimeout(tick, getLastTickMs() + intervalMs - Date.now());
+        timers.clearTimeout(timeoutId);
+        timeoutId = timers.setTimeout(tick, getLastTickMs() + intervalMs - Date.now());
         onTick();
       }
       tick();
       const subscription = AppState.addEventListener('change', tick);
       return () => {
-        clearTimeout(timeoutId);
+        timers.clearTimeout(timeoutId);
         subscription.remove();
       };
     },
-    [getLastTickMs, intervalMs],
+    [getLastTickMs, intervalMs, timers],
   );
   return useSyncExternalStore(subscribe, getLastTickMs);
 }

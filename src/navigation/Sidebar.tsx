@@ -5,17 +5,55 @@ import { BrandMark } from '../components/BrandMark';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
 import { useLayout } from '../hooks/useLayout';
+import { useServices } from '../hooks/useServices';
+import { useLocale } from '../locales/LocaleProvider';
 import { withAlpha } from '../theme/colors';
 import { useTheme } from '../theme/ThemeProvider';
 import { radius, spacing, tintAlpha } from '../theme/tokens';
-import { useTabItems } from './useTabItems';
+import { useOpenShortcuts } from './useOpenShortcuts';
+import { type TabItem, useTabItems } from './useTabItems';
 
 const MIN_EXPANDED_WINDOW_WIDTH = 1100;
+
+interface SidebarItemProps extends Omit<TabItem, 'isSelected'> {
+  isExpanded: boolean;
+  /** An item without it is a button, not a tab. */
+  isSelected?: boolean;
+}
+
+function SidebarItem({ label, icon, isExpanded, isSelected, onPress }: SidebarItemProps) {
+  const { colors } = useTheme();
+  const tone = isSelected ? 'accent' : 'secondaryText';
+  return (
+    <Touchable
+      role={isSelected === undefined ? 'button' : 'tab'}
+      accessibilityLabel={label}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={[
+        isExpanded ? styles.expandedTab : styles.railTab,
+        isSelected && { backgroundColor: withAlpha(colors.accent, tintAlpha.chip) },
+      ]}
+    >
+      <Icon name={icon} color={colors[tone]} />
+      <AppText
+        variant={isExpanded ? 'calloutStrong' : 'captionStrong'}
+        tone={tone}
+        maxFontSizeMultiplier={isExpanded ? undefined : 1}
+      >
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
 
 /** The tabs of a wide window. On a tablet it is a narrow rail, which leaves room for two columns. */
 export function Sidebar(props: BottomTabBarProps) {
   const { colors } = useTheme();
   const { windowWidth, fontScale } = useLayout();
+  const { ShortcutSection } = useServices();
+  const { t } = useLocale();
+  const openShortcuts = useOpenShortcuts();
   const items = useTabItems(props);
   const isExpanded = windowWidth / fontScale >= MIN_EXPANDED_WINDOW_WIDTH;
   const sidebarStyle = {
@@ -30,35 +68,24 @@ export function Sidebar(props: BottomTabBarProps) {
         {isExpanded && <AppText variant="subtitle">Afterbell</AppText>}
       </View>
       <View role="tablist" aria-orientation="vertical" style={styles.tabs}>
-        {items.map(({ label, icon, isSelected, onPress }) => (
-          <Touchable
-            key={label}
-            role="tab"
-            accessibilityLabel={label}
-            aria-selected={isSelected}
-            onPress={onPress}
-            style={[
-              isExpanded ? styles.expandedTab : styles.railTab,
-              isSelected && { backgroundColor: withAlpha(colors.accent, tintAlpha.chip) },
-            ]}
-          >
-            <Icon name={icon} color={isSelected ? colors.accent : colors.secondaryText} />
-            <AppText
-              variant={isExpanded ? 'calloutStrong' : 'captionStrong'}
-              tone={isSelected ? 'accent' : 'secondaryText'}
-              maxFontSizeMultiplier={isExpanded ? undefined : 1}
-            >
-              {label}
-            </AppText>
-          </Touchable>
+        {items.map((item) => (
+          <SidebarItem key={item.label} {...item} isExpanded={isExpanded} />
         ))}
       </View>
+      {ShortcutSection && (
+        <SidebarItem
+          label={t('desktopApp.shortcuts.title')}
+          icon="keyboard"
+          isExpanded={isExpanded}
+          onPress={openShortcuts}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  sidebar: { gap: spacing.xl, paddingHorizontal: spacing.sm },
+  sidebar: { gap: spacing.xl, paddingHorizontal: spacing.sm, paddingBottom: spacing.md },
   brand: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -66,7 +93,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
   },
   centered: { justifyContent: 'center' },
-  tabs: { gap: spacing.xs },
+  tabs: { flex: 1, gap: spacing.xs },
   expandedTab: {
     flexDirection: 'row',
     alignItems: 'center',

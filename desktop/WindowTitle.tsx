@@ -1,0 +1,26 @@
+import { useEffect } from 'react';
+import { MS_PER_MINUTE } from '../src/domain/calendarDate';
+import { formatDuration } from '../src/domain/duration';
+import type { TimeEntry } from '../src/domain/records';
+import { useAppState } from '../src/hooks/useAppState';
+import { useCategoryLookup } from '../src/hooks/useCategoryLookup';
+import { useClock } from '../src/hooks/useClock';
+
+const APP_TITLE = 'Afterbell';
+
+/** Shows no seconds, because a browser runs the timeouts of a background tab only once a minute. */
+function RunningTitle({ entry }: { entry: TimeEntry }) {
+  const { name } = useCategoryLookup()(entry.categoryId);
+  const elapsedMs = Math.max(0, useClock(MS_PER_MINUTE, entry.start) - entry.start);
+  const title = `${formatDuration(elapsedMs / MS_PER_MINUTE)} ${name} – ${APP_TITLE}`;
+  useEffect(() => {
+    document.title = title;
+    return () => void (document.title = APP_TITLE);
+  }, [title]);
+  return null;
+}
+
+export function WindowTitle() {
+  const entry = useAppState((state) => state.entries.running);
+  return entry && <RunningTitle entry={entry} />;
+}

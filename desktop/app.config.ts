@@ -1,0 +1,17 @@
+// Lets this file import the root config, which is TypeScript too.
+import 'tsx/cjs';
+import type { ExpoConfig } from 'expo/config';
+import rootConfig from '../app.config';
+
+const { name, slug, scheme, version } = rootConfig;
+
+const config: ExpoConfig = {
+  name,
+  slug,
+  scheme,
+  version,
+  platforms: ['web'],
+  web: { favicon: '../assets/web/favicon.png' },
+};
+
+export default config;

@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import type { CSSProperties, KeyboardEvent } from 'react';
+import { createPortal } from 'react-dom';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { QuickStartGrid } from '../../src/components/QuickStartGrid';
+import { TimerCard } from '../../src/components/TimerCard';
+import { WriteFailureNotice } from '../../src/components/WriteFailureNotice';
+import { useAppState } from '../../src/hooks/useAppState';
+import { ClockTimersContext } from '../../src/hooks/useClock';
+import { useTimer } from '../../src/hooks/useTimer';
+import { selectQuickStartCategories } from '../../src/store/selectors';
+import { spacing } from '../../src/theme/tokens';
+import { KeyboardShortcuts } from '../keyboard/KeyboardShortcuts';
+import { PageStyle } from '../PageStyle';
+import { floatingWindowStore } from './floatingWindowStore';
+
+const ROOT_STYLE: CSSProperties = { height: '100vh', overflowY: 'auto' };
+
+function FloatingTimer() {
+  const navigation = useNavigation();
+  const timer = useTimer();
+  const categories = useAppState(selectQuickStartCategories);
+
+  function editEntry(entryId: string): void {
+    window.focus();
+    navigation.navigate('EntryEditor', { entryId });
+  }
+
+  return (
+    <View style={styles.content}>
+      <WriteFailureNotice />
+      <TimerCard onEdit={editEntry} onStop={timer.stop} />
+      <QuickStartGrid categories={categories} onToggle={timer.toggle} isCompact />
+    </View>
+  );
+}
+
+/** Pressable waits for the key's release in the main document, so it would stay pressed here. */
+function hideKeyFromPressable(event: KeyboardEvent): void {
+  event.stopPropagation();
+}
+
+/** Renders the timer into the floating window through a portal, so both windows share one store. */
+export function FloatingWindow() {
+  const { floatingWindow } = useStore(floatingWindowStore);
+  if (!floatingWindow) return null;
+  return createPortal(
+    <ClockTimersContext value={floatingWindow}>
+      <PageStyle />
+      <KeyboardShortcuts targetWindow={floatingWindow} />
+      <main style={ROOT_STYLE} onKeyDownCapture={hideKeyFromPressable}>
+        <FloatingTimer />
+      </main>
+    </ClockTimersContext>,
+    floatingWindow.document.body,
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.sm, padding: spacing.sm },
+});

@@ -1,0 +1,30 @@
+import { useStore } from 'zustand';
+import { IconButton } from '../../src/components/IconButton';
+import { useToast } from '../../src/hooks/useToast';
+import { useLocale } from '../../src/locales/LocaleProvider';
+import { floatingWindowStore, openFloatingWindow } from './floatingWindowStore';
+
+/** Returns the function that opens or closes the floating window, or says why it cannot. */
+export function useFloatingWindowToggle(): () => void {
+  const showToast = useToast();
+  const { t } = useLocale();
+  return async () => {
+    const { floatingWindow } = floatingWindowStore.getState();
+    if (floatingWindow) return floatingWindow.close();
+    // A browser that has the API can still refuse, as under an administrator's policy.
+    const isOpen = await openFloatingWindow().catch(() => false);
+    if (!isOpen) showToast({ message: t('desktopApp.floatingWindow.unavailable') });
+  };
+}
+
+export function FloatingWindowButton() {
+  const { t } = useLocale();
+  const { floatingWindow } = useStore(floatingWindowStore);
+  return (
+    <IconButton
+      icon="floatingWindow"
+      accessibilityLabel={t(`desktopApp.floatingWindow.${floatingWindow ? 'close' : 'open'}`)}
+      onPress={useFloatingWindowToggle()}
+    />
+  );
+}

@@ -1,0 +1,19 @@
+import { registerRootComponent } from 'expo';
+import { randomUUID } from 'expo-crypto';
+import { createElement } from 'react';
+import { createAppStore } from '../src/store/appStore';
+import { BrowserApp } from './BrowserApp';
+import { createBrowserBilling } from './services/browserBilling';
+import { createBrowserServices } from './services/browserServices';
+
+const services = { ...createBrowserServices(), billing: createBrowserBilling(), syncClient: null };
+const store = createAppStore({ storage: services.storage, createId: randomUUID });
+
+function DesktopApp() {
+  return createElement(BrowserApp, { store, services });
+}
+
+registerRootComponent(DesktopApp);
+
+// A private window can lack service workers. The app then works, but needs the network to start.
+void navigator.serviceWorker?.register('/service-worker.js');
