@@ -5,8 +5,22 @@ const TIME_ZONE = 'Europe/Berlin';
 // The test process builds the seed data, so it needs the browser's time zone.
 process.env.TZ = TIME_ZONE;
 
-const baseURL = `http://127.0.0.1:${process.env.E2E_PORT ?? 4173}`;
-const serveCommand = `serve dev/dist --single --no-clipboard --no-compression --no-port-switching --listen ${baseURL.replace('http', 'tcp')}`;
+const DEV_PORT = Number(process.env.E2E_PORT ?? 4173);
+const DESKTOP_PORT = DEV_PORT + 100;
+
+function createWebServer(directory: string, port: number, buildCommand?: string) {
+  const serveCommand = `serve ${directory} --single --no-clipboard --no-compression --no-port-switching --listen tcp://127.0.0.1:${port}`;
+  const needsBuild = buildCommand && !process.env.E2E_SKIP_BUILD;
+  return {
+    command: needsBuild ? `${buildCommand} && ${serveCommand}` : serveCommand,
+    cwd: __dirname,
+    env: { NO_UPDATE_CHECK: '1' },
+    port,
+    timeout: 600_000,
+  };
+}
+
+export const devWebServer = createWebServer('dev/dist', DEV_PORT, 'npm run build:e2e');
 
 export default defineConfig({
   testDir: 'e2e',
@@ -17,7 +31,7 @@ export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   use: {
-    baseURL,
+    baseURL: `http://127.0.0.1:${DEV_PORT}`,
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     timezoneId: TIME_ZONE,
@@ -26,11 +40,16 @@ export default defineConfig({
     contextOptions: { reducedMotion: 'reduce' },
     launchOptions: { executablePath: findChromium() },
   },
-  webServer: {
-    command: process.env.E2E_SKIP_BUILD ? serveCommand : `npm run build:e2e && ${serveCommand}`,
-    cwd: __dirname,
-    env: { NO_UPDATE_CHECK: '1' },
-    url: baseURL,
-    timeout: 600_000,
-  },
+  projects: [
+    { name: 'dev', testIgnore: '**/e2e/desktop/**' },
+    // A project, so that a run that selects no desktop test does not wait for the build.
+    { name: 'desktop-build', testMatch: 'build.setup.ts', timeout: 600_000 },
+    {
+      name: 'desktop',
+      testDir: 'e2e/desktop',
+      dependencies: process.env.E2E_SKIP_BUILD ? [] : ['desktop-build'],
+      use: { baseURL: `http://127.0.0.1:${DESKTOP_PORT}`, viewport: { width: 1280, height: 800 } },
+    },
+  ],
+  webServer: [devWebServer, createWebServer('desktop/dist', DESKTOP_PORT)],
 });

@@ -1,10 +1,11 @@
 import { defineConfig } from '@playwright/test';
-import baseConfig from '../playwright.config';
+import baseConfig, { devWebServer } from '../playwright.config';
 
 export default defineConfig({
   ...baseConfig,
   testDir: '.',
   testMatch: 'screenshots.ts',
+  webServer: devWebServer,
   projects: [
     { name: 'phone', use: { deviceScaleFactor: 2 } },
     {

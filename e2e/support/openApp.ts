@@ -6,6 +6,7 @@ import type { KeyValueStorage } from '../../src/services/storage';
 import type { RecordChanges } from '../../src/store/appStore';
 import type { DeviceData } from '../../src/store/deviceData';
 import { encodeValue, toStorageKey } from '../../src/store/storageFormat';
+import { waitForLayout } from './appearance';
 import { createTestLocale } from './test';
 
 /** A Thursday afternoon in term time. */
@@ -94,4 +95,6 @@ export async function openApp(page: Page, options: OpenAppOptions = {}): Promise
   await page.clock.install({ time: options.now ?? DEFAULT_NOW });
   await page.goto(options.path ?? '/');
   await page.getByRole('heading').first().waitFor();
+  // The children of `App`, such as the keyboard shortcuts, mount one commit after the first screen.
+  await waitForLayout(page);
 }

@@ -1,0 +1,94 @@
+import { readFile } from 'node:fs/promises';
+import { toMoment } from '../../src/domain/localTime';
+import type { Files } from '../../src/services/files';
+import { shareBackup } from '../../src/store/backupActions';
+import { BERLIN, createEntry } from '../../test/records';
+import { createSeededStore } from '../../test/stores';
+import { DEFAULT_NOW, openApp } from '../support/openApp';
+import { expect, failWrites, getButton, getField, test } from './support';
+
+test('onboards, records, edits, reports and downloads a CSV', async ({ page }) => {
+  await openApp(page, { data: 'fresh' });
+  await getButton(page, 'Start tracking').click();
+
+  await page.clock.setFixedTime('2027-01-14T17:00+01:00');
+  await getButton(page, 'Start Marking').click();
+  await page.clock.setFixedTime('2027-01-14T17:45+01:00');
+  await getButton(page, 'Stop').click();
+
+  await page.getByRole('button', { name: /^Marking, / }).click();
+  await getField(page, 'Start').fill('16:15');
+  await getField(page, 'Note').fill('Essays');
+  await getButton(page, 'Save').click();
+
+  await page.getByRole('tab', { name: 'Reports' }).click();
+  await expect(page.getByRole('group', { name: 'Recorded, 1 hour 30 minutes' })).toBeVisible();
+
+  await getButton(page, 'Export').click();
+  const downloadEvent = page.waitForEvent('download');
+  await getButton(page, 'Export CSV').click();
+  const csv = await readFile(await (await downloadEvent).path(), 'utf8');
+  expect(csv.trim().split('\r\n')).toEqual([
+    'date,start,end,minutes,category,place,note',
+    '2027-01-14,16:15,17:45,90,Marking,home,Essays',
+  ]);
+});
+
+test('restores a backup that the phone code made', async ({ page }) => {
+  const entries = [createEntry('2027-01-14 08:00', '13:30', { note: 'From the phone' })];
+  const { store } = await createSeededStore({ entries });
+  let backupText = '';
+  const files = { shareTextFile: async ({ text }) => void (backupText = text) } as Files;
+  await shareBackup(store, files, toMoment(Date.parse(DEFAULT_NOW), BERLIN));
+  await openApp(page, { data: 'fresh' });
+
+  await getButton(page, 'Restore from a backup').click();
+  const chooserEvent = page.waitForEvent('filechooser');
+  await getButton(page, 'Choose backup file').click();
+  const file = {
+    name: 'backup.json',
+    mimeType: 'application/json',
+    buffer: Buffer.from(backupText),
+  };
+  await (await chooserEvent).setFiles(file);
+  await getButton(page, 'Restore').click();
+  await page.getByText('Backup restored').waitFor();
+  await page.reload();
+
+  await expect(page.getByText('From the phone')).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Today, 5 hours 30 minutes/ })).toBeVisible();
+});
+
+test('shows the running timer in the window title', async ({ page }) => {
+  await openApp(page);
+
+  await getButton(page, 'Start Marking').click();
+  await page.clock.fastForward('47:12');
+  await expect(page).toHaveTitle('0:47 Marking – Afterbell');
+
+  await getButton(page, 'Stop').click();
+  await expect(page).toHaveTitle('Afterbell');
+});
+
+test('warns before it unloads with a failed write', async ({ page }) => {
+  await openApp(page);
+  await failWrites(page);
+  await getButton(page, 'Start Marking').click();
+  await page.getByRole('alert').waitFor();
+
+  const dialogEvent = page.waitForEvent('dialog');
+  await page.close({ runBeforeUnload: true });
+
+  const dialog = await dialogEvent;
+  expect(dialog.type()).toBe('beforeunload');
+  await dialog.dismiss();
+});
+
+test('says that a plain browser has no store', async ({ page }) => {
+  await openApp(page);
+  await page.getByRole('tab', { name: 'Reports' }).click();
+
+  await getButton(page, 'See Afterbell Plus').click();
+
+  await expect(page.getByRole('dialog').getByText(/^This device has no app store/)).toBeVisible();
+});

@@ -1,0 +1,101 @@
+import { openApp } from '../support/openApp';
+import { expect, getButton, getField, test } from './support';
+
+test.beforeEach(({ page }) => openApp(page));
+
+test('starts, switches and stops timers with keys', async ({ page }) => {
+  await page.keyboard.press('1');
+  await expect(getButton(page, 'Stop School')).toBeVisible();
+
+  await page.keyboard.press('3');
+  await expect(getButton(page, 'Stop Marking')).toBeVisible();
+
+  await page.keyboard.press('s');
+  await expect(page.getByText('No timer running')).toBeVisible();
+});
+
+test('adds time with a typed date and times, without the mouse', async ({ page }) => {
+  await page.keyboard.press('a');
+  await getField(page, 'Start').pressSequentially('0215P');
+  await getField(page, 'Duration').fill('1:30');
+
+  await page.keyboard.press('Control+Enter');
+
+  await expect(page.getByText('14:15–15:45')).toBeVisible();
+});
+
+test('starts no timer while a dialog is open', async ({ page }) => {
+  await page.keyboard.press('a');
+  await page.getByRole('dialog').waitFor();
+
+  await page.keyboard.press('1');
+  await page.keyboard.press('Escape');
+
+  await expect(getButton(page, 'Start School')).toBeVisible();
+});
+
+test('ignores single keys once they are turned off', async ({ page }) => {
+  await getButton(page, 'Shortcuts').click();
+  await page.getByRole('switch', { name: 'Single-key shortcuts' }).uncheck();
+
+  await page.keyboard.press('1');
+
+  await page.getByRole('tab', { name: 'Today' }).click();
+  await expect(getButton(page, 'Start School')).toBeVisible();
+});
+
+test('moves the focus into a dialog, and back on Escape', async ({ page }) => {
+  await getButton(page, 'Add time').press('Enter');
+  await expect(page.getByRole('dialog')).toBeFocused();
+
+  await page.keyboard.press('Escape');
+
+  await expect(getButton(page, 'Add time')).toBeFocused();
+});
+
+test('keeps the Tab key inside a dialog', async ({ page }) => {
+  await getButton(page, 'Add time').click();
+
+  await getField(page, 'Note').press('Tab');
+  await expect(getButton(page, 'Cancel')).toBeFocused();
+
+  await page.keyboard.press('Shift+Tab');
+  await expect(getField(page, 'Note')).toBeFocused();
+});
+
+test('makes the screen behind a dialog inert', async ({ page }) => {
+  await getButton(page, 'Add time').click();
+
+  await getField(page, 'Start School').focus();
+
+  await expect(page.getByRole('dialog')).toBeFocused();
+});
+
+test('asks before Escape discards typed text, and returns to the field', async ({ page }) => {
+  await getButton(page, 'Add time').click();
+  await getField(page, 'Note').fill('Essays');
+
+  await page.keyboard.press('Escape');
+  await expect(getButton(page, 'Keep editing')).toBeFocused();
+
+  await page.keyboard.press('Enter');
+  await expect(getField(page, 'Note')).toBeFocused();
+});
+
+test('selects a radio button with Space and with the arrow keys', async ({ page }) => {
+  await getButton(page, 'Add time').click();
+
+  await page.getByRole('radio', { name: 'Tests' }).press('Space');
+  await expect(page.getByRole('radio', { name: 'Tests' })).toBeChecked();
+
+  await page.keyboard.press('ArrowLeft');
+  await expect(page.getByRole('radio', { name: 'Marking' })).toBeChecked();
+});
+
+test('keeps the focus out of the tabs that are not selected', async ({ page }) => {
+  await page.getByRole('tab', { name: 'Week' }).click();
+
+  await getField(page, 'Start School').focus();
+
+  await expect(page.getByRole('tab', { name: 'Week' })).toBeFocused();
+});
