@@ -6,6 +6,7 @@ import { LockedFeatureCard } from '../../components/LockedFeatureCard';
 import { Screen } from '../../components/Screen';
 import { BackHeader } from '../../components/ScreenHeader';
 import { useIsEntitled } from '../../hooks/useIsEntitled';
+import { useServices } from '../../hooks/useServices';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -14,6 +15,7 @@ import { SetupSection } from './SetupSection';
 import { SurfaceCategories } from './SurfaceCategories';
 
 export function QuickAccessScreen({ navigation }: ScreenProps<'QuickAccess'>) {
+  const { ShortcutSection } = useServices();
   const { t } = useLocale();
   const { colors } = useTheme();
   const isEntitled = useIsEntitled();
@@ -39,6 +41,7 @@ export function QuickAccessScreen({ navigation }: ScreenProps<'QuickAccess'>) {
 
   return (
     <Screen header={<BackHeader title={t('settings.quickAccess')} />} width="columns">
+      {ShortcutSection && <ShortcutSection />}
       <Columns
         leading={
           <>
