@@ -58,3 +58,20 @@ test('reorders with the keyboard', async ({ page, t }) => {
 
   await expectFirstTile(page, 'Marking');
 });
+
+test('lays out a category that is added after the tab was hidden', async ({ page, t }) => {
+  await openApp(page);
+  await openSettingsRow(page, t, 'settings.categories');
+  await page.getByRole('tab', { name: 'Today' }).click();
+  await page.getByRole('tab', { name: 'Settings' }).click();
+
+  await page.getByRole('button', { name: 'Add category' }).click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Break duty');
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await getHandle(page, 'Break duty').hover();
+  const previousHandle = await getHandle(page, 'Outside lessons').boundingBox();
+  const addedHandle = await getHandle(page, 'Break duty').boundingBox();
+  expect(addedHandle.x).toBe(previousHandle.x);
+  expect(addedHandle.y).toBeGreaterThan(previousHandle.y + previousHandle.height);
+});

@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { type CalendarDate, getDayRange } from '../domain/calendarDate';
 import { type Suggestion, toAdjustmentDraft } from '../domain/suggestions';
 import { useCategoryLookup } from '../hooks/useCategoryLookup';
 import { useSuggestedDays, useSuggestionDecision } from '../hooks/useSuggestions';
 import { useLocale } from '../locales/LocaleProvider';
+import { spacing } from '../theme/tokens';
 import { ActionRow } from './ActionRow';
+import { AppText } from './AppText';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
 import { Separator } from './RowGroup';
@@ -43,7 +45,7 @@ function SuggestionRow({ suggestion }: { suggestion: Suggestion }) {
           />
           <IconButton
             isPlain
-            icon="checkCircle"
+            icon="check"
             accessibilityLabel={t('timetable.suggestions.confirm', { name, times })}
             onPress={() => decide([suggestion], 'confirmed')}
           />
@@ -61,11 +63,12 @@ export function DaySuggestions({ date }: { date: CalendarDate }) {
   if (!day) return null;
   const { suggestions } = day;
   return (
-    <SuggestionCard
-      suggestions={suggestions}
-      confirmLabel={t('timetable.suggestions.confirmDay')}
-      hint={day.hasHalfDayAbsence ? t('timetable.suggestions.halfDay') : undefined}
-    >
+    <SuggestionCard suggestions={suggestions} confirmLabel={t('timetable.suggestions.confirmDay')}>
+      {day.hasHalfDayAbsence && (
+        <AppText variant="footnote" style={styles.hint}>
+          {t('timetable.suggestions.halfDay')}
+        </AppText>
+      )}
       {suggestions.map((suggestion) => (
         <View key={suggestion.id}>
           <Separator />
@@ -86,3 +89,7 @@ export function DaySuggestions({ date }: { date: CalendarDate }) {
     </SuggestionCard>
   );
 }
+
+const styles = StyleSheet.create({
+  hint: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+});

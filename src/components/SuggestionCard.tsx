@@ -14,17 +14,25 @@ interface SuggestionCardProps {
   suggestions: readonly Suggestion[];
   /** The label of the button that confirms all of `suggestions`. */
   confirmLabel: string;
-  hint?: string;
+  /** Names the days, when the card covers several. */
+  dayNames?: string;
   children?: ReactNode;
 }
 
-export function SuggestionCard({ suggestions, confirmLabel, hint, children }: SuggestionCardProps) {
+export function SuggestionCard({
+  suggestions,
+  confirmLabel,
+  dayNames,
+  children,
+}: SuggestionCardProps) {
   const { t, formatSpokenDuration } = useLocale();
   const { colors } = useTheme();
   const decide = useSuggestionDecision();
   const minutes = sumSuggestedMinutes(suggestions);
   const formatSummary = (duration: string) =>
-    t('timetable.suggestions.summary', { count: suggestions.length, duration });
+    [dayNames, t('timetable.suggestions.summary', { count: suggestions.length, duration })]
+      .filter(Boolean)
+      .join(' · ');
 
   return (
     <Card tint={colors.accent} style={styles.card}>
@@ -40,7 +48,6 @@ export function SuggestionCard({ suggestions, confirmLabel, hint, children }: Su
           >
             {formatSummary(formatDuration(minutes))}
           </AppText>
-          {hint && <AppText variant="footnote">{hint}</AppText>}
         </View>
         <Button
           isSmall

@@ -1,8 +1,10 @@
 import { BERLIN, parseMoment } from '../../test/records';
 import { createSeededStore, loadStore } from '../../test/stores';
 import { createSchoolDay } from '../../test/timetable';
+import { compareBackup } from '../domain/backupComparison';
 import { getDayRange } from '../domain/calendarDate';
 import { buildReport } from '../domain/report';
+import { planRestore } from '../domain/restorePlan';
 import { listSuggestions } from '../domain/suggestions';
 import { selectAllRecords, selectReportInput } from './selectors';
 import { decideSuggestions, reopenSuggestions, selectSlots } from './timetableActions';
@@ -47,6 +49,18 @@ it('keeps a dismissal after a restart', async () => {
   await store.flushWrites();
 
   expect(readToday(await loadStore(storage))).toEqual({ suggestions: [], entries: [] });
+});
+
+it('keeps a dismissal through a restore that brings back deleted records', async () => {
+  const { store } = await createSeededStore(RECORDS);
+  decideSuggestions(store, readToday(store).suggestions, 'dismissed');
+  const records = selectAllRecords(store.getState());
+
+  const comparison = compareBackup(records, records, NOW.timestampMs);
+  const options = { recoversDeleted: true, replacesOnboardingSchedule: false };
+  await store.mergeRecords(planRestore(comparison, options, NOW.timestampMs).changes);
+
+  expect(readToday(store)).toEqual({ suggestions: [], entries: [] });
 });
 
 it.each(['confirmed', 'dismissed'])(

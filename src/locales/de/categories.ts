@@ -4,6 +4,7 @@ export const categories: typeof english = {
   title: 'Kategorien',
   add: 'Kategorie hinzufügen',
   hint: 'Zum Sortieren am Griff ziehen. Kategorien mit gefülltem Blitz haben unter „Heute“ eine Kachel.',
+  moveButtonsHint: 'Sortiere mit den Pfeilen. „Heute“ zeigt die Kacheln in dieser Reihenfolge.',
   editNamed: '%{name} bearbeiten',
   reorderNamed: '%{name} umsortieren',
   unarchiveNamed: '%{name} aus dem Archiv holen',
@@ -14,7 +15,8 @@ export const categories: typeof english = {
   moved: '%{name} steht jetzt an Stelle %{position} von %{total}',
   quickStart: 'Im Schnellstart zeigen',
   archived: 'Archiviert',
-  archivedHint: 'Ihre Einträge bleiben in deinen Wochen und Berichten.',
+  archivedHint:
+    'Ihre Einträge bleiben in deinen Wochen und Berichten. Der Pfeil holt eine Kategorie zurück.',
   deleteTitle: '„%{name}“ löschen?',
   empty: {
     title: 'Alle Kategorien sind archiviert',

@@ -2,6 +2,7 @@ export const categories = {
   title: 'Categories',
   add: 'Add category',
   hint: 'Drag the handles to reorder. Categories with a filled bolt get a tile on Today.',
+  moveButtonsHint: 'Use the arrows to reorder. Today shows its tiles in this order.',
   editNamed: 'Edit %{name}',
   reorderNamed: 'Reorder %{name}',
   unarchiveNamed: 'Unarchive %{name}',
@@ -12,7 +13,7 @@ export const categories = {
   moved: '%{name} is now number %{position} of %{total}',
   quickStart: 'Show on quick-start',
   archived: 'Archived',
-  archivedHint: 'Their entries stay in your weeks and reports.',
+  archivedHint: 'Their entries stay in your weeks and reports. The arrow brings a category back.',
   deleteTitle: 'Delete “%{name}”?',
   empty: {
     title: 'All categories are archived',

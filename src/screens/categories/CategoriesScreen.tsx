@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
+import { AppText } from '../../components/AppText';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { ScreenFrame, useScreenScrollProps } from '../../components/Screen';
 import { BackHeader } from '../../components/ScreenHeader';
 import { Section } from '../../components/Section';
-import { AppText } from '../../components/AppText';
 import { useAppState, useAppStore } from '../../hooks/useAppState';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { ScreenProps } from '../../navigation/routes';
@@ -29,11 +29,13 @@ export function CategoriesScreen({ navigation }: ScreenProps<'Categories'>) {
       title={t('categories.title')}
       actions={
         <>
-          <IconButton
-            icon={showsMoveButtons ? 'check' : 'list'}
-            accessibilityLabel={t(`categories.${showsMoveButtons ? 'hide' : 'show'}MoveButtons`)}
-            onPress={() => setShowsMoveButtons(!showsMoveButtons)}
-          />
+          {categories.length > 1 && (
+            <IconButton
+              icon={showsMoveButtons ? 'check' : 'list'}
+              accessibilityLabel={t(`categories.${showsMoveButtons ? 'hide' : 'show'}MoveButtons`)}
+              onPress={() => setShowsMoveButtons(!showsMoveButtons)}
+            />
+          )}
           <IconButton
             icon="add"
             accessibilityLabel={t('categories.add')}
@@ -50,7 +52,7 @@ export function CategoriesScreen({ navigation }: ScreenProps<'Categories'>) {
         {categories.length > 0 ? (
           <Section>
             <AppText variant="footnote" tone="secondaryText" style={{ padding: spacing.xs }}>
-              {t('categories.hint')}
+              {t(showsMoveButtons ? 'categories.moveButtonsHint' : 'categories.hint')}
             </AppText>
             <Sortable.Grid
               data={categories}
@@ -66,6 +68,8 @@ export function CategoriesScreen({ navigation }: ScreenProps<'Categories'>) {
               scrollableRef={scrollRef}
               customHandle
               dragActivationDelay={0}
+              // A drag activates in the next frame. By default, moving 5 pt before then cancels it.
+              dragActivationFailOffset={Infinity}
               overDrag="vertical"
               activeItemScale={1.02}
               inactiveItemOpacity={1}

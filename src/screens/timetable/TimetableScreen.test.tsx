@@ -154,12 +154,13 @@ describe('copying a recorded week', () => {
     expect(listSlotLabels()[1]).toBe('Marking, Monday, 19:00–20:00, Home, Week A');
   });
 
-  it('disables a row that overlaps the timetable', async () => {
+  it('does not offer a row that overlaps the timetable', async () => {
     await openTimetable({ entries, ...MONDAY_LESSON });
 
     await press('Copy a recorded week');
 
-    expect(screen.getByRole('checkbox', { name: /^School, Monday/ })).toBeDisabled();
+    expect(screen.getByText('08:00–13:10 · School · Overlaps your timetable')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Add 2' })).toBeEnabled();
   });
 
   it('says when a week has no entries', async () => {

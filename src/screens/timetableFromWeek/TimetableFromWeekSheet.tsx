@@ -69,18 +69,20 @@ export function TimetableFromWeekSheet() {
     return (
       <Section key={weekday} title={formatWeekday(weekday, 'weekday')}>
         <RowGroup>
-          {weekdayRows.map(({ slot, hasConflict, isSelected }) => (
-            <SlotRow
-              key={slot.id}
-              slot={slot}
-              detail={hasConflict ? t('timetable.fromWeek.conflict') : undefined}
-              role="checkbox"
-              aria-checked={isSelected}
-              disabled={hasConflict}
-              trailingIcon={isSelected ? 'checkCircle' : 'circle'}
-              onPress={() => setSelectionById({ ...selectionById, [slot.id]: !isSelected })}
-            />
-          ))}
+          {weekdayRows.map(({ slot, hasConflict, isSelected }) =>
+            hasConflict ? (
+              <SlotRow key={slot.id} slot={slot} detail={t('timetable.fromWeek.conflict')} />
+            ) : (
+              <SlotRow
+                key={slot.id}
+                slot={slot}
+                role="checkbox"
+                aria-checked={isSelected}
+                trailingIcon={isSelected ? 'checkCircle' : 'circle'}
+                onPress={() => setSelectionById({ ...selectionById, [slot.id]: !isSelected })}
+              />
+            ),
+          )}
         </RowGroup>
       </Section>
     );

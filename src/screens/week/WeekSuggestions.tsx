@@ -21,7 +21,7 @@ export function WeekSuggestions({ range }: { range: DateRange }) {
         <SuggestionCard
           suggestions={fullDays.flatMap((day) => day.suggestions)}
           confirmLabel={t('timetable.suggestions.confirmDays', { count: fullDays.length })}
-          hint={fullDays.map(({ date }) => formatDate(date, 'weekdayShort')).join(', ')}
+          dayNames={fullDays.map(({ date }) => formatDate(date, 'weekdayShort')).join(', ')}
         />
       )}
       {halfDays.length > 0 && (
