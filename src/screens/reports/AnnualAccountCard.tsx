@@ -41,16 +41,14 @@ function AccountFigures(props: { account: AnnualAccount; isInProgress: boolean }
   const { account, isInProgress } = props;
   const { t } = useLocale();
   const { balanceToDateMinutes, requiredWeeklyMinutes } = account;
-  const balances = (
-    <StatRow>
-      <Stat
-        label={t(isInProgress ? 'annualAccount.balanceToDate' : 'annualAccount.balance')}
-        minutes={balanceToDateMinutes}
-        isBalance
-        variant="largeTitle"
-        tone={getBalanceTone(balanceToDateMinutes, isInProgress)}
-      />
-    </StatRow>
+  const balance = (
+    <Stat
+      label={t(isInProgress ? 'annualAccount.balanceToDate' : 'annualAccount.balance')}
+      minutes={balanceToDateMinutes}
+      isBalance
+      variant="largeTitle"
+      tone={getBalanceTone(balanceToDateMinutes, isInProgress)}
+    />
   );
   const totals = (
     <StatRow>
@@ -63,12 +61,10 @@ function AccountFigures(props: { account: AnnualAccount; isInProgress: boolean }
   );
   return (
     <>
-      <Columns leading={balances} trailing={totals} />
+      <Columns leading={balance} trailing={totals} />
       <ProgressBar value={account.recordedMinutes} maximum={account.targetMinutes} />
       {requiredWeeklyMinutes !== null && (
-        <StatRow>
-          <Stat label={t('annualAccount.requiredWeekly')} minutes={requiredWeeklyMinutes} />
-        </StatRow>
+        <Stat label={t('annualAccount.requiredWeekly')} minutes={requiredWeeklyMinutes} />
       )}
     </>
   );

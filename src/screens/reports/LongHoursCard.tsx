@@ -28,21 +28,21 @@ export function LongHoursCard({ report }: { report: Report }) {
         <PeriodList
           title={t('reports.longHours.days', { hours: LONG_DAY_MINUTES / 60 })}
           periods={listLongDays(report)}
-          formatRange={({ fromDate }) => formatDate(fromDate, 'shortWithYear')}
+          formatPeriod={({ fromDate }) => formatDate(fromDate, 'shortWithYear')}
           onOpen={openDay}
         />
         <Separator />
         <PeriodList
           title={t('reports.longHours.weeks', { hours: LONG_WEEK_MINUTES / 60 })}
           periods={listLongWeeks(report)}
-          formatRange={formatDateRange}
+          formatPeriod={formatDateRange}
           onOpen={({ fromDate }) => openWeek(fromDate)}
         />
         <Separator />
         <PeriodList
           title={t('reports.longHours.rests', { hours: MIN_REST_MINUTES / 60 })}
           periods={listShortRests(report)}
-          formatRange={formatDateRange}
+          formatPeriod={formatDateRange}
           onOpen={openDay}
         />
       </View>

@@ -18,12 +18,12 @@ const ICON_SIZE = 16;
 interface PeriodListProps {
   title: string;
   periods: readonly PeriodDuration[];
-  formatRange: (range: DateRange) => string;
+  formatPeriod: (range: DateRange) => string;
   onOpen: (range: DateRange) => void;
 }
 
 /** Shows the number of `periods`, and expands to list them a page at a time. */
-export function PeriodList({ title, periods, formatRange, onOpen }: PeriodListProps) {
+export function PeriodList({ title, periods, formatPeriod, onOpen }: PeriodListProps) {
   const { colors } = useTheme();
   const { t, formatSpokenDuration } = useLocale();
   const [visibleCount, setVisibleCount] = useState(0);
@@ -69,8 +69,8 @@ export function PeriodList({ title, periods, formatRange, onOpen }: PeriodListPr
           {periods.slice(0, visibleCount).map(({ range, minutes }) => (
             <Row
               key={range.fromDate}
-              title={formatRange(range)}
-              accessibilityLabel={`${formatRange(range)}, ${formatSpokenDuration(minutes)}`}
+              title={formatPeriod(range)}
+              accessibilityLabel={`${formatPeriod(range)}, ${formatSpokenDuration(minutes)}`}
               onPress={() => onOpen(range)}
             >
               <DurationText variant="calloutStrong" minutes={minutes} />

@@ -20,14 +20,12 @@ import { WeeklyHoursCard } from './WeeklyHoursCard';
 const AdvancedCards = memo(function AdvancedCards({ report }: { report: Report }) {
   return (
     <>
-      <Columns
-        leading={<RunningBalanceCard report={report} />}
-        trailing={<LongHoursCard report={report} />}
-      />
+      <RunningBalanceCard report={report} />
       <Columns
         leading={<PlaceCard report={report} />}
         trailing={<OffHoursCard report={report} />}
       />
+      <LongHoursCard report={report} />
     </>
   );
 });

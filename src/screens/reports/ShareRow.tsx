@@ -7,6 +7,8 @@ import { useLocale } from '../../locales/LocaleProvider';
 import { spacing } from '../../theme/tokens';
 
 const PERCENTAGE_WIDTH = 38;
+/** Keeps a word as long as "Unterrichtsvorbereitung" whole at 320 pt. */
+const MAX_LABEL_SCALE = 1.5;
 
 interface ShareRowProps {
   /** A dot or an icon before the label. */
@@ -32,7 +34,7 @@ export function ShareRow({ marker, label, minutes, percentage }: ShareRowProps) 
         {marker}
         <AppText
           variant={isLargeText ? 'footnote' : 'callout'}
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={MAX_LABEL_SCALE}
           style={styles.labelText}
         >
           {label}

@@ -16,7 +16,6 @@ import { useTabNavigation } from '../../navigation/useTabNavigation';
 import { useTheme } from '../../theme/ThemeProvider';
 import { radius, spacing } from '../../theme/tokens';
 
-const ICON_SIZE = 16;
 const COLUMN_KEYS = ['reports.chart.actual', 'common.planned', 'common.balance'] as const;
 
 /** The top of the table's card. Each row carries the labels too, so a screen reader skips them. */
@@ -87,49 +86,45 @@ export const WeekTableRow = memo(function WeekTableRow(props: WeekTableRowProps)
         onPress={() => openWeek(week.range.fromDate)}
         style={styles.row}
       >
-        <View style={styles.body}>
-          <View style={styles.line}>
-            <AppText variant="calloutStrong" style={styles.weekCell}>
-              {title}
-            </AppText>
-            {!isLargeText && (
-              <>
-                <DurationText
-                  variant="callout"
-                  minutes={week.actualMinutes}
-                  style={styles.figureCell}
-                />
-                <DurationText
-                  variant="callout"
-                  minutes={week.plannedMinutes}
-                  style={styles.figureCell}
-                />
-                {week.range.fromDate > todayDate ? (
-                  <AppText variant="callout" tone="secondaryText" style={styles.figureCell}>
-                    –
-                  </AppText>
-                ) : (
-                  <DurationText
-                    variant="calloutStrong"
-                    {...balanceProps}
-                    style={styles.figureCell}
-                  />
-                )}
-              </>
-            )}
-          </View>
-          <AppText variant="footnote" tone="secondaryText">
-            {listDetails(formatDuration).join(' · ')}
+        <View style={styles.line}>
+          <AppText variant="calloutStrong" style={styles.weekCell}>
+            {title}
           </AppText>
-          {isLargeText && (
-            <StatRow>
-              <Stat label={t('reports.chart.actual')} minutes={week.actualMinutes} />
-              <Stat label={t('common.planned')} minutes={week.plannedMinutes} />
-              <Stat label={balanceLabel} {...balanceProps} />
-            </StatRow>
+          {!isLargeText && (
+            <>
+              <DurationText
+                variant="callout"
+                minutes={week.actualMinutes}
+                style={styles.figureCell}
+              />
+              <DurationText
+                variant="callout"
+                minutes={week.plannedMinutes}
+                style={styles.figureCell}
+              />
+              {week.range.fromDate > todayDate ? (
+                <AppText variant="callout" tone="secondaryText" style={styles.figureCell}>
+                  –
+                </AppText>
+              ) : (
+                <DurationText variant="calloutStrong" {...balanceProps} style={styles.figureCell} />
+              )}
+            </>
           )}
         </View>
-        <Icon name="forward" color={colors.muted} size={ICON_SIZE} />
+        <View style={styles.line}>
+          <AppText variant="footnote" tone="secondaryText" style={styles.details}>
+            {listDetails(formatDuration).join(' · ')}
+          </AppText>
+          <Icon name="forward" color={colors.muted} size={16} />
+        </View>
+        {isLargeText && (
+          <StatRow>
+            <Stat label={t('reports.chart.actual')} minutes={week.actualMinutes} />
+            <Stat label={t('common.planned')} minutes={week.plannedMinutes} />
+            <Stat label={balanceLabel} {...balanceProps} />
+          </StatRow>
+        )}
       </Touchable>
       {!isLast && <Separator />}
     </View>
@@ -141,22 +136,14 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     minHeight: radius.card,
     paddingTop: spacing.md,
-    paddingLeft: spacing.lg,
-    paddingRight: spacing.md + spacing.xs + ICON_SIZE,
+    paddingHorizontal: spacing.lg,
     borderTopLeftRadius: radius.card,
     borderTopRightRadius: radius.card,
   },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    paddingLeft: spacing.lg,
-    paddingRight: spacing.md,
-    paddingVertical: spacing.md,
-  },
+  row: { gap: 2, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   lastRow: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
-  body: { flex: 1, gap: 2 },
-  line: { flexDirection: 'row' },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  details: { flex: 1 },
   weekCell: { flex: 1.15 },
   figureCell: { flex: 1, textAlign: 'right' },
 });
