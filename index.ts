@@ -6,6 +6,7 @@ import { App } from './src/App';
 import { createPhoneBilling } from './src/services/phone/phoneBilling';
 import { createPhoneServices } from './src/services/phone/phoneServices';
 import { createAppStore } from './src/store/appStore';
+import { checkEntitlement } from './src/store/entitlementActions';
 import { startPhoneSurfaces } from './src/surfaces/startPhoneSurfaces';
 
 const services = {
@@ -14,6 +15,8 @@ const services = {
   syncClient: null,
 };
 const store = createAppStore({ storage: services.storage, createId: randomUUID });
+// A widget can launch the app without a screen, and must not lock while the store is reachable.
+void checkEntitlement(store, services.billing);
 void startPhoneSurfaces(store, services.notifications);
 
 function PhoneApp() {

@@ -50,11 +50,11 @@ const OLD_ENTITLEMENT = { active: true, productId: null, expiresAt: null, lastCh
 
 export const scenes: Scene[] = [
   createSheetScene('offer', 'expired', 'subscription.subscribe'),
-  createSheetScene('active', 'active', 'subscription.thanks'),
+  createSheetScene('active', 'active', 'subscription.headlines.active'),
   createSheetScene('loading', 'slow', 'subscription.loadingPrices'),
   createSheetScene('unreachable', 'unreachable', 'subscription.pricesFailed'),
   createSheetScene('no-store', 'noStore', 'subscription.noStore'),
-  createSheetScene('unverified', 'unreachable', 'subscription.unverified', {
+  createSheetScene('unverified', 'unreachable', 'subscription.headlines.unverified', {
     deviceData: { entitlement: OLD_ENTITLEMENT },
   }),
   createPurchaseScene('purchased', 'expired', 'subscription.outcomes.active'),

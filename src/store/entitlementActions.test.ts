@@ -1,9 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import { createFakeBilling } from '../../dev/billing.fake';
 import { parseTimestamp } from '../../test/records';
 import { createSeededStore, loadStore } from '../../test/stores';
 import { MS_PER_DAY, MS_PER_HOUR } from '../domain/calendarDate';
 import { isEntitled } from '../domain/entitlement';
 import { PRODUCT_IDS } from '../domain/plans';
+import { createAppStore } from './appStore';
 import { checkEntitlement, finishBillingFlow } from './entitlementActions';
 
 const CHECKED_AT = parseTimestamp('2027-01-14 16:42');
@@ -35,6 +37,23 @@ it('saves an active answer with the time of the check', async () => {
     expiresAt: parseTimestamp('2028-01-14 16:42'),
     lastCheckedAt: CHECKED_AT,
   });
+});
+
+it('loads the store itself on a launch without a screen', async () => {
+  store = createAppStore({ storage, createId: randomUUID });
+
+  await checkAt(0, 'active');
+
+  expect(isUnlocked()).toBe(true);
+});
+
+it('writes nothing to an unreadable storage', async () => {
+  storage.values.set('afterbell/absences', 'damaged');
+  store = createAppStore({ storage, createId: randomUUID });
+
+  await checkAt(0, 'active');
+
+  expect(storage.writtenKeys).toEqual([]);
 });
 
 it('stays locked when the first check fails', async () => {

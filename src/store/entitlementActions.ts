@@ -8,6 +8,8 @@ export const BILLING_TIMEOUT_MS = 10_000;
 
 /** Asks the store and saves its answer. After a timeout or a failure the saved state stays. */
 export async function checkEntitlement(store: AppStore, billing: Billing): Promise<void> {
+  await store.load();
+  if (store.getState().status !== 'ready') return;
   const startedAt = Date.now();
   const answer = await withTimeout(billing.getEntitlement(), BILLING_TIMEOUT_MS).catch(() => null);
 

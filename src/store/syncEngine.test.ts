@@ -1,6 +1,6 @@
 import { createFakeSyncServer } from '../../dev/syncServer.fake';
 import { createEntry, parseTimestamp } from '../../test/records';
-import { createSyncedDevice, listServerEntries } from '../../test/syncDevices';
+import { createDevice, createSyncedDevice, listServerEntries } from '../../test/syncDevices';
 import { MS_PER_MINUTE } from '../domain/calendarDate';
 import { NO_ENTITLEMENT } from '../domain/entitlement';
 import { savePreferences } from './settingsActions';
@@ -45,6 +45,18 @@ it('sends a change at once', async () => {
   await saveEntry(store);
 
   expect(listServerEntries(server)).toMatchObject([{ id: entry.id }]);
+});
+
+it('does not repeat a failed first sync on each change', async () => {
+  const { store, client, engine } = await createDevice(server);
+  client.condition.setState('offline');
+  engine.start();
+  await engine.requestSync();
+  const push = jest.spyOn(client, 'push');
+
+  await saveEntry(store);
+
+  expect(push).not.toHaveBeenCalled();
 });
 
 it('doubles the retry delay from 2 seconds up to 5 minutes', async () => {

@@ -25,13 +25,17 @@ export interface SyncEngine {
   start(): () => void;
 }
 
-function needsSync(state: AppState, previous: AppState): boolean {
+function isFailure(result: SyncResult): boolean {
+  return result === 'offline' || result === 'failed' || result === 'invalidData';
+}
+
+function needsSync(state: AppState, previous: AppState, lastResult: SyncResult): boolean {
+  if (state.preferences.syncEnabled !== previous.preferences.syncEnabled) return true;
+  if (state.entitlement !== previous.entitlement) return true;
+  // A push of everything reads the whole history, so it waits for its retry instead of each tap.
+  if (state.syncOutbox === 'all' && isFailure(lastResult)) return false;
   const hasRecordChange = RECORD_TYPES.some((type) => state[type] !== previous[type]);
-  return (
-    (hasRecordChange && !isOutboxEmpty(state.syncOutbox)) ||
-    state.preferences.syncEnabled !== previous.preferences.syncEnabled ||
-    state.entitlement !== previous.entitlement
-  );
+  return hasRecordChange && !isOutboxEmpty(state.syncOutbox);
 }
 
 /** `store` must be loaded before the first round. */
@@ -45,7 +49,7 @@ export function createSyncEngine(store: AppStore, client: SyncClient): SyncEngin
   let timeoutId: ReturnType<typeof setTimeout> | undefined;
 
   function scheduleNextRound(result: SyncResult): void {
-    const hasFailed = result === 'offline' || result === 'failed' || result === 'invalidData';
+    const hasFailed = isFailure(result);
     if (isStarted && result !== 'off') {
       timeoutId = setTimeout(requestSync, hasFailed ? retryDelayMs : POLL_INTERVAL_MS);
     }
@@ -70,7 +74,7 @@ export function createSyncEngine(store: AppStore, client: SyncClient): SyncEngin
   function start(): () => void {
     isStarted = true;
     const unsubscribe = store.subscribe((state, previous) => {
-      if (needsSync(state, previous)) void requestSync();
+      if (needsSync(state, previous, status.getState().result)) void requestSync();
     });
     return () => {
       isStarted = false;

@@ -3,19 +3,31 @@ import type { subscription as english } from '../en/subscription';
 export const subscription: typeof english = {
   title: 'Afterbell Plus',
   section: 'Abo',
-  headline: 'Jede Stunde zählt',
-  introduction: 'Sieh, wo die Mehrarbeit steckt, und leg sie auf den Tisch.',
-  thanks: 'Du hast Afterbell Plus',
+  headlines: {
+    active: 'Du hast Afterbell Plus',
+    inactive: 'Jede Stunde zählt',
+    unverified: 'Plus pausiert',
+  },
+  introductions: {
+    inactive: 'Zeig, wo die Mehrarbeit steckt.',
+    unverified:
+      'Dein Abo konnte nicht bestätigt werden. Geh online und prüfe, ob das Datum auf diesem Gerät stimmt.',
+  },
   benefits: {
     reports: {
       title: 'Erweiterte Berichte',
       message: 'Saldoverlauf, Orte, Abende und Wochenenden, lange Tage und kurze Ruhezeiten',
     },
     pdf: { title: 'PDF-Bericht', message: 'Fertig für das Gespräch mit der Schulleitung' },
-    widgets: {
-      title: 'Widgets, Uhr und Sprache',
-      message: 'Timer am Handy starten, ohne die App zu öffnen',
+    iosWidgets: {
+      title: 'Widgets, Watch und Siri',
+      message: 'Timer starten, ohne die App zu öffnen',
     },
+    androidWidgets: {
+      title: 'Widget und Verknüpfungen',
+      message: 'Timer vom Startbildschirm aus starten',
+    },
+    otherWidgets: { title: 'Widgets auf dem Handy', message: 'Wenn du das Abo dort abschließt' },
     sync: { title: 'Sync', message: 'Dieselben Einträge auf all deinen Geräten' },
   },
   alwaysFree: {
@@ -44,8 +56,6 @@ export const subscription: typeof english = {
   notSold: 'Der Store bietet Afterbell Plus für dein Konto gerade nicht an.',
   noStore:
     'Dieses Gerät hat keinen App-Store, den Afterbell nutzen kann. Plus lässt sich hier deshalb weder kaufen noch wiederherstellen. Ein Abo vom Handy gilt hier nicht, aber du kannst dort ein Backup einspielen und Plus mit diesen Stunden nutzen.',
-  unverified:
-    'Dein Abo konnte nicht bestätigt werden, deshalb pausiert Plus. Geh online und prüfe, ob das Datum auf diesem Gerät stimmt.',
   outcomes: {
     active: 'Dein Abo ist aktiv.',
     notFound: 'Der Store kennt für dieses Konto kein aktives Abo.',

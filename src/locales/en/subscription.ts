@@ -1,19 +1,31 @@
 export const subscription = {
   title: 'Afterbell Plus',
   section: 'Subscription',
-  headline: 'Make your hours count',
-  introduction: 'See where the extra time goes, and put it on the table.',
-  thanks: 'You have Afterbell Plus',
+  headlines: {
+    active: 'You have Afterbell Plus',
+    inactive: 'Make your hours count',
+    unverified: 'Plus is paused',
+  },
+  introductions: {
+    inactive: 'Show where the extra time goes.',
+    unverified:
+      'Your subscription could not be confirmed. Go online and check that the date on this device is right.',
+  },
   benefits: {
     reports: {
       title: 'Advanced reports',
       message: 'Running balance, places, evenings and weekends, long days and short rests',
     },
     pdf: { title: 'PDF report', message: 'Ready to hand to school management' },
-    widgets: {
-      title: 'Widgets, watch and voice',
-      message: 'Start a timer on your phone without opening the app',
+    iosWidgets: {
+      title: 'Widgets, watch and Siri',
+      message: 'Start a timer without opening the app',
     },
+    androidWidgets: {
+      title: 'Widget and shortcuts',
+      message: 'Start a timer from your home screen',
+    },
+    otherWidgets: { title: 'Widgets on your phone', message: 'When you subscribe on that phone' },
     sync: { title: 'Sync', message: 'The same entries on all your devices' },
   },
   alwaysFree: {
@@ -41,8 +53,6 @@ export const subscription = {
   notSold: 'The store does not offer Afterbell Plus for your account at the moment.',
   noStore:
     'This device has no app store that Afterbell can use, so Plus cannot be bought or restored here. A subscription from your phone does not carry over, but you can restore a backup there and use Plus with these hours.',
-  unverified:
-    'Your subscription could not be confirmed, so Plus is paused. Go online and check that the date on this device is right.',
   outcomes: {
     active: 'Your subscription is active.',
     notFound: 'The store has no active subscription for this account.',

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { openURL } from 'expo-linking';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { useEntitlementStatus } from '../../hooks/useIsEntitled';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
 import { BillingFlowNotice } from '../subscription/BillingFlowNotice';
@@ -15,6 +15,7 @@ import { SyncSection } from './SyncSection';
 export function SubscriptionSection() {
   const navigation = useNavigation();
   const { t } = useLocale();
+  const openUrl = useOpenUrl();
   const { getHueColor } = useTheme();
   const status = useEntitlementStatus();
   const summary = useSubscriptionSummary();
@@ -37,7 +38,7 @@ export function SubscriptionSection() {
               iconColor={getHueColor('teal')}
               title={t('subscription.manage')}
               trailingIcon="external"
-              onPress={() => openURL(storefront.managementUrl)}
+              onPress={() => openUrl(storefront.managementUrl)}
             />
           )}
           {storefront && (
@@ -51,7 +52,7 @@ export function SubscriptionSection() {
             />
           )}
         </RowGroup>
-        {flow.outcome && <BillingFlowNotice outcome={flow.outcome} />}
+        {flow.attempt?.outcome && <BillingFlowNotice outcome={flow.attempt.outcome} />}
       </Section>
       <SyncSection />
     </>

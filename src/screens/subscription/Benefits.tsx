@@ -1,13 +1,21 @@
+import { Platform } from 'react-native';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { useServices } from '../../hooks/useServices';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
 
+// Each phone has other surfaces, and a subscription from a desktop store unlocks none of them.
+const WIDGET_BENEFIT = Platform.select({
+  ios: 'iosWidgets',
+  android: 'androidWidgets',
+  default: 'otherWidgets',
+} as const);
+
 const BENEFITS = [
   { name: 'reports', icon: 'trend', hue: 'violet' },
   { name: 'pdf', icon: 'document', hue: 'pink' },
-  { name: 'widgets', icon: 'grid', hue: 'teal' },
+  { name: WIDGET_BENEFIT, icon: 'grid', hue: 'teal' },
   { name: 'sync', icon: 'cloud', hue: 'blue' },
 ] as const;
 

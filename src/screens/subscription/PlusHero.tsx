@@ -3,21 +3,28 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { GradientFill } from '../../components/GradientFill';
 import { IconChip } from '../../components/IconChip';
-import type { IconName } from '../../theme/icons';
+import { useEntitlementStatus } from '../../hooks/useIsEntitled';
+import { useLocale } from '../../locales/LocaleProvider';
 import { BRAND_GRADIENT, ON_BRAND_COLOR } from '../../theme/palette';
 import { radius, spacing } from '../../theme/tokens';
+import { useSubscriptionSummary } from './useSubscriptionSummary';
 
-export function PlusHero(props: { icon: IconName; title: string; message: string }) {
+const STATUS_ICONS = { active: 'checkCircle', inactive: 'sparkles', unverified: 'clock' } as const;
+
+export function PlusHero() {
+  const { t } = useLocale();
+  const status = useEntitlementStatus();
+  const summary = useSubscriptionSummary();
   return (
     <Card style={styles.hero}>
       <GradientFill colors={BRAND_GRADIENT} borderRadius={radius.card} />
-      <IconChip icon={props.icon} color={ON_BRAND_COLOR} size={52} />
+      <IconChip icon={STATUS_ICONS[status]} color={ON_BRAND_COLOR} size={52} />
       <View style={styles.texts}>
         <AppText role="heading" variant="title" isCentered style={styles.text}>
-          {props.title}
+          {t(`subscription.headlines.${status}`)}
         </AppText>
         <AppText variant="callout" isCentered style={styles.text}>
-          {props.message}
+          {status === 'active' ? summary : t(`subscription.introductions.${status}`)}
         </AppText>
       </View>
     </Card>

@@ -8,6 +8,7 @@ import type { Plan } from '../../domain/plans';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
 import { spacing } from '../../theme/tokens';
+import { BillingFlowNotice } from './BillingFlowNotice';
 import { PlanCard } from './PlanCard';
 import type { BillingFlow } from './useBillingFlow';
 import { useOffers } from './useOffers';
@@ -54,6 +55,10 @@ export function PurchaseForm({ flow }: { flow: BillingFlow }) {
       <AppText variant="footnote" tone="secondaryText" isCentered>
         {t('subscription.renewal', { price })}
       </AppText>
+      {/* Above the button, because on a small screen the space below it can be out of view. */}
+      {flow.attempt?.kind === 'purchase' && flow.attempt.outcome && (
+        <BillingFlowNotice outcome={flow.attempt.outcome} />
+      )}
       <Button
         label={t('subscription.subscribe')}
         isBusy={flow.runningKind === 'purchase'}

@@ -1,8 +1,8 @@
-import { openURL } from 'expo-linking';
+import { useState } from 'react';
 import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
 import { useAppStore } from '../../hooks/useAppState';
 import { useEntitlementStatus } from '../../hooks/useIsEntitled';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useServices } from '../../hooks/useServices';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { Storefront } from '../../services/billing';
@@ -16,16 +16,23 @@ export function StoreActions({ storefront }: { storefront: Storefront }) {
   const store = useAppStore();
   const { billing } = useServices();
   const { t } = useLocale();
+  const openUrl = useOpenUrl();
   const status = useEntitlementStatus();
   const flow = useBillingFlow();
+  const [isChecking, setIsChecking] = useState(false);
+  const isShownByForm = status === 'inactive' && flow.attempt?.kind === 'purchase';
+  const outcome = isShownByForm ? null : flow.attempt?.outcome;
+
+  async function checkAgain(): Promise<void> {
+    setIsChecking(true);
+    await checkEntitlement(store, billing);
+    setIsChecking(false);
+  }
+
   return (
     <>
       {status === 'unverified' && (
-        <Notice
-          kind="warning"
-          message={t('subscription.unverified')}
-          actions={[{ label: t('common.retry'), onPress: () => checkEntitlement(store, billing) }]}
-        />
+        <Button label={t('common.retry')} isBusy={isChecking} onPress={checkAgain} />
       )}
       {status === 'inactive' ? (
         <PurchaseForm flow={flow} />
@@ -34,10 +41,10 @@ export function StoreActions({ storefront }: { storefront: Storefront }) {
           variant="secondary"
           icon="external"
           label={t('subscription.manage')}
-          onPress={() => openURL(storefront.managementUrl)}
+          onPress={() => openUrl(storefront.managementUrl)}
         />
       )}
-      {flow.outcome && <BillingFlowNotice outcome={flow.outcome} />}
+      {outcome && <BillingFlowNotice outcome={outcome} />}
       {status !== 'active' && (
         <Button
           isSmall

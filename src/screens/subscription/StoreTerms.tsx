@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { openURL } from 'expo-linking';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ChipGroup } from '../../components/ChoiceChip';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { Storefront } from '../../services/billing';
 
@@ -11,6 +11,7 @@ import type { Storefront } from '../../services/billing';
 export function StoreTerms({ storefront }: { storefront: Storefront }) {
   const navigation = useNavigation();
   const { t } = useLocale();
+  const openUrl = useOpenUrl();
 
   function openPrivacy(): void {
     const params = { screen: 'Privacy', initial: false } as const;
@@ -27,7 +28,7 @@ export function StoreTerms({ storefront }: { storefront: Storefront }) {
           isSmall
           variant="plain"
           label={t('subscription.termsOfUse')}
-          onPress={() => openURL(storefront.termsUrl)}
+          onPress={() => openUrl(storefront.termsUrl)}
         />
         <Button isSmall variant="plain" label={t('subscription.privacy')} onPress={openPrivacy} />
       </ChipGroup>

@@ -2,7 +2,6 @@ import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Sheet } from '../../components/Sheet';
-import { useIsEntitled } from '../../hooks/useIsEntitled';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
 import { Benefits } from './Benefits';
@@ -10,25 +9,14 @@ import { PlusHero } from './PlusHero';
 import { StoreActions } from './StoreActions';
 import { StoreTerms } from './StoreTerms';
 import { useStorefront } from './useStorefront';
-import { useSubscriptionSummary } from './useSubscriptionSummary';
 
 export function SubscriptionSheet() {
   const { t } = useLocale();
   const { colors } = useTheme();
-  const isEntitled = useIsEntitled();
-  const summary = useSubscriptionSummary();
   const storefront = useStorefront();
   return (
     <Sheet title={t('subscription.title')}>
-      {isEntitled ? (
-        <PlusHero icon="check" title={t('subscription.thanks')} message={summary} />
-      ) : (
-        <PlusHero
-          icon="sparkles"
-          title={t('subscription.headline')}
-          message={t('subscription.introduction')}
-        />
-      )}
+      <PlusHero />
       <Benefits />
       {storefront === null && <Notice kind="info" message={t('subscription.noStore')} />}
       {storefront && <StoreActions storefront={storefront} />}

@@ -6,10 +6,16 @@ import { type BillingFlowOutcome, finishBillingFlow } from '../../store/entitlem
 
 type FlowKind = 'purchase' | 'restore';
 
+/** The latest purchase or restore. Its `outcome` is `null` while it runs. */
+interface Attempt {
+  kind: FlowKind;
+  outcome: BillingFlowOutcome | null;
+}
+
 export interface BillingFlow {
+  attempt: Attempt | null;
   /** While one runs, a call for another is ignored. */
   runningKind: FlowKind | null;
-  outcome: BillingFlowOutcome | null;
   purchase: (productId: string) => void;
   restore: () => void;
 }
@@ -17,20 +23,18 @@ export interface BillingFlow {
 export function useBillingFlow(): BillingFlow {
   const store = useAppStore();
   const { billing } = useServices();
-  const [runningKind, setRunningKind] = useState<FlowKind | null>(null);
-  const [outcome, setOutcome] = useState<BillingFlowOutcome | null>(null);
+  const [attempt, setAttempt] = useState<Attempt | null>(null);
+  const runningKind = attempt && !attempt.outcome ? attempt.kind : null;
 
   async function runFlow(kind: FlowKind, startFlow: () => Promise<BillingResult>): Promise<void> {
     if (runningKind) return;
-    setRunningKind(kind);
-    setOutcome(null);
-    setOutcome(await finishBillingFlow(store, startFlow()));
-    setRunningKind(null);
+    setAttempt({ kind, outcome: null });
+    setAttempt({ kind, outcome: await finishBillingFlow(store, startFlow()) });
   }
 
   return {
+    attempt,
     runningKind,
-    outcome,
     purchase: (productId) => void runFlow('purchase', () => billing.purchase(productId)),
     restore: () => void runFlow('restore', () => billing.restore()),
   };

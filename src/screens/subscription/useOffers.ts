@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
-import { useServices } from '../../hooks/useServices';
 import { listOffers, type Offer } from '../../domain/plans';
+import { useServices } from '../../hooks/useServices';
 import { withTimeout } from '../../services/withTimeout';
 import { BILLING_TIMEOUT_MS } from '../../store/entitlementActions';
 

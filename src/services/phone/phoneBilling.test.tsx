@@ -16,12 +16,12 @@ function createBilling(purchases) {
 }
 
 it.each([
-  ['no purchase', [], false],
-  ['a paid plan', [PAID], true],
-  ['a plan in the grace period', [{ ...PAID, expiresAt: 1 }], true],
-  ['a plan that waits for payment', [UNPAID], false],
-  ['another product', [{ ...PAID, productId: 'other' }], false],
-])('given %s, is active: %p', async (_name, purchases, isExpectedActive) => {
+  ['no purchase', false, []],
+  ['a paid plan', true, [PAID]],
+  ['a plan in the grace period', true, [{ ...PAID, expiresAt: 1 }]],
+  ['a plan that waits for payment', false, [UNPAID]],
+  ['another product', false, [{ ...PAID, productId: 'other' }]],
+])('given %s, is active: %p', async (_name, isExpectedActive, purchases) => {
   const { billing } = createBilling(purchases);
 
   expect((await billing.getEntitlement()).active).toBe(isExpectedActive);

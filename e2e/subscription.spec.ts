@@ -1,0 +1,37 @@
+import type { Page } from '@playwright/test';
+import { openApp } from './support/openApp';
+import { expect, test } from './support/test';
+
+async function selectFakeState(page: Page, name: string): Promise<void> {
+  await page.getByRole('button', { name: 'Developer menu' }).click();
+  await page.getByRole('radio', { name, exact: true }).click();
+  await page.getByRole('button', { name: 'Close developer menu' }).click();
+}
+
+test('a locked feature leads to a purchase that unlocks it', async ({ page, t }) => {
+  await openApp(page, { data: 'sample', showsDevMenu: true });
+  await selectFakeState(page, 'expired');
+  await page.getByRole('tab', { name: t('common.tabs.reports') }).click();
+  const lockButton = page.getByRole('button', { name: t('common.locked.action') });
+
+  await lockButton.click();
+  await page.getByRole('button', { name: t('subscription.subscribe'), exact: true }).click();
+  await page.getByRole('button', { name: t('common.close'), exact: true }).click();
+
+  await expect(
+    page.getByRole('heading', { name: t('common.tabs.reports'), exact: true }),
+  ).toBeVisible();
+  await expect(lockButton).toBeHidden();
+});
+
+test('sync catches up when the connection returns', async ({ page, t }) => {
+  await openApp(page, { data: 'sample', showsDevMenu: true });
+  await selectFakeState(page, 'offline');
+  await page.getByRole('tab', { name: t('common.tabs.settings') }).click();
+  await page.getByRole('switch', { name: t('sync.title'), exact: true }).click();
+  await expect(page.getByText(t('sync.statuses.waiting'))).toBeVisible();
+
+  await selectFakeState(page, 'online');
+
+  await expect(page.getByText(t('sync.statuses.synced'))).toBeVisible();
+});
