@@ -144,8 +144,12 @@ describe('recurrence', () => {
     expect(getProblem(icsText)).toBe('unsupportedRecurrence');
   });
 
-  it('stops expanding at the step limit', () => {
-    const icsText = createCalendar(['DTSTART:19000101', 'RRULE:FREQ=DAILY']);
+  it.each([
+    ['19000101', 'FREQ=DAILY', 1],
+    ['19000101', 'FREQ=MONTHLY;BYDAY=-1FR', 1],
+    ['20270101', 'FREQ=MONTHLY;BYDAY=MO;BYSETPOS=20', 50],
+  ])('stops at the step limit from %s with %s in %i events', (start, rule, eventCount) => {
+    const icsText = createCalendar(...Array(eventCount).fill([`DTSTART:${start}`, `RRULE:${rule}`]));
 
     expect(getProblem(icsText)).toBe('tooManyEvents');
   });

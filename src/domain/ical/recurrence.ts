@@ -4,8 +4,12 @@ import type { TimeZone } from '../localTime';
 import { CalendarError } from './CalendarError';
 import { type ClockTime, parseClockTime, toEpochDayOf } from './eventTimes';
 
-/** For a whole file. One step is an occurrence, or a year that a rule has to search. */
+/** For a whole file. One step is about the work for one occurrence of a daily rule. */
 const MAX_STEP_COUNT = 10_000;
+/** A monthly rule tests every day of each month. */
+const MONTHLY_STEPS_PER_YEAR = 100;
+/** ical.js searches 28 years before it ends a rule whose BYSETPOS matches nothing. */
+const UNMATCHED_RULE_STEPS = 28 * MONTHLY_STEPS_PER_YEAR;
 
 /**
  * The iterator of ical.js does not return from `next()` for a rule that never matches, such as
@@ -52,10 +56,12 @@ export function createRuleExpander(toDate: CalendarDate, timeZone: TimeZone): Ex
     const offsetDays = toEpochDayOf(start.localMs) - startDay;
     const until = rule.until && parseClockTime(rule.until.toString(), timeZone);
     const lastLocalDay = Math.min(toEpochDay(toDate), toEpochDayOf(until?.localMs ?? Infinity));
+    if (startDay + offsetDays > lastLocalDay) return [];
     const firstDate = ICAL.Time.fromDateString(fromEpochDay(startDay));
     const boundedRule = rule.clone();
     boundedRule.until = ICAL.Time.fromDateString(fromEpochDay(lastLocalDay - offsetDays));
-    countSteps(Math.max(boundedRule.until.year - firstDate.year, 0) + 1);
+    const yearCount = boundedRule.until.year - firstDate.year + 1;
+    countSteps(rule.freq === 'MONTHLY' ? yearCount * MONTHLY_STEPS_PER_YEAR : yearCount);
 
     const iterator = boundedRule.iterator(firstDate);
     const epochDays: number[] = [];
@@ -63,6 +69,7 @@ export function createRuleExpander(toDate: CalendarDate, timeZone: TimeZone): Ex
       countSteps(1);
       epochDays.push(toEpochDayOf(Date.UTC(time.year, time.month - 1, time.day)) + offsetDays);
     }
-    return epochDays.filter((epochDay) => epochDay <= lastLocalDay);
+    if (epochDays.length <= 1 && rule.parts.BYSETPOS) countSteps(UNMATCHED_RULE_STEPS);
+    return epochDays;
   };
 }
