@@ -87,6 +87,12 @@ it('reads UTC midnights as dates west of Greenwich', () => {
   expect(listPeriods([event], createTimeZone('America/New_York'))).toEqual(['2026-10-05']);
 });
 
+it('reads an evening event that starts at UTC midnight on its local date', () => {
+  const event = ['DTSTART:20261006T000000Z', 'DTEND:20261006T020000Z'];
+
+  expect(listPeriods([event], createTimeZone('America/New_York'))).toEqual(['2026-10-05']);
+});
+
 it('leaves out a cancelled event', () => {
   const events = [['DTSTART:20261005', 'STATUS:CANCELLED'], ['DTSTART:20261006']];
 
@@ -149,7 +155,9 @@ describe('recurrence', () => {
     ['19000101', 'FREQ=MONTHLY;BYDAY=-1FR', 1],
     ['20270101', 'FREQ=MONTHLY;BYDAY=MO;BYSETPOS=20', 50],
   ])('stops at the step limit from %s with %s in %i events', (start, rule, eventCount) => {
-    const icsText = createCalendar(...Array(eventCount).fill([`DTSTART:${start}`, `RRULE:${rule}`]));
+    const icsText = createCalendar(
+      ...Array(eventCount).fill([`DTSTART:${start}`, `RRULE:${rule}`]),
+    );
 
     expect(getProblem(icsText)).toBe('tooManyEvents');
   });

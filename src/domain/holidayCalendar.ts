@@ -2,7 +2,13 @@ import ICAL from 'ical.js';
 import { comparePeriods, type Period } from './absence';
 import { type DateRange, fromEpochDay, SUPPORTED_DATES, toEpochDay } from './calendarDate';
 import { CalendarError } from './ical/CalendarError';
-import { listValues, parseClockTime, readEventTimes, toEpochDayOf } from './ical/eventTimes';
+import {
+  getEventTimeZone,
+  listValues,
+  parseClockTime,
+  readEventTimes,
+  floorToEpochDay,
+} from './ical/eventTimes';
 import { createRuleExpander, type ExpandRule } from './ical/recurrence';
 import { deviceTimeZone, type TimeZone } from './localTime';
 
@@ -47,7 +53,7 @@ function parseEvents(icsText: string): ICAL.Component[] {
 
 function listEpochDays(event: ICAL.Component, propertyName: string, timeZone: TimeZone): number[] {
   return listValues(event, propertyName).map((value) =>
-    toEpochDayOf(parseClockTime(value, timeZone).localMs),
+    floorToEpochDay(parseClockTime(value, timeZone).localMs),
   );
 }
 
@@ -56,7 +62,7 @@ function indexReplacedDays(events: readonly ICAL.Component[], timeZone: TimeZone
   for (const event of events.filter((item) => item.hasProperty('recurrence-id'))) {
     const [uid] = listValues(event, 'uid');
     const epochDays = replacedDays.get(uid) ?? [];
-    epochDays.push(...listEpochDays(event, 'recurrence-id', timeZone));
+    epochDays.push(...listEpochDays(event, 'recurrence-id', getEventTimeZone(event, timeZone)));
     replacedDays.set(uid, epochDays);
   }
   return replacedDays;
@@ -72,7 +78,8 @@ function listRules(event: ICAL.Component): ICAL.Recur[] {
 }
 
 function listPeriods(event: ICAL.Component, context: ParseContext): HolidayPeriod[] {
-  const { range, timeZone, expandRule, replacedDays } = context;
+  const { range, expandRule, replacedDays } = context;
+  const timeZone = getEventTimeZone(event, context.timeZone);
   const name = (listValues(event, 'summary')[0] ?? '').replace(/\s+/g, ' ').trim();
   const { start, dayCount } = readEventTimes(event, timeZone);
   const [uid] = listValues(event, 'uid');
@@ -82,9 +89,9 @@ function listPeriods(event: ICAL.Component, context: ParseContext): HolidayPerio
   ]);
   const [fromDay, toDay] = [toEpochDay(range.fromDate), toEpochDay(range.toDate)];
   return [
-    toEpochDayOf(start.localMs),
+    floorToEpochDay(start.localMs),
     ...listEpochDays(event, 'rdate', timeZone),
-    ...listRules(event).flatMap((rule) => expandRule(rule, start)),
+    ...listRules(event).flatMap((rule) => expandRule(rule, start, timeZone)),
   ]
     .filter((day) => day <= toDay && day + dayCount > fromDay && !excludedDays.has(day))
     .map((day) => ({
@@ -97,7 +104,7 @@ function listPeriods(event: ICAL.Component, context: ParseContext): HolidayPerio
 function readPeriods(icsText: string, range: DateRange, timeZone: TimeZone): HolidayPeriod[] {
   try {
     const events = parseEvents(icsText);
-    const expandRule = createRuleExpander(range.toDate, timeZone);
+    const expandRule = createRuleExpander(range.toDate);
     const replacedDays = indexReplacedDays(events, timeZone);
     return events
       .filter((event) => listValues(event, 'status')[0]?.toUpperCase() !== 'CANCELLED')

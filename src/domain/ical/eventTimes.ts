@@ -11,7 +11,7 @@ export interface ClockTime {
   localMs: number;
 }
 
-export function toEpochDayOf(clockMs: number): number {
+export function floorToEpochDay(clockMs: number): number {
   return Math.floor(clockMs / MS_PER_DAY);
 }
 
@@ -35,9 +35,14 @@ export function parseClockTime(value: string, timeZone: TimeZone): ClockTime {
   ) {
     throw new RangeError(`expected a date or date-time, received "${value}"`);
   }
-  // Some producers write whole days as UTC midnight to midnight.
-  const isInstant = value.endsWith('Z') && !DAY_BOUNDARY_PATTERN.test(value);
-  return { writtenMs, localMs: writtenMs + (isInstant ? timeZone(writtenMs) * MS_PER_MINUTE : 0) };
+  const offsetMinutes = value.endsWith('Z') ? timeZone(writtenMs) : 0;
+  return { writtenMs, localMs: writtenMs + offsetMinutes * MS_PER_MINUTE };
+}
+
+/** Some producers write whole days as UTC midnight to midnight. Such an event is read in UTC. */
+export function getEventTimeZone(event: ICAL.Component, localTimeZone: TimeZone): TimeZone {
+  const values = [...listValues(event, 'dtstart'), ...listValues(event, 'dtend')];
+  return values.every((value) => DAY_BOUNDARY_PATTERN.test(value)) ? () => 0 : localTimeZone;
 }
 
 function readDurationMs(event: ICAL.Component, start: ClockTime, timeZone: TimeZone): number {
@@ -51,7 +56,9 @@ function readDurationMs(event: ICAL.Component, start: ClockTime, timeZone: TimeZ
 export function readEventTimes(event: ICAL.Component, timeZone: TimeZone) {
   const start = parseClockTime(listValues(event, 'dtstart')[0] ?? '', timeZone);
   const durationMs = readDurationMs(event, start, timeZone);
-  if (durationMs < 0) throw new RangeError(`the end is ${-durationMs} ms before DTSTART`);
+  // A start and an end in different time zones can be out of order by some hours.
+  if (durationMs <= -MS_PER_DAY)
+    throw new RangeError(`the end is ${-durationMs} ms before DTSTART`);
   const lastMs = start.localMs + Math.max(durationMs - 1, 0);
-  return { start, dayCount: toEpochDayOf(lastMs) - toEpochDayOf(start.localMs) + 1 };
+  return { start, dayCount: floorToEpochDay(lastMs) - floorToEpochDay(start.localMs) + 1 };
 }

@@ -2,7 +2,7 @@ import ICAL from 'ical.js';
 import { type CalendarDate, fromEpochDay, toEpochDay } from '../calendarDate';
 import type { TimeZone } from '../localTime';
 import { CalendarError } from './CalendarError';
-import { type ClockTime, parseClockTime, toEpochDayOf } from './eventTimes';
+import { type ClockTime, parseClockTime, floorToEpochDay } from './eventTimes';
 
 /** For a whole file. One step is about the work for one occurrence of a daily rule. */
 const MAX_STEP_COUNT = 10_000;
@@ -32,10 +32,10 @@ function isSupportedRule({ freq, interval, parts }: ICAL.Recur): boolean {
 }
 
 /** Returns the local start of each occurrence, as an epoch day. */
-export type ExpandRule = (rule: ICAL.Recur, start: ClockTime) => number[];
+export type ExpandRule = (rule: ICAL.Recur, start: ClockTime, timeZone: TimeZone) => number[];
 
 /** The returned function expands up to `toDate`, and all its calls share one step limit. */
-export function createRuleExpander(toDate: CalendarDate, timeZone: TimeZone): ExpandRule {
+export function createRuleExpander(toDate: CalendarDate): ExpandRule {
   let stepCount = 0;
 
   function countSteps(count: number): void {
@@ -47,15 +47,15 @@ export function createRuleExpander(toDate: CalendarDate, timeZone: TimeZone): Ex
     );
   }
 
-  return (rule, start) => {
+  return (rule, start, timeZone) => {
     if (!isSupportedRule(rule)) {
       throw new CalendarError('unsupportedRecurrence', `Unsupported recurrence rule "${rule}"`);
     }
     // A rule refers to the written date, which for a UTC time can differ from the local one.
-    const startDay = toEpochDayOf(start.writtenMs);
-    const offsetDays = toEpochDayOf(start.localMs) - startDay;
+    const startDay = floorToEpochDay(start.writtenMs);
+    const offsetDays = floorToEpochDay(start.localMs) - startDay;
     const until = rule.until && parseClockTime(rule.until.toString(), timeZone);
-    const lastLocalDay = Math.min(toEpochDay(toDate), toEpochDayOf(until?.localMs ?? Infinity));
+    const lastLocalDay = Math.min(toEpochDay(toDate), floorToEpochDay(until?.localMs ?? Infinity));
     if (startDay + offsetDays > lastLocalDay) return [];
     const firstDate = ICAL.Time.fromDateString(fromEpochDay(startDay));
     const boundedRule = rule.clone();
@@ -67,7 +67,7 @@ export function createRuleExpander(toDate: CalendarDate, timeZone: TimeZone): Ex
     const epochDays: number[] = [];
     for (let time = iterator.next(); time; time = iterator.next()) {
       countSteps(1);
-      epochDays.push(toEpochDayOf(Date.UTC(time.year, time.month - 1, time.day)) + offsetDays);
+      epochDays.push(floorToEpochDay(Date.UTC(time.year, time.month - 1, time.day)) + offsetDays);
     }
     if (epochDays.length <= 1 && rule.parts.BYSETPOS) countSteps(UNMATCHED_RULE_STEPS);
     return epochDays;
