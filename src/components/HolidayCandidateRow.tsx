@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { HolidayCandidate } from '../domain/holidayCandidates';
+import { useLayout } from '../hooks/useLayout';
 import { formatAbsenceDates, formatAbsenceType } from '../locales/absenceLabels';
 import { useLocale } from '../locales/LocaleProvider';
 import { spacing } from '../theme/tokens';
@@ -9,26 +10,27 @@ import { Row } from './Row';
 interface HolidayCandidateRowProps {
   candidate: HolidayCandidate;
   isAdded: boolean;
-  /** Names the type also for a full day. */
   showsType?: boolean;
   error?: string;
   onToggle: () => void;
-  /** A button at the trailing edge. */
+  /** A button at the trailing edge. It moves under the row when text is large. */
   children?: ReactNode;
 }
 
 export function HolidayCandidateRow({ candidate, isAdded, ...props }: HolidayCandidateRowProps) {
   const locale = useLocale();
+  const { isLargeText } = useLayout();
   const { draft, isSelected } = candidate;
   const title = draft.note || formatAbsenceType(draft, locale);
   const details = [formatAbsenceDates(draft, locale)];
   if (isAdded) details.push(locale.t('holidays.alreadyAdded'));
-  else if (props.showsType || draft.halfDay) details.push(formatAbsenceType(draft, locale));
+  else if (props.showsType) details.push(formatAbsenceType(draft, locale));
+  else if (draft.halfDay) details.push(locale.t('absences.halfDay'));
   const subtitle = details.join(' · ');
 
   return (
-    <View style={styles.line}>
-      <View style={styles.row}>
+    <View style={!isLargeText && styles.line}>
+      <View style={!isLargeText && styles.row}>
         {isAdded ? (
           <Row title={title} subtitle={subtitle} trailingIcon="check" />
         ) : (
@@ -52,5 +54,5 @@ export function HolidayCandidateRow({ candidate, isAdded, ...props }: HolidayCan
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center' },
   row: { flex: 1 },
-  button: { paddingRight: spacing.sm },
+  button: { alignItems: 'flex-end', paddingRight: spacing.xs },
 });

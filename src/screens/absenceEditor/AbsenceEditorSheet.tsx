@@ -13,11 +13,12 @@ export function AbsenceEditorSheet({ route }: ScreenProps<'AbsenceEditor'>) {
   const { t } = useLocale();
   const todayDate = useTodayDate();
   const { absenceId, date = todayDate } = route.params;
+  const type = date > todayDate ? 'leave' : 'sick';
   const [initialAbsence] = useState(() =>
     absenceId
       ? store.findRecord('absences', absenceId)
       : toAbsence(
-          { type: 'sick', startDate: date, endDate: date, halfDay: false, note: '' },
+          { type, startDate: date, endDate: date, halfDay: false, note: '' },
           store.createId(),
         ),
   );

@@ -49,12 +49,12 @@ it('opens the absence of a pressed day', async () => {
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Winter break');
 });
 
-it('adds an absence on a pressed day, and lists it', async () => {
+it('adds leave on a pressed future day, and lists it', async () => {
   await openAbsences([]);
   expect(screen.getByText('No absences yet')).toBeOnTheScreen();
 
   await press(/^Wednesday,? 20 January$/);
   await press('Save');
 
-  expect(screen.getByRole('button', { name: /^Sick, Wed,? 20 Jan 2027/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Leave, Wed,? 20 Jan 2027/ })).toBeOnTheScreen();
 });

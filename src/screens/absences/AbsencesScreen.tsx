@@ -20,18 +20,18 @@ import { AbsenceRow } from './AbsenceRow';
 import { MonthCalendar } from './MonthCalendar';
 import { YearSummary } from './YearSummary';
 
-/** Below this width a day of the calendar would be narrower than a touch target in two columns. */
-const MIN_COLUMNS_WIDTH = 1000;
-const MAX_COLUMNS_WIDTH = 1240;
-
 export function AbsencesScreen({ navigation, route }: ScreenProps<'Absences'>) {
   const { t } = useLocale();
-  const { isWide, isLargeText, windowWidth } = useLayout();
-  const hasColumns = isWide && !isLargeText && windowWidth >= MIN_COLUMNS_WIDTH;
-  const scrollProps = useScreenScrollProps();
+  const { isWide, isLargeText } = useLayout();
+  const hasColumns = isWide && !isLargeText;
+  const width = hasColumns ? 'columns' : 'single';
+  const scrollProps = useScreenScrollProps(width);
   const { date, range, setDate, moveYear } = useSchoolYear(route.params?.date);
   const absences = useAppState((state) => state.absences);
   const yearAbsences = listAbsencesIn(absences, range);
+  const columnScrollProps = {
+    contentContainerStyle: [scrollProps.contentContainerStyle, styles.columnContent],
+  };
   const addAbsence = () => navigation.navigate('AbsenceEditor', { date });
 
   function openDate(pressedDate: CalendarDate): void {
@@ -48,10 +48,7 @@ export function AbsencesScreen({ navigation, route }: ScreenProps<'Absences'>) {
 
   const list = (
     <RowList
-      scrollProps={{
-        ...scrollProps,
-        contentContainerStyle: [scrollProps.contentContainerStyle, hasColumns && styles.trailing],
-      }}
+      scrollProps={hasColumns ? columnScrollProps : scrollProps}
       items={yearAbsences}
       getKey={({ id }) => id}
       renderRow={(absence) => (
@@ -85,7 +82,7 @@ export function AbsencesScreen({ navigation, route }: ScreenProps<'Absences'>) {
 
   return (
     <ScreenFrame
-      width={hasColumns ? 'columns' : 'single'}
+      width={width}
       header={
         <BackHeader
           title={t('absences.title')}
@@ -96,11 +93,9 @@ export function AbsencesScreen({ navigation, route }: ScreenProps<'Absences'>) {
       }
     >
       {hasColumns ? (
-        <View style={styles.columns}>
+        <View style={[scrollProps.contentContainerStyle, styles.columns]}>
           <View style={styles.column}>
-            <ScrollView contentContainerStyle={[scrollProps.contentContainerStyle, styles.leading]}>
-              {overview}
-            </ScrollView>
+            <ScrollView {...columnScrollProps}>{overview}</ScrollView>
           </View>
           <View style={styles.column}>{list}</View>
         </View>
@@ -112,14 +107,7 @@ export function AbsencesScreen({ navigation, route }: ScreenProps<'Absences'>) {
 }
 
 const styles = StyleSheet.create({
-  columns: {
-    flex: 1,
-    flexDirection: 'row',
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: MAX_COLUMNS_WIDTH,
-  },
+  columns: { flex: 1, flexDirection: 'row', gap: spacing.lg, paddingTop: 0, paddingBottom: 0 },
   column: { flex: 1 },
-  leading: { paddingRight: spacing.sm },
-  trailing: { paddingLeft: spacing.sm },
+  columnContent: { paddingHorizontal: 0 },
 });

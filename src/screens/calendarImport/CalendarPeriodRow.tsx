@@ -39,7 +39,7 @@ export function CalendarPeriodRow({ candidate, isExpanded, ...props }: CalendarP
         {!isAdded && (
           <IconButton
             isPlain
-            icon={isExpanded ? 'close' : 'edit'}
+            icon={isExpanded ? 'down' : 'edit'}
             accessibilityLabel={t(`holidays.import.${isExpanded ? 'closeEditor' : 'edit'}`, {
               name,
             })}
@@ -64,7 +64,9 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     margin: spacing.xs,
     marginTop: 0,
-    padding: spacing.sm,
+    paddingHorizontal: spacing.xs,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
     borderRadius: radius.card,
   },
 });

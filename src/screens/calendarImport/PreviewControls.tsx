@@ -5,14 +5,18 @@ import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { isMixedCalendar } from '../../domain/holidayCandidates';
+import { useLayout } from '../../hooks/useLayout';
 import { useLocale } from '../../locales/LocaleProvider';
 import { spacing } from '../../theme/tokens';
 import type { CalendarType, useCalendarCandidates } from './useCalendarCandidates';
+
+const MIN_HINT_WIDTH = 130;
 
 /** The controls that apply to every period of the preview. */
 export function PreviewControls(props: { preview: ReturnType<typeof useCalendarCandidates> }) {
   const { candidates, calendarType, setCalendarType, setSelected } = props.preview;
   const { t } = useLocale();
+  const { fontScale } = useLayout();
   const newCandidates = candidates.filter(({ isAdded }) => !isAdded);
   if (newCandidates.length === 0) {
     return <Notice kind="success" message={t('holidays.import.allAdded')} />;
@@ -37,7 +41,11 @@ export function PreviewControls(props: { preview: ReturnType<typeof useCalendarC
         <Notice kind="info" message={t('holidays.import.mixedCalendar')} />
       )}
       <View style={styles.selection}>
-        <AppText variant="footnote" tone="secondaryText" style={styles.hint}>
+        <AppText
+          variant="footnote"
+          tone="secondaryText"
+          style={[styles.hint, { flexBasis: MIN_HINT_WIDTH * fontScale }]}
+        >
           {t('holidays.import.checkDates')}
         </AppText>
         <Button
@@ -53,5 +61,5 @@ export function PreviewControls(props: { preview: ReturnType<typeof useCalendarC
 
 const styles = StyleSheet.create({
   selection: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  hint: { flexGrow: 1, flexBasis: 130, paddingLeft: spacing.xs },
+  hint: { flexGrow: 1, paddingLeft: spacing.xs },
 });
