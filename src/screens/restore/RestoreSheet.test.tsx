@@ -1,0 +1,191 @@
+import { screen } from '@testing-library/react-native';
+import { createBackupText, readFixture } from '../../../test/backups';
+import { createMemoryStorage } from '../../../test/memoryStorage';
+import { createEntry, createSchedule, parseTimestamp } from '../../../test/records';
+import { fillIn, press, renderApp, setSwitch } from '../../../test/renderApp';
+
+type RenderedApp = Awaited<ReturnType<typeof renderApp>>;
+
+async function pickFile({ services }: RenderedApp, text: string): Promise<void> {
+  jest
+    .mocked(services.files.pickTextFile)
+    .mockResolvedValue({ status: 'picked', fileName: 'backup.json', text });
+  await press('Choose backup file');
+}
+
+async function openFromSettings(options: Parameters<typeof renderApp>[0] = {}) {
+  const app = await renderApp(options);
+  await press('Settings', 'tab');
+  await press('Restore from a backup');
+  app.storage.writtenKeys.length = 0;
+  return app;
+}
+
+it('restores from onboarding and opens Today', async () => {
+  const app = await renderApp({ storage: createMemoryStorage() });
+  await press('Restore from a backup');
+  await pickFile(app, readFixture('backup-v1.json'));
+
+  await press('Restore');
+  await press('Week', 'tab');
+
+  expect(screen.getByLabelText('Recorded, 7 hours')).toBeOnTheScreen();
+});
+
+it('previews the contents before it writes anything', async () => {
+  const app = await openFromSettings();
+
+  await pickFile(app, readFixture('backup-v1.json'));
+
+  expect(screen.getByText('Backup from 13 Jan 2027, 18:30')).toBeOnTheScreen();
+  expect(screen.getByText('7 to add')).toBeOnTheScreen();
+  expect(app.storage.writtenKeys).toEqual([]);
+});
+
+it('replaces the schedule from onboarding with the backup’s', async () => {
+  const app = await renderApp({ storage: createMemoryStorage() });
+  await press('Start tracking');
+  await press('Settings', 'tab');
+  await press('Restore from a backup');
+  await pickFile(
+    app,
+    createBackupText({ workSchedules: [createSchedule({ targetWeeklyMinutes: 1200 })] }),
+  );
+
+  await press('Restore');
+
+  expect(screen.getByText('Simple · 20:00 a week')).toBeOnTheScreen();
+});
+
+it('keeps the schedule of a device that has been in use', async () => {
+  const app = await openFromSettings({
+    records: {
+      workSchedules: [createSchedule({ validFromDate: '2026-12-01' })],
+      entries: [createEntry('2026-12-01 08:00', '13:00')],
+    },
+  });
+  await pickFile(
+    app,
+    createBackupText({ workSchedules: [createSchedule({ targetWeeklyMinutes: 1200 })] }),
+  );
+
+  await press('Restore');
+
+  expect(screen.getByText('Simple · 40:00 a week')).toBeOnTheScreen();
+});
+
+describe('with an entry that was deleted since the backup', () => {
+  const entry = createEntry('2027-01-11 08:00', '13:00');
+  const workSchedules = [createSchedule()];
+
+  async function openPreview(): Promise<void> {
+    const entries = [{ ...entry, deleted: true, updatedAt: 2 }];
+    const app = await openFromSettings({ records: { workSchedules, entries } });
+    await pickFile(app, createBackupText({ workSchedules, entries: [entry] }));
+  }
+
+  it('has nothing to restore by default', async () => {
+    await openPreview();
+
+    expect(screen.getByText(/already has everything/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Restore' })).toBeDisabled();
+  });
+
+  it('brings the entry back on request', async () => {
+    await openPreview();
+
+    await setSwitch('Bring back deleted items', true);
+    await press('Restore');
+    await press('Week', 'tab');
+
+    expect(screen.getByLabelText('Recorded, 5 hours')).toBeOnTheScreen();
+  });
+});
+
+describe('with a timer that was running in the backup', () => {
+  const entry = createEntry('2027-01-13 17:00', null);
+
+  async function openPreview() {
+    const app = await openFromSettings();
+    await pickFile(app, createBackupText({ entries: [entry] }));
+    return app;
+  }
+
+  it('suggests the time of the backup as its end', async () => {
+    await openPreview();
+
+    expect(screen.getByLabelText('End')).toHaveDisplayValue('18:30');
+  });
+
+  it('ends it at the chosen time', async () => {
+    const { store } = await openPreview();
+
+    await fillIn('End', '19:15');
+    await press('Restore');
+
+    expect(store.findRecord('entries', entry.id)?.end).toBe(parseTimestamp('2027-01-13 19:15'));
+  });
+
+  it('blocks an end before the start', async () => {
+    await openPreview();
+
+    await fillIn('End', '16:00');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/within 24 hours after the start/);
+    expect(screen.getByRole('button', { name: 'Restore' })).toBeDisabled();
+  });
+
+  it('lets it keep running', async () => {
+    const { store } = await openPreview();
+
+    await setSwitch('Still running', true);
+    await press('Restore');
+
+    expect(store.getState().entries.running?.id).toBe(entry.id);
+  });
+});
+
+it.each([
+  ['wrong', 'date,start,end', /not an Afterbell backup/],
+  ['truncated', createBackupText().slice(0, 400), /cut off/],
+  ['newer-version', '{"format":"afterbell-backup","version":2}', /newer version/],
+  ['invalid', createBackupText({ workSchedules: [] }), /“Working times” part/],
+])('names the cause and changes nothing: %s file', async (_description, text, expected) => {
+  const app = await openFromSettings();
+
+  await pickFile(app, text);
+
+  expect(screen.getByRole('alert')).toHaveTextContent(expected);
+  expect(app.storage.writtenKeys).toEqual([]);
+});
+
+it('refuses a file over 50 MB', async () => {
+  const { services } = await openFromSettings();
+  jest.mocked(services.files.pickTextFile).mockResolvedValue({ status: 'tooLarge' });
+
+  await press('Choose backup file');
+
+  expect(services.files.pickTextFile).toHaveBeenCalledWith({ maxBytes: 52_428_800 });
+  expect(screen.getByRole('alert')).toHaveTextContent(/larger than 50 MB/);
+});
+
+it('says when the file cannot be read', async () => {
+  const { services } = await openFromSettings();
+  jest.mocked(services.files.pickTextFile).mockRejectedValue(new Error('Read failed'));
+
+  await press('Choose backup file');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/could not be read/);
+});
+
+it('stays open and reports no success when the write fails', async () => {
+  const app = await openFromSettings();
+  await pickFile(app, readFixture('backup-v1.json'));
+  app.storage.isFull = true;
+
+  await press('Restore');
+
+  expect(screen.getByText(/not saved yet/)).toBeOnTheScreen();
+  expect(screen.getByText('In this backup')).toBeOnTheScreen();
+  expect(screen.queryByText('Backup restored')).not.toBeOnTheScreen();
+});
