@@ -1,0 +1,45 @@
+import type { Page } from '@playwright/test';
+import type { Translate } from '../../src/locales/locale';
+import { createBackupText, readFixture } from '../../test/backups';
+import { createEntry } from '../../test/records';
+import { openApp } from '../support/openApp';
+import type { Scene } from '../support/scenes';
+import { openSettings, pickBackupFile } from '../support/settingsSteps';
+
+async function openFromOnboarding(page: Page, t: Translate): Promise<void> {
+  await openApp(page, { data: 'fresh' });
+  await page.getByRole('button', { name: t('onboarding.restore') }).click();
+  await page.getByRole('button', { name: t('backup.chooseFile') }).waitFor();
+}
+
+export const scenes: Scene[] = [
+  { name: 'choose-file', steps: ({ page, t }) => openFromOnboarding(page, t) },
+  {
+    name: 'truncated-file',
+    async steps({ page, t }) {
+      await openFromOnboarding(page, t);
+      await pickBackupFile(page, t, createBackupText().slice(0, 400));
+      await page.getByRole('alert').waitFor();
+    },
+  },
+  {
+    name: 'preview',
+    async steps({ page, t }) {
+      await openFromOnboarding(page, t);
+      await pickBackupFile(page, t, readFixture('backup-v1.json'));
+      await page.getByText(t('backup.contents')).waitFor();
+    },
+  },
+  {
+    name: 'preview-with-questions',
+    async steps({ page, t }) {
+      const entry = createEntry('2027-01-11 08:00', '13:00');
+      await openApp(page, { records: { entries: [{ ...entry, deleted: true, updatedAt: 2 }] } });
+      await openSettings(page, t);
+      await page.getByRole('button', { name: t('backup.restore') }).click();
+      const entries = [entry, createEntry('2027-01-13 17:00', null)];
+      await pickBackupFile(page, t, createBackupText({ entries }));
+      await page.getByText(t('backup.timer.title')).waitFor();
+    },
+  },
+];

@@ -1,0 +1,63 @@
+import type { Page } from '@playwright/test';
+import type { Translate } from '../../src/locales/locale';
+import { createSchedule } from '../../test/records';
+import { openApp } from '../support/openApp';
+import type { Scene } from '../support/scenes';
+import { openSettings } from '../support/settingsSteps';
+
+const workSchedules = [
+  createSchedule({ validFromDate: '2025-08-01' }),
+  createSchedule({ validFromDate: '2026-02-02', model: 'weeklyHours', targetWeeklyMinutes: 1920 }),
+  createSchedule({ validFromDate: '2027-02-01', model: 'teachingLoad', lessonsPerWeek: 18.5 }),
+];
+
+async function openPage(page: Page, t: Translate, title: string): Promise<void> {
+  await openApp(page, { data: 'sample', records: { workSchedules } });
+  await openSettings(page, t);
+  await page.getByRole('button', { name: title }).click();
+  await page.getByRole('heading', { name: title }).waitFor();
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'overview',
+    async steps({ page, t }) {
+      await openApp(page, { data: 'sample' });
+      await openSettings(page, t);
+    },
+  },
+  {
+    name: 'tracking-start-question',
+    async steps({ page, t }) {
+      await openApp(page, { data: 'sample', records: { workSchedules } });
+      await openSettings(page, t);
+      await page.getByLabel(t('settings.trackingStart.title')).fill('2026-11-02');
+      await page
+        .getByRole('button', { name: t('settings.trackingStart.confirm') })
+        .scrollIntoViewIfNeeded();
+    },
+  },
+  { name: 'working-time', steps: ({ page, t }) => openPage(page, t, t('settings.workingTime')) },
+  {
+    name: 'change-working-time',
+    async steps({ page, t }) {
+      await openPage(page, t, t('settings.workingTime'));
+      await page.getByRole('button', { name: t('settings.schedules.change') }).click();
+      await page.getByLabel(t('settings.scheduleEditor.validFrom')).waitFor();
+    },
+  },
+  {
+    name: 'edit-working-time-error',
+    async steps({ page, t }) {
+      await openPage(page, t, t('settings.workingTime'));
+      await page
+        .getByRole('button', { name: t('workTerms.models.weeklyHours') })
+        .first()
+        .click();
+      await page.getByLabel(t('settings.scheduleEditor.validFrom')).fill('2025-08-01');
+      await page.getByRole('alert').waitFor();
+    },
+  },
+  { name: 'privacy', steps: ({ page, t }) => openPage(page, t, t('settings.privacy.title')) },
+  { name: 'licences', steps: ({ page, t }) => openPage(page, t, t('settings.licences.title')) },
+];
