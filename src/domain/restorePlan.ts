@@ -3,6 +3,9 @@ import { stampChange, upsertRecords } from './merge';
 import { type Category, markDeleted, omitDeleted, type RecordSet, type TimeEntry } from './records';
 import { isRunning } from './timeEntry';
 
+export const RESTORE_EFFECTS = ['added', 'updated', 'deleted'] as const;
+export type RestoreEffect = (typeof RESTORE_EFFECTS)[number];
+
 export interface RestoreOptions {
   recoversDeleted: boolean;
   replacesOnboardingSchedule: boolean;
@@ -11,6 +14,8 @@ export interface RestoreOptions {
 export interface RestorePlan {
   /** The versions to merge into the store. */
   changes: RecordSet;
+  /** Leaves out the replaced onboarding schedule, which the preview names separately. */
+  effectCounts: Record<RestoreEffect, number>;
   /** The backup's running entry, if the restore would start it on this device. */
   runningEntry: TimeEntry | null;
 }
@@ -50,12 +55,10 @@ export function planRestore(
       : [];
   const usedCategories = recoverUsedCategories(upsertRecordSet(device, incoming), nowMs);
   const deviceRunningId = device.entries.find(isRunning)?.id;
+  const changes = { ...incoming, categories: upsertRecords(incoming.categories, usedCategories) };
   return {
-    changes: {
-      ...incoming,
-      categories: upsertRecords(incoming.categories, usedCategories),
-      workSchedules: [...incoming.workSchedules, ...replacedSchedules],
-    },
+    changes: { ...changes, workSchedules: [...changes.workSchedules, ...replacedSchedules] },
+    effectCounts: countRestoreEffects(changes, device),
     runningEntry:
       incoming.entries.find((entry) => isRunning(entry) && entry.id !== deviceRunningId) ?? null,
   };
@@ -67,19 +70,13 @@ export function includeEndedEntry(changes: RecordSet, endedEntry: TimeEntry): Re
   return { ...changes, entries: upsertRecords(changes.entries, [entry]) };
 }
 
-export const RESTORE_EFFECTS = ['added', 'updated', 'deleted'] as const;
-export type RestoreEffect = (typeof RESTORE_EFFECTS)[number];
-
 function getEffect(isOnDevice: boolean, isDeleted: boolean): RestoreEffect | null {
   if (isDeleted) return isOnDevice ? 'deleted' : null;
   return isOnDevice ? 'updated' : 'added';
 }
 
 /** Counts the changes that the user would see. A tombstone of an unknown record is none. */
-export function countRestoreEffects(
-  changes: RecordSet,
-  device: RecordSet,
-): Record<RestoreEffect, number> {
+function countRestoreEffects(changes: RecordSet, device: RecordSet): Record<RestoreEffect, number> {
   const countEffect = (effect: RestoreEffect) =>
     countRecords(
       selectFromRecordSet(changes, device, (records, findCurrent) =>

@@ -15,7 +15,7 @@ import { compareBackup } from '../domain/backupComparison';
 import { MS_PER_HOUR, MS_PER_MINUTE } from '../domain/calendarDate';
 import { markDeleted } from '../domain/records';
 import { buildReport } from '../domain/report';
-import { countRestoreEffects, planRestore, type RestoreOptions } from '../domain/restorePlan';
+import { planRestore, type RestoreOptions } from '../domain/restorePlan';
 
 const NOW_MS = parseTimestamp('2027-01-14 16:42');
 const entry = createEntry('2027-01-11 08:00', '13:00', { updatedAt: 10 });
@@ -27,9 +27,9 @@ function compareWithStore(store: AppStore, text: string) {
 async function restoreBackup(store: AppStore, text: string, options: Partial<RestoreOptions> = {}) {
   const comparison = compareWithStore(store, text);
   const defaults = { recoversDeleted: false, replacesOnboardingSchedule: true };
-  const { changes } = planRestore(comparison, { ...defaults, ...options }, NOW_MS);
+  const { changes, effectCounts } = planRestore(comparison, { ...defaults, ...options }, NOW_MS);
   await store.mergeRecords(changes);
-  return countRestoreEffects(changes, comparison.device);
+  return effectCounts;
 }
 
 it('gives identical reports after 20,000 entries are restored on a fresh install', async () => {

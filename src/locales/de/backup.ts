@@ -31,7 +31,7 @@ export const backup: typeof english = {
     updated: '%{number} zu ändern',
     deleted: '%{number} zu löschen',
   },
-  mergeHint: 'Gibt es etwas auf beiden Seiten, bleibt die neuere Fassung.',
+  mergeHint: 'Gibt es etwas schon auf diesem Gerät, bleibt die neuere Fassung.',
   upToDate: 'Dieses Gerät hat schon alles, was dieses Backup ergänzen würde.',
   recoverDeleted: 'Gelöschtes zurückholen',
   recoverDeletedHint: {

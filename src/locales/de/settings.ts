@@ -25,7 +25,7 @@ export const settings: typeof english = {
       other:
         'Ein Beginn am %{date} löscht die %{count} Arbeitszeiten, die davor enden. Deine Einträge bleiben.',
     },
-    confirm: 'Löschen und Beginn verschieben',
+    confirm: 'Trotzdem verschieben',
   },
   schoolYear: {
     title: 'Schuljahr ab',

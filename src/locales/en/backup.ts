@@ -29,7 +29,7 @@ export const backup = {
     updated: '%{number} to update',
     deleted: '%{number} to delete',
   },
-  mergeHint: 'Where both have the same item, the newer version is kept.',
+  mergeHint: 'If this device has the same item, the newer version is kept.',
   upToDate: 'This device already has everything that this backup would add.',
   recoverDeleted: 'Bring back deleted items',
   recoverDeletedHint: {

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import type { Backup } from '../../domain/backup';
 import { compareBackup } from '../../domain/backupComparison';
-import { countRestoreEffects, planRestore, type RestoreOptions } from '../../domain/restorePlan';
+import { planRestore, type RestoreOptions } from '../../domain/restorePlan';
 import { useAppStore } from '../../hooks/useAppState';
 import { selectAllRecords } from '../../store/selectors';
 
@@ -19,9 +19,6 @@ export function useRestorePlan(backup: Backup) {
     recoversDeleted: false,
     replacesOnboardingSchedule: comparison.isFreshInstall,
   });
-  const plan = useMemo(() => {
-    const { changes, runningEntry } = planRestore(comparison, options, nowMs);
-    return { changes, runningEntry, effectCounts: countRestoreEffects(changes, comparison.device) };
-  }, [comparison, options, nowMs]);
+  const plan = useMemo(() => planRestore(comparison, options, nowMs), [comparison, options, nowMs]);
   return { ...plan, comparison, options, setOptions, nowMs };
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { DateRow } from '../../components/DateTimeRows';
 import { type CalendarDate, isInRange, SUPPORTED_DATES } from '../../domain/calendarDate';
+import type { WorkSchedule } from '../../domain/records';
 import { getFirstSchedule, listSchedulesEndingBefore } from '../../domain/scheduleHistory';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppStore } from '../../hooks/useAppState';
@@ -9,16 +10,23 @@ import { useLocale } from '../../locales/LocaleProvider';
 import { setTrackingStart } from '../../store/settingsActions';
 import { RowNotice } from './RowNotice';
 
+function canSaveAtOnce(schedules: readonly WorkSchedule[], date: CalendarDate): boolean {
+  return (
+    isInRange(date, SUPPORTED_DATES) && listSchedulesEndingBefore(schedules, date).length === 0
+  );
+}
+
 /** Asks inline, because a date field reports each intermediate date and a dialog would interrupt. */
 export function TrackingStartRow() {
   const store = useAppStore();
   const schedules = useSchedules();
   const { t, formatDate } = useLocale();
   const [unsavedDate, setUnsavedDate] = useState<CalendarDate | null>(null);
-  const date = unsavedDate ?? getFirstSchedule(schedules).validFromDate;
+  const pendingDate = unsavedDate && !canSaveAtOnce(schedules, unsavedDate) ? unsavedDate : null;
+  const date = pendingDate ?? getFirstSchedule(schedules).validFromDate;
   const isSupported = isInRange(date, SUPPORTED_DATES);
   const question =
-    unsavedDate && isSupported
+    pendingDate && isSupported
       ? t('settings.trackingStart.deletesSchedules', {
           count: listSchedulesEndingBefore(schedules, date).length,
           date: formatDate(date, 'medium'),
@@ -32,8 +40,7 @@ export function TrackingStartRow() {
   }
 
   function changeDate(newDate: CalendarDate): void {
-    const keepsSchedules = listSchedulesEndingBefore(schedules, newDate).length === 0;
-    if (keepsSchedules && isInRange(newDate, SUPPORTED_DATES)) saveDate(newDate);
+    if (canSaveAtOnce(schedules, newDate)) saveDate(newDate);
     else setUnsavedDate(newDate);
   }
 
