@@ -80,3 +80,12 @@ it.each([
     failure: { cause: 'invalidRecords', recordType },
   });
 });
+
+it('rejects an entry whose updatedAt overflows to Infinity', () => {
+  const entries = [createEntry('2027-01-11 08:00', '13:00', { updatedAt: 777 })];
+  const text = createBackupText({ entries }).replace('"updatedAt":777', '"updatedAt":1e999');
+
+  expect(parseBackup(text)).toEqual({
+    failure: { cause: 'invalidRecords', recordType: 'entries' },
+  });
+});

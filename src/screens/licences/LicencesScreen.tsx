@@ -1,5 +1,4 @@
-import { openURL } from 'expo-linking';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, Linking, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Row } from '../../components/Row';
@@ -12,6 +11,7 @@ import { useLocale } from '../../locales/LocaleProvider';
 import { spacing } from '../../theme/tokens';
 import libraries from './libraries.json';
 
+/** In a browser, React Native's `Linking` opens a new tab, whereas expo-linking leaves the app. */
 function LicenceRow({ title, credit, url }: { title: string; credit: string; url: string }) {
   const { t } = useLocale();
   const showToast = useToast();
@@ -23,7 +23,7 @@ function LicenceRow({ title, credit, url }: { title: string; credit: string; url
       subtitle={credit}
       trailingIcon="external"
       onPress={() =>
-        openURL(url).catch(() => showToast({ message: t('settings.licences.linkFailed') }))
+        Linking.openURL(url).catch(() => showToast({ message: t('settings.licences.linkFailed') }))
       }
     />
   );
