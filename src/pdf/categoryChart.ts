@@ -29,12 +29,7 @@ function renderPie({ report, getCategory }: PdfContent): Html {
       slice.percentage >= MIN_LABELLED_PERCENTAGE && label,
     ];
   });
-  return html`<svg
-    width="${PIE_SIZE}"
-    height="${PIE_SIZE}"
-    viewBox="0 0 ${PIE_SIZE} ${PIE_SIZE}"
-    text-anchor="middle"
-  >
+  return html`<svg width="${PIE_SIZE}" height="${PIE_SIZE}" viewBox="0 0 ${PIE_SIZE} ${PIE_SIZE}">
     ${slices.length > 0 ? slices : html`<path class="planned" d="${getRingPath(PIE_SIZE)}" />`}
     <text class="pie-total" x="${CENTER}" y="${CENTER}" dy="0.35em">
       ${formatDuration(report.recordedMinutes)}

@@ -56,11 +56,13 @@ th, td { padding: 0 5px; text-align: left; vertical-align: top }
 tbody:nth-of-type(even) { background: ${background} }
 tbody.total { background: none; font-weight: 700; line-height: 20px }
 .total td { border-top: 1px solid ${text} }
-.numeric { text-align: right; white-space: nowrap }
+.total, .numeric { white-space: nowrap }
+.numeric { text-align: right }
 .note { color: ${secondaryText}; font-size: 9.5px; font-style: italic; white-space: pre-line }
 
-svg { display: block; flex: none }
+svg { display: block; flex: none; text-anchor: middle }
 text { fill: ${secondaryText} }
+.bar-value { fill: ${text} }
 .grid { stroke: ${separator}; stroke-width: 0.5 }
 .axis { stroke: ${muted} }
 .actual { fill: ${accent}; background: ${accent} }
@@ -68,7 +70,7 @@ text { fill: ${secondaryText} }
 .legend { float: right; color: ${secondaryText}; font-size: 10px; font-weight: 400 }
 .swatch { display: inline-block; width: 8px; height: 8px; margin: 0 4px 0 10px }
 
-.categories { display: flex; align-items: center; gap: 28px }
+.categories { display: flex; align-items: center; gap: 28px; padding-top: 2px }
 .categories > div { flex: 1 }
 .categories table { line-height: 17px }
 .slice { stroke: ${surface}; stroke-width: 1.5 }

@@ -1,16 +1,42 @@
-import { buildBarChart } from '../domain/charts/barChart';
-import type { GridLine, Rectangle, TimeLabel } from '../domain/charts/chartFrame';
+import { type BarColumn, buildBarChart } from '../domain/charts/barChart';
+import type { ChartSize, GridLine, Rectangle, TimeLabel } from '../domain/charts/chartFrame';
+import { formatDuration } from '../domain/duration';
 import { formatGridLabel, formatTimeLabel } from '../locales/chartLabels';
 import { html, type Html } from './html';
 import type { PdfContent } from './pdfContent';
 import { renderSection } from './table';
 
-const CHART_SIZE = { width: 660, height: 260, fontSize: 9 };
-/** Leaves room on page one for the annual account. */
-const COMPACT_CHART_SIZE = { ...CHART_SIZE, height: 160 };
+const MIN_CHART_HEIGHT = 100;
+const MAX_CHART_HEIGHT = 250;
+/** What the chart, the annual account and the category rows share on the smallest page. */
+const SHARED_HEIGHT = 430;
+const ANNUAL_ACCOUNT_HEIGHT = 160;
+const CATEGORY_ROW_HEIGHT = 17;
+const MAX_LABELLED_COLUMN_COUNT = 6;
+
+/** The chart shrinks so that page one stays one page. */
+function getChartSize({ report, annualAccount }: PdfContent): ChartSize {
+  const freeHeight =
+    SHARED_HEIGHT -
+    (annualAccount ? ANNUAL_ACCOUNT_HEIGHT : 0) -
+    report.categories.length * CATEGORY_ROW_HEIGHT;
+  const height = Math.max(MIN_CHART_HEIGHT, Math.min(freeHeight, MAX_CHART_HEIGHT));
+  return { width: 660, height, fontSize: 9 };
+}
 
 function renderBar(className: 'actual' | 'planned', { x, y, width, height }: Rectangle): Html {
   return html`<path class="${className}" d="M${x} ${y}h${width}v${height}H${x}Z" />`;
+}
+
+function renderBarValues(column: BarColumn): Html[] {
+  const renderValue = (minutes: number, { x, y, width }: Rectangle) =>
+    html`<text class="bar-value" x="${x + width / 2}" y="${y - 2}"
+      >${formatDuration(minutes)}</text
+    >`;
+  return [
+    renderValue(column.actualMinutes, column.actualBar),
+    renderValue(column.plannedMinutes, column.plannedBar),
+  ];
 }
 
 function renderGridLine(line: GridLine, plot: Rectangle): Html {
@@ -19,29 +45,34 @@ function renderGridLine(line: GridLine, plot: Rectangle): Html {
     <text x="${line.labelX}" y="${line.labelY}" text-anchor="end">${formatGridLabel(line)}</text>`;
 }
 
-export function renderWeeklyChart({ report, annualAccount, locale }: PdfContent): Html {
+export function renderWeeklyChart(content: PdfContent): Html {
+  const { report, locale } = content;
   const { t } = locale;
-  const size = annualAccount ? COMPACT_CHART_SIZE : CHART_SIZE;
-  const chart = buildBarChart(report.weeks, size);
+  const size = getChartSize(content);
+  const { columns, gridLines, timeLabels, plot, weeksPerColumn } = buildBarChart(
+    report.weeks,
+    size,
+  );
   const renderTimeLabel = (label: TimeLabel) =>
-    html`<text x="${label.x}" y="${label.y}" text-anchor="middle">
-      ${formatTimeLabel(label, locale)}
-    </text>`;
+    html`<text x="${label.x}" y="${label.y}">${formatTimeLabel(label, locale)}</text>`;
 
   const title = html`${t('reports.chart.title')}
     <span class="legend">
       <i class="swatch actual"></i>${t('reports.chart.actual')}
       <i class="swatch planned"></i>${t('common.planned')}
     </span>`;
-  const averageText = t('reports.chart.averaged', { count: chart.weeksPerColumn });
+  const averageText = t('reports.chart.averaged', { count: weeksPerColumn });
   return renderSection(
     title,
     html`<svg viewBox="0 0 ${size.width} ${size.height}" font-size="${size.fontSize}">
-        ${chart.columns.map(({ plannedBar }) => renderBar('planned', plannedBar))}
-        ${chart.gridLines.map((line) => renderGridLine(line, chart.plot))}
-        ${chart.columns.map(({ actualBar }) => renderBar('actual', actualBar))}
-        ${chart.timeLabels.map(renderTimeLabel)}
+        ${[
+          gridLines.map((line) => renderGridLine(line, plot)),
+          columns.map(({ plannedBar }) => renderBar('planned', plannedBar)),
+          columns.map(({ actualBar }) => renderBar('actual', actualBar)),
+          columns.length <= MAX_LABELLED_COLUMN_COUNT && columns.map(renderBarValues),
+          timeLabels.map(renderTimeLabel),
+        ]}
       </svg>
-      ${chart.weeksPerColumn > 1 && html`<p class="muted">${averageText}</p>`}`,
+      ${weeksPerColumn > 1 && html`<p class="muted">${averageText}</p>`}`,
   );
 }

@@ -53,7 +53,7 @@ export function renderWeeklyTable({ report, todayDate, locale }: PdfContent): Ht
     t(report.isInProgress ? 'exports.pdf.balanceSoFar' : 'common.balance'),
   ];
   const columns: Column[] = [
-    { title: t('exports.pdf.weeks.week'), widthPercent: 7 },
+    { title: t('exports.pdf.weeks.week'), widthPercent: 8 },
     { title: t('exports.pdf.period'), widthPercent: 26 },
     ...figureTitles.map((title) => ({ title, isNumeric: true })),
   ];
