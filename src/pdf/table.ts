@@ -6,6 +6,8 @@ import { html, type Html, type HtmlValue } from './html';
  */
 const MAX_BLOCK_LINE_COUNT = 54;
 const NOTE_CHARACTERS_PER_LINE = 105;
+/** A longer cell, such as a category's name, may wrap onto a second line. */
+const CELL_CHARACTERS_PER_LINE = 32;
 
 export interface Column {
   title: string;
@@ -27,11 +29,14 @@ export interface Table {
   totalCells?: readonly HtmlValue[];
 }
 
-function countLines({ note }: TableRow): number {
+function estimateLineCount({ cells, note }: TableRow): number {
+  const hasLongCell = cells.some(
+    (cell) => typeof cell === 'string' && cell.length > CELL_CHARACTERS_PER_LINE,
+  );
   const paragraphs = note ? note.split('\n') : [];
   return paragraphs.reduce(
     (sum, text) => sum + Math.floor(text.length / NOTE_CHARACTERS_PER_LINE) + 1,
-    1,
+    hasLongCell ? 2 : 1,
   );
 }
 
@@ -40,7 +45,7 @@ function splitIntoBlocks(rows: readonly TableRow[]): TableRow[][] {
   let blockLineCount = 0;
   const blocks = [block];
   for (const row of rows) {
-    const rowLineCount = countLines(row);
+    const rowLineCount = estimateLineCount(row);
     if (block.length > 0 && blockLineCount + rowLineCount > MAX_BLOCK_LINE_COUNT) {
       block = [];
       blockLineCount = 0;
