@@ -10,11 +10,13 @@ import { selectSettings } from '../../store/selectors';
 /** Says by how much hiding absence types raises the annual target. `range` is a school year. */
 export function AnnualCreditNotice({ range }: { range: DateRange }) {
   const { t } = useLocale();
-  const { absences, workSchedules, settings } = useAppState((state) => ({
-    absences: state.absences,
-    workSchedules: state.workSchedules,
-    settings: selectSettings(state),
-  }));
+  const absences = useAppState((state) => state.absences);
+  const workSchedules = useAppState((state) => state.workSchedules);
+  // Selects only these settings, so that typing a name does not count the year again.
+  const settings = useAppState((state) => {
+    const { annualLeaveDays, annualTargetMinutes, annualCategoryIds } = selectSettings(state);
+    return { annualLeaveDays, annualTargetMinutes, annualCategoryIds };
+  });
   const increaseMinutes = useMemo(
     () => getMaskedTargetIncreaseMinutes({ absences, workSchedules, range }, settings),
     [absences, workSchedules, range, settings],

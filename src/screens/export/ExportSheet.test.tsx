@@ -1,0 +1,228 @@
+import { act, screen, within } from '@testing-library/react-native';
+import { parse } from 'csv-parse/sync';
+import fc from 'fast-check';
+import { createFakeBilling } from '../../../dev/billing.fake';
+import { extractText } from '../../../test/pdf';
+import { CATEGORY_IDS, createAbsence, createEntry } from '../../../test/records';
+import { fillIn, press, renderApp, setSwitch } from '../../../test/renderApp';
+import { DEFAULT_SETTINGS } from '../../domain/defaults';
+import { markDeleted } from '../../domain/records';
+import { selectAllRecords } from '../../store/selectors';
+
+const SICK_DAY = createAbsence('sick', '2027-01-13');
+
+/** Opens the sheet on the week of 11 to 17 January 2027, as a subscriber unless stated. */
+async function renderExport({ billingOutcome = 'active', ...options } = {}) {
+  const app = await renderApp({
+    ...options,
+    services: { billing: createFakeBilling(billingOutcome) },
+  });
+  const isGerman = options.language === 'de';
+  await press(isGerman ? 'Berichte' : 'Reports', 'tab');
+  await press(isGerman ? 'Woche' : 'This week', 'radio');
+  await press(isGerman ? 'Exportieren' : 'Export');
+  return { ...app, files: app.services.files };
+}
+
+async function exportCsv(files) {
+  await press('CSV', 'radio');
+  await press('Export CSV');
+  return files.shareTextFile.mock.lastCall[0];
+}
+
+async function exportPdfText(files) {
+  await press('PDF', 'radio');
+  await press('Export PDF');
+  return extractText(files.sharePdf.mock.lastCall[0].html);
+}
+
+it('acceptance 9: exports five entries as a header row and five rows', async () => {
+  const marking = { categoryId: CATEGORY_IDS.marking, place: 'home', note: 'Essays, year 9' };
+  const entries = [
+    createEntry('2027-01-11 08:00', '13:00'),
+    createEntry('2027-01-11 15:00', '16:30', marking),
+    createEntry('2027-01-12 08:00', '12:15'),
+    createEntry('2027-01-13 08:00', '14:00'),
+    createEntry('2027-01-14 07:45', '13:05'),
+  ];
+  const { files } = await renderExport({ records: { entries }, billingOutcome: 'expired' });
+
+  const { text } = await exportCsv(files);
+
+  expect(parse(text, { bom: true })).toEqual([
+    ['date', 'start', 'end', 'minutes', 'category', 'place', 'note'],
+    ['2027-01-11', '08:00', '13:00', '300', 'School', 'school', ''],
+    ['2027-01-11', '15:00', '16:30', '90', 'Marking', 'home', 'Essays, year 9'],
+    ['2027-01-12', '08:00', '12:15', '255', 'School', 'school', ''],
+    ['2027-01-13', '08:00', '14:00', '360', 'School', 'school', ''],
+    ['2027-01-14', '07:45', '13:05', '320', 'School', 'school', ''],
+  ]);
+});
+
+it('names the file after the range chosen in the sheet', async () => {
+  const { files } = await renderExport();
+
+  await press('Month', 'radio');
+
+  expect((await exportCsv(files)).fileName).toBe('working-hours_2027-01-01_2027-01-31.csv');
+});
+
+it('exports with semicolons on a German device', async () => {
+  const { files } = await renderExport({ language: 'de', billingOutcome: 'expired' });
+
+  await press('CSV exportieren');
+
+  expect(files.shareTextFile).toHaveBeenCalledWith({
+    fileName: 'Arbeitszeit_2027-01-11_2027-01-17.csv',
+    mimeType: 'text/csv',
+    text: '\uFEFFdate;start;end;minutes;category;place;note\r\n',
+  });
+});
+
+it('disables the export while the range is invalid', async () => {
+  await renderExport();
+  await press('Custom', 'radio');
+
+  await fillIn('To', '2027-01-01');
+
+  expect(screen.getByRole('button', { name: 'Export PDF' })).toBeDisabled();
+});
+
+it('offers the subscription in place of the PDF without an entitlement', async () => {
+  await renderExport({ billingOutcome: 'expired' });
+
+  await press('PDF', 'radio');
+
+  expect(screen.getByText('A report for your head teacher')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Export PDF' })).toBeNull();
+});
+
+it('shows progress until the file is shared', async () => {
+  const { files } = await renderExport();
+  files.sharePdf.mockReturnValue(new Promise(() => {}));
+
+  await press('Export PDF');
+
+  expect(screen.getByRole('button', { name: 'Creating the file…' })).toBeBusy();
+});
+
+it('shows an error when sharing fails, and succeeds on retry', async () => {
+  const { files } = await renderExport();
+  files.sharePdf.mockRejectedValueOnce(new Error('ENOSPC'));
+  await press('Export PDF');
+  expect(screen.getByRole('alert')).toHaveTextContent(/could not be created or shared/);
+
+  await press('Try again');
+
+  expect(files.sharePdf).toHaveBeenCalledTimes(2);
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
+it('says how much time overlaps', async () => {
+  const entries = [
+    createEntry('2027-01-11 08:00', '13:00'),
+    createEntry('2027-01-11 12:00', '14:00'),
+  ];
+  await renderExport({ records: { entries } });
+
+  expect(screen.getByText(/Some entries overlap by 1:00/)).toBeOnTheScreen();
+});
+
+it('says that an entry over 24 hours counts as 0', async () => {
+  await renderExport({
+    records: { entries: [createEntry('2027-01-11 08:00', '2027-01-12 09:00')] },
+  });
+
+  expect(screen.getByText(/is longer than 24 hours/)).toBeOnTheScreen();
+  expect(screen.queryByText(/overlap/)).toBeNull();
+});
+
+it('keeps the name and the school for the next PDF', async () => {
+  const { storage } = await renderExport();
+  await fillIn('Your name', 'Ms Ortiz');
+  await fillIn('School', 'Hill School');
+  await press('Close');
+  await screen.unmount();
+
+  const { files } = await renderExport({ storage });
+
+  expect(await exportPdfText(files)).toContain('Ms Ortiz Hill School');
+});
+
+it('omits notes and absence types by default', async () => {
+  const entries = [createEntry('2027-01-11 08:00', '09:00', { note: 'Private' })];
+  const { files } = await renderExport({ records: { entries, absences: [SICK_DAY] } });
+
+  expect(await exportPdfText(files)).not.toMatch(/Private|sick/i);
+});
+
+it('includes notes and absence types once they are switched on', async () => {
+  const entries = [createEntry('2027-01-11 08:00', '09:00', { note: 'Private' })];
+  const { files } = await renderExport({ records: { entries, absences: [SICK_DAY] } });
+
+  await setSwitch('Notes', true);
+  await setSwitch('Absence types', true);
+
+  expect(await exportPdfText(files)).toMatch(/13 Jan 2027 Sick.*Private/);
+});
+
+it('says by how much hidden absence types raise the annual target', async () => {
+  // August 2026 has 21 of the year's 260 workdays, so each of the other 239 has a target of 5:00.
+  const absences = [createAbsence('holiday', '2026-08-03', { endDate: '2026-08-31' }), SICK_DAY];
+  const settings = [{ ...DEFAULT_SETTINGS, annualTargetMinutes: 239 * 300, updatedAt: 1 }];
+  await renderExport({ records: { absences, settings } });
+
+  await press('School year', 'radio');
+
+  expect(screen.getByText(/target is therefore 5:00 higher than in Reports/)).toBeOnTheScreen();
+});
+
+describe('for any entries', () => {
+  const firstStartMs = Date.parse('2027-01-09T12:00:00Z');
+  const entryArbitrary = fc
+    .record({
+      startSeconds: fc.nat(10 * 86_400),
+      durationSeconds: fc.integer({ min: 1, max: 26 * 3600 }),
+      offsetMinutes: fc.constantFrom(-300, 60, 330),
+      categoryId: fc.constantFrom(...Object.values(CATEGORY_IDS)),
+      note: fc.string({ unit: 'grapheme' }),
+    })
+    .map(({ startSeconds, durationSeconds, offsetMinutes, ...fields }) => ({
+      ...fields,
+      start: firstStartMs + startSeconds * 1000,
+      end: firstStartMs + (startSeconds + durationSeconds) * 1000,
+      startOffsetMinutes: offsetMinutes,
+      endOffsetMinutes: offsetMinutes,
+    }));
+
+  function parseMinutes(text, pattern) {
+    const [, hours, minutes] = pattern.exec(text);
+    return Number(hours) * 60 + Number(minutes);
+  }
+
+  it('gives one total on the Reports screen, in the CSV and in the PDF', async () => {
+    const { store, files } = await renderExport({ records: { absences: [SICK_DAY] } });
+
+    await fc.assert(
+      fc.asyncProperty(fc.array(entryArbitrary, { maxLength: 30, size: 'max' }), async (items) => {
+        const entries = [
+          ...selectAllRecords(store.getState()).entries.map(markDeleted),
+          ...items.map((fields) => createEntry('2027-01-11 08:00', '09:00', fields)),
+        ];
+        await press('Close');
+        await act(() => store.saveRecords({ entries }));
+        const [recordedStat] = screen.getAllByLabelText(/^Recorded, /);
+        const screenText = within(recordedStat).getByText(/\d/).props.children;
+        await press('Export');
+
+        const records = parse((await exportCsv(files)).text, { bom: true, columns: true });
+        const csvMinutes = records.reduce((sum, record) => sum + Number(record.minutes), 0);
+        const pdfMinutes = parseMinutes(await exportPdfText(files), /Recorded (\d+):(\d\d)/);
+
+        const screenMinutes = parseMinutes(screenText, /(\d+):(\d\d)/);
+        expect([csvMinutes, pdfMinutes]).toEqual([screenMinutes, screenMinutes]);
+      }),
+      { seed: 20_270_114, numRuns: 10 },
+    );
+  });
+});
