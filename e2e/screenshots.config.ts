@@ -5,6 +5,7 @@ export default defineConfig({
   ...baseConfig,
   testDir: '.',
   testMatch: 'screenshots.ts',
+  fullyParallel: true,
   webServer: devWebServer,
   projects: [
     { name: 'phone', use: { deviceScaleFactor: 2 } },

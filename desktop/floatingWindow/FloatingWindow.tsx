@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { CSSProperties, KeyboardEvent } from 'react';
+import { type CSSProperties, type KeyboardEvent, useEffect } from 'react';
 import { createPortal } from 'react-dom';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -44,6 +44,8 @@ function hideKeyFromPressable(event: KeyboardEvent): void {
 /** Renders the timer into the floating window through a portal, so both windows share one store. */
 export function FloatingWindow() {
   const { floatingWindow } = useStore(floatingWindowStore);
+  // Without this, the error screen would leave an empty window on top of everything.
+  useEffect(() => () => floatingWindow?.close(), [floatingWindow]);
   if (!floatingWindow) return null;
   return createPortal(
     <ClockTimersContext value={floatingWindow}>

@@ -1,5 +1,7 @@
 import { useStore } from 'zustand';
+import { Button } from '../../src/components/Button';
 import { IconButton } from '../../src/components/IconButton';
+import { useLayout } from '../../src/hooks/useLayout';
 import { useToast } from '../../src/hooks/useToast';
 import { useLocale } from '../../src/locales/LocaleProvider';
 import { floatingWindowStore, openFloatingWindow } from './floatingWindowStore';
@@ -20,11 +22,14 @@ export function useFloatingWindowToggle(): () => void {
 export function FloatingWindowButton() {
   const { t } = useLocale();
   const { floatingWindow } = useStore(floatingWindowStore);
+  const { isWide } = useLayout();
+  const props = {
+    icon: 'floatingWindow',
+    accessibilityLabel: t(`desktopApp.floatingWindow.${floatingWindow ? 'close' : 'open'}`),
+    onPress: useFloatingWindowToggle(),
+  } as const;
+  if (!isWide) return <IconButton {...props} />;
   return (
-    <IconButton
-      icon="floatingWindow"
-      accessibilityLabel={t(`desktopApp.floatingWindow.${floatingWindow ? 'close' : 'open'}`)}
-      onPress={useFloatingWindowToggle()}
-    />
+    <Button {...props} variant="secondary" isSmall label={t('desktopApp.floatingWindow.title')} />
   );
 }

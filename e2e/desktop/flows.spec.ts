@@ -70,6 +70,25 @@ test('shows the running timer in the window title', async ({ page }) => {
   await expect(page).toHaveTitle('Afterbell');
 });
 
+test('shows a notification when a timer passes 12 hours', async ({ page }) => {
+  const titles: string[] = [];
+  await page.exposeFunction('recordNotification', (title: string) => titles.push(title));
+  // Playwright cannot observe the system's notifications.
+  await page.addInitScript(`window.Notification = class extends EventTarget {
+    static permission = 'granted';
+    constructor(title) { super(); recordNotification(title); }
+  }`);
+  await openApp(page);
+  await getButton(page, 'Start Marking').click();
+
+  await page.clock.fastForward('11:58:00');
+  await page.getByText(/^11:58:/).waitFor();
+  expect(titles).toHaveLength(0);
+
+  await page.clock.fastForward('03:00');
+  await expect.poll(() => titles).toHaveLength(1);
+});
+
 test('warns before it unloads with a failed write', async ({ page }) => {
   await openApp(page);
   await failWrites(page);

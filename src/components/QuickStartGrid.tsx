@@ -76,7 +76,7 @@ export function QuickStartGrid({ categories, onToggle, isCompact }: QuickStartGr
       aria-label={t('today.quickStart')}
       // A hidden tab measures 0.
       onLayout={(event) => setGridWidth(event.nativeEvent.layout.width || gridWidth)}
-      style={styles.grid}
+      style={[styles.grid, isCompact && styles.compactGrid]}
     >
       {categories.map(({ id }) => (
         <CategoryTile
@@ -93,6 +93,7 @@ export function QuickStartGrid({ categories, onToggle, isCompact }: QuickStartGr
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: TILE_GAP },
+  compactGrid: { justifyContent: 'space-between', columnGap: 0 },
   tile: { borderRadius: radius.card, borderCurve: 'continuous', boxShadow: CARD_SHADOW },
   fullTile: {
     justifyContent: 'space-between',
@@ -104,9 +105,8 @@ const styles = StyleSheet.create({
   compactTile: {
     flexDirection: 'row',
     alignItems: 'center',
-    flexGrow: 1,
     gap: spacing.sm,
-    minWidth: '48%',
+    minWidth: '48.5%',
     maxWidth: '100%',
     paddingHorizontal: spacing.sm,
   },

@@ -31,7 +31,8 @@ export function SheetFrame({ children, ...headerProps }: SheetProps) {
   const { colors } = useTheme();
   const { isWide } = useLayout();
   const { top } = useSafeAreaInsets();
-  const backgroundStyle = { backgroundColor: colors.background, borderColor: colors.separator };
+  // In the dark scheme, only the border separates the sheet from the scrim.
+  const backgroundStyle = { backgroundColor: colors.background, borderColor: colors.thumb };
   const content = (
     <>
       <SheetHeader {...headerProps} />
