@@ -50,10 +50,16 @@ export interface TimerSnapshot {
   /** The commands whose effect is stored. A surface removes these from its queue. */
   appliedCommandIds: string[];
   languageTag: string;
-  texts: Record<
-    'stop' | 'todayTotal' | 'date' | 'idle' | 'locked' | 'lockedHint' | 'noCategories',
-    string
-  >;
+  texts: {
+    stop: string;
+    todayTotal: string;
+    date: string;
+    spokenTotal: string;
+    idle: string;
+    locked: string;
+    lockedHint: string;
+    noCategories: string;
+  };
 }
 
 export function isSnapshotLocked(snapshot: TimerSnapshot): boolean {
@@ -74,6 +80,7 @@ export function buildTimerSnapshot(state: AppState, now: Moment, locale: Locale)
   const { entitlement } = state;
   const { running } = state.entries;
   const todayDate = toLocalTime(now).date;
+  const todayMinutes = countTodayMinutes(state, now);
 
   function describeCategory(id: string): SnapshotCategory {
     const getAppearance = (scheme: ColorScheme) =>
@@ -92,7 +99,7 @@ export function buildTimerSnapshot(state: AppState, now: Moment, locale: Locale)
   return {
     createdAtMs: now.timestampMs,
     todayEpochDay: toEpochDay(todayDate),
-    todayMinutes: countTodayMinutes(state, now),
+    todayMinutes,
     unlockedUntilMs:
       entitlement && isEntitled(entitlement, now.timestampMs)
         ? entitlement.lastCheckedAt + OFFLINE_GRACE_MS
@@ -115,6 +122,7 @@ export function buildTimerSnapshot(state: AppState, now: Moment, locale: Locale)
       stop: t('surfaces.stopTimer'),
       todayTotal: t('surfaces.todayTotal'),
       date: locale.formatDate(todayDate, 'short'),
+      spokenTotal: `${locale.formatDate(todayDate, 'full')}: ${locale.formatSpokenDuration(todayMinutes)}`,
       idle: t('timer.idleTitle'),
       locked: t('common.locked.badge'),
       lockedHint: t('surfaces.lockedHint'),

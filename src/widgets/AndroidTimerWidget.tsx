@@ -120,7 +120,7 @@ function Header({ snapshot, scheme }: SnapshotProps) {
       </FlexWidget>
       {/* The widget is a bitmap that can outlast midnight, so the total carries its date. */}
       {!isLocked && (
-        <FlexWidget {...createLinkClick(TODAY_LINK, texts.todayTotal)} style={styles.total}>
+        <FlexWidget {...createLinkClick(TODAY_LINK, texts.spokenTotal)} style={styles.total}>
           <Label text={total} color={colors.text} size={20} isBold />
           <Label text={texts.date} color={colors.secondaryText} size={11} />
         </FlexWidget>

@@ -1,0 +1,344 @@
+import * as AppIntents from 'expo-app-intents';
+import * as Linking from 'expo-linking';
+import * as Notifications from 'expo-notifications';
+import { setItems } from 'expo-quick-actions';
+import { randomUUID } from 'node:crypto';
+import { AppRegistry, AppState, NativeModules, Platform } from 'react-native';
+import { updateApplicationContext, watchEvents } from 'react-native-watch-connectivity';
+import { CATEGORY_IDS, createEntry, parseTimestamp } from '../../test/records';
+import { createSeededStore, loadStore } from '../../test/stores';
+import { createTestServices } from '../../test/testServices';
+import {
+  createStartCommand,
+  createStopCommand,
+  describeEntries,
+  grantEntitlement,
+} from '../../test/timerCommands';
+import { createAppStore } from '../store/appStore';
+import { subscribeToLinks } from './linkInbox';
+import { startPhoneSurfaces } from './startPhoneSurfaces';
+
+// Only the widget library's native module is replaced, so its headless task and tree builder run.
+jest.mock('react-native-android-widget', () => {
+  jest.requireActual('react-native').NativeModules.AndroidWidget = {
+    getWidgetInfo: async () => [{ widgetId: 1 }],
+    drawWidgetById: jest.fn(),
+  };
+  return jest.requireActual('react-native-android-widget');
+});
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageCode: 'en', regionCode: 'GB', decimalSeparator: '.' }],
+  getCalendars: () => [{ uses24hourClock: true }],
+}));
+jest.mock('expo-linking', () => ({
+  addEventListener: jest.fn(),
+  getLinkingURL: jest.fn(),
+  clearInitialURL: jest.fn(),
+}));
+jest.mock('expo-quick-actions', () => ({ setItems: jest.fn() }));
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { LOW: 4 },
+  getPermissionsAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationCategoryAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(),
+}));
+jest.mock('expo-widgets', () => ({
+  addUserInteractionListener: jest.fn(),
+  createWidget: () => ({ getTimeline: async () => [], updateSnapshot: jest.fn() }),
+  createLiveActivity: () => ({ getInstances: () => [], start: jest.fn() }),
+}));
+jest.mock('expo-app-intents', () => ({
+  addAppIntentListener: jest.fn(),
+  getPendingInvocationsAsync: jest.fn(),
+  removePendingInvocationAsync: jest.fn(),
+  setEntityCatalogAsync: jest.fn(),
+}));
+jest.mock('react-native-watch-connectivity', () => ({
+  updateApplicationContext: jest.fn(),
+  watchEvents: { addListener: jest.fn() },
+}));
+
+const RUNNING_SCHOOL = createEntry('2027-01-14 08:00', null, { id: 'school' });
+const START_MARKING = createStartCommand('marking', 'marking', '09:00');
+const registerHeadlessTask = jest.spyOn(AppRegistry, 'registerHeadlessTask').mockImplementation();
+const onLink = jest.fn();
+const flushPromises = () => jest.advanceTimersByTimeAsync(0);
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: parseTimestamp('2027-01-14 16:00') });
+  AppState.currentState = 'active';
+  Notifications.getPermissionsAsync.mockResolvedValue({ granted: true });
+  AppIntents.getPendingInvocationsAsync.mockResolvedValue([]);
+  Linking.clearInitialURL.mockImplementation(() => Linking.getLinkingURL.mockReturnValue(null));
+  subscribeToLinks(onLink);
+});
+
+/** Starts as the entry point does: with a store that is not loaded yet, and no screen. */
+async function launch({ entries = [], isEntitled = true, isStorageFull = false } = {}) {
+  const { store: previousStore, storage } = await createSeededStore({ entries });
+  if (isEntitled) await grantEntitlement(previousStore);
+  storage.isFull = isStorageFull;
+  const store = createAppStore({ storage, createId: randomUUID });
+  const { notifications } = createTestServices(storage);
+  await startPhoneSurfaces(store, notifications);
+  await flushPromises();
+  return { store, storage, notifications };
+}
+
+const listActionTitles = () => setItems.mock.lastCall[0].map(({ title }) => title);
+
+it('offers four starts and the total on the app icon', async () => {
+  await launch();
+
+  expect(listActionTitles()).toEqual([
+    'Start School',
+    'Start Lesson preparation',
+    'Start Marking',
+    'Start Tests',
+    'Today’s total',
+  ]);
+  expect(setItems.mock.lastCall[0][2].id).toBe(`afterbell://start/${CATEGORY_IDS.marking}`);
+});
+
+it('keeps Stop on the app icon without an entitlement', async () => {
+  await launch({ entries: [RUNNING_SCHOOL], isEntitled: false });
+
+  expect(listActionTitles()).toEqual(['Stop timer', 'Afterbell Plus']);
+});
+
+it('delivers the link that launched the app once', async () => {
+  Linking.getLinkingURL.mockReturnValue('afterbell://today');
+  await launch();
+
+  AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active'));
+  await flushPromises();
+
+  expect(onLink.mock.calls).toEqual([[{ action: 'today' }]]);
+});
+
+if (Platform.OS === 'ios') {
+  const emitWatchEvent = (name, payload) =>
+    watchEvents.addListener.mock.calls.find(([event]) => event === name)[1](payload);
+  const getWatchSnapshot = () => JSON.parse(updateApplicationContext.mock.lastCall[0].snapshot);
+
+  describe('App Intents', () => {
+    beforeEach(() => {
+      AppIntents.getPendingInvocationsAsync.mockResolvedValue([
+        { id: 'invocation', params: START_MARKING },
+      ]);
+    });
+
+    it('stores a command from before the launch, then removes its invocation', async () => {
+      const { storage } = await launch();
+
+      expect(describeEntries(await loadStore(storage))).toEqual(['Marking 09:00–']);
+      expect(AppIntents.removePendingInvocationAsync).toHaveBeenCalledWith('invocation');
+    });
+
+    it('keeps the invocation when the write fails', async () => {
+      await launch({ isStorageFull: true });
+
+      expect(AppIntents.removePendingInvocationAsync).not.toHaveBeenCalled();
+    });
+
+    it('applies the queue before the link that launched the app', async () => {
+      Linking.getLinkingURL.mockReturnValue('afterbell://stop');
+
+      await launch();
+
+      const [removalOrder] = AppIntents.removePendingInvocationAsync.mock.invocationCallOrder;
+      expect(onLink.mock.invocationCallOrder[0]).toBeGreaterThan(removalOrder);
+    });
+
+    it('publishes every active category to Siri', async () => {
+      await launch();
+
+      const [kind, entities] = AppIntents.setEntityCatalogAsync.mock.lastCall;
+      expect([kind, entities.length, entities[5].title]).toEqual([
+        'category',
+        6,
+        'Outside lessons',
+      ]);
+    });
+  });
+
+  describe('the watch', () => {
+    const payload = { commands: [START_MARKING, createStopCommand('marking', '10:00')] };
+
+    it('gets a queue acknowledged that arrives as message and as transfer', async () => {
+      const { store } = await launch();
+
+      emitWatchEvent('message', payload);
+      await flushPromises();
+      emitWatchEvent('user-info', [payload, { commands: 'malformed' }]);
+      await flushPromises();
+
+      expect(describeEntries(store)).toEqual(['Marking 09:00–10:00']);
+      expect(getWatchSnapshot().appliedCommandIds).toEqual(['marking', 'stop-marking-10:00']);
+    });
+
+    it('gets no acknowledgement when the write fails', async () => {
+      await launch({ isStorageFull: true });
+
+      emitWatchEvent('message', payload);
+      await flushPromises();
+
+      expect(getWatchSnapshot().appliedCommandIds).toEqual([]);
+    });
+  });
+} else {
+  const listNodes = (node) => [node, ...(node.children ?? []).flatMap(listNodes)];
+  const getWidgetProps = (scheme = 'light') =>
+    listNodes(NativeModules.AndroidWidget.drawWidgetById.mock.lastCall[0][scheme]).map(
+      ({ props }) => props,
+    );
+  const listWidgetTexts = () => getWidgetProps().flatMap(({ text }) => text ?? []);
+  const runHeadlessTask = (task) =>
+    registerHeadlessTask.mock.lastCall[1]()({ widgetName: 'TimerWidget', widgetId: 1, ...task });
+
+  function pressWidget(label) {
+    const { clickAction, clickActionData } = getWidgetProps().find(
+      ({ accessibilityLabel }) => accessibilityLabel === label,
+    );
+    return runHeadlessTask({
+      widgetAction: 'WIDGET_CLICK',
+      clickAction,
+      clickActionData: JSON.stringify(clickActionData),
+    });
+  }
+
+  describe('the widget', () => {
+    it('has stored a press on a cold start when its task ends', async () => {
+      const { storage } = await createSeededStore({ entries: [RUNNING_SCHOOL] });
+      AppState.currentState = 'background';
+      void startPhoneSurfaces(
+        createAppStore({ storage, createId: randomUUID }),
+        createTestServices(storage).notifications,
+      );
+
+      const clickActionData = JSON.stringify({ categoryId: CATEGORY_IDS.marking });
+      await runHeadlessTask({
+        widgetAction: 'WIDGET_CLICK',
+        clickAction: 'start',
+        clickActionData,
+      });
+
+      expect(describeEntries(await loadStore(storage))).toEqual([
+        'School 08:00–16:00',
+        'Marking 16:00–',
+      ]);
+      expect(setItems).not.toHaveBeenCalled();
+    });
+
+    it('changes the store of the open app', async () => {
+      const { store } = await launch();
+
+      await pressWidget('Start Marking');
+
+      expect(store.getState().entries.running).toMatchObject({
+        categoryId: CATEGORY_IDS.marking,
+        source: 'widget',
+      });
+      expect(listWidgetTexts().slice(0, 2)).toEqual(['Marking', 'Since 16:00']);
+    });
+
+    it('schedules the forgotten-timer reminder without a screen', async () => {
+      const { notifications } = await launch();
+
+      await pressWidget('Start Marking');
+
+      expect(notifications.scheduleReminder.mock.lastCall[0].dueAtMs).toBe(
+        parseTimestamp('2027-01-15 04:00'),
+      );
+    });
+
+    it('stops a timer without an entitlement, and offers no start', async () => {
+      const { store } = await launch({ entries: [RUNNING_SCHOOL], isEntitled: false });
+
+      await pressWidget('Stop School');
+
+      expect(describeEntries(store)).toEqual(['School 08:00–16:00']);
+      expect(listWidgetTexts()).toEqual([
+        'Afterbell Plus',
+        'Open Afterbell to unlock timers here.',
+      ]);
+    });
+
+    it('reports a failed write, and stores the press at its own time at the next update', async () => {
+      const { storage } = await launch({ isStorageFull: true });
+      await pressWidget('Start Marking');
+      expect(listWidgetTexts()).toEqual([expect.stringContaining('could not be loaded or saved')]);
+
+      storage.isFull = false;
+      jest.setSystemTime(parseTimestamp('2027-01-14 16:30'));
+      await runHeadlessTask({ widgetAction: 'WIDGET_UPDATE' });
+
+      expect(describeEntries(await loadStore(storage))).toEqual(['Marking 16:00–']);
+    });
+
+    it('shows each total with its date', async () => {
+      await launch({ entries: [createEntry('2027-01-14 08:00', '13:05')] });
+      expect(listWidgetTexts().slice(1, 3)).toEqual(['5:05', 'Thu 14 Jan']);
+
+      jest.setSystemTime(parseTimestamp('2027-01-15 00:20'));
+      await runHeadlessTask({ widgetAction: 'WIDGET_UPDATE' });
+
+      expect(listWidgetTexts().slice(1, 3)).toEqual(['0:00', 'Fri 15 Jan']);
+    });
+
+    it('has a light and a dark rendering', async () => {
+      await launch();
+
+      const backgrounds = ['light', 'dark'].map(
+        (scheme) => getWidgetProps(scheme)[0].backgroundColor,
+      );
+      expect(backgrounds).toEqual(['#FFFFFF', '#1C1C1E']);
+    });
+  });
+
+  describe('the notification', () => {
+    it('is posted once for a running timer', async () => {
+      await launch({ entries: [RUNNING_SCHOOL] });
+
+      await runHeadlessTask({ widgetAction: 'WIDGET_UPDATE' });
+
+      const contents = Notifications.scheduleNotificationAsync.mock.calls.map(
+        ([{ content }]) => content,
+      );
+      expect(contents).toMatchObject([{ title: 'School', body: 'Since 08:00', sticky: true }]);
+    });
+
+    it('turns Stop into a link that stops only its timer', async () => {
+      await launch({ entries: [RUNNING_SCHOOL] });
+      const [request] = Notifications.scheduleNotificationAsync.mock.lastCall;
+      const [emitResponse] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
+
+      emitResponse({ actionIdentifier: 'default', notification: { request } });
+      emitResponse({ actionIdentifier: 'stop', notification: { request } });
+      await flushPromises();
+
+      expect(onLink.mock.calls).toEqual([[{ action: 'stop', entryId: 'school' }]]);
+    });
+
+    it('is dismissed when the timer stops', async () => {
+      await launch({ entries: [RUNNING_SCHOOL] });
+
+      await pressWidget('Stop School');
+
+      expect(Notifications.dismissNotificationAsync).toHaveBeenCalledWith('running-timer');
+    });
+
+    it('is not posted without the permission', async () => {
+      Notifications.getPermissionsAsync.mockResolvedValue({ granted: false });
+
+      await launch({ entries: [RUNNING_SCHOOL] });
+
+      expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
+    });
+  });
+}
