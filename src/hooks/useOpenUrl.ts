@@ -1,4 +1,5 @@
 import { openURL } from 'expo-linking';
+import { Linking, Platform } from 'react-native';
 import { useLocale } from '../locales/LocaleProvider';
 import { useToast } from './useToast';
 
@@ -7,6 +8,8 @@ export function useOpenUrl(): (url: string) => void {
   const showToast = useToast();
   const { t } = useLocale();
   return (url) => {
-    openURL(url).catch(() => showToast({ message: t('settings.licences.linkFailed') }));
+    // In a browser expo-linking replaces the app's own page, whereas `Linking` opens a new tab.
+    const request = Platform.OS === 'web' ? Linking.openURL(url) : openURL(url);
+    request.catch(() => showToast({ message: t('settings.licences.linkFailed') }));
   };
 }
