@@ -1,7 +1,18 @@
-import { addDays, type CalendarDate, type DateRange, getWeekRange } from './calendarDate';
+import {
+  addDays,
+  type CalendarDate,
+  type DateRange,
+  getWeekRange,
+  MINUTES_PER_DAY,
+} from './calendarDate';
 import type { Segment } from './countedTime';
 import type { DayReport, WeekReport } from './report';
-import { getIntervalMinutes, MIN_INTERVAL_MINUTES, type SlotFields } from './timetable';
+import {
+  type DayInterval,
+  getIntervalMinutes,
+  MIN_INTERVAL_MINUTES,
+  type SlotFields,
+} from './timetable';
 
 const TIMER_ROUNDING_MINUTES = 5;
 const RECENT_WEEK_COUNT = 8;
@@ -9,31 +20,39 @@ const MIN_TYPICAL_WEEK_SHARE = 0.85;
 
 export type SlotCandidate = Omit<SlotFields, 'rotation' | 'validFromDate'>;
 
-/** Typed times are exact bell times. A timer's times are rounded. */
-function roundMinute(minuteOfDay: number, { entry }: Segment): number {
-  if (entry.source === 'manual') return minuteOfDay;
+function roundMinute(minuteOfDay: number): number {
   return Math.round(minuteOfDay / TIMER_ROUNDING_MINUTES) * TIMER_ROUNDING_MINUTES;
+}
+
+function isTyped(segment: Segment | undefined): segment is Segment {
+  return segment?.entry.source === 'manual';
+}
+
+/** Rounds a timer's times, but never into a typed neighbour, whose times are exact bell times. */
+function getSlotTimes(segment: Segment, previous?: Segment, next?: Segment): DayInterval {
+  const { startMinuteOfDay, endMinuteOfDay } = segment;
+  if (isTyped(segment)) return { startMinuteOfDay, endMinuteOfDay };
+  const minStart = isTyped(previous) ? previous.endMinuteOfDay : 0;
+  const maxEnd = isTyped(next) ? next.startMinuteOfDay : MINUTES_PER_DAY;
+  return {
+    startMinuteOfDay: Math.max(roundMinute(startMinuteOfDay), minStart),
+    endMinuteOfDay: Math.min(roundMinute(endMinuteOfDay), maxEnd),
+  };
 }
 
 /** Returns a slot for each recorded interval of the day. No two of them overlap. */
 export function listSlotCandidates(day: DayReport): SlotCandidate[] {
-  const candidates: SlotCandidate[] = [];
-  for (const segment of day.segments) {
-    const { categoryId, place, end } = segment.entry;
-    const previousEnd = candidates.at(-1)?.endMinuteOfDay ?? 0;
-    const candidate = {
+  const segments = day.segments.filter(
+    (segment) => segment.entry.end !== null && getIntervalMinutes(segment) >= MIN_INTERVAL_MINUTES,
+  );
+  return segments
+    .map((segment, index) => ({
+      ...getSlotTimes(segment, segments[index - 1], segments[index + 1]),
       weekday: day.plan.weekday,
-      startMinuteOfDay: Math.max(roundMinute(segment.startMinuteOfDay, segment), previousEnd),
-      endMinuteOfDay: roundMinute(segment.endMinuteOfDay, segment),
-      categoryId,
-      place,
-    };
-    const isLongEnough = [segment, candidate].every(
-      (interval) => getIntervalMinutes(interval) >= MIN_INTERVAL_MINUTES,
-    );
-    if (end !== null && isLongEnough) candidates.push(candidate);
-  }
-  return candidates;
+      categoryId: segment.entry.categoryId,
+      place: segment.entry.place,
+    }))
+    .filter((candidate) => getIntervalMinutes(candidate) > 0);
 }
 
 /** Returns the current week and the eight before it. */

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use, useState } from 'react';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import { AppText } from '../../components/AppText';
@@ -16,11 +17,19 @@ import { spacing } from '../../theme/tokens';
 import { ArchivedCategories } from './ArchivedCategories';
 import { CategoryRow } from './CategoryRow';
 
+const AUTO_SCROLL_MARGIN = 72;
+
 export function CategoriesScreen({ navigation }: ScreenProps<'Categories'>) {
   const store = useAppStore();
   const { t } = useLocale();
   const scrollProps = useScreenScrollProps();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  // The tab bar covers the scroll view's bottom edge, so a drag scrolls from above it.
+  const tabBarHeight = use(BottomTabBarHeightContext) ?? 0;
+  const autoScrollMargins: [number, number] = [
+    AUTO_SCROLL_MARGIN,
+    AUTO_SCROLL_MARGIN + tabBarHeight,
+  ];
   const categories = useAppState(selectActiveCategories);
   const [showsMoveButtons, setShowsMoveButtons] = useState(false);
 
@@ -66,6 +75,8 @@ export function CategoriesScreen({ navigation }: ScreenProps<'Categories'>) {
               )}
               onDragEnd={({ key, toIndex }) => void moveCategory(store, key, toIndex)}
               scrollableRef={scrollRef}
+              autoScrollActivationOffset={autoScrollMargins}
+              autoScrollMaxOverscroll={autoScrollMargins}
               customHandle
               dragActivationDelay={0}
               // A drag activates in the next frame. By default, moving 5 pt before then cancels it.

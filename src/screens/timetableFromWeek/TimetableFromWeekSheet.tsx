@@ -40,7 +40,7 @@ export function TimetableFromWeekSheet() {
   // The timetable as it was on opening, so that the saved slots do not conflict with themselves.
   const [existingSlots] = useState(() => selectSlots(store.getState()));
   const [idPrefix] = useState(store.createId);
-  const sheet = useEditorSheet(selectionById);
+  const sheet = useEditorSheet({ selectionById, isRotating, validFromDate });
 
   const week = useReport(getWeekRange(sourceDate));
   const weekAStartDate = useAppState((state) => selectWeekAStartDate(state, sourceDate));
