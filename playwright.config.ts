@@ -6,9 +6,9 @@ const TIME_ZONE = 'Europe/Berlin';
 process.env.TZ = TIME_ZONE;
 
 const DEV_PORT = Number(process.env.E2E_PORT ?? 4173);
-const DESKTOP_PORT = DEV_PORT + 100;
+export const DESKTOP_PORT = DEV_PORT + 100;
 
-function createWebServer(directory: string, port: number, buildCommand?: string) {
+export function createWebServer(directory: string, port: number, buildCommand?: string) {
   const serveCommand = `serve ${directory} --single --no-clipboard --no-compression --no-port-switching --listen tcp://127.0.0.1:${port}`;
   const needsBuild = buildCommand && !process.env.E2E_SKIP_BUILD;
   return {
