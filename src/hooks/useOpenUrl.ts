@@ -10,6 +10,6 @@ export function useOpenUrl(): (url: string) => void {
   return (url) => {
     // In a browser expo-linking replaces the app's own page, whereas `Linking` opens a new tab.
     const request = Platform.OS === 'web' ? Linking.openURL(url) : openURL(url);
-    request.catch(() => showToast({ message: t('settings.licences.linkFailed') }));
+    request.catch(() => showToast({ message: t('common.linkFailed') }));
   };
 }

@@ -64,6 +64,7 @@ export const common: typeof english = {
   },
   writeFailed:
     'Deine letzte Änderung ist noch nicht gesichert. Gib Speicher frei und versuche es erneut, bevor du Afterbell schließt.',
+  linkFailed: 'Die Seite ließ sich nicht öffnen.',
   untracked: {
     message: '%{duration} liegen vor dem Beginn deines Solls und zählen nicht zum Saldo.',
     action: 'Ab %{date} zählen',

@@ -106,6 +106,5 @@ export const settings: typeof english = {
     holidayCredit:
       'Aus date-holidays von commenthol und Mitwirkenden, nach Artikeln der Wikipedia. Afterbell nutzt sie unverändert.',
     holidayLicence: 'Lizenz der Feiertagsdaten',
-    linkFailed: 'Die Seite ließ sich nicht öffnen.',
   },
 };

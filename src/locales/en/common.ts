@@ -62,6 +62,7 @@ export const common = {
   },
   writeFailed:
     'Your last change is not saved yet. Free up some storage, then try again before you close Afterbell.',
+  linkFailed: 'The page could not be opened.',
   untracked: {
     message: '%{duration} was recorded before your plan starts, so it is not in the balance.',
     action: 'Count from %{date}',

@@ -101,6 +101,5 @@ export const settings = {
     holidayCredit:
       'From date-holidays by commenthol and contributors, based on Wikipedia articles. Afterbell uses it unchanged.',
     holidayLicence: 'Licence of the holiday data',
-    linkFailed: 'The page could not be opened.',
   },
 };

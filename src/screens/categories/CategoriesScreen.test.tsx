@@ -1,22 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { ScrollView } from 'react-native';
 import { createExtraCategories, LONGEST_CATEGORY_NAME } from '../../../test/categories';
 import { CATEGORIES, CATEGORY_IDS, createEntry } from '../../../test/records';
 import { advanceTime, fillIn, press, renderApp, setSwitch } from '../../../test/renderApp';
+import { setUpSortableList } from '../../../test/sortableList';
 import { createSlot } from '../../../test/timetable';
 import { DEFAULT_SETTINGS } from '../../domain/defaults';
 
 const SCHOOL_MORNING = createEntry('2027-01-14 08:00', '13:20');
 
-beforeEach(() => {
-  // Scrolling during a drag needs the scroll view's native tag, which the preset's mock lacks.
-  ScrollView.prototype.getScrollableNode = () => 1;
-  // react-native-sortables passes Reanimated the dependency lists that only its web build reads.
-  const failOnWarning = console.warn;
-  console.warn = (message, ...values) => {
-    if (!message.includes('Dependencies should only be used')) failOnWarning(message, ...values);
-  };
-});
+beforeEach(setUpSortableList);
 
 async function openCategories(records = {}) {
   const app = await renderApp({ records });

@@ -1,4 +1,4 @@
-import { FlatList, Linking, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Row } from '../../components/Row';
@@ -6,15 +6,13 @@ import { RowGroup } from '../../components/RowGroup';
 import { ScreenFrame, useScreenScrollProps } from '../../components/Screen';
 import { BackHeader } from '../../components/ScreenHeader';
 import { Section } from '../../components/Section';
-import { useToast } from '../../hooks/useToast';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useLocale } from '../../locales/LocaleProvider';
 import { spacing } from '../../theme/tokens';
 import libraries from './libraries.json';
 
-/** In a browser, React Native's `Linking` opens a new tab, whereas expo-linking leaves the app. */
 function LicenceRow({ title, credit, url }: { title: string; credit: string; url: string }) {
-  const { t } = useLocale();
-  const showToast = useToast();
+  const openUrl = useOpenUrl();
   return (
     <Row
       role="link"
@@ -22,9 +20,7 @@ function LicenceRow({ title, credit, url }: { title: string; credit: string; url
       title={title}
       subtitle={credit}
       trailingIcon="external"
-      onPress={() =>
-        Linking.openURL(url).catch(() => showToast({ message: t('settings.licences.linkFailed') }))
-      }
+      onPress={() => openUrl(url)}
     />
   );
 }

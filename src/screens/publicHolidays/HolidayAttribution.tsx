@@ -1,7 +1,7 @@
-import { openURL } from 'expo-linking';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Touchable } from '../../components/Touchable';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useLocale } from '../../locales/LocaleProvider';
 import { spacing } from '../../theme/tokens';
 
@@ -16,6 +16,7 @@ const LINKS = [
 /** The data's licence requires its authors, its source and a link to the licence. */
 export function HolidayAttribution() {
   const { t } = useLocale();
+  const openUrl = useOpenUrl();
   return (
     <View style={styles.attribution}>
       <AppText variant="footnote" tone="secondaryText">
@@ -27,7 +28,7 @@ export function HolidayAttribution() {
             key={url}
             role="link"
             accessibilityLabel={label}
-            onPress={() => openURL(url)}
+            onPress={() => openUrl(url)}
             style={styles.link}
           >
             <AppText variant="footnoteStrong" tone="accent">
