@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { MS_PER_DAY } from '../src/domain/calendarDate';
-import { NO_ENTITLEMENT, type StoreEntitlement } from '../src/domain/entitlement';
-import { type Product, PRODUCT_IDS } from '../src/domain/plans';
+import { NO_ENTITLEMENT, type StoreEntitlement } from '../src/domain/subscription/entitlement';
+import { type Product, PRODUCT_IDS } from '../src/domain/subscription/plans';
 import type { Billing, BillingResult, Storefront } from '../src/services/billing';
 
 /**

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { type Backup, parseBackup, serializeBackup } from '../src/domain/backup';
+import { type Backup, parseBackup, serializeBackup } from '../src/domain/backups/backup';
 import type { RecordSet } from '../src/domain/records';
 import { CATEGORIES, createSchedule, parseTimestamp } from './records';
 

@@ -2,7 +2,7 @@ import { formatMinuteOfDay } from '../src/domain/duration';
 import { toLocalTime } from '../src/domain/localTime';
 import { omitDeleted } from '../src/domain/records';
 import { getEndMoment, getStartMoment } from '../src/domain/timeEntry';
-import type { TimerCommand } from '../src/domain/timerCommand';
+import type { TimerCommand } from '../src/domain/surfaces/timerCommand';
 import type { AppStore } from '../src/store/appStore';
 import { listAllEntries } from '../src/store/entryIndex';
 import { CATEGORY_IDS, parseMoment } from './records';

@@ -1,5 +1,5 @@
-import { NO_ENTITLEMENT, type StoreEntitlement } from '../../src/domain/entitlement';
-import { findPlan, PRODUCT_IDS } from '../../src/domain/plans';
+import { NO_ENTITLEMENT, type StoreEntitlement } from '../../src/domain/subscription/entitlement';
+import { findPlan, PRODUCT_IDS } from '../../src/domain/subscription/plans';
 import type { Billing, Storefront } from '../../src/services/billing';
 
 /** The part of https://wicg.github.io/digital-goods/ that the app uses. */

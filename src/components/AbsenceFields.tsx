@@ -1,6 +1,6 @@
-import { changeStartDate, type Period, toDateRange } from '../domain/absence';
+import { changeStartDate, type Period, toDateRange } from '../domain/absences/absence';
 import type { AbsenceType } from '../domain/records';
-import { findRangeProblem } from '../domain/reportRange';
+import { findRangeProblem } from '../domain/reports/reportRange';
 import { useLocale } from '../locales/LocaleProvider';
 import { ABSENCE_DISPLAY_ORDER, ABSENCE_STYLES } from '../theme/absenceStyles';
 import { useTheme } from '../theme/ThemeProvider';

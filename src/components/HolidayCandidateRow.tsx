@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { HolidayCandidate } from '../domain/holidayCandidates';
+import type { HolidayCandidate } from '../domain/absences/holidayCandidates';
 import { useLayout } from '../hooks/useLayout';
 import { formatAbsenceDates, formatAbsenceType } from '../locales/absenceLabels';
 import { useLocale } from '../locales/LocaleProvider';

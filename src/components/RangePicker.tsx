@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { MAX_RANGE_YEARS, RANGE_PRESETS } from '../domain/reportRange';
+import { MAX_RANGE_YEARS, RANGE_PRESETS } from '../domain/reports/reportRange';
 import type { RangeMode, RangeSelection } from '../hooks/useRangeSelection';
 import { useLocale } from '../locales/LocaleProvider';
 import { spacing } from '../theme/tokens';

@@ -1,4 +1,4 @@
-import type { SlotFields } from '../domain/timetable';
+import type { SlotFields } from '../domain/timetable/timetable';
 import { useCategoryLookup } from '../hooks/useCategoryLookup';
 import { useLocale } from '../locales/LocaleProvider';
 import { Row, type RowProps } from './Row';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatDuration } from '../domain/duration';
-import { type Suggestion, sumSuggestedMinutes } from '../domain/suggestions';
+import { type Suggestion, sumSuggestedMinutes } from '../domain/timetable/suggestions';
 import { useSuggestionDecision } from '../hooks/useSuggestions';
 import { useLocale } from '../locales/LocaleProvider';
 import { useTheme } from '../theme/ThemeProvider';

@@ -1,10 +1,10 @@
 import { formatDuration } from '../domain/duration';
-import { getWeeklyTargetMinutes } from '../domain/workSchedule';
+import { getWeeklyTargetMinutes } from '../domain/schedules/workSchedule';
 import {
   parseWorkTermsDraft,
   type WorkTermsDraft,
   type WorkTermsField,
-} from '../domain/workTermsDraft';
+} from '../domain/schedules/workTermsDraft';
 import { useLocale } from '../locales/LocaleProvider';
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';

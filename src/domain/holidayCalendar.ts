@@ -1,5 +1,5 @@
 import ICAL from 'ical.js';
-import { comparePeriods, type Period } from './absence';
+import { comparePeriods, type Period } from './absences/absence';
 import { type DateRange, fromEpochDay, SUPPORTED_DATES, toEpochDay } from './calendarDate';
 import { CalendarError } from './ical/CalendarError';
 import {

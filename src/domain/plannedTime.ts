@@ -6,7 +6,7 @@ import {
   toEpochDay,
 } from './calendarDate';
 import { type Absence, ABSENCE_TYPES, type AbsenceType, type WorkSchedule } from './records';
-import { getBaseMinutesByWeekday, listEffectiveSchedules } from './workSchedule';
+import { getBaseMinutesByWeekday, listEffectiveSchedules } from './schedules/workSchedule';
 
 export interface DayPlan {
   date: CalendarDate;

@@ -1,5 +1,9 @@
 import { useMemo } from 'react';
-import { type AnnualAccount, type AnnualTerms, buildAnnualAccount } from '../domain/annualAccount';
+import {
+  type AnnualAccount,
+  type AnnualTerms,
+  buildAnnualAccount,
+} from '../domain/reports/annualAccount';
 import type { Report } from '../domain/report';
 import { useAppState } from './useAppState';
 import { useTodayDate } from './useClock';

@@ -1,7 +1,7 @@
-import { toAbsence, toDateRange } from '../domain/absence';
-import { type HolidayCandidate, listNewDrafts } from '../domain/holidayCandidates';
+import { toAbsence, toDateRange } from '../domain/absences/absence';
+import { type HolidayCandidate, listNewDrafts } from '../domain/absences/holidayCandidates';
 import { markDeleted } from '../domain/records';
-import { findRangeProblem } from '../domain/reportRange';
+import { findRangeProblem } from '../domain/reports/reportRange';
 import { useLocale } from '../locales/LocaleProvider';
 import { useAppState, useAppStore } from './useAppState';
 import { useEditorSheet } from './useEditorSheet';

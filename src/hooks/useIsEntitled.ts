@@ -1,4 +1,4 @@
-import { type EntitlementStatus, getEntitlementStatus } from '../domain/entitlement';
+import { type EntitlementStatus, getEntitlementStatus } from '../domain/subscription/entitlement';
 import { useAppState } from './useAppState';
 import { useNow } from './useClock';
 

@@ -6,7 +6,7 @@ import {
   getPresetRange,
   type RangePreset,
   type RangeProblem,
-} from '../domain/reportRange';
+} from '../domain/reports/reportRange';
 import { selectSettings } from '../store/selectors';
 import { useAppState } from './useAppState';
 import { useTodayDate } from './useClock';

@@ -1,5 +1,5 @@
 import type { WorkSchedule } from '../domain/records';
-import { listEffectiveSchedules } from '../domain/workSchedule';
+import { listEffectiveSchedules } from '../domain/schedules/workSchedule';
 import { useAppState } from './useAppState';
 
 /** Returns the schedules in force, oldest first. */

@@ -2,7 +2,11 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import type { CalendarDate, DateRange } from '../domain/calendarDate';
 import { formatDuration } from '../domain/duration';
 import { deviceTimeZone } from '../domain/localTime';
-import { listSuggestions, type Suggestion, sumSuggestedMinutes } from '../domain/suggestions';
+import {
+  listSuggestions,
+  type Suggestion,
+  sumSuggestedMinutes,
+} from '../domain/timetable/suggestions';
 import { useLocale } from '../locales/LocaleProvider';
 import { selectSettings } from '../store/selectors';
 import {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
-import type { TimerLink } from '../domain/timerLink';
+import type { TimerLink } from '../domain/surfaces/timerLink';
 import { useLocale } from '../locales/LocaleProvider';
 import { useTabNavigation } from '../navigation/useTabNavigation';
 import { getCurrentMoment } from '../store/clock';

@@ -1,4 +1,4 @@
-import { type AbsenceDraft, toDateRange } from '../domain/absence';
+import { type AbsenceDraft, toDateRange } from '../domain/absences/absence';
 import type { Locale } from './locale';
 
 /** A single date has its weekday, which shows whether it falls on a workday. */

@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { CalendarDate, DateRange } from '../domain/calendarDate';
-import type { EntryDraft } from '../domain/entryDraft';
+import type { EntryDraft } from '../domain/entries/entryDraft';
 
 /** The screens of a tab's stack. Every tab can push every screen, so Back returns to that tab. */
 export type StackParamList = {

@@ -2,7 +2,7 @@ import {
   type AbsencePeriod,
   countAbsentWorkdays,
   listAbsencePeriods,
-} from '../domain/absencePeriods';
+} from '../domain/absences/absencePeriods';
 import { formatDuration } from '../domain/duration';
 import type { DayPlan } from '../domain/plannedTime';
 import { omitDeleted } from '../domain/records';

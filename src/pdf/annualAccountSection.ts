@@ -1,4 +1,4 @@
-import type { AnnualAccount } from '../domain/annualAccount';
+import type { AnnualAccount } from '../domain/reports/annualAccount';
 import { formatBalance, formatDuration } from '../domain/duration';
 import { html, type Html } from './html';
 import type { PdfContent } from './pdfContent';

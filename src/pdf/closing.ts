@@ -1,6 +1,6 @@
 import { addPercentages } from '../domain/charts/percentages';
 import { formatDuration } from '../domain/duration';
-import { sumTimedMinutes } from '../domain/reportFigures';
+import { sumTimedMinutes } from '../domain/reports/reportFigures';
 import { isOverLimit } from '../domain/timeEntry';
 import { html, type Html } from './html';
 import type { PdfContent } from './pdfContent';

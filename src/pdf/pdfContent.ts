@@ -1,9 +1,9 @@
-import { maskSickDays } from '../domain/absenceMasking';
-import { type AnnualAccount, buildAnnualAccount } from '../domain/annualAccount';
-import { type EntryRow, listEntryRows } from '../domain/entryRows';
+import { maskSickDays } from '../domain/absences/absenceMasking';
+import { type AnnualAccount, buildAnnualAccount } from '../domain/reports/annualAccount';
+import { type EntryRow, listEntryRows } from '../domain/reports/entryRows';
 import type { Category, Settings } from '../domain/records';
 import { buildReport, type Report, type ReportInput } from '../domain/report';
-import { findRangePreset } from '../domain/reportRange';
+import { findRangePreset } from '../domain/reports/reportRange';
 import type { Locale } from '../locales/locale';
 import { type CategoryAppearance, createCategoryLookup } from '../theme/categoryAppearance';
 

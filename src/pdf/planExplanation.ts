@@ -6,7 +6,7 @@ import {
   getWeeklyTargetMinutes,
   getWorkdays,
   listEffectiveSchedules,
-} from '../domain/workSchedule';
+} from '../domain/schedules/workSchedule';
 import type { Locale } from '../locales/locale';
 import { html, type Html } from './html';
 import type { PdfContent } from './pdfContent';

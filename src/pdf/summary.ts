@@ -1,5 +1,5 @@
 import { formatBalance, formatDuration } from '../domain/duration';
-import { sumPlannedToDateMinutes } from '../domain/reportFigures';
+import { sumPlannedToDateMinutes } from '../domain/reports/reportFigures';
 import { html, type Html, type HtmlValue } from './html';
 import type { PdfContent } from './pdfContent';
 

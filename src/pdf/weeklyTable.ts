@@ -1,4 +1,4 @@
-import { countAbsentWorkdays } from '../domain/absencePeriods';
+import { countAbsentWorkdays } from '../domain/absences/absencePeriods';
 import { getDayDifference, getIsoWeek } from '../domain/calendarDate';
 import { formatBalance, formatDuration } from '../domain/duration';
 import type { DayPlan } from '../domain/plannedTime';

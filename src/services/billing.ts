@@ -1,5 +1,5 @@
-import type { StoreEntitlement } from '../domain/entitlement';
-import type { Product } from '../domain/plans';
+import type { StoreEntitlement } from '../domain/subscription/entitlement';
+import type { Product } from '../domain/subscription/plans';
 
 export interface Storefront {
   /** The brand name, such as `Google Play`. It is not translated. */

@@ -1,4 +1,4 @@
-import { getBackupFileName, serializeBackup } from '../domain/backup';
+import { getBackupFileName, serializeBackup } from '../domain/backups/backup';
 import { type Moment, toLocalTime } from '../domain/localTime';
 import type { Files } from '../services/files';
 import type { AppStore } from './appStore';

@@ -5,7 +5,7 @@ import {
   parseCommandId,
   parseTimerCommands,
   type TimerCommand,
-} from '../domain/timerCommand';
+} from '../domain/surfaces/timerCommand';
 import type { AppStore } from './appStore';
 import { getCurrentMoment } from './clock';
 import { listEntriesNear } from './entryIndex';

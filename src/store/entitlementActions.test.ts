@@ -3,8 +3,8 @@ import { createFakeBilling } from '../../dev/billing.fake';
 import { parseTimestamp } from '../../test/records';
 import { createSeededStore, loadStore } from '../../test/stores';
 import { MS_PER_DAY, MS_PER_HOUR } from '../domain/calendarDate';
-import { isEntitled } from '../domain/entitlement';
-import { PRODUCT_IDS } from '../domain/plans';
+import { isEntitled } from '../domain/subscription/entitlement';
+import { PRODUCT_IDS } from '../domain/subscription/plans';
 import { createAppStore } from './appStore';
 import { checkEntitlement, finishBillingFlow } from './entitlementActions';
 

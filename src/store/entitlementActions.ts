@@ -1,4 +1,4 @@
-import { markCheckFailed } from '../domain/entitlement';
+import { markCheckFailed } from '../domain/subscription/entitlement';
 import type { Billing, BillingResult } from '../services/billing';
 import { withTimeout } from '../services/withTimeout';
 import type { AppStore } from './appStore';

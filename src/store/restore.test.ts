@@ -10,12 +10,12 @@ import { createSeededStore, loadStore } from '../../test/stores';
 import { createMemoryStorage } from '../../test/memoryStorage';
 import type { AppStore } from './appStore';
 import { selectAllRecords, selectCategories, selectReportInput } from './selectors';
-import { serializeBackup } from '../domain/backup';
-import { compareBackup } from '../domain/backupComparison';
+import { serializeBackup } from '../domain/backups/backup';
+import { compareBackup } from '../domain/backups/backupComparison';
 import { MS_PER_HOUR, MS_PER_MINUTE } from '../domain/calendarDate';
 import { markDeleted } from '../domain/records';
 import { buildReport } from '../domain/report';
-import { planRestore, type RestoreOptions } from '../domain/restorePlan';
+import { planRestore, type RestoreOptions } from '../domain/backups/restorePlan';
 
 const NOW_MS = parseTimestamp('2027-01-14 16:42');
 const entry = createEntry('2027-01-11 08:00', '13:00', { updatedAt: 10 });

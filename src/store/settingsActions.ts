@@ -7,8 +7,11 @@ import {
   type Settings,
   type WorkSchedule,
 } from '../domain/records';
-import { findCurrentSchedule, listSchedulesEndingBefore } from '../domain/scheduleHistory';
-import { listEffectiveSchedules, type WorkTerms } from '../domain/workSchedule';
+import {
+  findCurrentSchedule,
+  listSchedulesEndingBefore,
+} from '../domain/schedules/scheduleHistory';
+import { listEffectiveSchedules, type WorkTerms } from '../domain/schedules/workSchedule';
 import type { AppStore } from './appStore';
 import type { Preferences } from './deviceData';
 import { selectSettings } from './selectors';

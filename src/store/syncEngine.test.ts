@@ -2,7 +2,7 @@ import { createFakeSyncServer } from '../../dev/syncServer.fake';
 import { createEntry, parseTimestamp } from '../../test/records';
 import { createDevice, createSyncedDevice, listServerEntries } from '../../test/syncDevices';
 import { MS_PER_MINUTE } from '../domain/calendarDate';
-import { NO_ENTITLEMENT } from '../domain/entitlement';
+import { NO_ENTITLEMENT } from '../domain/subscription/entitlement';
 import { savePreferences } from './settingsActions';
 
 const entry = createEntry('2027-01-11 08:00', '09:00');

@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { isEntitled } from '../domain/entitlement';
+import { isEntitled } from '../domain/subscription/entitlement';
 import type { SyncedRecord } from '../domain/records';
 import { recordChangesSchema } from '../domain/recordSchemas';
 import { OfflineError, type SyncClient } from '../services/syncClient';

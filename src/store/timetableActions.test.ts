@@ -1,11 +1,11 @@
 import { BERLIN, parseMoment } from '../../test/records';
 import { createSeededStore, loadStore } from '../../test/stores';
 import { createSchoolDay } from '../../test/timetable';
-import { compareBackup } from '../domain/backupComparison';
+import { compareBackup } from '../domain/backups/backupComparison';
 import { getDayRange } from '../domain/calendarDate';
 import { buildReport } from '../domain/report';
-import { planRestore } from '../domain/restorePlan';
-import { listSuggestions } from '../domain/suggestions';
+import { planRestore } from '../domain/backups/restorePlan';
+import { listSuggestions } from '../domain/timetable/suggestions';
 import { selectAllRecords, selectReportInput } from './selectors';
 import { decideSuggestions, reopenSuggestions, selectSlots } from './timetableActions';
 

@@ -1,7 +1,7 @@
 import type { CalendarDate } from '../domain/calendarDate';
 import { markDeleted, type TimeEntry, type TimetableSlot } from '../domain/records';
-import { isSuggestionOpen, markReopened, type Suggestion } from '../domain/suggestions';
-import { getWeekAStartDate, type SlotFields, sortSlots } from '../domain/timetable';
+import { isSuggestionOpen, markReopened, type Suggestion } from '../domain/timetable/suggestions';
+import { getWeekAStartDate, type SlotFields, sortSlots } from '../domain/timetable/timetable';
 import type { AppState } from './appState';
 import type { AppStore } from './appStore';
 import { selectSettings } from './selectors';

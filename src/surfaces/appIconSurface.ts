@@ -1,6 +1,11 @@
 import { type Action, setItems } from 'expo-quick-actions';
 import { AppState, Platform } from 'react-native';
-import { buildStartLink, QUICK_ACCESS_LINK, STOP_LINK, TODAY_LINK } from '../domain/timerLink';
+import {
+  buildStartLink,
+  QUICK_ACCESS_LINK,
+  STOP_LINK,
+  TODAY_LINK,
+} from '../domain/surfaces/timerLink';
 import { type IconGlyphs, ICONS } from '../theme/icons';
 import type { Surface } from './surface';
 import { isSnapshotLocked, type TimerSnapshot } from './timerSnapshot';

@@ -1,5 +1,5 @@
 import { getDayRange, toEpochDay } from '../domain/calendarDate';
-import { isEntitled, OFFLINE_GRACE_MS } from '../domain/entitlement';
+import { isEntitled, OFFLINE_GRACE_MS } from '../domain/subscription/entitlement';
 import { type Moment, toLocalTime } from '../domain/localTime';
 import type { Category } from '../domain/records';
 import { buildReport } from '../domain/report';

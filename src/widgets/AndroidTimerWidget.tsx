@@ -8,7 +8,7 @@ import {
   TextWidget,
 } from 'react-native-android-widget';
 import { formatDuration } from '../domain/duration';
-import { QUICK_ACCESS_LINK, TODAY_LINK } from '../domain/timerLink';
+import { QUICK_ACCESS_LINK, TODAY_LINK } from '../domain/surfaces/timerLink';
 import {
   isSnapshotLocked,
   type SnapshotCategory,

@@ -64,7 +64,10 @@ it('keeps bars over 2 points wide and labels 30 points apart at any week count a
 
   fc.assert(
     fc.property(weekCounts, widths, (weekCount, width) => {
-      const { columns, timeLabels } = buildBarChart(createWeeks(weekCount), { ...PHONE_SIZE, width });
+      const { columns, timeLabels } = buildBarChart(createWeeks(weekCount), {
+        ...PHONE_SIZE,
+        width,
+      });
       const labelGaps = timeLabels.slice(1).map((label, index) => label.x - timeLabels[index].x);
 
       expect(columns[0].actualBar.width).toBeGreaterThan(2);

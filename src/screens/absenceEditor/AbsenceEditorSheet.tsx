@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { Sheet } from '../../components/Sheet';
-import { toAbsence } from '../../domain/absence';
+import { toAbsence } from '../../domain/absences/absence';
 import { useAppStore } from '../../hooks/useAppState';
 import { useTodayDate } from '../../hooks/useClock';
 import { useLocale } from '../../locales/LocaleProvider';

@@ -3,7 +3,12 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { Stat, StatRow } from '../../components/Stat';
-import { type AbsenceEffect, getAbsenceEffect, toAbsence, toDateRange } from '../../domain/absence';
+import {
+  type AbsenceEffect,
+  getAbsenceEffect,
+  toAbsence,
+  toDateRange,
+} from '../../domain/absences/absence';
 import { formatDuration } from '../../domain/duration';
 import type { Absence } from '../../domain/records';
 import { useAppState } from '../../hooks/useAppState';

@@ -8,7 +8,7 @@ import { RowList } from '../../components/RowList';
 import { ScreenFrame, useScreenScrollProps } from '../../components/Screen';
 import { BackHeader } from '../../components/ScreenHeader';
 import { Section } from '../../components/Section';
-import { findAbsenceOn, listAbsencesIn } from '../../domain/absence';
+import { findAbsenceOn, listAbsencesIn } from '../../domain/absences/absence';
 import type { CalendarDate } from '../../domain/calendarDate';
 import { useAppState } from '../../hooks/useAppState';
 import { useLayout } from '../../hooks/useLayout';

@@ -3,7 +3,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { IconChip } from '../../components/IconChip';
 import { PeriodStepper } from '../../components/PeriodStepper';
-import { countAbsenceDays } from '../../domain/absence';
+import { countAbsenceDays } from '../../domain/absences/absence';
 import type { DateRange } from '../../domain/calendarDate';
 import { useAppState } from '../../hooks/useAppState';
 import { useLayout } from '../../hooks/useLayout';

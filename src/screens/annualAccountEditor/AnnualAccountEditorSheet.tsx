@@ -10,7 +10,7 @@ import {
   MAX_LEAVE_DAYS,
   parseAnnualTermsDraft,
   TARGET_SOURCES,
-} from '../../domain/annualTermsDraft';
+} from '../../domain/reports/annualTermsDraft';
 import { useAppState, useAppStore } from '../../hooks/useAppState';
 import { useEditorSheet } from '../../hooks/useEditorSheet';
 import { useLocale } from '../../locales/LocaleProvider';

@@ -1,7 +1,7 @@
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Stat } from '../../components/Stat';
-import type { AnnualTerms } from '../../domain/annualAccount';
+import type { AnnualTerms } from '../../domain/reports/annualAccount';
 import { getSchoolYearRange } from '../../domain/calendarDate';
 import { useAnnualAccount } from '../../hooks/useAnnualAccount';
 import { useTodayDate } from '../../hooks/useClock';

@@ -3,8 +3,8 @@ import { AbsenceTypePicker, PERIOD_PROBLEM_KEYS, PeriodRows } from '../../compon
 import { HolidayCandidateRow } from '../../components/HolidayCandidateRow';
 import { IconButton } from '../../components/IconButton';
 import { RowGroup } from '../../components/RowGroup';
-import { type AbsenceDraft, toDateRange } from '../../domain/absence';
-import { findRangeProblem } from '../../domain/reportRange';
+import { type AbsenceDraft, toDateRange } from '../../domain/absences/absence';
+import { findRangeProblem } from '../../domain/reports/reportRange';
 import { formatAbsenceDates } from '../../locales/absenceLabels';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';

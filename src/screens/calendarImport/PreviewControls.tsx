@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { isMixedCalendar } from '../../domain/holidayCandidates';
+import { isMixedCalendar } from '../../domain/absences/holidayCandidates';
 import { useLayout } from '../../hooks/useLayout';
 import { useLocale } from '../../locales/LocaleProvider';
 import { spacing } from '../../theme/tokens';

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import type { AbsenceDraft } from '../../domain/absence';
+import type { AbsenceDraft } from '../../domain/absences/absence';
 import type { HolidayPeriod } from '../../domain/holidayCalendar';
 import {
   createCalendarCandidates,
   type HolidayCandidate,
   isAlreadyAdded,
-} from '../../domain/holidayCandidates';
+} from '../../domain/absences/holidayCandidates';
 import { useAppState } from '../../hooks/useAppState';
 
 export type CalendarType = 'holiday' | 'publicHoliday';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { Sheet } from '../../components/Sheet';
-import { toEntryDraft } from '../../domain/entryDraft';
+import { toEntryDraft } from '../../domain/entries/entryDraft';
 import { useAppStore } from '../../hooks/useAppState';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { ScreenProps, SheetParamList } from '../../navigation/routes';

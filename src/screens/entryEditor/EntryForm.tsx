@@ -10,7 +10,7 @@ import {
   type EntryDraft,
   followEndedEntry,
   resolveEntryDraft,
-} from '../../domain/entryDraft';
+} from '../../domain/entries/entryDraft';
 import { deviceTimeZone } from '../../domain/localTime';
 import { markDeleted, type TimeEntry } from '../../domain/records';
 import { isForgottenTimer } from '../../domain/timeEntry';

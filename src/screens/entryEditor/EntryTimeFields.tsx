@@ -13,7 +13,7 @@ import {
   type DraftResolution,
   endDraftNow,
   type EntryDraft,
-} from '../../domain/entryDraft';
+} from '../../domain/entries/entryDraft';
 import { toEpochMinute } from '../../domain/localTime';
 import { parseHours } from '../../domain/numberInput';
 import { useLocale } from '../../locales/LocaleProvider';

@@ -1,7 +1,7 @@
 import { Notice } from '../../components/Notice';
 import { addDays, type CalendarDate } from '../../domain/calendarDate';
 import { formatDuration } from '../../domain/duration';
-import { findOverlap } from '../../domain/overlap';
+import { findOverlap } from '../../domain/entries/overlap';
 import type { TimeEntry } from '../../domain/records';
 import { useAppState } from '../../hooks/useAppState';
 import { useCategoryLookup } from '../../hooks/useCategoryLookup';

@@ -1,6 +1,6 @@
 import { getDayRange } from '../../domain/calendarDate';
-import type { EntryDraft } from '../../domain/entryDraft';
-import { suggestEntryTimes } from '../../domain/freeTime';
+import type { EntryDraft } from '../../domain/entries/entryDraft';
+import { suggestEntryTimes } from '../../domain/entries/freeTime';
 import { type Moment, toLocalTime } from '../../domain/localTime';
 import { buildReport } from '../../domain/report';
 import type { AppState } from '../../store/appState';

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { Notice } from '../../components/Notice';
-import { getMaskedTargetIncreaseMinutes } from '../../domain/absenceMasking';
+import { getMaskedTargetIncreaseMinutes } from '../../domain/absences/absenceMasking';
 import type { DateRange } from '../../domain/calendarDate';
 import { formatDuration } from '../../domain/duration';
 import { useAppState } from '../../hooks/useAppState';

@@ -6,7 +6,7 @@ import { IconChip } from '../../components/IconChip';
 import { LongEntryNotice } from '../../components/LongEntryNotice';
 import { Notice } from '../../components/Notice';
 import { formatDuration } from '../../domain/duration';
-import { listEntryRows } from '../../domain/entryRows';
+import { listEntryRows } from '../../domain/reports/entryRows';
 import type { Report } from '../../domain/report';
 import { useNow } from '../../hooks/useClock';
 import { useLayout } from '../../hooks/useLayout';

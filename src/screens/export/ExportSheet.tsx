@@ -3,7 +3,7 @@ import { LockedFeatureCard } from '../../components/LockedFeatureCard';
 import { RangePicker } from '../../components/RangePicker';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Sheet } from '../../components/Sheet';
-import { findRangePreset } from '../../domain/reportRange';
+import { findRangePreset } from '../../domain/reports/reportRange';
 import { useAppState } from '../../hooks/useAppState';
 import { useIsEntitled } from '../../hooks/useIsEntitled';
 import { useRangeSelection } from '../../hooks/useRangeSelection';

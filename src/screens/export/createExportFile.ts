@@ -1,6 +1,6 @@
 import type { DateRange } from '../../domain/calendarDate';
-import { buildCsv } from '../../domain/csv';
-import { listEntryRows } from '../../domain/entryRows';
+import { buildCsv } from '../../domain/reports/csv';
+import { listEntryRows } from '../../domain/reports/entryRows';
 import { buildReport } from '../../domain/report';
 import type { Locale } from '../../locales/locale';
 import { buildPdfHtml } from '../../pdf/buildPdfHtml';

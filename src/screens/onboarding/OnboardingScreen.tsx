@@ -9,7 +9,7 @@ import {
   createWorkTermsDraft,
   DEFAULT_WORK_TERMS,
   parseWorkTermsDraft,
-} from '../../domain/workTermsDraft';
+} from '../../domain/schedules/workTermsDraft';
 import { useAppStore } from '../../hooks/useAppState';
 import { useTodayDate } from '../../hooks/useClock';
 import { useLocale } from '../../locales/LocaleProvider';

@@ -15,7 +15,7 @@ export function PublicHolidaysSheet({ route }: ScreenProps<'PublicHolidays'>) {
 
   useEffect(() => {
     if (source !== 'loading') return;
-    import('../../domain/publicHolidays').then(setSource, () => setSource('failed'));
+    import('../../domain/absences/publicHolidays').then(setSource, () => setSource('failed'));
   }, [source]);
 
   if (typeof source === 'object') {

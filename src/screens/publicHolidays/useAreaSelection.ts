@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import type { Area, AreaPath } from '../../domain/publicHolidays';
+import type { Area, AreaPath } from '../../domain/absences/publicHolidays';
 import { useLocale } from '../../locales/LocaleProvider';
 
 const LEVEL_NAMES = ['country', 'region', 'district'] as const;

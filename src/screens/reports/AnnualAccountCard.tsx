@@ -6,7 +6,7 @@ import { Columns } from '../../components/Columns';
 import { getBalanceTone } from '../../components/DurationText';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Stat, StatRow } from '../../components/Stat';
-import type { AnnualAccount, AnnualTerms } from '../../domain/annualAccount';
+import type { AnnualAccount, AnnualTerms } from '../../domain/reports/annualAccount';
 import type { CalendarDate } from '../../domain/calendarDate';
 import type { Report } from '../../domain/report';
 import { useAnnualAccount } from '../../hooks/useAnnualAccount';

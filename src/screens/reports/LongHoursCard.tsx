@@ -10,7 +10,7 @@ import {
   LONG_DAY_MINUTES,
   LONG_WEEK_MINUTES,
   MIN_REST_MINUTES,
-} from '../../domain/workPatterns';
+} from '../../domain/reports/workPatterns';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTabNavigation } from '../../navigation/useTabNavigation';
 import { spacing } from '../../theme/tokens';

@@ -7,7 +7,7 @@ import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { Touchable } from '../../components/Touchable';
 import type { DateRange } from '../../domain/calendarDate';
-import type { PeriodDuration } from '../../domain/workPatterns';
+import type { PeriodDuration } from '../../domain/reports/workPatterns';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
 import { radius, spacing } from '../../theme/tokens';

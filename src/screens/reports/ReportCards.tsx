@@ -4,7 +4,7 @@ import { LockedFeatureCard } from '../../components/LockedFeatureCard';
 import { LongEntryNotice } from '../../components/LongEntryNotice';
 import { UntrackedTimeNotice } from '../../components/UntrackedTimeNotice';
 import type { Report } from '../../domain/report';
-import { findRangePreset } from '../../domain/reportRange';
+import { findRangePreset } from '../../domain/reports/reportRange';
 import { useAppState } from '../../hooks/useAppState';
 import { useIsEntitled } from '../../hooks/useIsEntitled';
 import { useLocale } from '../../locales/LocaleProvider';

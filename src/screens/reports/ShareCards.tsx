@@ -4,7 +4,11 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { addPercentages } from '../../domain/charts/percentages';
 import type { Place } from '../../domain/records';
 import type { Report } from '../../domain/report';
-import { EVENING_START_MINUTE, type OffHours, sumOffHours } from '../../domain/workPatterns';
+import {
+  EVENING_START_MINUTE,
+  type OffHours,
+  sumOffHours,
+} from '../../domain/reports/workPatterns';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { IconName } from '../../theme/icons';
 import { useTheme } from '../../theme/ThemeProvider';

@@ -3,7 +3,7 @@ import { Hero } from '../../components/Hero';
 import { IconChip } from '../../components/IconChip';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
-import { MAX_BACKUP_MEGABYTES } from '../../domain/backup';
+import { MAX_BACKUP_MEGABYTES } from '../../domain/backups/backup';
 import type { Translate } from '../../locales/locale';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';

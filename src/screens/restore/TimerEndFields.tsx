@@ -3,7 +3,7 @@ import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { SwitchRow } from '../../components/SwitchRow';
-import type { EntryDraftError } from '../../domain/entryDraft';
+import type { EntryDraftError } from '../../domain/entries/entryDraft';
 import { type LocalTime, toLocalTime } from '../../domain/localTime';
 import type { Category, TimeEntry } from '../../domain/records';
 import { getStartMoment, isOverLimit } from '../../domain/timeEntry';

@@ -4,7 +4,7 @@ import {
   type BackupFailure,
   MAX_BACKUP_BYTES,
   parseBackup,
-} from '../../domain/backup';
+} from '../../domain/backups/backup';
 import { useServices } from '../../hooks/useServices';
 import type { Files } from '../../services/files';
 

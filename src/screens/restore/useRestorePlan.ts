@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
-import type { Backup } from '../../domain/backup';
-import { compareBackup } from '../../domain/backupComparison';
-import { planRestore, type RestoreOptions } from '../../domain/restorePlan';
+import type { Backup } from '../../domain/backups/backup';
+import { compareBackup } from '../../domain/backups/backupComparison';
+import { planRestore, type RestoreOptions } from '../../domain/backups/restorePlan';
 import { useAppStore } from '../../hooks/useAppState';
 import { selectAllRecords } from '../../store/selectors';
 

@@ -6,8 +6,8 @@ import {
   checkValidFromDate,
   findCurrentSchedule,
   getFirstSchedule,
-} from '../../domain/scheduleHistory';
-import { createWorkTermsDraft, parseWorkTermsDraft } from '../../domain/workTermsDraft';
+} from '../../domain/schedules/scheduleHistory';
+import { createWorkTermsDraft, parseWorkTermsDraft } from '../../domain/schedules/workTermsDraft';
 import { useAppStore } from '../../hooks/useAppState';
 import { useTodayDate } from '../../hooks/useClock';
 import { useEditorSheet } from '../../hooks/useEditorSheet';

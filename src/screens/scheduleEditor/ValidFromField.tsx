@@ -2,7 +2,7 @@ import { DateRow } from '../../components/DateTimeRows';
 import { Notice } from '../../components/Notice';
 import { RowGroup } from '../../components/RowGroup';
 import type { CalendarDate } from '../../domain/calendarDate';
-import type { ValidFromCheck } from '../../domain/scheduleHistory';
+import type { ValidFromCheck } from '../../domain/schedules/scheduleHistory';
 import { useLocale } from '../../locales/LocaleProvider';
 
 const ERROR_KEYS = {

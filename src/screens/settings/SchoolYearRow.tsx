@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { DateRow } from '../../components/DateTimeRows';
 import { type CalendarDate, getSchoolYearRange } from '../../domain/calendarDate';
-import { toSchoolYearStart } from '../../domain/schoolYearStart';
+import { toSchoolYearStart } from '../../domain/schedules/schoolYearStart';
 import { useAppState, useAppStore } from '../../hooks/useAppState';
 import { useTodayDate } from '../../hooks/useClock';
 import { useLocale } from '../../locales/LocaleProvider';

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { parseValidBackup } from '../../../test/backups';
 import { createEntry, createSchedule } from '../../../test/records';
 import { advanceTime, fillIn, press, renderApp } from '../../../test/renderApp';
-import { listEffectiveSchedules } from '../../domain/workSchedule';
+import { listEffectiveSchedules } from '../../domain/schedules/workSchedule';
 import type { AppStore, RecordChanges } from '../../store/appStore';
 import { selectSettings } from '../../store/selectors';
 

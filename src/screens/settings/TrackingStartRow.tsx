@@ -2,7 +2,10 @@ import { useState } from 'react';
 import { DateRow } from '../../components/DateTimeRows';
 import { type CalendarDate, isInRange, SUPPORTED_DATES } from '../../domain/calendarDate';
 import type { WorkSchedule } from '../../domain/records';
-import { getFirstSchedule, listSchedulesEndingBefore } from '../../domain/scheduleHistory';
+import {
+  getFirstSchedule,
+  listSchedulesEndingBefore,
+} from '../../domain/schedules/scheduleHistory';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppStore } from '../../hooks/useAppState';
 import { useSchedules } from '../../hooks/useSchedules';

@@ -15,8 +15,8 @@ import {
   type SlotDraft,
   suggestSlotTimes,
   toSlotDraft,
-} from '../../domain/slotDraft';
-import { getRotationWeek } from '../../domain/timetable';
+} from '../../domain/timetable/slotDraft';
+import { getRotationWeek } from '../../domain/timetable/timetable';
 import { useAppState, useAppStore } from '../../hooks/useAppState';
 import { useTodayDate } from '../../hooks/useClock';
 import { useEditorSheet } from '../../hooks/useEditorSheet';

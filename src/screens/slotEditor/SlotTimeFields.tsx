@@ -4,7 +4,11 @@ import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { WeekdayPicker } from '../../components/WeekdayPicker';
 import { MINUTES_PER_DAY } from '../../domain/calendarDate';
-import { moveIntervalStart, type SlotDraft, type SlotDraftError } from '../../domain/slotDraft';
+import {
+  moveIntervalStart,
+  type SlotDraft,
+  type SlotDraftError,
+} from '../../domain/timetable/slotDraft';
 import { useCategoryLookup } from '../../hooks/useCategoryLookup';
 import { useLocale } from '../../locales/LocaleProvider';
 

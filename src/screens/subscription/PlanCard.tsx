@@ -4,7 +4,7 @@ import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
-import type { Offer } from '../../domain/plans';
+import type { Offer } from '../../domain/subscription/plans';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
 import { spacing } from '../../theme/tokens';

@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useState } from 'react';
-import { listOffers, type Offer } from '../../domain/plans';
+import { listOffers, type Offer } from '../../domain/subscription/plans';
 import { useServices } from '../../hooks/useServices';
 import { withTimeout } from '../../services/withTimeout';
 import { BILLING_TIMEOUT_MS } from '../../store/entitlementActions';

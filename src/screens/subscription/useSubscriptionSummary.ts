@@ -1,5 +1,5 @@
 import { deviceTimeZone, toLocalTime, toMoment } from '../../domain/localTime';
-import { findPlan } from '../../domain/plans';
+import { findPlan } from '../../domain/subscription/plans';
 import { useAppState } from '../../hooks/useAppState';
 import { useNow } from '../../hooks/useClock';
 import { useEntitlementStatus } from '../../hooks/useIsEntitled';

@@ -1,6 +1,10 @@
 import { Section } from '../../components/Section';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { getRotationWeek, getWeekAStartDate, ROTATION_WEEKS } from '../../domain/timetable';
+import {
+  getRotationWeek,
+  getWeekAStartDate,
+  ROTATION_WEEKS,
+} from '../../domain/timetable/timetable';
 import { useAppState, useAppStore } from '../../hooks/useAppState';
 import { useTodayDate } from '../../hooks/useClock';
 import { useLocale } from '../../locales/LocaleProvider';

@@ -9,7 +9,7 @@ import {
   isInRotationWeek,
   ROTATION_WEEKS,
   sumIntervalMinutes,
-} from '../../domain/timetable';
+} from '../../domain/timetable/timetable';
 import { useCategoryLookup } from '../../hooks/useCategoryLookup';
 import { useLayout } from '../../hooks/useLayout';
 import { useLocale } from '../../locales/LocaleProvider';

@@ -17,8 +17,8 @@ import {
   findTypicalWeek,
   getRecentWeeksRange,
   listSlotCandidates,
-} from '../../domain/slotsFromWeek';
-import { findConflictingSlot, getRotationWeek } from '../../domain/timetable';
+} from '../../domain/timetable/slotsFromWeek';
+import { findConflictingSlot, getRotationWeek } from '../../domain/timetable/timetable';
 import { useAppState, useAppStore } from '../../hooks/useAppState';
 import { useTodayDate } from '../../hooks/useClock';
 import { useEditorSheet } from '../../hooks/useEditorSheet';

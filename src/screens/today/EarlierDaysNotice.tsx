@@ -1,7 +1,7 @@
 import { Notice } from '../../components/Notice';
 import type { CalendarDate } from '../../domain/calendarDate';
 import type { Report } from '../../domain/report';
-import { listEffectiveSchedules } from '../../domain/workSchedule';
+import { listEffectiveSchedules } from '../../domain/schedules/workSchedule';
 import { useAppState, useAppStore } from '../../hooks/useAppState';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTabNavigation } from '../../navigation/useTabNavigation';

@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import { PRODUCT_IDS } from '../../domain/plans';
+import { PRODUCT_IDS } from '../../domain/subscription/plans';
 import { createPhoneBilling } from './phoneBilling';
 
 const PAID = { productId: PRODUCT_IDS.yearly, isPurchased: true };

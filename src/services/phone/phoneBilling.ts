@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 import type { NativePurchase, StoreBillingModule } from '../../../modules/store-billing';
-import { NO_ENTITLEMENT, type StoreEntitlement } from '../../domain/entitlement';
-import { findPlan, PRODUCT_IDS } from '../../domain/plans';
+import { NO_ENTITLEMENT, type StoreEntitlement } from '../../domain/subscription/entitlement';
+import { findPlan, PRODUCT_IDS } from '../../domain/subscription/plans';
 import type { Billing, Storefront } from '../billing';
 
 const APP_STORE: Storefront = {

@@ -1,0 +1,77 @@
+import * as z from 'zod/mini';
+import type { CalendarDate } from '../calendarDate';
+import { omitDeleted, RECORD_TYPES, type RecordSet, type RecordType } from '../records';
+import { recordListSchemas } from '../recordSchemas';
+import { isRunning } from '../timeEntry';
+
+export const MAX_BACKUP_MEGABYTES = 50;
+export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1024 * 1024;
+
+const BACKUP_FORMAT = 'afterbell-backup';
+const BACKUP_VERSION = 1;
+/** `format` is the first field, so it identifies a file that is no longer valid JSON. */
+const BACKUP_START_PATTERN = new RegExp(`^\\{\\s*"format"\\s*:\\s*"${BACKUP_FORMAT}"`);
+
+const headerSchema = z.object({
+  format: z.literal(BACKUP_FORMAT),
+  version: z.int().check(z.gte(1)),
+});
+
+const backupSchema = z.object({
+  createdAt: z.int().check(z.gte(0), z.lt(Date.UTC(9999, 0, 1))),
+  records: z.object({
+    ...recordListSchemas,
+    timetableSlots: z._default(recordListSchemas.timetableSlots, []),
+  }),
+});
+
+export interface Backup {
+  createdAt: number;
+  /** Includes tombstones. */
+  records: RecordSet;
+}
+
+export type BackupFailure =
+  | { cause: 'empty' | 'notBackup' | 'truncated' | 'newerVersion' | 'damaged' }
+  | { cause: 'invalidRecords'; recordType: RecordType };
+
+export function getBackupFileName(date: CalendarDate): string {
+  return `${BACKUP_FORMAT}-${date}.json`;
+}
+
+export function serializeBackup({ createdAt, records }: Backup): string {
+  return JSON.stringify({ format: BACKUP_FORMAT, version: BACKUP_VERSION, createdAt, records });
+}
+
+/** Validates the whole file. It returns all of its records, or none. */
+export function parseBackup(fileText: string): { backup: Backup } | { failure: BackupFailure } {
+  // `trim` also removes a byte-order mark.
+  const text = fileText.trim();
+  if (text === '') return { failure: { cause: 'empty' } };
+  let json: unknown;
+  try {
+    json = JSON.parse(text);
+  } catch {
+    return { failure: { cause: BACKUP_START_PATTERN.test(text) ? 'truncated' : 'notBackup' } };
+  }
+
+  const header = headerSchema.safeParse(json);
+  if (!header.success) return { failure: { cause: 'notBackup' } };
+  if (header.data.version > BACKUP_VERSION) return { failure: { cause: 'newerVersion' } };
+
+  const result = backupSchema.safeParse(json);
+  if (!result.success) {
+    const recordType = RECORD_TYPES.find((type) => type === result.error.issues[0]?.path[1]);
+    return { failure: recordType ? { cause: 'invalidRecords', recordType } : { cause: 'damaged' } };
+  }
+  const recordType = findInconsistentType(result.data.records);
+  return recordType
+    ? { failure: { cause: 'invalidRecords', recordType } }
+    : { backup: result.data };
+}
+
+/** An onboarded store has at least one schedule and at most one running entry. */
+function findInconsistentType(records: RecordSet): RecordType | null {
+  if (omitDeleted(records.workSchedules).length === 0) return 'workSchedules';
+  return records.entries.filter(isRunning).length > 1 ? 'entries' : null;
+}

@@ -1,0 +1,89 @@
+import { MS_PER_DAY } from '../calendarDate';
+import { isNewerVersion, selectNewerVersions, stampChange } from '../merge';
+import {
+  omitDeleted,
+  RECORD_TYPES,
+  type RecordSet,
+  type SyncedRecord,
+  type WorkSchedule,
+} from '../records';
+
+/** A device without older entries than this counts as freshly set up. */
+const FRESH_INSTALL_MS = 7 * MS_PER_DAY;
+
+/** How a backup differs from the records on the device. */
+export interface BackupComparison {
+  device: RecordSet;
+  /** The backup's versions that win the merge, tombstones included. */
+  newerRecords: RecordSet;
+  /** The records that the device deleted since the backup, in versions that win the merge. */
+  recoverableRecords: RecordSet;
+  /** The device's only schedule, if the device and the backup have none in common. */
+  onboardingSchedule: WorkSchedule | null;
+  isFreshInstall: boolean;
+}
+
+type RecordSelector = <Item extends SyncedRecord>(
+  incoming: readonly Item[],
+  findCurrent: (id: string) => Item | undefined,
+) => Item[];
+
+/** Applies `select` to each record type, with a lookup of the versions on the device. */
+export function selectFromRecordSet(
+  incoming: RecordSet,
+  device: RecordSet,
+  select: RecordSelector,
+): RecordSet {
+  function selectType<Item extends SyncedRecord>(getList: (set: RecordSet) => readonly Item[]) {
+    const recordsById = new Map(getList(device).map((record) => [record.id, record]));
+    return select(getList(incoming), (id) => recordsById.get(id));
+  }
+  return {
+    categories: selectType((set) => set.categories),
+    workSchedules: selectType((set) => set.workSchedules),
+    absences: selectType((set) => set.absences),
+    timetableSlots: selectType((set) => set.timetableSlots),
+    settings: selectType((set) => set.settings),
+    entries: selectType((set) => set.entries),
+  };
+}
+
+export function countRecords(records: RecordSet): number {
+  return RECORD_TYPES.reduce((count, type) => count + records[type].length, 0);
+}
+
+/** Untouched defaults tie at `updatedAt: 0` and differ by language. The backup's names win. */
+const selectWinningVersions: RecordSelector = (incoming, findCurrent) =>
+  selectNewerVersions(
+    incoming.map((record) => {
+      const current = findCurrent(record.id);
+      const losesToDefault = current?.updatedAt === 0 && isNewerVersion(current, record);
+      return losesToDefault ? { ...record, updatedAt: 1 } : record;
+    }),
+    findCurrent,
+  );
+
+export function compareBackup(
+  backup: RecordSet,
+  device: RecordSet,
+  nowMs: number,
+): BackupComparison {
+  const selectRecoverable: RecordSelector = (incoming, findCurrent) =>
+    omitDeleted(incoming).flatMap((record) => {
+      const current = findCurrent(record.id);
+      if (!current?.deleted || isNewerVersion(record, current)) return [];
+      return stampChange(record, current, nowMs);
+    });
+  const backupScheduleIds = new Set(backup.workSchedules.map(({ id }) => id));
+  const sharesSchedule = device.workSchedules.some(({ id }) => backupScheduleIds.has(id));
+  const [schedule = null, ...laterSchedules] = omitDeleted(device.workSchedules);
+  return {
+    device,
+    newerRecords: selectFromRecordSet(backup, device, selectWinningVersions),
+    recoverableRecords: selectFromRecordSet(backup, device, selectRecoverable),
+    onboardingSchedule: sharesSchedule || laterSchedules.length > 0 ? null : schedule,
+    isFreshInstall: omitDeleted(device.entries).every(
+      ({ start }) => start > nowMs - FRESH_INSTALL_MS,
+    ),
+  };
+}

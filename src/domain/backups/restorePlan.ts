@@ -1,0 +1,99 @@
+import { type BackupComparison, countRecords, selectFromRecordSet } from './backupComparison';
+import { stampChange, upsertRecords } from '../merge';
+import {
+  type Category,
+  markDeleted,
+  omitDeleted,
+  type RecordSet,
+  type TimeEntry,
+} from '../records';
+import { isRunning } from '../timeEntry';
+
+export const RESTORE_EFFECTS = ['added', 'updated', 'deleted'] as const;
+export type RestoreEffect = (typeof RESTORE_EFFECTS)[number];
+
+export interface RestoreOptions {
+  recoversDeleted: boolean;
+  replacesOnboardingSchedule: boolean;
+}
+
+export interface RestorePlan {
+  /** The versions to merge into the store. */
+  changes: RecordSet;
+  /** Leaves out the replaced onboarding schedule, which the preview names separately. */
+  effectCounts: Record<RestoreEffect, number>;
+  /** The backup's running entry, if the restore would start it on this device. */
+  runningEntry: TimeEntry | null;
+}
+
+function upsertRecordSet(current: RecordSet, changed: RecordSet): RecordSet {
+  return {
+    categories: upsertRecords(current.categories, changed.categories),
+    workSchedules: upsertRecords(current.workSchedules, changed.workSchedules),
+    absences: upsertRecords(current.absences, changed.absences),
+    timetableSlots: upsertRecords(current.timetableSlots, changed.timetableSlots),
+    settings: upsertRecords(current.settings, changed.settings),
+    entries: upsertRecords(current.entries, changed.entries),
+  };
+}
+
+/** One side can have deleted a category that the other side's entries or slots still use. */
+function recoverUsedCategories(merged: RecordSet, nowMs: number): Category[] {
+  const references = omitDeleted([...merged.entries, ...merged.timetableSlots]);
+  const usedIds = new Set(references.map(({ categoryId }) => categoryId));
+  return merged.categories
+    .filter((category) => category.deleted && usedIds.has(category.id))
+    .map((category) => stampChange({ ...category, deleted: false }, category, nowMs));
+}
+
+export function planRestore(
+  comparison: BackupComparison,
+  options: RestoreOptions,
+  nowMs: number,
+): RestorePlan {
+  const { device, newerRecords, recoverableRecords, onboardingSchedule } = comparison;
+  const incoming = options.recoversDeleted
+    ? upsertRecordSet(newerRecords, recoverableRecords)
+    : newerRecords;
+  const replacedSchedules =
+    onboardingSchedule && options.replacesOnboardingSchedule
+      ? [stampChange(markDeleted(onboardingSchedule), onboardingSchedule, nowMs)]
+      : [];
+  const usedCategories = recoverUsedCategories(upsertRecordSet(device, incoming), nowMs);
+  const deviceRunningId = device.entries.find(isRunning)?.id;
+  const changes = { ...incoming, categories: upsertRecords(incoming.categories, usedCategories) };
+  return {
+    changes: { ...changes, workSchedules: [...changes.workSchedules, ...replacedSchedules] },
+    effectCounts: countRestoreEffects(changes, device),
+    runningEntry:
+      incoming.entries.find((entry) => isRunning(entry) && entry.id !== deviceRunningId) ?? null,
+  };
+}
+
+/** `updatedAt` rises by 1 only, so that the real stop in a later backup still wins. */
+export function includeEndedEntry(changes: RecordSet, endedEntry: TimeEntry): RecordSet {
+  const entry = { ...endedEntry, updatedAt: endedEntry.updatedAt + 1 };
+  return { ...changes, entries: upsertRecords(changes.entries, [entry]) };
+}
+
+function getEffect(isOnDevice: boolean, isDeleted: boolean): RestoreEffect | null {
+  if (isDeleted) return isOnDevice ? 'deleted' : null;
+  return isOnDevice ? 'updated' : 'added';
+}
+
+/** Counts the changes that the user would see. A tombstone of an unknown record is none. */
+function countRestoreEffects(changes: RecordSet, device: RecordSet): Record<RestoreEffect, number> {
+  const countEffect = (effect: RestoreEffect) =>
+    countRecords(
+      selectFromRecordSet(changes, device, (records, findCurrent) =>
+        records.filter(
+          ({ id, deleted }) => getEffect(findCurrent(id)?.deleted === false, deleted) === effect,
+        ),
+      ),
+    );
+  return {
+    added: countEffect('added'),
+    updated: countEffect('updated'),
+    deleted: countEffect('deleted'),
+  };
+}

@@ -1,0 +1,177 @@
+import { BERLIN, createEntry, createTimeZone, parseTimestamp } from '../../../test/records';
+import {
+  changeDraftDuration,
+  changeDraftTimes,
+  resolveEntryDraft,
+  shiftDraftStart,
+  toEntryDraft,
+} from './entryDraft';
+import { toEpochMinute } from '../localTime';
+import { parseHours } from '../numberInput';
+
+const NOW_MS = parseTimestamp('2027-04-02 12:00');
+
+function createContext(overrides = {}) {
+  return { id: 'entry', original: undefined, timeZone: BERLIN, nowMs: NOW_MS, ...overrides };
+}
+
+function createDraft(date, start, end) {
+  const draft = { ...toEntryDraft(createEntry('2027-01-11 08:00', '09:00')), date };
+  const times = { startMinuteOfDay: parseHours(start), endMinuteOfDay: parseHours(end) };
+  return changeDraftTimes(draft, times);
+}
+
+function editEnd(original, end, context = {}) {
+  const draft = changeDraftTimes(toEntryDraft(original), { endMinuteOfDay: parseHours(end) });
+  return resolveEntryDraft(draft, createContext({ original, ...context })).entry;
+}
+
+function getMinutes(entry) {
+  return toEpochMinute(entry.end) - toEpochMinute(entry.start);
+}
+
+describe('a new entry', () => {
+  it.each([
+    ['23:00', '01:00', 120],
+    ['22:00', '06:00', 480],
+  ])('ends %s–%s on the next day by itself', (start, end, expectedMinutes) => {
+    const { entry } = resolveEntryDraft(createDraft('2027-01-11', start, end), createContext());
+
+    expect(getMinutes(entry)).toBe(expectedMinutes);
+  });
+
+  it.each([
+    ['15:30', '14:00'],
+    ['14:00', '14:00'],
+    ['22:00', '06:01'],
+  ])('rejects %s–%s', (start, end) => {
+    const { error } = resolveEntryDraft(createDraft('2027-01-11', start, end), createContext());
+
+    expect(error).toBe('endNotAfterStart');
+  });
+
+  it('rejects more than 24 hours', () => {
+    const draft = { ...createDraft('2027-01-11', '08:00', '08:01'), endDayOffset: 1 };
+
+    expect(resolveEntryDraft(draft, createContext()).error).toBe('tooLong');
+  });
+
+  it('keeps a chosen "Ends next day" when the end changes', () => {
+    const draft = { ...createDraft('2027-01-11', '18:00', '08:00'), isOvernightChosen: true };
+
+    expect(changeDraftTimes(draft, { endMinuteOfDay: 540 }).endDayOffset).toBe(1);
+  });
+
+  it.each([
+    ['2027-03-27', 120],
+    ['2027-03-28', 60],
+  ])('lasts from 00:30 to 02:30 in London on %s for %i minutes', (date, expectedMinutes) => {
+    const context = createContext({ timeZone: createTimeZone('Europe/London') });
+
+    const { entry } = resolveEntryDraft(createDraft(date, '00:30', '02:30'), context);
+
+    expect(getMinutes(entry)).toBe(expectedMinutes);
+  });
+
+  it('rejects a time that the clocks skip', () => {
+    const draft = createDraft('2027-03-28', '02:30', '04:00');
+
+    expect(resolveEntryDraft(draft, createContext()).error).toBe('skippedTime');
+  });
+
+  it('rejects a year that is a typing error', () => {
+    const draft = createDraft('0202-01-11', '08:00', '09:00');
+
+    expect(resolveEntryDraft(draft, createContext()).error).toBe('unsupportedDate');
+  });
+
+  it('takes a duration as elapsed time across a clock change', () => {
+    const draft = createDraft('2027-03-28', '01:00', '01:30');
+
+    expect(changeDraftDuration(draft, 120, createContext()).endMinuteOfDay).toBe(4 * 60);
+  });
+});
+
+describe('an edit', () => {
+  it('keeps a start in the repeated hour when only the end changes', () => {
+    const original = createEntry('2026-10-25 02:05', '04:00');
+
+    const entry = editEnd(original, '05:00');
+
+    expect(entry.start).toBe(Date.parse('2026-10-25T02:05+02:00'));
+    expect(getMinutes(entry)).toBe(235);
+  });
+
+  it('uses the offset of the entry’s date, not today’s', () => {
+    const entry = editEnd(createEntry('2027-03-01 15:00', '16:00'), '17:00');
+
+    expect(toEntryDraft(entry)).toMatchObject({ startMinuteOfDay: 900, endMinuteOfDay: 1020 });
+    expect(getMinutes(entry)).toBe(120);
+  });
+
+  it('shows the recorded clock times', () => {
+    const draft = toEntryDraft(createEntry('2026-11-09 10:00', '22:01'));
+
+    expect(draft).toMatchObject({
+      date: '2026-11-09',
+      startMinuteOfDay: 600,
+      endMinuteOfDay: 1321,
+    });
+  });
+
+  it('stays in the entry’s time zone after travel', () => {
+    const original = createEntry('2026-11-09 10:00', '22:01');
+
+    const entry = editEnd(original, '12:00', { timeZone: createTimeZone('Europe/Istanbul') });
+
+    expect(getMinutes(entry)).toBe(120);
+  });
+
+  it('edits an end that was recorded in another time zone in that zone', () => {
+    const original = createEntry('2026-11-09 10:00', '12:00', { endOffsetMinutes: 180 });
+
+    expect(getMinutes(editEnd(original, '14:30'))).toBe(150);
+  });
+
+  it('keeps the end of a long night when only the start changes', () => {
+    const original = createEntry('2027-01-11 18:00', '2027-01-12 08:00');
+    const draft = changeDraftTimes(toEntryDraft(original), { startMinuteOfDay: 19 * 60 });
+
+    expect(resolveEntryDraft(draft, createContext({ original })).entry.end).toBe(original.end);
+  });
+
+  it('keeps seconds and source when only the note changes', () => {
+    const original = createEntry('2027-01-11 08:00:20', '08:00:50', { id: 'entry' });
+    const draft = { ...toEntryDraft(original), note: 'Register' };
+
+    const { entry } = resolveEntryDraft(draft, createContext({ original }));
+
+    expect(entry).toEqual({ ...original, note: 'Register' });
+  });
+
+  it('makes the source manual when a time changes', () => {
+    expect(editEnd(createEntry('2027-01-11 08:00', '09:00'), '10:00').source).toBe('manual');
+  });
+
+  it('brings a forgotten timer’s end back to its start date', () => {
+    const original = createEntry('2027-01-08 14:00', '2027-01-11 07:30');
+
+    expect(getMinutes(editEnd(original, '16:00'))).toBe(120);
+  });
+});
+
+describe('a running entry', () => {
+  const original = createEntry('2027-04-02 00:10', null);
+
+  it('moves to the previous date when its start shifts past midnight', () => {
+    const draft = shiftDraftStart(toEntryDraft(original), -20, createContext({ original }));
+
+    expect(draft).toMatchObject({ date: '2027-04-01', startMinuteOfDay: 23 * 60 + 50 });
+  });
+
+  it('cannot start in the future', () => {
+    const draft = changeDraftTimes(toEntryDraft(original), { startMinuteOfDay: 13 * 60 });
+
+    expect(resolveEntryDraft(draft, createContext({ original })).error).toBe('startInFuture');
+  });
+});

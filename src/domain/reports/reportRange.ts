@@ -1,0 +1,44 @@
+import {
+  type CalendarDate,
+  type DateRange,
+  getMonthRange,
+  getSchoolYearRange,
+  getWeekRange,
+  isInRange,
+  SUPPORTED_DATES,
+} from '../calendarDate';
+
+export const RANGE_PRESETS = ['week', 'month', 'schoolYear'] as const;
+export const MAX_RANGE_YEARS = 10;
+
+export type RangePreset = (typeof RANGE_PRESETS)[number];
+export type RangeProblem = 'unsupportedDate' | 'endBeforeStart' | 'tooLong';
+
+export function getPresetRange(
+  preset: RangePreset,
+  date: CalendarDate,
+  schoolYearStart: string,
+): DateRange {
+  if (preset === 'week') return getWeekRange(date);
+  return preset === 'month' ? getMonthRange(date) : getSchoolYearRange(date, schoolYearStart);
+}
+
+/** Returns the preset that gives exactly `range`, if there is one. */
+export function findRangePreset(
+  range: DateRange,
+  schoolYearStart: string,
+): RangePreset | undefined {
+  return RANGE_PRESETS.find((preset) => {
+    const { fromDate, toDate } = getPresetRange(preset, range.fromDate, schoolYearStart);
+    return fromDate === range.fromDate && toDate === range.toDate;
+  });
+}
+
+export function findRangeProblem({ fromDate, toDate }: DateRange): RangeProblem | null {
+  if (!isInRange(fromDate, SUPPORTED_DATES) || !isInRange(toDate, SUPPORTED_DATES)) {
+    return 'unsupportedDate';
+  }
+  if (toDate < fromDate) return 'endBeforeStart';
+  const limitDate = `${Number(fromDate.slice(0, 4)) + MAX_RANGE_YEARS}${fromDate.slice(4)}`;
+  return toDate >= limitDate ? 'tooLong' : null;
+}

@@ -1,0 +1,84 @@
+import { type DateRange, getDayRange, MINUTES_PER_DAY } from '../calendarDate';
+import type { Segment } from '../countedTime';
+import type { DayPlan } from '../plannedTime';
+import type { Report } from '../report';
+
+export const EVENING_START_MINUTE = 18 * 60;
+export const LONG_DAY_MINUTES = 10 * 60;
+export const LONG_WEEK_MINUTES = 48 * 60;
+export const MIN_REST_MINUTES = 11 * 60;
+/** A night's rest is the longest break that touches the time from midnight to this minute. */
+const NIGHT_END_MINUTE = 6 * 60;
+
+/** One minute can count in several of these. */
+export interface OffHours {
+  eveningMinutes: number;
+  weekendMinutes: number;
+  holidayMinutes: number;
+}
+
+/** A day or week with its recorded time, or a night with its rest. */
+export interface PeriodDuration {
+  range: DateRange;
+  minutes: number;
+}
+
+/** The other half of a half day off is ordinary working time. */
+function isWholeDayOff({ absenceHalves }: DayPlan): boolean {
+  return absenceHalves.filter((type) => type !== 'sick').length === 2;
+}
+
+export function sumOffHours({ days, segments }: Report): OffHours {
+  const offHours = { eveningMinutes: 0, weekendMinutes: 0, holidayMinutes: 0 };
+  for (const { startMinuteOfDay, endMinuteOfDay } of segments) {
+    const eveningStart = Math.max(startMinuteOfDay, EVENING_START_MINUTE);
+    offHours.eveningMinutes += Math.max(endMinuteOfDay - eveningStart, 0);
+  }
+  for (const { plan, recordedMinutes } of days) {
+    if (plan.weekday >= 6) offHours.weekendMinutes += recordedMinutes;
+    if (isWholeDayOff(plan)) offHours.holidayMinutes += recordedMinutes;
+  }
+  return offHours;
+}
+
+export function listLongDays({ days }: Report): PeriodDuration[] {
+  return days
+    .filter((day) => day.recordedMinutes > LONG_DAY_MINUTES)
+    .map((day) => ({ range: getDayRange(day.date), minutes: day.recordedMinutes }));
+}
+
+export function listLongWeeks({ weeks }: Report): PeriodDuration[] {
+  return weeks
+    .filter((week) => week.recordedMinutes > LONG_WEEK_MINUTES)
+    .map((week) => ({ range: week.range, minutes: week.recordedMinutes }));
+}
+
+/** Returns the longest rest by the index of the date on which the night ends. */
+function measureNightRests(segments: readonly Segment[], dayCount: number): number[] {
+  const restMinutesByDay = new Array<number>(dayCount).fill(0);
+  // Work outside the range is unknown, so the breaks at both of its ends count as unlimited.
+  for (let index = 0; index <= segments.length; index += 1) {
+    const [before, after] = [segments[index - 1], segments[index]];
+    const start = before ? before.dayIndex * MINUTES_PER_DAY + before.endMinuteOfDay : -Infinity;
+    const end = after ? after.dayIndex * MINUTES_PER_DAY + after.startMinuteOfDay : Infinity;
+    const clockChangeMinutes =
+      before && after ? after.entry.startOffsetMinutes - before.entry.startOffsetMinutes : 0;
+    const restMinutes = end - start - clockChangeMinutes;
+
+    const firstDayIndex = Math.max(Math.ceil((start - NIGHT_END_MINUTE) / MINUTES_PER_DAY), 0);
+    const lastDayIndex = after?.dayIndex ?? dayCount - 1;
+    for (let dayIndex = firstDayIndex; dayIndex <= lastDayIndex; dayIndex += 1) {
+      restMinutesByDay[dayIndex] = Math.max(restMinutesByDay[dayIndex] ?? 0, restMinutes);
+    }
+  }
+  return restMinutesByDay;
+}
+
+/** Covers the nights between two dates of the range. */
+export function listShortRests({ days, segments }: Report): PeriodDuration[] {
+  return measureNightRests(segments, days.length).flatMap((minutes, dayIndex) => {
+    const [evening, morning] = [days[dayIndex - 1], days[dayIndex]];
+    if (!evening || !morning || minutes >= MIN_REST_MINUTES) return [];
+    return { range: { fromDate: evening.date, toDate: morning.date }, minutes };
+  });
+}

@@ -1,0 +1,68 @@
+import { addDays, type CalendarDate, isInRange, SUPPORTED_DATES } from '../calendarDate';
+import type { WorkSchedule } from '../records';
+import { findScheduleOn } from './workSchedule';
+
+// Each `schedules` parameter is a result of `listEffectiveSchedules`: one per date, oldest first.
+
+export function getFirstSchedule(schedules: readonly WorkSchedule[]): WorkSchedule {
+  const [first] = schedules;
+  if (!first) throw new RangeError('schedules must not be empty after onboarding');
+  return first;
+}
+
+/** Returns the schedule in force on `date`, or the first one if tracking starts later. */
+export function findCurrentSchedule(
+  schedules: readonly WorkSchedule[],
+  date: CalendarDate,
+): WorkSchedule {
+  return findScheduleOn(schedules, date) ?? getFirstSchedule(schedules);
+}
+
+export function listSchedulesEndingBefore(
+  schedules: readonly WorkSchedule[],
+  date: CalendarDate,
+): WorkSchedule[] {
+  return schedules.filter((schedule) => schedule.validFromDate <= date).slice(0, -1);
+}
+
+/** Returns the last date of a schedule that starts on `validFromDate`, or `null` if none follows. */
+export function findValidToDate(
+  schedules: readonly WorkSchedule[],
+  validFromDate: CalendarDate,
+): CalendarDate | null {
+  const next = schedules.find((schedule) => schedule.validFromDate > validFromDate);
+  return next ? addDays(next.validFromDate, -1) : null;
+}
+
+export type ValidFromError = 'unsupportedDate' | 'dateTaken';
+
+export interface ValidFromCheck {
+  error: ValidFromError | null;
+  /** Whether a new schedule replaces one with the same `validFromDate`. */
+  isReplacement: boolean;
+  /** The new tracking start, or `null` if it stays. */
+  trackingStartDate: CalendarDate | null;
+  validToDate: CalendarDate | null;
+}
+
+/** Returns what saving the schedule with `id` from `validFromDate` would do to the others. */
+export function checkValidFromDate(
+  schedules: readonly WorkSchedule[],
+  { id, validFromDate }: Pick<WorkSchedule, 'id' | 'validFromDate'>,
+): ValidFromCheck {
+  const otherSchedules = schedules.filter((schedule) => schedule.id !== id);
+  const isNew = otherSchedules.length === schedules.length;
+  const isDateTaken = otherSchedules.some((schedule) => schedule.validFromDate === validFromDate);
+  const otherStartDate = otherSchedules[0]?.validFromDate ?? validFromDate;
+  const startDate = validFromDate < otherStartDate ? validFromDate : otherStartDate;
+
+  let error: ValidFromError | null = null;
+  if (isDateTaken && !isNew) error = 'dateTaken';
+  if (!isInRange(validFromDate, SUPPORTED_DATES)) error = 'unsupportedDate';
+  return {
+    error,
+    isReplacement: isDateTaken && isNew,
+    trackingStartDate: startDate === schedules[0]?.validFromDate ? null : startDate,
+    validToDate: findValidToDate(otherSchedules, validFromDate),
+  };
+}

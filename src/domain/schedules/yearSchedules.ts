@@ -1,0 +1,15 @@
+import type { CalendarDate } from '../calendarDate';
+import type { WorkSchedule } from '../records';
+import { listEffectiveSchedules } from './workSchedule';
+
+/** Returns the schedules in force. The first one is extended back to `fromDate` if it starts later. */
+export function listSchedulesFrom(
+  workSchedules: readonly WorkSchedule[],
+  fromDate: CalendarDate,
+): WorkSchedule[] {
+  return listEffectiveSchedules(workSchedules).map((schedule, index) =>
+    index === 0 && schedule.validFromDate > fromDate
+      ? { ...schedule, validFromDate: fromDate }
+      : schedule,
+  );
+}

@@ -1,0 +1,72 @@
+import {
+  addDays,
+  type CalendarDate,
+  type DateRange,
+  getWeekRange,
+  MINUTES_PER_DAY,
+} from '../calendarDate';
+import type { Segment } from '../countedTime';
+import type { DayReport, WeekReport } from '../report';
+import {
+  type DayInterval,
+  getIntervalMinutes,
+  MIN_INTERVAL_MINUTES,
+  type SlotFields,
+} from './timetable';
+
+const TIMER_ROUNDING_MINUTES = 5;
+const RECENT_WEEK_COUNT = 8;
+const MIN_TYPICAL_WEEK_SHARE = 0.85;
+
+export type SlotCandidate = Omit<SlotFields, 'rotation' | 'validFromDate'>;
+
+function roundMinute(minuteOfDay: number): number {
+  return Math.round(minuteOfDay / TIMER_ROUNDING_MINUTES) * TIMER_ROUNDING_MINUTES;
+}
+
+function isTyped(segment: Segment | undefined): segment is Segment {
+  return segment?.entry.source === 'manual';
+}
+
+/** Rounds a timer's times, but never into a typed neighbour, whose times are exact bell times. */
+function getSlotTimes(segment: Segment, previous?: Segment, next?: Segment): DayInterval {
+  const { startMinuteOfDay, endMinuteOfDay } = segment;
+  if (isTyped(segment)) return { startMinuteOfDay, endMinuteOfDay };
+  const minStart = isTyped(previous) ? previous.endMinuteOfDay : 0;
+  const maxEnd = isTyped(next) ? next.startMinuteOfDay : MINUTES_PER_DAY;
+  return {
+    startMinuteOfDay: Math.max(roundMinute(startMinuteOfDay), minStart),
+    endMinuteOfDay: Math.min(roundMinute(endMinuteOfDay), maxEnd),
+  };
+}
+
+/** Returns a slot for each recorded interval of the day. No two of them overlap. */
+export function listSlotCandidates(day: DayReport): SlotCandidate[] {
+  const segments = day.segments.filter(
+    (segment) => segment.entry.end !== null && getIntervalMinutes(segment) >= MIN_INTERVAL_MINUTES,
+  );
+  return segments
+    .map((segment, index) => ({
+      ...getSlotTimes(segment, segments[index - 1], segments[index + 1]),
+      weekday: day.plan.weekday,
+      categoryId: segment.entry.categoryId,
+      place: segment.entry.place,
+    }))
+    .filter((candidate) => getIntervalMinutes(candidate) > 0);
+}
+
+/** Returns the current week and the eight before it. */
+export function getRecentWeeksRange(todayDate: CalendarDate): DateRange {
+  const { fromDate, toDate } = getWeekRange(todayDate);
+  return { fromDate: addDays(fromDate, -7 * RECENT_WEEK_COUNT), toDate };
+}
+
+/**
+ * Returns the Monday of the week to offer first: the latest one with nearly as much recorded time
+ * as the fullest, which skips holidays and a week that has just begun.
+ */
+export function findTypicalWeek(weeks: readonly WeekReport[]): CalendarDate | undefined {
+  const maxMinutes = Math.max(...weeks.map((week) => week.recordedMinutes));
+  const minMinutes = maxMinutes * MIN_TYPICAL_WEEK_SHARE;
+  return weeks.findLast((week) => week.recordedMinutes >= minMinutes)?.range.fromDate;
+}
