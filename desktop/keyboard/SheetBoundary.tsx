@@ -17,6 +17,15 @@ const BOUNDARY_STYLE: CSSProperties = {
   minHeight: 0,
 };
 
+/** By the route's navigation object, because a route can replace its sheet with another. */
+const openers = new WeakMap<object, Element | null>();
+
+/** Returns the element that had the focus when the route's first sheet rendered. */
+function getOpener(navigation: object): Element | null {
+  if (!openers.has(navigation)) openers.set(navigation, document.activeElement);
+  return openers.get(navigation) ?? null;
+}
+
 /** Returns the screens under `element`. The navigator hides them from screen readers only. */
 function listCoveredScreens(element: HTMLElement): HTMLElement[] {
   const parent = element.parentElement;
@@ -46,7 +55,7 @@ export function SheetBoundary({ onConfirm, children }: SheetBoundaryProps) {
   const isTopSheet = useIsFocused();
   const { key: routeKey } = useRoute();
   useUnsavedDraft(usePreventRemoveContext().preventedRoutes[routeKey]?.preventRemove ?? false);
-  const [opener] = useState(document.activeElement);
+  const [opener] = useState(() => getOpener(navigation));
   useLayoutEffect(() => {
     if (boundaryRef.current) return captureFocus(boundaryRef.current, opener);
   }, [opener]);

@@ -54,6 +54,16 @@ test('moves the focus into a dialog, and back on Escape', async ({ page }) => {
   await expect(getButton(page, 'Add time')).toBeFocused();
 });
 
+test('returns the focus from a dialog that replaced its content', async ({ page }) => {
+  const opener = page.getByRole('button', { name: /^Add public holidays/ });
+  await opener.press('Enter');
+  await page.getByRole('button', { name: /^Country/ }).waitFor();
+
+  await page.keyboard.press('Escape');
+
+  await expect(opener).toBeFocused();
+});
+
 test('keeps the Tab key inside a dialog', async ({ page }) => {
   await getButton(page, 'Add time').click();
 

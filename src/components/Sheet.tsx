@@ -1,15 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '../hooks/useLayout';
 import { useServices } from '../hooks/useServices';
+import { withAlpha } from '../theme/colors';
 import { SCRIM_COLOR } from '../theme/palette';
 import { useTheme } from '../theme/ThemeProvider';
 import { FLOATING_SHADOW, radius, spacing } from '../theme/tokens';
 import { KEYBOARD_SCROLL_PROPS, KeyboardSafeView } from './KeyboardSafeView';
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 import { WriteFailureNotice } from './WriteFailureNotice';
+
+const DIALOG_WIDTH = 560;
+/** A dialog of this height is centred. All start at its top edge, so none moves when it grows. */
+const TYPICAL_DIALOG_HEIGHT = 760;
+const DARK_SCRIM_ALPHA = 0.7;
 
 interface SheetProps extends SheetHeaderProps {
   children: ReactNode;
@@ -28,11 +41,11 @@ export function useSheetScrollProps() {
 export function SheetFrame({ children, ...headerProps }: SheetProps) {
   const navigation = useNavigation();
   const { SheetBoundary } = useServices();
-  const { colors } = useTheme();
-  const { isWide } = useLayout();
+  const { colors, scheme } = useTheme();
+  const { isWide, fontScale } = useLayout();
+  const { height } = useWindowDimensions();
   const { top } = useSafeAreaInsets();
-  // In the dark scheme, only the border separates the sheet from the scrim.
-  const backgroundStyle = { backgroundColor: colors.background, borderColor: colors.thumb };
+  const backgroundStyle = { backgroundColor: colors.background, borderColor: colors.separator };
   const content = (
     <>
       <SheetHeader {...headerProps} />
@@ -42,8 +55,17 @@ export function SheetFrame({ children, ...headerProps }: SheetProps) {
   );
 
   if (Platform.OS === 'ios') return <View style={[styles.fill, backgroundStyle]}>{content}</View>;
+  // A black dialog would not stand out from a darkened black screen.
+  const scrimColor =
+    isWide && scheme === 'dark' ? withAlpha(colors.thumb, DARK_SCRIM_ALPHA) : SCRIM_COLOR;
+  const dialogStyle = {
+    width: DIALOG_WIDTH * Math.max(1, fontScale),
+    marginTop: Math.max(0, (height - TYPICAL_DIALOG_HEIGHT) / 2 - top),
+  };
   const sheet = (
-    <KeyboardSafeView style={[styles.scrim, { paddingTop: top + spacing.md }]}>
+    <KeyboardSafeView
+      style={[styles.fill, { paddingTop: top + spacing.md, backgroundColor: scrimColor }]}
+    >
       <Pressable
         aria-hidden
         tabIndex={-1}
@@ -55,7 +77,7 @@ export function SheetFrame({ children, ...headerProps }: SheetProps) {
         aria-modal
         tabIndex={-1}
         aria-label={headerProps.title}
-        style={[isWide ? styles.dialog : styles.sheet, backgroundStyle]}
+        style={[isWide ? [styles.dialog, dialogStyle] : styles.sheet, backgroundStyle]}
       >
         {content}
       </View>
@@ -82,7 +104,6 @@ export function Sheet({ children, ...headerProps }: SheetProps) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
-  scrim: { flex: 1, justifyContent: 'center', backgroundColor: SCRIM_COLOR },
   sheet: {
     flex: 1,
     borderTopWidth: 1,
@@ -92,8 +113,8 @@ const styles = StyleSheet.create({
   dialog: {
     alignSelf: 'center',
     flexShrink: 1,
-    width: 560,
-    marginVertical: spacing.lg,
+    maxWidth: '94%',
+    marginBottom: spacing.xl,
     borderWidth: 1,
     borderRadius: radius.card,
     boxShadow: FLOATING_SHADOW,
