@@ -114,7 +114,7 @@ const config: ExpoConfig = {
     blockedPermissions: UNUSED_PERMISSIONS,
   },
   web: { favicon: './assets/web/favicon.png' },
-  experiments: { inlineModules: { watchedDirectories: ['app-intents'] } },
+  experiments: { reactCompiler: true, inlineModules: { watchedDirectories: ['app-intents'] } },
   plugins: [
     ['expo-localization', { supportedLocales: LANGUAGES }],
     [

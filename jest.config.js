@@ -1,16 +1,28 @@
 // Set before Jest starts its workers, which inherit it.
 process.env.TZ = process.env.TEST_TIME_ZONE ?? 'Europe/Berlin';
 
+const SOURCE_FILES = '\\.[jt]sx?$';
+
 const sharedOptions = {
   modulePathIgnorePatterns: ['<rootDir>/(.*/)?dist/', '<rootDir>/(ios|android)/'],
   clearMocks: true,
 };
+
+/** Returns the preset's transform with the React Compiler turned on, as it is in the app. */
+function createCompilerTransform(platform) {
+  const [transformer, options] = require(`jest-expo/${platform}/jest-preset`).transform[
+    SOURCE_FILES
+  ];
+  const caller = { ...options.caller, supportsReactCompiler: true };
+  return { [SOURCE_FILES]: [transformer, { ...options, caller }] };
+}
 
 function createPhoneProject(platform) {
   return {
     ...sharedOptions,
     displayName: platform,
     preset: `jest-expo/${platform}`,
+    transform: createCompilerTransform(platform),
     testMatch: ['**/*.test.tsx'],
     resolver: 'react-native-reanimated/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],

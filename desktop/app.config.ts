@@ -10,6 +10,7 @@ const config: ExpoConfig = {
   slug,
   scheme,
   version,
+  experiments: { reactCompiler: rootConfig.experiments?.reactCompiler },
   platforms: ['web'],
   web: { favicon: '../assets/web/favicon.png' },
 };

@@ -2,17 +2,20 @@ import { useMemo } from 'react';
 import { type CalendarDate, type DateRange, getDayRange } from '../domain/calendarDate';
 import { buildReport, type DayReport, type Report } from '../domain/report';
 import { selectReportInput } from '../store/selectors';
-import { useAppState } from './useAppState';
 import { useNow } from './useClock';
+import { useFocusedAppState, useLastFocusedValue } from './useFocusedState';
 
-/** Follows the store and the clock. */
+/**
+ * Follows the store and the clock while its screen is focused. Otherwise it keeps its result, so
+ * that a timer tap does not render the tabs behind Today.
+ */
 export function useReport({ fromDate, toDate }: DateRange): Report {
-  const records = useAppState(({ entries, absences, workSchedules }) => ({
+  const records = useFocusedAppState(({ entries, absences, workSchedules }) => ({
     entries,
     absences,
     workSchedules,
   }));
-  const now = useNow();
+  const now = useLastFocusedValue(useNow());
   return useMemo(
     () => buildReport(selectReportInput(records, { fromDate, toDate }, now)),
     [records, fromDate, toDate, now],

@@ -1,3 +1,6 @@
+// The library calls these components outside React, where the React Compiler's hook throws.
+'use no memo';
+
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactNode } from 'react';
 import {

@@ -5,11 +5,11 @@ import { ScreenFrame, useScreenScrollProps } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useTodayDate } from '../../hooks/useClock';
 import { useRangeSelection } from '../../hooks/useRangeSelection';
+import { useReport } from '../../hooks/useReport';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme/tokens';
 import { ReportCards } from './ReportCards';
-import { useFocusedReport } from './useFocusedReport';
 import { WeekTableHeader, WeekTableRow } from './WeekTable';
 
 export function ReportsScreen({ navigation }: ScreenProps<'Reports'>) {
@@ -18,8 +18,7 @@ export function ReportsScreen({ navigation }: ScreenProps<'Reports'>) {
   const selection = useRangeSelection('month');
   const { range } = selection;
   const todayDate = useTodayDate();
-  const report = useFocusedReport(range);
-  if (!report) return null;
+  const report = useReport(range);
 
   const header = (
     <View style={styles.header}>
