@@ -44,6 +44,8 @@ export interface TimeEntry extends SyncedRecord {
   place: Place;
   note: string;
   source: EntrySource;
+  /** Set by Undo on the tombstone of a timetable suggestion, which otherwise means "dismissed". */
+  isSuggestionReopened?: true;
 }
 
 export interface Absence extends SyncedRecord {

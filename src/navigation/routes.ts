@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { CalendarDate, DateRange } from '../domain/calendarDate';
 import type { EntryDraft } from '../domain/entries/entryDraft';
+import type { AbsenceType } from '../domain/records';
 
 /** The screens of a tab's stack. Every tab can push every screen, so Back returns to that tab. */
 export type StackParamList = {
@@ -31,7 +32,7 @@ export type TabParamList = {
 export type SheetParamList = {
   /** `draft` fills in a new entry, which takes `entryId` as its id if one is given. */
   EntryEditor: { entryId?: string; draft?: Partial<EntryDraft> };
-  AbsenceEditor: { absenceId?: string; date?: CalendarDate };
+  AbsenceEditor: { absenceId?: string; date?: CalendarDate; type?: AbsenceType };
   CategoryEditor: { categoryId?: string };
   MoveEntries: { categoryId: string };
   SlotEditor: { slotId?: string; weekday?: number };
