@@ -5,11 +5,10 @@ import { spacing } from '../theme/tokens';
 
 /** Side by side in a wide window; otherwise `leading` above `trailing`. */
 export function Columns({ leading, trailing }: { leading: ReactNode; trailing: ReactNode }) {
-  const { isWide, isLargeText } = useLayout();
-  const isSideBySide = isWide && !isLargeText;
-  const columnStyle = [styles.stack, isSideBySide && styles.column];
+  const { hasColumns } = useLayout();
+  const columnStyle = [styles.stack, hasColumns && styles.column];
   return (
-    <View style={isSideBySide ? styles.row : styles.stack}>
+    <View style={hasColumns ? styles.row : styles.stack}>
       <View style={columnStyle}>{leading}</View>
       <View style={columnStyle}>{trailing}</View>
     </View>

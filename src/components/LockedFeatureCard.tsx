@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useLayout } from '../hooks/useLayout';
 import { useLocale } from '../locales/LocaleProvider';
 import { useTheme } from '../theme/ThemeProvider';
 import { AppText } from './AppText';
@@ -11,6 +12,7 @@ export function LockedFeatureCard({ title, message }: { title: string; message: 
   const navigation = useNavigation();
   const { colors } = useTheme();
   const { t } = useLocale();
+  const { isWide } = useLayout();
   return (
     <Card tint={colors.accent}>
       <Badge icon="lock" label={t('common.locked.badge')} color={colors.accent} />
@@ -23,6 +25,7 @@ export function LockedFeatureCard({ title, message }: { title: string; message: 
       <Button
         label={t('common.locked.action')}
         onPress={() => navigation.navigate('Subscription')}
+        style={isWide && { alignSelf: 'flex-start' }}
       />
     </Card>
   );

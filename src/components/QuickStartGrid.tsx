@@ -28,13 +28,14 @@ function CategoryTile({ category, layout, isRunning, onPress }: CategoryTileProp
   const { colors } = useTheme();
   const { t } = useLocale();
   const { name, color, icon } = category;
+  const shapeStyle = layout?.isSingleColumn ? styles.rowTile : styles.fullTile;
   return (
     <Touchable
       accessibilityLabel={t(isRunning ? 'timer.stopNamed' : 'timer.start', { name })}
       onPress={onPress}
       style={[
         styles.tile,
-        layout ? [styles.fullTile, { width: layout.tileWidth }] : styles.compactTile,
+        layout ? [shapeStyle, { width: layout.tileWidth }] : styles.compactTile,
         { backgroundColor: isRunning ? color : colors.surface },
       ]}
     >
@@ -48,6 +49,7 @@ function CategoryTile({ category, layout, isRunning, onPress }: CategoryTileProp
         variant={layout?.variant ?? 'footnoteStrong'}
         tone={isRunning ? 'onSolid' : 'text'}
         maxFontSizeMultiplier={layout?.maxTextScale}
+        style={styles.name}
       >
         {name}
       </AppText>
@@ -102,6 +104,8 @@ const styles = StyleSheet.create({
     padding: TILE_PADDING,
     paddingBottom: spacing.md,
   },
+  rowTile: { flexDirection: 'row', alignItems: 'center', gap: TILE_PADDING, padding: TILE_PADDING },
+  name: { flexShrink: 1 },
   compactTile: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -23,11 +23,16 @@ function useContentStyle(width: ContentWidth) {
 /** Returns the props for the scroll view or list that fills a `ScreenFrame`. */
 export function useScreenScrollProps(width: ContentWidth = 'single') {
   const insets = useSafeAreaInsets();
+  const isCentered = useLayout().isWide && width === 'form';
   const tabBarHeight = use(BottomTabBarHeightContext) ?? 0;
   const paddingBottom = Math.max(tabBarHeight, insets.bottom) + spacing.xl;
   return {
     ...KEYBOARD_SCROLL_PROPS,
-    contentContainerStyle: [useContentStyle(width), { paddingBottom }],
+    contentContainerStyle: [
+      useContentStyle(width),
+      { paddingBottom },
+      isCentered && styles.centered,
+    ],
   } satisfies ScrollViewProps;
 }
 
@@ -66,5 +71,6 @@ export function Screen({ children, ...frameProps }: ScreenProps) {
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   content: { alignSelf: 'center', width: '100%', gap: spacing.md },
+  centered: { flexGrow: 1, justifyContent: 'center' },
   header: { paddingBottom: spacing.sm },
 });

@@ -22,5 +22,11 @@ export function WriteFailureNotice() {
 }
 
 const styles = StyleSheet.create({
-  container: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  container: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 760,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
 });

@@ -5,6 +5,7 @@ export const TILE_GAP = spacing.sm;
 export const TILE_PADDING = 10;
 
 const MIN_TILE_WIDTH = 96;
+const CHIP_WIDTH = 36;
 
 /** In order of preference. */
 const LAYOUTS = [
@@ -18,6 +19,8 @@ const LAYOUTS = [
 export interface TileLayout {
   variant: (typeof LAYOUTS)[number]['variant'];
   tileWidth: number;
+  /** A tile that fills the line has its chip beside the name. */
+  isSingleColumn: boolean;
   /** The largest text scale at which the longest word fits on a line. */
   maxTextScale: number;
 }
@@ -31,7 +34,10 @@ export function getTileLayout(
   function measureLayout({ columnCount, variant }: (typeof LAYOUTS)[number]): TileLayout {
     const tileWidth = Math.floor((gridWidth - TILE_GAP * (columnCount - 1)) / columnCount);
     const wordWidth = estimateLongestWordWidth(names.join(' '), variant);
-    return { variant, tileWidth, maxTextScale: (tileWidth - 2 * TILE_PADDING) / wordWidth };
+    const isSingleColumn = columnCount === 1;
+    const nameWidth =
+      tileWidth - 2 * TILE_PADDING - (isSingleColumn ? CHIP_WIDTH + TILE_PADDING : 0);
+    return { variant, tileWidth, isSingleColumn, maxTextScale: nameWidth / wordWidth };
   }
   // A user who has enlarged text never gets the smaller variant.
   const candidates = LAYOUTS.filter(({ variant }) => fontScale <= 1 || variant === 'calloutStrong');

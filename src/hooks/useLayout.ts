@@ -13,15 +13,14 @@ export interface Layout {
   isWide: boolean;
   /** Text is so large that rows stack and grids drop columns. */
   isLargeText: boolean;
+  /** Whether `Columns` stand side by side. */
+  hasColumns: boolean;
 }
 
 export function useLayout(): Layout {
   const { width, height, fontScale: systemFontScale } = useWindowDimensions();
   const fontScale = systemFontScale * useTheme().textScale;
-  return {
-    windowWidth: width,
-    fontScale,
-    isWide: width >= MIN_WIDE_WIDTH && height >= MIN_WIDE_HEIGHT,
-    isLargeText: fontScale >= LARGE_TEXT_SCALE,
-  };
+  const isWide = width >= MIN_WIDE_WIDTH && height >= MIN_WIDE_HEIGHT;
+  const isLargeText = fontScale >= LARGE_TEXT_SCALE;
+  return { windowWidth: width, fontScale, isWide, isLargeText, hasColumns: isWide && !isLargeText };
 }

@@ -12,6 +12,7 @@ import { addDays, getIsoWeek, getWeekRange, isInRange } from '../../domain/calen
 import { toLocalTime } from '../../domain/localTime';
 import { isForgottenTimer } from '../../domain/timeEntry';
 import { useNow } from '../../hooks/useClock';
+import { useLayout } from '../../hooks/useLayout';
 import { useReport } from '../../hooks/useReport';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { ScreenProps } from '../../navigation/routes';
@@ -25,6 +26,7 @@ import { WeekSwipe } from './WeekSwipe';
 export function WeekScreen({ navigation, route }: ScreenProps<'Week'>) {
   const { t, formatDateRange } = useLocale();
   const { getHueColor } = useTheme();
+  const { hasColumns } = useLayout();
   const now = useNow();
   const todayDate = toLocalTime(now).date;
   const range = getWeekRange(route.params?.date ?? todayDate);
@@ -43,7 +45,7 @@ export function WeekScreen({ navigation, route }: ScreenProps<'Week'>) {
       <WeekSummary week={week} />
       <LongEntryNotice entries={week.entries} />
       <UntrackedTimeNotice report={week} />
-      <WeekSuggestions range={range} />
+      {!hasColumns && <WeekSuggestions range={range} />}
       <RowGroup>
         {week.days.map((day) => (
           <DayRow
@@ -63,6 +65,7 @@ export function WeekScreen({ navigation, route }: ScreenProps<'Week'>) {
 
   const details = (
     <>
+      {hasColumns && <WeekSuggestions range={range} />}
       <RowGroup>
         <Row
           isEmphasized
