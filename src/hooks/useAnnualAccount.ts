@@ -5,8 +5,17 @@ import {
   buildAnnualAccount,
 } from '../domain/reports/annualAccount';
 import type { Report } from '../domain/report';
+import { selectSettings } from '../store/selectors';
 import { useAppState } from './useAppState';
 import { useTodayDate } from './useClock';
+
+/** Ignores the other settings, so that typing a name for the PDF does not count the year again. */
+export function useAnnualTerms(): AnnualTerms {
+  return useAppState((state) => {
+    const { annualLeaveDays, annualTargetMinutes, annualCategoryIds } = selectSettings(state);
+    return { annualLeaveDays, annualTargetMinutes, annualCategoryIds };
+  });
+}
 
 /** `report` covers one whole school year. */
 export function useAnnualAccount(report: Report, settings: AnnualTerms): AnnualAccount {

@@ -1,4 +1,5 @@
 import type { AnnualAccount } from '../domain/reports/annualAccount';
+import { getTargetSource } from '../domain/reports/annualTermsDraft';
 import { formatBalance, formatDuration } from '../domain/duration';
 import { html, type Html } from './html';
 import type { PdfContent } from './pdfContent';
@@ -22,18 +23,35 @@ function listFigures(account: AnnualAccount, { report, locale: { t } }: PdfConte
   return figures;
 }
 
-function describeTarget(account: AnnualAccount, content: PdfContent): string {
-  const { settings, options, getCategory } = content;
-  const { t, formatNumber } = content.locale;
-  const sourceKey = settings.annualTargetMinutes === null ? 'derived' : 'contract';
-  const { requiredWeeklyMinutes } = account;
+function describeYearTarget(account: AnnualAccount, { settings, locale }: PdfContent): string {
+  const { derivation, yearTargetMinutes } = account;
+  const duration = formatDuration(yearTargetMinutes);
+  if (!derivation) return locale.t('exports.pdf.annual.contract', { duration });
+  const { baseMinutes, publicHolidayMinutes } = derivation;
+  return locale.t('exports.pdf.annual.derived', {
+    duration,
+    base: formatDuration(baseMinutes),
+    publicHolidays: formatDuration(publicHolidayMinutes),
+    leave: formatDuration(baseMinutes - publicHolidayMinutes - yearTargetMinutes),
+    leaveDays: locale.formatNumber(settings.annualLeaveDays),
+  });
+}
+
+function describeCalculation(account: AnnualAccount, content: PdfContent): string {
+  const { report, settings, options, getCategory } = content;
+  const { t } = content.locale;
+  const { dueMinutes, yearPlannedMinutes, requiredWeeklyMinutes } = account;
   const names = settings.annualCategoryIds?.map((id) => getCategory(id).name).join(', ');
+  const reductionKey = report.creditedMinutes > 0 ? 'reducedWithCredit' : 'reduced';
   const sentences = [
-    t(`exports.pdf.annual.${sourceKey}`, {
-      duration: formatDuration(account.yearTargetMinutes),
-      leaveDays: formatNumber(settings.annualLeaveDays),
-    }),
-    t(`exports.pdf.annual.${options.includesAbsenceTypes ? 'absenceTypes' : 'absences'}`),
+    describeYearTarget(account, content),
+    dueMinutes < yearPlannedMinutes &&
+      t(`exports.pdf.annual.${reductionKey}`, {
+        due: formatDuration(dueMinutes),
+        planned: formatDuration(yearPlannedMinutes),
+      }),
+    !options.includesAbsenceTypes && t('exports.pdf.annual.noCredit'),
+    report.isInProgress && t('exports.pdf.annual.soFar'),
     names && `${t('annualAccount.limitedTo', { names })}.`,
     requiredWeeklyMinutes !== null &&
       `${t('annualAccount.requiredWeekly')}: ${formatDuration(requiredWeeklyMinutes)}.`,
@@ -45,7 +63,8 @@ export function renderAnnualAccount(account: AnnualAccount, content: PdfContent)
   const { t } = content.locale;
   const body = account.hasSchoolHolidays
     ? html`${renderFigures(listFigures(account, content))}
-        <p>${t('annualAccount.explanation')} ${describeTarget(account, content)}</p>`
+        <p>${t(`annualAccount.explanations.${getTargetSource(content.settings)}`)}</p>
+        <p>${describeCalculation(account, content)}</p>`
     : html`<p>${t('exports.pdf.annual.noHolidays')}</p>`;
   return renderSection(t('annualAccount.title'), body);
 }

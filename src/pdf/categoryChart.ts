@@ -1,25 +1,20 @@
 import { addPercentages } from '../domain/charts/percentages';
-import { buildPieSlices, getRingPath, PIE_HOLE_RATIO } from '../domain/charts/pieChart';
+import { buildPieSlices, getRingPath } from '../domain/charts/pieChart';
 import { formatDuration } from '../domain/duration';
+import { renderCategoryIcon } from './categoryIcon';
 import { html, type Html } from './html';
 import type { PdfContent } from './pdfContent';
 import { renderSection, renderTable } from './table';
 
 const PIE_SIZE = 144;
 const CENTER = PIE_SIZE / 2;
-const LABEL_RADIUS = (CENTER * (1 + PIE_HOLE_RATIO)) / 2;
 /** A narrower slice has no room for its number. */
 const MIN_LABELLED_PERCENTAGE = 3;
 
 /** Slices and table rows carry the same numbers, so the chart also reads in black and white. */
 function renderPie({ report, getCategory }: PdfContent): Html {
-  let cumulativeMinutes = 0;
   const slices = buildPieSlices(addPercentages(report.categories), PIE_SIZE).map((slice, index) => {
-    const middleMinutes = cumulativeMinutes + slice.recordedMinutes / 2;
-    cumulativeMinutes += slice.recordedMinutes;
-    const angle = (2 * Math.PI * middleMinutes) / report.recordedMinutes;
-    const x = CENTER + LABEL_RADIUS * Math.sin(angle);
-    const y = CENTER - LABEL_RADIUS * Math.cos(angle);
+    const { x, y } = slice.center;
     const { color } = getCategory(slice.categoryId);
     const label = html`<text class="slice-number" x="${x}" y="${y}" dy="0.35em"
       >${index + 1}</text
@@ -40,12 +35,14 @@ function renderPie({ report, getCategory }: PdfContent): Html {
 function renderCategoryTable({ report, getCategory, locale: { t } }: PdfContent): Html {
   if (report.categories.length === 0) return html`<p class="muted">${t('exports.pdf.noTime')}</p>`;
   const rows = addPercentages(report.categories).map((share, index) => {
-    const { name, color } = getCategory(share.categoryId);
+    const category = getCategory(share.categoryId);
+    const style = `background: ${category.color}`;
+    const number = html`<b class="category-number" style="${style}">${index + 1}</b>`;
     return {
       cells: [
-        html`<b class="category-number" style="background: ${color}">${index + 1}</b>${name}`,
+        [number, renderCategoryIcon(category), category.name],
         formatDuration(share.recordedMinutes),
-        t('exports.pdf.percentage', { value: share.percentage }),
+        t('reports.percentage', { percentage: share.percentage }),
       ],
     };
   });
@@ -59,7 +56,7 @@ function renderCategoryTable({ report, getCategory, locale: { t } }: PdfContent)
     totalCells: [
       t('exports.pdf.total'),
       formatDuration(report.recordedMinutes),
-      t('exports.pdf.percentage', { value: 100 }),
+      t('reports.percentage', { percentage: 100 }),
     ],
   });
 }

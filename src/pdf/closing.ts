@@ -19,7 +19,7 @@ function renderSourceShares({ report, locale: { t } }: PdfContent): Html {
   return renderFigures(
     shares.map(({ label, percentage, recordedMinutes }) => ({
       label,
-      value: `${t('exports.pdf.percentage', { value: percentage })} · ${formatDuration(recordedMinutes)}`,
+      value: `${t('reports.percentage', { percentage })} · ${formatDuration(recordedMinutes)}`,
     })),
   );
 }
@@ -39,7 +39,7 @@ export function renderClosing(content: PdfContent): Html {
     t('exports.pdf.method.title'),
     html`${report.recordedMinutes > 0 && renderSourceShares(content)}
       <p>
-        ${t('exports.pdf.method.rules')} ${report.isInProgress && t('exports.pdf.method.soFar')}
+        ${t('exports.pdf.method.rules')}
         ${overLimitCount > 0 && t('exports.pdf.method.overLimit', { count: overLimitCount })}
       </p>
       <p class="statement">${statementParts.filter(Boolean).join(' · ')}</p>

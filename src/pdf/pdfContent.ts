@@ -1,9 +1,12 @@
 import { maskSickDays } from '../domain/absences/absenceMasking';
-import { type AnnualAccount, buildAnnualAccount } from '../domain/reports/annualAccount';
+import {
+  type AnnualAccount,
+  buildAnnualAccount,
+  hasAnnualAccount,
+} from '../domain/reports/annualAccount';
 import { type EntryRow, listEntryRows } from '../domain/reports/entryRows';
 import type { Category, Settings } from '../domain/records';
 import { buildReport, type Report, type ReportInput } from '../domain/report';
-import { findRangePreset } from '../domain/reports/reportRange';
 import type { Locale } from '../locales/locale';
 import { type CategoryAppearance, createCategoryLookup } from '../theme/categoryAppearance';
 
@@ -30,22 +33,23 @@ export interface PdfInput extends ReportInput {
 export interface PdfContent extends PdfInput {
   report: Report;
   entryRows: EntryRow[];
-  /** `null` unless the range is one whole school year. */
+  /** `null` unless the range is one whole school year with a plan. */
   annualAccount: AnnualAccount | null;
   getCategory: (categoryId: string) => CategoryAppearance;
 }
 
 export function buildPdfContent(input: PdfInput): PdfContent {
-  const { range, categories, settings, options, locale } = input;
+  const { categories, settings, options, locale } = input;
   const absences = options.includesAbsenceTypes ? input.absences : maskSickDays(input);
   const report = buildReport({ ...input, absences });
-  const isSchoolYear = findRangePreset(range, settings.schoolYearStart) === 'schoolYear';
   return {
     ...input,
     absences,
     report,
     entryRows: listEntryRows(report, input.nowMs),
-    annualAccount: isSchoolYear ? buildAnnualAccount({ ...input, absences, report }) : null,
+    annualAccount: hasAnnualAccount(report, settings.schoolYearStart)
+      ? buildAnnualAccount({ ...input, absences, report })
+      : null,
     getCategory: createCategoryLookup(categories, 'light', locale.t('common.unknownCategory')),
   };
 }

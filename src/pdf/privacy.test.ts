@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { createPdfInput, extractText } from '../../test/pdf';
+import { buildPdfText, createPdfInput, SCHOOL_YEAR } from '../../test/pdf';
 import { createAbsence, createEntry, createSchedule } from '../../test/records';
 import { addDays } from '../domain/calendarDate';
 import { ABSENCE_TYPES } from '../domain/records';
@@ -8,7 +8,6 @@ import { buildPdfHtml } from './buildPdfHtml';
 import { buildPdfContent, DEFAULT_PDF_OPTIONS } from './pdfContent';
 
 const PROPERTY_OPTIONS = { seed: 20_270_114, numRuns: 40 };
-const SCHOOL_YEAR = { fromDate: '2026-08-01', toDate: '2027-07-31' };
 const HOLIDAY = createAbsence('holiday', '2026-12-23', { endDate: '2027-01-06' });
 const ENTRY = createEntry('2027-01-11 08:00', '09:00', { note: 'Call with a parent' });
 const SICK_DAY = createAbsence('sick', '2027-01-13', { note: 'Migraine' });
@@ -21,10 +20,11 @@ const absenceArbitrary = fc
   });
 
 function buildText(options) {
-  const input = { entries: [ENTRY], absences: [SICK_DAY] };
-  return extractText(
-    buildPdfHtml(createPdfInput({ ...input, options: { ...DEFAULT_PDF_OPTIONS, ...options } })),
-  );
+  return buildPdfText({
+    entries: [ENTRY],
+    absences: [SICK_DAY],
+    options: { ...DEFAULT_PDF_OPTIONS, ...options },
+  });
 }
 
 it('takes the sick credit off planned time while types are hidden', () => {

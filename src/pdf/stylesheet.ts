@@ -2,7 +2,7 @@ import { THEME_COLORS } from '../theme/palette';
 import type { Html } from './html';
 
 const { text, secondaryText, accent, separator, muted, surface, background } = THEME_COLORS.light;
-/** Light enough to differ from the accent in greyscale. */
+/** Light enough to differ from the accent in grayscale. */
 const PLANNED_COLOR = '#D2D2DA';
 const FONT_FAMILY = '-apple-system, Roboto, "Segoe UI", Helvetica, Arial, sans-serif';
 const FOOTER_STYLE = `font: 9px ${FONT_FAMILY}; color: ${secondaryText}`;
@@ -47,7 +47,7 @@ dt { color: ${secondaryText} }
 .totals dl > * + div { padding-left: 16px }
 .totals .value { font-size: 24px; line-height: 30px; letter-spacing: -0.3px }
 .totals dd.muted { font-size: 9.5px }
-.totals p { margin-bottom: 6px }
+.totals p { margin-bottom: 6px; font-size: 9.5px; line-height: 13px }
 
 table { width: 100%; table-layout: fixed; border-spacing: 0; font-size: 10.5px; line-height: 15px }
 tbody, tr { break-inside: avoid }
@@ -77,6 +77,7 @@ text { fill: ${secondaryText} }
 .slice-number { fill: ${surface}; font-size: 9px; font-weight: 700 }
 .pie-total { fill: ${text}; font-size: 14px; font-weight: 700 }
 .category-number { display: inline-block; width: 15px; margin-right: 7px; border-radius: 3px; color: ${surface}; font-size: 8.5px; line-height: 12px; text-align: center }
+.category-icon { display: inline-block; width: 12px; height: 12px; margin-right: 6px; vertical-align: -2px; fill: none; stroke-width: 2.2; stroke-linecap: round; stroke-linejoin: round }
 
 .statement { margin-top: 18px; font-weight: 700 }
 .signatures { display: flex; gap: 40px; margin-top: 48px }

@@ -1,6 +1,7 @@
 import { formatBalance, formatDuration } from '../domain/duration';
-import { sumPlannedToDateMinutes } from '../domain/reports/reportFigures';
-import { html, type Html, type HtmlValue } from './html';
+import type { DayReport, Totals } from '../domain/report';
+import { sumFutureMinutes, sumPlannedToDateMinutes } from '../domain/reports/reportFigures';
+import { html, type Html } from './html';
 import type { PdfContent } from './pdfContent';
 
 export interface Figure {
@@ -37,8 +38,34 @@ export function renderHeader({ range, settings, todayDate, locale }: PdfContent)
   </header>`;
 }
 
-export function renderTotals({ report, todayDate, locale: { t } }: PdfContent): HtmlValue {
-  const { isInProgress, creditedMinutes, untrackedMinutes } = report;
+/** Names the recorded time of `days` that the balance omits, so that a reader's sum works out. */
+export function listBalanceExclusions(
+  { untrackedMinutes }: Totals,
+  days: readonly DayReport[],
+  { todayDate, locale: { t } }: PdfContent,
+): string[] {
+  const exclusions = [
+    { key: 'untracked', minutes: untrackedMinutes },
+    { key: 'future', minutes: sumFutureMinutes(days, todayDate) },
+  ] as const;
+  return exclusions
+    .filter(({ minutes }) => minutes > 0)
+    .map(({ key, minutes }) => t(`exports.pdf.${key}`, { duration: formatDuration(minutes) }));
+}
+
+function describePlanToDate({ report, todayDate, locale: { t, formatDate } }: PdfContent): string {
+  const hasUpcomingCredit = report.days.some(
+    ({ date, plan }) => date >= todayDate && plan.creditedMinutes > 0,
+  );
+  return t(hasUpcomingCredit ? 'exports.pdf.soFarWithCredit' : 'exports.pdf.soFar', {
+    date: formatDate(todayDate, 'medium'),
+  });
+}
+
+export function renderTotals(content: PdfContent): Html {
+  const { report, todayDate } = content;
+  const { t } = content.locale;
+  const { isInProgress, creditedMinutes, days } = report;
   const figures = renderFigures([
     {
       label: t('common.recorded'),
@@ -48,19 +75,20 @@ export function renderTotals({ report, todayDate, locale: { t } }: PdfContent): 
     creditedMinutes > 0 && { label: t('common.credited'), value: formatDuration(creditedMinutes) },
     {
       label: t(isInProgress ? 'exports.pdf.plannedSoFar' : 'common.planned'),
-      value: formatDuration(sumPlannedToDateMinutes(report, todayDate)),
+      value: formatDuration(sumPlannedToDateMinutes(days, todayDate)),
       detail:
         isInProgress &&
         t('exports.pdf.wholePeriod', { duration: formatDuration(report.plannedMinutes) }),
     },
     {
-      label: t(isInProgress ? 'exports.pdf.balanceSoFar' : 'common.balance'),
+      label: t(isInProgress ? 'reports.balanceToDate' : 'common.balance'),
       value: formatBalance(report.balanceToDateMinutes),
       detail: isInProgress && t('exports.pdf.inProgress'),
     },
   ]);
-  const untrackedText = t('exports.pdf.untracked', { duration: formatDuration(untrackedMinutes) });
-  return html`<div class="totals">
-    ${figures} ${untrackedMinutes > 0 && html`<p>${untrackedText}</p>`}
-  </div>`;
+  const remarks = [
+    ...(isInProgress ? [describePlanToDate(content)] : []),
+    ...listBalanceExclusions(report, days, content),
+  ].join(' ');
+  return html`<div class="totals">${figures} ${remarks && html`<p>${remarks}</p>`}</div>`;
 }

@@ -3,23 +3,26 @@ import type { ChartSize, GridLine, Rectangle, TimeLabel } from '../domain/charts
 import { formatDuration } from '../domain/duration';
 import { formatGridLabel, formatTimeLabel } from '../locales/chartLabels';
 import { html, type Html } from './html';
+import { getPaperSize } from './paperSize';
 import type { PdfContent } from './pdfContent';
 import { renderSection } from './table';
 
 const MIN_CHART_HEIGHT = 100;
 const MAX_CHART_HEIGHT = 250;
-/** What the chart, the annual account and the category rows share on the smallest page. */
-const SHARED_HEIGHT = 430;
-const ANNUAL_ACCOUNT_HEIGHT = 160;
+/** What the chart, the annual account and the category rows share on a page that iOS prints. */
+const SHARED_HEIGHTS = { letter: 420, a4: 470 };
+const ANNUAL_ACCOUNT_HEIGHT = 210;
+/** The pie is as high as a table of this many rows. */
+const MIN_CATEGORY_ROW_COUNT = 6;
 const CATEGORY_ROW_HEIGHT = 17;
 const MAX_LABELLED_COLUMN_COUNT = 6;
 
 /** The chart shrinks so that page one stays one page. */
-function getChartSize({ report, annualAccount }: PdfContent): ChartSize {
+function getChartSize({ report, annualAccount, locale }: PdfContent): ChartSize {
   const freeHeight =
-    SHARED_HEIGHT -
+    SHARED_HEIGHTS[getPaperSize(locale.regionCode)] -
     (annualAccount ? ANNUAL_ACCOUNT_HEIGHT : 0) -
-    report.categories.length * CATEGORY_ROW_HEIGHT;
+    Math.max(report.categories.length, MIN_CATEGORY_ROW_COUNT) * CATEGORY_ROW_HEIGHT;
   const height = Math.max(MIN_CHART_HEIGHT, Math.min(freeHeight, MAX_CHART_HEIGHT));
   return { width: 660, height, fontSize: 9 };
 }
@@ -56,9 +59,12 @@ export function renderWeeklyChart(content: PdfContent): Html {
   const renderTimeLabel = (label: TimeLabel) =>
     html`<text x="${label.x}" y="${label.y}">${formatTimeLabel(label, locale)}</text>`;
 
+  const actualLabel = t(
+    report.creditedMinutes > 0 ? 'exports.pdf.recordedAndCredited' : 'common.recorded',
+  );
   const title = html`${t('reports.chart.title')}
     <span class="legend">
-      <i class="swatch actual"></i>${t('reports.chart.actual')}
+      <i class="swatch actual"></i>${actualLabel}
       <i class="swatch planned"></i>${t('common.planned')}
     </span>`;
   const averageText = t('reports.chart.averaged', { count: weeksPerColumn });

@@ -1,70 +1,99 @@
 import { countAbsentWorkdays } from '../domain/absences/absencePeriods';
 import { getDayDifference, getIsoWeek } from '../domain/calendarDate';
 import { formatBalance, formatDuration } from '../domain/duration';
-import type { DayPlan } from '../domain/plannedTime';
-import type { Totals, WeekReport } from '../domain/report';
+import type { DayReport, Totals, WeekReport } from '../domain/report';
+import { sumPlannedToDateMinutes } from '../domain/reports/reportFigures';
 import type { Html } from './html';
 import type { PdfContent } from './pdfContent';
-import { type Column, renderPagedTable, type TableRow } from './table';
+import { listBalanceExclusions } from './summary';
+import { renderPagedTable, type TableRow } from './table';
 
 const NO_VALUE = '–';
 
-export function renderWeeklyTable({ report, todayDate, locale }: PdfContent): Html[] {
-  const { t, formatDateRange, formatNumber } = locale;
-  const hasCredit = report.creditedMinutes > 0;
-  const allPlans = report.days.map(({ plan }) => plan);
+/** One week or the whole range. */
+interface Period extends Totals {
+  days: readonly DayReport[];
+}
 
-  function listFigures(totals: Totals, plans: readonly DayPlan[]): string[] {
-    const absentDayCount = countAbsentWorkdays(plans);
-    const creditedText =
-      totals.creditedMinutes > 0 ? formatDuration(totals.creditedMinutes) : NO_VALUE;
-    return [
-      absentDayCount > 0 ? formatNumber(absentDayCount) : NO_VALUE,
-      plans.some((plan) => plan.isTracked) ? formatDuration(totals.plannedMinutes) : NO_VALUE,
-      formatDuration(totals.recordedMinutes),
-      ...(hasCredit ? [creditedText] : []),
-    ];
-  }
+interface FigureColumn {
+  title: string;
+  /** Returns `false` where the figure does not apply. */
+  formatCell: (period: Period) => string | false;
+}
+
+function hasBalance({ days }: Period, { todayDate }: PdfContent): boolean {
+  return days.some(({ date, plan }) => plan.isTracked && date <= todayDate);
+}
+
+/** In each row, recorded and credited time less the last planned column gives the balance. */
+function listFigureColumns(content: PdfContent): FigureColumn[] {
+  const { report, todayDate } = content;
+  const { t, formatNumber } = content.locale;
+  const columns: (FigureColumn | false)[] = [
+    {
+      title: t('exports.pdf.weeks.absentDays'),
+      formatCell({ days }) {
+        const dayCount = countAbsentWorkdays(days.map(({ plan }) => plan));
+        return dayCount > 0 && formatNumber(dayCount);
+      },
+    },
+    {
+      title: t('common.planned'),
+      formatCell: ({ days, plannedMinutes }) =>
+        days.some(({ plan }) => plan.isTracked) && formatDuration(plannedMinutes),
+    },
+    report.isInProgress && {
+      title: t('exports.pdf.plannedSoFar'),
+      formatCell(period) {
+        const minutes = sumPlannedToDateMinutes(period.days, todayDate);
+        return (minutes > 0 || hasBalance(period, content)) && formatDuration(minutes);
+      },
+    },
+    {
+      title: t('common.recorded'),
+      formatCell: ({ recordedMinutes }) => formatDuration(recordedMinutes),
+    },
+    report.creditedMinutes > 0 && {
+      title: t('common.credited'),
+      formatCell: ({ creditedMinutes }) => creditedMinutes > 0 && formatDuration(creditedMinutes),
+    },
+    {
+      title: t(report.isInProgress ? 'reports.balanceToDate' : 'common.balance'),
+      formatCell: (period) =>
+        hasBalance(period, content) && formatBalance(period.balanceToDateMinutes),
+    },
+  ];
+  return columns.filter((column) => column !== false);
+}
+
+export function renderWeeklyTable(content: PdfContent): Html[] {
+  const { report, todayDate } = content;
+  const { t, formatDateRange } = content.locale;
+  const figureColumns = listFigureColumns(content);
+  const listFigures = (period: Period) =>
+    figureColumns.map(({ formatCell }) => formatCell(period) || NO_VALUE);
 
   function createRow(week: WeekReport): TableRow {
     const { fromDate, toDate } = week.range;
-    const plans = allPlans.slice(
+    const days = report.days.slice(
       getDayDifference(report.range.fromDate, fromDate),
       getDayDifference(report.range.fromDate, toDate) + 1,
     );
-    const isFuture = fromDate > todayDate;
-    const hasBalance = !isFuture && plans.some((plan) => plan.isTracked);
+    const period = { ...week, days };
     return {
-      isMuted: isFuture,
-      cells: [
-        getIsoWeek(fromDate).weekNumber,
-        formatDateRange(week.range),
-        ...listFigures(week, plans),
-        hasBalance ? formatBalance(week.balanceToDateMinutes) : NO_VALUE,
-      ],
+      isMuted: fromDate > todayDate,
+      cells: [getIsoWeek(fromDate).weekNumber, formatDateRange(week.range), ...listFigures(period)],
+      note: hasBalance(period, content) ? listBalanceExclusions(week, days, content).join(' ') : '',
     };
   }
 
-  const figureTitles = [
-    t('exports.pdf.weeks.absentDays'),
-    t('common.planned'),
-    t('common.recorded'),
-    ...(hasCredit ? [t('common.credited')] : []),
-    t(report.isInProgress ? 'exports.pdf.balanceSoFar' : 'common.balance'),
-  ];
-  const columns: Column[] = [
-    { title: t('exports.pdf.weeks.week'), widthPercent: 8 },
-    { title: t('exports.pdf.period'), widthPercent: 26 },
-    ...figureTitles.map((title) => ({ title, isNumeric: true })),
-  ];
   return renderPagedTable(t('exports.pdf.weeks.title'), {
-    columns,
-    rows: report.weeks.map(createRow),
-    totalCells: [
-      t('exports.pdf.total'),
-      '',
-      ...listFigures(report, allPlans),
-      formatBalance(report.balanceToDateMinutes),
+    columns: [
+      { title: t('exports.pdf.weeks.week'), widthPercent: 6 },
+      { title: t('exports.pdf.period'), widthPercent: 24 },
+      ...figureColumns.map(({ title }) => ({ title, isNumeric: true })),
     ],
+    rows: report.weeks.map(createRow),
+    totalCells: [t('exports.pdf.total'), '', ...listFigures(report)],
   });
 }

@@ -18,6 +18,12 @@ it('draws a single category as a whole ring without a seam', () => {
   );
 });
 
+it('puts the center of a slice halfway across the ring', () => {
+  const [slice] = buildPieSlices([{ recordedMinutes: 60 }, { recordedMinutes: 60 }], 100);
+
+  expect(slice.center).toEqual({ x: 90.5, y: 50 });
+});
+
 it('has no slice for an item without recorded time', () => {
   expect(buildPieSlices([{ recordedMinutes: 0 }], 100)).toEqual([]);
 });

@@ -1,11 +1,20 @@
 /** The hole's diameter as a fraction of the pie's. */
-export const PIE_HOLE_RATIO = 0.62;
+const HOLE_RATIO = 0.62;
+
+interface PieSlice {
+  path: string;
+  /** The middle of the slice, where a label fits. */
+  center: { x: number; y: number };
+}
 
 /** `turn` runs clockwise from 0 at the top to 1. */
-function formatPoint(size: number, radius: number, turn: number): string {
+function getPoint(size: number, radius: number, turn: number): PieSlice['center'] {
   const angle = turn * 2 * Math.PI;
-  const x = size / 2 + radius * Math.sin(angle);
-  const y = size / 2 - radius * Math.cos(angle);
+  return { x: size / 2 + radius * Math.sin(angle), y: size / 2 - radius * Math.cos(angle) };
+}
+
+function formatPoint(size: number, radius: number, turn: number): string {
+  const { x, y } = getPoint(size, radius, turn);
   return `${x.toFixed(2)} ${y.toFixed(2)}`;
 }
 
@@ -21,16 +30,16 @@ function formatEdge(size: number, radius: number, fromTurn: number, toTurn: numb
 /** Returns the SVG path of a part of the ring that fills a square of `size`. */
 export function getRingPath(size: number, fromTurn = 0, toTurn = 1): string {
   const outerEdge = formatEdge(size, size / 2, fromTurn, toTurn);
-  const innerEdge = formatEdge(size, Math.round((size / 2) * PIE_HOLE_RATIO), toTurn, fromTurn);
+  const innerEdge = formatEdge(size, Math.round((size / 2) * HOLE_RATIO), toTurn, fromTurn);
   // A whole ring is two closed subpaths, so that a stroke draws no seam across it.
   return `M${outerEdge}${toTurn - fromTurn === 1 ? 'ZM' : 'L'}${innerEdge}Z`;
 }
 
-/** Adds the SVG path of its slice to each item with recorded time, clockwise from the top. */
+/** Adds its slice to each item with recorded time, clockwise from the top. */
 export function buildPieSlices<Item extends { recordedMinutes: number }>(
   items: readonly Item[],
   size: number,
-): (Item & { path: string })[] {
+): (Item & PieSlice)[] {
   const totalMinutes = items.reduce((sum, item) => sum + item.recordedMinutes, 0);
   let cumulativeMinutes = 0;
   return items
@@ -38,6 +47,11 @@ export function buildPieSlices<Item extends { recordedMinutes: number }>(
     .map((item) => {
       const fromTurn = cumulativeMinutes / totalMinutes;
       cumulativeMinutes += item.recordedMinutes;
-      return { ...item, path: getRingPath(size, fromTurn, cumulativeMinutes / totalMinutes) };
+      const toTurn = cumulativeMinutes / totalMinutes;
+      return {
+        ...item,
+        path: getRingPath(size, fromTurn, toTurn),
+        center: getPoint(size, (size * (1 + HOLE_RATIO)) / 4, (fromTurn + toTurn) / 2),
+      };
     });
 }

@@ -24,13 +24,17 @@ export interface ParsedAnnualTerms {
 /** No year has about one working hour, so `1,265` and `1.265` both mean 1265. */
 const THOUSANDS_SEPARATOR_PATTERN = /^(\d)[.,'’\s](?=\d{3}(\D|$))/;
 
+export function getTargetSource({ annualTargetMinutes }: AnnualTerms): AnnualTermsDraft['source'] {
+  return annualTargetMinutes === null ? 'leaveDays' : 'contractHours';
+}
+
 export function createAnnualTermsDraft(
   terms: AnnualTerms,
   formatNumber: (value: number) => string,
 ): AnnualTermsDraft {
   const { annualTargetMinutes } = terms;
   return {
-    source: annualTargetMinutes === null ? 'leaveDays' : 'contractHours',
+    source: getTargetSource(terms),
     leaveDaysText: formatNumber(terms.annualLeaveDays),
     contractHoursText: annualTargetMinutes === null ? '' : formatDuration(annualTargetMinutes),
     categoryIds: terms.annualCategoryIds,

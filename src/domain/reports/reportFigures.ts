@@ -1,7 +1,7 @@
 import type { CalendarDate } from '../calendarDate';
 import { getSegmentMinutes } from '../countedTime';
 import type { TimeEntry } from '../records';
-import type { Report } from '../report';
+import type { DayReport, Report } from '../report';
 
 /** Whether a timer set the entry's times, in the app or on a widget, a watch or by voice. */
 export function isTimed(entry: TimeEntry): boolean {
@@ -18,9 +18,19 @@ export function sumTimedMinutes({ segments }: Report): number {
  * Returns the planned time behind `balanceToDateMinutes`: that of the dates before today, as much
  * of today's as is recorded, and all that is credited.
  */
-export function sumPlannedToDateMinutes(report: Report, todayDate: CalendarDate): number {
-  return report.days.reduce((sum, { date, plan, recordedMinutes }) => {
-    if (date > todayDate) return sum;
-    return sum + (date < todayDate ? plan.dueMinutes : Math.min(plan.dueMinutes, recordedMinutes));
-  }, report.creditedMinutes);
+export function sumPlannedToDateMinutes(
+  days: readonly DayReport[],
+  todayDate: CalendarDate,
+): number {
+  return days.reduce((sum, { date, plan, recordedMinutes }) => {
+    const todayMinutes = date === todayDate ? Math.min(plan.dueMinutes, recordedMinutes) : 0;
+    return sum + plan.creditedMinutes + (date < todayDate ? plan.dueMinutes : todayMinutes);
+  }, 0);
+}
+
+/** Returns the time entered for tracked dates after today, which `balanceToDateMinutes` omits. */
+export function sumFutureMinutes(days: readonly DayReport[], todayDate: CalendarDate): number {
+  return days
+    .filter(({ date, plan }) => date > todayDate && plan.isTracked)
+    .reduce((sum, day) => sum + day.recordedMinutes, 0);
 }

@@ -2,10 +2,14 @@ import type { annualAccount as english } from '../en/annualAccount';
 
 export const annualAccount: typeof english = {
   title: 'Jahreskonto',
-  explanation:
-    'Der Wochensaldo setzt in den Ferien kein Soll an. Das Jahreskonto verteilt die Arbeitszeit des ganzen Jahres auf die Schulwochen, denn Ferien über den Urlaubsanspruch hinaus sind Arbeitszeit. Deshalb weichen beide voneinander ab.',
+  explanations: {
+    leaveDays:
+      'Der Wochensaldo setzt in den Ferien kein Soll an. Das Jahreskonto verteilt die Arbeitszeit des ganzen Jahres auf die Schulwochen, denn Ferien über den Urlaubsanspruch hinaus sind Arbeitszeit. Deshalb weichen beide voneinander ab.',
+    contractHours:
+      'Der Wochensaldo vergleicht die Zeit mit den Wochenstunden. Das Jahreskonto verteilt die vertraglichen Jahresstunden auf die Schulwochen. Deshalb weichen beide voneinander ab.',
+  },
   target: 'Jahressoll',
-  targetToDate: 'Soll bisher',
+  targetToDate: 'Jahressoll bisher',
   balanceToDate: 'Jahressaldo bisher',
   balance: 'Jahressaldo',
   requiredWeekly: 'Nötig je verbleibender Schulwoche',

@@ -23,7 +23,7 @@ export const exports: typeof english = {
   author: {
     teacherName: 'Dein Name',
     schoolName: 'Schule',
-    placeholder: 'Optional, für die erste Seite',
+    placeholder: 'Optional',
   },
   options: {
     title: 'Zusätzlich aufnehmen',
@@ -36,7 +36,7 @@ export const exports: typeof english = {
     masked:
       'Ohne die Art sehen alle Abwesenheiten gleich aus. Krankheitstage werden vom Soll abgezogen, dein Saldo bleibt also gleich.',
     annualCredit:
-      'Ein niedrigeres Jahressoll würde deine Krankheitstage verraten. Ohne die Art der Abwesenheit ist es im PDF deshalb um %{duration} höher als in den Berichten.',
+      'Ein niedrigeres Jahressoll würde deine Krankheitstage verraten. Ohne die Art der Abwesenheit ist es im PDF deshalb um %{duration} höher als in den Berichten, und der Jahressaldo ist niedriger.',
   },
   locked: {
     title: 'Ein Nachweis für die Schulleitung',
@@ -51,16 +51,21 @@ export const exports: typeof english = {
     createdOn: 'Erstellt mit Afterbell am %{date}',
     unit: 'Stunden und Minuten',
     plannedSoFar: 'Soll bisher',
-    balanceSoFar: 'Saldo bisher',
     wholePeriod: 'Ganzer Zeitraum: %{duration}',
     inProgress: 'Der Zeitraum läuft noch',
     untracked:
       '%{duration} der erfassten Zeit liegen vor dem Beginn des Solls und zählen nicht zum Saldo.',
+    future:
+      '%{duration} der erfassten Zeit sind für spätere Tage eingetragen und zählen noch nicht zum Saldo.',
+    soFar:
+      '„Soll bisher“ ist das Soll der Tage vor dem %{date} und der schon erfüllte Teil des Solls an diesem Tag.',
+    soFarWithCredit:
+      '„Soll bisher“ ist das Soll der Tage vor dem %{date}, der schon erfüllte Teil des Solls an diesem Tag und das Soll aller gutgeschriebenen Krankheitstage.',
+    recordedAndCredited: 'Erfasst und gutgeschrieben',
     period: 'Zeitraum',
     hours: 'Stunden',
     share: 'Anteil',
     total: 'Summe',
-    percentage: '%{value}\u00A0%',
     byCategory: 'Stunden nach Kategorie',
     noTime: 'In diesem Zeitraum wurde keine Zeit erfasst.',
     plan: {
@@ -70,18 +75,21 @@ export const exports: typeof english = {
       teachingLoad:
         '%{fullTime} Vollzeitstunden × %{lessons} von %{fullLoad} Deputatsstunden = %{duration} Stunden pro Woche, gleichmäßig verteilt auf %{workdays}.',
       absences:
-        'Eine Abwesenheit nimmt den ganzen oder halben Tag aus dem Soll. Der Saldo ist die erfasste Zeit abzüglich des Solls.',
+        'Eine Abwesenheit, etwa in den Ferien oder an einem Feiertag, nimmt den ganzen oder halben Tag aus dem Soll. Der Saldo ist die erfasste Zeit abzüglich des Solls.',
       absenceTypes:
         'Ferien, Feiertage und Urlaub nehmen den ganzen oder halben Tag aus dem Soll. Ein Krankheitstag bleibt im Soll und wird gutgeschrieben. Der Saldo ist die erfasste und gutgeschriebene Zeit abzüglich des Solls.',
       none: 'Für diesen Zeitraum gilt kein Soll.',
     },
     annual: {
       derived:
-        'Ein ganzes Jahr ergibt %{duration} Stunden: die Wochenstunden ohne Feiertage und ohne %{leaveDays} Urlaubstage.',
+        'Soll für ein ganzes Jahr: %{base} Stunden an allen Arbeitstagen − %{publicHolidays} an Feiertagen − %{leave} für %{leaveDays} Urlaubstage = %{duration}.',
       contract: 'Der Vertrag sieht für ein ganzes Jahr %{duration} Stunden vor.',
-      absences:
-        'Ein späterer Beginn mindert das Jahressoll anteilig; Abwesenheiten werden nicht gutgeschrieben.',
-      absenceTypes: 'Ein späterer Beginn und Krankheitstage mindern das Jahressoll anteilig.',
+      reduced:
+        'Das Soll beginnt später und umfasst %{due} der %{planned} Sollstunden eines ganzen Jahres; das Jahressoll sinkt im selben Verhältnis.',
+      reducedWithCredit:
+        'Ohne Krankheitstage und etwaige Tage vor Beginn des Solls bleiben %{due} der %{planned} Sollstunden eines ganzen Jahres; das Jahressoll sinkt im selben Verhältnis.',
+      noCredit: 'Abwesenheiten werden nicht gutgeschrieben.',
+      soFar: '„Jahressoll bisher“ ist der Teil, der auf die bisherigen Tage entfällt.',
       noHolidays:
         'Für dieses Jahr sind keine Ferien eingetragen. Das Jahreskonto lässt sich deshalb nicht berechnen.',
     },
@@ -107,8 +115,6 @@ export const exports: typeof english = {
       manual: 'Von Hand eingetragen oder korrigiert',
       rules:
         'Gezählt wird in ganzen Minuten. Überschneiden sich Einträge, zählt jede Minute einmal. Arbeit nach Mitternacht zählt für den Tag, an dem sie geleistet wurde.',
-      soFar:
-        '„Bisher“ umfasst die Tage vor der Erstellung dieses Nachweises und den Tag selbst, sobald sein Soll überschritten ist.',
       overLimit: {
         one: '1 Eintrag ist länger als 24 Stunden und wird nicht gezählt.',
         other: '%{count} Einträge sind länger als 24 Stunden und werden nicht gezählt.',

@@ -8,7 +8,7 @@ export const reports: typeof english = {
       otherWeek: 'Woche',
       month: 'Monat',
       schoolYear: 'Schuljahr',
-      custom: 'Eigener',
+      custom: 'Von–bis',
     },
     previous: {
       week: 'Vorherige Woche',

@@ -1,7 +1,11 @@
 export const annualAccount = {
   title: 'Annual account',
-  explanation:
-    'The weekly balance plans no hours in school holidays. The annual account spreads the working time of the whole year over the term weeks, because holidays beyond the leave allowance are working time. That is why the two differ.',
+  explanations: {
+    leaveDays:
+      'The weekly balance plans no hours in school holidays. The annual account spreads the working time of the whole year over the term weeks, because holidays beyond the leave allowance are working time. That is why the two differ.',
+    contractHours:
+      'The weekly balance compares the time with the weekly hours. The annual account spreads the contract’s hours for the whole year over the term weeks. That is why the two differ.',
+  },
   target: 'Annual target',
   targetToDate: 'Target so far',
   balanceToDate: 'Annual balance so far',

@@ -21,7 +21,7 @@ export const exports = {
   author: {
     teacherName: 'Your name',
     schoolName: 'School',
-    placeholder: 'Optional, printed on the first page',
+    placeholder: 'Optional',
   },
   options: {
     title: 'Also include',
@@ -34,7 +34,7 @@ export const exports = {
     masked:
       'Without types, all absences look alike. Sick days are taken off planned time, so your balance stays the same.',
     annualCredit:
-      'A lower annual target would reveal your sick days. Without absence types, the PDF’s target is therefore %{duration} higher than in Reports.',
+      'A lower annual target would reveal your sick days. Without absence types, the PDF’s target is therefore %{duration} higher than in Reports, and its annual balance is lower.',
   },
   locked: {
     title: 'A report for your head teacher',
@@ -49,16 +49,21 @@ export const exports = {
     createdOn: 'Created with Afterbell on %{date}',
     unit: 'Hours and minutes',
     plannedSoFar: 'Planned so far',
-    balanceSoFar: 'Balance so far',
     wholePeriod: 'Whole period: %{duration}',
     inProgress: 'The period has not ended',
     untracked:
       '%{duration} of the recorded time lies before the plan starts and is not in the balance.',
+    future:
+      '%{duration} of the recorded time is entered for later days and is not in the balance yet.',
+    soFar:
+      'Planned so far is the plan of the days before %{date}, and as much of that day’s plan as is recorded.',
+    soFarWithCredit:
+      'Planned so far is the plan of the days before %{date}, as much of that day’s plan as is recorded, and that of all credited sick days.',
+    recordedAndCredited: 'Recorded and credited',
     period: 'Period',
     hours: 'Hours',
     share: 'Share',
     total: 'Total',
-    percentage: '%{value}%',
     byCategory: 'Hours by category',
     noTime: 'No time was recorded in this period.',
     plan: {
@@ -68,17 +73,21 @@ export const exports = {
       teachingLoad:
         '%{fullTime} full-time hours × %{lessons} of %{fullLoad} lessons = %{duration} hours a week, spread evenly over %{workdays}.',
       absences:
-        'An absence takes its day, or half of it, off the plan. The balance is recorded time less planned time.',
+        'An absence, such as school holidays or a public holiday, takes its day, or half of it, off the plan. The balance is recorded time less planned time.',
       absenceTypes:
         'Holidays, public holidays and leave take their day, or half of it, off the plan. A sick day stays in the plan and is credited. The balance is recorded and credited time less planned time.',
       none: 'No plan applies to this period.',
     },
     annual: {
       derived:
-        'A whole year comes to %{duration} hours: the weekly hours, less public holidays and %{leaveDays} days of leave.',
+        'Target for a whole year: %{base} hours on all workdays − %{publicHolidays} on public holidays − %{leave} for %{leaveDays} days of leave = %{duration}.',
       contract: 'The contract sets %{duration} hours for a whole year.',
-      absences: 'A later start reduces the target by its share; no absence is credited.',
-      absenceTypes: 'A later start and sick days reduce the target by their share.',
+      reduced:
+        'The plan starts later and covers %{due} of a whole year’s %{planned} planned hours, so the annual target is the same share.',
+      reducedWithCredit:
+        'Without sick days and any days before the plan starts, %{due} of a whole year’s %{planned} planned hours remain, so the annual target is the same share.',
+      noCredit: 'No absence is credited.',
+      soFar: 'The target so far is the part that falls on the days planned so far.',
       noHolidays:
         'No school holidays are entered for this year, so the annual account cannot be calculated.',
     },
@@ -104,8 +113,6 @@ export const exports = {
       manual: 'Entered or corrected by hand',
       rules:
         'Time is counted in whole minutes. Where entries overlap, each minute counts once. Work past midnight counts for the date on which it was done.',
-      soFar:
-        '“So far” covers the days before this report was created, and that day once its plan is exceeded.',
       overLimit: {
         one: '1 entry is longer than 24 hours and is not counted.',
         other: '%{count} entries are longer than 24 hours and are not counted.',

@@ -3,20 +3,16 @@ import { Notice } from '../../components/Notice';
 import { getMaskedTargetIncreaseMinutes } from '../../domain/absences/absenceMasking';
 import type { DateRange } from '../../domain/calendarDate';
 import { formatDuration } from '../../domain/duration';
+import { useAnnualTerms } from '../../hooks/useAnnualAccount';
 import { useAppState } from '../../hooks/useAppState';
 import { useLocale } from '../../locales/LocaleProvider';
-import { selectSettings } from '../../store/selectors';
 
 /** Says by how much hiding absence types raises the annual target. `range` is a school year. */
 export function AnnualCreditNotice({ range }: { range: DateRange }) {
   const { t } = useLocale();
   const absences = useAppState((state) => state.absences);
   const workSchedules = useAppState((state) => state.workSchedules);
-  // Selects only these settings, so that typing a name does not count the year again.
-  const settings = useAppState((state) => {
-    const { annualLeaveDays, annualTargetMinutes, annualCategoryIds } = selectSettings(state);
-    return { annualLeaveDays, annualTargetMinutes, annualCategoryIds };
-  });
+  const settings = useAnnualTerms();
   const increaseMinutes = useMemo(
     () => getMaskedTargetIncreaseMinutes({ absences, workSchedules, range }, settings),
     [absences, workSchedules, range, settings],

@@ -18,11 +18,11 @@ import type { ExportFormat } from './createExportFile';
 interface ExportContentsProps {
   format: ExportFormat;
   report: Report;
-  isSchoolYear: boolean;
+  includesAnnualAccount: boolean;
 }
 
 /** Says what the file will hold, and why its rows may show less than end minus start. */
-export function ExportContents({ format, report, isSchoolYear }: ExportContentsProps) {
+export function ExportContents({ format, report, includesAnnualAccount }: ExportContentsProps) {
   const { colors } = useTheme();
   const { isLargeText } = useLayout();
   const { t, formatDateRange, formatSpokenDuration } = useLocale();
@@ -33,7 +33,7 @@ export function ExportContents({ format, report, isSchoolYear }: ExportContentsP
   );
   const count = report.entries.length;
   const formatTotal = (duration: string) => t('exports.contents.total', { count, duration });
-  const descriptionKey = format === 'pdf' && isSchoolYear ? 'pdfSchoolYear' : format;
+  const descriptionKey = format === 'pdf' && includesAnnualAccount ? 'pdfSchoolYear' : format;
 
   return (
     <>

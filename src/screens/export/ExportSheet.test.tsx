@@ -118,6 +118,17 @@ it('shows an error when sharing fails, and succeeds on retry', async () => {
   expect(screen.queryByRole('alert')).toBeNull();
 });
 
+it("drops a format's error when the other format is chosen", async () => {
+  const { files } = await renderExport();
+  files.sharePdf.mockRejectedValueOnce(new Error('ENOSPC'));
+  await press('Export PDF');
+
+  await press('CSV', 'radio');
+
+  expect(screen.queryByRole('alert')).toBeNull();
+  expect(screen.getByRole('button', { name: 'Export CSV' })).toBeOnTheScreen();
+});
+
 it('says how much time overlaps', async () => {
   const entries = [
     createEntry('2027-01-11 08:00', '13:00'),

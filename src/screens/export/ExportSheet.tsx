@@ -3,7 +3,7 @@ import { LockedFeatureCard } from '../../components/LockedFeatureCard';
 import { RangePicker } from '../../components/RangePicker';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Sheet } from '../../components/Sheet';
-import { findRangePreset } from '../../domain/reports/reportRange';
+import { hasAnnualAccount } from '../../domain/reports/annualAccount';
 import { useAppState } from '../../hooks/useAppState';
 import { useIsEntitled } from '../../hooks/useIsEntitled';
 import { useRangeSelection } from '../../hooks/useRangeSelection';
@@ -29,7 +29,7 @@ export function ExportSheet({ route }: ScreenProps<'Export'>) {
   // Not stored: each export starts without notes and absence types.
   const [options, setOptions] = useState(DEFAULT_PDF_OPTIONS);
   const { range } = report;
-  const isSchoolYear = findRangePreset(range, schoolYearStart) === 'schoolYear';
+  const includesAnnualAccount = hasAnnualAccount(report, schoolYearStart);
 
   return (
     <Sheet title={t('exports.title')}>
@@ -47,17 +47,22 @@ export function ExportSheet({ route }: ScreenProps<'Export'>) {
       ) : (
         <>
           <RangePicker selection={selection} />
-          <ExportContents format={format} report={report} isSchoolYear={isSchoolYear} />
+          <ExportContents
+            format={format}
+            report={report}
+            includesAnnualAccount={includesAnnualAccount}
+          />
           {format === 'pdf' && (
             <>
               <AuthorFields />
               <PdfOptionsFields options={options} onChange={setOptions} />
-              {isSchoolYear && !options.includesAbsenceTypes && (
+              {includesAnnualAccount && !options.includesAbsenceTypes && (
                 <AnnualCreditNotice range={range} />
               )}
             </>
           )}
           <ExportAction
+            key={format}
             format={format}
             range={range}
             options={options}

@@ -6,10 +6,11 @@ import { Columns } from '../../components/Columns';
 import { getBalanceTone } from '../../components/DurationText';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Stat, StatRow } from '../../components/Stat';
-import type { AnnualAccount, AnnualTerms } from '../../domain/reports/annualAccount';
+import type { AnnualAccount } from '../../domain/reports/annualAccount';
+import { getTargetSource } from '../../domain/reports/annualTermsDraft';
 import type { CalendarDate } from '../../domain/calendarDate';
 import type { Report } from '../../domain/report';
-import { useAnnualAccount } from '../../hooks/useAnnualAccount';
+import { useAnnualAccount, useAnnualTerms } from '../../hooks/useAnnualAccount';
 import { useCategoryLookup } from '../../hooks/useCategoryLookup';
 import { useLocale } from '../../locales/LocaleProvider';
 import { ReportCard } from './ReportCard';
@@ -71,10 +72,11 @@ function AccountFigures(props: { account: AnnualAccount; isInProgress: boolean }
 }
 
 /** `report` covers one whole school year. */
-export function AnnualAccountCard({ report, settings }: { report: Report; settings: AnnualTerms }) {
+export function AnnualAccountCard({ report }: { report: Report }) {
   const navigation = useNavigation();
   const { t } = useLocale();
   const getCategory = useCategoryLookup();
+  const settings = useAnnualTerms();
   const account = useAnnualAccount(report, settings);
   const names = settings.annualCategoryIds?.map((id) => getCategory(id).name).join(', ');
   return (
@@ -89,7 +91,7 @@ export function AnnualAccountCard({ report, settings }: { report: Report; settin
           onPress={() => navigation.navigate('AnnualAccountEditor')}
         />
       }
-      footnote={t('annualAccount.explanation')}
+      footnote={t(`annualAccount.explanations.${getTargetSource(settings)}`)}
     >
       {account.hasSchoolHolidays ? (
         <AccountFigures account={account} isInProgress={report.isInProgress} />

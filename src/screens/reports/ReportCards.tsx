@@ -4,7 +4,7 @@ import { LockedFeatureCard } from '../../components/LockedFeatureCard';
 import { LongEntryNotice } from '../../components/LongEntryNotice';
 import { UntrackedTimeNotice } from '../../components/UntrackedTimeNotice';
 import type { Report } from '../../domain/report';
-import { findRangePreset } from '../../domain/reports/reportRange';
+import { hasAnnualAccount } from '../../domain/reports/annualAccount';
 import { useAppState } from '../../hooks/useAppState';
 import { useIsEntitled } from '../../hooks/useIsEntitled';
 import { useLocale } from '../../locales/LocaleProvider';
@@ -41,16 +41,13 @@ function AdvancedReports({ report }: { report: Report }) {
 
 /** Memoized, because the screen renders each minute even while its report is unchanged. */
 export const ReportCards = memo(function ReportCards({ report }: { report: Report }) {
-  const settings = useAppState(selectSettings);
-  const hasAnnualAccount =
-    findRangePreset(report.range, settings.schoolYearStart) === 'schoolYear' &&
-    report.days.some((day) => day.plan.isTracked);
+  const schoolYearStart = useAppState((state) => selectSettings(state).schoolYearStart);
   return (
     <>
       <ReportSummary report={report} />
       <LongEntryNotice entries={report.entries} />
       <UntrackedTimeNotice report={report} />
-      {hasAnnualAccount && <AnnualAccountCard report={report} settings={settings} />}
+      {hasAnnualAccount(report, schoolYearStart) && <AnnualAccountCard report={report} />}
       <Columns
         leading={<WeeklyHoursCard report={report} />}
         trailing={<CategoryCard report={report} />}

@@ -111,6 +111,16 @@ describe('the range', () => {
     expect(screen.getAllByText(expectedRange)[0]).toBeOnTheScreen();
   });
 
+  it('opens the Export sheet on the period shown', async () => {
+    await renderReports();
+    await press('Previous month');
+
+    await press('Export');
+
+    expect(screen.getByRole('heading', { name: 'Table for a spreadsheet' })).toBeOnTheScreen();
+    expect(screen.getByText('December 2026')).toBeOnTheScreen();
+  });
+
   it('follows the clock into the next month', async () => {
     await renderReports({ now: '2027-01-31 23:59' });
 
@@ -170,6 +180,13 @@ describe('the charts and the table', () => {
     );
 
     expect(screen.getByText('Week 1 · 4 Jan – 10 Jan 2027')).toBeOnTheScreen();
+  });
+
+  it('announces no balance for a future week', async () => {
+    await renderReports();
+
+    const name = 'Week 3, 18 Jan – 24 Jan 2027, Actual 0 minutes, Planned 40 hours';
+    expect(screen.getByRole('button', { name })).toBeOnTheScreen();
   });
 
   it('renders only the first rows of ten years', async () => {

@@ -52,6 +52,7 @@ export const WeekTableRow = memo(function WeekTableRow(props: WeekTableRowProps)
   const { openWeek } = useTabNavigation();
   const { t, formatDateRange, formatSpokenBalance, formatSpokenDuration } = useLocale();
   const title = t('common.weekNumber', { number: getIsoWeek(week.range.fromDate).weekNumber });
+  const isFuture = week.range.fromDate > todayDate;
   const balanceLabel = t(week.isInProgress ? 'reports.balanceToDate' : 'common.balance');
   const balanceProps = {
     isBalance: true,
@@ -76,7 +77,7 @@ export const WeekTableRow = memo(function WeekTableRow(props: WeekTableRowProps)
     ...listDetails(formatSpokenDuration),
     `${t('reports.chart.actual')} ${formatSpokenDuration(week.actualMinutes)}`,
     `${t('common.planned')} ${formatSpokenDuration(week.plannedMinutes)}`,
-    `${balanceLabel} ${formatSpokenBalance(week.balanceToDateMinutes)}`,
+    ...(isFuture ? [] : [`${balanceLabel} ${formatSpokenBalance(week.balanceToDateMinutes)}`]),
   ];
 
   return (
@@ -102,7 +103,7 @@ export const WeekTableRow = memo(function WeekTableRow(props: WeekTableRowProps)
                 minutes={week.plannedMinutes}
                 style={styles.figureCell}
               />
-              {week.range.fromDate > todayDate ? (
+              {isFuture ? (
                 <AppText variant="callout" tone="secondaryText" style={styles.figureCell}>
                   –
                 </AppText>
@@ -122,7 +123,7 @@ export const WeekTableRow = memo(function WeekTableRow(props: WeekTableRowProps)
           <StatRow>
             <Stat label={t('reports.chart.actual')} minutes={week.actualMinutes} />
             <Stat label={t('common.planned')} minutes={week.plannedMinutes} />
-            <Stat label={balanceLabel} {...balanceProps} />
+            {!isFuture && <Stat label={balanceLabel} {...balanceProps} />}
           </StatRow>
         )}
       </Touchable>

@@ -1,0 +1,39 @@
+import fc from 'fast-check';
+import { createAbsence, createEntry, createSchedule } from '../../../test/records';
+import { createReportInput } from '../../../test/reportInput';
+import { addDays } from '../calendarDate';
+import { ABSENCE_TYPES } from '../records';
+import { buildReport } from '../report';
+import { sumFutureMinutes, sumPlannedToDateMinutes } from './reportFigures';
+
+const dateArbitrary = fc.nat(8).map((dayIndex) => addDays('2027-01-10', dayIndex));
+const entryArbitrary = fc
+  .tuple(dateArbitrary, fc.integer({ min: 10, max: 22 }))
+  .map(([date, endHour]) => createEntry(`${date} 08:00`, `${endHour}:00`));
+const absenceArbitrary = fc
+  .tuple(fc.constantFrom(...ABSENCE_TYPES), dateArbitrary, fc.boolean())
+  .map(([type, date, halfDay]) => createAbsence(type, date, { halfDay }));
+const inputArbitrary = fc.record({
+  entries: fc.array(entryArbitrary),
+  absences: fc.array(absenceArbitrary, { maxLength: 4 }),
+  workSchedules: dateArbitrary.map((validFromDate) => [createSchedule({ validFromDate })]),
+  now: dateArbitrary.map((date) => `${date} 12:00`),
+});
+
+it('accounts for every minute of the balance so far', () => {
+  fc.assert(
+    fc.property(inputArbitrary, (overrides) => {
+      const input = createReportInput(overrides);
+      const report = buildReport(input);
+
+      const omittedMinutes =
+        report.untrackedMinutes + sumFutureMinutes(report.days, input.todayDate);
+      const plannedMinutes = sumPlannedToDateMinutes(report.days, input.todayDate);
+
+      expect(report.actualMinutes - omittedMinutes - plannedMinutes).toBe(
+        report.balanceToDateMinutes,
+      );
+    }),
+    { seed: 20_270_114, numRuns: 200 },
+  );
+});
