@@ -1,24 +1,46 @@
-import { sumMinutesByEntry } from '../countedTime';
+import { type Segment, sumMinutesByEntry } from '../countedTime';
 import type { TimeEntry } from '../records';
 import type { Report } from '../report';
 
 /** A shorter pause is a change of room, not missed time. */
 const MIN_GAP_MINUTES = 5;
 
-export type TimelineItem =
-  | { kind: 'entry'; entry: TimeEntry; countedMinutes: number }
-  | { kind: 'gap'; startMinuteOfDay: number; endMinuteOfDay: number };
+export interface Gap {
+  kind: 'gap';
+  startMinuteOfDay: number;
+  endMinuteOfDay: number;
+  /** Elapsed time, which differs from end minus start when the UTC offset changes in between. */
+  durationMinutes: number;
+}
+
+export type TimelineItem = Gap | { kind: 'entry'; entry: TimeEntry; countedMinutes: number };
+
+/** A segment's minutes are at its entry's start offset, and a gap starts at the end's clock time. */
+function measureGap(previous: Segment, next: Segment): Gap {
+  const { startOffsetMinutes, endOffsetMinutes } = previous.entry;
+  const utcStartMinute = previous.endMinuteOfDay - startOffsetMinutes;
+  return {
+    kind: 'gap',
+    startMinuteOfDay: utcStartMinute + (endOffsetMinutes ?? startOffsetMinutes),
+    endMinuteOfDay: next.startMinuteOfDay,
+    durationMinutes: next.startMinuteOfDay - next.entry.startOffsetMinutes - utcStartMinute,
+  };
+}
+
+function isFillable({ startMinuteOfDay, endMinuteOfDay, durationMinutes }: Gap): boolean {
+  return (
+    durationMinutes >= MIN_GAP_MINUTES && startMinuteOfDay >= 0 && startMinuteOfDay < endMinuteOfDay
+  );
+}
 
 /** Lists the entries of a one-day report, oldest first, with the unrecorded gaps between them. */
 export function buildDayTimeline({ entries, segments }: Report): TimelineItem[] {
   const minutesByEntryId = sumMinutesByEntry(segments);
-  const gapsByNextEntryId = new Map<string, TimelineItem>();
+  const gapsByNextEntryId = new Map<string, Gap>();
   segments.forEach((segment, index) => {
-    const startMinuteOfDay = segments[index - 1]?.endMinuteOfDay;
-    const endMinuteOfDay = segment.startMinuteOfDay;
-    if (startMinuteOfDay !== undefined && endMinuteOfDay - startMinuteOfDay >= MIN_GAP_MINUTES) {
-      gapsByNextEntryId.set(segment.entry.id, { kind: 'gap', startMinuteOfDay, endMinuteOfDay });
-    }
+    const previous = segments[index - 1];
+    const gap = previous && measureGap(previous, segment);
+    if (gap && isFillable(gap)) gapsByNextEntryId.set(segment.entry.id, gap);
   });
 
   return entries.flatMap((entry) => {

@@ -1,13 +1,14 @@
 import { BERLIN, createEntry, createTimeZone, parseTimestamp } from '../../../test/records';
+import { toEpochMinute } from '../localTime';
+import { parseHours } from '../numberInput';
 import {
   changeDraftDuration,
+  endDraftNow,
   changeDraftTimes,
   resolveEntryDraft,
   shiftDraftStart,
   toEntryDraft,
 } from './entryDraft';
-import { toEpochMinute } from '../localTime';
-import { parseHours } from '../numberInput';
 
 const NOW_MS = parseTimestamp('2027-04-02 12:00');
 
@@ -173,5 +174,43 @@ describe('a running entry', () => {
     const draft = changeDraftTimes(toEntryDraft(original), { startMinuteOfDay: 13 * 60 });
 
     expect(resolveEntryDraft(draft, createContext({ original })).error).toBe('startInFuture');
+  });
+});
+
+describe('in the second pass of the hour that repeats on 2026-10-25', () => {
+  const secondHalfPastTwoMs = Date.parse('2026-10-25T02:30+01:00');
+
+  it('keeps a typed duration', () => {
+    const context = createContext();
+    const draft = changeDraftDuration(createDraft('2026-10-24', '18:00', '19:00'), 540, context);
+
+    expect(getMinutes(resolveEntryDraft(draft, context).entry)).toBe(540);
+  });
+
+  it('adds an hour to an entry that ended in the first pass', () => {
+    const original = createEntry('2026-10-25 00:30', '02:30');
+    const context = createContext({ original });
+    const draft = changeDraftDuration(toEntryDraft(original), 180, context);
+
+    expect(resolveEntryDraft(draft, context).entry.end).toBe(secondHalfPastTwoMs);
+  });
+
+  it('ends a running entry now', () => {
+    const original = createEntry('2026-10-24 22:00', null);
+    const context = createContext({ original, nowMs: secondHalfPastTwoMs });
+    const draft = endDraftNow(toEntryDraft(original), context);
+
+    expect(resolveEntryDraft(draft, context).entry.end).toBe(secondHalfPastTwoMs);
+  });
+
+  it('moves a start back by the requested minutes', () => {
+    const overrides = { start: secondHalfPastTwoMs, startOffsetMinutes: 60 };
+    const original = createEntry('2026-10-25 02:30', null, overrides);
+    const context = createContext({ original });
+    const draft = shiftDraftStart(toEntryDraft(original), -5, context);
+
+    expect(resolveEntryDraft(draft, context).entry.start).toBe(
+      Date.parse('2026-10-25T02:25+01:00'),
+    );
   });
 });

@@ -7,16 +7,10 @@ import {
   MS_PER_MINUTE,
   SUPPORTED_DATES,
 } from '../calendarDate';
-import {
-  findMoments,
-  type LocalTime,
-  type Moment,
-  type TimeZone,
-  toLocalTime,
-  toMoment,
-} from '../localTime';
+import { type Moment, toLocalTime, toMoment } from '../localTime';
 import { MAX_NOTE_LENGTH, type Place, type TimeEntry } from '../records';
 import { getEndMoment, getStartMoment, MAX_ENTRY_MS } from '../timeEntry';
+import { type DraftContext, findDraftMoments, getEditingTimeZone } from './draftMoments';
 
 const MAX_AUTOMATIC_OVERNIGHT_MINUTES = 8 * 60;
 
@@ -31,6 +25,9 @@ export interface EntryDraft {
   endDayOffset: number;
   /** Whether "Ends next day" was stored or switched on by hand. Time changes then leave it on. */
   isOvernightChosen: boolean;
+  /** Set where a time was computed from an instant, since clocks that go back repeat an hour. */
+  preferredStartOffsetMinutes?: number;
+  preferredEndOffsetMinutes?: number;
   place: Place;
   note: string;
 }
@@ -42,14 +39,6 @@ export type EntryDraftError =
   | 'tooLong'
   | 'startInFuture'
   | 'noteTooLong';
-
-export interface DraftContext {
-  id: string;
-  /** The entry as it was stored, or `undefined` for a new one. */
-  original: TimeEntry | undefined;
-  timeZone: TimeZone;
-  nowMs: number;
-}
 
 export function toEntryDraft(entry: TimeEntry): EntryDraft {
   const start = toLocalTime(getStartMoment(entry));
@@ -82,41 +71,23 @@ export function changeDraftTimes(
   return { ...changed, endDayOffset: endsNextDay ? 1 : 0 };
 }
 
-type Edge = 'start' | 'end';
-
-function getOriginalMoment({ original }: DraftContext, edge: Edge): Moment | null {
-  if (!original) return null;
-  return edge === 'start' ? getStartMoment(original) : getEndMoment(original);
-}
-
-/** A time recorded in another time zone is edited in that zone, so travel never moves it. */
-function getEditingTimeZone(context: DraftContext, edge: Edge): TimeZone {
-  const moment = getOriginalMoment(context, edge) ?? getOriginalMoment(context, 'start');
-  if (!moment || context.timeZone(moment.timestampMs) === moment.offsetMinutes) {
-    return context.timeZone;
-  }
-  return () => moment.offsetMinutes;
-}
-
-/** Returns the moments that `localTime` can mean. A time that was not touched keeps its instant. */
-function findDraftMoments(localTime: LocalTime, edge: Edge, context: DraftContext): Moment[] {
-  const originalMoment = getOriginalMoment(context, edge);
-  if (originalMoment) {
-    const { date, minuteOfDay } = toLocalTime(originalMoment);
-    if (date === localTime.date && minuteOfDay === localTime.minuteOfDay) return [originalMoment];
-  }
-  return findMoments(localTime, getEditingTimeZone(context, edge));
-}
-
 function findStartMoment(draft: EntryDraft, context: DraftContext): Moment | undefined {
-  const localTime = { date: draft.date, minuteOfDay: draft.startMinuteOfDay };
-  return findDraftMoments(localTime, 'start', context)[0];
+  const time = {
+    date: draft.date,
+    minuteOfDay: draft.startMinuteOfDay,
+    preferredOffsetMinutes: draft.preferredStartOffsetMinutes,
+  };
+  return findDraftMoments(time, 'start', context)[0];
 }
 
 function setDraftEnd(draft: EntryDraft, endMoment: Moment): EntryDraft {
   const end = toLocalTime(endMoment);
-  const endDayOffset = getDayDifference(draft.date, end.date);
-  return { ...draft, endMinuteOfDay: end.minuteOfDay, endDayOffset };
+  return {
+    ...draft,
+    endMinuteOfDay: end.minuteOfDay,
+    endDayOffset: getDayDifference(draft.date, end.date),
+    preferredEndOffsetMinutes: endMoment.offsetMinutes,
+  };
 }
 
 export function endDraftNow(draft: EntryDraft, context: DraftContext): EntryDraft {
@@ -144,8 +115,9 @@ export function shiftDraftStart(
   const start = findStartMoment(draft, context);
   if (!start) return draft;
   const startMs = start.timestampMs + shiftMinutes * MS_PER_MINUTE;
-  const shifted = toLocalTime(toMoment(startMs, getEditingTimeZone(context, 'start')));
-  return { ...draft, date: shifted.date, startMinuteOfDay: shifted.minuteOfDay };
+  const shifted = toMoment(startMs, getEditingTimeZone(context, 'start'));
+  const { date, minuteOfDay: startMinuteOfDay } = toLocalTime(shifted);
+  return { ...draft, date, startMinuteOfDay, preferredStartOffsetMinutes: shifted.offsetMinutes };
 }
 
 /** Takes over the end of a timer that was stopped elsewhere while its editor was open. */
@@ -171,9 +143,12 @@ export function resolveEntryDraft(draft: EntryDraft, context: DraftContext): Dra
   if (draft.endMinuteOfDay === null) {
     if (start.timestampMs > context.nowMs && !isStartUnchanged) return { error: 'startInFuture' };
   } else {
-    const endDate = addDays(draft.date, draft.endDayOffset);
-    const localEnd = { date: endDate, minuteOfDay: draft.endMinuteOfDay };
-    const ends = findDraftMoments(localEnd, 'end', context);
+    const endTime = {
+      date: addDays(draft.date, draft.endDayOffset),
+      minuteOfDay: draft.endMinuteOfDay,
+      preferredOffsetMinutes: draft.preferredEndOffsetMinutes,
+    };
+    const ends = findDraftMoments(endTime, 'end', context);
     if (ends.length === 0) return { error: 'skippedTime' };
     end = ends.find((moment) => moment.timestampMs > start.timestampMs);
     if (!end) return { error: 'endNotAfterStart' };

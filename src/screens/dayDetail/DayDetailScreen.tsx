@@ -44,7 +44,7 @@ export function DayDetailScreen({ navigation, route }: ScreenProps<'DayDetail'>)
       );
     }
     const times = { startMinuteOfDay: item.startMinuteOfDay, endMinuteOfDay: item.endMinuteOfDay };
-    return <GapRow key={item.startMinuteOfDay} {...times} onPress={() => addTime(times)} />;
+    return <GapRow key={item.startMinuteOfDay} gap={item} onPress={() => addTime(times)} />;
   }
 
   const header = (

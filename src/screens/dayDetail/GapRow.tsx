@@ -3,20 +3,15 @@ import { AppText } from '../../components/AppText';
 import { DurationText } from '../../components/DurationText';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
+import type { Gap } from '../../domain/entries/dayTimeline';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
 import { spacing } from '../../theme/tokens';
 
-interface GapRowProps {
-  startMinuteOfDay: number;
-  endMinuteOfDay: number;
-  onPress: () => void;
-}
-
-export function GapRow({ startMinuteOfDay, endMinuteOfDay, onPress }: GapRowProps) {
+export function GapRow({ gap, onPress }: { gap: Gap; onPress: () => void }) {
   const { colors } = useTheme();
   const { t, formatTimeRange } = useLocale();
-  const times = formatTimeRange(startMinuteOfDay, endMinuteOfDay);
+  const times = formatTimeRange(gap.startMinuteOfDay, gap.endMinuteOfDay);
   return (
     <Touchable
       accessibilityLabel={t('week.fillGap', { times })}
@@ -29,11 +24,7 @@ export function GapRow({ startMinuteOfDay, endMinuteOfDay, onPress }: GapRowProp
       <AppText variant="footnote" tone="accent" style={styles.label}>
         {t('week.gap', { times })}
       </AppText>
-      <DurationText
-        variant="footnote"
-        tone="secondaryText"
-        minutes={endMinuteOfDay - startMinuteOfDay}
-      />
+      <DurationText variant="footnote" tone="secondaryText" minutes={gap.durationMinutes} />
     </Touchable>
   );
 }

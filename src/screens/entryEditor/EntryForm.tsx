@@ -5,8 +5,8 @@ import { NoteField } from '../../components/NoteField';
 import { Notice } from '../../components/Notice';
 import { PlacePicker } from '../../components/PlacePicker';
 import { Sheet } from '../../components/Sheet';
+import type { DraftContext } from '../../domain/entries/draftMoments';
 import {
-  type DraftContext,
   type EntryDraft,
   followEndedEntry,
   resolveEntryDraft,

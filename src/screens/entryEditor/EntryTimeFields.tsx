@@ -5,14 +5,14 @@ import { RowGroup } from '../../components/RowGroup';
 import { SwitchRow } from '../../components/SwitchRow';
 import { addDays, MINUTES_PER_DAY } from '../../domain/calendarDate';
 import { formatDuration } from '../../domain/duration';
+import type { DraftContext } from '../../domain/entries/draftMoments';
 import {
   changeDraftDuration,
-  shiftDraftStart,
   changeDraftTimes,
-  type DraftContext,
   type DraftResolution,
   endDraftNow,
   type EntryDraft,
+  shiftDraftStart,
 } from '../../domain/entries/entryDraft';
 import { toEpochMinute } from '../../domain/localTime';
 import { parseHours } from '../../domain/numberInput';
