@@ -1,6 +1,6 @@
-import { useCallback, useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { useCallback, useState } from 'react';
 import type { NotificationPermission } from '../services/notifications';
+import { useForegroundEffect } from './useForegroundEffect';
 import { useServices } from './useServices';
 
 interface NotificationPermissionState {
@@ -14,14 +14,10 @@ export function useNotificationPermission(): NotificationPermissionState {
   const { notifications } = useServices();
   const [permission, setPermission] = useState<NotificationPermission | null>(null);
 
-  useEffect(() => {
-    function readPermission(): void {
-      notifications.getPermission().then(setPermission, () => setPermission('denied'));
-    }
-    readPermission();
-    const subscription = AppState.addEventListener('change', readPermission);
-    return () => subscription.remove();
+  const readPermission = useCallback(() => {
+    notifications.getPermission().then(setPermission, () => setPermission('denied'));
   }, [notifications]);
+  useForegroundEffect(readPermission);
 
   const requestPermission = useCallback(async () => {
     const answer = await notifications.requestPermission().catch(() => 'denied' as const);

@@ -25,7 +25,7 @@ export function completeOnboarding(
   void store.mergeRecords({ categories: input.categories, settings: [DEFAULT_SETTINGS] });
   const validFromDate = getWeekRange(input.todayDate).fromDate;
   const schedule = { ...input.terms, id: store.createId(), updatedAt: 0, deleted: false };
-  return store.saveRecords({ workSchedules: [{ ...schedule, validFromDate }] });
+  return saveSchedule(store, { ...schedule, validFromDate });
 }
 
 export function saveSettings(store: AppStore, changes: Partial<Settings>): Promise<boolean> {

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { createEntry, parseMoment } from '../../../test/records';
 import { fillIn, press, renderApp, setSwitch } from '../../../test/renderApp';
+import { listAllEntries } from '../../store/entryIndex';
 import { stopTimer } from '../../store/timerActions';
 
 const MORNING_AT_SCHOOL = { records: { entries: [createEntry('2027-01-14 08:00', '13:20')] } };
@@ -63,6 +64,28 @@ it('keeps the entry when the deletion is not confirmed', async () => {
   await press('Delete entry');
 
   expect(storage.writtenKeys).not.toContain('afterbell/entries/2027-01');
+});
+
+it('opens one dialog on a double tap on Delete', async () => {
+  const { services } = await renderApp(MORNING_AT_SCHOOL);
+  services.dialogs.requestConfirmation.mockReturnValue(new Promise(() => {}));
+  await press(/^School, 08:00–13:20/);
+
+  await press('Delete entry');
+  await press('Delete entry');
+
+  expect(services.dialogs.requestConfirmation).toHaveBeenCalledTimes(1);
+});
+
+it('adds one entry on a double tap on Save', async () => {
+  const { store, storage } = await renderApp();
+  await openAddTime('14:00', '15:30');
+  storage.writeValue = () => new Promise(() => {});
+
+  await press('Save');
+  await press('Save');
+
+  expect(listAllEntries(store.getState().entries)).toHaveLength(1);
 });
 
 it('sets the end from a typed duration', async () => {
@@ -153,6 +176,21 @@ it('closes once a retry has stored the edit', async () => {
   await press('Try again');
 
   expect(screen.getByRole('button', { name: /^School, 14:00–15:30/ })).toBeOnTheScreen();
+});
+
+it('leaves a sheet open that covers it when a retry stores the edit', async () => {
+  const entry = createEntry('2027-01-14 04:00', null);
+  const { services, storage } = await renderApp({ records: { entries: [entry] } });
+  await openAddTime('02:00', '03:00');
+  storage.isFull = true;
+  await press('Save');
+  const [handleReminderPress] = services.notifications.subscribeToReminderPresses.mock.lastCall;
+  await act(() => handleReminderPress(entry.id));
+  storage.isFull = false;
+
+  await press('Try again');
+
+  expect(screen.getByRole('heading', { name: 'Running timer' })).toBeOnTheScreen();
 });
 
 it('moves the start of the running timer 20 minutes back', async () => {

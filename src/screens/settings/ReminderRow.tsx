@@ -19,8 +19,9 @@ export function ReminderRow() {
     Platform.OS === 'web' ? [] : [{ label: t('reminders.openSettings'), onPress: openSettings }];
 
   async function setEnabled(remindersEnabled: boolean): Promise<void> {
+    // Saved first, or the switch would move back while the system's prompt is open.
+    void savePreferences(store, { remindersEnabled });
     if (remindersEnabled && permission !== 'granted') await requestPermission();
-    await savePreferences(store, { remindersEnabled });
   }
 
   return (
