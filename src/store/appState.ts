@@ -7,6 +7,8 @@ import type { ReadProblem } from './readStorage';
 export interface AppState extends Omit<RecordSet, 'entries'>, DeviceData {
   status: 'loading' | 'ready' | 'unreadable';
   readProblems: readonly ReadProblem[];
+  /** Whether the storage holds the copy of a damaged value. */
+  hasQuarantinedValues: boolean;
   /** Whether a change is in memory only, because its write failed. */
   hasWriteFailed: boolean;
   entries: EntryIndex;
@@ -16,6 +18,7 @@ export const INITIAL_STATE: AppState = {
   ...DEFAULT_DEVICE_DATA,
   status: 'loading',
   readProblems: [],
+  hasQuarantinedValues: false,
   hasWriteFailed: false,
   categories: [],
   workSchedules: [],

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { selectNewerVersions, stampChange, upsertRecords } from '../domain/merge';
 import {
+  type Category,
   RECORD_TYPES,
   type RecordsByType,
   type RecordSet,
@@ -9,10 +10,12 @@ import {
   type TimeEntry,
 } from '../domain/records';
 import { recordChangesSchema } from '../domain/recordSchemas';
+import { createRecordSet, type RecordMapper } from '../domain/recordSet';
 import type { KeyValueStorage } from '../services/storage';
 import { type AppState, INITIAL_STATE } from './appState';
-import { type DeviceData, type DeviceDataKey } from './deviceData';
+import type { DeviceData, DeviceDataKey } from './deviceData';
 import { includeSupersededEntries, indexStoredMonths, updateEntryIndex } from './entryUpdates';
+import { quarantineDamagedValues } from './quarantine';
 import { readStorage } from './readStorage';
 import { getMonthName } from './storageFormat';
 import { addToOutbox } from './syncOutbox';
@@ -30,6 +33,8 @@ export interface AppStore extends Pick<
 > {
   /** Reads the storage once. After a failure, another call tries again. */
   load(): Promise<void>;
+  /** Like `load`, after `quarantineDamagedValues`. If that fails, `status` stays `unreadable`. */
+  quarantineAndLoad(defaultCategories: readonly Category[]): Promise<void>;
   createId(): string;
   /** Finds tombstones too. */
   findRecord<Type extends RecordType>(type: Type, id: string): RecordsByType[Type] | undefined;
@@ -44,23 +49,19 @@ export interface AppStore extends Pick<
   flushWrites(): Promise<boolean>;
 }
 
-/** Picks or transforms the records of one type, given a lookup of their current versions. */
-type RecordMapper = <Item extends SyncedRecord>(
-  records: readonly Item[],
-  findCurrent: (id: string) => Item | undefined,
-) => Item[];
-
 const stampChanges: RecordMapper = (records, findCurrent) =>
   records.map((record) => stampChange(record, findCurrent(record.id), Date.now()));
 
 type ChangeOrigin = 'device' | 'server';
 
-export function createAppStore(options: {
+interface AppStoreOptions {
   storage: KeyValueStorage;
   createId: () => string;
-}): AppStore {
+}
+
+export function createAppStore({ storage, createId }: AppStoreOptions): AppStore {
   const { getState, getInitialState, setState, subscribe } = createStore(() => INITIAL_STATE);
-  const writeQueue = createWriteQueue(options.storage);
+  const writeQueue = createWriteQueue(storage);
   let entriesById = new Map<string, TimeEntry>();
   let pendingLoad: Promise<void> | null = null;
 
@@ -76,21 +77,6 @@ export function createAppStore(options: {
       entries: () => entriesById.get(id),
     };
     return finders[type]();
-  }
-
-  function mapChanges(changes: RecordChanges, mapRecords: RecordMapper): RecordSet {
-    function mapType<Type extends RecordType>(type: Type) {
-      const records: readonly RecordsByType[Type][] = changes[type] ?? [];
-      return mapRecords(records, (id) => findRecord(type, id));
-    }
-    return {
-      categories: mapType('categories'),
-      workSchedules: mapType('workSchedules'),
-      absences: mapType('absences'),
-      timetableSlots: mapType('timetableSlots'),
-      settings: mapType('settings'),
-      entries: mapType('entries'),
-    };
   }
 
   /** Returns `state` with the changes, and enqueues their writes. */
@@ -144,13 +130,16 @@ export function createAppStore(options: {
   ): Promise<boolean> {
     assertReady();
     // An invalid record would make the storage unreadable at the next launch.
-    const validChanges = recordChangesSchema.parse(changes);
-    setState(applyChanges(getState(), mapChanges(validChanges, mapRecords), origin));
+    const validChanges: RecordChanges = recordChangesSchema.parse(changes);
+    const records = createRecordSet((type) =>
+      mapRecords(validChanges[type] ?? [], (id) => findRecord(type, id)),
+    );
+    setState(applyChanges(getState(), records, origin));
     return flushWrites();
   }
 
   async function readIntoState(): Promise<void> {
-    const result = await readStorage(options.storage);
+    const result = await readStorage(storage);
     if ('problems' in result) {
       pendingLoad = null;
       setState({ status: 'unreadable', readProblems: result.problems });
@@ -161,6 +150,7 @@ export function createAppStore(options: {
     const state: AppState = {
       ...INITIAL_STATE,
       ...result.data.values,
+      hasQuarantinedValues: result.data.hasQuarantinedValues,
       status: 'ready',
       entries: { ...index, running: runningEntries[0] ?? null },
     };
@@ -173,10 +163,16 @@ export function createAppStore(options: {
     getState,
     getInitialState,
     subscribe,
-    createId: options.createId,
+    createId,
     findRecord,
     flushWrites,
     load: () => (pendingLoad ??= readIntoState()),
+    quarantineAndLoad(defaultCategories) {
+      const options = { createId, defaultCategories };
+      // After a failed write, the read finds the damaged values again and reports them.
+      pendingLoad ??= quarantineDamagedValues(storage, options).then(readIntoState, readIntoState);
+      return pendingLoad;
+    },
     saveRecords: (changes) => commitChanges(changes, stampChanges, 'device'),
     mergeRecords: (incoming) => commitChanges(incoming, selectNewerVersions, 'device'),
     mergePulledRecords: (pulled) => commitChanges(pulled, selectNewerVersions, 'server'),

@@ -99,7 +99,9 @@ describe('an unreadable storage', () => {
   it('reports a list without data as damaged, not as empty', async () => {
     const store = await loadStore(createMemoryStorage([['afterbell/absences', '{"version":1}']]));
 
-    expect(store.getState().readProblems).toEqual([{ name: 'absences', cause: 'damaged' }]);
+    expect(store.getState().readProblems).toEqual([
+      { name: 'absences', cause: 'damaged', text: '{"version":1}' },
+    ]);
   });
 
   it('reports a read that fails', async () => {

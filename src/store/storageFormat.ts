@@ -1,15 +1,17 @@
 import * as z from 'zod/mini';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 const KEY_PREFIX = 'afterbell/';
 const MONTH_NAME_PREFIX = 'entries/';
+const QUARANTINE_NAME_PREFIX = 'quarantine/';
 
-const envelopeSchema = z.object({ version: z.int(), data: z.unknown() });
+// A newer format need not have `data`.
+const envelopeSchema = z.object({ version: z.int(), data: z.optional(z.unknown()) });
 
 export type DecodeFailure = 'damaged' | 'newerVersion';
 
-/** `name` is a record type, a device data key or the result of `getMonthName`. */
+/** `name` is a record type, a device data key, a month name or a quarantine name. */
 export function toStorageKey(name: string): string {
   return KEY_PREFIX + name;
 }
@@ -28,6 +30,15 @@ export function parseMonthName(name: string): string | null {
   return name.startsWith(MONTH_NAME_PREFIX) ? name.slice(MONTH_NAME_PREFIX.length) : null;
 }
 
+/** `id` keeps an earlier copy of the same value from being overwritten. */
+export function getQuarantineName(name: string, id: string): string {
+  return `${QUARANTINE_NAME_PREFIX}${name}/${id}`;
+}
+
+export function isQuarantineName(name: string): boolean {
+  return name.startsWith(QUARANTINE_NAME_PREFIX);
+}
+
 export function encodeValue(data: unknown): string {
   return JSON.stringify({ version: FORMAT_VERSION, data });
 }
@@ -35,7 +46,8 @@ export function encodeValue(data: unknown): string {
 export function decodeValue(text: string): { data: unknown } | { failure: DecodeFailure } {
   try {
     const { version, data } = envelopeSchema.parse(JSON.parse(text));
-    return version > FORMAT_VERSION ? { failure: 'newerVersion' } : { data };
+    if (version > FORMAT_VERSION) return { failure: 'newerVersion' };
+    return data === undefined ? { failure: 'damaged' } : { data };
   } catch {
     return { failure: 'damaged' };
   }

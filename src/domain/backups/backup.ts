@@ -43,6 +43,11 @@ export function serializeBackup({ createdAt, records }: Backup): string {
   return JSON.stringify({ format: BACKUP_FORMAT, version: BACKUP_VERSION, createdAt, records });
 }
 
+/** Whether a restore would refuse `text` for its size as a UTF-8 file. */
+export function exceedsBackupLimit(text: string): boolean {
+  return new TextEncoder().encode(text).length > MAX_BACKUP_BYTES;
+}
+
 /** Validates the whole file. It returns all of its records, or none. */
 export function parseBackup(fileText: string): { backup: Backup } | { failure: BackupFailure } {
   // `trim` also removes a byte-order mark.

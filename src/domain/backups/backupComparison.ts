@@ -1,12 +1,7 @@
 import { MS_PER_DAY } from '../calendarDate';
 import { isNewerVersion, selectNewerVersions, stampChange } from '../merge';
-import {
-  omitDeleted,
-  RECORD_TYPES,
-  type RecordSet,
-  type SyncedRecord,
-  type WorkSchedule,
-} from '../records';
+import { omitDeleted, type RecordSet, type WorkSchedule } from '../records';
+import { mapRecordSet, type RecordMapper } from '../recordSet';
 
 /** A device without older entries than this counts as freshly set up. */
 const FRESH_INSTALL_MS = 7 * MS_PER_DAY;
@@ -23,37 +18,8 @@ export interface BackupComparison {
   isFreshInstall: boolean;
 }
 
-type RecordSelector = <Item extends SyncedRecord>(
-  incoming: readonly Item[],
-  findCurrent: (id: string) => Item | undefined,
-) => Item[];
-
-/** Applies `select` to each record type, with a lookup of the versions on the device. */
-export function selectFromRecordSet(
-  incoming: RecordSet,
-  device: RecordSet,
-  select: RecordSelector,
-): RecordSet {
-  function selectType<Item extends SyncedRecord>(getList: (set: RecordSet) => readonly Item[]) {
-    const recordsById = new Map(getList(device).map((record) => [record.id, record]));
-    return select(getList(incoming), (id) => recordsById.get(id));
-  }
-  return {
-    categories: selectType((set) => set.categories),
-    workSchedules: selectType((set) => set.workSchedules),
-    absences: selectType((set) => set.absences),
-    timetableSlots: selectType((set) => set.timetableSlots),
-    settings: selectType((set) => set.settings),
-    entries: selectType((set) => set.entries),
-  };
-}
-
-export function countRecords(records: RecordSet): number {
-  return RECORD_TYPES.reduce((count, type) => count + records[type].length, 0);
-}
-
 /** Untouched defaults tie at `updatedAt: 0` and differ by language. The backup's names win. */
-const selectWinningVersions: RecordSelector = (incoming, findCurrent) =>
+const selectWinningVersions: RecordMapper = (incoming, findCurrent) =>
   selectNewerVersions(
     incoming.map((record) => {
       const current = findCurrent(record.id);
@@ -68,7 +34,7 @@ export function compareBackup(
   device: RecordSet,
   nowMs: number,
 ): BackupComparison {
-  const selectRecoverable: RecordSelector = (incoming, findCurrent) =>
+  const selectRecoverable: RecordMapper = (incoming, findCurrent) =>
     omitDeleted(incoming).flatMap((record) => {
       const current = findCurrent(record.id);
       if (!current?.deleted || isNewerVersion(record, current)) return [];
@@ -79,8 +45,8 @@ export function compareBackup(
   const [schedule = null, ...laterSchedules] = omitDeleted(device.workSchedules);
   return {
     device,
-    newerRecords: selectFromRecordSet(backup, device, selectWinningVersions),
-    recoverableRecords: selectFromRecordSet(backup, device, selectRecoverable),
+    newerRecords: mapRecordSet(backup, device, selectWinningVersions),
+    recoverableRecords: mapRecordSet(backup, device, selectRecoverable),
     onboardingSchedule: sharesSchedule || laterSchedules.length > 0 ? null : schedule,
     isFreshInstall: omitDeleted(device.entries).every(
       ({ start }) => start > nowMs - FRESH_INSTALL_MS,

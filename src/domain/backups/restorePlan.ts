@@ -1,4 +1,3 @@
-import { type BackupComparison, countRecords, selectFromRecordSet } from './backupComparison';
 import { stampChange, upsertRecords } from '../merge';
 import {
   type Category,
@@ -7,7 +6,9 @@ import {
   type RecordSet,
   type TimeEntry,
 } from '../records';
+import { countRecords, createRecordSet, mapRecordSet } from '../recordSet';
 import { isRunning } from '../timeEntry';
+import type { BackupComparison } from './backupComparison';
 
 export const RESTORE_EFFECTS = ['added', 'updated', 'deleted'] as const;
 export type RestoreEffect = (typeof RESTORE_EFFECTS)[number];
@@ -27,14 +28,7 @@ export interface RestorePlan {
 }
 
 function upsertRecordSet(current: RecordSet, changed: RecordSet): RecordSet {
-  return {
-    categories: upsertRecords(current.categories, changed.categories),
-    workSchedules: upsertRecords(current.workSchedules, changed.workSchedules),
-    absences: upsertRecords(current.absences, changed.absences),
-    timetableSlots: upsertRecords(current.timetableSlots, changed.timetableSlots),
-    settings: upsertRecords(current.settings, changed.settings),
-    entries: upsertRecords(current.entries, changed.entries),
-  };
+  return createRecordSet((type) => upsertRecords(current[type], changed[type]));
 }
 
 /** One side can have deleted a category that the other side's entries or slots still use. */
@@ -85,7 +79,7 @@ function getEffect(isOnDevice: boolean, isDeleted: boolean): RestoreEffect | nul
 function countRestoreEffects(changes: RecordSet, device: RecordSet): Record<RestoreEffect, number> {
   const countEffect = (effect: RestoreEffect) =>
     countRecords(
-      selectFromRecordSet(changes, device, (records, findCurrent) =>
+      mapRecordSet(changes, device, (records, findCurrent) =>
         records.filter(
           ({ id, deleted }) => getEffect(findCurrent(id)?.deleted === false, deleted) === effect,
         ),

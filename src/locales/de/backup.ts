@@ -6,7 +6,11 @@ export const backup: typeof english = {
   create: 'Backup erstellen',
   lastBackup: 'Letztes Backup: %{date}',
   noBackup: 'Noch kein Backup',
-  createFailed: 'Das Backup ließ sich nicht erstellen. Gib Speicher frei und versuche es erneut.',
+  createErrors: {
+    failed: 'Das Backup ließ sich nicht erstellen. Gib Speicher frei und versuche es erneut.',
+    tooLarge:
+      'Es wurde kein Backup erstellt: Es wäre größer als die %{megabytes} MB, die Afterbell einspielen kann. Exportiere deine Einträge stattdessen als CSV.',
+  },
   restore: 'Backup einspielen',
   restoreAction: 'Einspielen',
   restored: 'Backup eingespielt',

@@ -4,7 +4,7 @@ export const onboarding: typeof english = {
   title: 'Wie ist deine Zeit geregelt?',
   subtitle: 'Du kannst das jederzeit ändern.',
   start: 'Los geht’s',
-  restore: 'Aus Backup wiederherstellen',
+  restore: 'Backup einspielen',
   categories: {
     school: 'Schule',
     lessonPreparation: 'Vorbereitung',

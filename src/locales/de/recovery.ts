@@ -6,7 +6,7 @@ export const recovery: typeof english = {
     'Nichts wurde geändert oder gelöscht. Versuche es erneut oder exportiere zur Sicherheit eine Kopie.',
   export: 'Rohdaten exportieren',
   exportFailed: 'Der Export hat nicht geklappt. Versuche es erneut.',
-  monthEntries: 'Einträge vom %{month}',
+  monthEntries: 'Einträge aus dem %{month}',
   subjects: {
     storage: 'Der Gerätespeicher',
     categories: 'Kategorien',
@@ -19,6 +19,19 @@ export const recovery: typeof english = {
     damaged: 'Beschädigt',
     newerVersion: 'Von einer neueren Version gesichert. Aktualisiere Afterbell.',
     readFailed: 'Konnte nicht gelesen werden',
+  },
+  quarantine: {
+    action: 'Den Rest öffnen',
+    title: 'Ohne die beschädigten Daten öffnen?',
+    message:
+      'Afterbell behält eine Kopie, die du in den Einstellungen exportieren kannst. Deine Summen können falsch sein, bis du ein Backup einspielst oder das Fehlende nachträgst.',
+    confirm: 'Öffnen',
+    exportHint: 'Enthält die Kopie der beschädigten Daten',
+  },
+  failedAttempts: {
+    retry: 'Deine Daten lassen sich weiterhin nicht öffnen.',
+    quarantine:
+      'Die beschädigten Daten ließen sich nicht kopieren. Gib Speicher frei und versuche es erneut.',
   },
   crash: {
     title: 'Etwas ist schiefgelaufen',

@@ -4,7 +4,11 @@ export const backup = {
   create: 'Back up now',
   lastBackup: 'Last backup: %{date}',
   noBackup: 'No backup yet',
-  createFailed: 'The backup could not be created. Free up some storage, then try again.',
+  createErrors: {
+    failed: 'The backup could not be created. Free up some storage, then try again.',
+    tooLarge:
+      'No backup was made: it would be larger than the %{megabytes} MB that Afterbell can restore. Export your entries as CSV from Reports instead.',
+  },
   restore: 'Restore from a backup',
   restoreAction: 'Restore',
   restored: 'Backup restored',

@@ -17,6 +17,18 @@ export const recovery = {
     newerVersion: 'Saved by a newer version. Update Afterbell.',
     readFailed: 'Could not be read',
   },
+  quarantine: {
+    action: 'Open the rest',
+    title: 'Open without the damaged data?',
+    message:
+      'Afterbell keeps a copy of it, which you can export in Settings. Your totals may be wrong until you restore a backup or enter what is missing.',
+    confirm: 'Open',
+    exportHint: 'Includes the damaged data that was set aside',
+  },
+  failedAttempts: {
+    retry: 'Your data still could not be opened.',
+    quarantine: 'The damaged data could not be set aside. Free up some storage, then try again.',
+  },
   crash: {
     title: 'Something went wrong',
     message: 'This screen could not be shown. Your saved time is safe.',

@@ -1,12 +1,11 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { Hero } from '../../components/Hero';
 import { IconChip } from '../../components/IconChip';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
-import { useServices } from '../../hooks/useServices';
+import { useRawDataExport } from '../../hooks/useRawDataExport';
 import { useLocale } from '../../locales/LocaleProvider';
-import { exportRawData } from '../../store/readStorage';
 import { useTheme } from '../../theme/ThemeProvider';
 
 interface FailureScreenProps {
@@ -14,29 +13,15 @@ interface FailureScreenProps {
   message: string;
   onRetry: () => void;
   children?: ReactNode;
+  /** Follows the retry and export buttons. */
+  footer?: ReactNode;
 }
 
 /** Replaces the whole app, and always offers a copy of the stored data. */
-export function FailureScreen({ title, message, onRetry, children }: FailureScreenProps) {
-  const { storage, files } = useServices();
+export function FailureScreen({ title, message, onRetry, children, footer }: FailureScreenProps) {
   const { colors } = useTheme();
   const { t } = useLocale();
-  const [exportStatus, setExportStatus] = useState<'idle' | 'busy' | 'failed'>('idle');
-
-  async function shareRawData(): Promise<void> {
-    setExportStatus('busy');
-    try {
-      await files.shareTextFile({
-        fileName: 'afterbell-raw-data.json',
-        mimeType: 'application/json',
-        text: await exportRawData(storage),
-      });
-      setExportStatus('idle');
-    } catch {
-      setExportStatus('failed');
-    }
-  }
-
+  const { status, shareRawData } = useRawDataExport();
   return (
     <Screen width="form">
       <Hero title={title} message={message}>
@@ -48,10 +33,11 @@ export function FailureScreen({ title, message, onRetry, children }: FailureScre
         variant="secondary"
         icon="share"
         label={t('recovery.export')}
-        isBusy={exportStatus === 'busy'}
+        isBusy={status === 'sharing'}
         onPress={shareRawData}
       />
-      {exportStatus === 'failed' && <Notice kind="error" message={t('recovery.exportFailed')} />}
+      {status === 'failed' && <Notice kind="error" message={t('recovery.exportFailed')} />}
+      {footer}
     </Screen>
   );
 }

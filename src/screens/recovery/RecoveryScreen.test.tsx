@@ -41,6 +41,51 @@ it('opens the app when a retry can read the data', async () => {
   expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
 });
 
+it('says so when a retry fails too', async () => {
+  await renderWithMonth('{');
+
+  await press('Try again');
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Your data still could not be opened.');
+});
+
+describe('Open the rest', () => {
+  it('opens the app, where Settings still exports the damaged text', async () => {
+    const { services } = await renderWithMonth('{"version":1,"data":[{');
+
+    await press('Open the rest');
+    await press('Settings', 'tab');
+    await press(/^Export raw data/);
+
+    const [{ text }] = services.files.shareTextFile.mock.lastCall;
+    expect(Object.values(JSON.parse(text))).toContain('{"version":1,"data":[{');
+  });
+
+  it('writes nothing without confirmation', async () => {
+    const { services, storage } = await renderWithMonth('{');
+    services.dialogs.requestConfirmation.mockResolvedValue(false);
+
+    await press('Open the rest');
+
+    expect(storage.writtenKeys).toEqual([]);
+  });
+
+  it('names the cause when the disk is full', async () => {
+    const { storage } = await renderWithMonth('{');
+    storage.isFull = true;
+
+    await press('Open the rest');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/Free up some storage/);
+  });
+
+  it('is not offered for a newer format', async () => {
+    await renderWithMonth('{"version":2,"data":[]}');
+
+    expect(screen.queryByRole('button', { name: 'Open the rest' })).not.toBeOnTheScreen();
+  });
+});
+
 it('shows a failure screen when a component throws', async () => {
   jest.spyOn(console, 'error').mockImplementation();
   function FailingField(): never {

@@ -1,8 +1,14 @@
+import { useState } from 'react';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
+import { createDefaultCategories } from '../../domain/defaults';
 import { useAppState, useAppStore } from '../../hooks/useAppState';
+import { useServices } from '../../hooks/useServices';
 import type { Locale } from '../../locales/locale';
 import { useLocale } from '../../locales/LocaleProvider';
+import { canQuarantine } from '../../store/quarantine';
 import { parseMonthName } from '../../store/storageFormat';
 import { FailureScreen } from './FailureScreen';
 
@@ -15,13 +21,57 @@ function describeSubject(name: string | null, { t, formatDate }: Locale): string
   return t(`recovery.subjects.${NAMED_SUBJECTS.find((subject) => subject === name) ?? 'settings'}`);
 }
 
+/** A successful load unmounts this screen, so an attempt that ends with it mounted has failed. */
 export function RecoveryScreen() {
   const store = useAppStore();
+  const { dialogs } = useServices();
   const problems = useAppState((state) => state.readProblems);
   const locale = useLocale();
   const { t } = locale;
+  const [failedAttempt, setFailedAttempt] = useState<'retry' | 'quarantine' | null>(null);
+
+  async function retryLoad(): Promise<void> {
+    setFailedAttempt(null);
+    await store.load();
+    setFailedAttempt('retry');
+  }
+
+  async function confirmQuarantine(): Promise<void> {
+    const isConfirmed = await dialogs.requestConfirmation({
+      title: t('recovery.quarantine.title'),
+      message: t('recovery.quarantine.message'),
+      confirmLabel: t('recovery.quarantine.confirm'),
+      cancelLabel: t('common.cancel'),
+      isDestructive: false,
+    });
+    if (!isConfirmed) return;
+    setFailedAttempt(null);
+    await store.quarantineAndLoad(
+      createDefaultCategories((key) => t(`onboarding.categories.${key}`)),
+    );
+    setFailedAttempt('quarantine');
+  }
+
   return (
-    <FailureScreen title={t('recovery.title')} message={t('recovery.message')} onRetry={store.load}>
+    <FailureScreen
+      title={t('recovery.title')}
+      message={t('recovery.message')}
+      onRetry={retryLoad}
+      footer={
+        <>
+          {canQuarantine(problems) && (
+            <Button
+              variant="secondary"
+              label={t('recovery.quarantine.action')}
+              onPress={confirmQuarantine}
+            />
+          )}
+          {failedAttempt && (
+            <Notice kind="error" message={t(`recovery.failedAttempts.${failedAttempt}`)} />
+          )}
+        </>
+      }
+    >
       <RowGroup>
         {problems.map(({ name, cause }) => (
           <Row

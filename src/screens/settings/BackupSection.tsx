@@ -1,25 +1,49 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { ActivityIndicator } from 'react-native';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
+import { MAX_BACKUP_MEGABYTES } from '../../domain/backups/backup';
 import { deviceTimeZone, toLocalTime, toMoment } from '../../domain/localTime';
 import { useAppState, useAppStore } from '../../hooks/useAppState';
+import { useRawDataExport } from '../../hooks/useRawDataExport';
 import { useServices } from '../../hooks/useServices';
 import { useLocale } from '../../locales/LocaleProvider';
-import { shareBackup } from '../../store/backupActions';
+import { type BackupResult, shareBackup } from '../../store/backupActions';
 import { getCurrentMoment } from '../../store/clock';
 import { useTheme } from '../../theme/ThemeProvider';
+import { ShareRow } from './ShareRow';
+
+function RawDataRow() {
+  const { getHueColor } = useTheme();
+  const { t } = useLocale();
+  const { status, shareRawData } = useRawDataExport();
+  return (
+    <ShareRow
+      icon="warning"
+      iconColor={getHueColor('amber')}
+      title={t('recovery.export')}
+      subtitle={t('recovery.quarantine.exportHint')}
+      isSharing={status === 'sharing'}
+      error={status === 'failed' ? t('recovery.exportFailed') : undefined}
+      onPress={shareRawData}
+    />
+  );
+}
 
 export function BackupSection() {
   const store = useAppStore();
   const navigation = useNavigation();
   const { files } = useServices();
-  const { colors, getHueColor } = useTheme();
+  const { getHueColor } = useTheme();
   const { t, formatDate } = useLocale();
   const lastBackupAt = useAppState((state) => state.preferences.lastBackupAt);
-  const [status, setStatus] = useState<'idle' | 'sharing' | 'failed'>('idle');
+  const hasQuarantinedValues = useAppState((state) => state.hasQuarantinedValues);
+  const [status, setStatus] = useState<'idle' | 'sharing' | 'failed' | BackupResult>('idle');
+  const error =
+    status === 'failed' || status === 'tooLarge'
+      ? t(`backup.createErrors.${status}`, { megabytes: MAX_BACKUP_MEGABYTES })
+      : undefined;
 
   function describeLastBackup(): string {
     if (lastBackupAt === null) return t('backup.noBackup');
@@ -29,33 +53,28 @@ export function BackupSection() {
 
   function createBackup(): void {
     setStatus('sharing');
-    shareBackup(store, files, getCurrentMoment()).then(
-      () => setStatus('idle'),
-      () => setStatus('failed'),
-    );
+    shareBackup(store, files, getCurrentMoment()).then(setStatus, () => setStatus('failed'));
   }
 
   return (
     <Section title={t('backup.title')} footer={t('backup.footer')}>
       <RowGroup>
-        <Row
+        <ShareRow
           icon="archive"
           iconColor={getHueColor('blue')}
           title={t('backup.create')}
           subtitle={describeLastBackup()}
-          trailingIcon={status === 'sharing' ? null : 'share'}
-          disabled={status === 'sharing'}
-          error={status === 'failed' ? t('backup.createFailed') : undefined}
+          isSharing={status === 'sharing'}
+          error={error}
           onPress={createBackup}
-        >
-          {status === 'sharing' && <ActivityIndicator aria-hidden color={colors.accent} />}
-        </Row>
+        />
         <Row
           icon="download"
           iconColor={getHueColor('teal')}
           title={t('backup.restore')}
           onPress={() => navigation.navigate('Restore')}
         />
+        {hasQuarantinedValues && <RawDataRow />}
       </RowGroup>
     </Section>
   );

@@ -1,0 +1,13 @@
+import { ActivityIndicator } from 'react-native';
+import { Row, type RowProps } from '../../components/Row';
+import { useTheme } from '../../theme/ThemeProvider';
+
+/** A row that hands a file to the share sheet. It ignores presses while `isSharing`. */
+export function ShareRow({ isSharing, ...rowProps }: RowProps & { isSharing: boolean }) {
+  const { colors } = useTheme();
+  return (
+    <Row {...rowProps} trailingIcon={isSharing ? null : 'share'} disabled={isSharing}>
+      {isSharing && <ActivityIndicator aria-hidden color={colors.accent} />}
+    </Row>
+  );
+}
