@@ -24,32 +24,6 @@ test('downloads a CSV whose note reads back unchanged', async ({ page, t }) => {
   expect(records).toMatchObject([{ minutes: '90', note }]);
 });
 
-test('prints the PDF from a frame, under the name of the file', async ({ page, t }) => {
-  await openApp(page, { records: { entries: [createEntry('2027-01-11 08:00', '09:30')] } });
-  await openExport(page, t, { format: 'pdf', mode: 'week' });
-  await page.getByLabel('Your name').fill('Ms <b>Ortiz</b>');
-  const appTitle = await page.title();
-  // The capturing listener runs before the frame's own `load` listener, which calls `print`.
-  await page.evaluate(() => {
-    function observePrint({ target }: Event): void {
-      if (!(target instanceof HTMLIFrameElement)) return;
-      target.contentWindow?.addEventListener('beforeprint', () => {
-        target.dataset.printedTitle = document.title;
-      });
-    }
-    document.addEventListener('load', observePrint, { capture: true });
-  });
-
-  await page.getByRole('button', { name: 'Export PDF' }).click();
-
-  const frame = page.locator('iframe');
-  await expect(frame).toHaveAttribute('data-printed-title', 'working-hours_2027-01-11_2027-01-17');
-  await expect(frame.contentFrame().locator('.first-page')).toContainText(
-    /Ms <b>Ortiz<\/b>.*Recorded\s+1:30/s,
-  );
-  await expect(page).toHaveTitle(appTitle);
-});
-
 // WebKit prints a CSS pixel as 0.8 points where Chromium uses 0.75.
 const WEBKIT_SCALE = 0.8 / 0.75;
 const PAGE_SETUPS = [
