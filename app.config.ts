@@ -99,6 +99,17 @@ const config: ExpoConfig = {
     appleTeamId: process.env.APPLE_TEAM_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    // `pod install` adds the libraries' reasons. expo-widgets declares none for its App Group.
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyCollectedDataTypes: [],
+      NSPrivacyAccessedAPITypes: [
+        {
+          NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
+          NSPrivacyAccessedAPITypeReasons: ['CA92.1', '1C8F.1'],
+        },
+      ],
+    },
     infoPlist: {
       // AsyncStorage excludes its data from the user's device backup by default.
       RCTAsyncStorageExcludeFromBackup: false,

@@ -73,6 +73,7 @@ function checkIosProject(): void {
   assert.deepEqual(listMatches(infoPlist, /\w+UsageDescription|UIBackgroundModes/g), []);
   assert.match(infoPlist, /<key>NSSupportsLiveActivities<\/key>\s*<true\/>/);
   assertIncludes('ios/Afterbell/Info.plist', ['<string>afterbell</string>']);
+  assertIncludes('ios/Afterbell/PrivacyInfo.xcprivacy', ['1C8F.1']);
   assertIncludes('ios/Afterbell/AppDelegate.swift', ['performActionFor']);
   assertIncludes('ios/ExpoWidgetsTarget/index.swift', ['TimerWidget()', 'WidgetLiveActivity()']);
 }
@@ -96,9 +97,12 @@ function checkAndroidProject(): void {
   assertIncludes('android/app/src/main/java/app/afterbell/MainActivity.kt', ['toLinkIntent']);
   assert.ok(existsSync(path.join(projectRoot, 'android/app/src/main/assets/fonts/Ionicons.ttf')));
 
-  // Only iOS uses these, and the Android source of the second one does not match its own spec.
+  // Only iOS uses these, and the Android source of the last one does not match its own spec.
   const libraries = listAndroidLibraries();
-  assert.deepEqual(listMatches(libraries.join(), /expo-widgets|watch-connectivity/g), []);
+  assert.deepEqual(
+    listMatches(libraries.join(), /@expo\W+ui|expo-widgets|watch-connectivity/g),
+    [],
+  );
 
   const manifests = libraries
     .map((directory) => path.join(directory, 'src/main/AndroidManifest.xml'))

@@ -44,7 +44,9 @@ export function SheetFrame({ children, ...headerProps }: SheetProps) {
   const { colors, scheme } = useTheme();
   const { isWide, fontScale } = useLayout();
   const { height } = useWindowDimensions();
-  const { top } = useSafeAreaInsets();
+  const { top, left, right } = useSafeAreaInsets();
+  // In landscape a phone's sheet reaches under the camera cutout and Android's navigation buttons.
+  const insetStyle = !isWide && { paddingLeft: left, paddingRight: right };
   const backgroundStyle = { backgroundColor: colors.background, borderColor: colors.separator };
   const content = (
     <>
@@ -54,7 +56,8 @@ export function SheetFrame({ children, ...headerProps }: SheetProps) {
     </>
   );
 
-  if (Platform.OS === 'ios') return <View style={[styles.fill, backgroundStyle]}>{content}</View>;
+  if (Platform.OS === 'ios')
+    return <View style={[styles.fill, backgroundStyle, insetStyle]}>{content}</View>;
   // A black dialog would not stand out from a darkened black screen.
   const scrimColor =
     isWide && scheme === 'dark' ? withAlpha(colors.thumb, DARK_SCRIM_ALPHA) : SCRIM_COLOR;
@@ -77,7 +80,7 @@ export function SheetFrame({ children, ...headerProps }: SheetProps) {
         aria-modal
         tabIndex={-1}
         aria-label={headerProps.title}
-        style={[isWide ? [styles.dialog, dialogStyle] : styles.sheet, backgroundStyle]}
+        style={[isWide ? [styles.dialog, dialogStyle] : styles.sheet, backgroundStyle, insetStyle]}
       >
         {content}
       </View>

@@ -17,11 +17,14 @@ export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRo
   return (
     <Row {...rowProps}>
       <Switch
-        aria-label={rowProps.title}
+        // The native switch ignores `aria-label`.
+        accessibilityLabel={rowProps.title}
         value={value}
         onValueChange={onChange}
         disabled={isDisabled}
         trackColor={{ false: colors.muted, true: BRAND_GRADIENT[0] }}
+        // On iOS it aligns itself to the top of the row by default.
+        style={{ alignSelf: 'auto' }}
         {...thumbColors}
       />
     </Row>

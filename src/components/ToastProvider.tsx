@@ -1,7 +1,8 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useLayout } from '../hooks/useLayout';
 import { type ToastContent, ToastContext } from '../hooks/useToast';
@@ -45,6 +46,16 @@ function Toast({ content, onHide }: { content: ToastContent; onHide: () => void 
   );
 }
 
+/** iOS presents a sheet above the app's root view, where it would cover the toast. */
+function Overlay({ children }: { children: ReactNode }) {
+  if (Platform.OS !== 'ios') return children;
+  return (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+      {children}
+    </FullWindowOverlay>
+  );
+}
+
 export function ToastProvider({ children }: { children: ReactNode }) {
   const [content, setContent] = useState<ToastContent | null>(null);
   useEffect(() => {
@@ -55,7 +66,11 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   return (
     <ToastContext value={setContent}>
       {children}
-      {content && <Toast content={content} onHide={() => setContent(null)} />}
+      {content && (
+        <Overlay key={content.message}>
+          <Toast content={content} onHide={() => setContent(null)} />
+        </Overlay>
+      )}
     </ToastContext>
   );
 }

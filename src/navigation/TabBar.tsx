@@ -22,6 +22,8 @@ export function TabBar(props: BottomTabBarProps) {
   const items = useTabItems(props);
   const barStyle = {
     paddingBottom: Math.max(props.insets.bottom, spacing.sm),
+    paddingLeft: props.insets.left,
+    paddingRight: props.insets.right,
     borderColor: colors.separator,
     backgroundColor: withAlpha(colors.surface, SURFACE_ALPHA),
   };
