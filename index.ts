@@ -6,7 +6,6 @@ import { App } from './src/App';
 import { createPhoneBilling } from './src/services/phone/phoneBilling';
 import { createPhoneServices } from './src/services/phone/phoneServices';
 import { createAppStore } from './src/store/appStore';
-import { checkEntitlement } from './src/store/entitlementActions';
 import { startPhoneSurfaces } from './src/surfaces/startPhoneSurfaces';
 
 const services = {
@@ -15,9 +14,7 @@ const services = {
   syncClient: null,
 };
 const store = createAppStore({ storage: services.storage, createId: randomUUID });
-// A widget can launch the app without a screen, and must not lock while the store is reachable.
-void checkEntitlement(store, services.billing);
-void startPhoneSurfaces(store, services.notifications);
+void startPhoneSurfaces(store, services);
 
 function PhoneApp() {
   return createElement(App, { store, services });

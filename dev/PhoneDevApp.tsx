@@ -15,7 +15,7 @@ const store = createAppStore({ storage: services.storage, createId: randomUUID }
 // Expo Go lacks the surfaces' native modules.
 if (!isRunningInExpoGo()) {
   void import('../src/surfaces/startPhoneSurfaces').then(({ startPhoneSurfaces }) =>
-    startPhoneSurfaces(store, services.notifications),
+    startPhoneSurfaces(store, services),
   );
 }
 

@@ -1,9 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
-import { createFakeBilling } from '../../dev/billing.fake';
+import { createFakeBilling, type FakeBilling } from '../../dev/billing.fake';
 import { createMemoryStorage } from '../../test/memoryStorage';
-import { CATEGORIES, CATEGORY_IDS, createEntry } from '../../test/records';
+import { CATEGORIES, CATEGORY_IDS, createEntry, parseTimestamp } from '../../test/records';
 import { advanceTime, press, renderApp } from '../../test/renderApp';
-import { describeEntries } from '../../test/timerCommands';
+import { createSeededStore } from '../../test/stores';
+import { describeEntries, grantEntitlement } from '../../test/timerCommands';
 import { enqueueLink } from '../surfaces/linkInbox';
 
 const START_MARKING_LINK = `afterbell://start/${CATEGORY_IDS.marking}`;
@@ -86,6 +87,29 @@ it('stays on onboarding in a fresh install', async () => {
 
   expect(screen.getByRole('button', { name: 'Start tracking' })).toBeOnTheScreen();
   expect(describeEntries(store)).toEqual([]);
+});
+
+describe('a start that launches the app 8 days after the last entitlement check', () => {
+  async function launchWithLink(billing: FakeBilling) {
+    jest.useFakeTimers({ now: parseTimestamp('2027-01-06 16:00') });
+    const { store, storage } = await createSeededStore();
+    await grantEntitlement(store);
+    enqueueLink(START_MARKING_LINK);
+    return renderApp({ storage, services: { billing } });
+  }
+
+  it('starts the timer once the store has confirmed the subscription', async () => {
+    const { store } = await launchWithLink(createFakeBilling('active'));
+
+    expect(describeEntries(store)).toEqual(['Marking 16:42–']);
+  });
+
+  it('is refused when the store is unreachable', async () => {
+    const { store } = await launchWithLink(createFakeBilling('unreachable'));
+
+    expect(describeEntries(store)).toEqual([]);
+    expect(screen.getByRole('button', { name: 'See Afterbell Plus' })).toBeOnTheScreen();
+  });
 });
 
 describe('without an entitlement', () => {

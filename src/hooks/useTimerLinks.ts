@@ -1,20 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
+import { getEntitlementStatus } from '../domain/subscription/entitlement';
 import type { TimerLink } from '../domain/surfaces/timerLink';
 import { useLocale } from '../locales/LocaleProvider';
 import { useTabNavigation } from '../navigation/useTabNavigation';
 import { getCurrentMoment } from '../store/clock';
+import { checkEntitlement } from '../store/entitlementActions';
 import { type LinkResult, startLinkedTimer, stopLinkedTimer } from '../store/linkActions';
 import { selectIsOnboarded } from '../store/selectors';
 import { subscribeToLinks } from '../surfaces/linkInbox';
 import { countTodayMinutes } from '../surfaces/timerSnapshot';
 import { useAppStore } from './useAppState';
+import { useServices } from './useServices';
 import { useTimerFeedback } from './useTimer';
 import { useToast } from './useToast';
 
 /** Carries out each `afterbell://` link, and shows what it did. */
 export function useTimerLinks(): void {
   const store = useAppStore();
+  const { billing } = useServices();
   const navigation = useNavigation();
   const { openToday } = useTabNavigation();
   const showToast = useToast();
@@ -34,6 +38,13 @@ export function useTimerLinks(): void {
     showToast(result.reason === 'locked' ? { message, action } : { message });
   }
 
+  async function startTimer(categoryIdOrName: string): Promise<void> {
+    // After 7 days without a launch, the link arrives before the answer to the launch's check.
+    const status = getEntitlementStatus(store.getState().entitlement, Date.now());
+    if (status === 'unverified') await checkEntitlement(store, billing);
+    showResult(startLinkedTimer(store, categoryIdOrName));
+  }
+
   function showTodayTotal(): void {
     const duration = formatSpokenDuration(countTodayMinutes(store.getState(), getCurrentMoment()));
     showToast({ message: t('surfaces.links.total', { duration }) });
@@ -44,7 +55,7 @@ export function useTimerLinks(): void {
     if (link.action === 'unknown') return showToast({ message: t('surfaces.links.unknown') });
     if (link.action === 'quickAccess') return openQuickAccess();
     openToday();
-    if (link.action === 'start') showResult(startLinkedTimer(store, link.category));
+    if (link.action === 'start') void startTimer(link.category);
     if (link.action === 'stop') showResult(stopLinkedTimer(store, link.entryId));
     if (link.action === 'today') showTodayTotal();
   });

@@ -3,7 +3,7 @@ import * as Linking from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import { setItems } from 'expo-quick-actions';
 import { randomUUID } from 'node:crypto';
-import { AppRegistry, AppState, NativeModules, Platform } from 'react-native';
+import { AppRegistry, AppState, NativeModules, PixelRatio, Platform } from 'react-native';
 import { updateApplicationContext, watchEvents } from 'react-native-watch-connectivity';
 import { CATEGORY_IDS, createEntry, parseTimestamp } from '../../test/records';
 import { createSeededStore, loadStore } from '../../test/stores';
@@ -21,7 +21,7 @@ import { startPhoneSurfaces } from './startPhoneSurfaces';
 // Only the widget library's native module is replaced, so its headless task and tree builder run.
 jest.mock('react-native-android-widget', () => {
   jest.requireActual('react-native').NativeModules.AndroidWidget = {
-    getWidgetInfo: async () => [{ widgetId: 1 }],
+    getWidgetInfo: async () => [{ widgetId: 1, height: 200 }],
     drawWidgetById: jest.fn(),
   };
   return jest.requireActual('react-native-android-widget');
@@ -84,10 +84,10 @@ async function launch({ entries = [], isEntitled = true, isStorageFull = false }
   if (isEntitled) await grantEntitlement(previousStore);
   storage.isFull = isStorageFull;
   const store = createAppStore({ storage, createId: randomUUID });
-  const { notifications } = createTestServices(storage);
-  await startPhoneSurfaces(store, notifications);
+  const services = createTestServices(storage);
+  await startPhoneSurfaces(store, services);
   await flushPromises();
-  return { store, storage, notifications };
+  return { store, ...services };
 }
 
 const listActionTitles = () => setItems.mock.lastCall[0].map(({ title }) => title);
@@ -199,7 +199,12 @@ if (Platform.OS === 'ios') {
     );
   const listWidgetTexts = () => getWidgetProps().flatMap(({ text }) => text ?? []);
   const runHeadlessTask = (task) =>
-    registerHeadlessTask.mock.lastCall[1]()({ widgetName: 'TimerWidget', widgetId: 1, ...task });
+    registerHeadlessTask.mock.lastCall[1]()({
+      widgetName: 'TimerWidget',
+      widgetId: 1,
+      height: 200,
+      ...task,
+    });
 
   function pressWidget(label) {
     const { clickAction, clickActionData } = getWidgetProps().find(
@@ -218,7 +223,7 @@ if (Platform.OS === 'ios') {
       AppState.currentState = 'background';
       void startPhoneSurfaces(
         createAppStore({ storage, createId: randomUUID }),
-        createTestServices(storage).notifications,
+        createTestServices(storage),
       );
 
       const clickActionData = JSON.stringify({ categoryId: CATEGORY_IDS.marking });
@@ -255,6 +260,41 @@ if (Platform.OS === 'ios') {
       expect(notifications.scheduleReminder.mock.lastCall[0].dueAtMs).toBe(
         parseTimestamp('2027-01-15 04:00'),
       );
+    });
+
+    it('cancels the reminder when a press stops the timer', async () => {
+      const { notifications } = await launch({ entries: [RUNNING_SCHOOL] });
+
+      await pressWidget('Stop School');
+
+      expect(notifications.cancelReminder).toHaveBeenCalled();
+    });
+
+    it('stays unlocked through its periodic update while the app is not opened', async () => {
+      await launch();
+      jest.setSystemTime(parseTimestamp('2027-01-22 16:00'));
+
+      await runHeadlessTask({ widgetAction: 'WIDGET_UPDATE' });
+
+      expect(listWidgetTexts()).toContain('Marking');
+    });
+
+    it.each([
+      [128, 1, [4]],
+      [200, 1, [2, 2]],
+      [200, 2, [4]],
+    ])('has at %i dp and font scale %i the tile rows %j', async (height, fontScale, expected) => {
+      jest.spyOn(PixelRatio, 'getFontScale').mockReturnValue(fontScale);
+      await launch();
+
+      await runHeadlessTask({ widgetAction: 'WIDGET_RESIZED', height });
+
+      const tileCounts = listNodes(
+        NativeModules.AndroidWidget.drawWidgetById.mock.lastCall[0].light,
+      )
+        .map(({ children = [] }) => children.filter(({ props }) => props.clickAction === 'start'))
+        .map((tiles) => tiles.length);
+      expect(tileCounts.filter((count) => count > 0)).toEqual(expected);
     });
 
     it('stops a timer without an entitlement, and offers no start', async () => {

@@ -2,7 +2,9 @@ import { AppState, Platform } from 'react-native';
 import { registerWidgetTaskHandler } from 'react-native-android-widget';
 import { createDeviceLocale } from '../locales/deviceLocale';
 import type { Notifications } from '../services/notifications';
+import type { Services } from '../services/services';
 import type { AppStore } from '../store/appStore';
+import { checkEntitlement } from '../store/entitlementActions';
 import { updateTimerReminder } from '../store/timerReminder';
 import { createNotificationSurface, subscribeToStopPresses } from './android/notificationSurface';
 import { createAndroidWidgetSurface } from './android/widgetSurface';
@@ -39,7 +41,7 @@ function connectSurfaces(
  */
 export async function startPhoneSurfaces(
   store: AppStore,
-  notifications: Notifications,
+  { billing, notifications }: Pick<Services, 'billing' | 'notifications'>,
 ): Promise<void> {
   if (Platform.OS === 'ios') {
     // These modules throw on import where their native code is not linked.
@@ -50,6 +52,10 @@ export async function startPhoneSurfaces(
   const widget = createAndroidWidgetSurface(store.createId);
   const androidSurfaces = [widget, createNotificationSurface()];
   const { sync, openLink } = connectSurfaces(store, notifications, androidSurfaces);
-  registerWidgetTaskHandler((task) => widget.handleTask(task, sync));
+  registerWidgetTaskHandler(async (task) => {
+    // The periodic update keeps the widget unlocked while no screen is opened. A press does not wait.
+    if (task.widgetAction === 'WIDGET_UPDATE') await checkEntitlement(store, billing);
+    await widget.handleTask(task, sync);
+  });
   subscribeToStopPresses(openLink);
 }

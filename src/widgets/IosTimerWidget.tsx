@@ -11,6 +11,7 @@ import {
   lineLimit,
   minimumScaleFactor,
   monospacedDigit,
+  multilineTextAlignment,
   padding,
   widgetURL,
 } from '@expo/ui/swift-ui/modifiers';
@@ -88,16 +89,10 @@ export function IosTimerWidget(
       const timestampMs = Date.now();
       const id = `widget-${timestampMs.toString(36)}-${Math.random().toString(36).slice(2)}`;
       const offsetMinutes = 0 - new Date().getTimezoneOffset();
+      const source = 'widget';
       const command: TimerCommand = entryId
-        ? { id, action: 'stop', entryId, timestampMs, offsetMinutes, source: 'widget' }
-        : {
-            id,
-            action: 'start',
-            categoryId: category.id,
-            timestampMs,
-            offsetMinutes,
-            source: 'widget',
-          };
+        ? { id, action: 'stop', entryId, timestampMs, offsetMinutes, source }
+        : { id, action: 'start', categoryId: category.id, timestampMs, offsetMinutes, source };
       return { pendingCommands: pendingCommands.concat(command) };
     }
     const label = accessibilityLabel(entryId ? category.stopLabel : category.startLabel);
@@ -168,17 +163,24 @@ export function IosTimerWidget(
       background(isSolid ? color : `${color}24`),
       clipShape('roundedRectangle', 12),
     ];
+    const isSmall = family === 'systemSmall';
+    // SwiftUI would break a single long word in the middle.
+    const lineCount = !isSmall && category.name.includes(' ') ? 2 : 1;
+    const labelStyle = [
+      font({ size: isSmall ? 10 : 11, weight: 'semibold' }),
+      foregroundStyle(isSolid ? colors.onSolid : colors.text),
+      lineLimit(lineCount),
+      multilineTextAlignment('center'),
+    ];
     return renderButton(
       category,
       <VStack spacing={2} modifiers={shape}>
         <Image
           systemName={isRunning ? 'stop.fill' : category.symbol}
-          size={family === 'systemSmall' ? 14 : 18}
+          size={isSmall ? 14 : 18}
           color={isSolid ? colors.onSolid : color}
         />
-        <Text modifiers={getTextStyle(11, isSolid ? colors.onSolid : colors.text)}>
-          {category.name}
-        </Text>
+        <Text modifiers={labelStyle}>{category.name}</Text>
       </VStack>,
     );
   }
@@ -188,7 +190,8 @@ export function IosTimerWidget(
       const style = [
         font({ size: 13 }),
         foregroundStyle(colors.secondaryText),
-        frame({ maxHeight: Infinity }),
+        minimumScaleFactor(0.8),
+        frame({ maxWidth: Infinity, maxHeight: Infinity, alignment: 'leading' }),
       ];
       return <Text modifiers={style}>{isLocked ? texts.lockedHint : texts.noCategories}</Text>;
     }

@@ -1,8 +1,11 @@
 import * as ExpoNotifications from 'expo-notifications';
+import { Platform } from 'react-native';
 import { createPhoneNotifications } from './phoneNotifications';
 
 jest.mock('expo-notifications', () => ({
   SchedulableTriggerInputTypes: { DATE: 'date' },
+  AndroidImportance: { HIGH: 6 },
+  setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
   getPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
@@ -10,6 +13,11 @@ jest.mock('expo-notifications', () => ({
   getLastNotificationResponse: jest.fn(() => null),
   clearLastNotificationResponse: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(),
+}));
+
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageCode: 'de', regionCode: 'DE', decimalSeparator: ',' }],
+  getCalendars: () => [{ uses24hourClock: true }],
 }));
 
 const REMINDER = { entryId: 'entry-1', dueAtMs: 1_800_000_000_000, title: 'Title', body: 'Body' };
@@ -29,7 +37,19 @@ it('schedules the reminder for its due time', async () => {
   await createPhoneNotifications().scheduleReminder(REMINDER);
 
   const [request] = ExpoNotifications.scheduleNotificationAsync.mock.lastCall;
-  expect(request.trigger).toEqual({ type: 'date', date: 1_800_000_000_000 });
+  expect(request.trigger).toEqual({
+    type: 'date',
+    date: 1_800_000_000_000,
+    channelId: 'timer-reminder',
+  });
+});
+
+it('creates the reminder’s channel in the device’s language on Android only', () => {
+  createPhoneNotifications();
+
+  expect(ExpoNotifications.setNotificationChannelAsync.mock.calls).toEqual(
+    Platform.OS === 'android' ? [['timer-reminder', { name: 'Erinnerung', importance: 6 }]] : [],
+  );
 });
 
 it('cancels a reminder that an earlier launch scheduled', async () => {

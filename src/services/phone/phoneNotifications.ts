@@ -1,7 +1,9 @@
 import * as ExpoNotifications from 'expo-notifications';
+import { Platform } from 'react-native';
+import { createDeviceLocale } from '../../locales/deviceLocale';
 import type { NotificationPermission, Notifications } from '../notifications';
 
-// Scheduling under an existing identifier replaces that notification.
+// Scheduling under an existing identifier replaces that notification. It names the channel too.
 const REMINDER_IDENTIFIER = 'timer-reminder';
 
 // Android 13 reports the status `denied` before the first request, so `canAskAgain` decides.
@@ -15,7 +17,17 @@ function toPermission({
   return canAskAgain ? 'undetermined' : 'denied';
 }
 
+/** Without a channel of its own, Android's settings list the reminder as "Miscellaneous". */
+async function createReminderChannel(): Promise<void> {
+  await ExpoNotifications.setNotificationChannelAsync(REMINDER_IDENTIFIER, {
+    name: createDeviceLocale().t('reminders.title'),
+    importance: ExpoNotifications.AndroidImportance.HIGH,
+  });
+}
+
 export function createPhoneNotifications(): Notifications {
+  // Awaiting it in `scheduleReminder` would let a later cancellation finish before the schedule.
+  if (Platform.OS === 'android') void createReminderChannel();
   // Without a handler, a notification that arrives while the app is open is not shown.
   ExpoNotifications.setNotificationHandler({
     async handleNotification({ request }) {
@@ -44,7 +56,11 @@ export function createPhoneNotifications(): Notifications {
       await ExpoNotifications.scheduleNotificationAsync({
         identifier: REMINDER_IDENTIFIER,
         content: { title, body, data: { entryId } },
-        trigger: { type: ExpoNotifications.SchedulableTriggerInputTypes.DATE, date: dueAtMs },
+        trigger: {
+          type: ExpoNotifications.SchedulableTriggerInputTypes.DATE,
+          date: dueAtMs,
+          channelId: REMINDER_IDENTIFIER,
+        },
       });
     },
 

@@ -1,7 +1,12 @@
-import { requestWidgetUpdate, type WidgetTaskHandlerProps } from 'react-native-android-widget';
+import {
+  requestWidgetUpdate,
+  type WidgetInfo,
+  type WidgetTaskHandlerProps,
+} from 'react-native-android-widget';
 import { createDeviceLocale } from '../../locales/deviceLocale';
 import { getCurrentMoment } from '../../store/clock';
-import { AndroidFailureWidget, AndroidTimerWidget } from '../../widgets/AndroidTimerWidget';
+import { AndroidFailureWidget } from '../../widgets/android/AndroidFailureWidget';
+import { AndroidTimerWidget } from '../../widgets/android/AndroidTimerWidget';
 import { isCommandPending, type Surface } from '../surface';
 import type { SyncSurfaces } from '../surfaceSync';
 import type { TimerSnapshot } from '../timerSnapshot';
@@ -14,10 +19,10 @@ interface AndroidWidgetSurface extends Surface {
   handleTask(task: WidgetTaskHandlerProps, sync: SyncSurfaces): Promise<void>;
 }
 
-function renderSnapshot(snapshot: TimerSnapshot) {
+function renderSnapshot(snapshot: TimerSnapshot, { height }: WidgetInfo) {
   return {
-    light: <AndroidTimerWidget snapshot={snapshot} scheme="light" />,
-    dark: <AndroidTimerWidget snapshot={snapshot} scheme="dark" />,
+    light: <AndroidTimerWidget snapshot={snapshot} heightDp={height} scheme="light" />,
+    dark: <AndroidTimerWidget snapshot={snapshot} heightDp={height} scheme="dark" />,
   };
 }
 
@@ -39,17 +44,18 @@ export function createAndroidWidgetSurface(createId: () => string): AndroidWidge
       queuedCommands = queuedCommands.filter((command) => isCommandPending(command, snapshot));
       await requestWidgetUpdate({
         widgetName: WIDGET_NAME,
-        renderWidget: () => renderSnapshot(snapshot),
+        renderWidget: (widgetInfo) => renderSnapshot(snapshot, widgetInfo),
       });
     },
 
-    async handleTask({ widgetAction, clickAction, clickActionData, renderWidget }, sync) {
+    async handleTask(task, sync) {
+      const { widgetAction, widgetInfo, clickAction, clickActionData, renderWidget } = task;
       if (widgetAction === 'WIDGET_CLICK') {
         const fields = { id: createId(), action: clickAction, source: 'widget' };
         queuedCommands.push({ ...clickActionData, ...fields, ...getCurrentMoment() });
       }
       const snapshot = await sync();
-      renderWidget(snapshot ? renderSnapshot(snapshot) : renderFailure());
+      renderWidget(snapshot ? renderSnapshot(snapshot, widgetInfo) : renderFailure());
     },
   };
 }
