@@ -68,6 +68,26 @@ it('adjusts a slot in the entry editor', async () => {
   expect(countSuggestions()).toBe(4);
 });
 
+it('does not suggest a slot whose entry was adjusted to another month', async () => {
+  await renderApp(THURSDAY);
+
+  await press('Adjust School, 08:00–09:30');
+  await fillIn('Date', '2026-10-15');
+  await press('Save');
+
+  expect(countSuggestions()).toBe(4);
+});
+
+it('keeps a slot dismissed when the dismissal follows an Undo', async () => {
+  await renderApp(THURSDAY);
+  await press('Confirm all');
+  await press('Undo');
+
+  await press('Dismiss School, 08:00–09:30');
+
+  expect(countSuggestions()).toBe(4);
+});
+
 it('shows a slot in the minute in which it ends', async () => {
   await renderApp({ ...THURSDAY, now: '2027-01-14 09:29' });
   expect(countSuggestions()).toBe(0);

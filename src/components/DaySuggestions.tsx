@@ -16,7 +16,7 @@ import { SuggestionCard } from './SuggestionCard';
 function SuggestionRow({ suggestion }: { suggestion: Suggestion }) {
   const navigation = useNavigation();
   const { t, formatTimeRange } = useLocale();
-  const decide = useSuggestionDecision();
+  const decideSuggestions = useSuggestionDecision();
   const { name, color, icon } = useCategoryLookup()(suggestion.slot.categoryId);
   const times = suggestion.intervals
     .map((interval) => formatTimeRange(interval.startMinuteOfDay, interval.endMinuteOfDay))
@@ -41,13 +41,13 @@ function SuggestionRow({ suggestion }: { suggestion: Suggestion }) {
             isPlain
             icon="close"
             accessibilityLabel={t('timetable.suggestions.dismiss', { name, times })}
-            onPress={() => decide([suggestion], 'dismissed')}
+            onPress={() => decideSuggestions([suggestion], 'dismissed')}
           />
           <IconButton
             isPlain
             icon="check"
             accessibilityLabel={t('timetable.suggestions.confirm', { name, times })}
-            onPress={() => decide([suggestion], 'confirmed')}
+            onPress={() => decideSuggestions([suggestion], 'confirmed')}
           />
         </>
       }
@@ -58,7 +58,7 @@ function SuggestionRow({ suggestion }: { suggestion: Suggestion }) {
 /** The timetable slots of `date` that have ended and are not recorded. */
 export function DaySuggestions({ date }: { date: CalendarDate }) {
   const { t } = useLocale();
-  const decide = useSuggestionDecision();
+  const decideSuggestions = useSuggestionDecision();
   const [day] = useSuggestedDays(getDayRange(date));
   if (!day) return null;
   const { suggestions } = day;
@@ -82,7 +82,7 @@ export function DaySuggestions({ date }: { date: CalendarDate }) {
             isSmall
             variant="plain"
             label={t('timetable.suggestions.dismissDay')}
-            onPress={() => decide(suggestions, 'dismissed')}
+            onPress={() => decideSuggestions(suggestions, 'dismissed')}
           />
         </>
       )}

@@ -27,7 +27,7 @@ export function SuggestionCard({
 }: SuggestionCardProps) {
   const { t, formatSpokenDuration } = useLocale();
   const { colors } = useTheme();
-  const decide = useSuggestionDecision();
+  const decideSuggestions = useSuggestionDecision();
   const minutes = sumSuggestedMinutes(suggestions);
   const formatSummary = (duration: string) =>
     [dayNames, t('timetable.suggestions.summary', { count: suggestions.length, duration })]
@@ -53,7 +53,7 @@ export function SuggestionCard({
           isSmall
           icon="check"
           label={confirmLabel}
-          onPress={() => decide(suggestions, 'confirmed')}
+          onPress={() => decideSuggestions(suggestions, 'confirmed')}
           style={styles.button}
         />
       </View>

@@ -1,12 +1,15 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
-import type { CalendarDate, DateRange } from '../domain/calendarDate';
+import { type CalendarDate, type DateRange, listDates } from '../domain/calendarDate';
 import { formatDuration } from '../domain/duration';
 import { deviceTimeZone } from '../domain/localTime';
 import {
+  getSuggestionId,
+  isSuggestionOpen,
   listSuggestions,
   type Suggestion,
   sumSuggestedMinutes,
 } from '../domain/timetable/suggestions';
+import { isSlotOnDate } from '../domain/timetable/timetable';
 import { useLocale } from '../locales/LocaleProvider';
 import { selectSettings } from '../store/selectors';
 import {
@@ -31,13 +34,19 @@ export interface SuggestedDay {
 export function useSuggestedDays(range: DateRange): SuggestedDay[] {
   const store = useAppStore();
   const { days } = useReport(range);
-  const context = {
-    slots: useAppState(selectSlots),
-    weekAStartDate: useAppState((state) => selectSettings(state).weekAStartDate),
-    findEntry: (id: string) => store.findRecord('entries', id),
-    now: useNow(),
-    timeZone: deviceTimeZone,
-  };
+  const now = useNow();
+  const slots = useAppState(selectSlots);
+  const weekAStartDate = useAppState((state) => selectSettings(state).weekAStartDate);
+  const suggestionIds = listDates(range).flatMap((date) =>
+    slots
+      .filter((slot) => isSlotOnDate(slot, date, weekAStartDate))
+      .map((slot) => getSuggestionId(slot, date)),
+  );
+  // Found by id, because an adjusted entry can lie on a date outside `range`.
+  const decidedIds = useAppState(() =>
+    suggestionIds.filter((id) => !isSuggestionOpen(store.findRecord('entries', id))),
+  );
+  const context = { slots, weekAStartDate, decidedIds, now, timeZone: deviceTimeZone };
   return days
     .map((day) => ({
       date: day.date,

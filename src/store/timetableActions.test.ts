@@ -5,7 +5,7 @@ import { compareBackup } from '../domain/backups/backupComparison';
 import { getDayRange } from '../domain/calendarDate';
 import { buildReport } from '../domain/report';
 import { planRestore } from '../domain/backups/restorePlan';
-import { listSuggestions } from '../domain/timetable/suggestions';
+import { isSuggestionOpen, listSuggestions } from '../domain/timetable/suggestions';
 import { selectAllRecords, selectReportInput } from './selectors';
 import { decideSuggestions, reopenSuggestions, selectSlots } from './timetableActions';
 
@@ -17,7 +17,9 @@ function readToday(store) {
   const suggestions = listSuggestions(report.days[0], {
     slots: selectSlots(store.getState()),
     weekAStartDate: null,
-    findEntry: (id) => store.findRecord('entries', id),
+    decidedIds: selectAllRecords(store.getState())
+      .entries.filter((entry) => !isSuggestionOpen(entry))
+      .map(({ id }) => id),
     now: NOW,
     timeZone: BERLIN,
   });
@@ -49,6 +51,14 @@ it('keeps a dismissal after a restart', async () => {
   await store.flushWrites();
 
   expect(readToday(await loadStore(storage))).toEqual({ suggestions: [], entries: [] });
+});
+
+it('keeps an undone suggestion open after a restart', async () => {
+  const { store, storage } = await createSeededStore(RECORDS);
+  const decidedEntries = decideSuggestions(store, readToday(store).suggestions, 'confirmed');
+  await reopenSuggestions(store, decidedEntries);
+
+  expect(readToday(await loadStore(storage)).suggestions).toHaveLength(5);
 });
 
 it('keeps a dismissal through a restore that brings back deleted records', async () => {

@@ -11,7 +11,12 @@ import { getDayRange } from '../calendarDate';
 import { formatMinuteOfDay } from '../duration';
 import { markDeleted } from '../records';
 import { buildReport } from '../report';
-import { listSuggestions, sumSuggestedMinutes, toAdjustmentDraft } from './suggestions';
+import {
+  isSuggestionOpen,
+  listSuggestions,
+  sumSuggestedMinutes,
+  toAdjustmentDraft,
+} from './suggestions';
 import { sortSlots } from './timetable';
 
 const THURSDAY = '2027-01-14';
@@ -37,7 +42,7 @@ function buildDay({
   const suggestions = listSuggestions(day, {
     slots: sortSlots(slots),
     weekAStartDate,
-    findEntry: (id) => entries.find((entry) => entry.id === id),
+    decidedIds: entries.filter((entry) => !isSuggestionOpen(entry)).map(({ id }) => id),
     now: moment,
     timeZone: BERLIN,
   });

@@ -10,15 +10,8 @@ import {
   MIN_INTERVAL_MINUTES,
 } from './timetable';
 
-/**
- * A record is never removed, and a tombstone with a suggestion's id means "dismissed". Undo
- * therefore writes a tombstone with this note, which leaves the suggestion open on every device.
- */
-const REOPENED_NOTE = 'suggestion:reopened';
-
 /** The time of one slot on one date that has ended and is not recorded. */
 export interface Suggestion {
-  /** Derived from the slot and the date, so every device confirms it as the same entry. */
   id: string;
   slot: TimetableSlot;
   date: CalendarDate;
@@ -32,34 +25,45 @@ export interface SuggestionContext {
   /** In order of start, without tombstones. */
   slots: readonly TimetableSlot[];
   weekAStartDate: CalendarDate | null;
-  /** Finds tombstones too. */
-  findEntry: (id: string) => TimeEntry | undefined;
+  /** The ids of the suggestions that were confirmed or dismissed. */
+  decidedIds: readonly string[];
   now: Moment;
   timeZone: TimeZone;
 }
 
+/** The id is derived, so that every device confirms the suggestion as the same entry. */
+export function getSuggestionId(slot: TimetableSlot, date: CalendarDate): string {
+  return `${slot.id}_${date}`;
+}
+
+/** Undo cannot remove the record, because sync and restore would bring it back. */
 export function markReopened(entry: TimeEntry): TimeEntry {
-  return { ...entry, deleted: true, note: REOPENED_NOTE };
+  return { ...entry, deleted: true, isSuggestionReopened: true };
 }
 
 /** `storedEntry` is the entry or tombstone that has the suggestion's id. */
 export function isSuggestionOpen(storedEntry: TimeEntry | undefined): boolean {
-  return !storedEntry || (storedEntry.deleted && storedEntry.note === REOPENED_NOTE);
+  return !storedEntry || (storedEntry.deleted && storedEntry.isSuggestionReopened === true);
 }
 
-/** Returns what `occupied` leaves of the slot, without remainders that are too short. */
-function listFreeIntervals(slot: DayInterval, occupied: readonly DayInterval[]): DayInterval[] {
+/** Subtracts `usedIntervals` from `slot`. Drops remainders under `MIN_INTERVAL_MINUTES`. */
+function listFreeIntervals(
+  slot: DayInterval,
+  usedIntervals: readonly DayInterval[],
+): DayInterval[] {
   const minMinutes = Math.min(MIN_INTERVAL_MINUTES, getIntervalMinutes(slot));
-  let free = [{ startMinuteOfDay: slot.startMinuteOfDay, endMinuteOfDay: slot.endMinuteOfDay }];
-  for (const other of occupied) {
-    free = free
+  let remainders = [
+    { startMinuteOfDay: slot.startMinuteOfDay, endMinuteOfDay: slot.endMinuteOfDay },
+  ];
+  for (const other of usedIntervals) {
+    remainders = remainders
       .flatMap(({ startMinuteOfDay, endMinuteOfDay }) => [
         { startMinuteOfDay, endMinuteOfDay: Math.min(endMinuteOfDay, other.startMinuteOfDay) },
         { startMinuteOfDay: Math.max(startMinuteOfDay, other.endMinuteOfDay), endMinuteOfDay },
       ])
       .filter((interval) => getIntervalMinutes(interval) >= minMinutes);
   }
-  return free;
+  return remainders;
 }
 
 function createDraft(slot: TimetableSlot, date: CalendarDate, interval: DayInterval): EntryDraft {
@@ -90,16 +94,16 @@ export function listSuggestions(day: DayReport, context: SuggestionContext): Sug
   const today = toLocalTime(now);
   if (date > today.date || day.plan.absenceHalves.length === 2) return [];
 
-  const occupied: DayInterval[] = [...day.segments];
+  const usedIntervals: DayInterval[] = [...day.segments];
   const suggestions: Suggestion[] = [];
   for (const slot of context.slots) {
-    const id = `${slot.id}_${date}`;
+    const id = getSuggestionId(slot, date);
     const hasEnded = date < today.date || slot.endMinuteOfDay <= today.minuteOfDay;
     if (!hasEnded || !isSlotOnDate(slot, date, context.weekAStartDate)) continue;
-    if (!isSuggestionOpen(context.findEntry(id))) continue;
+    if (context.decidedIds.includes(id)) continue;
 
     const suggestion: Suggestion = { id, slot, date, intervals: [], entries: [] };
-    for (const interval of listFreeIntervals(slot, occupied)) {
+    for (const interval of listFreeIntervals(slot, usedIntervals)) {
       const { entry } = resolveEntryDraft(createDraft(slot, date, interval), {
         id: suggestion.entries.length === 0 ? id : `${id}_${interval.startMinuteOfDay}`,
         original: undefined,
@@ -110,7 +114,7 @@ export function listSuggestions(day: DayReport, context: SuggestionContext): Sug
       if (!entry) continue;
       suggestion.intervals.push(interval);
       suggestion.entries.push(entry);
-      occupied.push(interval);
+      usedIntervals.push(interval);
     }
     if (suggestion.entries.length > 0) suggestions.push(suggestion);
   }
