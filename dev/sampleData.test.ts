@@ -1,4 +1,8 @@
+import { deviceTimeZone, toMoment } from '../src/domain/localTime';
 import { recordChangesSchema } from '../src/domain/recordSchemas';
+import { buildReport } from '../src/domain/report';
+import { listSuggestions } from '../src/domain/timetable/suggestions';
+import { sortSlots } from '../src/domain/timetable/timetable';
 import { createSampleRecords } from './sampleData';
 
 function createRecordsAt(isoTime) {
@@ -32,3 +36,29 @@ it.each(['2027-01-14T15:42Z', '2027-08-02T10:00Z', '2028-02-29T23:30Z'])(
     expect(() => recordChangesSchema.parse(createRecordsAt(isoTime))).not.toThrow();
   },
 );
+
+describe('on Thursday 2027-01-14 at 16:42', () => {
+  const nowMs = new Date(2027, 0, 14, 16, 42).getTime();
+  const records = createRecordsAt(new Date(nowMs).toISOString());
+  const range = { fromDate: '2026-08-01', toDate: '2027-01-14' };
+  const report = buildReport({ ...records, range, nowMs, todayDate: range.toDate });
+
+  it('has more than 48 hours in the sixth and twelfth term week', () => {
+    const longWeeks = report.weeks.filter((week) => week.recordedMinutes > 48 * 60);
+
+    expect(longWeeks.map((week) => week.range.fromDate)).toEqual(['2026-10-12', '2026-12-07']);
+  });
+
+  it('has a timetable without an open suggestion', () => {
+    const context = {
+      slots: sortSlots(records.timetableSlots),
+      weekAStartDate: records.settings[0].weekAStartDate,
+      decidedIds: [],
+      now: toMoment(nowMs, deviceTimeZone),
+      timeZone: deviceTimeZone,
+    };
+
+    expect(context.slots).toHaveLength(17);
+    expect(report.days.flatMap((day) => listSuggestions(day, context))).toEqual([]);
+  });
+});

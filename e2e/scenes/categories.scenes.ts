@@ -2,7 +2,6 @@ import type { Page } from '@playwright/test';
 import type { Translate } from '../../src/locales/locale';
 import { createExtraCategories, LONGEST_CATEGORY_NAME } from '../../test/categories';
 import { CATEGORIES } from '../../test/records';
-import { createSchoolDay } from '../../test/timetable';
 import { openApp, type OpenAppOptions } from '../support/openApp';
 import { openSettingsRow } from '../support/openSettingsRow';
 import type { Scene } from '../support/scenes';
@@ -62,8 +61,7 @@ export const scenes: Scene[] = [
   {
     name: 'move-entries',
     async steps({ page, t }) {
-      const records = { timetableSlots: createSchoolDay(1) };
-      await openCategories(page, t, { data: 'sample', records });
+      await openCategories(page, t, { data: 'sample' });
       await openSchoolEditor(page, t);
       await page.getByRole('button', { name: t('categories.editor.delete') }).click();
       await page.getByRole('radio', { name: t('onboarding.categories.outsideLessons') }).click();

@@ -1,4 +1,5 @@
 import { createCalendar, SCHOOL_CALENDAR } from '../../test/calendars';
+import { createAbsence } from '../../test/records';
 import { importCalendar, openPublicHolidays } from '../support/holidays';
 import { openApp } from '../support/openApp';
 import type { Scene } from '../support/scenes';
@@ -19,7 +20,9 @@ export const scenes: Scene[] = [
   {
     name: 'public',
     async steps({ page, t }) {
-      await openApp(page, { data: 'sample' });
+      await openApp(page, {
+        records: { absences: [createAbsence('publicHoliday', '2026-12-25')] },
+      });
       await openPublicHolidays(page, t);
     },
   },

@@ -36,24 +36,30 @@ async function openWeekWithHalfDay(page: Page, t: Translate): Promise<void> {
 export const scenes: Scene[] = [
   { name: 'empty', steps: ({ page, t }) => openTimetable(page, t) },
   { name: 'filled', steps: ({ page, t }) => openTimetable(page, t, { records: RECORDS }) },
+  { name: 'sample', steps: ({ page, t }) => openTimetable(page, t, { data: 'sample' }) },
   {
     name: 'slot-conflict',
     async steps({ page, t }) {
       await openTimetable(page, t, { records: RECORDS });
       await page.getByRole('button', { name: t('timetable.add'), exact: true }).click();
-      await page.getByLabel(t('common.start'), { exact: true }).fill('09:00');
       await page
         .getByRole('dialog')
         .getByRole('radio', { name: t('timetable.rotations.b') })
         .click();
+      await page.getByLabel(t('common.start'), { exact: true }).fill('09:00');
+      await page.keyboard.press('Tab');
       await page.getByRole('alert').waitFor();
     },
   },
   {
     name: 'from-week',
     async steps({ page, t }) {
-      const records = { timetableSlots: [createSlot(1, '08:00-08:45')] };
-      await openTimetable(page, t, { data: 'sample', records });
+      const entries = ['2027-01-11', '2027-01-12', '2027-01-13'].flatMap((date) => [
+        createEntry(`${date} 07:43`, '13:12'),
+        createEntry(`${date} 16:00`, '17:30', { categoryId: CATEGORY_IDS.marking, place: 'home' }),
+      ]);
+      const records = { entries, timetableSlots: [createSlot(1, '08:00-08:45')] };
+      await openTimetable(page, t, { records });
       await page.getByRole('button', { name: t('timetable.copyWeek') }).click();
       await page.getByText(t('timetable.fromWeek.hint')).waitFor();
     },

@@ -1,0 +1,3 @@
+export function createRecordFields(id: string) {
+  return { id: `sample-${id}`, updatedAt: 1, deleted: false };
+}
