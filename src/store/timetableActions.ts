@@ -1,7 +1,12 @@
 import type { CalendarDate } from '../domain/calendarDate';
 import { markDeleted, type TimeEntry, type TimetableSlot } from '../domain/records';
 import { isSuggestionOpen, markReopened, type Suggestion } from '../domain/timetable/suggestions';
-import { getWeekAStartDate, type SlotFields, sortSlots } from '../domain/timetable/timetable';
+import {
+  getWeekAStartDate,
+  hasRotatingSlot,
+  type SlotFields,
+  sortSlots,
+} from '../domain/timetable/timetable';
 import type { AppState } from './appState';
 import type { AppStore } from './appStore';
 import { selectSettings } from './selectors';
@@ -23,8 +28,7 @@ export function saveSlots(
   slots: readonly (SlotFields & { id: string })[],
   weekAStartDate: CalendarDate,
 ): Promise<boolean> {
-  const hasRotation = slots.some((slot) => slot.rotation !== 'every');
-  if (hasRotation && selectSettings(store.getState()).weekAStartDate === null) {
+  if (hasRotatingSlot(slots) && selectSettings(store.getState()).weekAStartDate === null) {
     void saveSettings(store, { weekAStartDate });
   }
   return store.saveRecords({

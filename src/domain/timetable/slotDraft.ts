@@ -1,4 +1,10 @@
-import { isInRange, MINUTES_PER_DAY, SUPPORTED_DATES } from '../calendarDate';
+import {
+  type CalendarDate,
+  getWeekRange,
+  isInRange,
+  MINUTES_PER_DAY,
+  SUPPORTED_DATES,
+} from '../calendarDate';
 import type { TimetableSlot } from '../records';
 import {
   type DayInterval,
@@ -36,6 +42,23 @@ export function moveIntervalStart(interval: DayInterval, startMinuteOfDay: numbe
 export function suggestSlotTimes(lastSlot: DayInterval | undefined): DayInterval {
   if (!lastSlot || lastSlot.endMinuteOfDay === MINUTES_PER_DAY) return FIRST_LESSON;
   return moveIntervalStart(lastSlot, lastSlot.endMinuteOfDay);
+}
+
+/**
+ * Returns `changed`, valid from the current week at the earliest if its weekday or rotation differs
+ * from that of `previous`. Otherwise the slot would be suggested on past dates that never had it.
+ */
+export function restartMovedSlot(
+  previous: SlotDraft,
+  changed: SlotDraft,
+  todayDate: CalendarDate,
+): SlotDraft {
+  const isMoved =
+    changed.rotation !== previous.rotation || changed.weekdays[0] !== previous.weekdays[0];
+  const monday = getWeekRange(todayDate).fromDate;
+  return isMoved && changed.validFromDate < monday
+    ? { ...changed, validFromDate: monday }
+    : changed;
 }
 
 export function findSlotDraftError(

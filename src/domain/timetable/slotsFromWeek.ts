@@ -24,16 +24,16 @@ function roundMinute(minuteOfDay: number): number {
   return Math.round(minuteOfDay / TIMER_ROUNDING_MINUTES) * TIMER_ROUNDING_MINUTES;
 }
 
-function isTyped(segment: Segment | undefined): segment is Segment {
+function isManualSegment(segment: Segment | undefined): segment is Segment {
   return segment?.entry.source === 'manual';
 }
 
-/** Rounds a timer's times, but never into a typed neighbour, whose times are exact bell times. */
+/** Rounds a timer's times, but never into an adjacent manual entry, whose times are exact. */
 function getSlotTimes(segment: Segment, previous?: Segment, next?: Segment): DayInterval {
   const { startMinuteOfDay, endMinuteOfDay } = segment;
-  if (isTyped(segment)) return { startMinuteOfDay, endMinuteOfDay };
-  const minStart = isTyped(previous) ? previous.endMinuteOfDay : 0;
-  const maxEnd = isTyped(next) ? next.startMinuteOfDay : MINUTES_PER_DAY;
+  if (isManualSegment(segment)) return { startMinuteOfDay, endMinuteOfDay };
+  const minStart = isManualSegment(previous) ? previous.endMinuteOfDay : 0;
+  const maxEnd = isManualSegment(next) ? next.startMinuteOfDay : MINUTES_PER_DAY;
   return {
     startMinuteOfDay: Math.max(roundMinute(startMinuteOfDay), minStart),
     endMinuteOfDay: Math.min(roundMinute(endMinuteOfDay), maxEnd),
@@ -55,6 +55,12 @@ export function listSlotCandidates(day: DayReport): SlotCandidate[] {
     .filter((candidate) => getIntervalMinutes(candidate) > 0);
 }
 
+/** Returns the candidates to select at first: those at school, or all if none is. */
+export function listPreselectedCandidates(candidates: readonly SlotCandidate[]) {
+  const schoolCandidates = candidates.filter(({ place }) => place === 'school');
+  return schoolCandidates.length > 0 ? schoolCandidates : candidates;
+}
+
 /** Returns the current week and the eight before it. */
 export function getRecentWeeksRange(todayDate: CalendarDate): DateRange {
   const { fromDate, toDate } = getWeekRange(todayDate);
@@ -62,8 +68,8 @@ export function getRecentWeeksRange(todayDate: CalendarDate): DateRange {
 }
 
 /**
- * Returns the Monday of the week to offer first: the latest one with nearly as much recorded time
- * as the fullest, which skips holidays and a week that has just begun.
+ * Returns the Monday of the week to offer first: the latest one with nearly the maximum recorded
+ * time, which skips holidays and a week that has just begun.
  */
 export function findTypicalWeek(weeks: readonly WeekReport[]): CalendarDate | undefined {
   const maxMinutes = Math.max(...weeks.map((week) => week.recordedMinutes));

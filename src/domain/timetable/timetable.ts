@@ -40,6 +40,10 @@ export function isInRotationWeek(slot: SlotFields, week: RotationWeek | null): b
   return slot.rotation === 'every' || slot.rotation === week;
 }
 
+export function hasRotatingSlot(slots: readonly SlotFields[]): boolean {
+  return slots.some((slot) => slot.rotation !== 'every');
+}
+
 /** Returns the slots without tombstones, by weekday, start and rotation. */
 export function sortSlots(slots: readonly TimetableSlot[]): TimetableSlot[] {
   return slots

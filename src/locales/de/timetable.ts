@@ -36,12 +36,13 @@ export const timetable: typeof english = {
   },
   fromWeek: {
     title: 'Woche übernehmen',
-    action: '%{count} sichern',
+    add: 'Eintragen',
+    addCount: '%{count} eintragen',
     hint: 'Wähle, was sich wiederholt. Timer-Zeiten werden auf 5 Minuten gerundet.',
-    conflict: 'Im Stundenplan schon belegt',
+    conflict: 'Schon belegt',
     empty: {
       title: 'In dieser Woche ist nichts erfasst',
-      message: 'Wähle eine andere Woche, oder erfasse erst eine normale Woche.',
+      message: 'Wähle eine andere Woche oder erfasse erst eine normale Woche.',
     },
   },
   suggestions: {
@@ -62,7 +63,8 @@ export const timetable: typeof english = {
     },
     dismissed: { one: '1 Termin verworfen', other: '%{count} Termine verworfen' },
     halfDay: 'Du warst einen halben Tag abwesend. Verwirf, was ausgefallen ist.',
-    halfDaysInWeek: 'Wähle nach einem halben Tag Abwesenheit, welche Termine stattgefunden haben.',
+    halfDaysInWeek:
+      'Du warst einen halben Tag abwesend. Wähle, welche Termine stattgefunden haben.',
     openDay: '%{weekday} öffnen',
   },
 };

@@ -34,7 +34,8 @@ export const timetable = {
   },
   fromWeek: {
     title: 'Copy a week',
-    action: 'Add %{count}',
+    add: 'Add',
+    addCount: 'Add %{count}',
     hint: 'Choose what repeats. Times from a timer are rounded to 5 minutes.',
     conflict: 'Overlaps your timetable',
     empty: {

@@ -12,6 +12,7 @@ import { TIMETABLE_ROTATIONS } from '../../domain/records';
 import {
   findSlotDraftError,
   listDraftSlots,
+  restartMovedSlot,
   type SlotDraft,
   suggestSlotTimes,
   toSlotDraft,
@@ -64,6 +65,11 @@ export function SlotEditorSheet({ route }: ScreenProps<'SlotEditor'>) {
   const sheet = useEditorSheet(draft);
   const error = findSlotDraftError(draft, otherSlots);
 
+  function changeDraft(changes: Partial<SlotDraft>): void {
+    const changed = { ...draft, ...changes };
+    setDraft(original ? restartMovedSlot(draft, changed, todayDate) : changed);
+  }
+
   function saveDraft(): void {
     const slots = listDraftSlots(draft).map((slot) => ({
       ...slot,
@@ -77,7 +83,7 @@ export function SlotEditorSheet({ route }: ScreenProps<'SlotEditor'>) {
       title={t(original ? 'timetable.editor.editTitle' : 'timetable.editor.newTitle')}
       action={{ label: t('common.save'), isDisabled: error !== null, onPress: saveDraft }}
     >
-      <SlotTimeFields draft={draft} error={error} isNew={!original} onChange={setDraft} />
+      <SlotTimeFields draft={draft} error={error} isNew={!original} onChange={changeDraft} />
       <RotationPicker
         rotations={TIMETABLE_ROTATIONS}
         rotation={draft.rotation}
@@ -88,19 +94,19 @@ export function SlotEditorSheet({ route }: ScreenProps<'SlotEditor'>) {
                 week: t(`timetable.rotations.${getRotationWeek(todayDate, weekAStartDate)}`),
               })
         }
-        onChange={(rotation) => setDraft({ ...draft, rotation })}
+        onChange={(rotation) => changeDraft({ rotation })}
       />
       <CategoryPicker
         categoryId={draft.categoryId}
-        onChange={(categoryId) => setDraft({ ...draft, categoryId })}
+        onChange={(categoryId) => changeDraft({ categoryId })}
       />
-      <PlacePicker place={draft.place} onChange={(place) => setDraft({ ...draft, place })} />
+      <PlacePicker place={draft.place} onChange={(place) => changeDraft({ place })} />
       <RowGroup>
         <DateRow
           title={t('timetable.validFrom')}
           value={draft.validFromDate}
           error={error?.cause === 'unsupportedDate' ? t('common.unsupportedDate') : undefined}
-          onChange={(validFromDate) => setDraft({ ...draft, validFromDate })}
+          onChange={(validFromDate) => changeDraft({ validFromDate })}
         />
       </RowGroup>
       {original && (

@@ -17,7 +17,7 @@ interface SlotTimeFieldsProps {
   error: SlotDraftError | null;
   /** A new slot can be added to several weekdays at once. */
   isNew: boolean;
-  onChange: (draft: SlotDraft) => void;
+  onChange: (changes: Partial<SlotDraft>) => void;
 }
 
 export function SlotTimeFields({ draft, error, isNew, onChange }: SlotTimeFieldsProps) {
@@ -28,7 +28,7 @@ export function SlotTimeFields({ draft, error, isNew, onChange }: SlotTimeFields
   function toggleWeekday(weekday: number): void {
     const otherWeekdays = isNew ? draft.weekdays.filter((other) => other !== weekday) : [];
     const isRemoved = isNew && draft.weekdays.includes(weekday);
-    onChange({ ...draft, weekdays: isRemoved ? otherWeekdays : [...otherWeekdays, weekday] });
+    onChange({ weekdays: isRemoved ? otherWeekdays : [...otherWeekdays, weekday] });
   }
 
   function changeStart(startMinuteOfDay: number): void {
@@ -37,7 +37,7 @@ export function SlotTimeFields({ draft, error, isNew, onChange }: SlotTimeFields
       error?.cause === 'endNotAfterStart'
         ? { startMinuteOfDay }
         : moveIntervalStart(draft, startMinuteOfDay);
-    onChange({ ...draft, ...times });
+    onChange(times);
   }
 
   function getTimeError(): string | undefined {
@@ -69,7 +69,7 @@ export function SlotTimeFields({ draft, error, isNew, onChange }: SlotTimeFields
           value={draft.endMinuteOfDay % MINUTES_PER_DAY}
           error={getTimeError()}
           // An end at 00:00 is the end of the day.
-          onChange={(minute) => onChange({ ...draft, endMinuteOfDay: minute || MINUTES_PER_DAY })}
+          onChange={(minute) => onChange({ endMinuteOfDay: minute || MINUTES_PER_DAY })}
         />
       </RowGroup>
     </>

@@ -1,123 +1,20 @@
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
 import { Stat, StatRow } from '../../components/Stat';
-import type { TimetableSlot } from '../../domain/records';
 import {
-  getIntervalMinutes,
+  hasRotatingSlot,
   isInRotationWeek,
   ROTATION_WEEKS,
   sumIntervalMinutes,
 } from '../../domain/timetable/timetable';
-import { useCategoryLookup } from '../../hooks/useCategoryLookup';
-import { useLayout } from '../../hooks/useLayout';
 import { useLocale } from '../../locales/LocaleProvider';
-import { useTheme } from '../../theme/ThemeProvider';
-import { spacing, textVariants } from '../../theme/tokens';
+import { WeekGrid, type WeekGridProps } from './WeekGrid';
 
-const GRID_HEIGHTS = { narrow: 220, wide: 420 };
-const MIN_HOUR_COUNT = 4;
-const MAX_HOUR_LABEL_COUNT = 8;
-const MIN_LABELLED_BLOCK_HEIGHT = 16;
-const BLOCK_GAP = 2;
-const LABEL_HEIGHT = textVariants.caption.lineHeight;
-const LABEL_PROPS = {
-  variant: 'caption',
-  tone: 'secondaryText',
-  maxFontSizeMultiplier: 1,
-} as const;
-
-/** Week A takes the left half of a day's column and week B the right half. */
-const ROTATION_STYLES = StyleSheet.create({
-  every: { left: 0, right: 0 },
-  a: { left: 0, width: '48%' },
-  b: { right: 0, width: '48%' },
-});
-
-interface OverviewProps {
-  slots: readonly TimetableSlot[];
-  weekdays: readonly number[];
-}
-
-/** Hidden from screen readers: the lists by weekday are its text equivalent. */
-function WeekGrid({ slots, weekdays }: OverviewProps) {
-  const { formatTime, formatWeekday } = useLocale();
-  const { colors } = useTheme();
-  const getCategory = useCategoryLookup();
-  const height = GRID_HEIGHTS[useLayout().isWide ? 'wide' : 'narrow'];
-  const lastHour = Math.ceil(Math.max(...slots.map((slot) => slot.endMinuteOfDay)) / 60);
-  const firstHour = Math.floor(Math.min(...slots.map((slot) => slot.startMinuteOfDay)) / 60);
-  const hourCount = Math.max(lastHour - firstHour, MIN_HOUR_COUNT);
-  const hourStep = Math.ceil(hourCount / MAX_HOUR_LABEL_COUNT);
-  const hours = Array.from(
-    { length: Math.floor(hourCount / hourStep) + 1 },
-    (_, index) => firstHour + index * hourStep,
-  );
-  const minuteHeight = height / (hourCount * 60);
-  const hourLabelGap = hourStep * 60 * minuteHeight - LABEL_HEIGHT;
-
-  function renderBlock(slot: TimetableSlot) {
-    const { color, icon } = getCategory(slot.categoryId);
-    const blockHeight = Math.max(getIntervalMinutes(slot) * minuteHeight - BLOCK_GAP, BLOCK_GAP);
-    const top = (slot.startMinuteOfDay - firstHour * 60) * minuteHeight + BLOCK_GAP / 2;
-    const content =
-      slot.rotation === 'every' ? (
-        <Icon name={icon} size={12} color={colors.onSolid} />
-      ) : (
-        <AppText {...LABEL_PROPS} variant="captionStrong" tone="onSolid">
-          {slot.rotation.toUpperCase()}
-        </AppText>
-      );
-    return (
-      <View
-        key={slot.id}
-        style={[
-          styles.block,
-          ROTATION_STYLES[slot.rotation],
-          { top, height: blockHeight, backgroundColor: color },
-        ]}
-      >
-        {blockHeight >= MIN_LABELLED_BLOCK_HEIGHT && content}
-      </View>
-    );
-  }
-
-  return (
-    <View aria-hidden style={styles.grid}>
-      <View style={styles.axis}>
-        {hours.map((hour, index) => (
-          <AppText
-            key={hour}
-            {...LABEL_PROPS}
-            isTabular
-            style={index > 0 && { marginTop: hourLabelGap }}
-          >
-            {formatTime(hour * 60)}
-          </AppText>
-        ))}
-      </View>
-      {weekdays.map((weekday) => (
-        <View key={weekday} style={styles.column}>
-          <AppText {...LABEL_PROPS} variant="captionStrong" isCentered>
-            {formatWeekday(weekday, 'weekdayShort')}
-          </AppText>
-          <View style={[styles.track, { height, backgroundColor: colors.fill }]}>
-            {slots.filter((slot) => slot.weekday === weekday).map(renderBlock)}
-          </View>
-        </View>
-      ))}
-    </View>
-  );
-}
-
-export function TimetableOverview({ slots, weekdays }: OverviewProps) {
+export function TimetableOverview({ slots, weekdays }: WeekGridProps) {
   const { t } = useLocale();
-  const hasRotation = slots.some((slot) => slot.rotation !== 'every');
   return (
     <Card>
       <StatRow>
-        {(hasRotation ? ROTATION_WEEKS : [null]).map((week) => (
+        {(hasRotatingSlot(slots) ? ROTATION_WEEKS : [null]).map((week) => (
           <Stat
             key={String(week)}
             variant="title"
@@ -130,12 +27,3 @@ export function TimetableOverview({ slots, weekdays }: OverviewProps) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', gap: spacing.xs },
-  // Centres each hour's label on its position in the columns, which start under their own label.
-  axis: { paddingTop: LABEL_HEIGHT / 2 + spacing.xs, paddingRight: spacing.xs },
-  column: { flex: 1, gap: spacing.xs },
-  track: { borderRadius: spacing.sm },
-  block: { position: 'absolute', alignItems: 'center', justifyContent: 'center', borderRadius: 6 },
-});

@@ -55,6 +55,20 @@ it('edits a slot', async () => {
 });
 
 it.each([
+  ['Tuesday', '2027-01-11'],
+  ['Week A', '2027-01-11'],
+  ['Marking', '2026-07-27'],
+])('suggests a slot that is changed to %s from %s', async (optionName, expectedDate) => {
+  const { store } = await openTimetable(MONDAY_LESSON);
+  await press(/^School, Monday/);
+
+  await press(optionName, 'radio');
+  await press('Save');
+
+  expect(store.getState().timetableSlots).toMatchObject([{ validFromDate: expectedDate }]);
+});
+
+it.each([
   ['End', '09:00', 'The end must be later than the start.'],
   ['Start', '09:29', 'Overlaps School on Monday, 08:00–09:30.'],
   ['Suggest from', '0027-01-11', 'Choose a date between 2000 and 2099.'],
@@ -170,5 +184,6 @@ describe('copying a recorded week', () => {
     await press('Next week');
 
     expect(screen.getByText('Nothing recorded in this week')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Add' })).toBeDisabled();
   });
 });

@@ -5,6 +5,7 @@ import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { BackHeader } from '../../components/ScreenHeader';
 import { ISO_WEEKDAYS, MONDAY_TO_FRIDAY } from '../../domain/calendarDate';
+import { hasRotatingSlot } from '../../domain/timetable/timetable';
 import { useAppState, useAppStore } from '../../hooks/useAppState';
 import { useServices } from '../../hooks/useServices';
 import { useLocale } from '../../locales/LocaleProvider';
@@ -71,7 +72,7 @@ export function TimetableScreen({ navigation }: ScreenProps<'Timetable'>) {
   const overview = (
     <>
       <TimetableOverview slots={slots} weekdays={weekdays} />
-      {slots.some((slot) => slot.rotation !== 'every') && <CurrentWeekPicker />}
+      {hasRotatingSlot(slots) && <CurrentWeekPicker />}
     </>
   );
   const lists = (

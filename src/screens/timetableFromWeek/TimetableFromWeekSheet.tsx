@@ -16,6 +16,7 @@ import {
 import {
   findTypicalWeek,
   getRecentWeeksRange,
+  listPreselectedCandidates,
   listSlotCandidates,
 } from '../../domain/timetable/slotsFromWeek';
 import { findConflictingSlot, getRotationWeek } from '../../domain/timetable/timetable';
@@ -47,13 +48,13 @@ export function TimetableFromWeekSheet() {
   const rotationWeek = getRotationWeek(sourceDate, weekAStartDate);
   const rotation = isRotating ? rotationWeek : 'every';
   const candidates = week.days.flatMap(listSlotCandidates);
-  const hasSchoolTime = candidates.some(({ place }) => place === 'school');
+  const preselectedCandidates = listPreselectedCandidates(candidates);
   const rows = candidates.map((candidate) => {
     const id = `${idPrefix}_${candidate.weekday}_${candidate.startMinuteOfDay}`;
     const slot = { ...candidate, id, rotation, validFromDate } as const;
     const hasConflict = findConflictingSlot(slot, existingSlots) !== undefined;
-    const isDefault = slot.place === 'school' || !hasSchoolTime;
-    return { slot, hasConflict, isSelected: !hasConflict && (selectionById[id] ?? isDefault) };
+    const isChecked = selectionById[id] ?? preselectedCandidates.includes(candidate);
+    return { slot, hasConflict, isSelected: !hasConflict && isChecked };
   });
   const selectedSlots = rows.filter((row) => row.isSelected).map((row) => row.slot);
   const isDateSupported = isInRange(validFromDate, SUPPORTED_DATES);
@@ -92,7 +93,9 @@ export function TimetableFromWeekSheet() {
     <Sheet
       title={t('timetable.fromWeek.title')}
       action={{
-        label: t('timetable.fromWeek.action', { count: selectedSlots.length }),
+        label: t(`timetable.fromWeek.${selectedSlots.length > 0 ? 'addCount' : 'add'}`, {
+          count: selectedSlots.length,
+        }),
         isDisabled: selectedSlots.length === 0 || !isDateSupported,
         onPress: () => sheet.submit(() => saveSlots(store, selectedSlots, weekAStartDate)),
       }}
