@@ -1,4 +1,5 @@
 import { changeStartDate, type Period, toDateRange } from '../domain/absences/absence';
+import { isInRange, SUPPORTED_DATES } from '../domain/calendarDate';
 import type { AbsenceType } from '../domain/records';
 import { findRangeProblem } from '../domain/reports/reportRange';
 import { useLocale } from '../locales/LocaleProvider';
@@ -40,18 +41,21 @@ export function PeriodRows(props: { period: Period; onChange: (period: Period) =
   const { period, onChange } = props;
   const { t } = useLocale();
   const problem = findRangeProblem(toDateRange(period));
+  const error = problem ? t(PERIOD_PROBLEM_KEYS[problem]) : undefined;
+  const isStartSupported = isInRange(period.startDate, SUPPORTED_DATES);
   return (
     <>
       <DateRow
         title={t('absences.firstDay')}
         value={period.startDate}
+        error={isStartSupported ? undefined : error}
         onChange={(startDate) => onChange(changeStartDate(period, startDate))}
       />
       <Separator />
       <DateRow
         title={t('absences.lastDay')}
         value={period.endDate}
-        error={problem ? t(PERIOD_PROBLEM_KEYS[problem]) : undefined}
+        error={isStartSupported ? error : undefined}
         onChange={(endDate) => onChange({ startDate: period.startDate, endDate })}
       />
     </>

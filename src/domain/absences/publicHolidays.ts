@@ -1,7 +1,7 @@
 // date-holidays is several megabytes of code and data. Load this module with `import()` only.
 import Holidays, { type HolidaysTypes } from 'date-holidays';
-import { overlapsRange } from './absence';
 import { addDays, type DateRange, MS_PER_DAY } from '../calendarDate';
+import { overlapsRange } from './absence';
 import type { HolidayCandidate } from './holidayCandidates';
 
 /** The codes of a country, then optionally of a region in it, then of a district in that. */
@@ -12,12 +12,12 @@ export interface Area {
   name: string;
 }
 
-const directory = new Holidays();
+const areaCatalog = new Holidays();
 
 function findAreaNames([country, state, district]: AreaPath, language: string) {
-  if (!country) return directory.getCountries(language);
-  if (!state) return directory.getStates(country, language);
-  return district ? undefined : directory.getRegions(country, state, language);
+  if (!country) return areaCatalog.getCountries(language);
+  if (!state) return areaCatalog.getStates(country, language);
+  return district ? undefined : areaCatalog.getRegions(country, state, language);
 }
 
 /** Returns the areas one level below `path`, sorted by name. An empty `path` gives the countries. */

@@ -57,8 +57,9 @@ export function readEventTimes(event: ICAL.Component, timeZone: TimeZone) {
   const start = parseClockTime(listValues(event, 'dtstart')[0] ?? '', timeZone);
   const durationMs = readDurationMs(event, start, timeZone);
   // A start and an end in different time zones can be out of order by some hours.
-  if (durationMs <= -MS_PER_DAY)
+  if (durationMs <= -MS_PER_DAY) {
     throw new RangeError(`the end is ${-durationMs} ms before DTSTART`);
+  }
   const lastMs = start.localMs + Math.max(durationMs - 1, 0);
   return { start, dayCount: floorToEpochDay(lastMs) - floorToEpochDay(start.localMs) + 1 };
 }

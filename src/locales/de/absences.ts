@@ -6,7 +6,7 @@ export const absences: typeof english = {
   edit: 'Abwesenheit',
   periods: 'In diesem Schuljahr',
   days: { one: '%{number} Tag', other: '%{number} Tage' },
-  daysHint: 'Nur Arbeitstage, auch die noch kommenden.',
+  daysHint: 'Nur Arbeitstage, auch künftige.',
   empty: {
     title: 'Noch keine Abwesenheiten',
     message: 'Trage Ferien, Urlaub und Krankheit ein, damit sie nicht als Minusstunden erscheinen.',
@@ -41,7 +41,7 @@ export const absences: typeof english = {
   },
   delete: 'Abwesenheit löschen',
   deleteTitle: 'Diese Abwesenheit löschen?',
-  deleteMessage: 'Ihre Tage zählen wieder wie üblich. Erfasste Zeit bleibt erhalten.',
+  deleteMessage: 'Die Tage zählen wieder wie üblich. Erfasste Zeit bleibt erhalten.',
   missing: 'Diese Abwesenheit wurde gelöscht.',
   errors: {
     endBeforeStart: 'Der letzte Tag darf nicht vor dem ersten liegen.',

@@ -8,7 +8,7 @@ export const categories: typeof english = {
   editNamed: '%{name} bearbeiten',
   reorderNamed: '%{name} umsortieren',
   unarchiveNamed: '%{name} aus dem Archiv holen',
-  showMoveButtons: 'Mit Tasten sortieren',
+  showMoveButtons: 'Mit Pfeilen sortieren',
   hideMoveButtons: 'Sortieren beenden',
   moveUp: 'Nach oben',
   moveDown: 'Nach unten',
@@ -16,7 +16,7 @@ export const categories: typeof english = {
   quickStart: 'Im Schnellstart zeigen',
   archived: 'Archiviert',
   archivedHint:
-    'Ihre Einträge bleiben in deinen Wochen und Berichten. Der Pfeil holt eine Kategorie zurück.',
+    'Die Einträge bleiben in deinen Wochen und Berichten. Der Pfeil holt eine Kategorie zurück.',
   deleteTitle: '„%{name}“ löschen?',
   empty: {
     title: 'Alle Kategorien sind archiviert',
@@ -43,7 +43,7 @@ export const categories: typeof english = {
   move: {
     title: 'Einträge verschieben',
     action: 'Weiter',
-    blocked: '„%{name}“ hat noch %{records}. Wähle zum Löschen die Kategorie, die übernimmt.',
+    blocked: '„%{name}“ hat noch %{records}. Wähle vor dem Löschen, wohin alles verschoben wird.',
     entryCount: { one: '1 Eintrag', other: '%{count} Einträge' },
     slotCount: { one: '1 Termin im Stundenplan', other: '%{count} Termine im Stundenplan' },
     and: ' und ',

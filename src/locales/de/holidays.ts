@@ -12,7 +12,7 @@ export const holidays: typeof english = {
     done: 'Erledigt',
     publicHoliday: { title: 'Feiertage eintragen', hint: 'Für dein Land und deine Region' },
     holiday: { title: 'Schulferien importieren', hint: 'Aus einer Kalenderdatei' },
-    timetable: { title: 'Stundenplan anlegen', hint: 'Schultage mit einem Tipp erfassen' },
+    timetable: { title: 'Stundenplan anlegen', hint: 'Einmal tippen, Schultag erfasst' },
   },
   public: {
     title: 'Feiertage',
@@ -40,6 +40,7 @@ export const holidays: typeof english = {
       'Die meisten Schulen und Ministerien bieten ihre Ferien als Kalenderdatei (.ics) an. Lade sie herunter und wähle sie hier aus. Sie bleibt auf diesem Gerät.',
     chooseFile: 'Datei wählen',
     chooseAnother: 'Andere Datei wählen',
+    enterManually: 'Ferien von Hand eintragen',
     addAs: 'Eintragen als',
     checkDates: 'Prüfe den letzten Tag: Manche Dateien enden zu früh.',
     selectAll: 'Alle wählen',

@@ -36,6 +36,7 @@ export const holidays = {
       'Most schools and education authorities offer their holiday dates as a calendar file (.ics). Download it, then choose it here. It stays on this device.',
     chooseFile: 'Choose a file',
     chooseAnother: 'Choose another file',
+    enterManually: 'Enter the dates by hand',
     addAs: 'Add as',
     checkDates: 'Check each last day: some files end a day early.',
     selectAll: 'Select all',

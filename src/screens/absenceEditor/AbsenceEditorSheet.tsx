@@ -13,7 +13,7 @@ export function AbsenceEditorSheet({ route }: ScreenProps<'AbsenceEditor'>) {
   const { t } = useLocale();
   const todayDate = useTodayDate();
   const { absenceId, date = todayDate } = route.params;
-  const type = date > todayDate ? 'leave' : 'sick';
+  const type = route.params.type ?? (date > todayDate ? 'leave' : 'sick');
   const [initialAbsence] = useState(() =>
     absenceId
       ? store.findRecord('absences', absenceId)

@@ -23,6 +23,14 @@ it('lists the periods of this school year with the days used per type', async ()
   expect(screen.queryByRole('button', { name: /^Leave,/ })).toBeNull();
 });
 
+it('titles a holiday with its name', async () => {
+  await openAbsences();
+
+  expect(screen.getByRole('button', { name: /Winter break$/ })).toHaveTextContent(
+    /Winter break23 Dec 2026 – 6 Jan 2027 · Holiday/,
+  );
+});
+
 it('shows the previous school year', async () => {
   await openAbsences();
 

@@ -17,7 +17,7 @@ import { useLocale } from '../../locales/LocaleProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme/tokens';
 import { AbsenceRow } from './AbsenceRow';
-import { MonthCalendar } from './MonthCalendar';
+import { MIN_CALENDAR_WIDTH, MonthCalendar } from './MonthCalendar';
 import { YearSummary } from './YearSummary';
 
 export function AbsencesScreen({ navigation, route }: ScreenProps<'Absences'>) {
@@ -94,7 +94,7 @@ export function AbsencesScreen({ navigation, route }: ScreenProps<'Absences'>) {
     >
       {hasColumns ? (
         <View style={[scrollProps.contentContainerStyle, styles.columns]}>
-          <View style={styles.column}>
+          <View style={[styles.column, styles.calendarColumn]}>
             <ScrollView {...columnScrollProps}>{overview}</ScrollView>
           </View>
           <View style={styles.column}>{list}</View>
@@ -109,5 +109,6 @@ export function AbsencesScreen({ navigation, route }: ScreenProps<'Absences'>) {
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row', gap: spacing.lg, paddingTop: 0, paddingBottom: 0 },
   column: { flex: 1 },
+  calendarColumn: { minWidth: MIN_CALENDAR_WIDTH },
   columnContent: { paddingHorizontal: 0 },
 });

@@ -17,7 +17,7 @@ import { radius, tintAlpha } from '../../theme/tokens';
 /** Seven columns leave no room for larger text. The list of periods has the same content. */
 export const MAX_CALENDAR_TEXT_SCALE = 1.4;
 
-/** The calendar passes no props of ours to its days. */
+/** `Calendar` passes no custom props to its `dayComponent`. */
 export const MonthContext = createContext<{
   /** One for each day of the month. */
   plans: readonly DayPlan[];
@@ -75,7 +75,6 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
     alignItems: 'center',
     justifyContent: 'center',
-    minWidth: 0,
     paddingVertical: 5,
   },
   halves: {

@@ -13,11 +13,14 @@ import {
 import { buildDayPlans } from '../../domain/plannedTime';
 import { useAppState } from '../../hooks/useAppState';
 import { useTodayDate } from '../../hooks/useClock';
+import { useLayout } from '../../hooks/useLayout';
 import { useLocale } from '../../locales/LocaleProvider';
-import { spacing } from '../../theme/tokens';
+import { MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
 import { CalendarDay, MAX_CALENDAR_TEXT_SCALE, MonthContext } from './CalendarDay';
 
 const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 1 };
+/** Seven days of touch size, and the card's padding. */
+export const MIN_CALENDAR_WIDTH = ISO_WEEKDAYS.length * MIN_TOUCH_SIZE + 2 * spacing.xs;
 
 interface MonthCalendarProps {
   /** Any date of the month to show. */
@@ -48,6 +51,7 @@ function WeekdayHeader() {
 
 export function MonthCalendar({ date, onChangeDate, onPressDate }: MonthCalendarProps) {
   const todayDate = useTodayDate();
+  const needsFullWidth = useLayout().windowWidth < MIN_CALENDAR_WIDTH + 2 * spacing.lg;
   const records = useAppState(({ absences, workSchedules }) => ({ absences, workSchedules }));
   const range = getMonthRange(date);
   const plans = buildDayPlans({ ...records, range });
@@ -58,7 +62,7 @@ export function MonthCalendar({ date, onChangeDate, onPressDate }: MonthCalendar
   }
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, needsFullWidth && styles.fullWidthCard]}>
       <PeriodStepper preset="month" range={range} onMove={moveMonth} />
       <MonthContext value={{ plans, todayDate, onPressDate }}>
         {/* When its own month changes, the calendar announces that in English. The key avoids it. */}
@@ -68,6 +72,7 @@ export function MonthCalendar({ date, onChangeDate, onPressDate }: MonthCalendar
           firstDay={1}
           hideExtraDays
           theme={CALENDAR_THEME}
+          style={styles.calendar}
           customHeader={WeekdayHeader}
           dayComponent={CalendarDay}
         />
@@ -78,6 +83,8 @@ export function MonthCalendar({ date, onChangeDate, onPressDate }: MonthCalendar
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
+  fullWidthCard: { marginHorizontal: -spacing.lg, borderRadius: 0 },
+  calendar: { paddingLeft: 0, paddingRight: 0 },
   weekdays: { flexDirection: 'row', paddingBottom: spacing.xs },
   weekday: { flex: 1 },
 });

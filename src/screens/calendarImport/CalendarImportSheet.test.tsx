@@ -55,6 +55,15 @@ it('adds every period as a public holiday', async () => {
   expect(store.getState().absences.map(({ type }) => type)).toEqual(Array(3).fill('publicHoliday'));
 });
 
+it('opens the editor with a holiday for a teacher without a file', async () => {
+  await renderApp();
+  await press(/^Import school holidays/);
+
+  await press('Enter the dates by hand');
+
+  expect(screen.getByRole('radio', { name: 'Holiday' })).toBeChecked();
+});
+
 it('previews another school year of the same file', async () => {
   await openPreview();
 

@@ -16,10 +16,10 @@ import { PreviewControls } from './PreviewControls';
 import { useCalendarCandidates } from './useCalendarCandidates';
 import { useCalendarFile } from './useCalendarFile';
 
-export function CalendarImportSheet({ route }: ScreenProps<'CalendarImport'>) {
+export function CalendarImportSheet({ navigation, route }: ScreenProps<'CalendarImport'>) {
   const { t, formatDateRange } = useLocale();
   const scrollProps = useSheetScrollProps();
-  const { range, moveYear } = useSchoolYear(route.params?.date);
+  const { date, range, moveYear } = useSchoolYear(route.params?.date);
   const { fileName, periods, problem, isPicking, pickFile } = useCalendarFile(range);
   const preview = useCalendarCandidates(periods);
   const action = useHolidaySubmission(preview.candidates, preview.editsByKey);
@@ -45,6 +45,12 @@ export function CalendarImportSheet({ route }: ScreenProps<'CalendarImport'>) {
             label={t('holidays.import.chooseFile')}
             isBusy={isPicking}
             onPress={pickFile}
+          />
+          <Button
+            isSmall
+            variant="plain"
+            label={t('holidays.import.enterManually')}
+            onPress={() => navigation.replace('AbsenceEditor', { date, type: 'holiday' })}
           />
         </EmptyState>
       ) : (

@@ -29,7 +29,7 @@ export function MoveEntriesSheet({ route }: ScreenProps<'MoveEntries'>) {
   const targets = categories.filter(({ id }) => id !== categoryId);
   const target = targets.find(({ id }) => id === targetId);
   const { name } = getCategory(categoryId);
-  const records = [
+  const usageText = [
     usage.entries.length > 0 && t('categories.move.entryCount', { count: usage.entries.length }),
     usage.timetableSlots.length > 0 &&
       t('categories.move.slotCount', { count: usage.timetableSlots.length }),
@@ -41,7 +41,7 @@ export function MoveEntriesSheet({ route }: ScreenProps<'MoveEntries'>) {
     if (!target) return;
     const { annualCategoryIds } = selectSettings(store.getState());
     const effect = getAnnualAccountEffect(annualCategoryIds, categoryId, target.id);
-    const values = { name, records, target: target.name };
+    const values = { name, records: usageText, target: target.name };
     const sentences = [t('categories.move.confirmation', values)];
     if (effect) sentences.push(t(`categories.move.annualAccount.${effect}`, values));
     void sheet.submitDeletion(
@@ -63,7 +63,7 @@ export function MoveEntriesSheet({ route }: ScreenProps<'MoveEntries'>) {
     >
       <Notice
         kind="info"
-        message={t('categories.move.blocked', { name, records })}
+        message={t('categories.move.blocked', { name, records: usageText })}
         actions={archiveAction && !source.archived ? [archiveAction] : []}
       />
       <Section title={t('categories.move.target')}>

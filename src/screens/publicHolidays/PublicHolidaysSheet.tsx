@@ -8,6 +8,10 @@ import { useTheme } from '../../theme/ThemeProvider';
 import { spacing } from '../../theme/tokens';
 import { type HolidaySource, PublicHolidaysForm } from './PublicHolidaysForm';
 
+function loadHolidaySource(): Promise<HolidaySource> {
+  return import('../../domain/absences/publicHolidays');
+}
+
 export function PublicHolidaysSheet({ route }: ScreenProps<'PublicHolidays'>) {
   const { t } = useLocale();
   const { colors } = useTheme();
@@ -15,7 +19,7 @@ export function PublicHolidaysSheet({ route }: ScreenProps<'PublicHolidays'>) {
 
   useEffect(() => {
     if (source !== 'loading') return;
-    import('../../domain/absences/publicHolidays').then(setSource, () => setSource('failed'));
+    loadHolidaySource().then(setSource, () => setSource('failed'));
   }, [source]);
 
   if (typeof source === 'object') {

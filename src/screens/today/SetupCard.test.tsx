@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { SCHOOL_CALENDAR } from '../../../test/calendars';
-import { CATEGORY_IDS, createAbsence } from '../../../test/records';
+import { createAbsence } from '../../../test/records';
 import { press, renderApp } from '../../../test/renderApp';
+import { createSlot } from '../../../test/timetable';
 
 it("sets up a year's public and school holidays in seven presses", async () => {
   const { services } = await renderApp();
@@ -43,13 +44,8 @@ it('is hidden when every step is done', async () => {
     createAbsence('holiday', '2026-10-26'),
     createAbsence('publicHoliday', '2026-12-25'),
   ];
-  const slot = {
-    ...{ id: 'slot', updatedAt: 1, deleted: false, categoryId: CATEGORY_IDS.school },
-    ...{ weekday: 1, startMinuteOfDay: 480, endMinuteOfDay: 525, place: 'school' },
-    ...{ rotation: 'every', validFromDate: '2027-01-18' },
-  };
 
-  await renderApp({ records: { absences, timetableSlots: [slot] } });
+  await renderApp({ records: { absences, timetableSlots: [createSlot(1, '08:00-08:45')] } });
 
   expect(screen.queryByText('Set up your school year')).toBeNull();
 });
