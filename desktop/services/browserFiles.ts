@@ -24,7 +24,8 @@ function loadPrintFrame(html: string): Promise<HTMLIFrameElement> {
     frame.sandbox.add('allow-same-origin', 'allow-modals');
     frame.style.cssText = 'position: fixed; width: 0; height: 0; border: 0; visibility: hidden';
     frame.srcdoc = html;
-    frame.addEventListener('load', () => resolve(frame));
+    // During `load`, Chromium defers `print` until after the app's title has been restored.
+    frame.addEventListener('load', () => setTimeout(() => resolve(frame), 0));
     document.body.append(frame);
   });
 }
