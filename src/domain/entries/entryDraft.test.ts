@@ -170,6 +170,19 @@ describe('a running entry', () => {
     expect(draft).toMatchObject({ date: '2027-04-01', startMinuteOfDay: 23 * 60 + 50 });
   });
 
+  it('cannot be moved to start over 24 hours ago', () => {
+    const draft = { ...toEntryDraft(original), date: '2027-04-01' };
+
+    expect(resolveEntryDraft(draft, createContext({ original })).error).toBe('tooLong');
+  });
+
+  it('takes a note after it has run for over 24 hours', () => {
+    const context = createContext({ original, nowMs: parseTimestamp('2027-04-05 12:00') });
+    const draft = { ...toEntryDraft(original), note: 'Class trip' };
+
+    expect(resolveEntryDraft(draft, context).entry.note).toBe('Class trip');
+  });
+
   it('cannot start in the future', () => {
     const draft = changeDraftTimes(toEntryDraft(original), { startMinuteOfDay: 13 * 60 });
 
@@ -206,7 +219,7 @@ describe('in the second pass of the hour that repeats on 2026-10-25', () => {
   it('moves a start back by the requested minutes', () => {
     const overrides = { start: secondHalfPastTwoMs, startOffsetMinutes: 60 };
     const original = createEntry('2026-10-25 02:30', null, overrides);
-    const context = createContext({ original });
+    const context = createContext({ original, nowMs: secondHalfPastTwoMs });
     const draft = shiftDraftStart(toEntryDraft(original), -5, context);
 
     expect(resolveEntryDraft(draft, context).entry.start).toBe(

@@ -141,7 +141,9 @@ export function resolveEntryDraft(draft: EntryDraft, context: DraftContext): Dra
 
   let end: Moment | undefined;
   if (draft.endMinuteOfDay === null) {
-    if (start.timestampMs > context.nowMs && !isStartUnchanged) return { error: 'startInFuture' };
+    const elapsedMs = isStartUnchanged ? 0 : context.nowMs - start.timestampMs;
+    if (elapsedMs < 0) return { error: 'startInFuture' };
+    if (elapsedMs > MAX_ENTRY_MS) return { error: 'tooLong' };
   } else {
     const endTime = {
       date: addDays(draft.date, draft.endDayOffset),

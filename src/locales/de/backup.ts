@@ -43,7 +43,7 @@ export const backup: typeof english = {
     other: '%{count} Elemente wurden seit diesem Backup gelöscht',
   },
   replaceSchedule: 'Nur die Arbeitszeit des Backups nutzen',
-  replaceScheduleHint: 'Ersetzt die auf diesem Gerät eingerichtete',
+  replaceScheduleHint: 'Ersetzt deine Arbeitszeit auf diesem Gerät',
   timer: {
     title: 'Wann endete dieser Timer?',
     hint: 'Er lief, als das Backup erstellt wurde.',

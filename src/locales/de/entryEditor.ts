@@ -14,8 +14,10 @@ export const entryEditor: typeof english = {
   saveAnyway: 'Trotzdem sichern',
   overlap:
     'Überschneidet sich mit %{names}. Du kannst trotzdem sichern; die gemeinsame Zeit (%{duration}) zählt einmal.',
+  overlapHint: 'Zeit schon belegt',
+  setEnd: 'Ende eintragen',
   forgotten:
-    'Dieser Timer lief über 12 Stunden. Falls du das Stoppen vergessen hast, trage das echte Ende ein.',
+    'Dieser Timer hat 12 Stunden überschritten. Falls du das Stoppen vergessen hast, trage das echte Ende ein.',
   delete: 'Eintrag löschen',
   deleteTitle: 'Diesen Eintrag löschen?',
   deleteMessage: 'Seine Zeit wird von deinen Summen abgezogen.',

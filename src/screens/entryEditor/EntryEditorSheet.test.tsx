@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { createEntry, parseMoment } from '../../../test/records';
+import { createEntry, parseMoment, parseTimestamp } from '../../../test/records';
 import { fillIn, press, renderApp, setSwitch } from '../../../test/renderApp';
 import { listAllEntries } from '../../store/entryIndex';
 import { stopTimer } from '../../store/timerActions';
@@ -115,6 +115,14 @@ it('warns about an overlap', async () => {
   expect(screen.getByText(/Overlaps School.*0:20 will count once/)).toBeOnTheScreen();
 });
 
+it('marks the End row during an overlap', async () => {
+  await renderApp(MORNING_AT_SCHOOL);
+
+  await openAddTime('13:00', '14:30');
+
+  expect(screen.getByText('Overlaps another entry')).toBeOnTheScreen();
+});
+
 it('counts the shared minutes once after "Save anyway"', async () => {
   await renderApp(MORNING_AT_SCHOOL);
   await openAddTime('13:00', '14:30');
@@ -212,6 +220,18 @@ it('ends the running timer at an earlier time', async () => {
   await press('Save');
 
   expect(screen.getByRole('button', { name: /^School, 16:00–16:15/ })).toBeOnTheScreen();
+});
+
+it('ends a timer that was forgotten yesterday on its start date', async () => {
+  const entry = createEntry('2027-01-13 20:00', null);
+  const { store } = await renderApp({ records: { entries: [entry] } });
+  await press(/^Edit the running timer/);
+
+  await press('Set the end');
+  await fillIn('End', '21:30');
+  await press('Save');
+
+  expect(store.findRecord('entries', entry.id).end).toBe(parseTimestamp('2027-01-13 21:30'));
 });
 
 it('does not restart a timer that was stopped while its editor was open', async () => {

@@ -7,6 +7,7 @@ import { PlacePicker } from '../../components/PlacePicker';
 import { Sheet } from '../../components/Sheet';
 import type { DraftContext } from '../../domain/entries/draftMoments';
 import {
+  endDraftNow,
   type EntryDraft,
   followEndedEntry,
   resolveEntryDraft,
@@ -21,6 +22,7 @@ import { useLocale } from '../../locales/LocaleProvider';
 import { selectLastPlace } from '../../store/selectors';
 import { EntryTimeFields } from './EntryTimeFields';
 import { OverlapNotice } from './OverlapNotice';
+import { useOverlap } from './useOverlap';
 
 export interface EntryFormProps {
   entryId: string;
@@ -42,6 +44,11 @@ export function EntryForm({ entryId, isNew, initialDraft }: EntryFormProps) {
   const context: DraftContext = { id: entryId, original, timeZone: deviceTimeZone, nowMs };
   const resolution = resolveEntryDraft(draft, context);
   const entry = isDurationValid ? resolution.entry : undefined;
+  const overlap = useOverlap(entry, draft.date, nowMs);
+  const setEndAction = {
+    label: t('entryEditor.setEnd'),
+    onPress: () => setDraft(endDraftNow(draft, context)),
+  };
   const editTitleKey =
     original?.end === null ? 'entryEditor.runningTitle' : 'entryEditor.editTitle';
 
@@ -67,17 +74,22 @@ export function EntryForm({ entryId, isNew, initialDraft }: EntryFormProps) {
       action={{ label: t('common.save'), onPress: saveEntry, isDisabled: !entry }}
     >
       {original && isForgottenTimer(original, nowMs) && (
-        <Notice kind="warning" message={t('entryEditor.forgotten')} />
+        <Notice
+          kind="warning"
+          message={t('entryEditor.forgotten')}
+          actions={draft.endMinuteOfDay === null ? [setEndAction] : []}
+        />
       )}
       <CategoryPicker categoryId={draft.categoryId} onChange={changeCategory} />
       <EntryTimeFields
         draft={draft}
         context={context}
         resolution={resolution}
+        hasOverlap={overlap !== null}
         onChange={setDraft}
         onDurationValidityChange={setIsDurationValid}
       />
-      {entry && <OverlapNotice entry={entry} date={draft.date} nowMs={nowMs} onSave={saveEntry} />}
+      {overlap && <OverlapNotice overlap={overlap} onSave={saveEntry} />}
       <PlacePicker
         place={draft.place}
         onChange={(place) => {

@@ -23,6 +23,7 @@ interface EntryTimeFieldsProps {
   draft: EntryDraft;
   context: DraftContext;
   resolution: DraftResolution;
+  hasOverlap: boolean;
   onChange: (draft: EntryDraft) => void;
   onDurationValidityChange: (isValid: boolean) => void;
 }
@@ -44,6 +45,8 @@ export function EntryTimeFields({ draft, context, resolution, ...props }: EntryT
     error && error !== 'unsupportedDate' && error !== 'noteTooLong'
       ? t(`entryEditor.errors.${error}`)
       : undefined;
+  // On a small screen the overlap notice is scrolled out of view, while Save is not.
+  const timeHint = props.hasOverlap ? t('entryEditor.overlapHint') : undefined;
   const endDate = formatDate(addDays(draft.date, draft.endDayOffset), 'short');
 
   function changeTimes(changedDraft: EntryDraft): void {
@@ -70,6 +73,7 @@ export function EntryTimeFields({ draft, context, resolution, ...props }: EntryT
         />
         <TimeRow
           title={t('common.start')}
+          subtitle={hasEnd ? undefined : timeHint}
           value={draft.startMinuteOfDay}
           error={hasEnd ? undefined : timeError}
           onChange={(startMinuteOfDay) =>
@@ -90,6 +94,7 @@ export function EntryTimeFields({ draft, context, resolution, ...props }: EntryT
         {draft.endMinuteOfDay !== null && (
           <TimeRow
             title={t('common.end')}
+            subtitle={timeHint}
             value={draft.endMinuteOfDay}
             error={timeError}
             onChange={(endMinuteOfDay) => changeTimes(changeDraftTimes(draft, { endMinuteOfDay }))}

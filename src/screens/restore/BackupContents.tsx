@@ -19,6 +19,7 @@ const LISTED_TYPES = [
   { type: 'categories', icon: 'grid', hue: 'violet' },
   { type: 'workSchedules', icon: 'clock', hue: 'indigo' },
   { type: 'timetableSlots', icon: 'calendar', hue: 'teal' },
+  { type: 'settings', icon: 'settings', hue: 'slate' },
 ] as const;
 
 function findStartDateRange(entries: readonly TimeEntry[]): DateRange | null {

@@ -2,8 +2,8 @@ import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { ChipGroup } from '../../components/ChoiceChip';
-import { deviceTimeZone, toLocalTime, toMoment } from '../../domain/localTime';
 import { RESTORE_EFFECTS, type RestoreEffect } from '../../domain/backups/restorePlan';
+import { deviceTimeZone, toLocalTime, toMoment } from '../../domain/localTime';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
 
