@@ -2,7 +2,7 @@ import { MS_PER_SECOND } from './calendarDate';
 
 const MINUS_SIGN = '\u2212';
 
-export function padTwoDigits(value: number): string {
+function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
 }
 
