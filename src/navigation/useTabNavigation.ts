@@ -3,7 +3,8 @@ import type { CalendarDate } from '../domain/calendarDate';
 
 export interface TabNavigation {
   openToday: () => void;
-  openWeek: (date: CalendarDate) => void;
+  /** Without `date` it shows this week, and follows the clock into the next. */
+  openWeek: (date?: CalendarDate) => void;
 }
 
 /** Opens a tab's first screen from anywhere, closing the sheets and screens above it. */

@@ -26,7 +26,7 @@ export function EarlierDaysNotice({ week, todayDate }: { week: Report; todayDate
       kind="info"
       message={t('today.earlierDays.message')}
       actions={[
-        { label: t('today.earlierDays.fillIn'), onPress: () => openWeek(todayDate) },
+        { label: t('today.earlierDays.fillIn'), onPress: () => openWeek() },
         {
           label: t('today.earlierDays.countFromToday'),
           onPress: () => setTrackingStart(store, todayDate),

@@ -50,7 +50,7 @@ export function TodayScreen({ navigation }: ScreenProps<'Today'>) {
         day={day}
         week={week}
         onOpenDay={() => navigation.navigate('DayDetail', { date: todayDate })}
-        onOpenWeek={() => openWeek(todayDate)}
+        onOpenWeek={() => openWeek()}
       />
       {categories.length > 0 ? (
         <QuickStartGrid categories={categories} onToggle={timer.toggle} />

@@ -62,6 +62,23 @@ it('returns to this week in one tap', async () => {
   expect(screen.getByText('Week 2 · 11 Jan – 17 Jan 2027')).toBeOnTheScreen();
 });
 
+it('follows the clock into the next week after it was opened from Today', async () => {
+  await renderApp({ now: '2027-01-17 23:59' });
+  await press(/^Week balance/);
+
+  await advanceTime(60_000);
+
+  expect(screen.getByText('Week 3 · 18 Jan – 24 Jan 2027')).toBeOnTheScreen();
+});
+
+it('shows no balance so far for a week that has not begun', async () => {
+  await renderWeek();
+
+  await press('Next week');
+
+  expect(screen.queryByText(/so far/)).not.toBeOnTheScreen();
+});
+
 it('marks the day of a timer that ran for over 12 hours', async () => {
   await renderWeek({ records: { entries: [createEntry('2027-01-12 07:00', '20:00')] } });
 

@@ -30,6 +30,7 @@ export function WeekScreen({ navigation, route }: ScreenProps<'Week'>) {
   const now = useNow();
   const todayDate = toLocalTime(now).date;
   const range = getWeekRange(route.params?.date ?? todayDate);
+  const isThisWeek = isInRange(todayDate, range);
   const week = useReport(range);
   const scaleMinutes = getDayBarScale(week.days);
   const { weekNumber } = getIsoWeek(range.fromDate);
@@ -42,7 +43,7 @@ export function WeekScreen({ navigation, route }: ScreenProps<'Week'>) {
 
   const overview = (
     <>
-      <WeekSummary week={week} />
+      <WeekSummary week={week} isThisWeek={isThisWeek} />
       <LongEntryNotice entries={week.entries} />
       <UntrackedTimeNotice report={week} />
       {!hasColumns && <WeekSuggestions range={range} />}
@@ -86,7 +87,7 @@ export function WeekScreen({ navigation, route }: ScreenProps<'Week'>) {
         eyebrow={`${t('common.weekNumber', { number: weekNumber })} · ${formatDateRange(range)}`}
         actions={
           <>
-            {!isInRange(todayDate, range) && (
+            {!isThisWeek && (
               <Button
                 variant="secondary"
                 isSmall

@@ -9,7 +9,7 @@ import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
 import { spacing } from '../../theme/tokens';
 
-export function WeekSummary({ week }: { week: Report }) {
+export function WeekSummary({ week, isThisWeek }: { week: Report; isThisWeek: boolean }) {
   const { colors } = useTheme();
   const { t } = useLocale();
   return (
@@ -22,13 +22,16 @@ export function WeekSummary({ week }: { week: Report }) {
           variant="display"
           tone={getBalanceTone(week.balanceMinutes, week.isInProgress)}
         />
-        {week.isInProgress && (
+        {isThisWeek && (
           <View>
             <BalanceToDateBadge minutes={week.balanceToDateMinutes} />
           </View>
         )}
       </View>
-      <ProgressBar value={week.actualMinutes} maximum={week.plannedMinutes} />
+      <ProgressBar
+        value={week.actualMinutes - week.untrackedMinutes}
+        maximum={week.plannedMinutes}
+      />
       <StatRow>
         <Stat label={t('common.recorded')} minutes={week.recordedMinutes} />
         {week.creditedMinutes > 0 && (
