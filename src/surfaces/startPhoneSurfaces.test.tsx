@@ -323,12 +323,12 @@ if (Platform.OS === 'ios') {
 
     it('shows each total with its date', async () => {
       await launch({ entries: [createEntry('2027-01-14 08:00', '13:05')] });
-      expect(listWidgetTexts().slice(1, 3)).toEqual(['5:05', 'Thu 14 Jan']);
+      expect(listWidgetTexts().slice(1, 3)).toEqual(['5:05 h', 'Thu 14 Jan']);
 
       jest.setSystemTime(parseTimestamp('2027-01-15 00:20'));
       await runHeadlessTask({ widgetAction: 'WIDGET_UPDATE' });
 
-      expect(listWidgetTexts().slice(1, 3)).toEqual(['0:00', 'Fri 15 Jan']);
+      expect(listWidgetTexts().slice(1, 3)).toEqual(['0:00 h', 'Fri 15 Jan']);
     });
 
     it('has a light and a dark rendering', async () => {

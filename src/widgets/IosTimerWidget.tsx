@@ -125,7 +125,8 @@ export function IosTimerWidget(
     day: 'numeric',
     month: 'short',
   });
-  const totalText = `${Math.floor(totalMinutes / 60)}:${String(totalMinutes % 60).padStart(2, '0')}`;
+  // Without its unit, a total beside a date reads as a time of day.
+  const totalText = `${Math.floor(totalMinutes / 60)}:${String(totalMinutes % 60).padStart(2, '0')} h`;
   function renderTotal(size: number) {
     const style = getTextStyle(size, colors.text);
     if (!running) return <Text modifiers={style}>{totalText}</Text>;

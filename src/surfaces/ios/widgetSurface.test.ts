@@ -184,7 +184,7 @@ describe('the widget', () => {
     pressWidget('Start Marking', '2027-01-14 17:00');
     pressWidget('Stop Marking', '2027-01-14 17:45');
 
-    expect(listTexts(renderWidget()).slice(0, 2)).toEqual(['Thu 14 Jan', '5:45']);
+    expect(listTexts(renderWidget()).slice(0, 2)).toEqual(['Thu 14 Jan', '5:45 h']);
   });
 
   it('does not show yesterday’s total as today’s', async () => {
@@ -192,7 +192,7 @@ describe('the widget', () => {
 
     jest.setSystemTime(parseTimestamp('2027-01-15 00:01'));
 
-    expect(listTexts(renderWidget()).slice(0, 2)).toEqual(['Fri 15 Jan', '0:00']);
+    expect(listTexts(renderWidget()).slice(0, 2)).toEqual(['Fri 15 Jan', '0:00 h']);
   });
 
   it('counts a timer from yesterday from midnight to midnight', async () => {

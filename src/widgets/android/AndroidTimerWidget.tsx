@@ -59,7 +59,8 @@ function Header({ snapshot, scheme }: SnapshotProps) {
   const colors = THEME_COLORS[scheme];
   const isLocked = isSnapshotLocked(snapshot);
   const title = running?.category.name ?? (isLocked ? texts.locked : texts.idle);
-  const total = formatDuration(snapshot.todayMinutes);
+  // Without its unit, a total beside a date reads as a time of day.
+  const total = `${formatDuration(snapshot.todayMinutes)} h`;
   return (
     <FlexWidget style={{ ...layouts.row, height: getHeaderHeight() }}>
       {running && (
