@@ -51,4 +51,13 @@ export const scenes: Scene[] = [
       await page.getByText(t('entryEditor.startedEarlier')).waitFor();
     },
   },
+  {
+    name: 'forgotten-timer-end',
+    async steps({ page, t }) {
+      await openApp(page, { records: { entries: [createEntry('2027-01-13 20:00', null)] } });
+      await page.getByRole('button', { name: t('timer.correct') }).click();
+      await page.getByRole('button', { name: t('entryEditor.setEnd') }).click();
+      await page.getByLabel(t('common.end'), { exact: true }).waitFor();
+    },
+  },
 ];

@@ -38,6 +38,9 @@ export function EntryForm({ entryId, isNew, initialDraft }: EntryFormProps) {
   const [editedDraft, setDraft] = useState(initialDraft);
   const [isPlaceChosen, setIsPlaceChosen] = useState(!isNew);
   const [isDurationValid, setIsDurationValid] = useState(true);
+  const isForgotten = !!original && isForgottenTimer(original, nowMs);
+  // A forgotten timer needs its times first. The order is fixed while the sheet is open.
+  const [areTimesFirst] = useState(isForgotten);
   const sheet = useEditorSheet(editedDraft);
 
   const draft = followEndedEntry(editedDraft, original);
@@ -68,19 +71,21 @@ export function EntryForm({ entryId, isNew, initialDraft }: EntryFormProps) {
     setDraft({ ...draft, categoryId, place });
   }
 
+  const categoryPicker = <CategoryPicker categoryId={draft.categoryId} onChange={changeCategory} />;
+
   return (
     <Sheet
       title={t(isNew ? 'common.addTime' : editTitleKey)}
       action={{ label: t('common.save'), onPress: saveEntry, isDisabled: !entry }}
     >
-      {original && isForgottenTimer(original, nowMs) && (
+      {isForgotten && (
         <Notice
           kind="warning"
           message={t('entryEditor.forgotten')}
           actions={draft.endMinuteOfDay === null ? [setEndAction] : []}
         />
       )}
-      <CategoryPicker categoryId={draft.categoryId} onChange={changeCategory} />
+      {!areTimesFirst && categoryPicker}
       <EntryTimeFields
         draft={draft}
         context={context}
@@ -90,6 +95,7 @@ export function EntryForm({ entryId, isNew, initialDraft }: EntryFormProps) {
         onDurationValidityChange={setIsDurationValid}
       />
       {overlap && <OverlapNotice overlap={overlap} onSave={saveEntry} />}
+      {areTimesFirst && categoryPicker}
       <PlacePicker
         place={draft.place}
         onChange={(place) => {
