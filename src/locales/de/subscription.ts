@@ -27,7 +27,10 @@ export const subscription: typeof english = {
       title: 'Widget und Verknüpfungen',
       message: 'Timer vom Startbildschirm aus starten',
     },
-    otherWidgets: { title: 'Widgets auf dem Handy', message: 'Wenn du das Abo dort abschließt' },
+    otherWidgets: {
+      title: 'Widgets auf dem Smartphone',
+      message: 'Wenn du das Abo dort abschließt',
+    },
     sync: { title: 'Sync', message: 'Dieselben Einträge auf all deinen Geräten' },
   },
   alwaysFree: {
@@ -55,7 +58,7 @@ export const subscription: typeof english = {
     'Die Preise konnten nicht geladen werden. Prüfe deine Verbindung und versuche es erneut.',
   notSold: 'Der Store bietet Afterbell Plus für dein Konto gerade nicht an.',
   noStore:
-    'Dieses Gerät hat keinen App-Store, den Afterbell nutzen kann. Plus lässt sich hier deshalb weder kaufen noch wiederherstellen. Ein Abo vom Handy gilt hier nicht, aber du kannst dort ein Backup einspielen und Plus mit diesen Stunden nutzen.',
+    'Dieses Gerät hat keinen App-Store, den Afterbell nutzen kann. Plus lässt sich hier deshalb weder kaufen noch wiederherstellen. Ein Abo vom Smartphone gilt hier nicht, aber du kannst dort ein Backup einspielen und Plus mit diesen Stunden nutzen.',
   outcomes: {
     active: 'Dein Abo ist aktiv.',
     notFound: 'Der Store kennt für dieses Konto kein aktives Abo.',

@@ -27,7 +27,7 @@ export const surfaces: typeof english = {
     message:
       'Starte einen Timer per Widget, Uhr oder Stimme. Einen laufenden Timer zu stoppen ist immer kostenlos.',
   },
-  phone: 'Telefon',
+  phone: 'Smartphone',
   setup: 'So richtest du sie ein',
   ios: {
     name: 'iPhone',
@@ -58,7 +58,7 @@ export const surfaces: typeof english = {
     watch: {
       title: 'Apple Watch',
       steps:
-        'Installiere Afterbell in der App „Watch“. Sie funktioniert auch, wenn dein iPhone nicht in der Nähe ist.',
+        'Installiere Afterbell in der App „Watch“. Timer laufen auf der Uhr auch, wenn dein iPhone nicht in der Nähe ist.',
     },
     footer:
       'Jedes Tippen zählt ab dem Moment, in dem du tippst. Die anderen Widgets und die Live-Aktivität ziehen nach, sobald du Afterbell öffnest.',
@@ -89,6 +89,6 @@ export const surfaces: typeof english = {
   linkList: {
     title: 'Links',
     footer:
-      'Kopiere einen Link in eine Automation auf deinem Telefon oder auf ein NFC-Tag an der Klassentür.',
+      'Kopiere einen Link in eine Automation auf deinem Smartphone oder auf ein NFC-Tag an der Klassentür.',
   },
 };
