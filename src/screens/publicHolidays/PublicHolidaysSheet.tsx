@@ -29,7 +29,9 @@ export function PublicHolidaysSheet({ route }: ScreenProps<'PublicHolidays'>) {
     <Sheet title={t('holidays.public.title')}>
       {source === 'loading' ? (
         <ActivityIndicator
-          aria-label={t('holidays.public.loading')}
+          // The native indicator ignores `aria-label`.
+          accessible
+          accessibilityLabel={t('holidays.public.loading')}
           color={colors.accent}
           style={styles.spinner}
         />
