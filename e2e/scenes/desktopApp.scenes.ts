@@ -1,11 +1,18 @@
+import type { Page } from '@playwright/test';
 import { openApp } from '../support/openApp';
 import type { Scene } from '../support/scenes';
+
+/** At phone width the dev entry point leaves the desktop controls out. */
+async function openInWideWindow(page: Page): Promise<void> {
+  if (page.viewportSize()!.width < 800) await page.setViewportSize({ width: 800, height: 800 });
+  await openApp(page);
+}
 
 export const scenes: Scene[] = [
   {
     name: 'shortcuts',
     async steps({ page, t }) {
-      await openApp(page);
+      await openInWideWindow(page);
       await page.keyboard.press('?');
       await page.getByRole('heading', { name: t('desktopApp.shortcuts.timerTitle') }).waitFor();
     },
@@ -26,7 +33,7 @@ export const scenes: Scene[] = [
     name: 'no-floating-window',
     async steps({ page, t }) {
       await page.addInitScript(() => Reflect.deleteProperty(window, 'documentPictureInPicture'));
-      await openApp(page);
+      await openInWideWindow(page);
       await page.getByRole('button', { name: t('desktopApp.floatingWindow.open') }).click();
       await page.getByText(t('desktopApp.floatingWindow.unavailable')).waitFor();
     },

@@ -56,8 +56,9 @@ export function SheetFrame({ children, ...headerProps }: SheetProps) {
     </>
   );
 
-  if (Platform.OS === 'ios')
+  if (Platform.OS === 'ios') {
     return <View style={[styles.fill, backgroundStyle, insetStyle]}>{content}</View>;
+  }
   // A black dialog would not stand out from a darkened black screen.
   const scrimColor =
     isWide && scheme === 'dark' ? withAlpha(colors.thumb, DARK_SCRIM_ALPHA) : SCRIM_COLOR;
@@ -95,11 +96,15 @@ export function SheetFrame({ children, ...headerProps }: SheetProps) {
   );
 }
 
-export function Sheet({ children, ...headerProps }: SheetProps) {
+/** `footer` stays under the scrolling content, for a main action that must always be in reach. */
+export function Sheet({ children, footer, ...headerProps }: SheetProps & { footer?: ReactNode }) {
   const scrollProps = useSheetScrollProps();
+  const borderColor = useTheme().colors.separator;
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.lg);
   return (
     <SheetFrame {...headerProps}>
       <ScrollView {...scrollProps}>{children}</ScrollView>
+      {footer && <View style={[styles.footer, { borderColor, paddingBottom }]}>{footer}</View>}
     </SheetFrame>
   );
 }
@@ -107,6 +112,12 @@ export function Sheet({ children, ...headerProps }: SheetProps) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  footer: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
   sheet: {
     flex: 1,
     borderTopWidth: 1,

@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { useTheme } from '../theme/ThemeProvider';
 
-const MIN_WIDE_WIDTH = 740;
+export const MIN_WIDE_WIDTH = 740;
 const MIN_WIDE_HEIGHT = 480;
 const LARGE_TEXT_SCALE = 1.3;
 

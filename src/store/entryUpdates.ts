@@ -1,6 +1,6 @@
 import { endSupersededEntries, isNewerVersion, upsertRecords } from '../domain/merge';
 import type { TimeEntry } from '../domain/records';
-import { isRunning } from '../domain/timeEntry';
+import { isRunning, MAX_ENTRY_MS } from '../domain/timeEntry';
 import { type EntryIndex, getMonthKey, isEndedOverLimit } from './entryIndex';
 
 export interface MonthWrite {
@@ -101,7 +101,7 @@ export function indexStoredMonths(storedMonths: Map<string, readonly TimeEntry[]
       }
       if (rival) staleEntries.add(rival);
       entriesById.set(entry.id, entry);
-      if (entry.end === null || isEndedOverLimit(entry)) unboundedEntries.push(entry);
+      if ((entry.end ?? Infinity) - entry.start > MAX_ENTRY_MS) unboundedEntries.push(entry);
     }
   }
 

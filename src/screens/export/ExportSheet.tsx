@@ -30,16 +30,26 @@ export function ExportSheet({ route }: ScreenProps<'Export'>) {
   const [options, setOptions] = useState(DEFAULT_PDF_OPTIONS);
   const { range } = report;
   const includesAnnualAccount = hasAnnualAccount(report, schoolYearStart);
+  const isLocked = format === 'pdf' && !isEntitled;
+  const exportAction = (
+    <ExportAction
+      key={format}
+      format={format}
+      range={range}
+      options={options}
+      isDisabled={selection.problem !== null}
+    />
+  );
 
   return (
-    <Sheet title={t('exports.title')}>
+    <Sheet title={t('exports.title')} footer={!isLocked && exportAction}>
       <SegmentedControl
         accessibilityLabel={t('exports.format')}
         options={EXPORT_FORMATS.map((value) => ({ value, label: t(`exports.formats.${value}`) }))}
         value={format}
         onChange={setFormat}
       />
-      {format === 'pdf' && !isEntitled ? (
+      {isLocked ? (
         <LockedFeatureCard
           title={t('exports.locked.title')}
           message={t('exports.locked.message')}
@@ -61,13 +71,6 @@ export function ExportSheet({ route }: ScreenProps<'Export'>) {
               )}
             </>
           )}
-          <ExportAction
-            key={format}
-            format={format}
-            range={range}
-            options={options}
-            isDisabled={selection.problem !== null}
-          />
         </>
       )}
     </Sheet>
