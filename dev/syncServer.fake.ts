@@ -3,10 +3,6 @@ import type { RecordSet } from '../src/domain/records';
 import type { PullResponse } from '../src/services/syncClient';
 import { flattenRecords, groupRecords, type TypedRecord } from '../src/store/syncOutbox';
 
-interface StoredVersion extends TypedRecord {
-  sequenceNumber: number;
-}
-
 /** One account's records in memory. Fake clients that share a server are that account's devices. */
 export interface FakeSyncServer {
   accountId: string;
@@ -19,32 +15,36 @@ function copyAsJson<Value>(value: Value): Value {
   return JSON.parse(JSON.stringify(value));
 }
 
+function getKey({ type, record }: TypedRecord): string {
+  return `${type}/${record.id}`;
+}
+
 export function createFakeSyncServer({
   accountId = 'teacher',
   pageSize = 500,
 } = {}): FakeSyncServer {
-  // A map iterates in insertion order, which is kept equal to the order of `sequenceNumber`.
-  const versionsByKey = new Map<string, StoredVersion>();
-  let lastSequenceNumber = 0;
+  // Every accepted version, oldest first. A cursor is an index into it.
+  const versions: TypedRecord[] = [];
+  const latestByKey = new Map<string, TypedRecord>();
 
-  function storeRecord({ type, record }: TypedRecord): void {
-    const key = `${type}/${record.id}`;
-    const current = versionsByKey.get(key);
-    if (current && !isNewerVersion(record, current.record)) return;
-    lastSequenceNumber += 1;
-    versionsByKey.delete(key);
-    versionsByKey.set(key, { type, record, sequenceNumber: lastSequenceNumber });
+  function storeVersion(version: TypedRecord): void {
+    const latest = latestByKey.get(getKey(version));
+    if (latest && !isNewerVersion(version.record, latest.record)) return;
+    versions.push(version);
+    latestByKey.set(getKey(version), version);
   }
 
   return {
     accountId,
-    storeChanges: (changes) => flattenRecords(copyAsJson(changes)).forEach(storeRecord),
+    storeChanges: (changes) => flattenRecords(copyAsJson(changes)).forEach(storeVersion),
     readChanges(since) {
-      const sinceNumber = Number(since ?? 0);
-      const newer = [...versionsByKey.values()].filter((item) => item.sequenceNumber > sinceNumber);
-      const page = newer.slice(0, pageSize);
-      const cursor = String(page.at(-1)?.sequenceNumber ?? sinceNumber);
-      return copyAsJson({ changes: groupRecords(page), cursor, hasMore: newer.length > pageSize });
+      const startIndex = Number(since ?? 0);
+      const endIndex = Math.min(startIndex + pageSize, versions.length);
+      const page = versions
+        .slice(startIndex, endIndex)
+        .filter((version) => latestByKey.get(getKey(version)) === version);
+      const hasMore = endIndex < versions.length;
+      return copyAsJson({ changes: groupRecords(page), cursor: String(endIndex), hasMore });
     },
   };
 }

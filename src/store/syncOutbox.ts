@@ -7,7 +7,7 @@ import {
 } from '../domain/records';
 
 /** Above it the outbox becomes `'all'`, so that its write has a fixed maximum size. */
-export const MAX_OUTBOX_LENGTH = 200;
+const MAX_OUTBOX_LENGTH = 200;
 
 /** The records that the server may lack. It starts as `'all'`, which no change has to rewrite. */
 export const syncOutboxSchema = z.union([
