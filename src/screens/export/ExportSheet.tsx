@@ -64,11 +64,11 @@ export function ExportSheet({ route }: ScreenProps<'Export'>) {
           />
           {format === 'pdf' && (
             <>
-              <AuthorFields />
-              <PdfOptionsFields options={options} onChange={setOptions} />
               {includesAnnualAccount && !options.includesAbsenceTypes && (
                 <AnnualCreditNotice range={range} />
               )}
+              <AuthorFields />
+              <PdfOptionsFields options={options} onChange={setOptions} />
             </>
           )}
         </>
