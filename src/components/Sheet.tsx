@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import {
   Platform,
   Pressable,
@@ -11,6 +11,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '../hooks/useLayout';
 import { useServices } from '../hooks/useServices';
+import { useToast } from '../hooks/useToast';
 import { withAlpha } from '../theme/colors';
 import { SCRIM_COLOR } from '../theme/palette';
 import { useTheme } from '../theme/ThemeProvider';
@@ -45,6 +46,9 @@ export function SheetFrame({ children, ...headerProps }: SheetProps) {
   const { isWide, fontScale } = useLayout();
   const { height } = useWindowDimensions();
   const { top, left, right } = useSafeAreaInsets();
+  const showToast = useToast();
+  // A toast from the previous screen would cover the sheet's fields.
+  useEffect(() => showToast(null), [showToast]);
   // In landscape a phone's sheet reaches under the camera cutout and Android's navigation buttons.
   const insetStyle = !isWide && { paddingLeft: left, paddingRight: right };
   const backgroundStyle = { backgroundColor: colors.background, borderColor: colors.separator };

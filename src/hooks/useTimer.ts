@@ -21,7 +21,6 @@ export function useTimerFeedback(): (change: TimerChange) => void {
     const subject = startedEntry ?? stoppedEntry;
     if (!subject) return;
     if (stoppedEntry && isForgottenTimer(stoppedEntry, Date.now())) {
-      showToast(null);
       navigation.navigate('EntryEditor', { entryId: stoppedEntry.id });
       return;
     }

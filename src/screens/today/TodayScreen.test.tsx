@@ -43,6 +43,15 @@ it.each(['Stop', 'Start Marking'])('resumes the timer on Undo after "%s"', async
   expect(screen.getByText('0:42:00')).toBeOnTheScreen();
 });
 
+it('hides Undo when a sheet opens', async () => {
+  await renderApp(RUNNING_SCHOOL);
+  await press('Stop');
+
+  await press('Add time');
+
+  expect(screen.queryByText('School stopped')).not.toBeOnTheScreen();
+});
+
 it('keeps the timer running across a restart', async () => {
   const { storage } = await renderApp({ now: '2027-01-14 14:00' });
   await press('Start School');
