@@ -11,9 +11,9 @@ import { buildPdfHtml } from './buildPdfHtml';
 
 describe('page one', () => {
   it('names the teacher, the school and the period', () => {
-    const settings = { ...DEFAULT_SETTINGS, teacherName: 'Ms Ortiz', schoolName: 'Hill School' };
+    const settings = { ...DEFAULT_SETTINGS, teacherName: 'Teacher 9b', schoolName: 'Hill School' };
 
-    expect(buildPdfText({ settings })).toContain('11 Jan – 17 Jan 2027 Ms Ortiz Hill School');
+    expect(buildPdfText({ settings })).toContain('11 Jan – 17 Jan 2027 Teacher 9b Hill School');
   });
 
   it('shows 0:00 for a range without entries', () => {

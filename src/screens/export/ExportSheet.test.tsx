@@ -150,14 +150,14 @@ it('says that an entry over 24 hours counts as 0', async () => {
 
 it('keeps the name and the school for the next PDF', async () => {
   const { storage } = await renderExport();
-  await fillIn('Your name', 'Ms Ortiz');
+  await fillIn('Your name', 'Teacher 9b');
   await fillIn('School', 'Hill School');
   await press('Close');
   await screen.unmount();
 
   const { files } = await renderExport({ storage });
 
-  expect(await exportPdfText(files)).toContain('Ms Ortiz Hill School');
+  expect(await exportPdfText(files)).toContain('Teacher 9b Hill School');
 });
 
 it('omits notes and absence types by default', async () => {
