@@ -1,6 +1,6 @@
 import { useCalendars, useLocales } from 'expo-localization';
-import { createContext, type ReactNode, use, useMemo } from 'react';
-import { createDeviceLocale } from './deviceLocale';
+import { createContext, type ReactNode, use } from 'react';
+import { getDeviceLocale } from './deviceLocale';
 import type { Locale } from './locale';
 
 const LocaleContext = createContext<Locale | null>(null);
@@ -8,7 +8,7 @@ const LocaleContext = createContext<Locale | null>(null);
 export function LocaleProvider({ children }: { children: ReactNode }) {
   const locales = useLocales();
   const calendars = useCalendars();
-  const locale = useMemo(() => createDeviceLocale(locales, calendars), [locales, calendars]);
+  const locale = getDeviceLocale(locales, calendars);
   return <LocaleContext value={locale}>{children}</LocaleContext>;
 }
 

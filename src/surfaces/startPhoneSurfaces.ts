@@ -1,6 +1,6 @@
 import { AppState, Platform } from 'react-native';
 import { registerWidgetTaskHandler } from 'react-native-android-widget';
-import { createDeviceLocale } from '../locales/deviceLocale';
+import { getDeviceLocale } from '../locales/deviceLocale';
 import type { Notifications } from '../services/notifications';
 import type { Services } from '../services/services';
 import type { AppStore } from '../store/appStore';
@@ -22,10 +22,10 @@ function connectSurfaces(
   // A timer that starts or stops while no screen is mounted needs its reminder updated too.
   const reminderSurface: Surface = {
     name: 'reminder',
-    publish: () => updateTimerReminder(store, notifications, createDeviceLocale().t),
+    publish: () => updateTimerReminder(store, notifications, getDeviceLocale().t),
   };
   const surfaces = [...platformSurfaces, appIconSurface, reminderSurface];
-  const sync = startSurfaceSync(store, surfaces, createDeviceLocale);
+  const sync = startSurfaceSync(store, surfaces, getDeviceLocale);
   // Queued commands are older than the link, so they apply first.
   const openLink = (url: string) => void sync().then(() => enqueueLink(url));
   AppState.addEventListener('change', (status) => {

@@ -81,18 +81,19 @@ export function buildTimerSnapshot(state: AppState, now: Moment, locale: Locale)
   const { running } = state.entries;
   const todayDate = toLocalTime(now).date;
   const todayMinutes = countTodayMinutes(state, now);
+  const unknownName = t('common.unknownCategory');
+  const getLightCategory = createCategoryLookup(state.categories, 'light', unknownName);
+  const getDarkCategory = createCategoryLookup(state.categories, 'dark', unknownName);
 
   function describeCategory(id: string): SnapshotCategory {
-    const getAppearance = (scheme: ColorScheme) =>
-      createCategoryLookup(state.categories, scheme, t('common.unknownCategory'))(id);
-    const { name, icon, color } = getAppearance('light');
+    const { name, icon, color } = getLightCategory(id);
     return {
       ...ICONS[icon],
       id,
       name,
       startLabel: t('timer.start', { name }),
       stopLabel: t('timer.stopNamed', { name }),
-      colors: { light: color, dark: getAppearance('dark').color },
+      colors: { light: color, dark: getDarkCategory(id).color },
     };
   }
 

@@ -1,6 +1,6 @@
 import * as ExpoNotifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import { createDeviceLocale } from '../../locales/deviceLocale';
+import { getDeviceLocale } from '../../locales/deviceLocale';
 import type { NotificationPermission, Notifications } from '../notifications';
 
 // Scheduling under an existing identifier replaces that notification. It names the channel too.
@@ -20,7 +20,7 @@ function toPermission({
 /** Without a channel of its own, Android's settings list the reminder as "Miscellaneous". */
 async function createReminderChannel(): Promise<void> {
   await ExpoNotifications.setNotificationChannelAsync(REMINDER_IDENTIFIER, {
-    name: createDeviceLocale().t('reminders.title'),
+    name: getDeviceLocale().t('reminders.title'),
     importance: ExpoNotifications.AndroidImportance.HIGH,
   });
 }

@@ -1,6 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import { buildStopLink } from '../../domain/surfaces/timerLink';
-import { createDeviceLocale } from '../../locales/deviceLocale';
+import { getDeviceLocale } from '../../locales/deviceLocale';
 import type { Surface } from '../surface';
 import { isSnapshotLocked } from '../timerSnapshot';
 
@@ -9,7 +9,7 @@ const RUNNING_TIMER_ID = 'running-timer';
 const STOP_ACTION_ID = 'stop';
 
 async function showNotification(content: Notifications.NotificationContentInput): Promise<void> {
-  const { t } = createDeviceLocale();
+  const { t } = getDeviceLocale();
   await Notifications.setNotificationChannelAsync(RUNNING_TIMER_ID, {
     name: t('surfaces.notificationChannel'),
     importance: Notifications.AndroidImportance.LOW,

@@ -3,7 +3,7 @@ import {
   type WidgetInfo,
   type WidgetTaskHandlerProps,
 } from 'react-native-android-widget';
-import { createDeviceLocale } from '../../locales/deviceLocale';
+import { getDeviceLocale } from '../../locales/deviceLocale';
 import { getCurrentMoment } from '../../store/clock';
 import { AndroidFailureWidget } from '../../widgets/android/AndroidFailureWidget';
 import { AndroidTimerWidget } from '../../widgets/android/AndroidTimerWidget';
@@ -27,7 +27,7 @@ function renderSnapshot(snapshot: TimerSnapshot, { height }: WidgetInfo) {
 }
 
 function renderFailure() {
-  const message = createDeviceLocale().t('surfaces.storageFailed');
+  const message = getDeviceLocale().t('surfaces.storageFailed');
   return {
     light: <AndroidFailureWidget message={message} scheme="light" />,
     dark: <AndroidFailureWidget message={message} scheme="dark" />,
