@@ -8,9 +8,12 @@ it('prefers the greater updatedAt', () => {
 });
 
 it('breaks a tie the same way in both directions', () => {
-  const rival = { ...entry, note: 'changed' };
+  const otherVersion = { ...entry, note: 'changed' };
 
-  expect([isNewerVersion(rival, entry), isNewerVersion(entry, rival)]).toEqual([true, false]);
+  expect([isNewerVersion(otherVersion, entry), isNewerVersion(entry, otherVersion)]).toEqual([
+    true,
+    false,
+  ]);
 });
 
 it('treats the same content in another key order as the same version', () => {

@@ -17,7 +17,7 @@ export const MAX_WEEKLY_MINUTES = 7 * MINUTES_PER_DAY;
 export const MAX_LESSON_COUNT = 100;
 
 const MAX_TIMESTAMP_MS = Date.UTC(9999, 0, 1);
-const MAX_OFFSET_MINUTES = 18 * 60;
+export const MAX_OFFSET_MINUTES = 18 * 60;
 const VALID_PLACES = new Set<unknown>(PLACES);
 const VALID_SOURCES = new Set<unknown>(ENTRY_SOURCES);
 

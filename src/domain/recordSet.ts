@@ -5,6 +5,7 @@ import {
   type RecordType,
   type SyncedRecord,
 } from './records';
+import { sumBy } from './sum';
 
 /** Picks or transforms the records of one type, given a lookup of their current versions. */
 export type RecordMapper = <Item extends SyncedRecord>(
@@ -39,5 +40,5 @@ export function mapRecordSet(
 }
 
 export function countRecords(records: RecordSet): number {
-  return RECORD_TYPES.reduce((count, type) => count + records[type].length, 0);
+  return sumBy(RECORD_TYPES, (type) => records[type].length);
 }

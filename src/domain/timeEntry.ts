@@ -11,6 +11,11 @@ export function isRunning(entry: TimeEntry): boolean {
   return entry.end === null && !entry.deleted;
 }
 
+/** Whether a timer set the entry's times, in the app or on a widget, a watch or by voice. */
+export function isTimed(entry: TimeEntry): boolean {
+  return entry.source !== 'manual';
+}
+
 export function getStartMoment(entry: TimeEntry): Moment {
   return { timestampMs: entry.start, offsetMinutes: entry.startOffsetMinutes };
 }
@@ -31,7 +36,7 @@ export function isOverLimit(entry: TimeEntry, nowMs: number): boolean {
 
 /** An entry whose times the user typed is never a forgotten timer once it has ended. */
 export function isForgottenTimer(entry: TimeEntry, nowMs: number): boolean {
-  const isConfirmed = entry.source === 'manual' && entry.end !== null;
+  const isConfirmed = !isTimed(entry) && entry.end !== null;
   return !isConfirmed && getDurationMs(entry, nowMs) > FORGOTTEN_TIMER_MS;
 }
 

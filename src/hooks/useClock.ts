@@ -24,13 +24,13 @@ export function useClock(intervalMs: number, originMs = 0): number {
   const subscribe = useCallback(
     (onTick: () => void) => {
       let timeoutId: number | undefined;
-      function tick(): void {
+      function handleTick(): void {
         timers.clearTimeout(timeoutId);
-        timeoutId = timers.setTimeout(tick, getLastTickMs() + intervalMs - Date.now());
+        timeoutId = timers.setTimeout(handleTick, getLastTickMs() + intervalMs - Date.now());
         onTick();
       }
-      tick();
-      const subscription = AppState.addEventListener('change', tick);
+      handleTick();
+      const subscription = AppState.addEventListener('change', handleTick);
       return () => {
         timers.clearTimeout(timeoutId);
         subscription.remove();

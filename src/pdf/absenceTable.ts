@@ -6,6 +6,7 @@ import {
 import { formatDuration } from '../domain/duration';
 import type { DayPlan } from '../domain/plannedTime';
 import { omitDeleted } from '../domain/records';
+import { sumBy } from '../domain/sum';
 import { html, type HtmlValue } from './html';
 import type { PdfContent } from './pdfContent';
 import { renderPagedTable, renderSection } from './table';
@@ -34,7 +35,7 @@ export function renderAbsenceTable({ report, absences, options, locale }: PdfCon
   }
 
   function listFigures(plans: readonly DayPlan[]): string[] {
-    const minutes = plans.reduce((sum, plan) => sum + plan.baseMinutes - plan.dueMinutes, 0);
+    const minutes = sumBy(plans, (plan) => plan.baseMinutes - plan.dueMinutes);
     return [formatNumber(countAbsentWorkdays(plans)), formatDuration(minutes)];
   }
 

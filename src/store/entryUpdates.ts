@@ -94,12 +94,12 @@ export function indexStoredMonths(storedMonths: Map<string, readonly TimeEntry[]
   const unboundedEntries: TimeEntry[] = [];
   for (const entries of storedMonths.values()) {
     for (const entry of entries) {
-      const rival = entriesById.get(entry.id);
-      if (rival && !isNewerVersion(entry, rival)) {
+      const otherVersion = entriesById.get(entry.id);
+      if (otherVersion && !isNewerVersion(entry, otherVersion)) {
         staleEntries.add(entry);
         continue;
       }
-      if (rival) staleEntries.add(rival);
+      if (otherVersion) staleEntries.add(otherVersion);
       entriesById.set(entry.id, entry);
       if ((entry.end ?? Infinity) - entry.start > MAX_ENTRY_MS) unboundedEntries.push(entry);
     }

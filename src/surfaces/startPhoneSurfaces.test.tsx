@@ -79,7 +79,7 @@ beforeEach(() => {
 });
 
 /** Starts as the entry point does: with a store that is not loaded yet, and no screen. */
-async function launch({ entries = [], isEntitled = true, isStorageFull = false } = {}) {
+async function launchSurfaces({ entries = [], isEntitled = true, isStorageFull = false } = {}) {
   const { store: previousStore, storage } = await createSeededStore({ entries });
   if (isEntitled) await grantEntitlement(previousStore);
   storage.isFull = isStorageFull;
@@ -93,7 +93,7 @@ async function launch({ entries = [], isEntitled = true, isStorageFull = false }
 const listActionTitles = () => setItems.mock.lastCall[0].map(({ title }) => title);
 
 it('offers four starts and the total on the app icon', async () => {
-  await launch();
+  await launchSurfaces();
 
   expect(listActionTitles()).toEqual([
     'Start School',
@@ -106,14 +106,14 @@ it('offers four starts and the total on the app icon', async () => {
 });
 
 it('keeps Stop on the app icon without an entitlement', async () => {
-  await launch({ entries: [RUNNING_SCHOOL], isEntitled: false });
+  await launchSurfaces({ entries: [RUNNING_SCHOOL], isEntitled: false });
 
   expect(listActionTitles()).toEqual(['Stop timer', 'Afterbell Plus']);
 });
 
 it('delivers the link that launched the app once', async () => {
   Linking.getLinkingURL.mockReturnValue('afterbell://today');
-  await launch();
+  await launchSurfaces();
 
   AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active'));
   await flushPromises();
@@ -134,14 +134,14 @@ if (Platform.OS === 'ios') {
     });
 
     it('stores a command from before the launch, then removes its invocation', async () => {
-      const { storage } = await launch();
+      const { storage } = await launchSurfaces();
 
       expect(describeEntries(await loadStore(storage))).toEqual(['Marking 09:00–']);
       expect(AppIntents.removePendingInvocationAsync).toHaveBeenCalledWith('invocation');
     });
 
     it('keeps the invocation when the write fails', async () => {
-      await launch({ isStorageFull: true });
+      await launchSurfaces({ isStorageFull: true });
 
       expect(AppIntents.removePendingInvocationAsync).not.toHaveBeenCalled();
     });
@@ -149,14 +149,14 @@ if (Platform.OS === 'ios') {
     it('applies the queue before the link that launched the app', async () => {
       Linking.getLinkingURL.mockReturnValue('afterbell://stop');
 
-      await launch();
+      await launchSurfaces();
 
       const [removalOrder] = AppIntents.removePendingInvocationAsync.mock.invocationCallOrder;
       expect(onLink.mock.invocationCallOrder[0]).toBeGreaterThan(removalOrder);
     });
 
     it('publishes every active category to Siri', async () => {
-      await launch();
+      await launchSurfaces();
 
       const [kind, entities] = AppIntents.setEntityCatalogAsync.mock.lastCall;
       expect([kind, entities.length, entities[5].title]).toEqual([
@@ -171,7 +171,7 @@ if (Platform.OS === 'ios') {
     const payload = { commands: [START_MARKING, createStopCommand('marking', '10:00')] };
 
     it('gets a queue acknowledged that arrives as message and as transfer', async () => {
-      const { store } = await launch();
+      const { store } = await launchSurfaces();
 
       emitWatchEvent('message', payload);
       await flushPromises();
@@ -183,7 +183,7 @@ if (Platform.OS === 'ios') {
     });
 
     it('gets no acknowledgement when the write fails', async () => {
-      await launch({ isStorageFull: true });
+      await launchSurfaces({ isStorageFull: true });
 
       emitWatchEvent('message', payload);
       await flushPromises();
@@ -241,7 +241,7 @@ if (Platform.OS === 'ios') {
     });
 
     it('changes the store of the open app', async () => {
-      const { store } = await launch();
+      const { store } = await launchSurfaces();
 
       await pressWidget('Start Marking');
 
@@ -253,7 +253,7 @@ if (Platform.OS === 'ios') {
     });
 
     it('schedules the forgotten-timer reminder without a screen', async () => {
-      const { notifications } = await launch();
+      const { notifications } = await launchSurfaces();
 
       await pressWidget('Start Marking');
 
@@ -263,7 +263,7 @@ if (Platform.OS === 'ios') {
     });
 
     it('cancels the reminder when a press stops the timer', async () => {
-      const { notifications } = await launch({ entries: [RUNNING_SCHOOL] });
+      const { notifications } = await launchSurfaces({ entries: [RUNNING_SCHOOL] });
 
       await pressWidget('Stop School');
 
@@ -271,7 +271,7 @@ if (Platform.OS === 'ios') {
     });
 
     it('stays unlocked through its periodic update while the app is not opened', async () => {
-      await launch();
+      await launchSurfaces();
       jest.setSystemTime(parseTimestamp('2027-01-22 16:00'));
 
       await runHeadlessTask({ widgetAction: 'WIDGET_UPDATE' });
@@ -285,7 +285,7 @@ if (Platform.OS === 'ios') {
       [200, 2, [4]],
     ])('has at %i dp and font scale %i the tile rows %j', async (height, fontScale, expected) => {
       jest.spyOn(PixelRatio, 'getFontScale').mockReturnValue(fontScale);
-      await launch();
+      await launchSurfaces();
 
       await runHeadlessTask({ widgetAction: 'WIDGET_RESIZED', height });
 
@@ -298,7 +298,7 @@ if (Platform.OS === 'ios') {
     });
 
     it('stops a timer without an entitlement, and offers no start', async () => {
-      const { store } = await launch({ entries: [RUNNING_SCHOOL], isEntitled: false });
+      const { store } = await launchSurfaces({ entries: [RUNNING_SCHOOL], isEntitled: false });
 
       await pressWidget('Stop School');
 
@@ -310,7 +310,7 @@ if (Platform.OS === 'ios') {
     });
 
     it('reports a failed write, and stores the press at its own time at the next update', async () => {
-      const { storage } = await launch({ isStorageFull: true });
+      const { storage } = await launchSurfaces({ isStorageFull: true });
       await pressWidget('Start Marking');
       expect(listWidgetTexts()).toEqual([expect.stringContaining('could not be loaded or saved')]);
 
@@ -322,7 +322,7 @@ if (Platform.OS === 'ios') {
     });
 
     it('shows each total with its date', async () => {
-      await launch({ entries: [createEntry('2027-01-14 08:00', '13:05')] });
+      await launchSurfaces({ entries: [createEntry('2027-01-14 08:00', '13:05')] });
       expect(listWidgetTexts().slice(1, 3)).toEqual(['5:05 h', 'Thu 14 Jan']);
 
       jest.setSystemTime(parseTimestamp('2027-01-15 00:20'));
@@ -332,7 +332,7 @@ if (Platform.OS === 'ios') {
     });
 
     it('has a light and a dark rendering', async () => {
-      await launch();
+      await launchSurfaces();
 
       const backgrounds = ['light', 'dark'].map(
         (scheme) => getWidgetProps(scheme)[0].backgroundColor,
@@ -343,7 +343,7 @@ if (Platform.OS === 'ios') {
 
   describe('the notification', () => {
     it('is posted once for a running timer', async () => {
-      await launch({ entries: [RUNNING_SCHOOL] });
+      await launchSurfaces({ entries: [RUNNING_SCHOOL] });
 
       await runHeadlessTask({ widgetAction: 'WIDGET_UPDATE' });
 
@@ -354,7 +354,7 @@ if (Platform.OS === 'ios') {
     });
 
     it('turns Stop into a link that stops only its timer', async () => {
-      await launch({ entries: [RUNNING_SCHOOL] });
+      await launchSurfaces({ entries: [RUNNING_SCHOOL] });
       const [request] = Notifications.scheduleNotificationAsync.mock.lastCall;
       const [emitResponse] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
 
@@ -366,7 +366,7 @@ if (Platform.OS === 'ios') {
     });
 
     it('is dismissed when the timer stops', async () => {
-      await launch({ entries: [RUNNING_SCHOOL] });
+      await launchSurfaces({ entries: [RUNNING_SCHOOL] });
 
       await pressWidget('Stop School');
 
@@ -376,7 +376,7 @@ if (Platform.OS === 'ios') {
     it('is not posted without the permission', async () => {
       Notifications.getPermissionsAsync.mockResolvedValue({ granted: false });
 
-      await launch({ entries: [RUNNING_SCHOOL] });
+      await launchSurfaces({ entries: [RUNNING_SCHOOL] });
 
       expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
     });

@@ -1,5 +1,6 @@
 import type { DateRange } from '../calendarDate';
 import type { DayPlan } from '../plannedTime';
+import { sumBy } from '../sum';
 
 /** Consecutive workdays with absences of the same label. */
 export interface AbsencePeriod {
@@ -14,7 +15,7 @@ function isWorkday(plan: DayPlan): boolean {
 
 /** A half day counts as 0.5. */
 export function countAbsentWorkdays(plans: readonly DayPlan[]): number {
-  return plans.filter(isWorkday).reduce((sum, plan) => sum + plan.absenceHalves.length / 2, 0);
+  return sumBy(plans.filter(isWorkday), (plan) => plan.absenceHalves.length / 2);
 }
 
 /** Groups the absent workdays. Days off do not end a period, and periods never overlap. */

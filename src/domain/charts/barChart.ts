@@ -1,5 +1,6 @@
 import type { DateRange } from '../calendarDate';
 import type { WeekReport } from '../report';
+import { sumBy } from '../sum';
 import { buildChartFrame, type ChartFrame, type ChartSize, type Rectangle } from './chartFrame';
 
 type ChartWeek = Pick<WeekReport, 'range' | 'actualMinutes' | 'plannedMinutes'>;
@@ -35,7 +36,7 @@ function groupWeeks(weeks: readonly ChartWeek[], groupSize: number): ChartWeek[]
     if (index % groupSize !== 0) return [];
     const group = weeks.slice(index, index + groupSize);
     const getAverage = (key: 'actualMinutes' | 'plannedMinutes') =>
-      Math.round(group.reduce((sum, week) => sum + week[key], 0) / group.length);
+      Math.round(sumBy(group, (week) => week[key]) / group.length);
     const { toDate } = (group[group.length - 1] ?? firstWeek).range;
     const range: DateRange = { fromDate: firstWeek.range.fromDate, toDate };
     return {

@@ -1,3 +1,5 @@
+import { sumBy } from '../sum';
+
 /**
  * Adds each item's share of the recorded time as a whole percentage. The percentages add up to 100
  * (largest remainder method), or are all 0 when nothing is recorded.
@@ -5,7 +7,7 @@
 export function addPercentages<Item extends { recordedMinutes: number }>(
   items: readonly Item[],
 ): (Item & { percentage: number })[] {
-  const totalMinutes = items.reduce((sum, item) => sum + item.recordedMinutes, 0);
+  const totalMinutes = sumBy(items, (item) => item.recordedMinutes);
   if (totalMinutes === 0) return items.map((item) => ({ ...item, percentage: 0 }));
 
   const shares = items.map((item) => ({

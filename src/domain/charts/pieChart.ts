@@ -1,3 +1,5 @@
+import { sumBy } from '../sum';
+
 /** The hole's diameter as a fraction of the pie's. */
 const HOLE_RATIO = 0.62;
 
@@ -40,7 +42,7 @@ export function buildPieSlices<Item extends { recordedMinutes: number }>(
   items: readonly Item[],
   size: number,
 ): (Item & PieSlice)[] {
-  const totalMinutes = items.reduce((sum, item) => sum + item.recordedMinutes, 0);
+  const totalMinutes = sumBy(items, (item) => item.recordedMinutes);
   let cumulativeMinutes = 0;
   return items
     .filter((item) => item.recordedMinutes > 0)

@@ -1,10 +1,11 @@
 import type { CalendarDate, DateRange } from '../calendarDate';
-import { getSegmentMinutes } from '../countedTime';
+import { sumIntervalMinutes } from '../dayInterval';
 import { buildDayPlans, type DayPlan } from '../plannedTime';
 import type { Absence, Settings, WorkSchedule } from '../records';
 import type { DayReport, Report } from '../report';
 import { getWeeklyTargetMinutes } from '../schedules/workSchedule';
 import { listSchedulesFrom } from '../schedules/yearSchedules';
+import { sumBy } from '../sum';
 import { findRangePreset } from './reportRange';
 
 export type AnnualTerms = Pick<
@@ -60,10 +61,6 @@ interface YearDay {
   weeklyTargetMinutes: number;
 }
 
-function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
-  return items.reduce((sum, item) => sum + getValue(item), 0);
-}
-
 /** Returns the whole year's plan, in which the dates before the first schedule borrow it. */
 function listYearDays({ report: { range }, absences, workSchedules }: AnnualAccountInput) {
   const schedules = listSchedulesFrom(workSchedules, range.fromDate);
@@ -102,7 +99,7 @@ function sumRecordedMinutes(days: readonly DayReport[], categoryIds: readonly st
   const segments = days
     .flatMap((day) => day.segments)
     .filter(({ entry }) => categoryIds?.includes(entry.categoryId) ?? true);
-  return sumBy(segments, getSegmentMinutes);
+  return sumIntervalMinutes(segments);
 }
 
 /** Whether `report` covers exactly one school year, and a schedule applies to some of it. */

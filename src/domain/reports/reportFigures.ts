@@ -1,17 +1,11 @@
 import type { CalendarDate } from '../calendarDate';
-import { getSegmentMinutes } from '../countedTime';
-import type { TimeEntry } from '../records';
+import { sumIntervalMinutes } from '../dayInterval';
 import type { DayReport, Report } from '../report';
-
-/** Whether a timer set the entry's times, in the app or on a widget, a watch or by voice. */
-export function isTimed(entry: TimeEntry): boolean {
-  return entry.source !== 'manual';
-}
+import { sumBy } from '../sum';
+import { isTimed } from '../timeEntry';
 
 export function sumTimedMinutes({ segments }: Report): number {
-  return segments
-    .filter(({ entry }) => isTimed(entry))
-    .reduce((sum, segment) => sum + getSegmentMinutes(segment), 0);
+  return sumIntervalMinutes(segments.filter(({ entry }) => isTimed(entry)));
 }
 
 /**
@@ -30,7 +24,6 @@ export function sumPlannedToDateMinutes(
 
 /** Returns the time entered for tracked dates after today, which `balanceToDateMinutes` omits. */
 export function sumFutureMinutes(days: readonly DayReport[], todayDate: CalendarDate): number {
-  return days
-    .filter(({ date, plan }) => date > todayDate && plan.isTracked)
-    .reduce((sum, day) => sum + day.recordedMinutes, 0);
+  const futureDays = days.filter(({ date, plan }) => date > todayDate && plan.isTracked);
+  return sumBy(futureDays, (day) => day.recordedMinutes);
 }

@@ -39,8 +39,8 @@ export function getBaseMinutesByWeekday(terms: WorkTerms): number[] {
 export function listEffectiveSchedules(schedules: readonly WorkSchedule[]): WorkSchedule[] {
   const schedulesByDate = new Map<CalendarDate, WorkSchedule>();
   for (const schedule of omitDeleted(schedules)) {
-    const rival = schedulesByDate.get(schedule.validFromDate);
-    if (!rival || isNewerVersion(schedule, rival)) {
+    const otherSchedule = schedulesByDate.get(schedule.validFromDate);
+    if (!otherSchedule || isNewerVersion(schedule, otherSchedule)) {
       schedulesByDate.set(schedule.validFromDate, schedule);
     }
   }

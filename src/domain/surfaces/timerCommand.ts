@@ -1,10 +1,10 @@
 import * as z from 'zod/mini';
 import { SUPPORTED_DATES } from '../calendarDate';
 import type { TimeEntry } from '../records';
-import { isRunning } from '../timeEntry';
+import { MAX_OFFSET_MINUTES } from '../recordSchemas';
+import { isRunning, isTimed } from '../timeEntry';
 
 const MAX_ID_LENGTH = 100;
-const MAX_OFFSET_MINUTES = 18 * 60;
 
 const idSchema = z.string().check(z.minLength(1), z.maxLength(MAX_ID_LENGTH));
 const commandFields = {
@@ -39,7 +39,7 @@ export function parseCommandId(value: unknown): string | undefined {
 
 /** Whether a command may end the entry. Times that the user typed are never changed. */
 export function isTimerEntry(entry: TimeEntry): boolean {
-  return isRunning(entry) || (!entry.deleted && entry.source !== 'manual');
+  return isRunning(entry) || (!entry.deleted && isTimed(entry));
 }
 
 export interface AdjacentTimers {

@@ -5,13 +5,9 @@ import {
   MINUTES_PER_DAY,
   SUPPORTED_DATES,
 } from '../calendarDate';
+import { type DayInterval, getIntervalMinutes } from '../dayInterval';
 import type { TimetableSlot } from '../records';
-import {
-  type DayInterval,
-  findConflictingSlot,
-  getIntervalMinutes,
-  type SlotFields,
-} from './timetable';
+import { findConflictingSlot, type SlotFields } from './timetable';
 
 const FIRST_LESSON: DayInterval = { startMinuteOfDay: 8 * 60, endMinuteOfDay: 8 * 60 + 45 };
 

@@ -6,13 +6,9 @@ import {
   MINUTES_PER_DAY,
 } from '../calendarDate';
 import type { Segment } from '../countedTime';
+import { type DayInterval, getIntervalMinutes } from '../dayInterval';
 import type { DayReport, WeekReport } from '../report';
-import {
-  type DayInterval,
-  getIntervalMinutes,
-  MIN_INTERVAL_MINUTES,
-  type SlotFields,
-} from './timetable';
+import { MIN_INTERVAL_MINUTES, type SlotFields } from './timetable';
 
 const TIMER_ROUNDING_MINUTES = 5;
 const RECENT_WEEK_COUNT = 8;

@@ -1,14 +1,11 @@
 import { type CalendarDate, MINUTES_PER_DAY, MS_PER_MINUTE } from '../calendarDate';
+import { type DayInterval, getIntervalMinutes } from '../dayInterval';
 import { type EntryDraft, resolveEntryDraft } from '../entries/entryDraft';
 import { type Moment, type TimeZone, toLocalTime } from '../localTime';
 import type { TimeEntry, TimetableSlot } from '../records';
 import type { DayReport } from '../report';
-import {
-  type DayInterval,
-  getIntervalMinutes,
-  isSlotOnDate,
-  MIN_INTERVAL_MINUTES,
-} from './timetable';
+import { sumBy } from '../sum';
+import { isSlotOnDate, MIN_INTERVAL_MINUTES } from './timetable';
 
 /** The time of one slot on one date that has ended and is not recorded. */
 export interface Suggestion {
@@ -124,6 +121,6 @@ export function listSuggestions(day: DayReport, context: SuggestionContext): Sug
 /** Returns the elapsed minutes that confirming adds to the recorded time. */
 export function sumSuggestedMinutes(suggestions: readonly Suggestion[]): number {
   const entries = suggestions.flatMap((suggestion) => suggestion.entries);
-  const totalMs = entries.reduce((sum, { start, end }) => sum + (end ?? start) - start, 0);
+  const totalMs = sumBy(entries, ({ start, end }) => (end ?? start) - start);
   return totalMs / MS_PER_MINUTE;
 }

@@ -11,20 +11,10 @@ export const ROTATION_WEEKS = ['a', 'b'] as const;
 
 export type RotationWeek = (typeof ROTATION_WEEKS)[number];
 
-/** Minutes after midnight. The end is exclusive. */
-export interface DayInterval {
-  startMinuteOfDay: number;
-  endMinuteOfDay: number;
-}
-
 export type SlotFields = Omit<TimetableSlot, keyof SyncedRecord>;
 
 /** A shorter interval is a timer's imprecision: it is neither suggested nor made into a slot. */
 export const MIN_INTERVAL_MINUTES = 5;
-
-export function getIntervalMinutes(interval: DayInterval): number {
-  return interval.endMinuteOfDay - interval.startMinuteOfDay;
-}
 
 /** Counts weeks from `weekAStartDate`, since ISO week numbers do not alternate after week 53. */
 export function getRotationWeek(date: CalendarDate, weekAStartDate: CalendarDate): RotationWeek {
@@ -81,8 +71,4 @@ export function findConflictingSlot(
       other.startMinuteOfDay < slot.endMinuteOfDay &&
       slot.startMinuteOfDay < other.endMinuteOfDay,
   );
-}
-
-export function sumIntervalMinutes(intervals: readonly DayInterval[]): number {
-  return intervals.reduce((total, interval) => total + getIntervalMinutes(interval), 0);
 }

@@ -22,8 +22,7 @@ import { YearSummary } from './YearSummary';
 
 export function AbsencesScreen({ navigation, route }: ScreenProps<'Absences'>) {
   const { t } = useLocale();
-  const { isWide, isLargeText } = useLayout();
-  const hasColumns = isWide && !isLargeText;
+  const { hasColumns } = useLayout();
   const width = hasColumns ? 'columns' : 'single';
   const scrollProps = useScreenScrollProps(width);
   const { date, range, setDate, moveYear } = useSchoolYear(route.params?.date);

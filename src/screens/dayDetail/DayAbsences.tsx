@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
-import type { CalendarDate } from '../../domain/calendarDate';
+import { overlapsRange } from '../../domain/absences/absence';
+import { type CalendarDate, getDayRange } from '../../domain/calendarDate';
 import { omitDeleted } from '../../domain/records';
 import { useAppState } from '../../hooks/useAppState';
 import { useLocale } from '../../locales/LocaleProvider';
@@ -13,7 +14,7 @@ export function DayAbsences({ date }: { date: CalendarDate }) {
   const { getHueColor } = useTheme();
   const { t, formatDateRange } = useLocale();
   const absences = useAppState((state) =>
-    omitDeleted(state.absences).filter((item) => item.startDate <= date && date <= item.endDate),
+    omitDeleted(state.absences).filter((item) => overlapsRange(item, getDayRange(date))),
   );
   return (
     <RowGroup>

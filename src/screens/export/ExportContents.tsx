@@ -8,6 +8,7 @@ import { Notice } from '../../components/Notice';
 import { formatDuration } from '../../domain/duration';
 import { listEntryRows } from '../../domain/reports/entryRows';
 import type { Report } from '../../domain/report';
+import { sumBy } from '../../domain/sum';
 import { useNow } from '../../hooks/useClock';
 import { useLayout } from '../../hooks/useLayout';
 import { useLocale } from '../../locales/LocaleProvider';
@@ -28,7 +29,7 @@ export function ExportContents({ format, report, includesAnnualAccount }: Export
   const { t, formatDateRange, formatSpokenDuration } = useLocale();
   const nowMs = useNow().timestampMs;
   const overlapMinutes = useMemo(
-    () => listEntryRows(report, nowMs).reduce((sum, row) => sum + row.overlapMinutes, 0),
+    () => sumBy(listEntryRows(report, nowMs), (row) => row.overlapMinutes),
     [report, nowMs],
   );
   const count = report.entries.length;

@@ -12,14 +12,14 @@ import { useLocale } from '../../locales/LocaleProvider';
 import { type BackupResult, shareBackup } from '../../store/backupActions';
 import { getCurrentMoment } from '../../store/clock';
 import { useTheme } from '../../theme/ThemeProvider';
-import { ShareRow } from './ShareRow';
+import { ShareFileRow } from './ShareFileRow';
 
 function RawDataRow() {
   const { getHueColor } = useTheme();
   const { t } = useLocale();
   const { status, shareRawData } = useRawDataExport();
   return (
-    <ShareRow
+    <ShareFileRow
       icon="warning"
       iconColor={getHueColor('amber')}
       title={t('recovery.export')}
@@ -59,7 +59,7 @@ export function BackupSection() {
   return (
     <Section title={t('backup.title')} footer={t('backup.footer')}>
       <RowGroup>
-        <ShareRow
+        <ShareFileRow
           icon="archive"
           iconColor={getHueColor('blue')}
           title={t('backup.create')}

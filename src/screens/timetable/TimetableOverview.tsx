@@ -1,10 +1,10 @@
 import { Card } from '../../components/Card';
 import { Stat, StatRow } from '../../components/Stat';
+import { sumIntervalMinutes } from '../../domain/dayInterval';
 import {
   hasRotatingSlot,
   isInRotationWeek,
   ROTATION_WEEKS,
-  sumIntervalMinutes,
 } from '../../domain/timetable/timetable';
 import { useLocale } from '../../locales/LocaleProvider';
 import { WeekGrid, type WeekGridProps } from './WeekGrid';

@@ -9,7 +9,7 @@ async function renderWeek(options = {}) {
   await press('Week', 'tab');
 }
 
-async function swipe(translationX) {
+async function swipeWeek(translationX) {
   await act(() =>
     fireGestureHandler(getByGestureTestId('week-swipe'), [{ state: State.END, translationX }]),
   );
@@ -39,7 +39,7 @@ it('moves to the previous week with its button', async () => {
 it('moves to the next week on a swipe to the left', async () => {
   await renderWeek();
 
-  await swipe(-120);
+  await swipeWeek(-120);
 
   expect(screen.getByText('Week 3 · 18 Jan – 24 Jan 2027')).toBeOnTheScreen();
 });
@@ -47,7 +47,7 @@ it('moves to the next week on a swipe to the left', async () => {
 it('ignores a short drag', async () => {
   await renderWeek();
 
-  await swipe(-20);
+  await swipeWeek(-20);
 
   expect(screen.getByText('Week 2 · 11 Jan – 17 Jan 2027')).toBeOnTheScreen();
 });

@@ -3,7 +3,7 @@ import { Row, type RowProps } from '../../components/Row';
 import { useTheme } from '../../theme/ThemeProvider';
 
 /** A row that hands a file to the share sheet. It ignores presses while `isSharing`. */
-export function ShareRow({ isSharing, ...rowProps }: RowProps & { isSharing: boolean }) {
+export function ShareFileRow({ isSharing, ...rowProps }: RowProps & { isSharing: boolean }) {
   const { colors } = useTheme();
   return (
     <Row {...rowProps} trailingIcon={isSharing ? null : 'share'} disabled={isSharing}>
