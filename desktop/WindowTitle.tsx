@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
-import { MS_PER_MINUTE } from '../src/domain/calendarDate';
-import { formatDuration } from '../src/domain/duration';
-import type { TimeEntry } from '../src/domain/records';
+import { MS_PER_MINUTE } from '../src/domain/time/calendarDate';
+import { formatDuration } from '../src/domain/time/duration';
+import type { TimeEntry } from '../src/domain/records/records';
 import { useAppState } from '../src/hooks/useAppState';
 import { useCategoryLookup } from '../src/hooks/useCategoryLookup';
 import { useClock } from '../src/hooks/useClock';

@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { MS_PER_DAY } from '../src/domain/calendarDate';
+import { MS_PER_DAY } from '../src/domain/time/calendarDate';
 import { NO_ENTITLEMENT, type StoreEntitlement } from '../src/domain/subscription/entitlement';
 import { type Product, PRODUCT_IDS } from '../src/domain/subscription/plans';
 import type { Billing, BillingResult, Storefront } from '../src/services/billing';

@@ -4,9 +4,9 @@ import {
   getDayRange,
   getWeekday,
   getWeekRange,
-} from '../src/domain/calendarDate';
+} from '../src/domain/time/calendarDate';
 import { overlapsRange } from '../src/domain/absences/absence';
-import type { Absence } from '../src/domain/records';
+import type { Absence } from '../src/domain/records/records';
 import { createRecordFields } from './sampleRecordFields';
 import type { SampleTexts } from './sampleTexts';
 

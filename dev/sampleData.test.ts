@@ -1,6 +1,6 @@
-import { deviceTimeZone, toMoment } from '../src/domain/localTime';
-import { recordChangesSchema } from '../src/domain/recordSchemas';
-import { buildReport } from '../src/domain/report';
+import { deviceTimeZone, toMoment } from '../src/domain/time/localTime';
+import { recordChangesSchema } from '../src/domain/records/recordSchemas';
+import { buildReport } from '../src/domain/counting/report';
 import { listSuggestions } from '../src/domain/timetable/suggestions';
 import { sortSlots } from '../src/domain/timetable/timetable';
 import { createSampleRecords } from './sampleData';

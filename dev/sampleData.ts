@@ -5,10 +5,10 @@ import {
   getWeekRange,
   listDates,
   MONDAY_TO_FRIDAY,
-} from '../src/domain/calendarDate';
-import { createDefaultCategories, DEFAULT_SETTINGS } from '../src/domain/defaults';
-import { deviceTimeZone, toLocalTime, toMoment } from '../src/domain/localTime';
-import type { RecordSet, WorkSchedule } from '../src/domain/records';
+} from '../src/domain/time/calendarDate';
+import { createDefaultCategories, DEFAULT_SETTINGS } from '../src/domain/records/defaults';
+import { deviceTimeZone, toLocalTime, toMoment } from '../src/domain/time/localTime';
+import type { RecordSet, WorkSchedule } from '../src/domain/records/records';
 import type { Locale } from '../src/locales/locale';
 import { createAbsence, createHolidays, isTermDay } from './sampleAbsences';
 import { createEntries } from './sampleEntries';

@@ -4,14 +4,14 @@ import {
   getWeekRange,
   listDates,
   MS_PER_MINUTE,
-} from '../src/domain/calendarDate';
+} from '../src/domain/time/calendarDate';
 import {
   DEFAULT_CATEGORY_IDS,
   type DefaultCategoryKey,
   getDefaultPlace,
-} from '../src/domain/defaults';
-import { deviceTimeZone, findMoments } from '../src/domain/localTime';
-import type { Absence, TimeEntry } from '../src/domain/records';
+} from '../src/domain/records/defaults';
+import { deviceTimeZone, findMoments } from '../src/domain/time/localTime';
+import type { Absence, TimeEntry } from '../src/domain/records/records';
 import { isTermDay } from './sampleAbsences';
 import { createRecordFields } from './sampleRecordFields';
 import type { SampleTexts } from './sampleTexts';

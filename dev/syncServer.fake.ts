@@ -1,5 +1,5 @@
-import { isNewerVersion } from '../src/domain/merge';
-import type { RecordSet } from '../src/domain/records';
+import { isNewerVersion } from '../src/domain/records/merge';
+import type { RecordSet } from '../src/domain/records/records';
 import type { PullResponse } from '../src/services/syncClient';
 import { flattenRecords, groupRecords, type TypedRecord } from '../src/store/syncOutbox';
 

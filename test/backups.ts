@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { type Backup, parseBackup, serializeBackup } from '../src/domain/backups/backup';
-import type { RecordSet } from '../src/domain/records';
+import type { RecordSet } from '../src/domain/records/records';
 import { CATEGORIES, createSchedule, parseTimestamp } from './records';
 
 /** Fixtures are files that a released version wrote. Add new ones; never regenerate them. */

@@ -1,4 +1,4 @@
-import type { Category } from '../src/domain/records';
+import type { Category } from '../src/domain/records/records';
 import { CATEGORY_ICONS } from '../src/theme/icons';
 import { HUES } from '../src/theme/palette';
 import { CATEGORIES } from './records';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { createDefaultCategories, DEFAULT_CATEGORY_IDS } from '../src/domain/defaults';
-import { findMoments, type TimeZone } from '../src/domain/localTime';
-import type { Absence, AbsenceType, TimeEntry, WorkSchedule } from '../src/domain/records';
+import { createDefaultCategories, DEFAULT_CATEGORY_IDS } from '../src/domain/records/defaults';
+import { findMoments, type TimeZone } from '../src/domain/time/localTime';
+import type { Absence, AbsenceType, TimeEntry, WorkSchedule } from '../src/domain/records/records';
 import { DEFAULT_WORK_TERMS } from '../src/domain/schedules/workTermsDraft';
 import { en } from '../src/locales/en';
 

@@ -1,7 +1,7 @@
 import { createFakeSyncClient } from '../dev/syncClient.fake';
 import type { FakeSyncServer } from '../dev/syncServer.fake';
 import { PRODUCT_IDS } from '../src/domain/subscription/plans';
-import type { TimeEntry } from '../src/domain/records';
+import type { TimeEntry } from '../src/domain/records/records';
 import type { RecordChanges } from '../src/store/appStore';
 import { savePreferences } from '../src/store/settingsActions';
 import { createSyncEngine } from '../src/store/syncEngine';

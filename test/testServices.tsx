@@ -1,7 +1,7 @@
 import { TextInput } from 'react-native';
 import { createFakeBilling } from '../dev/billing.fake';
-import { formatMinuteOfDay } from '../src/domain/duration';
-import { parseHours } from '../src/domain/numberInput';
+import { formatMinuteOfDay } from '../src/domain/time/duration';
+import { parseHours } from '../src/domain/time/numberInput';
 import type { DateFieldProps, TimeFieldProps } from '../src/services/dateTimeFields';
 import type { KeyValueStorage } from '../src/services/storage';
 

@@ -1,8 +1,8 @@
-import { formatMinuteOfDay } from '../src/domain/duration';
-import { toLocalTime } from '../src/domain/localTime';
-import { omitDeleted } from '../src/domain/records';
-import { getEndMoment, getStartMoment } from '../src/domain/timeEntry';
-import type { TimerCommand } from '../src/domain/surfaces/timerCommand';
+import { formatMinuteOfDay } from '../src/domain/time/duration';
+import { toLocalTime } from '../src/domain/time/localTime';
+import { omitDeleted } from '../src/domain/records/records';
+import { getEndMoment, getStartMoment } from '../src/domain/entries/timeEntry';
+import type { TimerCommand } from '../src/domain/timer/timerCommand';
 import type { AppStore } from '../src/store/appStore';
 import { listAllEntries } from '../src/store/entryIndex';
 import { CATEGORY_IDS, parseMoment } from './records';

@@ -1,8 +1,8 @@
 import { type ChangeEvent, type CSSProperties, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../src/components/AppText';
-import { SUPPORTED_DATES } from '../../src/domain/calendarDate';
-import { formatMinuteOfDay } from '../../src/domain/duration';
+import { SUPPORTED_DATES } from '../../src/domain/time/calendarDate';
+import { formatMinuteOfDay } from '../../src/domain/time/duration';
 import { useLocale } from '../../src/locales/LocaleProvider';
 import type { DateFieldProps, TimeFieldProps } from '../../src/services/dateTimeFields';
 import { useDateFieldText } from '../../src/services/useDateFieldText';

@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { toMoment } from '../../src/domain/localTime';
+import { toMoment } from '../../src/domain/time/localTime';
 import type { Files } from '../../src/services/files';
 import { shareBackup } from '../../src/store/backupActions';
 import { BERLIN, createEntry } from '../../test/records';

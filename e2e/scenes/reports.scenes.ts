@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { getWeekday, listDates } from '../../src/domain/calendarDate';
+import { getWeekday, listDates } from '../../src/domain/time/calendarDate';
 import type { Translate } from '../../src/locales/locale';
 import { createEntry, createSchedule } from '../../test/records';
 import { openApp } from '../support/openApp';

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { DEFAULT_SETTINGS } from '../../src/domain/defaults';
+import { DEFAULT_SETTINGS } from '../../src/domain/records/defaults';
 import type { Translate } from '../../src/locales/locale';
 import { CATEGORY_IDS, createAbsence, createEntry } from '../../test/records';
 import { createSchoolDay, createSlot } from '../../test/timetable';

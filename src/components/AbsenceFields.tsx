@@ -1,6 +1,6 @@
 import { changeStartDate, type Period, toDateRange } from '../domain/absences/absence';
-import { isInRange, SUPPORTED_DATES } from '../domain/calendarDate';
-import type { AbsenceType } from '../domain/records';
+import { isInRange, SUPPORTED_DATES } from '../domain/time/calendarDate';
+import type { AbsenceType } from '../domain/records/records';
 import { findRangeProblem } from '../domain/reports/reportRange';
 import { useLocale } from '../locales/LocaleProvider';
 import { ABSENCE_DISPLAY_ORDER, ABSENCE_STYLES } from '../theme/absenceStyles';

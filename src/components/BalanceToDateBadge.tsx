@@ -1,4 +1,4 @@
-import { formatBalance } from '../domain/duration';
+import { formatBalance } from '../domain/time/duration';
 import { useLocale } from '../locales/LocaleProvider';
 import { useTheme } from '../theme/ThemeProvider';
 import { Badge } from './Badge';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { getIntervalMinutes } from '../domain/dayInterval';
-import type { DayReport } from '../domain/report';
+import { getIntervalMinutes } from '../domain/time/dayInterval';
+import type { DayReport } from '../domain/counting/report';
 import { useCategoryLookup } from '../hooks/useCategoryLookup';
 import { useTheme } from '../theme/ThemeProvider';
 import { radius } from '../theme/tokens';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { type CalendarDate, getDayRange } from '../domain/calendarDate';
+import { type CalendarDate, getDayRange } from '../domain/time/calendarDate';
 import { type Suggestion, toAdjustmentDraft } from '../domain/timetable/suggestions';
 import { useCategoryLookup } from '../hooks/useCategoryLookup';
 import { useSuggestedDays, useSuggestionDecision } from '../hooks/useSuggestions';

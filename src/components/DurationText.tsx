@@ -1,4 +1,4 @@
-import { formatBalance, formatDuration } from '../domain/duration';
+import { formatBalance, formatDuration } from '../domain/time/duration';
 import { useLocale } from '../locales/LocaleProvider';
 import { AppText, type AppTextProps } from './AppText';
 

@@ -1,8 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import type { CalendarDate } from '../domain/calendarDate';
-import { type Moment, toLocalTime } from '../domain/localTime';
-import type { TimeEntry } from '../domain/records';
-import { getEndMoment, getStartMoment, isForgottenTimer, isOverLimit } from '../domain/timeEntry';
+import type { CalendarDate } from '../domain/time/calendarDate';
+import { type Moment, toLocalTime } from '../domain/time/localTime';
+import type { TimeEntry } from '../domain/records/records';
+import {
+  getEndMoment,
+  getStartMoment,
+  isForgottenTimer,
+  isOverLimit,
+} from '../domain/entries/timeEntry';
 import { useCategoryLookup } from '../hooks/useCategoryLookup';
 import { useLocale } from '../locales/LocaleProvider';
 import { DurationText } from './DurationText';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { CalendarDate } from '../domain/calendarDate';
+import type { CalendarDate } from '../domain/time/calendarDate';
 import { useLocale } from '../locales/LocaleProvider';
 import { ABSENCE_STYLES } from '../theme/absenceStyles';
 import { useTheme } from '../theme/ThemeProvider';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { toLocalTime } from '../domain/localTime';
-import type { TimeEntry } from '../domain/records';
-import { getStartMoment, isForgottenTimer, isOverLimit } from '../domain/timeEntry';
+import { toLocalTime } from '../domain/time/localTime';
+import type { TimeEntry } from '../domain/records/records';
+import { getStartMoment, isForgottenTimer, isOverLimit } from '../domain/entries/timeEntry';
 import { useCategoryLookup } from '../hooks/useCategoryLookup';
 import { useNow } from '../hooks/useClock';
 import { useLocale } from '../locales/LocaleProvider';

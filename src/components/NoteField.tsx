@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { MAX_NOTE_LENGTH } from '../domain/records';
+import { MAX_NOTE_LENGTH } from '../domain/records/records';
 import { useLocale } from '../locales/LocaleProvider';
 import { radius, spacing } from '../theme/tokens';
 import { FieldError } from './FieldError';

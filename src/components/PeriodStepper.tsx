@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { type DateRange, getIsoWeek } from '../domain/calendarDate';
+import { type DateRange, getIsoWeek } from '../domain/time/calendarDate';
 import type { RangePreset } from '../domain/reports/reportRange';
 import type { Locale } from '../locales/locale';
 import { useLocale } from '../locales/LocaleProvider';

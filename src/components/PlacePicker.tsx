@@ -1,4 +1,4 @@
-import { type Place, PLACES } from '../domain/records';
+import { type Place, PLACES } from '../domain/records/records';
 import { useLocale } from '../locales/LocaleProvider';
 import { Section } from './Section';
 import { SegmentedControl } from './SegmentedControl';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Category } from '../domain/records';
+import type { Category } from '../domain/records/records';
 import { useAppState } from '../hooks/useAppState';
 import { useCategoryLookup } from '../hooks/useCategoryLookup';
 import { useLayout } from '../hooks/useLayout';

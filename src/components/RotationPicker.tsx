@@ -1,4 +1,4 @@
-import type { TimetableRotation } from '../domain/records';
+import type { TimetableRotation } from '../domain/records/records';
 import { useLocale } from '../locales/LocaleProvider';
 import { Section } from './Section';
 import { SegmentedControl } from './SegmentedControl';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatDuration } from '../domain/duration';
+import { formatDuration } from '../domain/time/duration';
 import { type Suggestion, sumSuggestedMinutes } from '../domain/timetable/suggestions';
 import { useSuggestionDecision } from '../hooks/useSuggestions';
 import { useLocale } from '../locales/LocaleProvider';

@@ -1,8 +1,8 @@
 import { Pressable, StyleSheet, View } from 'react-native';
-import { MS_PER_MINUTE } from '../domain/calendarDate';
-import { toLocalTime } from '../domain/localTime';
-import type { TimeEntry } from '../domain/records';
-import { getDurationMs, getStartMoment } from '../domain/timeEntry';
+import { MS_PER_MINUTE } from '../domain/time/calendarDate';
+import { toLocalTime } from '../domain/time/localTime';
+import type { TimeEntry } from '../domain/records/records';
+import { getDurationMs, getStartMoment } from '../domain/entries/timeEntry';
 import { useAppState } from '../hooks/useAppState';
 import { useCategoryLookup } from '../hooks/useCategoryLookup';
 import { useNow } from '../hooks/useClock';

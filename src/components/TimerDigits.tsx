@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MS_PER_SECOND } from '../domain/calendarDate';
-import { formatElapsedTime } from '../domain/duration';
+import { MS_PER_SECOND } from '../domain/time/calendarDate';
+import { formatElapsedTime } from '../domain/time/duration';
 import { useClock } from '../hooks/useClock';
 import { textVariants } from '../theme/tokens';
 import { AppText } from './AppText';

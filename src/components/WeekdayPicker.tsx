@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { ISO_WEEKDAYS } from '../domain/calendarDate';
+import { ISO_WEEKDAYS } from '../domain/time/calendarDate';
 import { useLayout } from '../hooks/useLayout';
 import { useLocale } from '../locales/LocaleProvider';
 import { useTheme } from '../theme/ThemeProvider';

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { WORK_MODELS, type WorkModel } from '../domain/records';
+import { WORK_MODELS, type WorkModel } from '../domain/records/records';
 import { useLocale } from '../locales/LocaleProvider';
 import type { IconName } from '../theme/icons';
 import type { Hue } from '../theme/palette';

@@ -1,4 +1,4 @@
-import { formatDuration } from '../domain/duration';
+import { formatDuration } from '../domain/time/duration';
 import { getWeeklyTargetMinutes } from '../domain/schedules/workSchedule';
 import {
   parseWorkTermsDraft,

@@ -4,7 +4,7 @@ import {
   type AnnualTerms,
   buildAnnualAccount,
 } from '../domain/reports/annualAccount';
-import type { Report } from '../domain/report';
+import type { Report } from '../domain/counting/report';
 import { selectSettings } from '../store/selectors';
 import { useAppState } from './useAppState';
 import { useTodayDate } from './useClock';

@@ -1,7 +1,7 @@
 import { createContext, use, useCallback, useMemo, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import { type CalendarDate, MS_PER_MINUTE } from '../domain/calendarDate';
-import { deviceTimeZone, type Moment, toLocalTime, toMoment } from '../domain/localTime';
+import { type CalendarDate, MS_PER_MINUTE } from '../domain/time/calendarDate';
+import { deviceTimeZone, type Moment, toLocalTime, toMoment } from '../domain/time/localTime';
 
 interface ClockTimers {
   setTimeout(callback: () => void, delayMs: number): number;

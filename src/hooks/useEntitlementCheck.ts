@@ -1,5 +1,5 @@
 import { useCallback, useEffect } from 'react';
-import { MS_PER_HOUR } from '../domain/calendarDate';
+import { MS_PER_HOUR } from '../domain/time/calendarDate';
 import { checkEntitlement } from '../store/entitlementActions';
 import { useAppStore } from './useAppState';
 import { useForegroundEffect } from './useForegroundEffect';

@@ -1,6 +1,6 @@
 import { toAbsence, toDateRange } from '../domain/absences/absence';
 import { type HolidayCandidate, listNewDrafts } from '../domain/absences/holidayCandidates';
-import { markDeleted } from '../domain/records';
+import { markDeleted } from '../domain/records/records';
 import { findRangeProblem } from '../domain/reports/reportRange';
 import { useLocale } from '../locales/LocaleProvider';
 import { useAppState, useAppStore } from './useAppState';

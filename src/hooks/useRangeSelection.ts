@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { addDays, type CalendarDate, type DateRange, isInRange } from '../domain/calendarDate';
+import { addDays, type CalendarDate, type DateRange, isInRange } from '../domain/time/calendarDate';
 import {
   findRangePreset,
   findRangeProblem,

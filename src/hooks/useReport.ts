@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
-import { type CalendarDate, type DateRange, getDayRange } from '../domain/calendarDate';
-import { buildReport, type DayReport, type Report } from '../domain/report';
+import { type CalendarDate, type DateRange, getDayRange } from '../domain/time/calendarDate';
+import { buildReport, type DayReport, type Report } from '../domain/counting/report';
 import { selectReportInput } from '../store/selectors';
 import { useNow } from './useClock';
 import { useFocusedAppState, useLastFocusedValue } from './useFocusedState';

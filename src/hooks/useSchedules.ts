@@ -1,4 +1,4 @@
-import type { WorkSchedule } from '../domain/records';
+import type { WorkSchedule } from '../domain/records/records';
 import { listEffectiveSchedules } from '../domain/schedules/workSchedule';
 import { useAppState } from './useAppState';
 

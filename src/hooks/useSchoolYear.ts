@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { addDays, type CalendarDate, getSchoolYearRange } from '../domain/calendarDate';
+import { addDays, type CalendarDate, getSchoolYearRange } from '../domain/time/calendarDate';
 import { selectSettings } from '../store/selectors';
 import { useAppState } from './useAppState';
 import { useTodayDate } from './useClock';

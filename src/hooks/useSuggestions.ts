@@ -1,7 +1,7 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
-import { type CalendarDate, type DateRange, listDates } from '../domain/calendarDate';
-import { formatDuration } from '../domain/duration';
-import { deviceTimeZone } from '../domain/localTime';
+import { type CalendarDate, type DateRange, listDates } from '../domain/time/calendarDate';
+import { formatDuration } from '../domain/time/duration';
+import { deviceTimeZone } from '../domain/time/localTime';
 import {
   getSuggestionId,
   isSuggestionOpen,

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
-import { isForgottenTimer } from '../domain/timeEntry';
+import { isForgottenTimer } from '../domain/entries/timeEntry';
 import { useLocale } from '../locales/LocaleProvider';
 import { getCurrentMoment } from '../store/clock';
 import { stopTimer, type TimerChange, toggleTimer, undoTimerChange } from '../store/timerActions';

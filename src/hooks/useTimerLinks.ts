@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { getEntitlementStatus } from '../domain/subscription/entitlement';
-import type { TimerLink } from '../domain/surfaces/timerLink';
+import type { TimerLink } from '../domain/timer/timerLink';
 import { useLocale } from '../locales/LocaleProvider';
 import { useTabNavigation } from '../navigation/useTabNavigation';
 import { getCurrentMoment } from '../store/clock';

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { createEntry, parseTimestamp } from '../../test/records';
 import { advanceTime, fillIn, press, renderApp, setSwitch } from '../../test/renderApp';
-import type { TimeEntry } from '../domain/records';
+import type { TimeEntry } from '../domain/records/records';
 import type { NotificationPermission, TimerReminder } from '../services/notifications';
 
 const runningEntry = createEntry('2027-01-14 14:00', null);

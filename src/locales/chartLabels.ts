@@ -1,5 +1,5 @@
-import { getIsoWeek } from '../domain/calendarDate';
-import type { GridLine, TimeLabel } from '../domain/charts/chartFrame';
+import { getIsoWeek } from '../domain/time/calendarDate';
+import type { GridLine, TimeLabel } from '../charts/chartFrame';
 import type { Locale } from './locale';
 
 export function formatGridLabel({ hours }: GridLine): string {

@@ -4,8 +4,8 @@ import {
   type DateRange,
   MINUTES_PER_DAY,
   MS_PER_MINUTE,
-} from '../domain/calendarDate';
-import { formatMinuteOfDay } from '../domain/duration';
+} from '../domain/time/calendarDate';
+import { formatMinuteOfDay } from '../domain/time/duration';
 
 /** The examples are British English. */
 const DATE_STYLES = {

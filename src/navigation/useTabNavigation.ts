@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { CalendarDate } from '../domain/calendarDate';
+import type { CalendarDate } from '../domain/time/calendarDate';
 
 export interface TabNavigation {
   openToday: () => void;

@@ -1,6 +1,6 @@
 import type { AnnualAccount } from '../domain/reports/annualAccount';
 import { getTargetSource } from '../domain/reports/annualTermsDraft';
-import { formatBalance, formatDuration } from '../domain/duration';
+import { formatBalance, formatDuration } from '../domain/time/duration';
 import { html, type Html } from './html';
 import type { PdfContent } from './pdfContent';
 import { type Figure, renderFigures } from './summary';

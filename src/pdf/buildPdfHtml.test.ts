@@ -6,7 +6,7 @@ import {
   createSchedule,
 } from '../../test/records';
 import { ALL_PDF_OPTIONS, buildPdfText, createPdfInput, SCHOOL_YEAR } from '../../test/pdf';
-import { DEFAULT_SETTINGS } from '../domain/defaults';
+import { DEFAULT_SETTINGS } from '../domain/records/defaults';
 import { buildPdfHtml } from './buildPdfHtml';
 
 describe('page one', () => {

@@ -1,6 +1,6 @@
-import { addPercentages } from '../domain/charts/percentages';
-import { buildPieSlices, getRingPath } from '../domain/charts/pieChart';
-import { formatDuration } from '../domain/duration';
+import { addPercentages } from '../domain/reports/percentages';
+import { buildPieSlices, getRingPath } from '../charts/pieChart';
+import { formatDuration } from '../domain/time/duration';
 import { renderCategoryIcon } from './categoryIcon';
 import { html, type Html } from './html';
 import type { PdfContent } from './pdfContent';

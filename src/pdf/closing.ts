@@ -1,7 +1,7 @@
-import { addPercentages } from '../domain/charts/percentages';
-import { formatDuration } from '../domain/duration';
+import { addPercentages } from '../domain/reports/percentages';
+import { formatDuration } from '../domain/time/duration';
 import { sumTimedMinutes } from '../domain/reports/reportFigures';
-import { isOverLimit } from '../domain/timeEntry';
+import { isOverLimit } from '../domain/entries/timeEntry';
 import { html, type Html } from './html';
 import type { PdfContent } from './pdfContent';
 import { renderFigures } from './summary';

@@ -5,8 +5,8 @@ import {
   hasAnnualAccount,
 } from '../domain/reports/annualAccount';
 import { type EntryRow, listEntryRows } from '../domain/reports/entryRows';
-import type { Category, Settings } from '../domain/records';
-import { buildReport, type Report, type ReportInput } from '../domain/report';
+import type { Category, Settings } from '../domain/records/records';
+import { buildReport, type Report, type ReportInput } from '../domain/counting/report';
 import type { Locale } from '../locales/locale';
 import { type CategoryAppearance, createCategoryLookup } from '../theme/categoryAppearance';
 

@@ -1,6 +1,6 @@
-import type { DateRange } from '../domain/calendarDate';
-import { formatDuration } from '../domain/duration';
-import type { WorkSchedule } from '../domain/records';
+import type { DateRange } from '../domain/time/calendarDate';
+import { formatDuration } from '../domain/time/duration';
+import type { WorkSchedule } from '../domain/records/records';
 import {
   findScheduleOn,
   getWeeklyTargetMinutes,

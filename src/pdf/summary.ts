@@ -1,5 +1,5 @@
-import { formatBalance, formatDuration } from '../domain/duration';
-import type { DayReport, Totals } from '../domain/report';
+import { formatBalance, formatDuration } from '../domain/time/duration';
+import type { DayReport, Totals } from '../domain/counting/report';
 import { sumFutureMinutes, sumPlannedToDateMinutes } from '../domain/reports/reportFigures';
 import { html, type Html } from './html';
 import type { PdfContent } from './pdfContent';

@@ -1,6 +1,6 @@
-import { type BarColumn, buildBarChart } from '../domain/charts/barChart';
-import type { ChartSize, GridLine, Rectangle, TimeLabel } from '../domain/charts/chartFrame';
-import { formatDuration } from '../domain/duration';
+import { type BarColumn, buildBarChart } from '../charts/barChart';
+import type { ChartSize, GridLine, Rectangle, TimeLabel } from '../charts/chartFrame';
+import { formatDuration } from '../domain/time/duration';
 import { formatGridLabel, formatTimeLabel } from '../locales/chartLabels';
 import { html, type Html } from './html';
 import { getPaperSize } from './paperSize';

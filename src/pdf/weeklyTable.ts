@@ -1,7 +1,7 @@
 import { countAbsentWorkdays } from '../domain/absences/absencePeriods';
-import { getDayDifference, getIsoWeek } from '../domain/calendarDate';
-import { formatBalance, formatDuration } from '../domain/duration';
-import type { DayReport, Totals, WeekReport } from '../domain/report';
+import { getDayDifference, getIsoWeek } from '../domain/time/calendarDate';
+import { formatBalance, formatDuration } from '../domain/time/duration';
+import type { DayReport, Totals, WeekReport } from '../domain/counting/report';
 import { sumPlannedToDateMinutes } from '../domain/reports/reportFigures';
 import type { Html } from './html';
 import type { PdfContent } from './pdfContent';

@@ -1,4 +1,4 @@
-import type { CalendarDate } from '../domain/calendarDate';
+import type { CalendarDate } from '../domain/time/calendarDate';
 
 export interface DateFieldProps {
   accessibilityLabel: string;

@@ -1,4 +1,4 @@
-import type { RecordSet } from '../domain/records';
+import type { RecordSet } from '../domain/records/records';
 
 export interface PullResponse {
   /** Records by type. The caller validates them. */

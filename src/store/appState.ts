@@ -1,4 +1,4 @@
-import type { RecordSet } from '../domain/records';
+import type { RecordSet } from '../domain/records/records';
 import { DEFAULT_DEVICE_DATA, type DeviceData } from './deviceData';
 import { EMPTY_ENTRY_INDEX, type EntryIndex } from './entryIndex';
 import type { ReadProblem } from './readStorage';

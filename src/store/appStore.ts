@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { selectNewerVersions, stampChange, upsertRecords } from '../domain/merge';
+import { selectNewerVersions, stampChange, upsertRecords } from '../domain/records/merge';
 import {
   type Category,
   RECORD_TYPES,
@@ -8,9 +8,9 @@ import {
   type RecordType,
   type SyncedRecord,
   type TimeEntry,
-} from '../domain/records';
-import { recordChangesSchema } from '../domain/recordSchemas';
-import { createRecordSet, type RecordMapper } from '../domain/recordSet';
+} from '../domain/records/records';
+import { recordChangesSchema } from '../domain/records/recordSchemas';
+import { createRecordSet, type RecordMapper } from '../domain/records/recordSet';
 import type { KeyValueStorage } from '../services/storage';
 import { type AppState, INITIAL_STATE } from './appState';
 import type { DeviceData, DeviceDataKey } from './deviceData';

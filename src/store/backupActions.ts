@@ -1,5 +1,5 @@
 import { exceedsBackupLimit, getBackupFileName, serializeBackup } from '../domain/backups/backup';
-import { type Moment, toLocalTime } from '../domain/localTime';
+import { type Moment, toLocalTime } from '../domain/time/localTime';
 import type { Files } from '../services/files';
 import type { AppStore } from './appStore';
 import { selectAllRecords } from './selectors';

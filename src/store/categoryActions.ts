@@ -2,8 +2,8 @@ import {
   type CategoryDraft,
   normalizeCategoryName,
   removeAnnualCategory,
-} from '../domain/categoryDraft';
-import { markDeleted, type RecordSet } from '../domain/records';
+} from '../domain/categories/categoryDraft';
+import { markDeleted, type RecordSet } from '../domain/records/records';
 import type { AppState } from './appState';
 import type { AppStore } from './appStore';
 import { listAllEntries } from './entryIndex';

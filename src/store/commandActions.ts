@@ -1,11 +1,11 @@
-import { toLocalTime } from '../domain/localTime';
+import { toLocalTime } from '../domain/time/localTime';
 import {
   findAdjacentTimers,
   isTimerEntry,
   parseCommandId,
   parseTimerCommands,
   type TimerCommand,
-} from '../domain/surfaces/timerCommand';
+} from '../domain/timer/timerCommand';
 import type { AppStore } from './appStore';
 import { getCurrentMoment } from './clock';
 import { listEntriesNear } from './entryIndex';

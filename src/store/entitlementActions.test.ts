@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createFakeBilling } from '../../dev/billing.fake';
 import { parseTimestamp } from '../../test/records';
 import { createSeededStore, loadStore } from '../../test/stores';
-import { MS_PER_DAY, MS_PER_HOUR } from '../domain/calendarDate';
+import { MS_PER_DAY, MS_PER_HOUR } from '../domain/time/calendarDate';
 import { isEntitled } from '../domain/subscription/entitlement';
 import { PRODUCT_IDS } from '../domain/subscription/plans';
 import { createAppStore } from './appStore';

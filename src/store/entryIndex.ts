@@ -1,7 +1,7 @@
-import { type DateRange, MS_PER_DAY } from '../domain/calendarDate';
-import { getUtcBounds } from '../domain/countedTime';
-import type { TimeEntry } from '../domain/records';
-import { MAX_ENTRY_MS } from '../domain/timeEntry';
+import { type DateRange, MS_PER_DAY } from '../domain/time/calendarDate';
+import { getUtcBounds } from '../domain/counting/countedTime';
+import type { TimeEntry } from '../domain/records/records';
+import { MAX_ENTRY_MS } from '../domain/entries/timeEntry';
 
 /** All entries, grouped so that reading a week or writing an entry does not grow with history. */
 export interface EntryIndex {

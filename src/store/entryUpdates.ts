@@ -1,6 +1,6 @@
-import { endSupersededEntries, isNewerVersion, upsertRecords } from '../domain/merge';
-import type { TimeEntry } from '../domain/records';
-import { isRunning, MAX_ENTRY_MS } from '../domain/timeEntry';
+import { endSupersededEntries, isNewerVersion, upsertRecords } from '../domain/records/merge';
+import type { TimeEntry } from '../domain/records/records';
+import { isRunning, MAX_ENTRY_MS } from '../domain/entries/timeEntry';
 import { type EntryIndex, getMonthKey, isEndedOverLimit } from './entryIndex';
 
 export interface MonthWrite {

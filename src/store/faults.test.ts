@@ -1,7 +1,7 @@
 import { CATEGORIES, CATEGORY_IDS, createEntry, parseMoment } from '../../test/records';
 import { createSeededStore, loadStore } from '../../test/stores';
-import { getDayRange, getWeekRange, MS_PER_MINUTE } from '../domain/calendarDate';
-import { buildReport } from '../domain/report';
+import { getDayRange, getWeekRange, MS_PER_MINUTE } from '../domain/time/calendarDate';
+import { buildReport } from '../domain/counting/report';
 import { getCurrentMoment } from './clock';
 import { selectReportInput } from './selectors';
 import { stopTimer, toggleTimer } from './timerActions';

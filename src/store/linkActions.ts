@@ -1,5 +1,5 @@
 import { isEntitled } from '../domain/subscription/entitlement';
-import { findLinkedCategory } from '../domain/surfaces/timerLink';
+import { findLinkedCategory } from '../domain/timer/timerLink';
 import type { AppStore } from './appStore';
 import { getCurrentMoment } from './clock';
 import { applyTimerCommand } from './commandActions';

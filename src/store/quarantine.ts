@@ -1,6 +1,6 @@
-import { upsertRecords } from '../domain/merge';
-import { type Category, RECORD_TYPES } from '../domain/records';
-import { recordListSchemas } from '../domain/recordSchemas';
+import { upsertRecords } from '../domain/records/merge';
+import { type Category, RECORD_TYPES } from '../domain/records/records';
+import { recordListSchemas } from '../domain/records/recordSchemas';
 import type { KeyValueStorage } from '../services/storage';
 import { DEFAULT_DEVICE_DATA } from './deviceData';
 import { type ReadProblem, readStorage } from './readStorage';

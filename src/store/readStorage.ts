@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
-import type { RecordSet, TimeEntry } from '../domain/records';
-import { isTimeEntry, recordListSchemas } from '../domain/recordSchemas';
+import type { RecordSet, TimeEntry } from '../domain/records/records';
+import { isTimeEntry, recordListSchemas } from '../domain/records/recordSchemas';
 import type { KeyValueStorage } from '../services/storage';
 import { type DeviceData, deviceDataSchemas } from './deviceData';
 import {

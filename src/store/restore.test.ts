@@ -12,9 +12,9 @@ import type { AppStore } from './appStore';
 import { selectAllRecords, selectCategories, selectReportInput } from './selectors';
 import { serializeBackup } from '../domain/backups/backup';
 import { compareBackup } from '../domain/backups/backupComparison';
-import { MS_PER_HOUR, MS_PER_MINUTE } from '../domain/calendarDate';
-import { markDeleted } from '../domain/records';
-import { buildReport } from '../domain/report';
+import { MS_PER_HOUR, MS_PER_MINUTE } from '../domain/time/calendarDate';
+import { markDeleted } from '../domain/records/records';
+import { buildReport } from '../domain/counting/report';
 import { planRestore, type RestoreOptions } from '../domain/backups/restorePlan';
 
 const NOW_MS = parseTimestamp('2027-01-14 16:42');

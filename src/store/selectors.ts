@@ -1,8 +1,8 @@
-import type { DateRange } from '../domain/calendarDate';
-import { DEFAULT_SETTINGS, getDefaultPlace } from '../domain/defaults';
-import { type Moment, toLocalTime } from '../domain/localTime';
-import type { Category, Place, RecordSet, Settings } from '../domain/records';
-import type { ReportInput } from '../domain/report';
+import type { DateRange } from '../domain/time/calendarDate';
+import { DEFAULT_SETTINGS, getDefaultPlace } from '../domain/records/defaults';
+import { type Moment, toLocalTime } from '../domain/time/localTime';
+import type { Category, Place, RecordSet, Settings } from '../domain/records/records';
+import type { ReportInput } from '../domain/counting/report';
 import type { AppState } from './appState';
 import { findLatestEntry, listAllEntries, listEntriesNear } from './entryIndex';
 

@@ -1,6 +1,6 @@
 import { CATEGORIES } from '../../test/records';
 import { loadStore } from '../../test/stores';
-import { omitDeleted } from '../domain/records';
+import { omitDeleted } from '../domain/records/records';
 import { DEFAULT_WORK_TERMS } from '../domain/schedules/workTermsDraft';
 import { completeOnboarding } from './settingsActions';
 

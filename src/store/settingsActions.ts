@@ -1,12 +1,12 @@
-import { type CalendarDate, getWeekRange } from '../domain/calendarDate';
-import { DEFAULT_SETTINGS } from '../domain/defaults';
+import { type CalendarDate, getWeekRange } from '../domain/time/calendarDate';
+import { DEFAULT_SETTINGS } from '../domain/records/defaults';
 import {
   type Category,
   markDeleted,
   omitDeleted,
   type Settings,
   type WorkSchedule,
-} from '../domain/records';
+} from '../domain/records/records';
 import {
   findCurrentSchedule,
   listSchedulesEndingBefore,

@@ -1,7 +1,7 @@
 import { createFakeSyncServer } from '../../dev/syncServer.fake';
 import { createEntry, parseTimestamp } from '../../test/records';
 import { createDevice, createSyncedDevice, listServerEntries } from '../../test/syncDevices';
-import { MS_PER_MINUTE } from '../domain/calendarDate';
+import { MS_PER_MINUTE } from '../domain/time/calendarDate';
 import { NO_ENTITLEMENT } from '../domain/subscription/entitlement';
 import { savePreferences } from './settingsActions';
 

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { MS_PER_MINUTE, MS_PER_SECOND } from '../domain/calendarDate';
-import { RECORD_TYPES } from '../domain/records';
+import { MS_PER_MINUTE, MS_PER_SECOND } from '../domain/time/calendarDate';
+import { RECORD_TYPES } from '../domain/records/records';
 import type { SyncClient } from '../services/syncClient';
 import type { AppState } from './appState';
 import type { AppStore } from './appStore';

@@ -4,7 +4,7 @@ import {
   type RecordSet,
   type RecordType,
   type SyncedRecord,
-} from '../domain/records';
+} from '../domain/records/records';
 
 /** Above it the outbox becomes `'all'`, so that its write has a fixed maximum size. */
 const MAX_OUTBOX_LENGTH = 200;

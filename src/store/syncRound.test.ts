@@ -7,7 +7,7 @@ import {
   createSyncedDevice,
   launchDevice,
 } from '../../test/syncDevices';
-import { markDeleted } from '../domain/records';
+import { markDeleted } from '../domain/records/records';
 import { listAllEntries } from './entryIndex';
 import { savePreferences } from './settingsActions';
 

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import { isEntitled } from '../domain/subscription/entitlement';
-import type { SyncedRecord } from '../domain/records';
-import { recordChangesSchema } from '../domain/recordSchemas';
+import type { SyncedRecord } from '../domain/records/records';
+import { recordChangesSchema } from '../domain/records/recordSchemas';
 import { OfflineError, type SyncClient } from '../services/syncClient';
 import { withTimeout } from '../services/withTimeout';
 import type { AppStore } from './appStore';

@@ -1,7 +1,7 @@
-import type { Moment } from '../domain/localTime';
-import { type EntrySource, markDeleted, type TimeEntry } from '../domain/records';
-import { endEntry, getStartMoment } from '../domain/timeEntry';
-import type { AdjacentTimers } from '../domain/surfaces/timerCommand';
+import type { Moment } from '../domain/time/localTime';
+import { type EntrySource, markDeleted, type TimeEntry } from '../domain/records/records';
+import { endEntry, getStartMoment } from '../domain/entries/timeEntry';
+import type { AdjacentTimers } from '../domain/timer/timerCommand';
 import type { AppStore } from './appStore';
 import { selectLastPlace } from './selectors';
 

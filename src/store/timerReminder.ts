@@ -1,4 +1,4 @@
-import { FORGOTTEN_TIMER_MS } from '../domain/timeEntry';
+import { FORGOTTEN_TIMER_MS } from '../domain/entries/timeEntry';
 import type { Translate } from '../locales/locale';
 import type { Notifications, TimerReminder } from '../services/notifications';
 import type { AppState } from './appState';

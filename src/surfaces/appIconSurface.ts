@@ -5,7 +5,7 @@ import {
   QUICK_ACCESS_LINK,
   STOP_LINK,
   TODAY_LINK,
-} from '../domain/surfaces/timerLink';
+} from '../domain/timer/timerLink';
 import { type IconGlyphs, ICONS } from '../theme/icons';
 import type { Surface } from './surface';
 import { isSnapshotLocked, type TimerSnapshot } from './timerSnapshot';

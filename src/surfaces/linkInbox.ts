@@ -1,4 +1,4 @@
-import { parseTimerLink, type TimerLink } from '../domain/surfaces/timerLink';
+import { parseTimerLink, type TimerLink } from '../domain/timer/timerLink';
 
 // A link that launches the app arrives before the navigator is mounted, and waits here.
 const pendingLinks: TimerLink[] = [];

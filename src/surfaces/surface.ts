@@ -1,4 +1,4 @@
-import { parseCommandId } from '../domain/surfaces/timerCommand';
+import { parseCommandId } from '../domain/timer/timerCommand';
 import type { TimerSnapshot } from './timerSnapshot';
 
 /** The transport to one widget, notification, assistant or watch. */

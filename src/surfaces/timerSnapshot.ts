@@ -1,9 +1,9 @@
-import { getDayRange, toEpochDay } from '../domain/calendarDate';
+import { getDayRange, toEpochDay } from '../domain/time/calendarDate';
 import { isEntitled, OFFLINE_GRACE_MS } from '../domain/subscription/entitlement';
-import { type Moment, toLocalTime } from '../domain/localTime';
-import type { Category } from '../domain/records';
-import { buildReport } from '../domain/report';
-import { getStartMoment } from '../domain/timeEntry';
+import { type Moment, toLocalTime } from '../domain/time/localTime';
+import type { Category } from '../domain/records/records';
+import { buildReport } from '../domain/counting/report';
+import { getStartMoment } from '../domain/entries/timeEntry';
 import type { Locale } from '../locales/locale';
 import type { AppState } from '../store/appState';
 import {

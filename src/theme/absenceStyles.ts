@@ -1,4 +1,4 @@
-import type { AbsenceType } from '../domain/records';
+import type { AbsenceType } from '../domain/records/records';
 import type { IconName } from './icons';
 import type { Hue } from './palette';
 

@@ -1,4 +1,4 @@
-import type { Category } from '../domain/records';
+import type { Category } from '../domain/records/records';
 import { type CategoryIconName, getCategoryIconName } from './icons';
 import { type ColorScheme, getCategoryColor, HUES } from './palette';
 

@@ -17,7 +17,7 @@ import {
 } from '@expo/ui/swift-ui/modifiers';
 import type { WidgetEnvironment } from 'expo-widgets';
 import type { ReactElement } from 'react';
-import type { TimerCommand } from '../domain/surfaces/timerCommand';
+import type { TimerCommand } from '../domain/timer/timerCommand';
 import type { SnapshotCategory, SnapshotTimer, TimerSnapshot } from '../surfaces/timerSnapshot';
 import type { THEME_COLORS } from '../theme/palette';
 

@@ -1,13 +1,13 @@
-import type { CalendarDate, DateRange } from '../calendarDate';
-import { buildDayPlans, type PlanInput } from '../plannedTime';
+import type { CalendarDate, DateRange } from '../time/calendarDate';
+import { buildDayPlans, type PlanInput } from '../counting/plannedTime';
 import {
   type Absence,
   ABSENCE_TYPES,
   type AbsenceType,
   omitDeleted,
   type SyncedRecord,
-} from '../records';
-import { buildReport, type DayReport, type ReportInput } from '../report';
+} from '../records/records';
+import { buildReport, type DayReport, type ReportInput } from '../counting/report';
 import { listSchedulesFrom } from '../schedules/yearSchedules';
 
 export type AbsenceDraft = Omit<Absence, keyof SyncedRecord>;

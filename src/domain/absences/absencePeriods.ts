@@ -1,6 +1,6 @@
-import type { DateRange } from '../calendarDate';
-import type { DayPlan } from '../plannedTime';
-import { sumBy } from '../sum';
+import type { DateRange } from '../time/calendarDate';
+import type { DayPlan } from '../counting/plannedTime';
+import { sumBy } from '../counting/sum';
 
 /** Consecutive workdays with absences of the same label. */
 export interface AbsencePeriod {

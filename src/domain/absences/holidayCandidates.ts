@@ -1,5 +1,5 @@
-import type { HolidayPeriod } from '../holidayCalendar';
-import { type Absence, type AbsenceType, MAX_NOTE_LENGTH } from '../records';
+import type { HolidayPeriod } from './calendars/holidayCalendar';
+import { type Absence, type AbsenceType, MAX_NOTE_LENGTH } from '../records/records';
 import { type AbsenceDraft, overlapsRange, toDateRange } from './absence';
 
 /** A calendar with more periods in one year also lists events that are no holidays. */

@@ -1,6 +1,6 @@
 // date-holidays is several megabytes of code and data. Load this module with `import()` only.
 import Holidays, { type HolidaysTypes } from 'date-holidays';
-import { addDays, type DateRange, MS_PER_DAY } from '../calendarDate';
+import { addDays, type DateRange, MS_PER_DAY } from '../time/calendarDate';
 import { overlapsRange } from './absence';
 import type { HolidayCandidate } from './holidayCandidates';
 

@@ -3,7 +3,7 @@ import { createBackupText, parseValidBackup, readFixture } from '../../../test/b
 import { createAbsence, createEntry } from '../../../test/records';
 import { createReportInput } from '../../../test/reportInput';
 import { parseBackup } from './backup';
-import { buildReport } from '../report';
+import { buildReport } from '../counting/report';
 
 const fixtureText = readFixture('backup-v1.json');
 

@@ -1,8 +1,8 @@
 import * as z from 'zod/mini';
-import type { CalendarDate } from '../calendarDate';
-import { omitDeleted, RECORD_TYPES, type RecordSet, type RecordType } from '../records';
-import { recordListSchemas } from '../recordSchemas';
-import { isRunning } from '../timeEntry';
+import type { CalendarDate } from '../time/calendarDate';
+import { omitDeleted, RECORD_TYPES, type RecordSet, type RecordType } from '../records/records';
+import { recordListSchemas } from '../records/recordSchemas';
+import { isRunning } from '../entries/timeEntry';
 
 export const MAX_BACKUP_MEGABYTES = 50;
 export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1024 * 1024;

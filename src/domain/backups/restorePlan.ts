@@ -1,13 +1,13 @@
-import { stampChange, upsertRecords } from '../merge';
+import { stampChange, upsertRecords } from '../records/merge';
 import {
   type Category,
   markDeleted,
   omitDeleted,
   type RecordSet,
   type TimeEntry,
-} from '../records';
-import { countRecords, createRecordSet, mapRecordSet } from '../recordSet';
-import { isRunning } from '../timeEntry';
+} from '../records/records';
+import { countRecords, createRecordSet, mapRecordSet } from '../records/recordSet';
+import { isRunning } from '../entries/timeEntry';
 import type { BackupComparison } from './backupComparison';
 
 export const RESTORE_EFFECTS = ['added', 'updated', 'deleted'] as const;

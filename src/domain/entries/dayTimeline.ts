@@ -1,6 +1,6 @@
-import { type Segment, sumMinutesByEntry } from '../countedTime';
-import type { TimeEntry } from '../records';
-import type { Report } from '../report';
+import { type Segment, sumMinutesByEntry } from '../counting/countedTime';
+import type { TimeEntry } from '../records/records';
+import type { Report } from '../counting/report';
 
 /** A shorter pause is a change of room, not missed time. */
 const MIN_GAP_MINUTES = 5;

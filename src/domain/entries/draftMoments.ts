@@ -1,6 +1,12 @@
-import { findMoments, type LocalTime, type Moment, type TimeZone, toLocalTime } from '../localTime';
-import type { TimeEntry } from '../records';
-import { getEndMoment, getStartMoment } from '../timeEntry';
+import {
+  findMoments,
+  type LocalTime,
+  type Moment,
+  type TimeZone,
+  toLocalTime,
+} from '../time/localTime';
+import type { TimeEntry } from '../records/records';
+import { getEndMoment, getStartMoment } from './timeEntry';
 
 export interface DraftContext {
   id: string;

@@ -1,6 +1,6 @@
 import { BERLIN, createEntry, createTimeZone, parseTimestamp } from '../../../test/records';
-import { toEpochMinute } from '../localTime';
-import { parseHours } from '../numberInput';
+import { toEpochMinute } from '../time/localTime';
+import { parseHours } from '../time/numberInput';
 import {
   changeDraftDuration,
   endDraftNow,

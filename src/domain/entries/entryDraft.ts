@@ -6,10 +6,10 @@ import {
   MINUTES_PER_DAY,
   MS_PER_MINUTE,
   SUPPORTED_DATES,
-} from '../calendarDate';
-import { type Moment, toLocalTime, toMoment } from '../localTime';
-import { MAX_NOTE_LENGTH, type Place, type TimeEntry } from '../records';
-import { getEndMoment, getStartMoment, MAX_ENTRY_MS } from '../timeEntry';
+} from '../time/calendarDate';
+import { type Moment, toLocalTime, toMoment } from '../time/localTime';
+import { MAX_NOTE_LENGTH, type Place, type TimeEntry } from '../records/records';
+import { getEndMoment, getStartMoment, MAX_ENTRY_MS } from './timeEntry';
 import { type DraftContext, findDraftMoments, getEditingTimeZone } from './draftMoments';
 
 const MAX_AUTOMATIC_OVERNIGHT_MINUTES = 8 * 60;

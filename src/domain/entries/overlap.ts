@@ -1,6 +1,6 @@
-import { toEpochMinute } from '../localTime';
-import type { TimeEntry } from '../records';
-import { isOverLimit } from '../timeEntry';
+import { toEpochMinute } from '../time/localTime';
+import type { TimeEntry } from '../records/records';
+import { isOverLimit } from './timeEntry';
 
 export interface Overlap {
   /** The other entries that share minutes with the entry, oldest first. */

@@ -1,11 +1,11 @@
-import type { CalendarDate, DateRange } from '../calendarDate';
-import { sumIntervalMinutes } from '../dayInterval';
-import { buildDayPlans, type DayPlan } from '../plannedTime';
-import type { Absence, Settings, WorkSchedule } from '../records';
-import type { DayReport, Report } from '../report';
+import type { CalendarDate, DateRange } from '../time/calendarDate';
+import { sumIntervalMinutes } from '../time/dayInterval';
+import { buildDayPlans, type DayPlan } from '../counting/plannedTime';
+import type { Absence, Settings, WorkSchedule } from '../records/records';
+import type { DayReport, Report } from '../counting/report';
 import { getWeeklyTargetMinutes } from '../schedules/workSchedule';
 import { listSchedulesFrom } from '../schedules/yearSchedules';
-import { sumBy } from '../sum';
+import { sumBy } from '../counting/sum';
 import { findRangePreset } from './reportRange';
 
 export type AnnualTerms = Pick<

@@ -3,7 +3,7 @@ import {
   createAnnualTermsDraft,
   parseAnnualTermsDraft,
 } from './annualTermsDraft';
-import { DEFAULT_SETTINGS } from '../defaults';
+import { DEFAULT_SETTINGS } from '../records/defaults';
 
 function parseDraft(changes: Partial<AnnualTermsDraft>) {
   const draft = { ...createAnnualTermsDraft(DEFAULT_SETTINGS, String), ...changes };

@@ -3,7 +3,7 @@ import { createEntry } from '../../../test/records';
 import { createReportInput } from '../../../test/reportInput';
 import { buildCsv } from './csv';
 import { listEntryRows } from './entryRows';
-import { buildReport } from '../report';
+import { buildReport } from '../counting/report';
 
 function exportCsv(entries, { decimalSeparator = '.', categoryName = 'School', now } = {}) {
   const input = createReportInput({ entries, now });

@@ -1,4 +1,4 @@
-import { formatMinuteOfDay } from '../duration';
+import { formatMinuteOfDay } from '../time/duration';
 import type { EntryRow } from './entryRows';
 
 const COLUMN_NAMES = ['date', 'start', 'end', 'minutes', 'category', 'place', 'note'];

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { createAbsence, createEntry, createSchedule } from '../../../test/records';
 import { createReportInput } from '../../../test/reportInput';
-import { addDays } from '../calendarDate';
-import { ABSENCE_TYPES } from '../records';
-import { buildReport } from '../report';
+import { addDays } from '../time/calendarDate';
+import { ABSENCE_TYPES } from '../records/records';
+import { buildReport } from '../counting/report';
 import { sumFutureMinutes, sumPlannedToDateMinutes } from './reportFigures';
 
 const dateArbitrary = fc.nat(8).map((dayIndex) => addDays('2027-01-10', dayIndex));

@@ -6,7 +6,7 @@ import {
   getWeekRange,
   isInRange,
   SUPPORTED_DATES,
-} from '../calendarDate';
+} from '../time/calendarDate';
 
 export const RANGE_PRESETS = ['week', 'month', 'schoolYear'] as const;
 export const MAX_RANGE_YEARS = 10;

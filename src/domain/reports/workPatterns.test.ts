@@ -1,6 +1,6 @@
 import { createAbsence, createEntry } from '../../../test/records';
 import { createReportInput } from '../../../test/reportInput';
-import { buildReport } from '../report';
+import { buildReport } from '../counting/report';
 import { listLongDays, listLongWeeks, listShortRests, sumOffHours } from './workPatterns';
 
 /** Each span is the `start` and `end` of `createEntry`. */

@@ -1,4 +1,4 @@
-import type { CalendarDate } from '../calendarDate';
+import type { CalendarDate } from '../time/calendarDate';
 
 /** Returns the `MM-DD` of `date`, or `null` for 29 February, which most years lack. */
 export function toSchoolYearStart(date: CalendarDate): string | null {

@@ -1,4 +1,4 @@
-import { MS_PER_DAY, MS_PER_MINUTE } from '../calendarDate';
+import { MS_PER_DAY, MS_PER_MINUTE } from '../time/calendarDate';
 
 /** What the store says about the subscription. */
 export interface StoreEntitlement {

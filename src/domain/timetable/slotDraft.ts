@@ -4,9 +4,9 @@ import {
   isInRange,
   MINUTES_PER_DAY,
   SUPPORTED_DATES,
-} from '../calendarDate';
-import { type DayInterval, getIntervalMinutes } from '../dayInterval';
-import type { TimetableSlot } from '../records';
+} from '../time/calendarDate';
+import { type DayInterval, getIntervalMinutes } from '../time/dayInterval';
+import type { TimetableSlot } from '../records/records';
 import { findConflictingSlot, type SlotFields } from './timetable';
 
 const FIRST_LESSON: DayInterval = { startMinuteOfDay: 8 * 60, endMinuteOfDay: 8 * 60 + 45 };

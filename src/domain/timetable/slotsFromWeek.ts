@@ -4,10 +4,10 @@ import {
   type DateRange,
   getWeekRange,
   MINUTES_PER_DAY,
-} from '../calendarDate';
-import type { Segment } from '../countedTime';
-import { type DayInterval, getIntervalMinutes } from '../dayInterval';
-import type { DayReport, WeekReport } from '../report';
+} from '../time/calendarDate';
+import type { Segment } from '../counting/countedTime';
+import { type DayInterval, getIntervalMinutes } from '../time/dayInterval';
+import type { DayReport, WeekReport } from '../counting/report';
 import { MIN_INTERVAL_MINUTES, type SlotFields } from './timetable';
 
 const TIMER_ROUNDING_MINUTES = 5;

@@ -4,8 +4,8 @@ import {
   getDayDifference,
   getWeekday,
   getWeekRange,
-} from '../calendarDate';
-import type { SyncedRecord, TimetableSlot } from '../records';
+} from '../time/calendarDate';
+import type { SyncedRecord, TimetableSlot } from '../records/records';
 
 export const ROTATION_WEEKS = ['a', 'b'] as const;
 

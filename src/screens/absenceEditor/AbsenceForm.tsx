@@ -7,7 +7,7 @@ import { Section } from '../../components/Section';
 import { Sheet } from '../../components/Sheet';
 import { SwitchRow } from '../../components/SwitchRow';
 import { type AbsenceDraft, toAbsence, toDateRange } from '../../domain/absences/absence';
-import { type Absence, markDeleted, MAX_NOTE_LENGTH } from '../../domain/records';
+import { type Absence, markDeleted, MAX_NOTE_LENGTH } from '../../domain/records/records';
 import { findRangeProblem } from '../../domain/reports/reportRange';
 import { useAppStore } from '../../hooks/useAppState';
 import { useEditorSheet } from '../../hooks/useEditorSheet';

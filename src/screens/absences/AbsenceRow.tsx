@@ -1,5 +1,5 @@
 import { Row } from '../../components/Row';
-import type { Absence } from '../../domain/records';
+import type { Absence } from '../../domain/records/records';
 import { formatAbsenceDates, formatAbsenceType } from '../../locales/absenceLabels';
 import { useLocale } from '../../locales/LocaleProvider';
 import { ABSENCE_STYLES } from '../../theme/absenceStyles';

@@ -9,7 +9,7 @@ import { ScreenFrame, useScreenScrollProps } from '../../components/Screen';
 import { BackHeader } from '../../components/ScreenHeader';
 import { Section } from '../../components/Section';
 import { findAbsenceOn, listAbsencesIn } from '../../domain/absences/absence';
-import type { CalendarDate } from '../../domain/calendarDate';
+import type { CalendarDate } from '../../domain/time/calendarDate';
 import { useAppState } from '../../hooks/useAppState';
 import { useLayout } from '../../hooks/useLayout';
 import { useSchoolYear } from '../../hooks/useSchoolYear';

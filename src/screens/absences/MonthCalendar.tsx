@@ -9,8 +9,8 @@ import {
   getMonthStart,
   isInRange,
   ISO_WEEKDAYS,
-} from '../../domain/calendarDate';
-import { buildDayPlans } from '../../domain/plannedTime';
+} from '../../domain/time/calendarDate';
+import { buildDayPlans } from '../../domain/counting/plannedTime';
 import { useAppState } from '../../hooks/useAppState';
 import { useTodayDate } from '../../hooks/useClock';
 import { useLayout } from '../../hooks/useLayout';

@@ -4,7 +4,7 @@ import { Card } from '../../components/Card';
 import { IconChip } from '../../components/IconChip';
 import { PeriodStepper } from '../../components/PeriodStepper';
 import { countAbsenceDays } from '../../domain/absences/absence';
-import type { DateRange } from '../../domain/calendarDate';
+import type { DateRange } from '../../domain/time/calendarDate';
 import { useAppState } from '../../hooks/useAppState';
 import { useLayout } from '../../hooks/useLayout';
 import { useLocale } from '../../locales/LocaleProvider';

@@ -2,7 +2,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Stat } from '../../components/Stat';
 import type { AnnualTerms } from '../../domain/reports/annualAccount';
-import { getSchoolYearRange } from '../../domain/calendarDate';
+import { getSchoolYearRange } from '../../domain/time/calendarDate';
 import { useAnnualAccount } from '../../hooks/useAnnualAccount';
 import { useTodayDate } from '../../hooks/useClock';
 import { useReport } from '../../hooks/useReport';

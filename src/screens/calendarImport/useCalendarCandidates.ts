@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { AbsenceDraft } from '../../domain/absences/absence';
-import type { HolidayPeriod } from '../../domain/holidayCalendar';
+import type { HolidayPeriod } from '../../domain/absences/calendars/holidayCalendar';
 import {
   createCalendarCandidates,
   type HolidayCandidate,

@@ -4,7 +4,7 @@ import { CATEGORIES, CATEGORY_IDS, createEntry } from '../../../test/records';
 import { advanceTime, fillIn, press, renderApp, setSwitch } from '../../../test/renderApp';
 import { setUpSortableList } from '../../../test/sortableList';
 import { createSlot } from '../../../test/timetable';
-import { DEFAULT_SETTINGS } from '../../domain/defaults';
+import { DEFAULT_SETTINGS } from '../../domain/records/defaults';
 
 const SCHOOL_MORNING = createEntry('2027-01-14 08:00', '13:20');
 

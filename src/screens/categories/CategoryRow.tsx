@@ -7,7 +7,7 @@ import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { RowGroup } from '../../components/RowGroup';
 import { Touchable } from '../../components/Touchable';
-import type { Category } from '../../domain/records';
+import type { Category } from '../../domain/records/records';
 import { useAppStore } from '../../hooks/useAppState';
 import { useLocale } from '../../locales/LocaleProvider';
 import { moveCategory } from '../../store/categoryActions';

@@ -13,8 +13,8 @@ import {
   findCategoryNameError,
   normalizeCategoryName,
   toCategoryDraft,
-} from '../../domain/categoryDraft';
-import { type Category, MAX_CATEGORY_NAME_LENGTH } from '../../domain/records';
+} from '../../domain/categories/categoryDraft';
+import { type Category, MAX_CATEGORY_NAME_LENGTH } from '../../domain/records/records';
 import { useAppState, useAppStore } from '../../hooks/useAppState';
 import { useEditorSheet } from '../../hooks/useEditorSheet';
 import { useLocale } from '../../locales/LocaleProvider';

@@ -3,7 +3,7 @@ import { Card } from '../../components/Card';
 import { DayBar, getDayBarScale } from '../../components/DayBar';
 import { getBalanceTone } from '../../components/DurationText';
 import { Stat, StatRow } from '../../components/Stat';
-import type { DayReport, Totals } from '../../domain/report';
+import type { DayReport, Totals } from '../../domain/counting/report';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
 

@@ -12,9 +12,9 @@ import {
   followEndedEntry,
   resolveEntryDraft,
 } from '../../domain/entries/entryDraft';
-import { deviceTimeZone } from '../../domain/localTime';
-import { markDeleted, type TimeEntry } from '../../domain/records';
-import { isForgottenTimer } from '../../domain/timeEntry';
+import { deviceTimeZone } from '../../domain/time/localTime';
+import { markDeleted, type TimeEntry } from '../../domain/records/records';
+import { isForgottenTimer } from '../../domain/entries/timeEntry';
 import { useAppState, useAppStore } from '../../hooks/useAppState';
 import { useNow } from '../../hooks/useClock';
 import { useEditorSheet } from '../../hooks/useEditorSheet';

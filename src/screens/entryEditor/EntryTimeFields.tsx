@@ -3,8 +3,8 @@ import { DateRow, TimeRow } from '../../components/DateTimeRows';
 import { NumberRow } from '../../components/NumberRow';
 import { RowGroup } from '../../components/RowGroup';
 import { SwitchRow } from '../../components/SwitchRow';
-import { addDays, MINUTES_PER_DAY } from '../../domain/calendarDate';
-import { formatDuration } from '../../domain/duration';
+import { addDays, MINUTES_PER_DAY } from '../../domain/time/calendarDate';
+import { formatDuration } from '../../domain/time/duration';
 import type { DraftContext } from '../../domain/entries/draftMoments';
 import {
   changeDraftDuration,
@@ -14,8 +14,8 @@ import {
   type EntryDraft,
   shiftDraftStart,
 } from '../../domain/entries/entryDraft';
-import { toEpochMinute } from '../../domain/localTime';
-import { parseHours } from '../../domain/numberInput';
+import { toEpochMinute } from '../../domain/time/localTime';
+import { parseHours } from '../../domain/time/numberInput';
 import { useLocale } from '../../locales/LocaleProvider';
 import { EarlierStartButtons } from './EarlierStartButtons';
 

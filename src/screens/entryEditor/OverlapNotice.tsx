@@ -1,5 +1,5 @@
 import { Notice } from '../../components/Notice';
-import { formatDuration } from '../../domain/duration';
+import { formatDuration } from '../../domain/time/duration';
 import type { Overlap } from '../../domain/entries/overlap';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useCategoryLookup } from '../../hooks/useCategoryLookup';

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { Notice } from '../../components/Notice';
 import { getMaskedTargetIncreaseMinutes } from '../../domain/absences/absenceMasking';
-import type { DateRange } from '../../domain/calendarDate';
-import { formatDuration } from '../../domain/duration';
+import type { DateRange } from '../../domain/time/calendarDate';
+import { formatDuration } from '../../domain/time/duration';
 import { useAnnualTerms } from '../../hooks/useAnnualAccount';
 import { useAppState } from '../../hooks/useAppState';
 import { useLocale } from '../../locales/LocaleProvider';

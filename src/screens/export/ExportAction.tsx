@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
-import type { DateRange } from '../../domain/calendarDate';
+import type { DateRange } from '../../domain/time/calendarDate';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppStore } from '../../hooks/useAppState';
 import { useNow } from '../../hooks/useClock';

@@ -5,8 +5,8 @@ import { createFakeBilling } from '../../../dev/billing.fake';
 import { extractText } from '../../../test/pdf';
 import { CATEGORY_IDS, createAbsence, createEntry } from '../../../test/records';
 import { fillIn, press, renderApp, setSwitch } from '../../../test/renderApp';
-import { DEFAULT_SETTINGS } from '../../domain/defaults';
-import { markDeleted } from '../../domain/records';
+import { DEFAULT_SETTINGS } from '../../domain/records/defaults';
+import { markDeleted } from '../../domain/records/records';
 import { selectAllRecords } from '../../store/selectors';
 
 const SICK_DAY = createAbsence('sick', '2027-01-13');

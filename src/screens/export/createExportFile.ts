@@ -1,7 +1,7 @@
-import type { DateRange } from '../../domain/calendarDate';
+import type { DateRange } from '../../domain/time/calendarDate';
 import { buildCsv } from '../../domain/reports/csv';
 import { listEntryRows } from '../../domain/reports/entryRows';
-import { buildReport } from '../../domain/report';
+import { buildReport } from '../../domain/counting/report';
 import type { Locale } from '../../locales/locale';
 import { buildPdfHtml } from '../../pdf/buildPdfHtml';
 import { getPaperSize } from '../../pdf/paperSize';

@@ -5,7 +5,7 @@ import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { Sheet } from '../../components/Sheet';
-import { getAnnualAccountEffect } from '../../domain/categoryDraft';
+import { getAnnualAccountEffect } from '../../domain/categories/categoryDraft';
 import { useAppState, useAppStore } from '../../hooks/useAppState';
 import { useCategoryLookup } from '../../hooks/useCategoryLookup';
 import { useEditorSheet } from '../../hooks/useEditorSheet';

@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { Hero } from '../../components/Hero';
 import { Screen } from '../../components/Screen';
 import { WorkTermsForm } from '../../components/WorkTermsForm';
-import { createDefaultCategories } from '../../domain/defaults';
+import { createDefaultCategories } from '../../domain/records/defaults';
 import {
   createWorkTermsDraft,
   DEFAULT_WORK_TERMS,

@@ -7,7 +7,7 @@ import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { RowList } from '../../components/RowList';
 import { SheetFrame, useSheetScrollProps } from '../../components/Sheet';
-import type { CalendarDate } from '../../domain/calendarDate';
+import type { CalendarDate } from '../../domain/time/calendarDate';
 import { isAlreadyAdded } from '../../domain/absences/holidayCandidates';
 import type * as publicHolidays from '../../domain/absences/publicHolidays';
 import { useAppState } from '../../hooks/useAppState';

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createAbsence } from '../../../test/records';
 import { fillIn, press, renderApp } from '../../../test/renderApp';
-import { omitDeleted } from '../../domain/records';
+import { omitDeleted } from '../../domain/records/records';
 
 const mockEvaluation = { count: 0 };
 jest.mock('date-holidays', () => {

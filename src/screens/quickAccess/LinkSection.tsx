@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
-import { buildStartLink, STOP_LINK, TODAY_LINK } from '../../domain/surfaces/timerLink';
+import { buildStartLink, STOP_LINK, TODAY_LINK } from '../../domain/timer/timerLink';
 import { useAppState } from '../../hooks/useAppState';
 import { useLocale } from '../../locales/LocaleProvider';
 import { selectActiveCategories } from '../../store/selectors';

@@ -3,7 +3,7 @@ import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
-import { createDefaultCategories } from '../../domain/defaults';
+import { createDefaultCategories } from '../../domain/records/defaults';
 import { useAppState, useAppStore } from '../../hooks/useAppState';
 import { useServices } from '../../hooks/useServices';
 import type { Locale } from '../../locales/locale';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Line, Text } from 'react-native-svg';
-import type { ChartFrame, ChartSize } from '../../domain/charts/chartFrame';
+import type { ChartFrame, ChartSize } from '../../charts/chartFrame';
 import { formatGridLabel, formatTimeLabel } from '../../locales/chartLabels';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';

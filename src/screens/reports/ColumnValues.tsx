@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
-import type { BarColumn } from '../../domain/charts/barChart';
-import { formatDuration } from '../../domain/duration';
+import type { BarColumn } from '../../charts/barChart';
+import { formatDuration } from '../../domain/time/duration';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
 import { radius, spacing } from '../../theme/tokens';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Separator } from '../../components/RowGroup';
-import type { DateRange } from '../../domain/calendarDate';
-import type { Report } from '../../domain/report';
+import type { DateRange } from '../../domain/time/calendarDate';
+import type { Report } from '../../domain/counting/report';
 import {
   listLongDays,
   listLongWeeks,

@@ -6,7 +6,7 @@ import { DurationText } from '../../components/DurationText';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { Touchable } from '../../components/Touchable';
-import type { DateRange } from '../../domain/calendarDate';
+import type { DateRange } from '../../domain/time/calendarDate';
 import type { PeriodDuration } from '../../domain/reports/workPatterns';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';

@@ -3,7 +3,7 @@ import { Columns } from '../../components/Columns';
 import { LockedFeatureCard } from '../../components/LockedFeatureCard';
 import { LongEntryNotice } from '../../components/LongEntryNotice';
 import { UntrackedTimeNotice } from '../../components/UntrackedTimeNotice';
-import type { Report } from '../../domain/report';
+import type { Report } from '../../domain/counting/report';
 import { hasAnnualAccount } from '../../domain/reports/annualAccount';
 import { useAppState } from '../../hooks/useAppState';
 import { useIsEntitled } from '../../hooks/useIsEntitled';

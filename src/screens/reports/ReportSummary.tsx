@@ -2,7 +2,7 @@ import { Card } from '../../components/Card';
 import { Columns } from '../../components/Columns';
 import { getBalanceTone } from '../../components/DurationText';
 import { Stat, StatRow } from '../../components/Stat';
-import type { Report } from '../../domain/report';
+import type { Report } from '../../domain/counting/report';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
 

@@ -8,7 +8,7 @@ import {
   createSchedule,
 } from '../../../test/records';
 import { advanceTime, fillIn, press, renderApp } from '../../../test/renderApp';
-import * as reportModule from '../../domain/report';
+import * as reportModule from '../../domain/counting/report';
 
 /** Without the subscription, unless `options` has other services. */
 async function renderReports(options = {}) {

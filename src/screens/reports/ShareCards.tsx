@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { ProgressBar } from '../../components/ProgressBar';
-import { addPercentages } from '../../domain/charts/percentages';
-import type { Place } from '../../domain/records';
-import type { Report } from '../../domain/report';
+import { addPercentages } from '../../domain/reports/percentages';
+import type { Place } from '../../domain/records/records';
+import type { Report } from '../../domain/counting/report';
 import {
   EVENING_START_MINUTE,
   type OffHours,

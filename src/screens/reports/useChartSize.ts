@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
-import type { ChartSize } from '../../domain/charts/chartFrame';
+import type { ChartSize } from '../../charts/chartFrame';
 import { useLayout } from '../../hooks/useLayout';
 import { textVariants } from '../../theme/tokens';
 

@@ -1,15 +1,15 @@
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
-import type { DateRange } from '../../domain/calendarDate';
-import { toLocalTime } from '../../domain/localTime';
+import type { DateRange } from '../../domain/time/calendarDate';
+import { toLocalTime } from '../../domain/time/localTime';
 import {
   omitDeleted,
   type RecordSet,
   type SyncedRecord,
   type TimeEntry,
-} from '../../domain/records';
-import { getStartMoment } from '../../domain/timeEntry';
+} from '../../domain/records/records';
+import { getStartMoment } from '../../domain/entries/timeEntry';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
 

@@ -3,7 +3,7 @@ import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { ChipGroup } from '../../components/ChoiceChip';
 import { RESTORE_EFFECTS, type RestoreEffect } from '../../domain/backups/restorePlan';
-import { deviceTimeZone, toLocalTime, toMoment } from '../../domain/localTime';
+import { deviceTimeZone, toLocalTime, toMoment } from '../../domain/time/localTime';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
 

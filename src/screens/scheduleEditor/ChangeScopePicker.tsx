@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
-import type { CalendarDate } from '../../domain/calendarDate';
+import type { CalendarDate } from '../../domain/time/calendarDate';
 import { useLocale } from '../../locales/LocaleProvider';
 
 interface ChangeScopePickerProps {

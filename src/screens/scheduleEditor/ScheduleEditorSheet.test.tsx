@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createSchedule } from '../../../test/records';
 import { fillIn, press, renderApp } from '../../../test/renderApp';
-import type { WorkSchedule } from '../../domain/records';
+import type { WorkSchedule } from '../../domain/records/records';
 
 const teachingLoad = createSchedule({
   model: 'teachingLoad',

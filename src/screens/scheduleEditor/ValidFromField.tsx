@@ -1,7 +1,7 @@
 import { DateRow } from '../../components/DateTimeRows';
 import { Notice } from '../../components/Notice';
 import { RowGroup } from '../../components/RowGroup';
-import type { CalendarDate } from '../../domain/calendarDate';
+import type { CalendarDate } from '../../domain/time/calendarDate';
 import type { ValidFromCheck } from '../../domain/schedules/scheduleHistory';
 import { useLocale } from '../../locales/LocaleProvider';
 

@@ -4,7 +4,7 @@ import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { MAX_BACKUP_MEGABYTES } from '../../domain/backups/backup';
-import { deviceTimeZone, toLocalTime, toMoment } from '../../domain/localTime';
+import { deviceTimeZone, toLocalTime, toMoment } from '../../domain/time/localTime';
 import { useAppState, useAppStore } from '../../hooks/useAppState';
 import { useRawDataExport } from '../../hooks/useRawDataExport';
 import { useServices } from '../../hooks/useServices';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
-import { formatDuration } from '../../domain/duration';
+import { formatDuration } from '../../domain/time/duration';
 import { findCurrentSchedule } from '../../domain/schedules/scheduleHistory';
 import { getWeeklyTargetMinutes } from '../../domain/schedules/workSchedule';
 import { useTodayDate } from '../../hooks/useClock';

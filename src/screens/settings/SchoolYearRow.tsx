@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { DateRow } from '../../components/DateTimeRows';
-import { type CalendarDate, getSchoolYearRange } from '../../domain/calendarDate';
+import { type CalendarDate, getSchoolYearRange } from '../../domain/time/calendarDate';
 import { toSchoolYearStart } from '../../domain/schedules/schoolYearStart';
 import { useAppState, useAppStore } from '../../hooks/useAppState';
 import { useTodayDate } from '../../hooks/useClock';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { DateRow } from '../../components/DateTimeRows';
-import { type CalendarDate, isInRange, SUPPORTED_DATES } from '../../domain/calendarDate';
-import type { WorkSchedule } from '../../domain/records';
+import { type CalendarDate, isInRange, SUPPORTED_DATES } from '../../domain/time/calendarDate';
+import type { WorkSchedule } from '../../domain/records/records';
 import {
   getFirstSchedule,
   listSchedulesEndingBefore,

@@ -6,9 +6,9 @@ import { PlacePicker } from '../../components/PlacePicker';
 import { RotationPicker } from '../../components/RotationPicker';
 import { RowGroup } from '../../components/RowGroup';
 import { Sheet } from '../../components/Sheet';
-import { type CalendarDate, getWeekRange } from '../../domain/calendarDate';
-import { DEFAULT_CATEGORY_IDS } from '../../domain/defaults';
-import { TIMETABLE_ROTATIONS } from '../../domain/records';
+import { type CalendarDate, getWeekRange } from '../../domain/time/calendarDate';
+import { DEFAULT_CATEGORY_IDS } from '../../domain/records/defaults';
+import { TIMETABLE_ROTATIONS } from '../../domain/records/records';
 import {
   findSlotDraftError,
   listDraftSlots,

@@ -3,7 +3,7 @@ import { FieldError } from '../../components/FieldError';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { WeekdayPicker } from '../../components/WeekdayPicker';
-import { MINUTES_PER_DAY } from '../../domain/calendarDate';
+import { MINUTES_PER_DAY } from '../../domain/time/calendarDate';
 import {
   moveIntervalStart,
   type SlotDraft,

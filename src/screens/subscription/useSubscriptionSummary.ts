@@ -1,4 +1,4 @@
-import { deviceTimeZone, toLocalTime, toMoment } from '../../domain/localTime';
+import { deviceTimeZone, toLocalTime, toMoment } from '../../domain/time/localTime';
 import { findPlan } from '../../domain/subscription/plans';
 import { useAppState } from '../../hooks/useAppState';
 import { useNow } from '../../hooks/useClock';

@@ -1,6 +1,6 @@
 import { Card } from '../../components/Card';
 import { Stat, StatRow } from '../../components/Stat';
-import { sumIntervalMinutes } from '../../domain/dayInterval';
+import { sumIntervalMinutes } from '../../domain/time/dayInterval';
 import {
   hasRotatingSlot,
   isInRotationWeek,

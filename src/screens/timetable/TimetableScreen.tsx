@@ -4,7 +4,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { BackHeader } from '../../components/ScreenHeader';
-import { ISO_WEEKDAYS, MONDAY_TO_FRIDAY } from '../../domain/calendarDate';
+import { ISO_WEEKDAYS, MONDAY_TO_FRIDAY } from '../../domain/time/calendarDate';
 import { hasRotatingSlot } from '../../domain/timetable/timetable';
 import { useAppState, useAppStore } from '../../hooks/useAppState';
 import { useServices } from '../../hooks/useServices';

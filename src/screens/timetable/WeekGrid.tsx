@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
-import { getIntervalMinutes } from '../../domain/dayInterval';
-import type { TimetableSlot } from '../../domain/records';
+import { getIntervalMinutes } from '../../domain/time/dayInterval';
+import type { TimetableSlot } from '../../domain/records/records';
 import { useCategoryLookup } from '../../hooks/useCategoryLookup';
 import { useLayout } from '../../hooks/useLayout';
 import { useLocale } from '../../locales/LocaleProvider';

@@ -3,7 +3,7 @@ import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { SlotRow } from '../../components/SlotRow';
-import type { TimetableSlot } from '../../domain/records';
+import type { TimetableSlot } from '../../domain/records/records';
 import { useLocale } from '../../locales/LocaleProvider';
 
 interface WeekdaySlotsProps {

@@ -12,7 +12,7 @@ import {
   ISO_WEEKDAYS,
   isInRange,
   SUPPORTED_DATES,
-} from '../../domain/calendarDate';
+} from '../../domain/time/calendarDate';
 import {
   findTypicalWeek,
   getRecentWeeksRange,

@@ -1,7 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
-import { addDays, type CalendarDate, type DateRange, getIsoWeek } from '../../domain/calendarDate';
+import {
+  addDays,
+  type CalendarDate,
+  type DateRange,
+  getIsoWeek,
+} from '../../domain/time/calendarDate';
 import { useTodayDate } from '../../hooks/useClock';
 import { useLocale } from '../../locales/LocaleProvider';
 import { spacing } from '../../theme/tokens';

@@ -1,6 +1,6 @@
 import { Notice } from '../../components/Notice';
-import type { CalendarDate } from '../../domain/calendarDate';
-import type { Report } from '../../domain/report';
+import type { CalendarDate } from '../../domain/time/calendarDate';
+import type { Report } from '../../domain/counting/report';
 import { listEffectiveSchedules } from '../../domain/schedules/workSchedule';
 import { useAppState, useAppStore } from '../../hooks/useAppState';
 import { useLocale } from '../../locales/LocaleProvider';

@@ -2,8 +2,8 @@ import { EmptyState } from '../../components/EmptyState';
 import { EntryRow } from '../../components/EntryRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
-import { sumMinutesByEntry } from '../../domain/countedTime';
-import type { Report } from '../../domain/report';
+import { sumMinutesByEntry } from '../../domain/counting/countedTime';
+import type { Report } from '../../domain/counting/report';
 import { useLocale } from '../../locales/LocaleProvider';
 
 /** `report` covers today alone. The running entry is on the timer card instead. */

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { CATEGORIES, CATEGORY_IDS, createAbsence, createEntry } from '../../../test/records';
 import { advanceTime, press, renderApp } from '../../../test/renderApp';
 import * as appText from '../../components/AppText';
-import { isRunning } from '../../domain/timeEntry';
+import { isRunning } from '../../domain/entries/timeEntry';
 import { listAllEntries } from '../../store/entryIndex';
 
 const RUNNING_SCHOOL = { records: { entries: [createEntry('2027-01-14 16:00', null)] } };

@@ -2,7 +2,7 @@ import { DurationText } from '../../components/DurationText';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
-import type { Report } from '../../domain/report';
+import type { Report } from '../../domain/counting/report';
 import { useCategoryLookup } from '../../hooks/useCategoryLookup';
 import { useLocale } from '../../locales/LocaleProvider';
 

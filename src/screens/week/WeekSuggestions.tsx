@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Notice } from '../../components/Notice';
 import { SuggestionCard } from '../../components/SuggestionCard';
-import type { DateRange } from '../../domain/calendarDate';
+import type { DateRange } from '../../domain/time/calendarDate';
 import { useTodayDate } from '../../hooks/useClock';
 import { useSuggestedDays } from '../../hooks/useSuggestions';
 import { useLocale } from '../../locales/LocaleProvider';

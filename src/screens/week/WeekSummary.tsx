@@ -4,7 +4,7 @@ import { Card } from '../../components/Card';
 import { getBalanceTone } from '../../components/DurationText';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Stat, StatRow } from '../../components/Stat';
-import type { Report } from '../../domain/report';
+import type { Report } from '../../domain/counting/report';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
 import { spacing } from '../../theme/tokens';

@@ -10,7 +10,7 @@ import { BackHeader } from '../../components/ScreenHeader';
 import { Section } from '../../components/Section';
 import { Stat } from '../../components/Stat';
 import { WORK_MODEL_STYLES } from '../../components/WorkModelPicker';
-import type { WorkSchedule } from '../../domain/records';
+import type { WorkSchedule } from '../../domain/records/records';
 import { findCurrentSchedule, findValidToDate } from '../../domain/schedules/scheduleHistory';
 import { getWeeklyTargetMinutes } from '../../domain/schedules/workSchedule';
 import { useTodayDate } from '../../hooks/useClock';

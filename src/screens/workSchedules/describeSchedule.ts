@@ -1,5 +1,5 @@
-import type { CalendarDate } from '../../domain/calendarDate';
-import type { WorkSchedule } from '../../domain/records';
+import type { CalendarDate } from '../../domain/time/calendarDate';
+import type { WorkSchedule } from '../../domain/records/records';
 import { getWorkdays } from '../../domain/schedules/workSchedule';
 import type { Locale } from '../../locales/locale';
 

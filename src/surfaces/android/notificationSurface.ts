@@ -1,5 +1,5 @@
 import * as Notifications from 'expo-notifications';
-import { buildStopLink } from '../../domain/surfaces/timerLink';
+import { buildStopLink } from '../../domain/timer/timerLink';
 import { getDeviceLocale } from '../../locales/deviceLocale';
 import type { Surface } from '../surface';
 import { isSnapshotLocked } from '../timerSnapshot';

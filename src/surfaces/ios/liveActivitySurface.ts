@@ -1,6 +1,6 @@
 import { createLiveActivity } from 'expo-widgets';
 import { AppState } from 'react-native';
-import { buildStopLink, TODAY_LINK } from '../../domain/surfaces/timerLink';
+import { buildStopLink, TODAY_LINK } from '../../domain/timer/timerLink';
 import { IosTimerActivity } from '../../widgets/IosTimerActivity';
 import type { Surface } from '../surface';
 import { isSnapshotLocked } from '../timerSnapshot';

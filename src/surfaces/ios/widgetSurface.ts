@@ -1,5 +1,5 @@
 import { addUserInteractionListener, createWidget } from 'expo-widgets';
-import { QUICK_ACCESS_LINK, TODAY_LINK } from '../../domain/surfaces/timerLink';
+import { QUICK_ACCESS_LINK, TODAY_LINK } from '../../domain/timer/timerLink';
 import { THEME_COLORS } from '../../theme/palette';
 import { IosTimerWidget, type IosTimerWidgetProps } from '../../widgets/IosTimerWidget';
 import { isCommandPending, type Surface } from '../surface';

@@ -1,6 +1,6 @@
 'use no memo';
 
-import { TODAY_LINK } from '../../domain/surfaces/timerLink';
+import { TODAY_LINK } from '../../domain/timer/timerLink';
 import { ICONS } from '../../theme/icons';
 import type { ColorScheme } from '../../theme/palette';
 import { Frame, Message } from './widgetParts';

@@ -2,8 +2,8 @@
 
 import { PixelRatio } from 'react-native';
 import { FlexWidget } from 'react-native-android-widget';
-import { formatDuration } from '../../domain/duration';
-import { QUICK_ACCESS_LINK, TODAY_LINK } from '../../domain/surfaces/timerLink';
+import { formatDuration } from '../../domain/time/duration';
+import { QUICK_ACCESS_LINK, TODAY_LINK } from '../../domain/timer/timerLink';
 import {
   isSnapshotLocked,
   type SnapshotCategory,

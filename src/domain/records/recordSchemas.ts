@@ -1,0 +1,143 @@
+import * as z from 'zod/mini';
+import { MINUTES_PER_DAY } from '../time/calendarDate';
+import {
+  ABSENCE_TYPES,
+  ENTRY_SOURCES,
+  MAX_CATEGORY_NAME_LENGTH,
+  MAX_NOTE_LENGTH,
+  PLACES,
+  type RecordSet,
+  type RecordType,
+  type TimeEntry,
+  TIMETABLE_ROTATIONS,
+  WORK_MODELS,
+} from './records';
+
+export const MAX_WEEKLY_MINUTES = 7 * MINUTES_PER_DAY;
+export const MAX_LESSON_COUNT = 100;
+
+const MAX_TIMESTAMP_MS = Date.UTC(9999, 0, 1);
+export const MAX_OFFSET_MINUTES = 18 * 60;
+const VALID_PLACES = new Set<unknown>(PLACES);
+const VALID_SOURCES = new Set<unknown>(ENTRY_SOURCES);
+
+function isOffset(value: unknown): boolean {
+  return (
+    typeof value === 'number' &&
+    value % 1 === 0 &&
+    value >= -MAX_OFFSET_MINUTES &&
+    value <= MAX_OFFSET_MINUTES
+  );
+}
+
+/** Written out because it runs for each entry at launch, where a zod object is ten times slower. */
+export function isTimeEntry(value: unknown): value is TimeEntry {
+  if (typeof value !== 'object' || value === null) return false;
+  const entry: Partial<Record<keyof TimeEntry, unknown>> = value;
+  const { start, end, note } = entry;
+  return (
+    typeof entry.id === 'string' &&
+    typeof entry.categoryId === 'string' &&
+    Number.isFinite(entry.updatedAt) &&
+    typeof entry.deleted === 'boolean' &&
+    typeof note === 'string' &&
+    note.length <= MAX_NOTE_LENGTH &&
+    typeof start === 'number' &&
+    start >= 0 &&
+    start < MAX_TIMESTAMP_MS &&
+    isOffset(entry.startOffsetMinutes) &&
+    (end === null
+      ? entry.endOffsetMinutes === null
+      : typeof end === 'number' &&
+        end > start &&
+        end < MAX_TIMESTAMP_MS &&
+        isOffset(entry.endOffsetMinutes)) &&
+    VALID_PLACES.has(entry.place) &&
+    VALID_SOURCES.has(entry.source)
+  );
+}
+
+function createIntegerSchema(minimum: number, maximum: number) {
+  return z.int().check(z.gte(minimum), z.lte(maximum));
+}
+
+const idSchema = z.string().check(z.minLength(1));
+const dateSchema = z.iso.date();
+const weekdaySchema = createIntegerSchema(1, 7);
+const weeklyMinutesSchema = createIntegerSchema(0, MAX_WEEKLY_MINUTES);
+const lessonCountSchema = z.number().check(z.gte(0), z.lte(MAX_LESSON_COUNT));
+const syncedFields = { id: idSchema, updatedAt: z.number(), deleted: z.boolean() };
+
+const categorySchema = z.object({
+  ...syncedFields,
+  name: z.string().check(z.minLength(1), z.maxLength(MAX_CATEGORY_NAME_LENGTH)),
+  colour: z.string().check(z.regex(/^#[0-9A-F]{6}$/i)),
+  icon: z.string(),
+  sortIndex: z.int(),
+  quickStart: z.boolean(),
+  archived: z.boolean(),
+  createdAt: z.number(),
+});
+
+const workScheduleSchema = z
+  .object({
+    ...syncedFields,
+    validFromDate: dateSchema,
+    model: z.enum(WORK_MODELS),
+    targetWeeklyMinutes: weeklyMinutesSchema,
+    workdays: z.array(weekdaySchema).check(z.minLength(1)),
+    lessonsPerWeek: lessonCountSchema,
+    fullLoadLessons: lessonCountSchema,
+    fullTimeWeeklyMinutes: weeklyMinutesSchema,
+  })
+  .check(z.refine((item) => item.model !== 'teachingLoad' || item.fullLoadLessons >= 0.01));
+
+const absenceSchema = z
+  .object({
+    ...syncedFields,
+    type: z.enum(ABSENCE_TYPES),
+    startDate: dateSchema,
+    endDate: dateSchema,
+    halfDay: z.boolean(),
+    note: z.string().check(z.maxLength(MAX_NOTE_LENGTH)),
+  })
+  .check(z.refine((absence) => absence.startDate <= absence.endDate));
+
+const timetableSlotSchema = z
+  .object({
+    ...syncedFields,
+    weekday: weekdaySchema,
+    startMinuteOfDay: createIntegerSchema(0, MINUTES_PER_DAY),
+    endMinuteOfDay: createIntegerSchema(0, MINUTES_PER_DAY),
+    categoryId: idSchema,
+    place: z.enum(PLACES),
+    rotation: z.enum(TIMETABLE_ROTATIONS),
+    validFromDate: dateSchema,
+  })
+  .check(z.refine((slot) => slot.startMinuteOfDay < slot.endMinuteOfDay));
+
+const settingsSchema = z.object({
+  ...syncedFields,
+  // The first day must exist in every year, so it is checked in one that is no leap year.
+  schoolYearStart: z
+    .string()
+    .check(z.refine((monthDay) => dateSchema.safeParse(`2001-${monthDay}`).success)),
+  annualLeaveDays: z.number().check(z.gte(0), z.lte(366)),
+  annualTargetMinutes: z.nullable(createIntegerSchema(0, 366 * MINUTES_PER_DAY)),
+  annualCategoryIds: z.nullable(z.array(idSchema)),
+  weekAStartDate: z.nullable(dateSchema),
+  teacherName: z.string(),
+  schoolName: z.string(),
+});
+
+/** Validates whatever enters the store: stored values, local changes, backups and pulled records. */
+export const recordListSchemas: { [Type in RecordType]: z.ZodMiniType<RecordSet[Type]> } = {
+  categories: z.array(categorySchema),
+  workSchedules: z.array(workScheduleSchema),
+  absences: z.array(absenceSchema),
+  timetableSlots: z.array(timetableSlotSchema),
+  settings: z.array(settingsSchema),
+  entries: z.array(z.custom<TimeEntry>(isTimeEntry)),
+};
+
+export const recordChangesSchema = z.partial(z.object(recordListSchemas));

@@ -1,0 +1,44 @@
+import {
+  RECORD_TYPES,
+  type RecordsByType,
+  type RecordSet,
+  type RecordType,
+  type SyncedRecord,
+} from './records';
+import { sumBy } from '../counting/sum';
+
+/** Picks or transforms the records of one type, given a lookup of their current versions. */
+export type RecordMapper = <Item extends SyncedRecord>(
+  records: readonly Item[],
+  findCurrent: (id: string) => Item | undefined,
+) => Item[];
+
+/** Calls `getRecords` once for each record type. */
+export function createRecordSet(
+  getRecords: <Type extends RecordType>(type: Type) => readonly RecordsByType[Type][],
+): RecordSet {
+  return {
+    categories: getRecords('categories'),
+    workSchedules: getRecords('workSchedules'),
+    absences: getRecords('absences'),
+    timetableSlots: getRecords('timetableSlots'),
+    settings: getRecords('settings'),
+    entries: getRecords('entries'),
+  };
+}
+
+/** Applies `mapRecords` to each type of `incoming`, with a lookup of the versions in `current`. */
+export function mapRecordSet(
+  incoming: RecordSet,
+  current: RecordSet,
+  mapRecords: RecordMapper,
+): RecordSet {
+  return createRecordSet((type) => {
+    const recordsById = new Map(current[type].map((record) => [record.id, record]));
+    return mapRecords(incoming[type], (id) => recordsById.get(id));
+  });
+}
+
+export function countRecords(records: RecordSet): number {
+  return sumBy(RECORD_TYPES, (type) => records[type].length);
+}
