@@ -1,7 +1,7 @@
 import { isNewerVersion } from '../src/domain/records/merge';
 import type { RecordSet } from '../src/domain/records/records';
 import type { PullResponse } from '../src/services/syncClient';
-import { flattenRecords, groupRecords, type TypedRecord } from '../src/store/syncOutbox';
+import { flattenRecords, groupRecords, type TypedRecord } from '../src/sync/syncOutbox';
 
 /** One account's records in memory. Fake clients that share a server are that account's devices. */
 export interface FakeSyncServer {

@@ -4,7 +4,7 @@ import { useTimerFeedback } from '../../src/hooks/useTimer';
 import { useOpenShortcuts } from '../../src/navigation/useOpenShortcuts';
 import { getCurrentMoment } from '../../src/store/clock';
 import { selectIsOnboarded, selectQuickStartCategories } from '../../src/store/selectors';
-import { stopTimer, toggleTimer } from '../../src/store/timerActions';
+import { stopTimer, toggleTimer } from '../../src/store/actions/timerActions';
 import { useFloatingWindowToggle } from '../floatingWindow/FloatingWindowButton';
 import { type Command, findShortcut } from './shortcuts';
 import { useKeyDown } from './useKeyDown';

@@ -9,7 +9,7 @@ import { useAppState, useAppStore } from '../../src/hooks/useAppState';
 import { useCategoryLookup } from '../../src/hooks/useCategoryLookup';
 import { useLocale } from '../../src/locales/LocaleProvider';
 import { selectQuickStartCategories } from '../../src/store/selectors';
-import { savePreferences } from '../../src/store/settingsActions';
+import { savePreferences } from '../../src/store/actions/settingsActions';
 import { useTheme } from '../../src/theme/ThemeProvider';
 import { spacing } from '../../src/theme/tokens';
 import { CATEGORY_SHORTCUT_COUNT, COMMAND_KEYS } from './shortcuts';

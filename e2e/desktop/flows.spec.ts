@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { toMoment } from '../../src/domain/time/localTime';
 import type { Files } from '../../src/services/files';
-import { shareBackup } from '../../src/store/backupActions';
+import { shareBackup } from '../../src/store/actions/backupActions';
 import { BERLIN, createEntry } from '../../test/records';
 import { createSeededStore } from '../../test/stores';
 import { DEFAULT_NOW, openApp } from '../support/openApp';

@@ -5,7 +5,7 @@ import { writeRecords } from '../../dev/writeRecords';
 import type { KeyValueStorage } from '../../src/services/storage';
 import type { RecordChanges } from '../../src/store/appStore';
 import type { DeviceData } from '../../src/store/deviceData';
-import { encodeValue, toStorageKey } from '../../src/store/storageFormat';
+import { encodeValue, toStorageKey } from '../../src/store/persistence/storageFormat';
 import { waitForLayout } from './appearance';
 import { createTestLocale } from './test';
 

@@ -3,7 +3,7 @@ import { useAppState } from '../hooks/useAppState';
 import { useIsEntitled } from '../hooks/useIsEntitled';
 import { useSyncEngine } from '../hooks/useSync';
 import { useLocale } from '../locales/LocaleProvider';
-import type { SyncEngine } from '../store/syncEngine';
+import type { SyncEngine } from '../sync/syncEngine';
 import { Notice } from './Notice';
 
 function SyncProblemNotice({ engine }: { engine: SyncEngine }) {

@@ -3,7 +3,7 @@ import { formatDuration } from '../domain/time/duration';
 import type { Report } from '../domain/counting/report';
 import { useAppStore } from '../hooks/useAppState';
 import { useLocale } from '../locales/LocaleProvider';
-import { setTrackingStart } from '../store/settingsActions';
+import { setTrackingStart } from '../store/actions/settingsActions';
 import { Notice } from './Notice';
 
 /** Names the time recorded before the first schedule, and offers to count from its week. */

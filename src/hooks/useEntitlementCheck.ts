@@ -1,6 +1,6 @@
 import { useCallback, useEffect } from 'react';
 import { MS_PER_HOUR } from '../domain/time/calendarDate';
-import { checkEntitlement } from '../store/entitlementActions';
+import { checkEntitlement } from '../store/actions/entitlementActions';
 import { useAppStore } from './useAppState';
 import { useForegroundEffect } from './useForegroundEffect';
 import { useServices } from './useServices';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { exportRawData } from '../store/readStorage';
+import { exportRawData } from '../store/persistence/readStorage';
 import { useServices } from './useServices';
 
 interface RawDataExport {

@@ -17,7 +17,7 @@ import {
   reopenSuggestions,
   selectSlots,
   type SuggestionDecision,
-} from '../store/timetableActions';
+} from '../store/actions/timetableActions';
 import { useAppState, useAppStore } from './useAppState';
 import { useNow } from './useClock';
 import { useReport } from './useReport';

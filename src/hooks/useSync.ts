@@ -1,6 +1,6 @@
 import { useCallback, useEffect } from 'react';
 import type { AppStore } from '../store/appStore';
-import { createSyncEngine, type SyncEngine } from '../store/syncEngine';
+import { createSyncEngine, type SyncEngine } from '../sync/syncEngine';
 import { useAppStore } from './useAppState';
 import { useForegroundEffect } from './useForegroundEffect';
 import { useServices } from './useServices';

@@ -3,7 +3,12 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { isForgottenTimer } from '../domain/entries/timeEntry';
 import { useLocale } from '../locales/LocaleProvider';
 import { getCurrentMoment } from '../store/clock';
-import { stopTimer, type TimerChange, toggleTimer, undoTimerChange } from '../store/timerActions';
+import {
+  stopTimer,
+  type TimerChange,
+  toggleTimer,
+  undoTimerChange,
+} from '../store/actions/timerActions';
 import { useAppStore } from './useAppState';
 import { useCategoryLookup } from './useCategoryLookup';
 import { useToast } from './useToast';

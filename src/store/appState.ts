@@ -1,7 +1,7 @@
 import type { RecordSet } from '../domain/records/records';
 import { DEFAULT_DEVICE_DATA, type DeviceData } from './deviceData';
 import { EMPTY_ENTRY_INDEX, type EntryIndex } from './entryIndex';
-import type { ReadProblem } from './readStorage';
+import type { ReadProblem } from './persistence/readStorage';
 
 /** The record lists include tombstones. Selectors return the views that screens need. */
 export interface AppState extends Omit<RecordSet, 'entries'>, DeviceData {

@@ -15,11 +15,11 @@ import type { KeyValueStorage } from '../services/storage';
 import { type AppState, INITIAL_STATE } from './appState';
 import type { DeviceData, DeviceDataKey } from './deviceData';
 import { includeSupersededEntries, indexStoredMonths, updateEntryIndex } from './entryUpdates';
-import { quarantineDamagedValues } from './quarantine';
-import { readStorage } from './readStorage';
-import { getMonthName } from './storageFormat';
-import { addToOutbox } from './syncOutbox';
-import { createWriteQueue } from './writeQueue';
+import { quarantineDamagedValues } from './persistence/quarantine';
+import { readStorage } from './persistence/readStorage';
+import { getMonthName } from './persistence/storageFormat';
+import { addToOutbox } from '../sync/syncOutbox';
+import { createWriteQueue } from './persistence/writeQueue';
 
 export type RecordChanges = Partial<RecordSet>;
 

@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { syncOutboxSchema } from './syncOutbox';
+import { syncOutboxSchema } from '../sync/syncOutbox';
 
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
 export type Appearance = (typeof APPEARANCES)[number];

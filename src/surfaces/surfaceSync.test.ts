@@ -10,7 +10,7 @@ import {
 import { createLocale } from '../locales/locale';
 import { createAppStore } from '../store/appStore';
 import { getCurrentMoment } from '../store/clock';
-import { startTimer } from '../store/timerActions';
+import { startTimer } from '../store/actions/timerActions';
 import { isCommandPending } from './surface';
 import { startSurfaceSync } from './surfaceSync';
 

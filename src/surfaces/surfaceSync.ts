@@ -1,7 +1,7 @@
 import type { Locale } from '../locales/locale';
 import type { AppStore } from '../store/appStore';
 import { getCurrentMoment } from '../store/clock';
-import { applyQueuedCommands } from '../store/commandActions';
+import { applyQueuedCommands } from '../store/actions/commandActions';
 import type { Surface } from './surface';
 import { buildTimerSnapshot, type TimerSnapshot } from './timerSnapshot';
 

@@ -15,7 +15,7 @@ import { useAppState, useAppStore } from '../../hooks/useAppState';
 import { useEditorSheet } from '../../hooks/useEditorSheet';
 import { useLocale } from '../../locales/LocaleProvider';
 import { selectSettings } from '../../store/selectors';
-import { saveSettings } from '../../store/settingsActions';
+import { saveSettings } from '../../store/actions/settingsActions';
 import { CountedCategories } from './CountedCategories';
 import { TargetPreview } from './TargetPreview';
 

@@ -11,7 +11,7 @@ import { Section } from '../../components/Section';
 import { useAppState, useAppStore } from '../../hooks/useAppState';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { ScreenProps } from '../../navigation/routes';
-import { moveCategory } from '../../store/categoryActions';
+import { moveCategory } from '../../store/actions/categoryActions';
 import { selectActiveCategories } from '../../store/selectors';
 import { spacing } from '../../theme/tokens';
 import { ArchivedCategories } from './ArchivedCategories';

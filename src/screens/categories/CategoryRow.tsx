@@ -10,7 +10,7 @@ import { Touchable } from '../../components/Touchable';
 import type { Category } from '../../domain/records/records';
 import { useAppStore } from '../../hooks/useAppState';
 import { useLocale } from '../../locales/LocaleProvider';
-import { moveCategory } from '../../store/categoryActions';
+import { moveCategory } from '../../store/actions/categoryActions';
 import { getCategoryIconName } from '../../theme/icons';
 import { getCategoryColor } from '../../theme/palette';
 import { useTheme } from '../../theme/ThemeProvider';

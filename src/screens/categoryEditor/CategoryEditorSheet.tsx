@@ -19,7 +19,7 @@ import { useAppState, useAppStore } from '../../hooks/useAppState';
 import { useEditorSheet } from '../../hooks/useEditorSheet';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { ScreenProps } from '../../navigation/routes';
-import { deleteCategory, isCategoryInUse, saveCategory } from '../../store/categoryActions';
+import { deleteCategory, isCategoryInUse, saveCategory } from '../../store/actions/categoryActions';
 import { selectCategories } from '../../store/selectors';
 import { getCategoryIconName } from '../../theme/icons';
 import { getCategoryColor, HUES } from '../../theme/palette';

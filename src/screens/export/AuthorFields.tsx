@@ -3,7 +3,7 @@ import { TextField } from '../../components/TextField';
 import { useAppState, useAppStore } from '../../hooks/useAppState';
 import { useLocale } from '../../locales/LocaleProvider';
 import { selectSettings } from '../../store/selectors';
-import { saveSettings } from '../../store/settingsActions';
+import { saveSettings } from '../../store/actions/settingsActions';
 
 const MAX_NAME_LENGTH = 120;
 const FIELDS = [

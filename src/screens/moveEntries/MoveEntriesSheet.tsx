@@ -11,7 +11,7 @@ import { useCategoryLookup } from '../../hooks/useCategoryLookup';
 import { useEditorSheet } from '../../hooks/useEditorSheet';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { ScreenProps } from '../../navigation/routes';
-import { deleteCategory, selectCategoryUsage } from '../../store/categoryActions';
+import { deleteCategory, selectCategoryUsage } from '../../store/actions/categoryActions';
 import { selectCategories, selectSettings } from '../../store/selectors';
 
 /** Opens in place of a deletion that the category's entries or timetable slots block. */

@@ -14,7 +14,7 @@ import { useAppStore } from '../../hooks/useAppState';
 import { useTodayDate } from '../../hooks/useClock';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { ScreenProps } from '../../navigation/routes';
-import { completeOnboarding } from '../../store/settingsActions';
+import { completeOnboarding } from '../../store/actions/settingsActions';
 
 export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
   const store = useAppStore();

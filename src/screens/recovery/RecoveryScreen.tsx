@@ -8,8 +8,8 @@ import { useAppState, useAppStore } from '../../hooks/useAppState';
 import { useServices } from '../../hooks/useServices';
 import type { Locale } from '../../locales/locale';
 import { useLocale } from '../../locales/LocaleProvider';
-import { canQuarantine } from '../../store/quarantine';
-import { parseMonthName } from '../../store/storageFormat';
+import { canQuarantine } from '../../store/persistence/quarantine';
+import { parseMonthName } from '../../store/persistence/storageFormat';
 import { FailureScreen } from './FailureScreen';
 
 const NAMED_SUBJECTS = ['categories', 'workSchedules', 'absences', 'timetableSlots'] as const;

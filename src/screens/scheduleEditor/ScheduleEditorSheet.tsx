@@ -14,7 +14,7 @@ import { useEditorSheet } from '../../hooks/useEditorSheet';
 import { useSchedules } from '../../hooks/useSchedules';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { ScreenProps } from '../../navigation/routes';
-import { deleteSchedule, saveSchedule } from '../../store/settingsActions';
+import { deleteSchedule, saveSchedule } from '../../store/actions/settingsActions';
 import { ChangeScopePicker } from './ChangeScopePicker';
 import { ValidFromField } from './ValidFromField';
 

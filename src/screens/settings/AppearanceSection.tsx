@@ -3,7 +3,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { useAppState, useAppStore } from '../../hooks/useAppState';
 import { useLocale } from '../../locales/LocaleProvider';
 import { APPEARANCES } from '../../store/deviceData';
-import { savePreferences } from '../../store/settingsActions';
+import { savePreferences } from '../../store/actions/settingsActions';
 
 export function AppearanceSection() {
   const store = useAppStore();

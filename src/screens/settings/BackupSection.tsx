@@ -9,7 +9,7 @@ import { useAppState, useAppStore } from '../../hooks/useAppState';
 import { useRawDataExport } from '../../hooks/useRawDataExport';
 import { useServices } from '../../hooks/useServices';
 import { useLocale } from '../../locales/LocaleProvider';
-import { type BackupResult, shareBackup } from '../../store/backupActions';
+import { type BackupResult, shareBackup } from '../../store/actions/backupActions';
 import { getCurrentMoment } from '../../store/clock';
 import { useTheme } from '../../theme/ThemeProvider';
 import { ShareFileRow } from './ShareFileRow';

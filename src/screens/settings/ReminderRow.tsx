@@ -4,7 +4,7 @@ import { SwitchRow } from '../../components/SwitchRow';
 import { useAppState, useAppStore } from '../../hooks/useAppState';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { useLocale } from '../../locales/LocaleProvider';
-import { savePreferences } from '../../store/settingsActions';
+import { savePreferences } from '../../store/actions/settingsActions';
 import { useTheme } from '../../theme/ThemeProvider';
 import { RowNotice } from './RowNotice';
 

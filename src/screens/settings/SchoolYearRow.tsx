@@ -6,7 +6,7 @@ import { useAppState, useAppStore } from '../../hooks/useAppState';
 import { useTodayDate } from '../../hooks/useClock';
 import { useLocale } from '../../locales/LocaleProvider';
 import { selectSettings } from '../../store/selectors';
-import { saveSettings } from '../../store/settingsActions';
+import { saveSettings } from '../../store/actions/settingsActions';
 
 export function SchoolYearRow() {
   const store = useAppStore();

@@ -9,8 +9,8 @@ import { useAppState, useAppStore } from '../../hooks/useAppState';
 import { useIsEntitled } from '../../hooks/useIsEntitled';
 import { useSyncEngine } from '../../hooks/useSync';
 import { useLocale } from '../../locales/LocaleProvider';
-import { savePreferences } from '../../store/settingsActions';
-import type { SyncEngine, SyncStatus } from '../../store/syncEngine';
+import { savePreferences } from '../../store/actions/settingsActions';
+import type { SyncEngine, SyncStatus } from '../../sync/syncEngine';
 import { useTheme } from '../../theme/ThemeProvider';
 
 function getStatusKey({ result, isSyncing }: SyncStatus, isSyncEnabled: boolean) {

@@ -10,7 +10,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppStore } from '../../hooks/useAppState';
 import { useSchedules } from '../../hooks/useSchedules';
 import { useLocale } from '../../locales/LocaleProvider';
-import { setTrackingStart } from '../../store/settingsActions';
+import { setTrackingStart } from '../../store/actions/settingsActions';
 import { RowNotice } from './RowNotice';
 
 function canSaveAtOnce(schedules: readonly WorkSchedule[], date: CalendarDate): boolean {

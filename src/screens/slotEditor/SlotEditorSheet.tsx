@@ -30,7 +30,7 @@ import {
   saveSlots,
   selectSlots,
   selectWeekAStartDate,
-} from '../../store/timetableActions';
+} from '../../store/actions/timetableActions';
 import { SlotTimeFields } from './SlotTimeFields';
 
 /** Continues the weekday's last slot. */

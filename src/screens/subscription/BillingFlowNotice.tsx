@@ -2,7 +2,7 @@ import { Notice } from '../../components/Notice';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsEntitled } from '../../hooks/useIsEntitled';
 import { useLocale } from '../../locales/LocaleProvider';
-import type { BillingFlowOutcome } from '../../store/entitlementActions';
+import type { BillingFlowOutcome } from '../../store/actions/entitlementActions';
 
 const NOTICE_KINDS = {
   active: 'success',

@@ -6,7 +6,7 @@ import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useServices } from '../../hooks/useServices';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { Storefront } from '../../services/billing';
-import { checkEntitlement } from '../../store/entitlementActions';
+import { checkEntitlement } from '../../store/actions/entitlementActions';
 import { BillingFlowNotice } from './BillingFlowNotice';
 import { PurchaseForm } from './PurchaseForm';
 import { useBillingFlow } from './useBillingFlow';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useAppStore } from '../../hooks/useAppState';
 import { useServices } from '../../hooks/useServices';
 import type { BillingResult } from '../../services/billing';
-import { type BillingFlowOutcome, finishBillingFlow } from '../../store/entitlementActions';
+import { type BillingFlowOutcome, finishBillingFlow } from '../../store/actions/entitlementActions';
 
 type FlowKind = 'purchase' | 'restore';
 

@@ -2,7 +2,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { listOffers, type Offer } from '../../domain/subscription/plans';
 import { useServices } from '../../hooks/useServices';
 import { withTimeout } from '../../services/withTimeout';
-import { BILLING_TIMEOUT_MS } from '../../store/entitlementActions';
+import { BILLING_TIMEOUT_MS } from '../../store/actions/entitlementActions';
 
 type Offers = readonly Offer[] | 'loading' | 'unreachable';
 

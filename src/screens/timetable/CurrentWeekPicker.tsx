@@ -9,7 +9,7 @@ import { useAppState, useAppStore } from '../../hooks/useAppState';
 import { useTodayDate } from '../../hooks/useClock';
 import { useLocale } from '../../locales/LocaleProvider';
 import { selectSettings } from '../../store/selectors';
-import { saveSettings } from '../../store/settingsActions';
+import { saveSettings } from '../../store/actions/settingsActions';
 
 export function CurrentWeekPicker() {
   const store = useAppStore();

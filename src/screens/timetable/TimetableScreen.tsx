@@ -10,7 +10,7 @@ import { useAppState, useAppStore } from '../../hooks/useAppState';
 import { useServices } from '../../hooks/useServices';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { ScreenProps } from '../../navigation/routes';
-import { deleteSlots, selectSlots } from '../../store/timetableActions';
+import { deleteSlots, selectSlots } from '../../store/actions/timetableActions';
 import { CurrentWeekPicker } from './CurrentWeekPicker';
 import { TimetableOverview } from './TimetableOverview';
 import { WeekdaySlots } from './WeekdaySlots';

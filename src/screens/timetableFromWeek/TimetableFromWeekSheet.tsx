@@ -25,7 +25,7 @@ import { useTodayDate } from '../../hooks/useClock';
 import { useEditorSheet } from '../../hooks/useEditorSheet';
 import { useReport } from '../../hooks/useReport';
 import { useLocale } from '../../locales/LocaleProvider';
-import { saveSlots, selectSlots, selectWeekAStartDate } from '../../store/timetableActions';
+import { saveSlots, selectSlots, selectWeekAStartDate } from '../../store/actions/timetableActions';
 import { WeekStepper } from './WeekStepper';
 
 export function TimetableFromWeekSheet() {

@@ -5,7 +5,7 @@ import { listEffectiveSchedules } from '../../domain/schedules/workSchedule';
 import { useAppState, useAppStore } from '../../hooks/useAppState';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTabNavigation } from '../../navigation/useTabNavigation';
-import { setTrackingStart } from '../../store/settingsActions';
+import { setTrackingStart } from '../../store/actions/settingsActions';
 
 /** In the first tracked week, while the days before today have a plan but no time. */
 export function EarlierDaysNotice({ week, todayDate }: { week: Report; todayDate: CalendarDate }) {

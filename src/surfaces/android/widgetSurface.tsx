@@ -5,8 +5,8 @@ import {
 } from 'react-native-android-widget';
 import { getDeviceLocale } from '../../locales/deviceLocale';
 import { getCurrentMoment } from '../../store/clock';
-import { AndroidFailureWidget } from '../../widgets/android/AndroidFailureWidget';
-import { AndroidTimerWidget } from '../../widgets/android/AndroidTimerWidget';
+import { AndroidFailureWidget } from './AndroidFailureWidget';
+import { AndroidTimerWidget } from './AndroidTimerWidget';
 import { isCommandPending, type Surface } from '../surface';
 import type { SyncSurfaces } from '../surfaceSync';
 import type { TimerSnapshot } from '../timerSnapshot';

@@ -1,7 +1,7 @@
 import { createLiveActivity } from 'expo-widgets';
 import { AppState } from 'react-native';
 import { buildStopLink, TODAY_LINK } from '../../domain/timer/timerLink';
-import { IosTimerActivity } from '../../widgets/IosTimerActivity';
+import { IosTimerActivity } from './IosTimerActivity';
 import type { Surface } from '../surface';
 import { isSnapshotLocked } from '../timerSnapshot';
 

@@ -4,7 +4,7 @@ import { describeEntries, grantEntitlement } from '../../../test/timerCommands';
 import { findModifier, listNodes, loadWidgetRuntime } from '../../../test/widgetRuntime';
 import { createLocale } from '../../locales/locale';
 import { getCurrentMoment } from '../../store/clock';
-import { stopTimer } from '../../store/timerActions';
+import { stopTimer } from '../../store/actions/timerActions';
 import { startSurfaceSync } from '../surfaceSync';
 import { createLiveActivitySurface } from './liveActivitySurface';
 import { createIosWidgetSurface } from './widgetSurface';

@@ -1,7 +1,7 @@
 import { addUserInteractionListener, createWidget } from 'expo-widgets';
 import { QUICK_ACCESS_LINK, TODAY_LINK } from '../../domain/timer/timerLink';
 import { THEME_COLORS } from '../../theme/palette';
-import { IosTimerWidget, type IosTimerWidgetProps } from '../../widgets/IosTimerWidget';
+import { IosTimerWidget, type IosTimerWidgetProps } from './IosTimerWidget';
 import { isCommandPending, type Surface } from '../surface';
 
 /** The widget's name in `app.config.ts`. */

@@ -1,0 +1,94 @@
+import {
+  type CategoryDraft,
+  normalizeCategoryName,
+  removeAnnualCategory,
+} from '../../domain/categories/categoryDraft';
+import { markDeleted, type RecordSet } from '../../domain/records/records';
+import type { AppState } from '../appState';
+import type { AppStore } from '../appStore';
+import { listAllEntries } from '../entryIndex';
+import { selectActiveCategories, selectCategories, selectSettings } from '../selectors';
+import { saveSettings } from './settingsActions';
+
+/** Returns the records that refer to the category, without tombstones. */
+export function selectCategoryUsage(
+  state: Pick<AppState, 'entries' | 'timetableSlots'>,
+  categoryId: string,
+): Pick<RecordSet, 'entries' | 'timetableSlots'> {
+  const isUsage = (record: { categoryId: string; deleted: boolean }) =>
+    record.categoryId === categoryId && !record.deleted;
+  return {
+    entries: listAllEntries(state.entries).filter(isUsage),
+    timetableSlots: state.timetableSlots.filter(isUsage),
+  };
+}
+
+export function isCategoryInUse(state: AppState, categoryId: string): boolean {
+  const { entries, timetableSlots } = selectCategoryUsage(state, categoryId);
+  return entries.length + timetableSlots.length > 0;
+}
+
+/** Updates the category, or appends it to the list if `id` is new. */
+export function saveCategory(
+  store: AppStore,
+  id: string,
+  changes: CategoryDraft,
+): Promise<boolean> {
+  const lastSortIndex = selectCategories(store.getState()).at(-1)?.sortIndex ?? -1;
+  const original = store.findRecord('categories', id) ?? {
+    id,
+    sortIndex: lastSortIndex + 1,
+    createdAt: Date.now(),
+    updatedAt: 0,
+  };
+  const name = normalizeCategoryName(changes.name);
+  return store.saveRecords({ categories: [{ ...original, ...changes, name, deleted: false }] });
+}
+
+/** `toIndex` is an index among the active categories. Archived ones sort after them. */
+export function moveCategory(store: AppStore, id: string, toIndex: number): Promise<boolean> {
+  const state = store.getState();
+  const active = selectActiveCategories(state);
+  const reordered = active.filter((category) => category.id !== id);
+  reordered.splice(toIndex, 0, ...active.filter((category) => category.id === id));
+  const archived = selectCategories(state).filter((category) => category.archived);
+  const categories = [...reordered, ...archived].flatMap((category, sortIndex) =>
+    category.sortIndex === sortIndex ? [] : { ...category, sortIndex },
+  );
+  return store.saveRecords({ categories });
+}
+
+/**
+ * Deletes the category after moving its entries and timetable slots to `targetId`. Throws if it
+ * is the last category, or if it is in use and `targetId` is not another category.
+ */
+export function deleteCategory(
+  store: AppStore,
+  id: string,
+  targetId: string | null,
+): Promise<boolean> {
+  const state = store.getState();
+  const categories = selectCategories(state);
+  const otherIds = categories.map((category) => category.id).filter((otherId) => otherId !== id);
+  if (otherIds.length === 0) throw new Error(`Category ${id} is the last and cannot be deleted`);
+  if (targetId === null ? isCategoryInUse(state, id) : !otherIds.includes(targetId)) {
+    throw new Error(`targetId must be a category other than ${id}, received ${targetId}`);
+  }
+
+  // Writes keep their order, so an interruption never leaves records in a deleted category.
+  if (targetId !== null) {
+    const { entries, timetableSlots } = selectCategoryUsage(state, id);
+    void store.saveRecords({
+      entries: entries.map((entry) => ({ ...entry, categoryId: targetId })),
+      timetableSlots: timetableSlots.map((slot) => ({ ...slot, categoryId: targetId })),
+    });
+  }
+  const { annualCategoryIds } = selectSettings(state);
+  if (annualCategoryIds?.includes(id)) {
+    const remainingIds = removeAnnualCategory(annualCategoryIds, id, targetId);
+    void saveSettings(store, { annualCategoryIds: remainingIds });
+  }
+  return store.saveRecords({
+    categories: categories.filter((category) => category.id === id).map(markDeleted),
+  });
+}

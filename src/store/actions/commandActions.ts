@@ -1,0 +1,57 @@
+import { toLocalTime } from '../../domain/time/localTime';
+import {
+  findAdjacentTimers,
+  isTimerEntry,
+  parseCommandId,
+  parseTimerCommands,
+  type TimerCommand,
+} from '../../domain/timer/timerCommand';
+import type { AppStore } from '../appStore';
+import { getCurrentMoment } from '../clock';
+import { listEntriesNear } from '../entryIndex';
+import { startTimer, stopTimer, type TimerChange } from './timerActions';
+
+const MAX_APPLIED_ID_COUNT = 200;
+
+/**
+ * Applies the command at its own timestamp. Returns `null` if it changes nothing.
+ *
+ * A second call changes nothing, because a start finds its entry and a stop only moves an end
+ * back. So a crash between the entry's write and that of `appliedCommandIds` does no harm.
+ */
+export function applyTimerCommand(store: AppStore, command: TimerCommand): TimerChange | null {
+  const now = getCurrentMoment();
+  // The sender's clock can be ahead of this device's.
+  const timestampMs = Math.min(command.timestampMs, now.timestampMs);
+  const moment = { timestampMs, offsetMinutes: command.offsetMinutes };
+  const range = { fromDate: toLocalTime(moment).date, toDate: toLocalTime(now).date };
+  const timers = findAdjacentTimers(listEntriesNear(store.getState().entries, range), timestampMs);
+
+  if (command.action === 'start') {
+    const { id, categoryId, source } = command;
+    if (store.findRecord('entries', id) || !store.findRecord('categories', categoryId)) return null;
+    return startTimer(store, { entryId: id, categoryId, moment, source }, timers);
+  }
+  const entry = command.entryId ? store.findRecord('entries', command.entryId) : timers.current;
+  if (!entry || !isTimerEntry(entry)) return null;
+  return entry.end === null || entry.end > timestampMs ? stopTimer(store, moment, entry) : null;
+}
+
+/**
+ * Applies what the surfaces have queued, oldest first and once each, and adds every id to
+ * `appliedCommandIds`. The caller awaits `flushWrites` before it lets a queue remove anything.
+ */
+export function applyQueuedCommands(store: AppStore, values: readonly unknown[]): void {
+  const previousIds = store.getState().appliedCommandIds;
+  const queuedIds = new Set(values.flatMap((value) => parseCommandId(value) ?? []));
+  const newIds = new Set([...queuedIds].filter((id) => !previousIds.includes(id)));
+  if (newIds.size === 0) return;
+
+  for (const command of parseTimerCommands(values)) {
+    if (newIds.delete(command.id)) applyTimerCommand(store, command);
+  }
+  // The limit never evicts an id that a queue still holds.
+  const appliedIds = [...previousIds.filter((id) => !queuedIds.has(id)), ...queuedIds];
+  const retainedCount = Math.max(MAX_APPLIED_ID_COUNT, queuedIds.size);
+  void store.saveDeviceData('appliedCommandIds', appliedIds.slice(-retainedCount));
+}

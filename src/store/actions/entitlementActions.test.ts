@@ -1,0 +1,181 @@
+import { randomUUID } from 'node:crypto';
+import { createFakeBilling } from '../../../dev/billing.fake';
+import { parseTimestamp } from '../../../test/records';
+import { createSeededStore, loadStore } from '../../../test/stores';
+import { MS_PER_DAY, MS_PER_HOUR } from '../../domain/time/calendarDate';
+import { isEntitled } from '../../domain/subscription/entitlement';
+import { PRODUCT_IDS } from '../../domain/subscription/plans';
+import { createAppStore } from '../appStore';
+import { checkEntitlement, finishBillingFlow } from './entitlementActions';
+
+const CHECKED_AT = parseTimestamp('2027-01-14 16:42');
+let store;
+let storage;
+
+beforeEach(async () => {
+  jest.useFakeTimers({ now: CHECKED_AT });
+  ({ store, storage } = await createSeededStore());
+});
+
+async function checkAt(elapsedMs, outcome) {
+  jest.setSystemTime(CHECKED_AT + elapsedMs);
+  const check = checkEntitlement(store, createFakeBilling(outcome));
+  await jest.runAllTimersAsync();
+  await check;
+}
+
+function isUnlocked() {
+  return isEntitled(store.getState().entitlement, Date.now());
+}
+
+it('saves an active answer with the time of the check', async () => {
+  await checkAt(0, 'active');
+
+  expect((await loadStore(storage)).getState().entitlement).toEqual({
+    active: true,
+    productId: 'afterbell.plus.yearly',
+    expiresAt: parseTimestamp('2028-01-14 16:42'),
+    lastCheckedAt: CHECKED_AT,
+  });
+});
+
+it('loads the store itself on a launch without a screen', async () => {
+  store = createAppStore({ storage, createId: randomUUID });
+
+  await checkAt(0, 'active');
+
+  expect(isUnlocked()).toBe(true);
+});
+
+it('writes nothing to an unreadable storage', async () => {
+  storage.values.set('afterbell/absences', 'damaged');
+  store = createAppStore({ storage, createId: randomUUID });
+
+  await checkAt(0, 'active');
+
+  expect(storage.writtenKeys).toEqual([]);
+});
+
+it('stays locked when the first check fails', async () => {
+  await checkAt(0, 'unreachable');
+
+  expect(isUnlocked()).toBe(false);
+});
+
+it.each([
+  [9_999, true],
+  [10_001, false],
+])('given an active answer after %i ms, is unlocked: %s', async (delayMs, isExpectedUnlocked) => {
+  const billing = createFakeBilling();
+  const answer = await billing.getEntitlement();
+  billing.getEntitlement = () => new Promise((resolve) => setTimeout(resolve, delayMs, answer));
+
+  void checkEntitlement(store, billing);
+  await jest.runAllTimersAsync();
+
+  expect(isUnlocked()).toBe(isExpectedUnlocked);
+});
+
+it('stays unlocked in the store’s grace period, after expiresAt', () => {
+  const entitlement = { active: true, productId: null, expiresAt: 1, lastCheckedAt: CHECKED_AT };
+
+  expect(isEntitled(entitlement, CHECKED_AT)).toBe(true);
+});
+
+describe('after an active check', () => {
+  beforeEach(() => checkAt(0, 'active'));
+
+  it('locks at once when the store answers expired', async () => {
+    await checkAt(MS_PER_HOUR, 'expired');
+
+    expect(isUnlocked()).toBe(false);
+  });
+
+  it.each(['slow', 'unreachable', 'refused'])(
+    'keeps the state when the store is %s',
+    async (outcome) => {
+      await checkAt(MS_PER_DAY, outcome);
+
+      expect(store.getState().entitlement).toMatchObject({
+        active: true,
+        lastCheckedAt: CHECKED_AT,
+      });
+    },
+  );
+
+  it('is unlocked after exactly 7 days without an answer', async () => {
+    await checkAt(7 * MS_PER_DAY, 'unreachable');
+
+    expect(isUnlocked()).toBe(true);
+  });
+
+  it('is locked after 7 days and 1 ms without an answer', async () => {
+    await checkAt(7 * MS_PER_DAY + 1, 'unreachable');
+
+    expect(isUnlocked()).toBe(false);
+  });
+
+  it.each([
+    ['to before the last check', 0, -MS_PER_DAY],
+    ['from day 6 to day 1', 6 * MS_PER_DAY, MS_PER_DAY],
+    ['from day 8 to day 6', 8 * MS_PER_DAY, 6 * MS_PER_DAY],
+    ['by 2 ms across the limit', 7 * MS_PER_DAY + 1, 7 * MS_PER_DAY - 1],
+  ])('is locked after a restart with the clock set back %s', async (_name, fromMs, toMs) => {
+    await checkAt(fromMs, 'unreachable');
+    store = await loadStore(storage);
+
+    await checkAt(toMs, 'unreachable');
+
+    expect(isUnlocked()).toBe(false);
+  });
+
+  it('stays unlocked when the clock is corrected by one minute', async () => {
+    await checkAt(-60_000, 'unreachable');
+
+    expect(isUnlocked()).toBe(true);
+  });
+
+  it.each([
+    ['30 days', 30 * MS_PER_DAY],
+    ['a clock set back', -MS_PER_DAY],
+  ])('unlocks again when the store answers after %s', async (_name, elapsedMs) => {
+    await checkAt(elapsedMs, 'unreachable');
+
+    await checkAt(elapsedMs, 'active');
+
+    expect(isUnlocked()).toBe(true);
+  });
+
+  it.each(['refused', 'cancelled', 'pending', 'unreachable'])(
+    'changes nothing when a purchase ends as %s',
+    async (outcome) => {
+      const { entitlement } = store.getState();
+
+      const purchase = createFakeBilling(outcome).purchase(PRODUCT_IDS.monthly);
+
+      expect(await finishBillingFlow(store, purchase)).toBe(outcome);
+      expect(store.getState().entitlement).toBe(entitlement);
+    },
+  );
+});
+
+it('waits longer than 10 seconds for a purchase', async () => {
+  const flow = finishBillingFlow(store, createFakeBilling('slow').purchase(PRODUCT_IDS.monthly));
+
+  await jest.advanceTimersByTimeAsync(15_000);
+
+  expect(await flow).toBe('active');
+});
+
+it('ignores an inactive answer to a check that started before the purchase', async () => {
+  const billing = createFakeBilling('expired');
+  const answer = await billing.getEntitlement();
+  billing.getEntitlement = () => new Promise((resolve) => setTimeout(resolve, 5000, answer));
+  void checkEntitlement(store, billing);
+  await jest.advanceTimersByTimeAsync(1000);
+
+  await finishBillingFlow(store, billing.purchase(PRODUCT_IDS.yearly));
+  await jest.runAllTimersAsync();
+
+  expect(isUnlocked()).toBe(true);
+});

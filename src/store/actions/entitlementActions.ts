@@ -1,0 +1,40 @@
+import { markCheckFailed } from '../../domain/subscription/entitlement';
+import type { Billing, BillingResult } from '../../services/billing';
+import { withTimeout } from '../../services/withTimeout';
+import type { AppStore } from '../appStore';
+
+/** Applies to calls that show no store UI. A purchase or a sign-in takes as long as the user does. */
+export const BILLING_TIMEOUT_MS = 10_000;
+
+/** Asks the store and saves its answer. After a timeout or a failure the saved state stays. */
+export async function checkEntitlement(store: AppStore, billing: Billing): Promise<void> {
+  await store.load();
+  if (store.getState().status !== 'ready') return;
+  const startedAt = Date.now();
+  const answer = await withTimeout(billing.getEntitlement(), BILLING_TIMEOUT_MS).catch(() => null);
+
+  const nowMs = Date.now();
+  const saved = store.getState().entitlement;
+  // A purchase or a later check that finished in the meantime has the newer answer.
+  if (saved && saved.lastCheckedAt > startedAt && saved.lastCheckedAt <= nowMs) return;
+  if (answer) {
+    await store.saveDeviceData('entitlement', { ...answer, lastCheckedAt: startedAt });
+  } else if (saved?.active) {
+    await store.saveDeviceData('entitlement', markCheckFailed(saved, nowMs));
+  }
+}
+
+export type BillingFlowOutcome =
+  'active' | 'notFound' | 'unreachable' | Exclude<BillingResult['status'], 'completed'>;
+
+/** Waits for a purchase or a restore, without a timeout. Only a completed one changes the state. */
+export async function finishBillingFlow(
+  store: AppStore,
+  flow: Promise<BillingResult>,
+): Promise<BillingFlowOutcome> {
+  const result = await flow.catch(() => null);
+  if (!result) return 'unreachable';
+  if (result.status !== 'completed') return result.status;
+  await store.saveDeviceData('entitlement', { ...result.entitlement, lastCheckedAt: Date.now() });
+  return result.entitlement.active ? 'active' : 'notFound';
+}

@@ -1,0 +1,89 @@
+import { BERLIN, parseMoment } from '../../../test/records';
+import { createSeededStore, loadStore } from '../../../test/stores';
+import { createSchoolDay } from '../../../test/timetable';
+import { compareBackup } from '../../domain/backups/backupComparison';
+import { getDayRange } from '../../domain/time/calendarDate';
+import { buildReport } from '../../domain/counting/report';
+import { planRestore } from '../../domain/backups/restorePlan';
+import { isSuggestionOpen, listSuggestions } from '../../domain/timetable/suggestions';
+import { selectAllRecords, selectReportInput } from '../selectors';
+import { decideSuggestions, reopenSuggestions, selectSlots } from './timetableActions';
+
+const NOW = parseMoment('2027-01-14 16:42');
+const RECORDS = { timetableSlots: createSchoolDay(4) };
+
+function readToday(store) {
+  const report = buildReport(selectReportInput(store.getState(), getDayRange('2027-01-14'), NOW));
+  const suggestions = listSuggestions(report.days[0], {
+    slots: selectSlots(store.getState()),
+    weekAStartDate: null,
+    decidedIds: selectAllRecords(store.getState())
+      .entries.filter((entry) => !isSuggestionOpen(entry))
+      .map(({ id }) => id),
+    now: NOW,
+    timeZone: BERLIN,
+  });
+  return { suggestions, entries: report.entries };
+}
+
+it('stores nothing when the same suggestions are confirmed twice', async () => {
+  const { store } = await createSeededStore(RECORDS);
+  const { suggestions } = readToday(store);
+  decideSuggestions(store, suggestions, 'confirmed');
+
+  expect(decideSuggestions(store, suggestions, 'confirmed')).toEqual([]);
+});
+
+it('merges the confirmations of two devices into one entry per slot', async () => {
+  const { store: phone } = await createSeededStore(RECORDS);
+  const { store: tablet } = await createSeededStore(RECORDS);
+  decideSuggestions(phone, readToday(phone).suggestions, 'confirmed');
+  decideSuggestions(tablet, readToday(tablet).suggestions, 'confirmed');
+
+  await phone.mergeRecords(selectAllRecords(tablet.getState()));
+
+  expect(readToday(phone).entries).toHaveLength(5);
+});
+
+it('keeps a dismissal after a restart', async () => {
+  const { store, storage } = await createSeededStore(RECORDS);
+  decideSuggestions(store, readToday(store).suggestions, 'dismissed');
+  await store.flushWrites();
+
+  expect(readToday(await loadStore(storage))).toEqual({ suggestions: [], entries: [] });
+});
+
+it('keeps an undone suggestion open after a restart', async () => {
+  const { store, storage } = await createSeededStore(RECORDS);
+  const decidedEntries = decideSuggestions(store, readToday(store).suggestions, 'confirmed');
+  await reopenSuggestions(store, decidedEntries);
+
+  expect(readToday(await loadStore(storage)).suggestions).toHaveLength(5);
+});
+
+it('keeps a dismissal through a restore that brings back deleted records', async () => {
+  const { store } = await createSeededStore(RECORDS);
+  decideSuggestions(store, readToday(store).suggestions, 'dismissed');
+  const records = selectAllRecords(store.getState());
+
+  const comparison = compareBackup(records, records, NOW.timestampMs);
+  const options = { recoversDeleted: true, replacesOnboardingSchedule: false };
+  await store.mergeRecords(planRestore(comparison, options, NOW.timestampMs).changes);
+
+  expect(readToday(store)).toEqual({ suggestions: [], entries: [] });
+});
+
+it.each(['confirmed', 'dismissed'])(
+  'reopens %s suggestions on a device that had received the decision',
+  async (decision) => {
+    const { store: phone } = await createSeededStore(RECORDS);
+    const { store: tablet } = await createSeededStore(RECORDS);
+    const decidedEntries = decideSuggestions(phone, readToday(phone).suggestions, decision);
+    await tablet.mergeRecords(selectAllRecords(phone.getState()));
+
+    await reopenSuggestions(phone, decidedEntries);
+    await tablet.mergeRecords(selectAllRecords(phone.getState()));
+
+    expect(readToday(tablet).suggestions).toHaveLength(5);
+  },
+);

@@ -1,0 +1,71 @@
+import type { CalendarDate } from '../../domain/time/calendarDate';
+import { markDeleted, type TimeEntry, type TimetableSlot } from '../../domain/records/records';
+import {
+  isSuggestionOpen,
+  markReopened,
+  type Suggestion,
+} from '../../domain/timetable/suggestions';
+import {
+  getWeekAStartDate,
+  hasRotatingSlot,
+  type SlotFields,
+  sortSlots,
+} from '../../domain/timetable/timetable';
+import type { AppState } from '../appState';
+import type { AppStore } from '../appStore';
+import { selectSettings } from '../selectors';
+import { saveSettings } from './settingsActions';
+
+/** Returns the slots by weekday and start, without tombstones. */
+export function selectSlots(state: AppState): TimetableSlot[] {
+  return sortSlots(state.timetableSlots);
+}
+
+/** Until the timetable has A/B weeks, the week of `date` counts as week A. */
+export function selectWeekAStartDate(state: AppState, date: CalendarDate): CalendarDate {
+  return selectSettings(state).weekAStartDate ?? getWeekAStartDate(date, 'a');
+}
+
+/** Stores `weekAStartDate` too if these are the first slots of an A or B week. */
+export function saveSlots(
+  store: AppStore,
+  slots: readonly (SlotFields & { id: string })[],
+  weekAStartDate: CalendarDate,
+): Promise<boolean> {
+  if (hasRotatingSlot(slots) && selectSettings(store.getState()).weekAStartDate === null) {
+    void saveSettings(store, { weekAStartDate });
+  }
+  return store.saveRecords({
+    timetableSlots: slots.map((slot) => ({ ...slot, updatedAt: 0, deleted: false })),
+  });
+}
+
+export function deleteSlots(store: AppStore, slots: readonly TimetableSlot[]): Promise<boolean> {
+  return store.saveRecords({ timetableSlots: slots.map(markDeleted) });
+}
+
+export type SuggestionDecision = 'confirmed' | 'dismissed';
+
+/**
+ * Stores the entries of the suggestions that are still open, as tombstones if they are dismissed.
+ * Returns what it stored, for `reopenSuggestions`.
+ */
+export function decideSuggestions(
+  store: AppStore,
+  suggestions: readonly Suggestion[],
+  decision: SuggestionDecision,
+): TimeEntry[] {
+  const entries = suggestions
+    .filter(({ id }) => isSuggestionOpen(store.findRecord('entries', id)))
+    .flatMap((suggestion) => suggestion.entries)
+    .map((entry) => (decision === 'dismissed' ? markDeleted(entry) : entry));
+  void store.saveRecords({ entries });
+  return entries;
+}
+
+export function reopenSuggestions(
+  store: AppStore,
+  decidedEntries: readonly TimeEntry[],
+): Promise<boolean> {
+  return store.saveRecords({ entries: decidedEntries.map(markReopened) });
+}

@@ -1,0 +1,140 @@
+import { createMemoryStorage } from '../../../test/memoryStorage';
+import { CATEGORIES, createEntry } from '../../../test/records';
+import { createSeededStore, loadStore } from '../../../test/stores';
+import { listAllEntries } from '../entryIndex';
+import { exportRawData } from './readStorage';
+import { encodeValue } from './storageFormat';
+
+const MONTH_KEY = 'afterbell/entries/2026-11';
+const DAMAGED_TEXT = '{"version":1,"data":[{"id":"a';
+const INTACT_ENTRY = createEntry('2026-12-01 08:00', '09:00');
+
+async function loadWithValues(textsByKey) {
+  const { storage } = await createSeededStore({ entries: [INTACT_ENTRY] });
+  for (const [key, text] of Object.entries(textsByKey)) storage.values.set(key, text);
+  return { storage, store: await loadStore(storage) };
+}
+
+async function listQuarantinedTexts(storage) {
+  const textsByName = JSON.parse(await exportRawData(storage));
+  return Object.keys(textsByName)
+    .filter((name) => name.startsWith('quarantine/'))
+    .map((name) => textsByName[name]);
+}
+
+it('loads the intact months, also after a restart', async () => {
+  const { store, storage } = await loadWithValues({ [MONTH_KEY]: DAMAGED_TEXT });
+
+  await store.quarantineAndLoad(CATEGORIES);
+
+  const restarted = await loadStore(storage);
+  expect(listAllEntries(store.getState().entries)).toEqual([INTACT_ENTRY]);
+  expect(restarted.getState()).toMatchObject({ status: 'ready', hasQuarantinedValues: true });
+});
+
+it('keeps both texts in the raw export when a month is damaged twice', async () => {
+  const { store, storage } = await loadWithValues({ [MONTH_KEY]: DAMAGED_TEXT });
+  await store.quarantineAndLoad(CATEGORIES);
+  storage.values.set(MONTH_KEY, 'second');
+
+  await (await loadStore(storage)).quarantineAndLoad(CATEGORIES);
+
+  expect(await listQuarantinedTexts(storage)).toEqual([DAMAGED_TEXT, 'second']);
+});
+
+it('keeps the valid entries of a damaged month', async () => {
+  const validEntry = createEntry('2026-11-02 08:00', '09:00');
+  const text = encodeValue([validEntry, { ...validEntry, id: 'invalid', start: null }]);
+  const { store } = await loadWithValues({ [MONTH_KEY]: text });
+
+  await store.quarantineAndLoad(CATEGORIES);
+
+  expect(store.getState().entries.byMonth.get('2026-11')).toEqual([validEntry]);
+});
+
+it('replaces lost categories with the default ones', async () => {
+  const { store } = await loadWithValues({ 'afterbell/categories': DAMAGED_TEXT });
+
+  await store.quarantineAndLoad(CATEGORIES);
+
+  expect(store.getState().categories).toEqual(CATEGORIES);
+});
+
+it.each(['workSchedules', 'settings', 'preferences', 'entitlement', 'syncOutbox', 'syncPosition'])(
+  'loads with a damaged %s value and keeps its text',
+  async (name) => {
+    const { store, storage } = await loadWithValues({ [`afterbell/${name}`]: DAMAGED_TEXT });
+
+    await store.quarantineAndLoad(CATEGORIES);
+
+    expect(store.getState().status).toBe('ready');
+    expect(await listQuarantinedTexts(storage)).toEqual([DAMAGED_TEXT]);
+  },
+);
+
+it('resets the sync position, so that the lost records are pulled again', async () => {
+  const { store } = await loadWithValues({
+    [MONTH_KEY]: DAMAGED_TEXT,
+    'afterbell/syncPosition': encodeValue({ accountId: 'account', cursor: '7' }),
+  });
+
+  await store.quarantineAndLoad(CATEGORIES);
+
+  expect(store.getState()).toMatchObject({ status: 'ready', syncPosition: null });
+});
+
+it('makes one copy for two overlapping calls', async () => {
+  const { store, storage } = await loadWithValues({ [MONTH_KEY]: DAMAGED_TEXT });
+
+  await Promise.all([store.quarantineAndLoad(CATEGORIES), store.quarantineAndLoad(CATEGORIES)]);
+
+  expect(await listQuarantinedTexts(storage)).toEqual([DAMAGED_TEXT]);
+});
+
+it.each(['{"version":2,"data":[]}', '{"version":2,"rows":[]}'])(
+  'writes nothing while another value is the newer format %s',
+  async (text) => {
+    const { store, storage } = await loadWithValues({
+      [MONTH_KEY]: DAMAGED_TEXT,
+      'afterbell/absences': text,
+    });
+
+    await store.quarantineAndLoad(CATEGORIES);
+
+    expect(storage.writtenKeys).toEqual([]);
+  },
+);
+
+it('writes nothing when a read fails', async () => {
+  const { store, storage } = await loadWithValues({ [MONTH_KEY]: DAMAGED_TEXT });
+  storage.readValue = () => Promise.reject(new Error('Database is locked'));
+
+  await store.quarantineAndLoad(CATEGORIES);
+
+  expect(storage.writtenKeys).toEqual([]);
+});
+
+it('leaves the damaged value unchanged when its copy cannot be read back', async () => {
+  const { store, storage } = await loadWithValues({ [MONTH_KEY]: DAMAGED_TEXT });
+  const { readValue } = storage;
+  storage.readValue = async (key) => (key.includes('quarantine') ? null : readValue(key));
+
+  await store.quarantineAndLoad(CATEGORIES);
+
+  expect(storage.values.get(MONTH_KEY)).toBe(DAMAGED_TEXT);
+});
+
+it.each([0, 1, 2])('keeps the text when the disk is full after %i writes', async (writeCount) => {
+  const storage = createMemoryStorage([[MONTH_KEY, DAMAGED_TEXT]]);
+  const store = await loadStore(storage);
+  const { writeValue } = storage;
+  storage.writeValue = (key, value) => {
+    storage.isFull = storage.writtenKeys.length >= writeCount;
+    return writeValue(key, value);
+  };
+
+  await store.quarantineAndLoad(CATEGORIES);
+
+  expect(store.getState().status).toBe('unreadable');
+  expect(storage.values.get(MONTH_KEY)).toBe(DAMAGED_TEXT);
+});

@@ -1,0 +1,84 @@
+import * as z from 'zod/mini';
+import type { RecordSet, TimeEntry } from '../../domain/records/records';
+import { isTimeEntry, recordListSchemas } from '../../domain/records/recordSchemas';
+import type { KeyValueStorage } from '../../services/storage';
+import { type DeviceData, deviceDataSchemas } from '../deviceData';
+import {
+  type DecodeFailure,
+  decodeValue,
+  isQuarantineName,
+  parseMonthName,
+  parseStorageKey,
+  toStorageKey,
+} from './storageFormat';
+
+export type ReadProblem =
+  | { cause: DecodeFailure; name: string; text: string }
+  /** `name` is `null` when the storage as a whole cannot be read. */
+  | { cause: 'readFailed'; name: string | null };
+
+export interface StoredData {
+  values: Partial<Omit<RecordSet, 'entries'> & DeviceData>;
+  months: Map<string, readonly TimeEntry[]>;
+  hasQuarantinedValues: boolean;
+}
+
+const storedValuesSchema = z.partial(
+  z.omit(z.object({ ...recordListSchemas, ...deviceDataSchemas }), { entries: true }),
+);
+
+async function listNames(storage: KeyValueStorage): Promise<string[]> {
+  return (await storage.listKeys()).flatMap((key) => parseStorageKey(key) ?? []);
+}
+
+/** A text is `null` when its read failed. */
+function readTexts(storage: KeyValueStorage, names: readonly string[]) {
+  return Promise.all(
+    names.map(async (name) => {
+      const text = await storage.readValue(toStorageKey(name)).catch(() => null);
+      return [name, text] as const;
+    }),
+  );
+}
+
+/** Adds `value` to `data` if it is valid under `name`, and returns whether it was. */
+function addValue(data: StoredData, name: string, value: unknown): boolean {
+  const month = parseMonthName(name);
+  if (month === null) {
+    const result = storedValuesSchema.safeParse({ [name]: value });
+    Object.assign(data.values, result.data);
+    return result.success;
+  }
+  if (!Array.isArray(value) || !value.every(isTimeEntry)) return false;
+  data.months.set(month, value);
+  return true;
+}
+
+/** Reads and validates everything. A value that cannot be read is a problem, never an empty one. */
+export async function readStorage(
+  storage: KeyValueStorage,
+): Promise<{ data: StoredData } | { problems: ReadProblem[] }> {
+  const allNames = await listNames(storage).catch(() => null);
+  if (!allNames) return { problems: [{ name: null, cause: 'readFailed' }] };
+  const names = allNames.filter((name) => !isQuarantineName(name));
+
+  const hasQuarantinedValues = names.length < allNames.length;
+  const data: StoredData = { values: {}, months: new Map(), hasQuarantinedValues };
+  const problems: ReadProblem[] = [];
+  for (const [name, text] of await readTexts(storage, names)) {
+    if (text === null) {
+      problems.push({ name, cause: 'readFailed' });
+      continue;
+    }
+    const decoded = decodeValue(text);
+    if ('failure' in decoded) problems.push({ name, text, cause: decoded.failure });
+    else if (!addValue(data, name, decoded.data)) problems.push({ name, text, cause: 'damaged' });
+  }
+  return problems.length > 0 ? { problems } : { data };
+}
+
+/** Returns the stored texts as they are, quarantined ones included, as one JSON object by name. */
+export async function exportRawData(storage: KeyValueStorage): Promise<string> {
+  const texts = await readTexts(storage, await listNames(storage));
+  return JSON.stringify(Object.fromEntries(texts));
+}

@@ -1,0 +1,37 @@
+import type { KeyValueStorage } from '../../services/storage';
+import { encodeValue, toStorageKey } from './storageFormat';
+
+export interface WriteQueue {
+  /** `data` must not be mutated afterwards: it is serialized when its turn comes. */
+  enqueue(name: string, data: unknown): void;
+  /** Resolves to `true` once everything enqueued is stored, and to `false` if a write fails. */
+  flush(): Promise<boolean>;
+}
+
+/** Writes one value at a time, in order. A failed write stays first in line for the next flush. */
+export function createWriteQueue(storage: KeyValueStorage): WriteQueue {
+  const pendingWrites: { name: string; data: unknown }[] = [];
+  let lastFlush = Promise.resolve(true);
+
+  async function writePending(): Promise<boolean> {
+    for (let write = pendingWrites[0]; write; write = pendingWrites[0]) {
+      try {
+        await storage.writeValue(toStorageKey(write.name), encodeValue(write.data));
+      } catch {
+        return false;
+      }
+      pendingWrites.shift();
+    }
+    return true;
+  }
+
+  return {
+    enqueue(name, data) {
+      pendingWrites.push({ name, data });
+    },
+    flush() {
+      lastFlush = lastFlush.then(writePending);
+      return lastFlush;
+    },
+  };
+}
