@@ -3,7 +3,7 @@ import { clear, createStore } from 'idb-keyval';
 import { BrowserApp } from '../desktop/BrowserApp';
 import { createBrowserServices } from '../desktop/services/browserServices';
 import { DATABASE_NAME, OBJECT_STORE_NAME } from '../desktop/services/browserStorage';
-import { MIN_WIDE_WIDTH } from '../src/hooks/useLayout';
+import { MIN_WIDE_WIDTH } from '../src/components/ui/useLayout';
 import { createAppStore } from '../src/store/appStore';
 import { createFakeServices } from './fakeServices';
 import { DataSection } from './menu/DataSection';

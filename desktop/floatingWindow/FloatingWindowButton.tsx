@@ -1,8 +1,8 @@
 import { useStore } from 'zustand';
-import { Button } from '../../src/components/Button';
-import { IconButton } from '../../src/components/IconButton';
-import { useLayout } from '../../src/hooks/useLayout';
-import { useToast } from '../../src/hooks/useToast';
+import { Button } from '../../src/components/ui/Button';
+import { IconButton } from '../../src/components/ui/IconButton';
+import { useLayout } from '../../src/components/ui/useLayout';
+import { useToast } from '../../src/components/ui/useToast';
 import { useLocale } from '../../src/locales/LocaleProvider';
 import { floatingWindowStore, openFloatingWindow } from './floatingWindowStore';
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAppStore } from '../../src/hooks/useAppState';
-import { useTimerFeedback } from '../../src/hooks/useTimer';
+import { useTimerFeedback } from '../../src/components/timer/useTimer';
 import { useOpenShortcuts } from '../../src/navigation/useOpenShortcuts';
 import { getCurrentMoment } from '../../src/store/clock';
 import { selectIsOnboarded, selectQuickStartCategories } from '../../src/store/selectors';

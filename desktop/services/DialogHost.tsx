@@ -1,9 +1,9 @@
 import type { CSSProperties } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { AppText } from '../../src/components/AppText';
-import { Button } from '../../src/components/Button';
-import { Card } from '../../src/components/Card';
+import { AppText } from '../../src/components/ui/AppText';
+import { Button } from '../../src/components/ui/Button';
+import { Card } from '../../src/components/ui/Card';
 import { useTheme } from '../../src/theme/ThemeProvider';
 import { FLOATING_SHADOW, radius, spacing } from '../../src/theme/tokens';
 import { dialogStore } from './browserDialogs';

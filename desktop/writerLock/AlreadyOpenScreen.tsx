@@ -1,9 +1,9 @@
 import { useFonts } from 'expo-font';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { BrandMark } from '../../src/components/BrandMark';
-import { Button } from '../../src/components/Button';
-import { Hero } from '../../src/components/Hero';
-import { Notice } from '../../src/components/Notice';
+import { BrandMark } from '../../src/components/ui/BrandMark';
+import { Button } from '../../src/components/ui/Button';
+import { Hero } from '../../src/components/ui/Hero';
+import { Notice } from '../../src/components/ui/Notice';
 import { useLocale } from '../../src/locales/LocaleProvider';
 import { FONT_ASSETS } from '../../src/theme/fonts';
 import { useTheme } from '../../src/theme/ThemeProvider';

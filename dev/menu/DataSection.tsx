@@ -1,7 +1,7 @@
 import { reloadAppAsync } from 'expo';
-import { Row } from '../../src/components/Row';
-import { RowGroup } from '../../src/components/RowGroup';
-import { Section } from '../../src/components/Section';
+import { Row } from '../../src/components/ui/Row';
+import { RowGroup } from '../../src/components/ui/RowGroup';
+import { Section } from '../../src/components/ui/Section';
 import { useAppStore } from '../../src/hooks/useAppState';
 import { useServices } from '../../src/hooks/useServices';
 import { useLocale } from '../../src/locales/LocaleProvider';

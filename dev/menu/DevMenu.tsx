@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppText } from '../../src/components/AppText';
-import { IconButton } from '../../src/components/IconButton';
+import { AppText } from '../../src/components/ui/AppText';
+import { IconButton } from '../../src/components/ui/IconButton';
 import { SCRIM_COLOR } from '../../src/theme/palette';
 import { useTheme } from '../../src/theme/ThemeProvider';
 import { radius, spacing } from '../../src/theme/tokens';

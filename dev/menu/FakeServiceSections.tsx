@@ -1,4 +1,4 @@
-import { useSyncEngine } from '../../src/hooks/useSync';
+import { useSyncEngine } from '../../src/components/sync/useSync';
 import { BILLING_OUTCOMES } from '../billing.fake';
 import type { FakeServices } from '../fakeServices';
 import { SYNC_CONDITIONS } from '../syncClient.fake';

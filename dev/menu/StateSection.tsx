@@ -1,6 +1,6 @@
 import { type StoreApi, useStore } from 'zustand';
-import { ChipGroup, ChoiceChip } from '../../src/components/ChoiceChip';
-import { Section } from '../../src/components/Section';
+import { ChipGroup, ChoiceChip } from '../../src/components/ui/ChoiceChip';
+import { Section } from '../../src/components/ui/Section';
 
 interface StateSectionProps<State extends string> {
   title: string;

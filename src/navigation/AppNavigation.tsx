@@ -1,10 +1,10 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { type ReactNode, useMemo, useState } from 'react';
-import { ToastProvider } from '../components/ToastProvider';
-import { useEntitlementCheck } from '../hooks/useEntitlementCheck';
-import { useSync } from '../hooks/useSync';
-import { useTimerLinks } from '../hooks/useTimerLinks';
-import { useTimerReminder } from '../hooks/useTimerReminder';
+import { ToastProvider } from '../components/ui/ToastProvider';
+import { useEntitlementCheck } from '../components/subscription/useEntitlementCheck';
+import { useSync } from '../components/sync/useSync';
+import { useTimerLinks } from './useTimerLinks';
+import { useTimerReminder } from '../components/timer/useTimerReminder';
 import { useTheme } from '../theme/ThemeProvider';
 import { RootNavigator } from './RootNavigator';
 

@@ -1,10 +1,10 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../components/AppText';
-import { BrandMark } from '../components/BrandMark';
-import { Icon } from '../components/Icon';
-import { Touchable } from '../components/Touchable';
-import { useLayout } from '../hooks/useLayout';
+import { AppText } from '../components/ui/AppText';
+import { BrandMark } from '../components/ui/BrandMark';
+import { Icon } from '../components/ui/Icon';
+import { Touchable } from '../components/ui/Touchable';
+import { useLayout } from '../components/ui/useLayout';
 import { useServices } from '../hooks/useServices';
 import { useLocale } from '../locales/LocaleProvider';
 import { withAlpha } from '../theme/colors';

@@ -5,9 +5,9 @@ import {
 import { BlurView } from 'expo-blur';
 import { use } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { AppText } from '../components/AppText';
-import { Icon } from '../components/Icon';
-import { Touchable } from '../components/Touchable';
+import { AppText } from '../components/ui/AppText';
+import { Icon } from '../components/ui/Icon';
+import { Touchable } from '../components/ui/Touchable';
 import { withAlpha } from '../theme/colors';
 import { useTheme } from '../theme/ThemeProvider';
 import { radius, spacing, tintAlpha } from '../theme/tokens';

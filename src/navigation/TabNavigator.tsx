@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useLayout } from '../hooks/useLayout';
+import { useLayout } from '../components/ui/useLayout';
 import { AbsencesScreen } from '../screens/absences/AbsencesScreen';
 import { CategoriesScreen } from '../screens/categories/CategoriesScreen';
 import { DayDetailScreen } from '../screens/dayDetail/DayDetailScreen';

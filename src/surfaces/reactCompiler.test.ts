@@ -13,7 +13,7 @@ function hasCompilerHook(filePath: string): boolean {
 }
 
 it('detects the hook that the React Compiler adds to an ordinary component', () => {
-  expect(hasCompilerHook(path.join(__dirname, '../components/Hero.tsx'))).toBe(true);
+  expect(hasCompilerHook(path.join(__dirname, '../components/ui/Hero.tsx'))).toBe(true);
 });
 
 // A widget is rendered outside React, where a hook throws.

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { Notice } from '../../components/Notice';
-import { Stat, StatRow } from '../../components/Stat';
+import { AppText } from '../../components/ui/AppText';
+import { Card } from '../../components/ui/Card';
+import { Notice } from '../../components/ui/Notice';
+import { Stat, StatRow } from '../../components/ui/Stat';
 import {
   type AbsenceEffect,
   getAbsenceEffect,

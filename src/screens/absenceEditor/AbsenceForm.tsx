@@ -1,16 +1,16 @@
 import { useState } from 'react';
-import { AbsenceTypePicker, PeriodRows } from '../../components/AbsenceFields';
-import { Button } from '../../components/Button';
-import { NoteField } from '../../components/NoteField';
-import { RowGroup } from '../../components/RowGroup';
-import { Section } from '../../components/Section';
-import { Sheet } from '../../components/Sheet';
-import { SwitchRow } from '../../components/SwitchRow';
+import { AbsenceTypePicker, PeriodRows } from '../../components/absences/AbsenceFields';
+import { Button } from '../../components/ui/Button';
+import { NoteField } from '../../components/entries/NoteField';
+import { RowGroup } from '../../components/ui/RowGroup';
+import { Section } from '../../components/ui/Section';
+import { Sheet } from '../../components/layout/Sheet';
+import { SwitchRow } from '../../components/ui/SwitchRow';
 import { type AbsenceDraft, toAbsence, toDateRange } from '../../domain/absences/absence';
 import { type Absence, markDeleted, MAX_NOTE_LENGTH } from '../../domain/records/records';
 import { findRangeProblem } from '../../domain/reports/reportRange';
 import { useAppStore } from '../../hooks/useAppState';
-import { useEditorSheet } from '../../hooks/useEditorSheet';
+import { useEditorSheet } from '../../components/layout/useEditorSheet';
 import { useLocale } from '../../locales/LocaleProvider';
 import { AbsenceEffectCard } from './AbsenceEffectCard';
 

@@ -1,4 +1,4 @@
-import { Row } from '../../components/Row';
+import { Row } from '../../components/ui/Row';
 import type { Absence } from '../../domain/records/records';
 import { formatAbsenceDates, formatAbsenceType } from '../../locales/absenceLabels';
 import { useLocale } from '../../locales/LocaleProvider';

@@ -1,10 +1,10 @@
 import { createContext, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { DateData } from 'react-native-calendars';
-import { describeAbsences } from '../../components/AbsenceBadges';
-import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
-import { Touchable } from '../../components/Touchable';
+import { describeAbsences } from '../../components/absences/AbsenceBadges';
+import { AppText } from '../../components/ui/AppText';
+import { Icon } from '../../components/ui/Icon';
+import { Touchable } from '../../components/ui/Touchable';
 import type { CalendarDate } from '../../domain/time/calendarDate';
 import type { DayPlan } from '../../domain/counting/plannedTime';
 import type { AbsenceType } from '../../domain/records/records';

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { PeriodStepper } from '../../components/PeriodStepper';
+import { AppText } from '../../components/ui/AppText';
+import { Card } from '../../components/ui/Card';
+import { PeriodStepper } from '../../components/dates/PeriodStepper';
 import {
   type CalendarDate,
   getMonthRange,
@@ -13,7 +13,7 @@ import {
 import { buildDayPlans } from '../../domain/counting/plannedTime';
 import { useAppState } from '../../hooks/useAppState';
 import { useTodayDate } from '../../hooks/useClock';
-import { useLayout } from '../../hooks/useLayout';
+import { useLayout } from '../../components/ui/useLayout';
 import { useLocale } from '../../locales/LocaleProvider';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
 import { CalendarDay, MAX_CALENDAR_TEXT_SCALE, MonthContext } from './CalendarDay';

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { IconChip } from '../../components/IconChip';
-import { PeriodStepper } from '../../components/PeriodStepper';
+import { AppText } from '../../components/ui/AppText';
+import { Card } from '../../components/ui/Card';
+import { IconChip } from '../../components/ui/IconChip';
+import { PeriodStepper } from '../../components/dates/PeriodStepper';
 import { countAbsenceDays } from '../../domain/absences/absence';
 import type { DateRange } from '../../domain/time/calendarDate';
 import { useAppState } from '../../hooks/useAppState';
-import { useLayout } from '../../hooks/useLayout';
+import { useLayout } from '../../components/ui/useLayout';
 import { useLocale } from '../../locales/LocaleProvider';
 import { ABSENCE_DISPLAY_ORDER, ABSENCE_STYLES } from '../../theme/absenceStyles';
 import { useTheme } from '../../theme/ThemeProvider';

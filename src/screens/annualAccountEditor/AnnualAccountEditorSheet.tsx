@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { NumberRow } from '../../components/NumberRow';
-import { RowGroup } from '../../components/RowGroup';
-import { Section } from '../../components/Section';
-import { SegmentedControl } from '../../components/SegmentedControl';
-import { Sheet } from '../../components/Sheet';
+import { NumberRow } from '../../components/ui/NumberRow';
+import { RowGroup } from '../../components/ui/RowGroup';
+import { Section } from '../../components/ui/Section';
+import { SegmentedControl } from '../../components/ui/SegmentedControl';
+import { Sheet } from '../../components/layout/Sheet';
 import {
   createAnnualTermsDraft,
   MAX_ANNUAL_HOURS,
@@ -12,7 +12,7 @@ import {
   TARGET_SOURCES,
 } from '../../domain/reports/annualTermsDraft';
 import { useAppState, useAppStore } from '../../hooks/useAppState';
-import { useEditorSheet } from '../../hooks/useEditorSheet';
+import { useEditorSheet } from '../../components/layout/useEditorSheet';
 import { useLocale } from '../../locales/LocaleProvider';
 import { selectSettings } from '../../store/selectors';
 import { saveSettings } from '../../store/actions/settingsActions';

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { ChipGroup, ChoiceChip } from '../../components/ChoiceChip';
-import { FieldError } from '../../components/FieldError';
-import { RowGroup } from '../../components/RowGroup';
-import { SwitchRow } from '../../components/SwitchRow';
+import { ChipGroup, ChoiceChip } from '../../components/ui/ChoiceChip';
+import { FieldError } from '../../components/ui/FieldError';
+import { RowGroup } from '../../components/ui/RowGroup';
+import { SwitchRow } from '../../components/ui/SwitchRow';
 import { useAppState } from '../../hooks/useAppState';
-import { useCategoryLookup } from '../../hooks/useCategoryLookup';
+import { useCategoryLookup } from '../../components/categories/useCategoryLookup';
 import { useLocale } from '../../locales/LocaleProvider';
 import { selectCategories } from '../../store/selectors';
 

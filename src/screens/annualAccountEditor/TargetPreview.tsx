@@ -1,11 +1,11 @@
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { Stat } from '../../components/Stat';
+import { AppText } from '../../components/ui/AppText';
+import { Card } from '../../components/ui/Card';
+import { Stat } from '../../components/ui/Stat';
 import type { AnnualTerms } from '../../domain/reports/annualAccount';
 import { getSchoolYearRange } from '../../domain/time/calendarDate';
-import { useAnnualAccount } from '../../hooks/useAnnualAccount';
+import { useAnnualAccount } from '../../components/reports/useAnnualAccount';
 import { useTodayDate } from '../../hooks/useClock';
-import { useReport } from '../../hooks/useReport';
+import { useReport } from '../../components/reports/useReport';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
 

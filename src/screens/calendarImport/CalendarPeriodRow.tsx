@@ -1,8 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import { AbsenceTypePicker, PERIOD_PROBLEM_KEYS, PeriodRows } from '../../components/AbsenceFields';
-import { HolidayCandidateRow } from '../../components/HolidayCandidateRow';
-import { IconButton } from '../../components/IconButton';
-import { RowGroup } from '../../components/RowGroup';
+import {
+  AbsenceTypePicker,
+  PERIOD_PROBLEM_KEYS,
+  PeriodRows,
+} from '../../components/absences/AbsenceFields';
+import { HolidayCandidateRow } from '../../components/absences/HolidayCandidateRow';
+import { IconButton } from '../../components/ui/IconButton';
+import { RowGroup } from '../../components/ui/RowGroup';
 import { type AbsenceDraft, toDateRange } from '../../domain/absences/absence';
 import { findRangeProblem } from '../../domain/reports/reportRange';
 import { formatAbsenceDates } from '../../locales/absenceLabels';

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
-import { Section } from '../../components/Section';
-import { SegmentedControl } from '../../components/SegmentedControl';
+import { AppText } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
+import { Notice } from '../../components/ui/Notice';
+import { Section } from '../../components/ui/Section';
+import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { isMixedCalendar } from '../../domain/absences/holidayCandidates';
-import { useLayout } from '../../hooks/useLayout';
+import { useLayout } from '../../components/ui/useLayout';
 import { useLocale } from '../../locales/LocaleProvider';
 import { spacing } from '../../theme/tokens';
 import type { CalendarType, useCalendarCandidates } from './useCalendarCandidates';

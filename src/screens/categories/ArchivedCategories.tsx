@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { ActionRow } from '../../components/ActionRow';
-import { IconButton } from '../../components/IconButton';
-import { RowGroup } from '../../components/RowGroup';
-import { Section } from '../../components/Section';
+import { ActionRow } from '../../components/ui/ActionRow';
+import { IconButton } from '../../components/ui/IconButton';
+import { RowGroup } from '../../components/ui/RowGroup';
+import { Section } from '../../components/ui/Section';
 import { useAppState, useAppStore } from '../../hooks/useAppState';
-import { useCategoryLookup } from '../../hooks/useCategoryLookup';
+import { useCategoryLookup } from '../../components/categories/useCategoryLookup';
 import { useLocale } from '../../locales/LocaleProvider';
 import { selectCategories } from '../../store/selectors';
 

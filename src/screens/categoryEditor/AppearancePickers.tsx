@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
-import { Section } from '../../components/Section';
-import { Touchable } from '../../components/Touchable';
+import { Card } from '../../components/ui/Card';
+import { Icon } from '../../components/ui/Icon';
+import { Section } from '../../components/ui/Section';
+import { Touchable } from '../../components/ui/Touchable';
 import { useLocale } from '../../locales/LocaleProvider';
 import { CATEGORY_ICONS, type CategoryIconName, type IconName } from '../../theme/icons';
 import { type Hue, HUES } from '../../theme/palette';

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { FieldError } from '../../components/FieldError';
-import { IconChip } from '../../components/IconChip';
-import { RowGroup } from '../../components/RowGroup';
-import { Section } from '../../components/Section';
-import { Sheet } from '../../components/Sheet';
-import { SwitchRow } from '../../components/SwitchRow';
-import { TextField } from '../../components/TextField';
+import { Button } from '../../components/ui/Button';
+import { FieldError } from '../../components/ui/FieldError';
+import { IconChip } from '../../components/ui/IconChip';
+import { RowGroup } from '../../components/ui/RowGroup';
+import { Section } from '../../components/ui/Section';
+import { Sheet } from '../../components/layout/Sheet';
+import { SwitchRow } from '../../components/ui/SwitchRow';
+import { TextField } from '../../components/ui/TextField';
 import {
   type CategoryDraft,
   findCategoryNameError,
@@ -16,7 +16,7 @@ import {
 } from '../../domain/categories/categoryDraft';
 import { type Category, MAX_CATEGORY_NAME_LENGTH } from '../../domain/records/records';
 import { useAppState, useAppStore } from '../../hooks/useAppState';
-import { useEditorSheet } from '../../hooks/useEditorSheet';
+import { useEditorSheet } from '../../components/layout/useEditorSheet';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { deleteCategory, isCategoryInUse, saveCategory } from '../../store/actions/categoryActions';

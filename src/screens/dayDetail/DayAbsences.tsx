@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { Row } from '../../components/Row';
-import { RowGroup } from '../../components/RowGroup';
+import { Row } from '../../components/ui/Row';
+import { RowGroup } from '../../components/ui/RowGroup';
 import { overlapsRange } from '../../domain/absences/absence';
 import { type CalendarDate, getDayRange } from '../../domain/time/calendarDate';
 import { omitDeleted } from '../../domain/records/records';

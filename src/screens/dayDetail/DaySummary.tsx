@@ -1,8 +1,8 @@
-import { AbsenceBadges } from '../../components/AbsenceBadges';
-import { Card } from '../../components/Card';
-import { DayBar, getDayBarScale } from '../../components/DayBar';
-import { getBalanceTone } from '../../components/DurationText';
-import { Stat, StatRow } from '../../components/Stat';
+import { AbsenceBadges } from '../../components/absences/AbsenceBadges';
+import { Card } from '../../components/ui/Card';
+import { DayBar, getDayBarScale } from '../../components/entries/DayBar';
+import { getBalanceTone } from '../../components/ui/DurationText';
+import { Stat, StatRow } from '../../components/ui/Stat';
 import type { DayReport, Totals } from '../../domain/counting/report';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';

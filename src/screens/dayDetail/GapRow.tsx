@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { DurationText } from '../../components/DurationText';
-import { Icon } from '../../components/Icon';
-import { Touchable } from '../../components/Touchable';
+import { AppText } from '../../components/ui/AppText';
+import { DurationText } from '../../components/ui/DurationText';
+import { Icon } from '../../components/ui/Icon';
+import { Touchable } from '../../components/ui/Touchable';
 import type { Gap } from '../../domain/entries/dayTimeline';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';

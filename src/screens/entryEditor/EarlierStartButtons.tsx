@@ -1,6 +1,6 @@
-import { Button } from '../../components/Button';
-import { ChipGroup } from '../../components/ChoiceChip';
-import { Section } from '../../components/Section';
+import { Button } from '../../components/ui/Button';
+import { ChipGroup } from '../../components/ui/ChoiceChip';
+import { Section } from '../../components/ui/Section';
 import { useLocale } from '../../locales/LocaleProvider';
 
 const STEP_MINUTES = [5, 10, 20];

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { Button } from '../../components/Button';
-import { CategoryPicker } from '../../components/CategoryPicker';
-import { NoteField } from '../../components/NoteField';
-import { Notice } from '../../components/Notice';
-import { PlacePicker } from '../../components/PlacePicker';
-import { Sheet } from '../../components/Sheet';
+import { Button } from '../../components/ui/Button';
+import { CategoryPicker } from '../../components/categories/CategoryPicker';
+import { NoteField } from '../../components/entries/NoteField';
+import { Notice } from '../../components/ui/Notice';
+import { PlacePicker } from '../../components/entries/PlacePicker';
+import { Sheet } from '../../components/layout/Sheet';
 import type { DraftContext } from '../../domain/entries/draftMoments';
 import {
   endDraftNow,
@@ -17,7 +17,7 @@ import { markDeleted, type TimeEntry } from '../../domain/records/records';
 import { isForgottenTimer } from '../../domain/entries/timeEntry';
 import { useAppState, useAppStore } from '../../hooks/useAppState';
 import { useNow } from '../../hooks/useClock';
-import { useEditorSheet } from '../../hooks/useEditorSheet';
+import { useEditorSheet } from '../../components/layout/useEditorSheet';
 import { useLocale } from '../../locales/LocaleProvider';
 import { selectLastPlace } from '../../store/selectors';
 import { EntryTimeFields } from './EntryTimeFields';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { DateRow, TimeRow } from '../../components/DateTimeRows';
-import { NumberRow } from '../../components/NumberRow';
-import { RowGroup } from '../../components/RowGroup';
-import { SwitchRow } from '../../components/SwitchRow';
+import { DateRow, TimeRow } from '../../components/dates/DateTimeRows';
+import { NumberRow } from '../../components/ui/NumberRow';
+import { RowGroup } from '../../components/ui/RowGroup';
+import { SwitchRow } from '../../components/ui/SwitchRow';
 import { addDays, MINUTES_PER_DAY } from '../../domain/time/calendarDate';
 import { formatDuration } from '../../domain/time/duration';
 import type { DraftContext } from '../../domain/entries/draftMoments';

@@ -1,5 +1,5 @@
-import { Section } from '../../components/Section';
-import { TextField } from '../../components/TextField';
+import { Section } from '../../components/ui/Section';
+import { TextField } from '../../components/ui/TextField';
 import { useAppState, useAppStore } from '../../hooks/useAppState';
 import { useLocale } from '../../locales/LocaleProvider';
 import { selectSettings } from '../../store/selectors';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
+import { Button } from '../../components/ui/Button';
+import { Notice } from '../../components/ui/Notice';
 import type { DateRange } from '../../domain/time/calendarDate';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAnnouncement } from '../../components/ui/useAnnouncement';
 import { useAppStore } from '../../hooks/useAppState';
 import { useNow } from '../../hooks/useClock';
 import { useServices } from '../../hooks/useServices';

@@ -1,6 +1,6 @@
-import { RowGroup } from '../../components/RowGroup';
-import { Section } from '../../components/Section';
-import { SwitchRow } from '../../components/SwitchRow';
+import { RowGroup } from '../../components/ui/RowGroup';
+import { Section } from '../../components/ui/Section';
+import { SwitchRow } from '../../components/ui/SwitchRow';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { PdfOptions } from '../../pdf/pdfContent';
 

@@ -1,11 +1,11 @@
 import { FlatList, StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { Row } from '../../components/Row';
-import { RowGroup } from '../../components/RowGroup';
-import { ScreenFrame, useScreenScrollProps } from '../../components/Screen';
-import { BackHeader } from '../../components/ScreenHeader';
-import { Section } from '../../components/Section';
+import { AppText } from '../../components/ui/AppText';
+import { Card } from '../../components/ui/Card';
+import { Row } from '../../components/ui/Row';
+import { RowGroup } from '../../components/ui/RowGroup';
+import { ScreenFrame, useScreenScrollProps } from '../../components/layout/Screen';
+import { BackHeader } from '../../components/layout/ScreenHeader';
+import { Section } from '../../components/ui/Section';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useLocale } from '../../locales/LocaleProvider';
 import { spacing } from '../../theme/tokens';

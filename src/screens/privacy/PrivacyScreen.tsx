@@ -1,9 +1,9 @@
-import { Hero } from '../../components/Hero';
-import { IconChip } from '../../components/IconChip';
-import { Row } from '../../components/Row';
-import { RowGroup } from '../../components/RowGroup';
-import { Screen } from '../../components/Screen';
-import { BackHeader } from '../../components/ScreenHeader';
+import { Hero } from '../../components/ui/Hero';
+import { IconChip } from '../../components/ui/IconChip';
+import { Row } from '../../components/ui/Row';
+import { RowGroup } from '../../components/ui/RowGroup';
+import { Screen } from '../../components/layout/Screen';
+import { BackHeader } from '../../components/layout/ScreenHeader';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
 

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Touchable } from '../../components/Touchable';
+import { AppText } from '../../components/ui/AppText';
+import { Touchable } from '../../components/ui/Touchable';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useLocale } from '../../locales/LocaleProvider';
 import { spacing } from '../../theme/tokens';

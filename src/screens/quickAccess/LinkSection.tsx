@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { RowGroup } from '../../components/RowGroup';
-import { Section } from '../../components/Section';
+import { AppText } from '../../components/ui/AppText';
+import { RowGroup } from '../../components/ui/RowGroup';
+import { Section } from '../../components/ui/Section';
 import { buildStartLink, STOP_LINK, TODAY_LINK } from '../../domain/timer/timerLink';
 import { useAppState } from '../../hooks/useAppState';
 import { useLocale } from '../../locales/LocaleProvider';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { Platform } from 'react-native';
-import { Row } from '../../components/Row';
-import { RowGroup } from '../../components/RowGroup';
-import { Section } from '../../components/Section';
-import { SegmentedControl } from '../../components/SegmentedControl';
+import { Row } from '../../components/ui/Row';
+import { RowGroup } from '../../components/ui/RowGroup';
+import { Section } from '../../components/ui/Section';
+import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { useAppState } from '../../hooks/useAppState';
 import { useLocale } from '../../locales/LocaleProvider';
 import { selectActiveCategories } from '../../store/selectors';

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { Button } from '../../components/Button';
-import { Hero } from '../../components/Hero';
-import { IconChip } from '../../components/IconChip';
-import { Notice } from '../../components/Notice';
-import { Screen } from '../../components/Screen';
-import { useRawDataExport } from '../../hooks/useRawDataExport';
+import { Button } from '../../components/ui/Button';
+import { Hero } from '../../components/ui/Hero';
+import { IconChip } from '../../components/ui/IconChip';
+import { Notice } from '../../components/ui/Notice';
+import { Screen } from '../../components/layout/Screen';
+import { useRawDataExport } from '../../components/backups/useRawDataExport';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
 

@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { ChipGroup } from '../../components/ChoiceChip';
-import { Columns } from '../../components/Columns';
-import { getBalanceTone } from '../../components/DurationText';
-import { ProgressBar } from '../../components/ProgressBar';
-import { Stat, StatRow } from '../../components/Stat';
+import { AppText } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
+import { ChipGroup } from '../../components/ui/ChoiceChip';
+import { Columns } from '../../components/ui/Columns';
+import { getBalanceTone } from '../../components/ui/DurationText';
+import { ProgressBar } from '../../components/ui/ProgressBar';
+import { Stat, StatRow } from '../../components/ui/Stat';
 import type { AnnualAccount } from '../../domain/reports/annualAccount';
 import { getTargetSource } from '../../domain/reports/annualTermsDraft';
 import type { CalendarDate } from '../../domain/time/calendarDate';
 import type { Report } from '../../domain/counting/report';
-import { useAnnualAccount, useAnnualTerms } from '../../hooks/useAnnualAccount';
-import { useCategoryLookup } from '../../hooks/useCategoryLookup';
+import { useAnnualAccount, useAnnualTerms } from '../../components/reports/useAnnualAccount';
+import { useCategoryLookup } from '../../components/categories/useCategoryLookup';
 import { useLocale } from '../../locales/LocaleProvider';
 import { ReportCard } from './ReportCard';
 

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { IconButton } from '../../components/IconButton';
+import { AppText } from '../../components/ui/AppText';
+import { IconButton } from '../../components/ui/IconButton';
 import type { BarColumn } from '../../charts/barChart';
 import { formatDuration } from '../../domain/time/duration';
 import { useLocale } from '../../locales/LocaleProvider';

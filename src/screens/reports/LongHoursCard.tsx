@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { Separator } from '../../components/RowGroup';
+import { Separator } from '../../components/ui/RowGroup';
 import type { DateRange } from '../../domain/time/calendarDate';
 import type { Report } from '../../domain/counting/report';
 import {

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { DurationText } from '../../components/DurationText';
-import { Icon } from '../../components/Icon';
-import { Row } from '../../components/Row';
-import { Touchable } from '../../components/Touchable';
+import { AppText } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
+import { DurationText } from '../../components/ui/DurationText';
+import { Icon } from '../../components/ui/Icon';
+import { Row } from '../../components/ui/Row';
+import { Touchable } from '../../components/ui/Touchable';
 import type { DateRange } from '../../domain/time/calendarDate';
 import type { PeriodDuration } from '../../domain/reports/workPatterns';
 import { useLocale } from '../../locales/LocaleProvider';

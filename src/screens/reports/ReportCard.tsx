@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
+import { AppText } from '../../components/ui/AppText';
+import { Card } from '../../components/ui/Card';
 import { spacing } from '../../theme/tokens';
 
 interface ReportCardProps {

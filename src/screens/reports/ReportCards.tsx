@@ -1,12 +1,12 @@
 import { memo } from 'react';
-import { Columns } from '../../components/Columns';
-import { LockedFeatureCard } from '../../components/LockedFeatureCard';
-import { LongEntryNotice } from '../../components/LongEntryNotice';
-import { UntrackedTimeNotice } from '../../components/UntrackedTimeNotice';
+import { Columns } from '../../components/ui/Columns';
+import { LockedFeatureCard } from '../../components/subscription/LockedFeatureCard';
+import { LongEntryNotice } from '../../components/entries/LongEntryNotice';
+import { UntrackedTimeNotice } from '../../components/reports/UntrackedTimeNotice';
 import type { Report } from '../../domain/counting/report';
 import { hasAnnualAccount } from '../../domain/reports/annualAccount';
 import { useAppState } from '../../hooks/useAppState';
-import { useIsEntitled } from '../../hooks/useIsEntitled';
+import { useIsEntitled } from '../../components/subscription/useIsEntitled';
 import { useLocale } from '../../locales/LocaleProvider';
 import { selectSettings } from '../../store/selectors';
 import { AnnualAccountCard } from './AnnualAccountCard';

@@ -1,7 +1,7 @@
-import { Card } from '../../components/Card';
-import { Columns } from '../../components/Columns';
-import { getBalanceTone } from '../../components/DurationText';
-import { Stat, StatRow } from '../../components/Stat';
+import { Card } from '../../components/ui/Card';
+import { Columns } from '../../components/ui/Columns';
+import { getBalanceTone } from '../../components/ui/DurationText';
+import { Stat, StatRow } from '../../components/ui/Stat';
 import type { Report } from '../../domain/counting/report';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';

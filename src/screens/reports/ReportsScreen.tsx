@@ -1,11 +1,11 @@
 import { FlatList, StyleSheet, View } from 'react-native';
-import { IconButton } from '../../components/IconButton';
-import { RangePicker } from '../../components/RangePicker';
-import { ScreenFrame, useScreenScrollProps } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
+import { IconButton } from '../../components/ui/IconButton';
+import { RangePicker } from '../../components/dates/RangePicker';
+import { ScreenFrame, useScreenScrollProps } from '../../components/layout/Screen';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { useTodayDate } from '../../hooks/useClock';
-import { useRangeSelection } from '../../hooks/useRangeSelection';
-import { useReport } from '../../hooks/useReport';
+import { useRangeSelection } from '../../components/dates/useRangeSelection';
+import { useReport } from '../../components/reports/useReport';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme/tokens';

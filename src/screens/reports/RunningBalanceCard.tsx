@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { Circle, Path } from 'react-native-svg';
-import { DurationText, getBalanceTone } from '../../components/DurationText';
+import { DurationText, getBalanceTone } from '../../components/ui/DurationText';
 import { buildBalanceChart, listRunningBalances } from '../../charts/balanceChart';
 import type { Report } from '../../domain/counting/report';
 import { useTodayDate } from '../../hooks/useClock';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { ProgressBar } from '../../components/ProgressBar';
+import { Icon } from '../../components/ui/Icon';
+import { ProgressBar } from '../../components/ui/ProgressBar';
 import { addPercentages } from '../../domain/reports/percentages';
 import type { Place } from '../../domain/records/records';
 import type { Report } from '../../domain/counting/report';

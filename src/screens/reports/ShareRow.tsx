@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { DurationText } from '../../components/DurationText';
-import { useLayout } from '../../hooks/useLayout';
+import { AppText } from '../../components/ui/AppText';
+import { DurationText } from '../../components/ui/DurationText';
+import { useLayout } from '../../components/ui/useLayout';
 import { useLocale } from '../../locales/LocaleProvider';
 import { spacing } from '../../theme/tokens';
 

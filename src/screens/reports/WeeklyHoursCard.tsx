@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import { Rect } from 'react-native-svg';
-import { AppText } from '../../components/AppText';
+import { AppText } from '../../components/ui/AppText';
 import { type CalendarDate, isInRange } from '../../domain/time/calendarDate';
 import { type BarColumn, buildBarChart } from '../../charts/barChart';
 import type { Rectangle } from '../../charts/chartFrame';

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import type { ChartSize } from '../../charts/chartFrame';
-import { useLayout } from '../../hooks/useLayout';
+import { useLayout } from '../../components/ui/useLayout';
 import { textVariants } from '../../theme/tokens';
 
 /** Used until the first layout: the inside of a card on a common phone. */

@@ -1,7 +1,7 @@
-import { AppText } from '../../components/AppText';
-import { Badge } from '../../components/Badge';
-import { Card } from '../../components/Card';
-import { ChipGroup } from '../../components/ChoiceChip';
+import { AppText } from '../../components/ui/AppText';
+import { Badge } from '../../components/ui/Badge';
+import { Card } from '../../components/ui/Card';
+import { ChipGroup } from '../../components/ui/ChoiceChip';
 import { RESTORE_EFFECTS, type RestoreEffect } from '../../domain/backups/restorePlan';
 import { deviceTimeZone, toLocalTime, toMoment } from '../../domain/time/localTime';
 import { useLocale } from '../../locales/LocaleProvider';

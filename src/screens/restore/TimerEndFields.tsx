@@ -1,8 +1,8 @@
-import { DateRow, TimeRow } from '../../components/DateTimeRows';
-import { Row } from '../../components/Row';
-import { RowGroup } from '../../components/RowGroup';
-import { Section } from '../../components/Section';
-import { SwitchRow } from '../../components/SwitchRow';
+import { DateRow, TimeRow } from '../../components/dates/DateTimeRows';
+import { Row } from '../../components/ui/Row';
+import { RowGroup } from '../../components/ui/RowGroup';
+import { Section } from '../../components/ui/Section';
+import { SwitchRow } from '../../components/ui/SwitchRow';
 import type { EntryDraftError } from '../../domain/entries/entryDraft';
 import { type LocalTime, toLocalTime } from '../../domain/time/localTime';
 import type { Category, TimeEntry } from '../../domain/records/records';

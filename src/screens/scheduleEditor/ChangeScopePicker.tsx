@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import { Row } from '../../components/Row';
-import { RowGroup } from '../../components/RowGroup';
-import { Section } from '../../components/Section';
+import { Row } from '../../components/ui/Row';
+import { RowGroup } from '../../components/ui/RowGroup';
+import { Section } from '../../components/ui/Section';
 import type { CalendarDate } from '../../domain/time/calendarDate';
 import { useLocale } from '../../locales/LocaleProvider';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { Button } from '../../components/Button';
-import { Sheet } from '../../components/Sheet';
-import { WorkTermsForm } from '../../components/WorkTermsForm';
+import { Button } from '../../components/ui/Button';
+import { Sheet } from '../../components/layout/Sheet';
+import { WorkTermsForm } from '../../components/schedules/WorkTermsForm';
 import {
   checkValidFromDate,
   findCurrentSchedule,
@@ -10,8 +10,8 @@ import {
 import { createWorkTermsDraft, parseWorkTermsDraft } from '../../domain/schedules/workTermsDraft';
 import { useAppStore } from '../../hooks/useAppState';
 import { useTodayDate } from '../../hooks/useClock';
-import { useEditorSheet } from '../../hooks/useEditorSheet';
-import { useSchedules } from '../../hooks/useSchedules';
+import { useEditorSheet } from '../../components/layout/useEditorSheet';
+import { useSchedules } from '../../components/schedules/useSchedules';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { deleteSchedule, saveSchedule } from '../../store/actions/settingsActions';

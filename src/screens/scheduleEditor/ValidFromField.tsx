@@ -1,6 +1,6 @@
-import { DateRow } from '../../components/DateTimeRows';
-import { Notice } from '../../components/Notice';
-import { RowGroup } from '../../components/RowGroup';
+import { DateRow } from '../../components/dates/DateTimeRows';
+import { Notice } from '../../components/ui/Notice';
+import { RowGroup } from '../../components/ui/RowGroup';
 import type { CalendarDate } from '../../domain/time/calendarDate';
 import type { ValidFromCheck } from '../../domain/schedules/scheduleHistory';
 import { useLocale } from '../../locales/LocaleProvider';

@@ -1,6 +1,6 @@
-import { Row } from '../../components/Row';
-import { RowGroup } from '../../components/RowGroup';
-import { Section } from '../../components/Section';
+import { Row } from '../../components/ui/Row';
+import { RowGroup } from '../../components/ui/RowGroup';
+import { Section } from '../../components/ui/Section';
 import { useLocale } from '../../locales/LocaleProvider';
 import { SchoolYearRow } from './SchoolYearRow';
 import { TrackingStartRow } from './TrackingStartRow';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { Row } from '../../components/Row';
-import { RowGroup } from '../../components/RowGroup';
-import { Section } from '../../components/Section';
+import { Row } from '../../components/ui/Row';
+import { RowGroup } from '../../components/ui/RowGroup';
+import { Section } from '../../components/ui/Section';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
 import { ReminderRow } from './ReminderRow';

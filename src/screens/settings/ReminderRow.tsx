@@ -1,6 +1,6 @@
 import { openSettings } from 'expo-linking';
 import { Platform } from 'react-native';
-import { SwitchRow } from '../../components/SwitchRow';
+import { SwitchRow } from '../../components/ui/SwitchRow';
 import { useAppState, useAppStore } from '../../hooks/useAppState';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { useLocale } from '../../locales/LocaleProvider';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { DateRow } from '../../components/DateTimeRows';
+import { DateRow } from '../../components/dates/DateTimeRows';
 import { type CalendarDate, getSchoolYearRange } from '../../domain/time/calendarDate';
 import { toSchoolYearStart } from '../../domain/schedules/schoolYearStart';
 import { useAppState, useAppStore } from '../../hooks/useAppState';

@@ -1,5 +1,5 @@
 import { ActivityIndicator } from 'react-native';
-import { Row, type RowProps } from '../../components/Row';
+import { Row, type RowProps } from '../../components/ui/Row';
 import { useTheme } from '../../theme/ThemeProvider';
 
 /** A row that hands a file to the share sheet. It ignores presses while `isSharing`. */

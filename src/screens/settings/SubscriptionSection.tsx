@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { Row } from '../../components/Row';
-import { RowGroup } from '../../components/RowGroup';
-import { Section } from '../../components/Section';
-import { useEntitlementStatus } from '../../hooks/useIsEntitled';
+import { Row } from '../../components/ui/Row';
+import { RowGroup } from '../../components/ui/RowGroup';
+import { Section } from '../../components/ui/Section';
+import { useEntitlementStatus } from '../../components/subscription/useIsEntitled';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { Button } from '../../components/Button';
-import { CategoryPicker } from '../../components/CategoryPicker';
-import { DateRow } from '../../components/DateTimeRows';
-import { PlacePicker } from '../../components/PlacePicker';
-import { RotationPicker } from '../../components/RotationPicker';
-import { RowGroup } from '../../components/RowGroup';
-import { Sheet } from '../../components/Sheet';
+import { Button } from '../../components/ui/Button';
+import { CategoryPicker } from '../../components/categories/CategoryPicker';
+import { DateRow } from '../../components/dates/DateTimeRows';
+import { PlacePicker } from '../../components/entries/PlacePicker';
+import { RotationPicker } from '../../components/timetable/RotationPicker';
+import { RowGroup } from '../../components/ui/RowGroup';
+import { Sheet } from '../../components/layout/Sheet';
 import { type CalendarDate, getWeekRange } from '../../domain/time/calendarDate';
 import { DEFAULT_CATEGORY_IDS } from '../../domain/records/defaults';
 import { TIMETABLE_ROTATIONS } from '../../domain/records/records';
@@ -20,7 +20,7 @@ import {
 import { getRotationWeek } from '../../domain/timetable/timetable';
 import { useAppState, useAppStore } from '../../hooks/useAppState';
 import { useTodayDate } from '../../hooks/useClock';
-import { useEditorSheet } from '../../hooks/useEditorSheet';
+import { useEditorSheet } from '../../components/layout/useEditorSheet';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import type { AppState } from '../../store/appState';

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
-import { Row } from '../../components/Row';
-import { RowGroup } from '../../components/RowGroup';
+import { Row } from '../../components/ui/Row';
+import { RowGroup } from '../../components/ui/RowGroup';
 import { useServices } from '../../hooks/useServices';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';

@@ -2,7 +2,7 @@ import { deviceTimeZone, toLocalTime, toMoment } from '../../domain/time/localTi
 import { findPlan } from '../../domain/subscription/plans';
 import { useAppState } from '../../hooks/useAppState';
 import { useNow } from '../../hooks/useClock';
-import { useEntitlementStatus } from '../../hooks/useIsEntitled';
+import { useEntitlementStatus } from '../../components/subscription/useIsEntitled';
 import { useLocale } from '../../locales/LocaleProvider';
 
 /** Returns one line such as "Active · Yearly · paid until 14 Jan 2028". */

@@ -1,5 +1,5 @@
-import { Section } from '../../components/Section';
-import { SegmentedControl } from '../../components/SegmentedControl';
+import { Section } from '../../components/ui/Section';
+import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import {
   getRotationWeek,
   getWeekAStartDate,

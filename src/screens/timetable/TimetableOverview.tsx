@@ -1,5 +1,5 @@
-import { Card } from '../../components/Card';
-import { Stat, StatRow } from '../../components/Stat';
+import { Card } from '../../components/ui/Card';
+import { Stat, StatRow } from '../../components/ui/Stat';
 import { sumIntervalMinutes } from '../../domain/time/dayInterval';
 import {
   hasRotatingSlot,

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { DateRow } from '../../components/DateTimeRows';
-import { EmptyState } from '../../components/EmptyState';
-import { RotationPicker } from '../../components/RotationPicker';
-import { RowGroup } from '../../components/RowGroup';
-import { Section } from '../../components/Section';
-import { Sheet } from '../../components/Sheet';
-import { SlotRow } from '../../components/SlotRow';
+import { DateRow } from '../../components/dates/DateTimeRows';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { RotationPicker } from '../../components/timetable/RotationPicker';
+import { RowGroup } from '../../components/ui/RowGroup';
+import { Section } from '../../components/ui/Section';
+import { Sheet } from '../../components/layout/Sheet';
+import { SlotRow } from '../../components/timetable/SlotRow';
 import {
   type CalendarDate,
   getWeekRange,
@@ -22,8 +22,8 @@ import {
 import { findConflictingSlot, getRotationWeek } from '../../domain/timetable/timetable';
 import { useAppState, useAppStore } from '../../hooks/useAppState';
 import { useTodayDate } from '../../hooks/useClock';
-import { useEditorSheet } from '../../hooks/useEditorSheet';
-import { useReport } from '../../hooks/useReport';
+import { useEditorSheet } from '../../components/layout/useEditorSheet';
+import { useReport } from '../../components/reports/useReport';
 import { useLocale } from '../../locales/LocaleProvider';
 import { saveSlots, selectSlots, selectWeekAStartDate } from '../../store/actions/timetableActions';
 import { WeekStepper } from './WeekStepper';

@@ -1,4 +1,4 @@
-import { Notice } from '../../components/Notice';
+import { Notice } from '../../components/ui/Notice';
 import type { CalendarDate } from '../../domain/time/calendarDate';
 import type { Report } from '../../domain/counting/report';
 import { listEffectiveSchedules } from '../../domain/schedules/workSchedule';

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { HolidaySetupRow } from '../../components/HolidaySetupRow';
-import { IconButton } from '../../components/IconButton';
-import { Row } from '../../components/Row';
+import { AppText } from '../../components/ui/AppText';
+import { Card } from '../../components/ui/Card';
+import { HolidaySetupRow } from '../../components/absences/HolidaySetupRow';
+import { IconButton } from '../../components/ui/IconButton';
+import { Row } from '../../components/ui/Row';
 import { getSchoolYearRange, isInRange } from '../../domain/time/calendarDate';
 import { omitDeleted } from '../../domain/records/records';
 import { useAppState, useAppStore } from '../../hooks/useAppState';

@@ -1,7 +1,7 @@
-import { EmptyState } from '../../components/EmptyState';
-import { EntryRow } from '../../components/EntryRow';
-import { RowGroup } from '../../components/RowGroup';
-import { Section } from '../../components/Section';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { EntryRow } from '../../components/entries/EntryRow';
+import { RowGroup } from '../../components/ui/RowGroup';
+import { Section } from '../../components/ui/Section';
 import { sumMinutesByEntry } from '../../domain/counting/countedTime';
 import type { Report } from '../../domain/counting/report';
 import { useLocale } from '../../locales/LocaleProvider';

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { CATEGORIES, CATEGORY_IDS, createAbsence, createEntry } from '../../../test/records';
 import { advanceTime, press, renderApp } from '../../../test/renderApp';
-import * as appText from '../../components/AppText';
+import * as appText from '../../components/ui/AppText';
 import { isRunning } from '../../domain/entries/timeEntry';
 import { listAllEntries } from '../../store/entryIndex';
 

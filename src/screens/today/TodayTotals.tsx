@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { DurationText, getBalanceTone } from '../../components/DurationText';
-import { ProgressBar } from '../../components/ProgressBar';
-import { Touchable } from '../../components/Touchable';
+import { AppText } from '../../components/ui/AppText';
+import { Card } from '../../components/ui/Card';
+import { DurationText, getBalanceTone } from '../../components/ui/DurationText';
+import { ProgressBar } from '../../components/ui/ProgressBar';
+import { Touchable } from '../../components/ui/Touchable';
 import { formatBalance, formatDuration } from '../../domain/time/duration';
 import type { DayReport, Report } from '../../domain/counting/report';
-import { useLayout } from '../../hooks/useLayout';
+import { useLayout } from '../../components/ui/useLayout';
 import { useLocale } from '../../locales/LocaleProvider';
 import { spacing } from '../../theme/tokens';
 

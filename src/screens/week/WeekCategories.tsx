@@ -1,9 +1,9 @@
-import { DurationText } from '../../components/DurationText';
-import { Row } from '../../components/Row';
-import { RowGroup } from '../../components/RowGroup';
-import { Section } from '../../components/Section';
+import { DurationText } from '../../components/ui/DurationText';
+import { Row } from '../../components/ui/Row';
+import { RowGroup } from '../../components/ui/RowGroup';
+import { Section } from '../../components/ui/Section';
 import type { Report } from '../../domain/counting/report';
-import { useCategoryLookup } from '../../hooks/useCategoryLookup';
+import { useCategoryLookup } from '../../components/categories/useCategoryLookup';
 import { useLocale } from '../../locales/LocaleProvider';
 
 /** The key to the colors of the day bars. */

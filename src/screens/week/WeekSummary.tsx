@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { BalanceToDateBadge } from '../../components/BalanceToDateBadge';
-import { Card } from '../../components/Card';
-import { getBalanceTone } from '../../components/DurationText';
-import { ProgressBar } from '../../components/ProgressBar';
-import { Stat, StatRow } from '../../components/Stat';
+import { BalanceToDateBadge } from '../../components/reports/BalanceToDateBadge';
+import { Card } from '../../components/ui/Card';
+import { getBalanceTone } from '../../components/ui/DurationText';
+import { ProgressBar } from '../../components/ui/ProgressBar';
+import { Stat, StatRow } from '../../components/ui/Stat';
 import type { Report } from '../../domain/counting/report';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';

@@ -1,5 +1,5 @@
 import type { PlatformServices } from '../services';
-import { PhoneDateField, PhoneTimeField } from './PhoneDateTimeFields';
+import { PhoneDateField, PhoneTimeField } from '../../components/dates/PhoneDateTimeFields';
 import { phoneDialogs } from './phoneDialogs';
 import { phoneFiles } from './phoneFiles';
 import { createPhoneNotifications } from './phoneNotifications';

@@ -1,0 +1,40 @@
+import { toAbsence, toDateRange } from '../../domain/absences/absence';
+import { type HolidayCandidate, listNewDrafts } from '../../domain/absences/holidayCandidates';
+import { markDeleted } from '../../domain/records/records';
+import { findRangeProblem } from '../../domain/reports/reportRange';
+import { useLocale } from '../../locales/LocaleProvider';
+import { useAppState, useAppStore } from '../../hooks/useAppState';
+import { useEditorSheet } from '../layout/useEditorSheet';
+import { useToast } from '../ui/useToast';
+
+/**
+ * Returns the header action that adds the selected candidates and closes the sheet. Closing with
+ * changed `edits` asks first.
+ */
+export function useHolidaySubmission(candidates: readonly HolidayCandidate[], edits: unknown) {
+  const store = useAppStore();
+  const { t } = useLocale();
+  const showToast = useToast();
+  const sheet = useEditorSheet(edits);
+  const absences = useAppState((state) => state.absences);
+  const drafts = listNewDrafts(candidates, absences);
+
+  async function addDrafts(): Promise<boolean> {
+    const added = drafts.map((draft) => toAbsence(draft, store.createId()));
+    const isStored = await store.saveRecords({ absences: added });
+    if (isStored) {
+      const undoAddition = () => store.saveRecords({ absences: added.map(markDeleted) });
+      showToast({
+        message: t('holidays.added', { count: added.length }),
+        action: { label: t('common.undo'), onPress: undoAddition },
+      });
+    }
+    return isStored;
+  }
+
+  return {
+    label: drafts.length > 0 ? t('holidays.addCount', { count: drafts.length }) : t('holidays.add'),
+    isDisabled: drafts.length === 0 || drafts.some((draft) => findRangeProblem(toDateRange(draft))),
+    onPress: () => void sheet.submit(addDrafts),
+  };
+}

@@ -1,0 +1,50 @@
+import { StyleSheet, View } from 'react-native';
+import { type DateRange, getIsoWeek } from '../../domain/time/calendarDate';
+import type { RangePreset } from '../../domain/reports/reportRange';
+import type { Locale } from '../../locales/locale';
+import { useLocale } from '../../locales/LocaleProvider';
+import { spacing } from '../../theme/tokens';
+import { AppText } from '../ui/AppText';
+import { IconButton } from '../ui/IconButton';
+
+interface PeriodStepperProps {
+  preset: RangePreset;
+  range: DateRange;
+  onMove: (direction: -1 | 1) => void;
+}
+
+function formatPeriod(preset: RangePreset, range: DateRange, { t, formatDate }: Locale): string {
+  if (preset === 'month') return formatDate(range.fromDate, 'monthYear');
+  if (preset === 'week') {
+    const { weekNumber, year } = getIsoWeek(range.fromDate);
+    return `${t('common.weekNumber', { number: weekNumber })} · ${year}`;
+  }
+  const [fromYear, toYear] = [range.fromDate.slice(0, 4), range.toDate.slice(0, 4)];
+  return fromYear === toYear ? fromYear : `${fromYear}/${toYear.slice(2)}`;
+}
+
+export function PeriodStepper({ preset, range, onMove }: PeriodStepperProps) {
+  const locale = useLocale();
+  return (
+    <View style={styles.stepper}>
+      <IconButton
+        icon="back"
+        accessibilityLabel={locale.t(`reports.range.previous.${preset}`)}
+        onPress={() => onMove(-1)}
+      />
+      <AppText aria-live="polite" variant="headline" isCentered style={styles.period}>
+        {formatPeriod(preset, range, locale)}
+      </AppText>
+      <IconButton
+        icon="forward"
+        accessibilityLabel={locale.t(`reports.range.next.${preset}`)}
+        onPress={() => onMove(1)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  period: { flex: 1 },
+});

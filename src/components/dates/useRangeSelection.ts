@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import {
+  addDays,
+  type CalendarDate,
+  type DateRange,
+  isInRange,
+} from '../../domain/time/calendarDate';
+import {
+  findRangePreset,
+  findRangeProblem,
+  getPresetRange,
+  type RangePreset,
+  type RangeProblem,
+} from '../../domain/reports/reportRange';
+import { selectSettings } from '../../store/selectors';
+import { useAppState } from '../../hooks/useAppState';
+import { useTodayDate } from '../../hooks/useClock';
+
+export type RangeMode = RangePreset | 'custom';
+
+type SelectionState =
+  /** Without a `date` the preset follows the clock. */
+  | { mode: RangePreset; date?: CalendarDate }
+  | { mode: 'custom'; draft: DateRange; validRange: DateRange };
+
+/** The state of a `RangePicker`. */
+export interface RangeSelection {
+  mode: RangeMode;
+  /** Always valid: while `draft` has a `problem`, this is the last range without one. */
+  range: DateRange;
+  /** The dates as entered. */
+  draft: DateRange;
+  problem: RangeProblem | null;
+  includesToday: boolean;
+  /** A preset starts at its current period; the custom range starts as the one shown. */
+  selectMode: (mode: RangeMode) => void;
+  /** Moves a preset to the previous or the next period. */
+  movePeriod: (direction: -1 | 1) => void;
+  setDraft: (draft: DateRange) => void;
+}
+
+/** `initial` is a preset, or a range, for which the matching preset is selected if there is one. */
+export function useRangeSelection(initial: RangePreset | DateRange): RangeSelection {
+  const todayDate = useTodayDate();
+  const schoolYearStart = useAppState((appState) => selectSettings(appState).schoolYearStart);
+  const [state, setState] = useState((): SelectionState => {
+    if (typeof initial === 'string') return { mode: initial };
+    const mode = findRangePreset(initial, schoolYearStart);
+    return mode
+      ? { mode, date: initial.fromDate }
+      : { mode: 'custom', draft: initial, validRange: initial };
+  });
+
+  const range =
+    state.mode === 'custom'
+      ? state.validRange
+      : getPresetRange(state.mode, state.date ?? todayDate, schoolYearStart);
+
+  function setDraft(draft: DateRange): void {
+    setState({ mode: 'custom', draft, validRange: findRangeProblem(draft) ? range : draft });
+  }
+
+  return {
+    mode: state.mode,
+    range,
+    draft: state.mode === 'custom' ? state.draft : range,
+    problem: state.mode === 'custom' ? findRangeProblem(state.draft) : null,
+    includesToday: isInRange(todayDate, range),
+    selectMode: (mode) => (mode === 'custom' ? setDraft(range) : setState({ mode })),
+    movePeriod(direction) {
+      if (state.mode === 'custom') return;
+      const date = addDays(direction < 0 ? range.fromDate : range.toDate, direction);
+      const isCurrent = isInRange(todayDate, getPresetRange(state.mode, date, schoolYearStart));
+      setState({ mode: state.mode, date: isCurrent ? undefined : date });
+    },
+    setDraft,
+  };
+}

@@ -1,0 +1,23 @@
+import { useMemo, useState } from 'react';
+import { addDays, type CalendarDate, getSchoolYearRange } from '../../domain/time/calendarDate';
+import { selectSettings } from '../../store/selectors';
+import { useAppState } from '../../hooks/useAppState';
+import { useTodayDate } from '../../hooks/useClock';
+
+/** Holds a date, at first `initialDate` or today, and gives the school year that contains it. */
+export function useSchoolYear(initialDate?: CalendarDate) {
+  const todayDate = useTodayDate();
+  const schoolYearStart = useAppState((state) => selectSettings(state).schoolYearStart);
+  const [date, setDate] = useState(initialDate ?? todayDate);
+  const range = useMemo(() => getSchoolYearRange(date, schoolYearStart), [date, schoolYearStart]);
+
+  /** Moves to today in the current school year, and to the first day in any other. */
+  function moveYear(direction: -1 | 1): void {
+    const adjacentDate = addDays(direction === 1 ? range.toDate : range.fromDate, direction);
+    const { fromDate } = getSchoolYearRange(adjacentDate, schoolYearStart);
+    const isCurrentYear = fromDate === getSchoolYearRange(todayDate, schoolYearStart).fromDate;
+    setDate(isCurrentYear ? todayDate : fromDate);
+  }
+
+  return { date, range, setDate, moveYear };
+}

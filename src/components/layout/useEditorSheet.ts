@@ -1,0 +1,70 @@
+import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
+import { useLocale } from '../../locales/LocaleProvider';
+import type { ConfirmationRequest } from '../../services/dialogs';
+import { useAppState } from '../../hooks/useAppState';
+import { useServices } from '../../hooks/useServices';
+
+type Write = () => Promise<boolean>;
+type Question = Pick<ConfirmationRequest, 'title' | 'message'>;
+
+export interface EditorSheet {
+  /** Runs `write`, and closes the sheet once it is stored, at once or after a retry. */
+  submit: (write: Write) => Promise<void>;
+  /** Asks first, then submits `write`. */
+  submitDeletion: (question: Question, write: Write) => Promise<void>;
+}
+
+/** Asks before a sheet closes with changes to `draft`, which holds its fields as plain data. */
+export function useEditorSheet(draft: unknown): EditorSheet {
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const { dialogs } = useServices();
+  const { t } = useLocale();
+  const hasWriteFailed = useAppState((state) => state.hasWriteFailed);
+  const draftJson = JSON.stringify(draft);
+  const [savedJson, setSavedJson] = useState(draftJson);
+  const [phase, setPhase] = useState<'editing' | 'writing' | 'submitted'>('editing');
+  const isDialogOpenRef = useRef(false);
+  const isDirty = draftJson !== savedJson;
+
+  /** A double tap would queue a second dialog, whose answer would apply after the sheet closed. */
+  async function confirmOnce(request: Omit<ConfirmationRequest, 'isDestructive'>) {
+    if (isDialogOpenRef.current) return false;
+    isDialogOpenRef.current = true;
+    const isConfirmed = await dialogs.requestConfirmation({ ...request, isDestructive: true });
+    isDialogOpenRef.current = false;
+    return isConfirmed;
+  }
+
+  usePreventRemove(isDirty, async ({ data }) => {
+    const isConfirmed = await confirmOnce({
+      title: t('common.discard.title'),
+      message: t('common.discard.message'),
+      confirmLabel: t('common.discard.confirm'),
+      cancelLabel: t('common.discard.cancel'),
+    });
+    if (isConfirmed) navigation.dispatch(data.action);
+  });
+
+  const isFinished = phase === 'submitted' && !hasWriteFailed && !isDirty;
+  useEffect(() => {
+    // `goBack` closes the top sheet, which is another one while this one is not focused.
+    if (isFinished && isFocused) navigation.goBack();
+  }, [isFinished, isFocused, navigation]);
+
+  async function submit(write: Write): Promise<void> {
+    if (phase === 'writing' || isFinished) return;
+    setPhase('writing');
+    setSavedJson(draftJson);
+    await write();
+    setPhase('submitted');
+  }
+
+  async function submitDeletion(question: Question, write: Write): Promise<void> {
+    const labels = { confirmLabel: t('common.delete'), cancelLabel: t('common.cancel') };
+    if (await confirmOnce({ ...question, ...labels })) await submit(write);
+  }
+
+  return { submit, submitDeletion };
+}

@@ -1,0 +1,28 @@
+import { getWeekRange } from '../../domain/time/calendarDate';
+import { formatDuration } from '../../domain/time/duration';
+import type { Report } from '../../domain/counting/report';
+import { useAppStore } from '../../hooks/useAppState';
+import { useLocale } from '../../locales/LocaleProvider';
+import { setTrackingStart } from '../../store/actions/settingsActions';
+import { Notice } from '../ui/Notice';
+
+/** Names the time recorded before the first schedule, and offers to count from its week. */
+export function UntrackedTimeNotice({ report }: { report: Report }) {
+  const store = useAppStore();
+  const { t, formatDate } = useLocale();
+  const firstDay = report.days.find((day) => !day.plan.isTracked && day.recordedMinutes > 0);
+  if (!firstDay) return null;
+  const { fromDate } = getWeekRange(firstDay.date);
+  return (
+    <Notice
+      kind="info"
+      message={t('common.untracked.message', { duration: formatDuration(report.untrackedMinutes) })}
+      actions={[
+        {
+          label: t('common.untracked.action', { date: formatDate(fromDate, 'medium') }),
+          onPress: () => setTrackingStart(store, fromDate),
+        },
+      ]}
+    />
+  );
+}

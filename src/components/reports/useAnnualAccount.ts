@@ -1,0 +1,28 @@
+import { useMemo } from 'react';
+import {
+  type AnnualAccount,
+  type AnnualTerms,
+  buildAnnualAccount,
+} from '../../domain/reports/annualAccount';
+import type { Report } from '../../domain/counting/report';
+import { selectSettings } from '../../store/selectors';
+import { useAppState } from '../../hooks/useAppState';
+import { useTodayDate } from '../../hooks/useClock';
+
+/** Ignores the other settings, so that typing a name for the PDF does not count the year again. */
+export function useAnnualTerms(): AnnualTerms {
+  return useAppState((state) => {
+    const { annualLeaveDays, annualTargetMinutes, annualCategoryIds } = selectSettings(state);
+    return { annualLeaveDays, annualTargetMinutes, annualCategoryIds };
+  });
+}
+
+/** `report` covers one whole school year. */
+export function useAnnualAccount(report: Report, settings: AnnualTerms): AnnualAccount {
+  const records = useAppState(({ absences, workSchedules }) => ({ absences, workSchedules }));
+  const todayDate = useTodayDate();
+  return useMemo(
+    () => buildAnnualAccount({ ...records, report, settings, todayDate }),
+    [records, report, settings, todayDate],
+  );
+}

@@ -1,0 +1,28 @@
+import { useStore } from 'zustand';
+import { useAppState } from '../../hooks/useAppState';
+import { useIsEntitled } from '../subscription/useIsEntitled';
+import { useSyncEngine } from './useSync';
+import { useLocale } from '../../locales/LocaleProvider';
+import type { SyncEngine } from '../../sync/syncEngine';
+import { Notice } from '../ui/Notice';
+
+function SyncProblemNotice({ engine }: { engine: SyncEngine }) {
+  const { t } = useLocale();
+  const result = useStore(engine.status, (status) => status.result);
+  if (result === 'synced' || result === 'off') return null;
+  return (
+    <Notice
+      kind={result === 'offline' ? 'info' : 'error'}
+      message={t(`sync.problems.${result}`)}
+      actions={[{ label: t('common.retry'), onPress: engine.requestSync }]}
+    />
+  );
+}
+
+/** The banner that shows for as long as sync is on and its last round did not succeed. */
+export function SyncNotice() {
+  const engine = useSyncEngine();
+  const isSyncEnabled = useAppState((state) => state.preferences.syncEnabled);
+  const isEntitled = useIsEntitled();
+  return engine && isSyncEnabled && isEntitled ? <SyncProblemNotice engine={engine} /> : null;
+}

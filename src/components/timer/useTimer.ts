@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { isForgottenTimer } from '../../domain/entries/timeEntry';
+import { useLocale } from '../../locales/LocaleProvider';
+import { getCurrentMoment } from '../../store/clock';
+import {
+  stopTimer,
+  type TimerChange,
+  toggleTimer,
+  undoTimerChange,
+} from '../../store/actions/timerActions';
+import { useAppStore } from '../../hooks/useAppState';
+import { useCategoryLookup } from '../categories/useCategoryLookup';
+import { useToast } from '../ui/useToast';
+
+/** Returns the function that tells the user what a timer change did and offers Undo. */
+export function useTimerFeedback(): (change: TimerChange) => void {
+  const store = useAppStore();
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const getCategory = useCategoryLookup();
+  const { t } = useLocale();
+
+  return (change) => {
+    const { startedEntry, stoppedEntry } = change;
+    const subject = startedEntry ?? stoppedEntry;
+    if (!subject) return;
+    if (stoppedEntry && isForgottenTimer(stoppedEntry, Date.now())) {
+      navigation.navigate('EntryEditor', { entryId: stoppedEntry.id });
+      return;
+    }
+    const startKey = stoppedEntry ? 'timer.switched' : 'timer.started';
+    const { name } = getCategory(subject.categoryId);
+    showToast({
+      message: t(startedEntry ? startKey : 'timer.stopped', { name }),
+      action: { label: t('common.undo'), onPress: () => undoTimerChange(store, change) },
+    });
+  };
+}
+
+export interface Timer {
+  /** Starts or switches to the category, or stops it if it is the running one. */
+  toggle: (categoryId: string) => void;
+  stop: () => void;
+}
+
+export function useTimer(): Timer {
+  const store = useAppStore();
+  const showToast = useToast();
+  const showFeedback = useTimerFeedback();
+
+  function handleChange(change: TimerChange): void {
+    void impactAsync(ImpactFeedbackStyle.Light);
+    // A plain start needs no Undo: the same tile stops it.
+    if (change.stoppedEntry) showFeedback(change);
+    else showToast(null);
+  }
+
+  return {
+    toggle: (categoryId) =>
+      handleChange(toggleTimer(store, { categoryId, moment: getCurrentMoment(), source: 'timer' })),
+    stop: () => handleChange(stopTimer(store, getCurrentMoment())),
+  };
+}

@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useLocale } from '../../locales/LocaleProvider';
+import { selectIsOnboarded } from '../../store/selectors';
+import { savePreferences } from '../../store/actions/settingsActions';
+import { updateTimerReminder } from '../../store/actions/timerReminder';
+import { useAppState, useAppStore } from '../../hooks/useAppState';
+import { useNotificationPermission } from '../../hooks/useNotificationPermission';
+import { useServices } from '../../hooks/useServices';
+
+/** Keeps the forgotten-timer notification in step with the running entry, and handles its press. */
+export function useTimerReminder(): void {
+  const store = useAppStore();
+  const navigation = useNavigation();
+  const { notifications } = useServices();
+  const { t } = useLocale();
+  const { permission, requestPermission } = useNotificationPermission();
+  const running = useAppState((state) => state.entries.running);
+  const categories = useAppState((state) => state.categories);
+  const isEnabled = useAppState((state) => state.preferences.remindersEnabled);
+
+  useEffect(() => {
+    // A failure needs no message: Today shows the same prompt, and the next change retries.
+    updateTimerReminder(store, notifications, t).catch(() => {});
+  }, [store, notifications, t, running, categories, isEnabled, permission]);
+
+  useEffect(() => {
+    if (!isEnabled || permission !== 'undetermined') return;
+    return store.subscribe(async ({ entries }, previousState) => {
+      const isNewTimer = entries.running?.id !== previousState.entries.running?.id;
+      if (!isNewTimer || entries.running?.source !== 'timer') return;
+      // Android and browsers allow a second request, so a denial is stored to ask only once.
+      if ((await requestPermission()) !== 'granted') {
+        await savePreferences(store, { remindersEnabled: false });
+      }
+    });
+  }, [store, isEnabled, permission, requestPermission]);
+
+  useEffect(
+    () =>
+      notifications.subscribeToReminderPresses((entryId) => {
+        if (selectIsOnboarded(store.getState())) navigation.navigate('EntryEditor', { entryId });
+      }),
+    [store, navigation, notifications],
+  );
+}

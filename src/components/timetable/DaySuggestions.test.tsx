@@ -1,0 +1,133 @@
+import { screen } from '@testing-library/react-native';
+import { createAbsence, createEntry } from '../../../test/records';
+import { advanceTime, fillIn, press, renderApp } from '../../../test/renderApp';
+import { createSchoolDay, createSlot } from '../../../test/timetable';
+
+const THURSDAY = { records: { timetableSlots: createSchoolDay(4) } };
+
+function getTodayTotal() {
+  return screen.getByRole('button', { name: /^Today, / });
+}
+
+function countSuggestions() {
+  return screen.queryAllByRole('button', { name: /^Adjust / }).length;
+}
+
+it('counts nothing until a suggestion is confirmed', async () => {
+  await renderApp(THURSDAY);
+
+  expect(countSuggestions()).toBe(5);
+  expect(getTodayTotal()).toHaveAccessibleName(/^Today, 0 minutes/);
+});
+
+it('records a five-slot day in one tap', async () => {
+  await renderApp(THURSDAY);
+
+  await press('Confirm all');
+
+  expect(getTodayTotal()).toHaveTextContent(/5:50/);
+  expect(countSuggestions()).toBe(0);
+});
+
+it('confirms one slot', async () => {
+  await renderApp(THURSDAY);
+
+  await press('Confirm School, 08:00–09:30');
+
+  expect(getTodayTotal()).toHaveTextContent(/1:30/);
+  expect(countSuggestions()).toBe(4);
+});
+
+it('leaves a dismissed slot out of the confirmed day', async () => {
+  await renderApp(THURSDAY);
+
+  await press('Dismiss School, 08:00–09:30');
+  await press('Confirm all');
+
+  expect(getTodayTotal()).toHaveTextContent(/4:20/);
+});
+
+it.each(['Confirm all', 'Dismiss all'])('undoes "%s"', async (buttonName) => {
+  await renderApp(THURSDAY);
+  await press(buttonName);
+
+  await press('Undo');
+
+  expect(countSuggestions()).toBe(5);
+  expect(getTodayTotal()).toHaveAccessibleName(/^Today, 0 minutes/);
+});
+
+it('adjusts a slot in the entry editor', async () => {
+  await renderApp(THURSDAY);
+
+  await press('Adjust School, 08:00–09:30');
+  await fillIn('End', '08:45');
+  await press('Save');
+
+  expect(getTodayTotal()).toHaveTextContent(/0:45/);
+  expect(countSuggestions()).toBe(4);
+});
+
+it('does not suggest a slot whose entry was adjusted to another month', async () => {
+  await renderApp(THURSDAY);
+
+  await press('Adjust School, 08:00–09:30');
+  await fillIn('Date', '2026-10-15');
+  await press('Save');
+
+  expect(countSuggestions()).toBe(4);
+});
+
+it('keeps a slot dismissed when the dismissal follows an Undo', async () => {
+  await renderApp(THURSDAY);
+  await press('Confirm all');
+  await press('Undo');
+
+  await press('Dismiss School, 08:00–09:30');
+
+  expect(countSuggestions()).toBe(4);
+});
+
+it('shows a slot in the minute in which it ends', async () => {
+  await renderApp({ ...THURSDAY, now: '2027-01-14 09:29' });
+  expect(countSuggestions()).toBe(0);
+
+  await advanceTime(60_000);
+
+  expect(countSuggestions()).toBe(1);
+});
+
+it('confirms only the parts of a slot that are not recorded', async () => {
+  const entries = [createEntry('2027-01-14 10:00', '10:30')];
+  await renderApp({ records: { entries, timetableSlots: [createSlot(4, '08:00-13:00')] } });
+
+  await press('Confirm School, 08:00–10:00, 10:30–13:00');
+
+  expect(getTodayTotal()).toHaveTextContent(/5:00/);
+});
+
+describe('on Week', () => {
+  const timetableSlots = [1, 2, 3, 4, 5].flatMap(createSchoolDay);
+
+  it('confirms the past days that have no absence', async () => {
+    const absences = [createAbsence('sick', '2027-01-13')];
+    await renderApp({ records: { timetableSlots, absences } });
+    await press('Week', 'tab');
+
+    await press('Confirm 2 days');
+
+    expect(screen.getByLabelText('Recorded, 11 hours 40 minutes')).toBeOnTheScreen();
+  });
+
+  it('leaves a half-day absence to Day detail', async () => {
+    const absences = [createAbsence('leave', '2027-01-12', { halfDay: true })];
+    await renderApp({ records: { timetableSlots, absences } });
+    await press('Week', 'tab');
+    await press('Confirm 2 days');
+
+    await press('Open Tuesday');
+
+    expect(screen.getByText(/You were away for half of this day/)).toBeOnTheScreen();
+    expect(countSuggestions()).toBe(5);
+  });
+});

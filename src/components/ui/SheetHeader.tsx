@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { useLayout } from './useLayout';
+import { useLocale } from '../../locales/LocaleProvider';
+import { spacing } from '../../theme/tokens';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+const MIN_INLINE_TITLE_WIDTH = 360;
+const MAX_HEADER_TEXT_SCALE = 1.4;
+
+interface SheetAction {
+  label: string;
+  onPress: () => void;
+  isDisabled?: boolean;
+}
+
+export interface SheetHeaderProps {
+  title: string;
+  /** The confirming action, such as Save. Without one, the leading button reads Close. */
+  action?: SheetAction;
+}
+
+function HeaderButton({ label, isConfirming, ...props }: SheetAction & { isConfirming?: boolean }) {
+  return (
+    <Touchable
+      accessibilityLabel={label}
+      disabled={props.isDisabled}
+      onPress={() => props.onPress()}
+      style={styles.button}
+    >
+      <AppText
+        variant={isConfirming ? 'calloutStrong' : 'callout'}
+        tone="accent"
+        maxFontSizeMultiplier={MAX_HEADER_TEXT_SCALE}
+      >
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+export function SheetHeader({ title, action }: SheetHeaderProps) {
+  const navigation = useNavigation();
+  const { t } = useLocale();
+  const { windowWidth, fontScale } = useLayout();
+  const isTitleInline = windowWidth / fontScale >= MIN_INLINE_TITLE_WIDTH;
+  const heading = (
+    <AppText
+      role="heading"
+      variant="headline"
+      isCentered
+      maxFontSizeMultiplier={MAX_HEADER_TEXT_SCALE}
+      style={styles.title}
+    >
+      {title}
+    </AppText>
+  );
+  return (
+    <View style={styles.header}>
+      <View style={styles.bar}>
+        <View style={styles.side}>
+          <HeaderButton
+            label={t(action ? 'common.cancel' : 'common.close')}
+            onPress={navigation.goBack}
+          />
+        </View>
+        {isTitleInline && heading}
+        <View style={[styles.side, styles.trailingSide]}>
+          {action && <HeaderButton {...action} isConfirming />}
+        </View>
+      </View>
+      {!isTitleInline && heading}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  bar: { flexDirection: 'row', alignItems: 'center' },
+  side: { flex: 1, flexDirection: 'row', minWidth: 88 },
+  trailingSide: { justifyContent: 'flex-end' },
+  title: { flexShrink: 1 },
+  button: { justifyContent: 'center', paddingHorizontal: spacing.xs },
+});

@@ -1,0 +1,103 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
+import { useAnnouncement } from './useAnnouncement';
+import { useLayout } from './useLayout';
+import { type ToastContent, ToastContext } from './useToast';
+import { THEME_COLORS } from '../../theme/palette';
+import { FLOATING_SHADOW, radius, spacing } from '../../theme/tokens';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+const TOAST_DURATION_MS = 8000;
+const TAB_BAR_CLEARANCE = 76;
+// A toast is dark in both schemes.
+const colors = THEME_COLORS.dark;
+
+function Toast({ content, onHide }: { content: ToastContent; onHide: () => void }) {
+  const { message, action } = content;
+  const { isWide } = useLayout();
+  const bottom = useSafeAreaInsets().bottom + (isWide ? spacing.xl : TAB_BAR_CLEARANCE);
+  useAnnouncement(message);
+  return (
+    <View style={[styles.container, { bottom }]}>
+      <Animated.View role="status" entering={FadeInDown.duration(180)} style={styles.toast}>
+        <AppText variant="callout" style={styles.message}>
+          {message}
+        </AppText>
+        {action && (
+          <Touchable
+            accessibilityLabel={action.label}
+            onPress={() => {
+              onHide();
+              action.onPress();
+            }}
+            style={styles.action}
+          >
+            <AppText variant="calloutStrong" style={{ color: colors.accent }}>
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
+      </Animated.View>
+    </View>
+  );
+}
+
+/** iOS presents a sheet above the app's root view, where it would cover the toast. */
+function Overlay({ children }: { children: ReactNode }) {
+  if (Platform.OS !== 'ios') return children;
+  return (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+      {children}
+    </FullWindowOverlay>
+  );
+}
+
+export function ToastProvider({ children }: { children: ReactNode }) {
+  const [content, setContent] = useState<ToastContent | null>(null);
+  useEffect(() => {
+    if (!content) return;
+    const timeoutId = setTimeout(() => setContent(null), TOAST_DURATION_MS);
+    return () => clearTimeout(timeoutId);
+  }, [content]);
+  return (
+    <ToastContext value={setContent}>
+      {children}
+      {content && (
+        <Overlay key={content.message}>
+          <Toast content={content} onHide={() => setContent(null)} />
+        </Overlay>
+      )}
+    </ToastContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    position: 'absolute',
+    left: spacing.xxl,
+    right: spacing.xxl,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.lg,
+    width: '100%',
+    maxWidth: 440,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.thumb,
+    backgroundColor: colors.fill,
+    boxShadow: FLOATING_SHADOW,
+  },
+  message: { flexGrow: 1, flexBasis: 160, paddingVertical: spacing.md, color: colors.text },
+  action: { justifyContent: 'center' },
+});

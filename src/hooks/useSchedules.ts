@@ -1,8 +1,0 @@
-import type { WorkSchedule } from '../domain/records/records';
-import { listEffectiveSchedules } from '../domain/schedules/workSchedule';
-import { useAppState } from './useAppState';
-
-/** Returns the schedules in force, oldest first. */
-export function useSchedules(): WorkSchedule[] {
-  return useAppState((state) => listEffectiveSchedules(state.workSchedules));
-}

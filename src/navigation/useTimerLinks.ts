@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { getEntitlementStatus } from '../domain/subscription/entitlement';
+import type { TimerLink } from '../domain/timer/timerLink';
+import { useLocale } from '../locales/LocaleProvider';
+import { useTabNavigation } from './useTabNavigation';
+import { getCurrentMoment } from '../store/clock';
+import { checkEntitlement } from '../store/actions/entitlementActions';
+import { type LinkResult, startLinkedTimer, stopLinkedTimer } from '../store/actions/linkActions';
+import { selectIsOnboarded } from '../store/selectors';
+import { subscribeToLinks } from '../surfaces/linkInbox';
+import { countTodayMinutes } from '../surfaces/timerSnapshot';
+import { useAppStore } from '../hooks/useAppState';
+import { useServices } from '../hooks/useServices';
+import { useTimerFeedback } from '../components/timer/useTimer';
+import { useToast } from '../components/ui/useToast';
+
+/** Carries out each `afterbell://` link, and shows what it did. */
+export function useTimerLinks(): void {
+  const store = useAppStore();
+  const { billing } = useServices();
+  const navigation = useNavigation();
+  const { openToday } = useTabNavigation();
+  const showToast = useToast();
+  const showFeedback = useTimerFeedback();
+  const { t, formatSpokenDuration } = useLocale();
+
+  function openQuickAccess(): void {
+    const params = { screen: 'QuickAccess', pop: true, initial: false } as const;
+    navigation.navigate('Tabs', { screen: 'SettingsTab', params }, { pop: true });
+  }
+
+  function showResult(result: LinkResult): void {
+    if (!('reason' in result)) return showFeedback(result);
+    const message = t(`surfaces.links.${result.reason}`, { name: result.categoryName ?? '' });
+    const onPress = () => navigation.navigate('Subscription');
+    const action = { label: t('common.locked.action'), onPress };
+    showToast(result.reason === 'locked' ? { message, action } : { message });
+  }
+
+  async function startTimer(categoryIdOrName: string): Promise<void> {
+    // After 7 days without a launch, the link arrives before the answer to the launch's check.
+    const status = getEntitlementStatus(store.getState().entitlement, Date.now());
+    if (status === 'unverified') await checkEntitlement(store, billing);
+    showResult(startLinkedTimer(store, categoryIdOrName));
+  }
+
+  function showTodayTotal(): void {
+    const duration = formatSpokenDuration(countTodayMinutes(store.getState(), getCurrentMoment()));
+    showToast({ message: t('surfaces.links.total', { duration }) });
+  }
+
+  const handleLink = useEffectEvent((link: TimerLink) => {
+    if (!selectIsOnboarded(store.getState())) return;
+    if (link.action === 'unknown') return showToast({ message: t('surfaces.links.unknown') });
+    if (link.action === 'quickAccess') return openQuickAccess();
+    openToday();
+    if (link.action === 'start') void startTimer(link.category);
+    if (link.action === 'stop') showResult(stopLinkedTimer(store, link.entryId));
+    if (link.action === 'today') showTodayTotal();
+  });
+
+  useEffect(() => subscribeToLinks((link) => handleLink(link)), []);
+}
