@@ -1,8 +1,8 @@
 import * as z from 'zod/mini';
-import type { CalendarDate } from '../time/calendarDate';
+import { isRunning } from '../entries/timeEntry';
 import { omitDeleted, RECORD_TYPES, type RecordSet, type RecordType } from '../records/records';
 import { recordListSchemas } from '../records/recordSchemas';
-import { isRunning } from '../entries/timeEntry';
+import type { CalendarDate } from '../time/calendarDate';
 
 export const MAX_BACKUP_MEGABYTES = 50;
 export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1024 * 1024;
@@ -19,10 +19,7 @@ const headerSchema = z.object({
 
 const backupSchema = z.object({
   createdAt: z.int().check(z.gte(0), z.lt(Date.UTC(9999, 0, 1))),
-  records: z.object({
-    ...recordListSchemas,
-    timetableSlots: z._default(recordListSchemas.timetableSlots, []),
-  }),
+  records: z.object(recordListSchemas),
 });
 
 export interface Backup {

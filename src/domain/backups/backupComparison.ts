@@ -1,7 +1,7 @@
-import { MS_PER_DAY } from '../time/calendarDate';
 import { isNewerVersion, selectNewerVersions, stampChange } from '../records/merge';
 import { omitDeleted, type RecordSet, type WorkSchedule } from '../records/records';
 import { mapRecordSet, type RecordMapper } from '../records/recordSet';
+import { MS_PER_DAY } from '../time/calendarDate';
 
 /** A device without older entries than this counts as freshly set up. */
 const FRESH_INSTALL_MS = 7 * MS_PER_DAY;

@@ -1,3 +1,4 @@
+import { isRunning } from '../entries/timeEntry';
 import { stampChange, upsertRecords } from '../records/merge';
 import {
   type Category,
@@ -7,7 +8,6 @@ import {
   type TimeEntry,
 } from '../records/records';
 import { countRecords, createRecordSet, mapRecordSet } from '../records/recordSet';
-import { isRunning } from '../entries/timeEntry';
 import type { BackupComparison } from './backupComparison';
 
 export const RESTORE_EFFECTS = ['added', 'updated', 'deleted'] as const;

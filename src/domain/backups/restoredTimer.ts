@@ -1,7 +1,7 @@
-import { getDayDifference, MS_PER_MINUTE } from '../time/calendarDate';
 import { type DraftResolution, resolveEntryDraft, toEntryDraft } from '../entries/entryDraft';
-import { type LocalTime, type TimeZone, toLocalTime } from '../time/localTime';
 import type { TimeEntry } from '../records/records';
+import { getDayDifference, MS_PER_MINUTE } from '../time/calendarDate';
+import { type LocalTime, type TimeZone, toLocalTime } from '../time/localTime';
 
 /** Suggests the backup's creation time, the last instant at which `entry` is known to have run. */
 export function suggestTimerEnd(entry: TimeEntry, backupCreatedAt: number): LocalTime {
