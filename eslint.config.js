@@ -2,7 +2,32 @@ const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 
 const TEST_FILES = ['**/*.test.ts', '**/*.test.tsx'];
-const UI_DIRECTORIES = ['screens', 'components', 'hooks', 'navigation', 'widgets'];
+
+/** The directories of `src/` that each one may import, besides itself. */
+const CORE = ['domain', 'services', 'locales'];
+const SHARED_UI = [...CORE, 'store', 'sync', 'theme', 'charts', 'hooks'];
+const ALLOWED_IMPORTS = {
+  domain: [],
+  charts: ['domain'],
+  theme: ['domain'],
+  locales: ['domain', 'charts'],
+  services: ['domain', 'locales'],
+  store: [...CORE, 'sync'],
+  sync: [...CORE, 'store'],
+  pdf: [...CORE, 'theme', 'charts'],
+  surfaces: [...CORE, 'store', 'theme'],
+  hooks: [...CORE, 'store', 'components/ui'],
+  components: SHARED_UI,
+  screens: [...SHARED_UI, 'components', 'pdf', 'surfaces', 'navigation'],
+  navigation: [...SHARED_UI, 'components', 'surfaces', 'screens'],
+};
+
+/** Forbids `directory` every import from `src/` other than itself and `allowedPaths`. */
+function createImportZone(directory, allowedPaths) {
+  const except = [directory, ...allowedPaths].map((allowedPath) => `./${allowedPath}`);
+  const message = `src/${directory} may import only: ${allowedPaths.join(', ') || 'itself'}.`;
+  return { target: `./src/${directory}`, from: './src', except, message };
+}
 
 function forbidDirectories(directoryNames, message) {
   return { regex: `^(\\.\\./|\\./)+(${directoryNames.join('|')})(/|$)`, message };
@@ -38,7 +63,17 @@ module.exports = defineConfig([
   },
   {
     files: ['**/*.ts', '**/*.tsx'],
-    rules: { '@typescript-eslint/no-explicit-any': 'error' },
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      'import/order': [
+        'error',
+        {
+          groups: [['builtin', 'external'], 'parent', 'sibling'],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+      'import/no-duplicates': 'error',
+    },
   },
   {
     files: ['**/*.js'],
@@ -56,28 +91,47 @@ module.exports = defineConfig([
       ),
     ],
   ),
+  {
+    files: ['src/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        {
+          basePath: __dirname,
+          zones: [
+            ...Object.entries(ALLOWED_IMPORTS).map(([directory, paths]) =>
+              createImportZone(directory, paths),
+            ),
+            createImportZone('components/ui', ['theme', 'locales', 'domain/time']),
+          ],
+        },
+      ],
+    },
+  },
   restrictImports(
-    ['src/components/**'],
-    [entryPointImports, forbidDirectories(['screens'], 'Shared UI must not import a screen.')],
-  ),
-  restrictImports(
-    ['src/store/**'],
-    [entryPointImports, forbidDirectories(UI_DIRECTORIES, 'The store must not import the UI.')],
-  ),
-  restrictImports(
-    ['src/domain/**'],
+    ['src/domain/**', 'src/charts/**', 'src/store/**', 'src/sync/**'],
     [
       entryPointImports,
-      forbidDirectories(
-        [...UI_DIRECTORIES, 'store', 'services', 'theme', 'locales'],
-        'The domain must not import another layer.',
-      ),
       {
-        regex: '^(@?react|@?expo|zustand)',
-        message: 'The domain must not import React, React Native or Expo.',
+        regex: '^(@?react|@?expo|zustand$)',
+        message: 'Only the UI may import React, React Native or Expo.',
       },
     ],
   ),
+  {
+    files: ['src/{components,hooks,navigation,screens}/**', 'desktop/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'MemberExpression[property.name=/^(saveRecords|mergeRecords|saveDeviceData)$/]',
+          message: 'The UI writes through a named action in src/store/actions.',
+        },
+      ],
+    },
+  },
 
   {
     // Node and browsers have these APIs, so no test would reveal that a phone lacks them.

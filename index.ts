@@ -3,21 +3,23 @@ import { randomUUID } from 'expo-crypto';
 import { createElement } from 'react';
 import { requireStoreBilling } from './modules/store-billing';
 import { App } from './src/App';
+import { createPhoneServices } from './src/phoneServices';
 import { createPhoneBilling } from './src/services/phone/phoneBilling';
-import { createPhoneServices } from './src/services/phone/phoneServices';
 import { createAppStore } from './src/store/appStore';
 import { startPhoneSurfaces } from './src/surfaces/startPhoneSurfaces';
 
-const services = {
-  ...createPhoneServices(),
-  billing: createPhoneBilling(requireStoreBilling()),
-  syncClient: null,
-};
-const store = createAppStore({ storage: services.storage, createId: randomUUID });
+const phoneServices = createPhoneServices();
+const billing = createPhoneBilling(requireStoreBilling(), phoneServices.logger);
+const services = { ...phoneServices, billing };
+const store = createAppStore({
+  storage: services.storage,
+  logger: services.logger,
+  createId: randomUUID,
+});
 void startPhoneSurfaces(store, services);
 
 function PhoneApp() {
-  return createElement(App, { store, services });
+  return createElement(App, { store, services, syncEngine: null });
 }
 
 registerRootComponent(PhoneApp);

@@ -5,6 +5,7 @@ import { App } from '../src/App';
 import { LocaleProvider, useLocale } from '../src/locales/LocaleProvider';
 import type { Services } from '../src/services/services';
 import type { AppStore } from '../src/store/appStore';
+import type { SyncEngine } from '../src/sync/syncEngine';
 import { ThemeProvider, useTheme } from '../src/theme/ThemeProvider';
 import { FloatingWindow } from './floatingWindow/FloatingWindow';
 import { handleControlKey } from './keyboard/controlKeys';
@@ -31,11 +32,12 @@ function PageMetadata() {
 interface BrowserAppProps {
   store: AppStore;
   services: Services;
+  syncEngine: SyncEngine | null;
   children?: ReactNode;
 }
 
 /** `App` with everything that a browser window adds to it. */
-export function BrowserApp({ store, services, children }: BrowserAppProps) {
+export function BrowserApp({ store, services, syncEngine, children }: BrowserAppProps) {
   const [writerLock] = useState(() => createWriterLock(store));
   const [textScale] = useState(getTextScale);
   const lockStatus = useStore(writerLock.status);
@@ -52,7 +54,7 @@ export function BrowserApp({ store, services, children }: BrowserAppProps) {
         <PageStyle />
         <DialogHost />
         {lockStatus === 'held' ? (
-          <App store={store} services={services} textScale={textScale}>
+          <App store={store} services={services} syncEngine={syncEngine} textScale={textScale}>
             <WindowTitle />
             <KeyboardShortcuts targetWindow={window} />
             <FloatingWindow />

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
+import { useCategoryLookup } from '../src/components/categories/useCategoryLookup';
+import type { TimeEntry } from '../src/domain/records/records';
 import { MS_PER_MINUTE } from '../src/domain/time/calendarDate';
 import { formatDuration } from '../src/domain/time/duration';
-import type { TimeEntry } from '../src/domain/records/records';
 import { useAppState } from '../src/hooks/useAppState';
-import { useCategoryLookup } from '../src/components/categories/useCategoryLookup';
 import { useClock } from '../src/hooks/useClock';
 
 const APP_TITLE = 'Afterbell';

@@ -6,11 +6,15 @@ import { BrowserApp } from './BrowserApp';
 import { createBrowserBilling } from './services/browserBilling';
 import { createBrowserServices } from './services/browserServices';
 
-const services = { ...createBrowserServices(), billing: createBrowserBilling(), syncClient: null };
-const store = createAppStore({ storage: services.storage, createId: randomUUID });
+const services = { ...createBrowserServices(), billing: createBrowserBilling() };
+const store = createAppStore({
+  storage: services.storage,
+  logger: services.logger,
+  createId: randomUUID,
+});
 
 function DesktopApp() {
-  return createElement(BrowserApp, { store, services });
+  return createElement(BrowserApp, { store, services, syncEngine: null });
 }
 
 registerRootComponent(DesktopApp);

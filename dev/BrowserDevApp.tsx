@@ -5,6 +5,7 @@ import { createBrowserServices } from '../desktop/services/browserServices';
 import { DATABASE_NAME, OBJECT_STORE_NAME } from '../desktop/services/browserStorage';
 import { MIN_WIDE_WIDTH } from '../src/components/ui/useLayout';
 import { createAppStore } from '../src/store/appStore';
+import { createSyncEngine } from '../src/sync/syncEngine';
 import { createFakeServices } from './fakeServices';
 import { DataSection } from './menu/DataSection';
 import { DevMenu } from './menu/DevMenu';
@@ -17,11 +18,16 @@ const services = {
   ...(isPhonePreview && { FloatingWindowButton: null, ShortcutSection: undefined }),
   ...createFakeServices(new URLSearchParams(location.search)),
 };
-const store = createAppStore({ storage: services.storage, createId: randomUUID });
+const store = createAppStore({
+  storage: services.storage,
+  logger: services.logger,
+  createId: randomUUID,
+});
+const syncEngine = services.syncClient && createSyncEngine(store, services.syncClient);
 
 export default function BrowserDevApp() {
   return (
-    <BrowserApp store={store} services={services}>
+    <BrowserApp store={store} services={services} syncEngine={syncEngine}>
       <DevMenu>
         <DataSection clearStorage={() => clear(createStore(DATABASE_NAME, OBJECT_STORE_NAME))} />
         <FakeServiceSections services={services} />

@@ -2,15 +2,21 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { isRunningInExpoGo } from 'expo';
 import { randomUUID } from 'expo-crypto';
 import { App } from '../src/App';
-import { createPhoneServices } from '../src/services/phone/phoneServices';
+import { createPhoneServices } from '../src/phoneServices';
 import { createAppStore } from '../src/store/appStore';
+import { createSyncEngine } from '../src/sync/syncEngine';
 import { createFakeServices } from './fakeServices';
 import { DataSection } from './menu/DataSection';
 import { DevMenu } from './menu/DevMenu';
 import { FakeServiceSections } from './menu/FakeServiceSections';
 
 const services = { ...createPhoneServices(), ...createFakeServices() };
-const store = createAppStore({ storage: services.storage, createId: randomUUID });
+const store = createAppStore({
+  storage: services.storage,
+  logger: services.logger,
+  createId: randomUUID,
+});
+const syncEngine = services.syncClient && createSyncEngine(store, services.syncClient);
 
 // Expo Go lacks the surfaces' native modules.
 if (!isRunningInExpoGo()) {
@@ -21,7 +27,7 @@ if (!isRunningInExpoGo()) {
 
 export default function PhoneDevApp() {
   return (
-    <App store={store} services={services}>
+    <App store={store} services={services} syncEngine={syncEngine}>
       <DevMenu>
         <DataSection clearStorage={() => AsyncStorage.clear()} />
         <FakeServiceSections services={services} />

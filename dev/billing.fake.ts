@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { MS_PER_DAY } from '../src/domain/time/calendarDate';
 import { NO_ENTITLEMENT, type StoreEntitlement } from '../src/domain/subscription/entitlement';
 import { type Product, PRODUCT_IDS } from '../src/domain/subscription/plans';
+import { MS_PER_DAY } from '../src/domain/time/calendarDate';
 import type { Billing, BillingResult, Storefront } from '../src/services/billing';
 
 /**

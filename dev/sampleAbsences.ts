@@ -1,3 +1,5 @@
+import { overlapsRange } from '../src/domain/absences/absence';
+import type { Absence } from '../src/domain/records/records';
 import {
   addDays,
   type CalendarDate,
@@ -5,8 +7,6 @@ import {
   getWeekday,
   getWeekRange,
 } from '../src/domain/time/calendarDate';
-import { overlapsRange } from '../src/domain/absences/absence';
-import type { Absence } from '../src/domain/records/records';
 import { createRecordFields } from './sampleRecordFields';
 import type { SampleTexts } from './sampleTexts';
 

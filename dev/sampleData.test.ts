@@ -1,6 +1,6 @@
-import { deviceTimeZone, toMoment } from '../src/domain/time/localTime';
-import { recordChangesSchema } from '../src/domain/records/recordSchemas';
 import { buildReport } from '../src/domain/counting/report';
+import { recordChangesSchema } from '../src/domain/records/recordSchemas';
+import { deviceTimeZone, toMoment } from '../src/domain/time/localTime';
 import { listSuggestions } from '../src/domain/timetable/suggestions';
 import { sortSlots } from '../src/domain/timetable/timetable';
 import { createSampleRecords } from './sampleData';

@@ -1,3 +1,5 @@
+import { createDefaultCategories, DEFAULT_SETTINGS } from '../src/domain/records/defaults';
+import type { RecordSet, WorkSchedule } from '../src/domain/records/records';
 import {
   addDays,
   type CalendarDate,
@@ -6,9 +8,7 @@ import {
   listDates,
   MONDAY_TO_FRIDAY,
 } from '../src/domain/time/calendarDate';
-import { createDefaultCategories, DEFAULT_SETTINGS } from '../src/domain/records/defaults';
 import { deviceTimeZone, toLocalTime, toMoment } from '../src/domain/time/localTime';
-import type { RecordSet, WorkSchedule } from '../src/domain/records/records';
 import type { Locale } from '../src/locales/locale';
 import { createAbsence, createHolidays, isTermDay } from './sampleAbsences';
 import { createEntries } from './sampleEntries';

@@ -1,17 +1,17 @@
 import {
+  DEFAULT_CATEGORY_IDS,
+  type DefaultCategoryKey,
+  getDefaultPlace,
+} from '../src/domain/records/defaults';
+import type { Absence, TimeEntry } from '../src/domain/records/records';
+import {
   type CalendarDate,
   getWeekday,
   getWeekRange,
   listDates,
   MS_PER_MINUTE,
 } from '../src/domain/time/calendarDate';
-import {
-  DEFAULT_CATEGORY_IDS,
-  type DefaultCategoryKey,
-  getDefaultPlace,
-} from '../src/domain/records/defaults';
 import { deviceTimeZone, findMoments } from '../src/domain/time/localTime';
-import type { Absence, TimeEntry } from '../src/domain/records/records';
 import { isTermDay } from './sampleAbsences';
 import { createRecordFields } from './sampleRecordFields';
 import type { SampleTexts } from './sampleTexts';

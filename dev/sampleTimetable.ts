@@ -1,6 +1,6 @@
-import { type CalendarDate, MONDAY_TO_FRIDAY } from '../src/domain/time/calendarDate';
 import { DEFAULT_CATEGORY_IDS, type DefaultCategoryKey } from '../src/domain/records/defaults';
 import type { TimetableRotation, TimetableSlot } from '../src/domain/records/records';
+import { type CalendarDate, MONDAY_TO_FRIDAY } from '../src/domain/time/calendarDate';
 import { createRecordFields } from './sampleRecordFields';
 
 interface SlotPattern {

@@ -1,12 +1,15 @@
-import type { PlatformServices } from '../services';
-import { PhoneDateField, PhoneTimeField } from '../../components/dates/PhoneDateTimeFields';
-import { phoneDialogs } from './phoneDialogs';
-import { phoneFiles } from './phoneFiles';
-import { createPhoneNotifications } from './phoneNotifications';
-import { phoneStorage } from './phoneStorage';
+import { PhoneDateField, PhoneTimeField } from './components/dates/PhoneDateTimeFields';
+import { consoleLogger } from './services/logger';
+import { phoneDialogs } from './services/phone/phoneDialogs';
+import { phoneFiles } from './services/phone/phoneFiles';
+import { createPhoneNotifications } from './services/phone/phoneNotifications';
+import { phoneStorage } from './services/phone/phoneStorage';
+import type { PlatformServices } from './services/services';
 
+/** Combines the phone's services with the UI that the phone supplies, for both phone entry points. */
 export function createPhoneServices(): PlatformServices {
   return {
+    logger: consoleLogger,
     storage: phoneStorage,
     dialogs: phoneDialogs,
     files: phoneFiles,

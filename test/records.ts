@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { createDefaultCategories, DEFAULT_CATEGORY_IDS } from '../src/domain/records/defaults';
-import { findMoments, type TimeZone } from '../src/domain/time/localTime';
 import type { Absence, AbsenceType, TimeEntry, WorkSchedule } from '../src/domain/records/records';
 import { DEFAULT_WORK_TERMS } from '../src/domain/schedules/workTermsDraft';
+import { findMoments, type TimeZone } from '../src/domain/time/localTime';
 import { en } from '../src/locales/en';
 
 export const CATEGORY_IDS = DEFAULT_CATEGORY_IDS;

@@ -3,7 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { Dimensions } from 'react-native';
 import { App } from '../src/App';
 import type { Services } from '../src/services/services';
+import type { SyncClient } from '../src/services/syncClient';
 import { createAppStore, type RecordChanges } from '../src/store/appStore';
+import { createSyncEngine } from '../src/sync/syncEngine';
 import type { MemoryStorage } from './memoryStorage';
 import { parseTimestamp } from './records';
 import { createSeededStore } from './stores';
@@ -30,7 +32,7 @@ interface RenderOptions {
   /** Berlin time. */
   now?: string;
   language?: keyof typeof DEVICE_LOCALES;
-  services?: Partial<Services>;
+  services?: Partial<Services & { syncClient: SyncClient | null }>;
 }
 
 /** Renders the whole app at phone size, with the real navigator and store, on a fake clock. */
@@ -40,8 +42,9 @@ export async function renderApp(options: RenderOptions = {}) {
   Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
   const storage = options.storage ?? (await createSeededStore(options.records)).storage;
   const services = { ...createTestServices(storage), ...options.services };
-  const store = createAppStore({ storage, createId: randomUUID });
-  await render(<App store={store} services={services} />);
+  const store = createAppStore({ storage, logger: services.logger, createId: randomUUID });
+  const syncEngine = services.syncClient && createSyncEngine(store, services.syncClient);
+  await render(<App store={store} services={services} syncEngine={syncEngine} />);
   await advanceTime(0);
   return { store, storage, services };
 }

@@ -1,5 +1,5 @@
-import { toLocalTime } from '../src/domain/time/localTime';
 import type { ReportInput } from '../src/domain/counting/report';
+import { toLocalTime } from '../src/domain/time/localTime';
 import { createSchedule, parseMoment } from './records';
 
 /** Defaults to the week of 11 to 17 January 2027, seen after it has ended. `now` is Berlin time. */

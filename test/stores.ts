@@ -4,9 +4,18 @@ import { createAppStore, type RecordChanges } from '../src/store/appStore';
 import { createMemoryStorage } from './memoryStorage';
 import { CATEGORIES, createSchedule } from './records';
 
+/** Returns a store that has not loaded yet. It needs no Jest, so the benchmarks use it too. */
+export function createTestStore(storage: KeyValueStorage) {
+  const loggedErrors: { message: string; cause: unknown }[] = [];
+  const logger = {
+    logError: (message: string, cause: unknown) => loggedErrors.push({ message, cause }),
+  };
+  return { ...createAppStore({ storage, logger, createId: randomUUID }), loggedErrors };
+}
+
 /** Launches a store on what `storage` holds. */
 export async function loadStore(storage: KeyValueStorage = createMemoryStorage()) {
-  const store = createAppStore({ storage, createId: randomUUID });
+  const store = createTestStore(storage);
   await store.load();
   return store;
 }

@@ -1,9 +1,9 @@
 import { createFakeSyncClient } from '../dev/syncClient.fake';
 import type { FakeSyncServer } from '../dev/syncServer.fake';
-import { PRODUCT_IDS } from '../src/domain/subscription/plans';
 import type { TimeEntry } from '../src/domain/records/records';
-import type { RecordChanges } from '../src/store/appStore';
+import { PRODUCT_IDS } from '../src/domain/subscription/plans';
 import { savePreferences } from '../src/store/actions/settingsActions';
+import type { RecordChanges } from '../src/store/appStore';
 import { createSyncEngine } from '../src/sync/syncEngine';
 import type { MemoryStorage } from './memoryStorage';
 import { createEntry, createSchedule } from './records';

@@ -4,6 +4,7 @@ import { formatMinuteOfDay } from '../src/domain/time/duration';
 import { parseHours } from '../src/domain/time/numberInput';
 import type { DateFieldProps, TimeFieldProps } from '../src/services/dateTimeFields';
 import type { KeyValueStorage } from '../src/services/storage';
+import { createTestLogger } from './logger';
 
 function DateField({ accessibilityLabel, value, onChange }: DateFieldProps) {
   return <TextInput aria-label={accessibilityLabel} value={value} onChangeText={onChange} />;
@@ -22,6 +23,7 @@ function TimeField({ accessibilityLabel, value, onChange }: TimeFieldProps) {
 /** Mocks that succeed. The date and time fields take `YYYY-MM-DD` and `HH:mm` as text. */
 export function createTestServices(storage: KeyValueStorage) {
   return {
+    logger: createTestLogger(),
     storage,
     billing: createFakeBilling(),
     syncClient: null,

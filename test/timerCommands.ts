@@ -1,7 +1,7 @@
+import { getEndMoment, getStartMoment } from '../src/domain/entries/timeEntry';
+import { omitDeleted } from '../src/domain/records/records';
 import { formatMinuteOfDay } from '../src/domain/time/duration';
 import { toLocalTime } from '../src/domain/time/localTime';
-import { omitDeleted } from '../src/domain/records/records';
-import { getEndMoment, getStartMoment } from '../src/domain/entries/timeEntry';
 import type { TimerCommand } from '../src/domain/timer/timerCommand';
 import type { AppStore } from '../src/store/appStore';
 import { listAllEntries } from '../src/store/entryIndex';

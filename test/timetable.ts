@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { parseHours } from '../src/domain/time/numberInput';
 import type { TimetableSlot } from '../src/domain/records/records';
+import { parseHours } from '../src/domain/time/numberInput';
 import { CATEGORY_IDS } from './records';
 
 /** `times` is `08:00-08:45`. Defaults to School in every week, from Monday 2026-07-27. */

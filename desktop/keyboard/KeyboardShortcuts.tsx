@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useAppStore } from '../../src/hooks/useAppState';
 import { useTimerFeedback } from '../../src/components/timer/useTimer';
+import { useAppStore } from '../../src/hooks/useAppState';
 import { useOpenShortcuts } from '../../src/navigation/useOpenShortcuts';
+import { stopTimer, toggleTimer } from '../../src/store/actions/timerActions';
 import { getCurrentMoment } from '../../src/store/clock';
 import { selectIsOnboarded, selectQuickStartCategories } from '../../src/store/selectors';
-import { stopTimer, toggleTimer } from '../../src/store/actions/timerActions';
 import { useFloatingWindowToggle } from '../floatingWindow/FloatingWindowButton';
 import { type Command, findShortcut } from './shortcuts';
 import { useKeyDown } from './useKeyDown';

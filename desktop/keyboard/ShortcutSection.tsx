@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useCategoryLookup } from '../../src/components/categories/useCategoryLookup';
 import { AppText } from '../../src/components/ui/AppText';
 import { Columns } from '../../src/components/ui/Columns';
 import { Row, type RowProps } from '../../src/components/ui/Row';
@@ -6,10 +7,9 @@ import { RowGroup } from '../../src/components/ui/RowGroup';
 import { Section } from '../../src/components/ui/Section';
 import { SwitchRow } from '../../src/components/ui/SwitchRow';
 import { useAppState, useAppStore } from '../../src/hooks/useAppState';
-import { useCategoryLookup } from '../../src/components/categories/useCategoryLookup';
 import { useLocale } from '../../src/locales/LocaleProvider';
-import { selectQuickStartCategories } from '../../src/store/selectors';
 import { savePreferences } from '../../src/store/actions/settingsActions';
+import { selectQuickStartCategories } from '../../src/store/selectors';
 import { useTheme } from '../../src/theme/ThemeProvider';
 import { spacing } from '../../src/theme/tokens';
 import { CATEGORY_SHORTCUT_COUNT, COMMAND_KEYS } from './shortcuts';

@@ -1,11 +1,11 @@
 import { type ChangeEvent, type CSSProperties, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useDateFieldText } from '../../src/components/dates/useDateFieldText';
 import { AppText } from '../../src/components/ui/AppText';
 import { SUPPORTED_DATES } from '../../src/domain/time/calendarDate';
 import { formatMinuteOfDay } from '../../src/domain/time/duration';
 import { useLocale } from '../../src/locales/LocaleProvider';
 import type { DateFieldProps, TimeFieldProps } from '../../src/services/dateTimeFields';
-import { useDateFieldText } from '../../src/components/dates/useDateFieldText';
 import { useTheme } from '../../src/theme/ThemeProvider';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../../src/theme/tokens';
 import { useTextStyle } from '../../src/theme/useTextStyle';

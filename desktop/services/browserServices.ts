@@ -1,3 +1,4 @@
+import { consoleLogger } from '../../src/services/logger';
 import type { PlatformServices } from '../../src/services/services';
 import { FloatingWindowButton } from '../floatingWindow/FloatingWindowButton';
 import { SheetBoundary } from '../keyboard/SheetBoundary';
@@ -11,6 +12,7 @@ import { createBrowserStorage } from './browserStorage';
 /** `BrowserApp` renders the UI that these services need. */
 export function createBrowserServices(): PlatformServices {
   return {
+    logger: consoleLogger,
     storage: createBrowserStorage(),
     dialogs: browserDialogs,
     files: browserFiles,

@@ -1,5 +1,5 @@
-import { type CalendarDate, getDayRange } from '../domain/time/calendarDate';
 import type { Report } from '../domain/counting/report';
+import { type CalendarDate, getDayRange } from '../domain/time/calendarDate';
 import { buildChartFrame, type ChartFrame, type ChartSize } from './chartFrame';
 
 export interface BalanceChart extends ChartFrame {

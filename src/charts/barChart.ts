@@ -1,6 +1,6 @@
-import type { DateRange } from '../domain/time/calendarDate';
 import type { WeekReport } from '../domain/counting/report';
 import { sumBy } from '../domain/counting/sum';
+import type { DateRange } from '../domain/time/calendarDate';
 import { buildChartFrame, type ChartFrame, type ChartSize, type Rectangle } from './chartFrame';
 
 type ChartWeek = Pick<WeekReport, 'range' | 'actualMinutes' | 'plannedMinutes'>;

@@ -1,7 +1,7 @@
 import { openURL } from 'expo-linking';
 import { Linking, Platform } from 'react-native';
-import { useLocale } from '../locales/LocaleProvider';
 import { useToast } from '../components/ui/useToast';
+import { useLocale } from '../locales/LocaleProvider';
 
 /** Returns the function that opens a web page, and shows a toast if no app can. */
 export function useOpenUrl(): (url: string) => void {

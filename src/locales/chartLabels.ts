@@ -1,5 +1,5 @@
-import { getIsoWeek } from '../domain/time/calendarDate';
 import type { GridLine, TimeLabel } from '../charts/chartFrame';
+import { getIsoWeek } from '../domain/time/calendarDate';
 import type { Locale } from './locale';
 
 export function formatGridLabel({ hours }: GridLine): string {

@@ -1,12 +1,12 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { type ReactNode, useMemo, useState } from 'react';
-import { ToastProvider } from '../components/ui/ToastProvider';
 import { useEntitlementCheck } from '../components/subscription/useEntitlementCheck';
 import { useSync } from '../components/sync/useSync';
-import { useTimerLinks } from './useTimerLinks';
 import { useTimerReminder } from '../components/timer/useTimerReminder';
+import { ToastProvider } from '../components/ui/ToastProvider';
 import { useTheme } from '../theme/ThemeProvider';
 import { RootNavigator } from './RootNavigator';
+import { useTimerLinks } from './useTimerLinks';
 
 function BackgroundTasks() {
   useEntitlementCheck();

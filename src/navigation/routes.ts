@@ -1,8 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { CalendarDate, DateRange } from '../domain/time/calendarDate';
 import type { EntryDraft } from '../domain/entries/entryDraft';
 import type { AbsenceType } from '../domain/records/records';
+import type { CalendarDate, DateRange } from '../domain/time/calendarDate';
 
 /** The screens of a tab's stack. Every tab can push every screen, so Back returns to that tab. */
 export type StackParamList = {

@@ -1,19 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
+import { useTimerFeedback } from '../components/timer/useTimer';
+import { useToast } from '../components/ui/useToast';
 import { getEntitlementStatus } from '../domain/subscription/entitlement';
 import type { TimerLink } from '../domain/timer/timerLink';
+import { useAppStore } from '../hooks/useAppState';
+import { useServices } from '../hooks/useServices';
 import { useLocale } from '../locales/LocaleProvider';
-import { useTabNavigation } from './useTabNavigation';
-import { getCurrentMoment } from '../store/clock';
 import { checkEntitlement } from '../store/actions/entitlementActions';
 import { type LinkResult, startLinkedTimer, stopLinkedTimer } from '../store/actions/linkActions';
+import { getCurrentMoment } from '../store/clock';
 import { selectIsOnboarded } from '../store/selectors';
 import { subscribeToLinks } from '../surfaces/linkInbox';
 import { countTodayMinutes } from '../surfaces/timerSnapshot';
-import { useAppStore } from '../hooks/useAppState';
-import { useServices } from '../hooks/useServices';
-import { useTimerFeedback } from '../components/timer/useTimer';
-import { useToast } from '../components/ui/useToast';
+import { useTabNavigation } from './useTabNavigation';
 
 /** Carries out each `afterbell://` link, and shows what it did. */
 export function useTimerLinks(): void {

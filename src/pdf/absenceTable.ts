@@ -3,10 +3,10 @@ import {
   countAbsentWorkdays,
   listAbsencePeriods,
 } from '../domain/absences/absencePeriods';
-import { formatDuration } from '../domain/time/duration';
 import type { DayPlan } from '../domain/counting/plannedTime';
-import { omitDeleted } from '../domain/records/records';
 import { sumBy } from '../domain/counting/sum';
+import { omitDeleted } from '../domain/records/records';
+import { formatDuration } from '../domain/time/duration';
 import { html, type HtmlValue } from './html';
 import type { PdfContent } from './pdfContent';
 import { renderPagedTable, renderSection } from './table';

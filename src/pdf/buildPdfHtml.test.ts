@@ -1,3 +1,4 @@
+import { ALL_PDF_OPTIONS, buildPdfText, createPdfInput, SCHOOL_YEAR } from '../../test/pdf';
 import {
   CATEGORIES,
   CATEGORY_IDS,
@@ -5,7 +6,6 @@ import {
   createEntry,
   createSchedule,
 } from '../../test/records';
-import { ALL_PDF_OPTIONS, buildPdfText, createPdfInput, SCHOOL_YEAR } from '../../test/pdf';
 import { DEFAULT_SETTINGS } from '../domain/records/defaults';
 import { buildPdfHtml } from './buildPdfHtml';
 

@@ -1,5 +1,5 @@
-import { addPercentages } from '../domain/reports/percentages';
 import { buildPieSlices, getRingPath } from '../charts/pieChart';
+import { addPercentages } from '../domain/reports/percentages';
 import { formatDuration } from '../domain/time/duration';
 import { renderCategoryIcon } from './categoryIcon';
 import { html, type Html } from './html';

@@ -1,7 +1,7 @@
-import { addPercentages } from '../domain/reports/percentages';
-import { formatDuration } from '../domain/time/duration';
-import { sumTimedMinutes } from '../domain/reports/reportFigures';
 import { isOverLimit } from '../domain/entries/timeEntry';
+import { addPercentages } from '../domain/reports/percentages';
+import { sumTimedMinutes } from '../domain/reports/reportFigures';
+import { formatDuration } from '../domain/time/duration';
 import { html, type Html } from './html';
 import type { PdfContent } from './pdfContent';
 import { renderFigures } from './summary';

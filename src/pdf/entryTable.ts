@@ -1,6 +1,6 @@
-import { formatDuration } from '../domain/time/duration';
-import type { EntryRow } from '../domain/reports/entryRows';
 import { isTimed } from '../domain/entries/timeEntry';
+import type { EntryRow } from '../domain/reports/entryRows';
+import { formatDuration } from '../domain/time/duration';
 import type { Html } from './html';
 import type { PdfContent } from './pdfContent';
 import { renderPagedTable, type TableRow } from './table';

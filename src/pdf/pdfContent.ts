@@ -1,12 +1,12 @@
 import { maskSickDays } from '../domain/absences/absenceMasking';
+import { buildReport, type Report, type ReportInput } from '../domain/counting/report';
+import type { Category, Settings } from '../domain/records/records';
 import {
   type AnnualAccount,
   buildAnnualAccount,
   hasAnnualAccount,
 } from '../domain/reports/annualAccount';
 import { type EntryRow, listEntryRows } from '../domain/reports/entryRows';
-import type { Category, Settings } from '../domain/records/records';
-import { buildReport, type Report, type ReportInput } from '../domain/counting/report';
 import type { Locale } from '../locales/locale';
 import { type CategoryAppearance, createCategoryLookup } from '../theme/categoryAppearance';
 

@@ -1,5 +1,3 @@
-import type { DateRange } from '../domain/time/calendarDate';
-import { formatDuration } from '../domain/time/duration';
 import type { WorkSchedule } from '../domain/records/records';
 import {
   findScheduleOn,
@@ -7,6 +5,8 @@ import {
   getWorkdays,
   listEffectiveSchedules,
 } from '../domain/schedules/workSchedule';
+import type { DateRange } from '../domain/time/calendarDate';
+import { formatDuration } from '../domain/time/duration';
 import type { Locale } from '../locales/locale';
 import { html, type Html } from './html';
 import type { PdfContent } from './pdfContent';

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { buildPdfText, createPdfInput, SCHOOL_YEAR } from '../../test/pdf';
 import { createAbsence, createEntry, createSchedule } from '../../test/records';
-import { addDays } from '../domain/time/calendarDate';
-import { ABSENCE_TYPES } from '../domain/records/records';
 import { buildReport } from '../domain/counting/report';
+import { ABSENCE_TYPES } from '../domain/records/records';
+import { addDays } from '../domain/time/calendarDate';
 import { buildPdfHtml } from './buildPdfHtml';
 import { buildPdfContent, DEFAULT_PDF_OPTIONS } from './pdfContent';
 

@@ -1,6 +1,6 @@
-import { formatBalance, formatDuration } from '../domain/time/duration';
 import type { DayReport, Totals } from '../domain/counting/report';
 import { sumFutureMinutes, sumPlannedToDateMinutes } from '../domain/reports/reportFigures';
+import { formatBalance, formatDuration } from '../domain/time/duration';
 import { html, type Html } from './html';
 import type { PdfContent } from './pdfContent';
 

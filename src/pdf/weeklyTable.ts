@@ -1,8 +1,8 @@
 import { countAbsentWorkdays } from '../domain/absences/absencePeriods';
-import { getDayDifference, getIsoWeek } from '../domain/time/calendarDate';
-import { formatBalance, formatDuration } from '../domain/time/duration';
 import type { DayReport, Totals, WeekReport } from '../domain/counting/report';
 import { sumPlannedToDateMinutes } from '../domain/reports/reportFigures';
+import { getDayDifference, getIsoWeek } from '../domain/time/calendarDate';
+import { formatBalance, formatDuration } from '../domain/time/duration';
 import type { Html } from './html';
 import type { PdfContent } from './pdfContent';
 import { listBalanceExclusions } from './summary';

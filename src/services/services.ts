@@ -3,9 +3,9 @@ import type { Billing } from './billing';
 import type { DateFieldProps, TimeFieldProps } from './dateTimeFields';
 import type { Dialogs } from './dialogs';
 import type { Files } from './files';
+import type { Logger } from './logger';
 import type { Notifications } from './notifications';
 import type { KeyValueStorage } from './storage';
-import type { SyncClient } from './syncClient';
 
 export interface SheetBoundaryProps {
   /** The sheet's confirming action, while it is enabled. */
@@ -15,6 +15,7 @@ export interface SheetBoundaryProps {
 
 /** The services that every entry point takes from its platform: a phone or a browser. */
 export interface PlatformServices {
+  logger: Logger;
   storage: KeyValueStorage;
   dialogs: Dialogs;
   files: Files;
@@ -32,6 +33,4 @@ export interface PlatformServices {
 /** Every outside system that the app uses. An entry point creates these and passes them to `App`. */
 export interface Services extends PlatformServices {
   billing: Billing;
-  /** `null` in a release without a sync server. */
-  syncClient: SyncClient | null;
 }

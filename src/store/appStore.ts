@@ -7,18 +7,19 @@ import {
   type RecordSet,
   type RecordType,
   type SyncedRecord,
-  type TimeEntry,
 } from '../domain/records/records';
 import { recordChangesSchema } from '../domain/records/recordSchemas';
 import { createRecordSet, type RecordMapper } from '../domain/records/recordSet';
+import type { Logger } from '../services/logger';
 import type { KeyValueStorage } from '../services/storage';
+import { addToOutbox } from '../sync/syncOutbox';
 import { type AppState, INITIAL_STATE } from './appState';
 import type { DeviceData, DeviceDataKey } from './deviceData';
+import { findEntry } from './entryIndex';
 import { includeSupersededEntries, indexStoredMonths, updateEntryIndex } from './entryUpdates';
 import { quarantineDamagedValues } from './persistence/quarantine';
 import { readStorage } from './persistence/readStorage';
 import { getMonthName } from './persistence/storageFormat';
-import { addToOutbox } from '../sync/syncOutbox';
 import { createWriteQueue } from './persistence/writeQueue';
 
 export type RecordChanges = Partial<RecordSet>;
@@ -36,6 +37,8 @@ export interface AppStore extends Pick<
   /** Like `load`, after `quarantineDamagedValues`. If that fails, `status` stays `unreadable`. */
   quarantineAndLoad(defaultCategories: readonly Category[]): Promise<void>;
   createId(): string;
+  /** The entry point's logger, for the actions. */
+  logger: Logger;
   /** Finds tombstones too. */
   findRecord<Type extends RecordType>(type: Type, id: string): RecordsByType[Type] | undefined;
   /** Saves changes made on this device, and sets their `updatedAt`. */
@@ -57,12 +60,12 @@ type ChangeOrigin = 'device' | 'server';
 interface AppStoreOptions {
   storage: KeyValueStorage;
   createId: () => string;
+  logger: Logger;
 }
 
-export function createAppStore({ storage, createId }: AppStoreOptions): AppStore {
+export function createAppStore({ storage, createId, logger }: AppStoreOptions): AppStore {
   const { getState, getInitialState, setState, subscribe } = createStore(() => INITIAL_STATE);
-  const writeQueue = createWriteQueue(storage);
-  let entriesById = new Map<string, TimeEntry>();
+  const writeQueue = createWriteQueue(storage, logger);
   let pendingLoad: Promise<void> | null = null;
 
   function findRecord<Type extends RecordType>(type: Type, id: string) {
@@ -74,7 +77,7 @@ export function createAppStore({ storage, createId }: AppStoreOptions): AppStore
       absences: () => state.absences.find(findById),
       timetableSlots: () => state.timetableSlots.find(findById),
       settings: () => state.settings.find(findById),
-      entries: () => entriesById.get(id),
+      entries: () => findEntry(state.entries, id),
     };
     return finders[type]();
   }
@@ -101,11 +104,8 @@ export function createAppStore({ storage, createId }: AppStoreOptions): AppStore
       writeQueue.enqueue(type, list);
     }
     if (entries.length > 0) {
-      const { index, writes } = updateEntryIndex(state.entries, entries, (id) =>
-        entriesById.get(id),
-      );
+      const { index, writes } = updateEntryIndex(state.entries, entries);
       nextState.entries = index;
-      for (const entry of entries) entriesById.set(entry.id, entry);
       for (const write of writes) writeQueue.enqueue(getMonthName(write.month), write.entries);
     }
     return nextState;
@@ -139,14 +139,13 @@ export function createAppStore({ storage, createId }: AppStoreOptions): AppStore
   }
 
   async function readIntoState(): Promise<void> {
-    const result = await readStorage(storage);
+    const result = await readStorage(storage, logger);
     if ('problems' in result) {
       pendingLoad = null;
       setState({ status: 'unreadable', readProblems: result.problems });
       return;
     }
-    const { index, runningEntries, ...loaded } = indexStoredMonths(result.data.months);
-    entriesById = loaded.entriesById;
+    const { index, runningEntries } = indexStoredMonths(result.data.months);
     const state: AppState = {
       ...INITIAL_STATE,
       ...result.data.values,
@@ -164,13 +163,16 @@ export function createAppStore({ storage, createId }: AppStoreOptions): AppStore
     getInitialState,
     subscribe,
     createId,
+    logger,
     findRecord,
     flushWrites,
     load: () => (pendingLoad ??= readIntoState()),
     quarantineAndLoad(defaultCategories) {
-      const options = { createId, defaultCategories };
+      const options = { createId, defaultCategories, logger };
       // After a failed write, the read finds the damaged values again and reports them.
-      pendingLoad ??= quarantineDamagedValues(storage, options).then(readIntoState, readIntoState);
+      pendingLoad ??= quarantineDamagedValues(storage, options)
+        .catch((error: unknown) => logger.logError('The quarantine failed', error))
+        .then(readIntoState);
       return pendingLoad;
     },
     saveRecords: (changes) => commitChanges(changes, stampChanges, 'device'),

@@ -1,8 +1,6 @@
 import * as z from 'zod/mini';
+import { APPEARANCES } from '../domain/records/appearance';
 import { syncOutboxSchema } from '../sync/syncOutbox';
-
-export const APPEARANCES = ['system', 'light', 'dark'] as const;
-export type Appearance = (typeof APPEARANCES)[number];
 
 /** The values that stay on this device, one storage key each. */
 export const deviceDataSchemas = {

@@ -1,18 +1,37 @@
-import { type DateRange, MS_PER_DAY } from '../domain/time/calendarDate';
 import { getUtcBounds } from '../domain/counting/countedTime';
-import type { TimeEntry } from '../domain/records/records';
 import { MAX_ENTRY_MS } from '../domain/entries/timeEntry';
+import type { TimeEntry } from '../domain/records/records';
+import { type DateRange, MS_PER_DAY } from '../domain/time/calendarDate';
 
 /** All entries, grouped so that reading a week or writing an entry does not grow with history. */
 export interface EntryIndex {
   /** By the UTC month of `start` as `YYYY-MM`. Includes tombstones. */
   byMonth: ReadonlyMap<string, readonly TimeEntry[]>;
+  /** By id, split by `getIdBucketIndex`, so that a change copies one small map. */
+  idBuckets: readonly (ReadonlyMap<string, TimeEntry> | undefined)[];
   running: TimeEntry | null;
   /** Ended entries over 24 hours, which can touch dates far from their start month. */
   overLimit: readonly TimeEntry[];
 }
 
-export const EMPTY_ENTRY_INDEX: EntryIndex = { byMonth: new Map(), running: null, overLimit: [] };
+export const EMPTY_ENTRY_INDEX: EntryIndex = {
+  byMonth: new Map(),
+  idBuckets: [],
+  running: null,
+  overLimit: [],
+};
+
+const ID_BUCKET_COUNT = 251;
+
+/** Hashes only the last two characters, because it runs for each entry at launch. */
+export function getIdBucketIndex(id: string): number {
+  return ((id.charCodeAt(id.length - 2) << 7) | id.charCodeAt(id.length - 1)) % ID_BUCKET_COUNT;
+}
+
+/** Finds tombstones too. */
+export function findEntry(index: EntryIndex, id: string): TimeEntry | undefined {
+  return index.idBuckets[getIdBucketIndex(id)]?.get(id);
+}
 
 export function getMonthKey(timestampMs: number): string {
   return new Date(timestampMs).toISOString().slice(0, 7);

@@ -1,7 +1,13 @@
+import { isRunning, MAX_ENTRY_MS } from '../domain/entries/timeEntry';
 import { endSupersededEntries, isNewerVersion, upsertRecords } from '../domain/records/merge';
 import type { TimeEntry } from '../domain/records/records';
-import { isRunning, MAX_ENTRY_MS } from '../domain/entries/timeEntry';
-import { type EntryIndex, getMonthKey, isEndedOverLimit } from './entryIndex';
+import {
+  type EntryIndex,
+  findEntry,
+  getIdBucketIndex,
+  getMonthKey,
+  isEndedOverLimit,
+} from './entryIndex';
 
 export interface MonthWrite {
   month: string;
@@ -17,6 +23,20 @@ function groupByMonth(entries: readonly TimeEntry[]): Map<string, TimeEntry[]> {
     else entriesByMonth.set(month, [entry]);
   }
   return entriesByMonth;
+}
+
+function updateIdBuckets(
+  index: EntryIndex,
+  changedEntries: readonly TimeEntry[],
+): EntryIndex['idBuckets'] {
+  const idBuckets = [...index.idBuckets];
+  const copiedBuckets: Map<string, TimeEntry>[] = [];
+  for (const entry of changedEntries) {
+    const bucketIndex = getIdBucketIndex(entry.id);
+    const bucket = (copiedBuckets[bucketIndex] ??= new Map(idBuckets[bucketIndex]));
+    idBuckets[bucketIndex] = bucket.set(entry.id, entry);
+  }
+  return idBuckets;
 }
 
 /** Adds the changes that leave at most one entry running. */
@@ -41,7 +61,6 @@ export function includeSupersededEntries(
 export function updateEntryIndex(
   index: EntryIndex,
   changedEntries: readonly TimeEntry[],
-  findPrevious: (id: string) => TimeEntry | undefined,
 ): { index: EntryIndex; writes: MonthWrite[] } {
   const byMonth = new Map(index.byMonth);
   const writes: MonthWrite[] = [];
@@ -54,7 +73,7 @@ export function updateEntryIndex(
     writeMonth(month, upsertRecords(byMonth.get(month) ?? [], entries));
   });
   const movedEntries = changedEntries.flatMap((entry) => {
-    const previous = findPrevious(entry.id);
+    const previous = findEntry(index, entry.id);
     return previous && getMonthKey(previous.start) !== getMonthKey(entry.start) ? [previous] : [];
   });
   groupByMonth(movedEntries).forEach((entries, month) => {
@@ -69,6 +88,7 @@ export function updateEntryIndex(
   return {
     index: {
       byMonth,
+      idBuckets: updateIdBuckets(index, changedEntries),
       running: changedEntries.find(isRunning) ?? unchangedRunning,
       overLimit: [
         ...index.overLimit.filter((entry) => !changedIds.has(entry.id)),
@@ -82,25 +102,25 @@ export function updateEntryIndex(
 export interface LoadedEntries {
   /** Its `running` is not set yet: see `runningEntries`. */
   index: EntryIndex;
-  entriesById: Map<string, TimeEntry>;
   /** An interrupted write can leave more than one. */
   runningEntries: TimeEntry[];
 }
 
 /** Indexes the stored months. Of an id that an interrupted write left twice, the newest stays. */
 export function indexStoredMonths(storedMonths: Map<string, readonly TimeEntry[]>): LoadedEntries {
-  const entriesById = new Map<string, TimeEntry>();
+  const idBuckets: Map<string, TimeEntry>[] = [];
   const staleEntries = new Set<TimeEntry>();
   const unboundedEntries: TimeEntry[] = [];
   for (const entries of storedMonths.values()) {
     for (const entry of entries) {
-      const otherVersion = entriesById.get(entry.id);
+      const bucket = (idBuckets[getIdBucketIndex(entry.id)] ??= new Map());
+      const otherVersion = bucket.get(entry.id);
       if (otherVersion && !isNewerVersion(entry, otherVersion)) {
         staleEntries.add(entry);
         continue;
       }
       if (otherVersion) staleEntries.add(otherVersion);
-      entriesById.set(entry.id, entry);
+      bucket.set(entry.id, entry);
       if ((entry.end ?? Infinity) - entry.start > MAX_ENTRY_MS) unboundedEntries.push(entry);
     }
   }
@@ -112,8 +132,12 @@ export function indexStoredMonths(storedMonths: Map<string, readonly TimeEntry[]
   }
   const currentEntries = unboundedEntries.filter(isCurrent);
   return {
-    index: { byMonth, running: null, overLimit: currentEntries.filter(isEndedOverLimit) },
-    entriesById,
+    index: {
+      byMonth,
+      idBuckets,
+      running: null,
+      overLimit: currentEntries.filter(isEndedOverLimit),
+    },
     runningEntries: currentEntries.filter(isRunning),
   };
 }

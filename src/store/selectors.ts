@@ -1,8 +1,8 @@
-import type { DateRange } from '../domain/time/calendarDate';
-import { DEFAULT_SETTINGS, getDefaultPlace } from '../domain/records/defaults';
-import { type Moment, toLocalTime } from '../domain/time/localTime';
-import type { Category, Place, RecordSet, Settings } from '../domain/records/records';
 import type { ReportInput } from '../domain/counting/report';
+import { DEFAULT_SETTINGS, getDefaultPlace } from '../domain/records/defaults';
+import type { Category, Place, RecordSet, Settings } from '../domain/records/records';
+import type { DateRange } from '../domain/time/calendarDate';
+import { type Moment, toLocalTime } from '../domain/time/localTime';
 import type { AppState } from './appState';
 import { findLatestEntry, listAllEntries, listEntriesNear } from './entryIndex';
 

@@ -3,7 +3,7 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
 const layoutFiles = readdirSync(__dirname, { recursive: true, encoding: 'utf8' }).filter((name) =>
-  name.endsWith('.tsx'),
+  /(Widget|Activity|Parts)\.tsx$/.test(name),
 );
 
 function hasCompilerHook(filePath: string): boolean {

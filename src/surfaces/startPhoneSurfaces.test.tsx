@@ -2,11 +2,10 @@ import * as AppIntents from 'expo-app-intents';
 import * as Linking from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import { setItems } from 'expo-quick-actions';
-import { randomUUID } from 'node:crypto';
 import { AppRegistry, AppState, NativeModules, PixelRatio, Platform } from 'react-native';
 import { updateApplicationContext, watchEvents } from 'react-native-watch-connectivity';
 import { CATEGORY_IDS, createEntry, parseTimestamp } from '../../test/records';
-import { createSeededStore, loadStore } from '../../test/stores';
+import { createSeededStore, loadStore, createTestStore } from '../../test/stores';
 import { createTestServices } from '../../test/testServices';
 import {
   createStartCommand,
@@ -14,7 +13,6 @@ import {
   describeEntries,
   grantEntitlement,
 } from '../../test/timerCommands';
-import { createAppStore } from '../store/appStore';
 import { subscribeToLinks } from './linkInbox';
 import { startPhoneSurfaces } from './startPhoneSurfaces';
 
@@ -83,7 +81,7 @@ async function launchSurfaces({ entries = [], isEntitled = true, isStorageFull =
   const { store: previousStore, storage } = await createSeededStore({ entries });
   if (isEntitled) await grantEntitlement(previousStore);
   storage.isFull = isStorageFull;
-  const store = createAppStore({ storage, createId: randomUUID });
+  const store = createTestStore(storage);
   const services = createTestServices(storage);
   await startPhoneSurfaces(store, services);
   await flushPromises();
@@ -221,10 +219,7 @@ if (Platform.OS === 'ios') {
     it('has stored a press on a cold start when its task ends', async () => {
       const { storage } = await createSeededStore({ entries: [RUNNING_SCHOOL] });
       AppState.currentState = 'background';
-      void startPhoneSurfaces(
-        createAppStore({ storage, createId: randomUUID }),
-        createTestServices(storage),
-      );
+      void startPhoneSurfaces(createTestStore(storage), createTestServices(storage));
 
       const clickActionData = JSON.stringify({ categoryId: CATEGORY_IDS.marking });
       await runHeadlessTask({

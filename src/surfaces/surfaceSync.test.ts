@@ -1,6 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { CATEGORIES, CATEGORY_IDS, createEntry, parseTimestamp } from '../../test/records';
-import { createSeededStore, loadStore } from '../../test/stores';
+import { createSeededStore, loadStore, createTestStore } from '../../test/stores';
 import {
   createStartCommand,
   createStopCommand,
@@ -8,9 +7,8 @@ import {
   grantEntitlement,
 } from '../../test/timerCommands';
 import { createLocale } from '../locales/locale';
-import { createAppStore } from '../store/appStore';
-import { getCurrentMoment } from '../store/clock';
 import { startTimer } from '../store/actions/timerActions';
+import { getCurrentMoment } from '../store/clock';
 import { isCommandPending } from './surface';
 import { startSurfaceSync } from './surfaceSync';
 
@@ -52,7 +50,7 @@ it('loads the store and merges the queues by time on a cold start', async () => 
   const widget = createQueueSurface([START_MARKING, createStartCommand('tests', 'tests', '11:00')]);
   const voice = createQueueSurface([createStopCommand(undefined, '10:00')]);
 
-  await startSync(createAppStore({ storage, createId: randomUUID }), voice, widget);
+  await startSync(createTestStore(storage), voice, widget);
 
   expect(describeEntries(await loadStore(storage))).toEqual([
     'Marking 09:00–10:00',
@@ -81,7 +79,7 @@ it('leaves a command in its queue while the storage is unreadable', async () => 
   storage.values.set('afterbell/categories', '{');
   const surface = createQueueSurface([START_MARKING]);
 
-  await startSync(createAppStore({ storage, createId: randomUUID }), surface);
+  await startSync(createTestStore(storage), surface);
 
   expect(surface).toMatchObject({ queue: [START_MARKING], snapshot: null });
 });
@@ -105,7 +103,6 @@ it('applies an accepted start although the entitlement has ended since', async (
 });
 
 it('serves the other surfaces when one fails', async () => {
-  const warn = jest.spyOn(console, 'warn').mockImplementation();
   const { store } = await createSeededStore();
   const error = new Error('Unavailable');
   const failing = {
@@ -118,7 +115,10 @@ it('serves the other surfaces when one fails', async () => {
   await startSync(store, failing, surface);
 
   expect(surface.snapshot.running.entryId).toBe('marking');
-  expect(warn).toHaveBeenCalledWith('publish of surface "watch" failed', error);
+  expect(store.loggedErrors).toContainEqual({
+    message: 'publish of surface "watch" failed',
+    cause: error,
+  });
 });
 
 it('publishes a timer that was started in the app', async () => {

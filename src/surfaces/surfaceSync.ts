@@ -1,7 +1,9 @@
 import type { Locale } from '../locales/locale';
+import type { Logger } from '../services/logger';
+import { createSerialTask } from '../services/serialTask';
+import { applyQueuedCommands } from '../store/actions/commandActions';
 import type { AppStore } from '../store/appStore';
 import { getCurrentMoment } from '../store/clock';
-import { applyQueuedCommands } from '../store/actions/commandActions';
 import type { Surface } from './surface';
 import { buildTimerSnapshot, type TimerSnapshot } from './timerSnapshot';
 
@@ -9,24 +11,24 @@ import { buildTimerSnapshot, type TimerSnapshot } from './timerSnapshot';
 export type SyncSurfaces = () => Promise<TimerSnapshot | null>;
 
 /** One surface's failure must not keep the others from their commands and their snapshot. */
-function warnOfFailure(operation: string, error: unknown): void {
-  console.warn(`${operation} failed`, error);
-}
-
-async function readCommands(surface: Surface): Promise<readonly unknown[]> {
+async function readCommands(surface: Surface, logger: Logger): Promise<readonly unknown[]> {
   try {
     return (await surface.readCommands?.()) ?? [];
   } catch (error) {
-    warnOfFailure(`readCommands of surface "${surface.name}"`, error);
+    logger.logError(`readCommands of surface "${surface.name}" failed`, error);
     return [];
   }
 }
 
-async function publishSnapshot(surface: Surface, snapshot: TimerSnapshot): Promise<void> {
+async function publishSnapshot(
+  surface: Surface,
+  snapshot: TimerSnapshot,
+  logger: Logger,
+): Promise<void> {
   try {
     await surface.publish(snapshot);
   } catch (error) {
-    warnOfFailure(`publish of surface "${surface.name}"`, error);
+    logger.logError(`publish of surface "${surface.name}" failed`, error);
   }
 }
 
@@ -39,34 +41,28 @@ export function startSurfaceSync(
   surfaces: readonly Surface[],
   getLocale: () => Locale,
 ): SyncSurfaces {
-  let latestRun: ReturnType<SyncSurfaces> = Promise.resolve(null);
-  let isRunScheduled = false;
+  const { logger } = store;
 
   async function runSync(): ReturnType<SyncSurfaces> {
     await store.load();
-    isRunScheduled = false;
     if (store.getState().status !== 'ready') return null;
     // The queues are merged, because their commands interleave in time.
-    applyQueuedCommands(store, (await Promise.all(surfaces.map(readCommands))).flat());
+    const queues = await Promise.all(surfaces.map((surface) => readCommands(surface, logger)));
+    applyQueuedCommands(store, queues.flat());
     // The state is read before the flush, so the snapshot acknowledges only what is stored.
     const state = store.getState();
     if (!(await store.flushWrites())) return null;
     const snapshot = buildTimerSnapshot(state, getCurrentMoment(), getLocale());
-    await Promise.all(surfaces.map((surface) => publishSnapshot(surface, snapshot)));
+    await Promise.all(surfaces.map((surface) => publishSnapshot(surface, snapshot, logger)));
     return snapshot;
   }
 
-  const sync: SyncSurfaces = () => {
-    if (!isRunScheduled) {
-      isRunScheduled = true;
-      latestRun = latestRun.then(runSync).catch((error: unknown) => {
-        isRunScheduled = false;
-        warnOfFailure('The surface sync', error);
-        return null;
-      });
-    }
-    return latestRun;
-  };
+  const sync = createSerialTask(() =>
+    runSync().catch((error: unknown) => {
+      logger.logError('The surface sync failed', error);
+      return null;
+    }),
+  );
   const requestSync = () => void sync();
 
   store.subscribe((state) => {

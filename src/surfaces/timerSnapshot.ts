@@ -1,9 +1,9 @@
-import { getDayRange, toEpochDay } from '../domain/time/calendarDate';
-import { isEntitled, OFFLINE_GRACE_MS } from '../domain/subscription/entitlement';
-import { type Moment, toLocalTime } from '../domain/time/localTime';
-import type { Category } from '../domain/records/records';
 import { buildReport } from '../domain/counting/report';
 import { getStartMoment } from '../domain/entries/timeEntry';
+import type { Category } from '../domain/records/records';
+import { isEntitled, OFFLINE_GRACE_MS } from '../domain/subscription/entitlement';
+import { getDayRange, toEpochDay } from '../domain/time/calendarDate';
+import { type Moment, toLocalTime } from '../domain/time/localTime';
 import type { Locale } from '../locales/locale';
 import type { AppState } from '../store/appState';
 import {

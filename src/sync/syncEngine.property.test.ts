@@ -2,13 +2,13 @@ import fc from 'fast-check';
 import { createFakeSyncServer } from '../../dev/syncServer.fake';
 import { CATEGORIES, createAbsence, parseTimestamp } from '../../test/records';
 import { createDevice, launchDevice } from '../../test/syncDevices';
-import { MS_PER_HOUR, MS_PER_MINUTE } from '../domain/time/calendarDate';
-import { markDeleted } from '../domain/records/records';
 import { isRunning } from '../domain/entries/timeEntry';
+import { markDeleted } from '../domain/records/records';
+import { MS_PER_HOUR, MS_PER_MINUTE } from '../domain/time/calendarDate';
+import { stopTimer, toggleTimer } from '../store/actions/timerActions';
 import { listAllEntries } from '../store/entryIndex';
 import { selectAllRecords } from '../store/selectors';
 import { flattenRecords } from './syncOutbox';
-import { stopTimer, toggleTimer } from '../store/actions/timerActions';
 
 const SEED = 20270131;
 // Close to a month's end, so that changes span two storage keys.

@@ -1,8 +1,8 @@
 import { createFakeSyncServer } from '../../dev/syncServer.fake';
 import { createEntry, parseTimestamp } from '../../test/records';
 import { createDevice, createSyncedDevice, listServerEntries } from '../../test/syncDevices';
-import { MS_PER_MINUTE } from '../domain/time/calendarDate';
 import { NO_ENTITLEMENT } from '../domain/subscription/entitlement';
+import { MS_PER_MINUTE } from '../domain/time/calendarDate';
 import { savePreferences } from '../store/actions/settingsActions';
 
 const entry = createEntry('2027-01-11 08:00', '09:00');

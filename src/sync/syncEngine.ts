@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { MS_PER_MINUTE, MS_PER_SECOND } from '../domain/time/calendarDate';
 import { RECORD_TYPES } from '../domain/records/records';
+import { MS_PER_MINUTE, MS_PER_SECOND } from '../domain/time/calendarDate';
+import { createSerialTask } from '../services/serialTask';
 import type { SyncClient } from '../services/syncClient';
 import type { AppState } from '../store/appState';
 import type { AppStore } from '../store/appStore';
@@ -42,8 +43,7 @@ function needsSync(state: AppState, previous: AppState, lastResult: SyncResult):
 export function createSyncEngine(store: AppStore, client: SyncClient): SyncEngine {
   const runSyncRound = createSyncRound(store, client);
   const status = createStore<SyncStatus>(() => ({ result: 'off', isSyncing: false }));
-  let lastRound = Promise.resolve();
-  let isRoundQueued = false;
+  const requestSync = createSerialTask(runRound);
   let isStarted = false;
   let retryDelayMs = FIRST_RETRY_DELAY_MS;
   let timeoutId: ReturnType<typeof setTimeout> | undefined;
@@ -56,19 +56,12 @@ export function createSyncEngine(store: AppStore, client: SyncClient): SyncEngin
     retryDelayMs = hasFailed ? Math.min(2 * retryDelayMs, POLL_INTERVAL_MS) : FIRST_RETRY_DELAY_MS;
   }
 
-  async function runQueuedRound(): Promise<void> {
-    isRoundQueued = false;
+  async function runRound(): Promise<void> {
     clearTimeout(timeoutId);
     status.setState({ isSyncing: true });
     const result = await runSyncRound();
     status.setState({ result, isSyncing: false });
     scheduleNextRound(result);
-  }
-
-  function requestSync(): Promise<void> {
-    if (!isRoundQueued) lastRound = lastRound.then(runQueuedRound);
-    isRoundQueued = true;
-    return lastRound;
   }
 
   function start(): () => void {

@@ -8,8 +8,8 @@ import {
   launchDevice,
 } from '../../test/syncDevices';
 import { markDeleted } from '../domain/records/records';
-import { listAllEntries } from '../store/entryIndex';
 import { savePreferences } from '../store/actions/settingsActions';
+import { listAllEntries } from '../store/entryIndex';
 
 const entry = createEntry('2027-01-11 08:00', '09:00');
 let server;

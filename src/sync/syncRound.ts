@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
-import { isEntitled } from '../domain/subscription/entitlement';
 import type { SyncedRecord } from '../domain/records/records';
 import { recordChangesSchema } from '../domain/records/recordSchemas';
+import { isEntitled } from '../domain/subscription/entitlement';
 import { OfflineError, type SyncClient } from '../services/syncClient';
 import { withTimeout } from '../services/withTimeout';
 import type { AppStore } from '../store/appStore';
@@ -95,7 +95,9 @@ export function createSyncRound(store: AppStore, client: SyncClient): () => Prom
       await pushChanges();
       return await pullChanges(accountId);
     } catch (error) {
-      return error instanceof OfflineError ? 'offline' : 'failed';
+      if (error instanceof OfflineError) return 'offline';
+      store.logger.logError('The sync round failed', error);
+      return 'failed';
     }
   };
 }

@@ -2,7 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect } from 'react';
 import { Appearance as NativeAppearance, Platform } from 'react-native';
-import type { Appearance } from '../store/deviceData';
+import type { Appearance } from '../domain/records/appearance';
 import { useTheme } from './ThemeProvider';
 
 /** Matches what the system draws to the theme: status bar, window, alerts and pickers. */

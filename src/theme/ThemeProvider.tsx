@@ -1,6 +1,6 @@
 import { createContext, type ReactNode, use, useMemo } from 'react';
 import { useColorScheme, useWindowDimensions } from 'react-native';
-import type { Appearance } from '../store/deviceData';
+import type { Appearance } from '../domain/records/appearance';
 import { type ColorScheme, type Hue, HUES, THEME_COLORS, type ThemeColors } from './palette';
 
 /** The window's width less this is the text width of a card that has a trailing icon. */

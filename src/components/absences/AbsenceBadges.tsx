@@ -1,6 +1,6 @@
-import { formatDuration } from '../../domain/time/duration';
 import type { DayPlan } from '../../domain/counting/plannedTime';
 import type { AbsenceType } from '../../domain/records/records';
+import { formatDuration } from '../../domain/time/duration';
 import type { Translate } from '../../locales/locale';
 import { useLocale } from '../../locales/LocaleProvider';
 import { ABSENCE_STYLES } from '../../theme/absenceStyles';

@@ -1,12 +1,12 @@
 import { changeStartDate, type Period, toDateRange } from '../../domain/absences/absence';
-import { isInRange, SUPPORTED_DATES } from '../../domain/time/calendarDate';
 import type { AbsenceType } from '../../domain/records/records';
 import { findRangeProblem } from '../../domain/reports/reportRange';
+import { isInRange, SUPPORTED_DATES } from '../../domain/time/calendarDate';
 import { useLocale } from '../../locales/LocaleProvider';
 import { ABSENCE_DISPLAY_ORDER, ABSENCE_STYLES } from '../../theme/absenceStyles';
 import { useTheme } from '../../theme/ThemeProvider';
-import { ChipGroup, ChoiceChip } from '../ui/ChoiceChip';
 import { DateRow } from '../dates/DateTimeRows';
+import { ChipGroup, ChoiceChip } from '../ui/ChoiceChip';
 import { Separator } from '../ui/RowGroup';
 
 export const PERIOD_PROBLEM_KEYS = {

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { HolidayCandidate } from '../../domain/absences/holidayCandidates';
-import { useLayout } from '../ui/useLayout';
 import { formatAbsenceDates, formatAbsenceType } from '../../locales/absenceLabels';
 import { useLocale } from '../../locales/LocaleProvider';
 import { spacing } from '../../theme/tokens';
 import { Row } from '../ui/Row';
+import { useLayout } from '../ui/useLayout';
 
 interface HolidayCandidateRowProps {
   candidate: HolidayCandidate;

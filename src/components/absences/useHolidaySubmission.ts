@@ -1,9 +1,9 @@
 import { toAbsence, toDateRange } from '../../domain/absences/absence';
 import { type HolidayCandidate, listNewDrafts } from '../../domain/absences/holidayCandidates';
-import { markDeleted } from '../../domain/records/records';
 import { findRangeProblem } from '../../domain/reports/reportRange';
-import { useLocale } from '../../locales/LocaleProvider';
 import { useAppState, useAppStore } from '../../hooks/useAppState';
+import { useLocale } from '../../locales/LocaleProvider';
+import { deleteAbsences, saveAbsences } from '../../store/actions/absenceActions';
 import { useEditorSheet } from '../layout/useEditorSheet';
 import { useToast } from '../ui/useToast';
 
@@ -21,9 +21,9 @@ export function useHolidaySubmission(candidates: readonly HolidayCandidate[], ed
 
   async function addDrafts(): Promise<boolean> {
     const added = drafts.map((draft) => toAbsence(draft, store.createId()));
-    const isStored = await store.saveRecords({ absences: added });
+    const isStored = await saveAbsences(store, added);
     if (isStored) {
-      const undoAddition = () => store.saveRecords({ absences: added.map(markDeleted) });
+      const undoAddition = () => deleteAbsences(store, added);
       showToast({
         message: t('holidays.added', { count: added.length }),
         action: { label: t('common.undo'), onPress: undoAddition },

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { exportRawData } from '../../store/persistence/readStorage';
 import { useServices } from '../../hooks/useServices';
+import { exportRawData } from '../../store/persistence/readStorage';
 
 interface RawDataExport {
   status: 'idle' | 'sharing' | 'failed';
@@ -9,7 +9,7 @@ interface RawDataExport {
 
 /** Reads the storage directly, so it also works while the store cannot load. */
 export function useRawDataExport(): RawDataExport {
-  const { storage, files } = useServices();
+  const { storage, files, logger } = useServices();
   const [status, setStatus] = useState<RawDataExport['status']>('idle');
 
   async function shareRawData(): Promise<void> {
@@ -18,10 +18,11 @@ export function useRawDataExport(): RawDataExport {
       await files.shareTextFile({
         fileName: 'afterbell-raw-data.json',
         mimeType: 'application/json',
-        text: await exportRawData(storage),
+        text: await exportRawData(storage, logger),
       });
       setStatus('idle');
-    } catch {
+    } catch (error) {
+      logger.logError('The raw data export failed', error);
       setStatus('failed');
     }
   }

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
+import { useAppState } from '../../hooks/useAppState';
 import { useLocale } from '../../locales/LocaleProvider';
 import { type CategoryAppearance, createCategoryLookup } from '../../theme/categoryAppearance';
 import { useTheme } from '../../theme/ThemeProvider';
-import { useAppState } from '../../hooks/useAppState';
 
 export function useCategoryLookup(): (categoryId: string) => CategoryAppearance {
   const categories = useAppState((state) => state.categories);

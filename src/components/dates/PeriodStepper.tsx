@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { type DateRange, getIsoWeek } from '../../domain/time/calendarDate';
 import type { RangePreset } from '../../domain/reports/reportRange';
+import { type DateRange, getIsoWeek } from '../../domain/time/calendarDate';
 import type { Locale } from '../../locales/locale';
 import { useLocale } from '../../locales/LocaleProvider';
 import { spacing } from '../../theme/tokens';

@@ -2,12 +2,12 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
-import { AppText } from '../ui/AppText';
-import { Touchable } from '../ui/Touchable';
 import { useLocale } from '../../locales/LocaleProvider';
+import type { DateFieldProps, TimeFieldProps } from '../../services/dateTimeFields';
 import { useTheme } from '../../theme/ThemeProvider';
 import { radius, spacing } from '../../theme/tokens';
-import type { DateFieldProps, TimeFieldProps } from '../../services/dateTimeFields';
+import { AppText } from '../ui/AppText';
+import { Touchable } from '../ui/Touchable';
 import { useDateFieldText } from './useDateFieldText';
 
 interface PickerProps {

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { MAX_RANGE_YEARS, RANGE_PRESETS } from '../../domain/reports/reportRange';
-import type { RangeMode, RangeSelection } from './useRangeSelection';
 import { useLocale } from '../../locales/LocaleProvider';
 import { spacing } from '../../theme/tokens';
 import { Columns } from '../ui/Columns';
-import { DateRow } from './DateTimeRows';
-import { PeriodStepper } from './PeriodStepper';
 import { RowGroup } from '../ui/RowGroup';
 import { SegmentedControl } from '../ui/SegmentedControl';
+import { DateRow } from './DateTimeRows';
+import { PeriodStepper } from './PeriodStepper';
+import type { RangeMode, RangeSelection } from './useRangeSelection';
 
 const MODES: readonly RangeMode[] = [...RANGE_PRESETS, 'custom'];
 

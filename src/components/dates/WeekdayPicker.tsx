@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { ISO_WEEKDAYS } from '../../domain/time/calendarDate';
-import { useLayout } from '../ui/useLayout';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
 import { radius } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Touchable } from '../ui/Touchable';
+import { useLayout } from '../ui/useLayout';
 
 /** Seven targets of 44 pt fit on one line from this window width. */
 const MIN_SINGLE_LINE_WIDTH = 360;

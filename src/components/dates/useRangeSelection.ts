@@ -1,20 +1,20 @@
 import { useState } from 'react';
 import {
-  addDays,
-  type CalendarDate,
-  type DateRange,
-  isInRange,
-} from '../../domain/time/calendarDate';
-import {
   findRangePreset,
   findRangeProblem,
   getPresetRange,
   type RangePreset,
   type RangeProblem,
 } from '../../domain/reports/reportRange';
-import { selectSettings } from '../../store/selectors';
+import {
+  addDays,
+  type CalendarDate,
+  type DateRange,
+  isInRange,
+} from '../../domain/time/calendarDate';
 import { useAppState } from '../../hooks/useAppState';
 import { useTodayDate } from '../../hooks/useClock';
+import { selectSettings } from '../../store/selectors';
 
 export type RangeMode = RangePreset | 'custom';
 

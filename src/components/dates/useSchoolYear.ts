@@ -1,8 +1,8 @@
 import { useMemo, useState } from 'react';
 import { addDays, type CalendarDate, getSchoolYearRange } from '../../domain/time/calendarDate';
-import { selectSettings } from '../../store/selectors';
 import { useAppState } from '../../hooks/useAppState';
 import { useTodayDate } from '../../hooks/useClock';
+import { selectSettings } from '../../store/selectors';
 
 /** Holds a date, at first `initialDate` or today, and gives the school year that contains it. */
 export function useSchoolYear(initialDate?: CalendarDate) {

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { getIntervalMinutes } from '../../domain/time/dayInterval';
 import type { DayReport } from '../../domain/counting/report';
-import { useCategoryLookup } from '../categories/useCategoryLookup';
+import { getIntervalMinutes } from '../../domain/time/dayInterval';
 import { useTheme } from '../../theme/ThemeProvider';
 import { radius } from '../../theme/tokens';
+import { useCategoryLookup } from '../categories/useCategoryLookup';
 
 const BAR_HEIGHT = 10;
 

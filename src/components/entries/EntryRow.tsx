@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import type { CalendarDate } from '../../domain/time/calendarDate';
-import { type Moment, toLocalTime } from '../../domain/time/localTime';
-import type { TimeEntry } from '../../domain/records/records';
 import {
   getEndMoment,
   getStartMoment,
   isForgottenTimer,
   isOverLimit,
 } from '../../domain/entries/timeEntry';
-import { useCategoryLookup } from '../categories/useCategoryLookup';
+import type { TimeEntry } from '../../domain/records/records';
+import type { CalendarDate } from '../../domain/time/calendarDate';
+import { type Moment, toLocalTime } from '../../domain/time/localTime';
 import { useLocale } from '../../locales/LocaleProvider';
+import { useCategoryLookup } from '../categories/useCategoryLookup';
 import { DurationText } from '../ui/DurationText';
 import { Row } from '../ui/Row';
 

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { toLocalTime } from '../../domain/time/localTime';
-import type { TimeEntry } from '../../domain/records/records';
 import { getStartMoment, isForgottenTimer, isOverLimit } from '../../domain/entries/timeEntry';
-import { useCategoryLookup } from '../categories/useCategoryLookup';
+import type { TimeEntry } from '../../domain/records/records';
+import { toLocalTime } from '../../domain/time/localTime';
 import { useNow } from '../../hooks/useClock';
 import { useLocale } from '../../locales/LocaleProvider';
+import { useCategoryLookup } from '../categories/useCategoryLookup';
 import { Notice } from '../ui/Notice';
 
 /** Offers to correct the entries that are too long, one at a time, those that count as 0 first. */

@@ -9,15 +9,15 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useLayout } from '../ui/useLayout';
 import { useServices } from '../../hooks/useServices';
-import { useToast } from '../ui/useToast';
 import { withAlpha } from '../../theme/colors';
 import { SCRIM_COLOR } from '../../theme/palette';
 import { useTheme } from '../../theme/ThemeProvider';
 import { FLOATING_SHADOW, radius, spacing } from '../../theme/tokens';
 import { KEYBOARD_SCROLL_PROPS, KeyboardSafeView } from '../ui/KeyboardSafeView';
 import { SheetHeader, type SheetHeaderProps } from '../ui/SheetHeader';
+import { useLayout } from '../ui/useLayout';
+import { useToast } from '../ui/useToast';
 import { WriteFailureNotice } from './WriteFailureNotice';
 
 const DIALOG_WIDTH = 560;

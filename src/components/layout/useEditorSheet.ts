@@ -1,9 +1,9 @@
 import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
-import { useLocale } from '../../locales/LocaleProvider';
-import type { ConfirmationRequest } from '../../services/dialogs';
 import { useAppState } from '../../hooks/useAppState';
 import { useServices } from '../../hooks/useServices';
+import { useLocale } from '../../locales/LocaleProvider';
+import type { ConfirmationRequest } from '../../services/dialogs';
 
 type Write = () => Promise<boolean>;
 type Question = Pick<ConfirmationRequest, 'title' | 'message'>;

@@ -1,6 +1,6 @@
+import type { Report } from '../../domain/counting/report';
 import { getWeekRange } from '../../domain/time/calendarDate';
 import { formatDuration } from '../../domain/time/duration';
-import type { Report } from '../../domain/counting/report';
 import { useAppStore } from '../../hooks/useAppState';
 import { useLocale } from '../../locales/LocaleProvider';
 import { setTrackingStart } from '../../store/actions/settingsActions';

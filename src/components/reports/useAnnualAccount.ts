@@ -1,13 +1,13 @@
 import { useMemo } from 'react';
+import type { Report } from '../../domain/counting/report';
 import {
   type AnnualAccount,
   type AnnualTerms,
   buildAnnualAccount,
 } from '../../domain/reports/annualAccount';
-import type { Report } from '../../domain/counting/report';
-import { selectSettings } from '../../store/selectors';
 import { useAppState } from '../../hooks/useAppState';
 import { useTodayDate } from '../../hooks/useClock';
+import { selectSettings } from '../../store/selectors';
 
 /** Ignores the other settings, so that typing a name for the PDF does not count the year again. */
 export function useAnnualTerms(): AnnualTerms {

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
-import { type CalendarDate, type DateRange, getDayRange } from '../../domain/time/calendarDate';
 import { buildReport, type DayReport, type Report } from '../../domain/counting/report';
-import { selectReportInput } from '../../store/selectors';
+import { type CalendarDate, type DateRange, getDayRange } from '../../domain/time/calendarDate';
 import { useNow } from '../../hooks/useClock';
 import { useFocusedAppState, useLastFocusedValue } from '../../hooks/useFocusedState';
+import { selectReportInput } from '../../store/selectors';
 
 /**
  * Follows the store and the clock while its screen is focused. Otherwise it keeps its result, so

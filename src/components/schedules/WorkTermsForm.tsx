@@ -1,17 +1,17 @@
-import { formatDuration } from '../../domain/time/duration';
 import { getWeeklyTargetMinutes } from '../../domain/schedules/workSchedule';
 import {
   parseWorkTermsDraft,
   type WorkTermsDraft,
   type WorkTermsField,
 } from '../../domain/schedules/workTermsDraft';
+import { formatDuration } from '../../domain/time/duration';
 import { useLocale } from '../../locales/LocaleProvider';
+import { WeekdayPicker } from '../dates/WeekdayPicker';
 import { AppText } from '../ui/AppText';
 import { FieldError } from '../ui/FieldError';
 import { NumberRow } from '../ui/NumberRow';
 import { RowGroup } from '../ui/RowGroup';
 import { Section } from '../ui/Section';
-import { WeekdayPicker } from '../dates/WeekdayPicker';
 import { WorkModelPicker } from './WorkModelPicker';
 
 const TARGET_FIELDS = [

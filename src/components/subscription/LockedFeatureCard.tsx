@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useLayout } from '../ui/useLayout';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { useLayout } from '../ui/useLayout';
 
 /** Stands in place of a paid feature: says what it offers and leads to the subscription. */
 export function LockedFeatureCard({ title, message }: { title: string; message: string }) {

@@ -1,9 +1,9 @@
 import { useCallback, useEffect } from 'react';
 import { MS_PER_HOUR } from '../../domain/time/calendarDate';
-import { checkEntitlement } from '../../store/actions/entitlementActions';
 import { useAppStore } from '../../hooks/useAppState';
 import { useForegroundEffect } from '../../hooks/useForegroundEffect';
 import { useServices } from '../../hooks/useServices';
+import { checkEntitlement } from '../../store/actions/entitlementActions';
 
 /** A desktop window can stay in the foreground for longer than the saved state holds. */
 const RECHECK_INTERVAL_MS = 6 * MS_PER_HOUR;

@@ -1,10 +1,10 @@
 import { useStore } from 'zustand';
 import { useAppState } from '../../hooks/useAppState';
-import { useIsEntitled } from '../subscription/useIsEntitled';
-import { useSyncEngine } from './useSync';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { SyncEngine } from '../../sync/syncEngine';
+import { useIsEntitled } from '../subscription/useIsEntitled';
 import { Notice } from '../ui/Notice';
+import { useSyncEngine } from './useSync';
 
 function SyncProblemNotice({ engine }: { engine: SyncEngine }) {
   const { t } = useLocale();

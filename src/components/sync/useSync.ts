@@ -1,20 +1,12 @@
-import { useCallback, useEffect } from 'react';
-import type { AppStore } from '../../store/appStore';
-import { createSyncEngine, type SyncEngine } from '../../sync/syncEngine';
-import { useAppStore } from '../../hooks/useAppState';
+import { createContext, use, useCallback, useEffect } from 'react';
 import { useForegroundEffect } from '../../hooks/useForegroundEffect';
-import { useServices } from '../../hooks/useServices';
+import type { SyncEngine } from '../../sync/syncEngine';
 
-const enginesByStore = new WeakMap<AppStore, SyncEngine>();
+export const SyncEngineContext = createContext<SyncEngine | null>(null);
 
-/** Returns the store's one engine, or `null` when the entry point handed in no sync client. */
+/** Returns `null` when the entry point handed in no engine. */
 export function useSyncEngine(): SyncEngine | null {
-  const store = useAppStore();
-  const { syncClient } = useServices();
-  if (!syncClient) return null;
-  const engine = enginesByStore.get(store) ?? createSyncEngine(store, syncClient);
-  enginesByStore.set(store, engine);
-  return engine;
+  return use(SyncEngineContext);
 }
 
 export function useSync(): void {

@@ -2,17 +2,17 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Category } from '../../domain/records/records';
 import { useAppState } from '../../hooks/useAppState';
-import { useCategoryLookup } from '../categories/useCategoryLookup';
-import { useLayout } from '../ui/useLayout';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { CategoryAppearance } from '../../theme/categoryAppearance';
 import { useTheme } from '../../theme/ThemeProvider';
 import { CARD_SHADOW, radius, spacing } from '../../theme/tokens';
+import { useCategoryLookup } from '../categories/useCategoryLookup';
 import { AppText } from '../ui/AppText';
 import { getTintGradient, GradientFill } from '../ui/GradientFill';
 import { IconChip } from '../ui/IconChip';
-import { getTileLayout, TILE_GAP, TILE_PADDING, type TileLayout } from './tileLayout';
 import { Touchable } from '../ui/Touchable';
+import { useLayout } from '../ui/useLayout';
+import { getTileLayout, TILE_GAP, TILE_PADDING, type TileLayout } from './tileLayout';
 
 const COMPACT_CHIP_SIZE = 28;
 

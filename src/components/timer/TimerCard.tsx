@@ -1,22 +1,22 @@
 import { Pressable, StyleSheet, View } from 'react-native';
+import { getDurationMs, getStartMoment } from '../../domain/entries/timeEntry';
+import type { TimeEntry } from '../../domain/records/records';
 import { MS_PER_MINUTE } from '../../domain/time/calendarDate';
 import { toLocalTime } from '../../domain/time/localTime';
-import type { TimeEntry } from '../../domain/records/records';
-import { getDurationMs, getStartMoment } from '../../domain/entries/timeEntry';
 import { useAppState } from '../../hooks/useAppState';
-import { useCategoryLookup } from '../categories/useCategoryLookup';
 import { useNow } from '../../hooks/useClock';
-import { useLayout } from '../ui/useLayout';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
+import { useCategoryLookup } from '../categories/useCategoryLookup';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { IconChip } from '../ui/IconChip';
 import { Pulse } from '../ui/Pulse';
-import { TimerDigits } from './TimerDigits';
 import { Touchable } from '../ui/Touchable';
+import { useLayout } from '../ui/useLayout';
+import { TimerDigits } from './TimerDigits';
 
 /** Each text keeps to one line, so the card has one height and the tiles under it never move. */
 function TimerLabels({ title, subtitle }: { title: string; subtitle: string }) {

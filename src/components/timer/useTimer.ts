@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { isForgottenTimer } from '../../domain/entries/timeEntry';
+import { useAppStore } from '../../hooks/useAppState';
 import { useLocale } from '../../locales/LocaleProvider';
-import { getCurrentMoment } from '../../store/clock';
 import {
   stopTimer,
   type TimerChange,
   toggleTimer,
   undoTimerChange,
 } from '../../store/actions/timerActions';
-import { useAppStore } from '../../hooks/useAppState';
+import { getCurrentMoment } from '../../store/clock';
 import { useCategoryLookup } from '../categories/useCategoryLookup';
 import { useToast } from '../ui/useToast';
 

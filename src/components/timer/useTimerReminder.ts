@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useLocale } from '../../locales/LocaleProvider';
-import { selectIsOnboarded } from '../../store/selectors';
-import { savePreferences } from '../../store/actions/settingsActions';
-import { updateTimerReminder } from '../../store/actions/timerReminder';
 import { useAppState, useAppStore } from '../../hooks/useAppState';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { useServices } from '../../hooks/useServices';
+import { useLocale } from '../../locales/LocaleProvider';
+import { savePreferences } from '../../store/actions/settingsActions';
+import { updateTimerReminder } from '../../store/actions/timerReminder';
+import { selectIsOnboarded } from '../../store/selectors';
 
 /** Keeps the forgotten-timer notification in step with the running entry, and handles its press. */
 export function useTimerReminder(): void {
@@ -21,7 +21,9 @@ export function useTimerReminder(): void {
 
   useEffect(() => {
     // A failure needs no message: Today shows the same prompt, and the next change retries.
-    updateTimerReminder(store, notifications, t).catch(() => {});
+    updateTimerReminder(store, notifications, t).catch((error: unknown) =>
+      store.logger.logError('Updating the timer reminder failed', error),
+    );
   }, [store, notifications, t, running, categories, isEnabled, permission]);
 
   useEffect(() => {

@@ -2,16 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { type CalendarDate, getDayRange } from '../../domain/time/calendarDate';
 import { type Suggestion, toAdjustmentDraft } from '../../domain/timetable/suggestions';
-import { useCategoryLookup } from '../categories/useCategoryLookup';
-import { useSuggestedDays, useSuggestionDecision } from './useSuggestions';
 import { useLocale } from '../../locales/LocaleProvider';
 import { spacing } from '../../theme/tokens';
+import { useCategoryLookup } from '../categories/useCategoryLookup';
 import { ActionRow } from '../ui/ActionRow';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { Separator } from '../ui/RowGroup';
 import { SuggestionCard } from './SuggestionCard';
+import { useSuggestedDays, useSuggestionDecision } from './useSuggestions';
 
 function SuggestionRow({ suggestion }: { suggestion: Suggestion }) {
   const navigation = useNavigation();

@@ -1,6 +1,6 @@
 import type { SlotFields } from '../../domain/timetable/timetable';
-import { useCategoryLookup } from '../categories/useCategoryLookup';
 import { useLocale } from '../../locales/LocaleProvider';
+import { useCategoryLookup } from '../categories/useCategoryLookup';
 import { Row, type RowProps } from '../ui/Row';
 
 interface SlotRowProps extends Omit<RowProps, 'title' | 'subtitle' | 'icon' | 'iconColor'> {

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatDuration } from '../../domain/time/duration';
 import { type Suggestion, sumSuggestedMinutes } from '../../domain/timetable/suggestions';
-import { useSuggestionDecision } from './useSuggestions';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { useSuggestionDecision } from './useSuggestions';
 
 interface SuggestionCardProps {
   suggestions: readonly Suggestion[];

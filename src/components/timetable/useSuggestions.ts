@@ -10,16 +10,17 @@ import {
   sumSuggestedMinutes,
 } from '../../domain/timetable/suggestions';
 import { isSlotOnDate } from '../../domain/timetable/timetable';
+import { useAppState, useAppStore } from '../../hooks/useAppState';
+import { useNow } from '../../hooks/useClock';
 import { useLocale } from '../../locales/LocaleProvider';
-import { selectSettings } from '../../store/selectors';
 import {
   decideSuggestions,
   reopenSuggestions,
   selectSlots,
   type SuggestionDecision,
 } from '../../store/actions/timetableActions';
-import { useAppState, useAppStore } from '../../hooks/useAppState';
-import { useNow } from '../../hooks/useClock';
+import { findEntry } from '../../store/entryIndex';
+import { selectSettings } from '../../store/selectors';
 import { useReport } from '../reports/useReport';
 import { useToast } from '../ui/useToast';
 
@@ -32,7 +33,6 @@ export interface SuggestedDay {
 
 /** Returns the dates of `range` that have suggestions. Follows the store and the clock. */
 export function useSuggestedDays(range: DateRange): SuggestedDay[] {
-  const store = useAppStore();
   const { days } = useReport(range);
   const now = useNow();
   const slots = useAppState(selectSlots);
@@ -43,8 +43,8 @@ export function useSuggestedDays(range: DateRange): SuggestedDay[] {
       .map((slot) => getSuggestionId(slot, date)),
   );
   // Found by id, because an adjusted entry can lie on a date outside `range`.
-  const decidedIds = useAppState(() =>
-    suggestionIds.filter((id) => !isSuggestionOpen(store.findRecord('entries', id))),
+  const decidedIds = useAppState((state) =>
+    suggestionIds.filter((id) => !isSuggestionOpen(findEntry(state.entries, id))),
   );
   const context = { slots, weekAStartDate, decidedIds, now, timeZone: deviceTimeZone };
   return days

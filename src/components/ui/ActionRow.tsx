@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useLayout } from './useLayout';
 import { spacing } from '../../theme/tokens';
 import { Row, type RowProps } from './Row';
+import { useLayout } from './useLayout';
 
 /** In a narrower window, a long word does not fit between the icon chip and two buttons. */
 const MIN_ICON_WINDOW_WIDTH = 375;

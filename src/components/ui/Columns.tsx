@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useLayout } from './useLayout';
 import { spacing } from '../../theme/tokens';
+import { useLayout } from './useLayout';
 
 /** Side by side in a wide window; otherwise `leading` above `trailing`. */
 export function Columns({ leading, trailing }: { leading: ReactNode; trailing: ReactNode }) {

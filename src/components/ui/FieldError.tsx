@@ -1,9 +1,9 @@
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import { useAnnouncement } from './useAnnouncement';
 import { useTheme } from '../../theme/ThemeProvider';
 import { spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { useAnnouncement } from './useAnnouncement';
 
 export function FieldError({ message, style }: { message: string; style?: StyleProp<ViewStyle> }) {
   const { colors } = useTheme();

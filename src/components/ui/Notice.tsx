@@ -1,6 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import { useAnnouncement } from './useAnnouncement';
-import { useLayout } from './useLayout';
 import { mixColors } from '../../theme/colors';
 import type { IconName } from '../../theme/icons';
 import type { ThemeColors } from '../../theme/palette';
@@ -9,6 +7,8 @@ import { radius, spacing, tintAlpha } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
+import { useLayout } from './useLayout';
 
 const KINDS = {
   info: { tone: 'accent', icon: 'info' },

@@ -1,9 +1,9 @@
 import { Platform, StyleSheet } from 'react-native';
-import { useLayout } from './useLayout';
 import { useTheme } from '../../theme/ThemeProvider';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../../theme/tokens';
 import { Row, type RowProps } from './Row';
 import { TextField } from './TextField';
+import { useLayout } from './useLayout';
 
 const FIELD_WIDTH = 80;
 

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useLayout } from './useLayout';
 import type { IconName } from '../../theme/icons';
 import { useTheme } from '../../theme/ThemeProvider';
 import { spacing } from '../../theme/tokens';
@@ -10,6 +9,7 @@ import { FieldError } from './FieldError';
 import { Icon } from './Icon';
 import { IconChip } from './IconChip';
 import { Touchable, type TouchableProps } from './Touchable';
+import { useLayout } from './useLayout';
 
 const MIN_TEXTS_WIDTH = 110;
 

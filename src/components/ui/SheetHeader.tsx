@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { useLayout } from './useLayout';
 import { useLocale } from '../../locales/LocaleProvider';
 import { spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
+import { useLayout } from './useLayout';
 
 const MIN_INLINE_TITLE_WIDTH = 360;
 const MAX_HEADER_TEXT_SCALE = 1.4;

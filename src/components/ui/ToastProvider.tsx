@@ -3,13 +3,13 @@ import { Platform, StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
-import { useAnnouncement } from './useAnnouncement';
-import { useLayout } from './useLayout';
-import { type ToastContent, ToastContext } from './useToast';
 import { THEME_COLORS } from '../../theme/palette';
 import { FLOATING_SHADOW, radius, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
+import { useLayout } from './useLayout';
+import { type ToastContent, ToastContext } from './useToast';
 
 const TOAST_DURATION_MS = 8000;
 const TAB_BAR_CLEARANCE = 76;

@@ -1,5 +1,5 @@
-import type { CalendarDate, DateRange } from '../time/calendarDate';
 import { buildDayPlans, type PlanInput } from '../counting/plannedTime';
+import { buildReport, type DayReport, type ReportInput } from '../counting/report';
 import {
   type Absence,
   ABSENCE_TYPES,
@@ -7,8 +7,8 @@ import {
   omitDeleted,
   type SyncedRecord,
 } from '../records/records';
-import { buildReport, type DayReport, type ReportInput } from '../counting/report';
 import { listSchedulesFrom } from '../schedules/yearSchedules';
+import type { CalendarDate, DateRange } from '../time/calendarDate';
 
 export type AbsenceDraft = Omit<Absence, keyof SyncedRecord>;
 

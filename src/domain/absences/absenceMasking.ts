@@ -1,7 +1,7 @@
-import { type AnnualTerms, buildAnnualAccount } from '../reports/annualAccount';
 import { buildDayPlans, type PlanInput } from '../counting/plannedTime';
-import type { Absence } from '../records/records';
 import { buildReport } from '../counting/report';
+import type { Absence } from '../records/records';
+import { type AnnualTerms, buildAnnualAccount } from '../reports/annualAccount';
 
 /**
  * Returns the absences with the sick days of `range` replaced by leave. A report over the result

@@ -1,6 +1,6 @@
-import type { DateRange } from '../time/calendarDate';
 import type { DayPlan } from '../counting/plannedTime';
 import { sumBy } from '../counting/sum';
+import type { DateRange } from '../time/calendarDate';
 
 /** Consecutive workdays with absences of the same label. */
 export interface AbsencePeriod {

@@ -1,6 +1,6 @@
-import type { HolidayPeriod } from './calendars/holidayCalendar';
 import { type Absence, type AbsenceType, MAX_NOTE_LENGTH } from '../records/records';
 import { type AbsenceDraft, overlapsRange, toDateRange } from './absence';
+import type { HolidayPeriod } from './calendars/holidayCalendar';
 
 /** A calendar with more periods in one year also lists events that are no holidays. */
 const MAX_PRESELECTED_PERIOD_COUNT = 20;

@@ -1,3 +1,5 @@
+import { MAX_ENTRY_MS } from '../entries/timeEntry';
+import type { TimeEntry } from '../records/records';
 import {
   type DateRange,
   MINUTES_PER_DAY,
@@ -6,8 +8,6 @@ import {
   toEpochDay,
 } from '../time/calendarDate';
 import { type DayInterval, getIntervalMinutes } from '../time/dayInterval';
-import type { TimeEntry } from '../records/records';
-import { MAX_ENTRY_MS } from '../entries/timeEntry';
 
 /** Consecutive minutes on one date that count for one entry, at its `startOffsetMinutes`. */
 export interface Segment extends DayInterval {

@@ -1,17 +1,17 @@
 import {
-  type CalendarDate,
-  type DateRange,
-  getWeekday,
-  listDates,
-  toEpochDay,
-} from '../time/calendarDate';
-import {
   type Absence,
   ABSENCE_TYPES,
   type AbsenceType,
   type WorkSchedule,
 } from '../records/records';
 import { getBaseMinutesByWeekday, listEffectiveSchedules } from '../schedules/workSchedule';
+import {
+  type CalendarDate,
+  type DateRange,
+  getWeekday,
+  listDates,
+  toEpochDay,
+} from '../time/calendarDate';
 
 export interface DayPlan {
   date: CalendarDate;

@@ -1,7 +1,7 @@
 import { createAbsence, createEntry, createSchedule } from '../../../test/records';
 import { createReportInput } from '../../../test/reportInput';
-import { buildReport } from './report';
 import { getWeeklyTargetMinutes } from '../schedules/workSchedule';
+import { buildReport } from './report';
 
 const WEDNESDAY = '2027-01-13';
 const WHOLE_WEEK = { startDate: '2027-01-11', endDate: '2027-01-17' };

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { CATEGORY_IDS, createEntry } from '../../../test/records';
 import { createReportInput } from '../../../test/reportInput';
-import { getDayRange, listDates } from '../time/calendarDate';
 import { PLACES } from '../records/records';
+import { getDayRange, listDates } from '../time/calendarDate';
 import { buildReport } from './report';
 
 const RANGE = { fromDate: '2027-01-11', toDate: '2027-01-17' };

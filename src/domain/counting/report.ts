@@ -1,8 +1,8 @@
-import type { CalendarDate, DateRange } from '../time/calendarDate';
-import { countTime, type Segment } from './countedTime';
-import { getIntervalMinutes } from '../time/dayInterval';
-import { buildDayPlans, type DayPlan, type PlanInput } from './plannedTime';
 import { type Place, PLACES, type TimeEntry } from '../records/records';
+import type { CalendarDate, DateRange } from '../time/calendarDate';
+import { getIntervalMinutes } from '../time/dayInterval';
+import { countTime, type Segment } from './countedTime';
+import { buildDayPlans, type DayPlan, type PlanInput } from './plannedTime';
 
 export interface ReportInput extends PlanInput {
   /** In any order, tombstones included. */

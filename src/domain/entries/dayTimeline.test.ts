@@ -1,7 +1,7 @@
 import { createEntry } from '../../../test/records';
 import { createReportInput } from '../../../test/reportInput';
-import { getDayRange } from '../time/calendarDate';
 import { buildReport } from '../counting/report';
+import { getDayRange } from '../time/calendarDate';
 import { buildDayTimeline } from './dayTimeline';
 
 function listGaps(date, entries) {

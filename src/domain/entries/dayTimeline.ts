@@ -1,6 +1,6 @@
 import { type Segment, sumMinutesByEntry } from '../counting/countedTime';
-import type { TimeEntry } from '../records/records';
 import type { Report } from '../counting/report';
+import type { TimeEntry } from '../records/records';
 
 /** A shorter pause is a change of room, not missed time. */
 const MIN_GAP_MINUTES = 5;

@@ -1,3 +1,4 @@
+import type { TimeEntry } from '../records/records';
 import {
   findMoments,
   type LocalTime,
@@ -5,7 +6,6 @@ import {
   type TimeZone,
   toLocalTime,
 } from '../time/localTime';
-import type { TimeEntry } from '../records/records';
 import { getEndMoment, getStartMoment } from './timeEntry';
 
 export interface DraftContext {

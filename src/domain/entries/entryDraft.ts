@@ -1,3 +1,4 @@
+import { MAX_NOTE_LENGTH, type Place, type TimeEntry } from '../records/records';
 import {
   addDays,
   type CalendarDate,
@@ -8,9 +9,8 @@ import {
   SUPPORTED_DATES,
 } from '../time/calendarDate';
 import { type Moment, toLocalTime, toMoment } from '../time/localTime';
-import { MAX_NOTE_LENGTH, type Place, type TimeEntry } from '../records/records';
-import { getEndMoment, getStartMoment, MAX_ENTRY_MS } from './timeEntry';
 import { type DraftContext, findDraftMoments, getEditingTimeZone } from './draftMoments';
+import { getEndMoment, getStartMoment, MAX_ENTRY_MS } from './timeEntry';
 
 const MAX_AUTOMATIC_OVERNIGHT_MINUTES = 8 * 60;
 

@@ -1,9 +1,9 @@
 import { createEntry } from '../../../test/records';
 import { createReportInput } from '../../../test/reportInput';
+import { buildReport } from '../counting/report';
 import { getDayRange } from '../time/calendarDate';
 import { formatMinuteOfDay } from '../time/duration';
 import { suggestEntryTimes } from './freeTime';
-import { buildReport } from '../counting/report';
 
 const NOW_MINUTE_OF_DAY = 16 * 60 + 42;
 

@@ -1,5 +1,5 @@
-import { MINUTES_PER_DAY } from '../time/calendarDate';
 import type { Segment } from '../counting/countedTime';
+import { MINUTES_PER_DAY } from '../time/calendarDate';
 
 const DEFAULT_START_MINUTE = 8 * 60;
 const DEFAULT_DURATION_MINUTES = 60;

@@ -1,5 +1,5 @@
-import { toEpochMinute } from '../time/localTime';
 import type { TimeEntry } from '../records/records';
+import { toEpochMinute } from '../time/localTime';
 import { isOverLimit } from './timeEntry';
 
 export interface Overlap {

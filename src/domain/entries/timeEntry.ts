@@ -1,6 +1,6 @@
+import type { TimeEntry } from '../records/records';
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_SECOND } from '../time/calendarDate';
 import type { Moment } from '../time/localTime';
-import type { TimeEntry } from '../records/records';
 
 /** A longer entry counts as 0 until it is corrected. */
 export const MAX_ENTRY_MS = MS_PER_DAY;

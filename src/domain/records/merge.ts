@@ -1,5 +1,5 @@
-import type { SyncedRecord, TimeEntry } from './records';
 import { endEntry, getStartMoment } from '../entries/timeEntry';
+import type { SyncedRecord, TimeEntry } from './records';
 
 /** Key order differs between devices, so the keys are sorted. Records have no nested objects. */
 function toCanonicalJson(record: SyncedRecord): string {

@@ -1,3 +1,4 @@
+import { sumBy } from '../counting/sum';
 import {
   RECORD_TYPES,
   type RecordsByType,
@@ -5,7 +6,6 @@ import {
   type RecordType,
   type SyncedRecord,
 } from './records';
-import { sumBy } from '../counting/sum';
 
 /** Picks or transforms the records of one type, given a lookup of their current versions. */
 export type RecordMapper = <Item extends SyncedRecord>(

@@ -1,8 +1,8 @@
 import { CATEGORY_IDS, createAbsence, createEntry, createSchedule } from '../../../test/records';
 import { createReportInput } from '../../../test/reportInput';
-import { type AnnualTerms, buildAnnualAccount } from './annualAccount';
-import { DEFAULT_SETTINGS } from '../records/defaults';
 import { buildReport } from '../counting/report';
+import { DEFAULT_SETTINGS } from '../records/defaults';
+import { type AnnualTerms, buildAnnualAccount } from './annualAccount';
 
 const SCHOOL_YEAR = { fromDate: '2026-08-01', toDate: '2027-07-31' };
 

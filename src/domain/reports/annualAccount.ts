@@ -1,11 +1,11 @@
-import type { CalendarDate, DateRange } from '../time/calendarDate';
-import { sumIntervalMinutes } from '../time/dayInterval';
 import { buildDayPlans, type DayPlan } from '../counting/plannedTime';
-import type { Absence, Settings, WorkSchedule } from '../records/records';
 import type { DayReport, Report } from '../counting/report';
+import { sumBy } from '../counting/sum';
+import type { Absence, Settings, WorkSchedule } from '../records/records';
 import { getWeeklyTargetMinutes } from '../schedules/workSchedule';
 import { listSchedulesFrom } from '../schedules/yearSchedules';
-import { sumBy } from '../counting/sum';
+import type { CalendarDate, DateRange } from '../time/calendarDate';
+import { sumIntervalMinutes } from '../time/dayInterval';
 import { findRangePreset } from './reportRange';
 
 export type AnnualTerms = Pick<

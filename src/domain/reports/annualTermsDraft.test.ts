@@ -1,9 +1,9 @@
+import { DEFAULT_SETTINGS } from '../records/defaults';
 import {
   type AnnualTermsDraft,
   createAnnualTermsDraft,
   parseAnnualTermsDraft,
 } from './annualTermsDraft';
-import { DEFAULT_SETTINGS } from '../records/defaults';
 
 function parseDraft(changes: Partial<AnnualTermsDraft>) {
   const draft = { ...createAnnualTermsDraft(DEFAULT_SETTINGS, String), ...changes };

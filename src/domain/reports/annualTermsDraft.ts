@@ -1,6 +1,6 @@
-import type { AnnualTerms } from './annualAccount';
 import { formatDuration } from '../time/duration';
 import { parseDecimal, parseHours } from '../time/numberInput';
+import type { AnnualTerms } from './annualAccount';
 
 export const TARGET_SOURCES = ['leaveDays', 'contractHours'] as const;
 export const MAX_LEAVE_DAYS = 260;

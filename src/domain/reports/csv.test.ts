@@ -1,9 +1,9 @@
 import { parse } from 'csv-parse/sync';
 import { createEntry } from '../../../test/records';
 import { createReportInput } from '../../../test/reportInput';
+import { buildReport } from '../counting/report';
 import { buildCsv } from './csv';
 import { listEntryRows } from './entryRows';
-import { buildReport } from '../counting/report';
 
 function exportCsv(entries, { decimalSeparator = '.', categoryName = 'School', now } = {}) {
   const input = createReportInput({ entries, now });

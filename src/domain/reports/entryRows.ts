@@ -1,9 +1,9 @@
-import { type CalendarDate, MINUTES_PER_DAY, toEpochDay } from '../time/calendarDate';
 import { sumMinutesByEntry } from '../counting/countedTime';
-import { toEpochMinute } from '../time/localTime';
-import type { TimeEntry } from '../records/records';
 import type { Report } from '../counting/report';
 import { getDurationMs, isOverLimit } from '../entries/timeEntry';
+import type { TimeEntry } from '../records/records';
+import { type CalendarDate, MINUTES_PER_DAY, toEpochDay } from '../time/calendarDate';
+import { toEpochMinute } from '../time/localTime';
 
 /** An entry as an export lists it, clipped to the report's range. */
 export interface EntryRow {

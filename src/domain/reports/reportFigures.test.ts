@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { createAbsence, createEntry, createSchedule } from '../../../test/records';
 import { createReportInput } from '../../../test/reportInput';
-import { addDays } from '../time/calendarDate';
-import { ABSENCE_TYPES } from '../records/records';
 import { buildReport } from '../counting/report';
+import { ABSENCE_TYPES } from '../records/records';
+import { addDays } from '../time/calendarDate';
 import { sumFutureMinutes, sumPlannedToDateMinutes } from './reportFigures';
 
 const dateArbitrary = fc.nat(8).map((dayIndex) => addDays('2027-01-10', dayIndex));

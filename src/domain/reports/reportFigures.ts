@@ -1,8 +1,8 @@
-import type { CalendarDate } from '../time/calendarDate';
-import { sumIntervalMinutes } from '../time/dayInterval';
 import type { DayReport, Report } from '../counting/report';
 import { sumBy } from '../counting/sum';
 import { isTimed } from '../entries/timeEntry';
+import type { CalendarDate } from '../time/calendarDate';
+import { sumIntervalMinutes } from '../time/dayInterval';
 
 export function sumTimedMinutes({ segments }: Report): number {
   return sumIntervalMinutes(segments.filter(({ entry }) => isTimed(entry)));

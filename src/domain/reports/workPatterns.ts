@@ -1,7 +1,7 @@
-import { type DateRange, getDayRange, MINUTES_PER_DAY } from '../time/calendarDate';
 import type { Segment } from '../counting/countedTime';
 import type { DayPlan } from '../counting/plannedTime';
 import type { Report } from '../counting/report';
+import { type DateRange, getDayRange, MINUTES_PER_DAY } from '../time/calendarDate';
 
 export const EVENING_START_MINUTE = 18 * 60;
 export const LONG_DAY_MINUTES = 10 * 60;

@@ -1,5 +1,5 @@
-import { addDays, type CalendarDate, isInRange, SUPPORTED_DATES } from '../time/calendarDate';
 import type { WorkSchedule } from '../records/records';
+import { addDays, type CalendarDate, isInRange, SUPPORTED_DATES } from '../time/calendarDate';
 import { findScheduleOn } from './workSchedule';
 
 // Each `schedules` parameter is a result of `listEffectiveSchedules`: one per date, oldest first.

@@ -1,6 +1,6 @@
-import { type CalendarDate, ISO_WEEKDAYS, MONDAY_TO_FRIDAY } from '../time/calendarDate';
 import { isNewerVersion } from '../records/merge';
 import { omitDeleted, type SyncedRecord, type WorkSchedule } from '../records/records';
+import { type CalendarDate, ISO_WEEKDAYS, MONDAY_TO_FRIDAY } from '../time/calendarDate';
 
 /** A working-time model with its inputs. */
 export type WorkTerms = Omit<WorkSchedule, keyof SyncedRecord | 'validFromDate'>;

@@ -1,8 +1,8 @@
+import type { WorkModel } from '../records/records';
+import { MAX_LESSON_COUNT, MAX_WEEKLY_MINUTES } from '../records/recordSchemas';
 import { MONDAY_TO_FRIDAY } from '../time/calendarDate';
 import { formatDuration } from '../time/duration';
 import { parseDecimal, parseHours } from '../time/numberInput';
-import type { WorkModel } from '../records/records';
-import { MAX_LESSON_COUNT, MAX_WEEKLY_MINUTES } from '../records/recordSchemas';
 import { getWeeklyTargetMinutes, type WorkTerms } from './workSchedule';
 
 /** The working-time form as the user has typed it. */

@@ -1,5 +1,5 @@
-import type { CalendarDate } from '../time/calendarDate';
 import type { WorkSchedule } from '../records/records';
+import type { CalendarDate } from '../time/calendarDate';
 import { listEffectiveSchedules } from './workSchedule';
 
 /** Returns the schedules in force. The first one is extended back to `fromDate` if it starts later. */

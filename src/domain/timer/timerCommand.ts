@@ -1,8 +1,8 @@
 import * as z from 'zod/mini';
-import { SUPPORTED_DATES } from '../time/calendarDate';
+import { isRunning, isTimed } from '../entries/timeEntry';
 import type { TimeEntry } from '../records/records';
 import { MAX_OFFSET_MINUTES } from '../records/recordSchemas';
-import { isRunning, isTimed } from '../entries/timeEntry';
+import { SUPPORTED_DATES } from '../time/calendarDate';
 
 const MAX_ID_LENGTH = 100;
 

@@ -1,3 +1,4 @@
+import type { TimetableSlot } from '../records/records';
 import {
   type CalendarDate,
   getWeekRange,
@@ -6,7 +7,6 @@ import {
   SUPPORTED_DATES,
 } from '../time/calendarDate';
 import { type DayInterval, getIntervalMinutes } from '../time/dayInterval';
-import type { TimetableSlot } from '../records/records';
 import { findConflictingSlot, type SlotFields } from './timetable';
 
 const FIRST_LESSON: DayInterval = { startMinuteOfDay: 8 * 60, endMinuteOfDay: 8 * 60 + 45 };

@@ -1,7 +1,7 @@
 import { createEntry, createSchedule, parseTimestamp } from '../../../test/records';
+import { buildReport } from '../counting/report';
 import { getDayRange } from '../time/calendarDate';
 import { formatMinuteOfDay } from '../time/duration';
-import { buildReport } from '../counting/report';
 import { listSlotCandidates } from './slotsFromWeek';
 
 function listTimes(entries) {

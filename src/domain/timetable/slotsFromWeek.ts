@@ -1,3 +1,5 @@
+import type { Segment } from '../counting/countedTime';
+import type { DayReport, WeekReport } from '../counting/report';
 import {
   addDays,
   type CalendarDate,
@@ -5,9 +7,7 @@ import {
   getWeekRange,
   MINUTES_PER_DAY,
 } from '../time/calendarDate';
-import type { Segment } from '../counting/countedTime';
 import { type DayInterval, getIntervalMinutes } from '../time/dayInterval';
-import type { DayReport, WeekReport } from '../counting/report';
 import { MIN_INTERVAL_MINUTES, type SlotFields } from './timetable';
 
 const TIMER_ROUNDING_MINUTES = 5;

@@ -7,10 +7,10 @@ import {
   parseMoment,
 } from '../../../test/records';
 import { createSlot } from '../../../test/timetable';
+import { buildReport } from '../counting/report';
+import { markDeleted } from '../records/records';
 import { getDayRange } from '../time/calendarDate';
 import { formatMinuteOfDay } from '../time/duration';
-import { markDeleted } from '../records/records';
-import { buildReport } from '../counting/report';
 import {
   isSuggestionOpen,
   listSuggestions,

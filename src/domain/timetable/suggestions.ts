@@ -1,10 +1,10 @@
-import { type CalendarDate, MINUTES_PER_DAY, MS_PER_MINUTE } from '../time/calendarDate';
-import { type DayInterval, getIntervalMinutes } from '../time/dayInterval';
-import { type EntryDraft, resolveEntryDraft } from '../entries/entryDraft';
-import { type Moment, type TimeZone, toLocalTime } from '../time/localTime';
-import type { TimeEntry, TimetableSlot } from '../records/records';
 import type { DayReport } from '../counting/report';
 import { sumBy } from '../counting/sum';
+import { type EntryDraft, resolveEntryDraft } from '../entries/entryDraft';
+import type { TimeEntry, TimetableSlot } from '../records/records';
+import { type CalendarDate, MINUTES_PER_DAY, MS_PER_MINUTE } from '../time/calendarDate';
+import { type DayInterval, getIntervalMinutes } from '../time/dayInterval';
+import { type Moment, type TimeZone, toLocalTime } from '../time/localTime';
 import { isSlotOnDate, MIN_INTERVAL_MINUTES } from './timetable';
 
 /** The time of one slot on one date that has ended and is not recorded. */

@@ -1,3 +1,4 @@
+import type { SyncedRecord, TimetableSlot } from '../records/records';
 import {
   addDays,
   type CalendarDate,
@@ -5,7 +6,6 @@ import {
   getWeekday,
   getWeekRange,
 } from '../time/calendarDate';
-import type { SyncedRecord, TimetableSlot } from '../records/records';
 
 export const ROTATION_WEEKS = ['a', 'b'] as const;
 

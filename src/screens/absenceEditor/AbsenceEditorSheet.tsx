@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { EmptyState } from '../../components/ui/EmptyState';
 import { Sheet } from '../../components/layout/Sheet';
+import { EmptyState } from '../../components/ui/EmptyState';
 import { toAbsence } from '../../domain/absences/absence';
 import { useAppStore } from '../../hooks/useAppState';
 import { useTodayDate } from '../../hooks/useClock';

@@ -9,8 +9,8 @@ import {
   toAbsence,
   toDateRange,
 } from '../../domain/absences/absence';
-import { formatDuration } from '../../domain/time/duration';
 import type { Absence } from '../../domain/records/records';
+import { formatDuration } from '../../domain/time/duration';
 import { useAppState } from '../../hooks/useAppState';
 import { useNow } from '../../hooks/useClock';
 import { useLocale } from '../../locales/LocaleProvider';

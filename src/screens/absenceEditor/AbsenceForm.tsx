@@ -1,17 +1,18 @@
 import { useState } from 'react';
 import { AbsenceTypePicker, PeriodRows } from '../../components/absences/AbsenceFields';
-import { Button } from '../../components/ui/Button';
 import { NoteField } from '../../components/entries/NoteField';
+import { Sheet } from '../../components/layout/Sheet';
+import { useEditorSheet } from '../../components/layout/useEditorSheet';
+import { Button } from '../../components/ui/Button';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { Section } from '../../components/ui/Section';
-import { Sheet } from '../../components/layout/Sheet';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { type AbsenceDraft, toAbsence, toDateRange } from '../../domain/absences/absence';
-import { type Absence, markDeleted, MAX_NOTE_LENGTH } from '../../domain/records/records';
+import { type Absence, MAX_NOTE_LENGTH } from '../../domain/records/records';
 import { findRangeProblem } from '../../domain/reports/reportRange';
 import { useAppStore } from '../../hooks/useAppState';
-import { useEditorSheet } from '../../components/layout/useEditorSheet';
 import { useLocale } from '../../locales/LocaleProvider';
+import { deleteAbsences, saveAbsences } from '../../store/actions/absenceActions';
 import { AbsenceEffectCard } from './AbsenceEffectCard';
 
 export function AbsenceForm({
@@ -35,7 +36,7 @@ export function AbsenceForm({
   function deleteAbsence(): void {
     void sheet.submitDeletion(
       { title: t('absences.deleteTitle'), message: t('absences.deleteMessage') },
-      () => store.saveRecords({ absences: [markDeleted(initialAbsence)] }),
+      () => deleteAbsences(store, [initialAbsence]),
     );
   }
 
@@ -45,7 +46,7 @@ export function AbsenceForm({
       action={{
         label: t('common.save'),
         isDisabled: !hasValidDates || absence.note.length > MAX_NOTE_LENGTH,
-        onPress: () => void sheet.submit(() => store.saveRecords({ absences: [absence] })),
+        onPress: () => void sheet.submit(() => saveAbsences(store, [absence])),
       }}
     >
       <Section title={t('absences.type')}>

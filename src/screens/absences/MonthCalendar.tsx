@@ -1,8 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
+import { PeriodStepper } from '../../components/dates/PeriodStepper';
 import { AppText } from '../../components/ui/AppText';
 import { Card } from '../../components/ui/Card';
-import { PeriodStepper } from '../../components/dates/PeriodStepper';
+import { useLayout } from '../../components/ui/useLayout';
+import { buildDayPlans } from '../../domain/counting/plannedTime';
 import {
   type CalendarDate,
   getMonthRange,
@@ -10,10 +12,8 @@ import {
   isInRange,
   ISO_WEEKDAYS,
 } from '../../domain/time/calendarDate';
-import { buildDayPlans } from '../../domain/counting/plannedTime';
 import { useAppState } from '../../hooks/useAppState';
 import { useTodayDate } from '../../hooks/useClock';
-import { useLayout } from '../../components/ui/useLayout';
 import { useLocale } from '../../locales/LocaleProvider';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
 import { CalendarDay, MAX_CALENDAR_TEXT_SCALE, MonthContext } from './CalendarDay';

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
+import { PeriodStepper } from '../../components/dates/PeriodStepper';
 import { AppText } from '../../components/ui/AppText';
 import { Card } from '../../components/ui/Card';
 import { IconChip } from '../../components/ui/IconChip';
-import { PeriodStepper } from '../../components/dates/PeriodStepper';
+import { useLayout } from '../../components/ui/useLayout';
 import { countAbsenceDays } from '../../domain/absences/absence';
 import type { DateRange } from '../../domain/time/calendarDate';
 import { useAppState } from '../../hooks/useAppState';
-import { useLayout } from '../../components/ui/useLayout';
 import { useLocale } from '../../locales/LocaleProvider';
 import { ABSENCE_DISPLAY_ORDER, ABSENCE_STYLES } from '../../theme/absenceStyles';
 import { useTheme } from '../../theme/ThemeProvider';

@@ -1,9 +1,10 @@
 import { useState } from 'react';
+import { Sheet } from '../../components/layout/Sheet';
+import { useEditorSheet } from '../../components/layout/useEditorSheet';
 import { NumberRow } from '../../components/ui/NumberRow';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { Section } from '../../components/ui/Section';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
-import { Sheet } from '../../components/layout/Sheet';
 import {
   createAnnualTermsDraft,
   MAX_ANNUAL_HOURS,
@@ -12,10 +13,9 @@ import {
   TARGET_SOURCES,
 } from '../../domain/reports/annualTermsDraft';
 import { useAppState, useAppStore } from '../../hooks/useAppState';
-import { useEditorSheet } from '../../components/layout/useEditorSheet';
 import { useLocale } from '../../locales/LocaleProvider';
-import { selectSettings } from '../../store/selectors';
 import { saveSettings } from '../../store/actions/settingsActions';
+import { selectSettings } from '../../store/selectors';
 import { CountedCategories } from './CountedCategories';
 import { TargetPreview } from './TargetPreview';
 

@@ -1,10 +1,10 @@
 import { useState } from 'react';
+import { useCategoryLookup } from '../../components/categories/useCategoryLookup';
 import { ChipGroup, ChoiceChip } from '../../components/ui/ChoiceChip';
 import { FieldError } from '../../components/ui/FieldError';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { useAppState } from '../../hooks/useAppState';
-import { useCategoryLookup } from '../../components/categories/useCategoryLookup';
 import { useLocale } from '../../locales/LocaleProvider';
 import { selectCategories } from '../../store/selectors';
 

@@ -1,11 +1,11 @@
+import { useAnnualAccount } from '../../components/reports/useAnnualAccount';
+import { useReport } from '../../components/reports/useReport';
 import { AppText } from '../../components/ui/AppText';
 import { Card } from '../../components/ui/Card';
 import { Stat } from '../../components/ui/Stat';
 import type { AnnualTerms } from '../../domain/reports/annualAccount';
 import { getSchoolYearRange } from '../../domain/time/calendarDate';
-import { useAnnualAccount } from '../../components/reports/useAnnualAccount';
 import { useTodayDate } from '../../hooks/useClock';
-import { useReport } from '../../components/reports/useReport';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
 

@@ -1,14 +1,14 @@
 import { useState } from 'react';
+import { useHolidaySubmission } from '../../components/absences/useHolidaySubmission';
+import { PeriodStepper } from '../../components/dates/PeriodStepper';
+import { useSchoolYear } from '../../components/dates/useSchoolYear';
+import { SheetFrame, useSheetScrollProps } from '../../components/layout/Sheet';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Notice } from '../../components/ui/Notice';
-import { PeriodStepper } from '../../components/dates/PeriodStepper';
 import { Row } from '../../components/ui/Row';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { RowList } from '../../components/ui/RowList';
-import { SheetFrame, useSheetScrollProps } from '../../components/layout/Sheet';
-import { useHolidaySubmission } from '../../components/absences/useHolidaySubmission';
-import { useSchoolYear } from '../../components/dates/useSchoolYear';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { CalendarPeriodRow } from './CalendarPeriodRow';

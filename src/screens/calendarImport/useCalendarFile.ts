@@ -1,11 +1,11 @@
 import { useMemo, useState } from 'react';
-import type { DateRange } from '../../domain/time/calendarDate';
+import { CalendarError, type CalendarProblem } from '../../domain/absences/calendars/CalendarError';
 import {
   type HolidayPeriod,
   MAX_CALENDAR_BYTES,
   parseHolidayCalendar,
 } from '../../domain/absences/calendars/holidayCalendar';
-import { CalendarError, type CalendarProblem } from '../../domain/absences/calendars/CalendarError';
+import type { DateRange } from '../../domain/time/calendarDate';
 import { useServices } from '../../hooks/useServices';
 
 type FileProblem = CalendarProblem | 'unreadable';

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import { useCategoryLookup } from '../../components/categories/useCategoryLookup';
 import { ActionRow } from '../../components/ui/ActionRow';
 import { IconButton } from '../../components/ui/IconButton';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { Section } from '../../components/ui/Section';
 import { useAppState, useAppStore } from '../../hooks/useAppState';
-import { useCategoryLookup } from '../../components/categories/useCategoryLookup';
 import { useLocale } from '../../locales/LocaleProvider';
+import { setCategoryArchived } from '../../store/actions/categoryActions';
 import { selectCategories } from '../../store/selectors';
 
 export function ArchivedCategories() {
@@ -35,9 +36,7 @@ export function ArchivedCategories() {
                   isPlain
                   icon="refresh"
                   accessibilityLabel={t('categories.unarchiveNamed', { name })}
-                  onPress={() =>
-                    store.saveRecords({ categories: [{ ...category, archived: false }] })
-                  }
+                  onPress={() => setCategoryArchived(store, category, false)}
                 />
               }
             />

@@ -10,7 +10,7 @@ import { Touchable } from '../../components/ui/Touchable';
 import type { Category } from '../../domain/records/records';
 import { useAppStore } from '../../hooks/useAppState';
 import { useLocale } from '../../locales/LocaleProvider';
-import { moveCategory } from '../../store/actions/categoryActions';
+import { moveCategory, setCategoryQuickStart } from '../../store/actions/categoryActions';
 import { getCategoryIconName } from '../../theme/icons';
 import { getCategoryColor } from '../../theme/palette';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -67,9 +67,7 @@ export const CategoryRow = memo(function CategoryRow(props: CategoryRowProps) {
         role="switch"
         accessibilityLabel={`${t('categories.quickStart')}: ${name}`}
         aria-checked={quickStart}
-        onPress={() =>
-          store.saveRecords({ categories: [{ ...category, quickStart: !quickStart }] })
-        }
+        onPress={() => setCategoryQuickStart(store, category, !quickStart)}
         style={styles.control}
       >
         <View

@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Sheet } from '../../components/layout/Sheet';
+import { useEditorSheet } from '../../components/layout/useEditorSheet';
 import { Button } from '../../components/ui/Button';
 import { FieldError } from '../../components/ui/FieldError';
 import { IconChip } from '../../components/ui/IconChip';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { Section } from '../../components/ui/Section';
-import { Sheet } from '../../components/layout/Sheet';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { TextField } from '../../components/ui/TextField';
 import {
@@ -16,7 +17,6 @@ import {
 } from '../../domain/categories/categoryDraft';
 import { type Category, MAX_CATEGORY_NAME_LENGTH } from '../../domain/records/records';
 import { useAppState, useAppStore } from '../../hooks/useAppState';
-import { useEditorSheet } from '../../components/layout/useEditorSheet';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { deleteCategory, isCategoryInUse, saveCategory } from '../../store/actions/categoryActions';

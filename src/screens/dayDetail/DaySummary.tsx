@@ -1,6 +1,6 @@
 import { AbsenceBadges } from '../../components/absences/AbsenceBadges';
-import { Card } from '../../components/ui/Card';
 import { DayBar, getDayBarScale } from '../../components/entries/DayBar';
+import { Card } from '../../components/ui/Card';
 import { getBalanceTone } from '../../components/ui/DurationText';
 import { Stat, StatRow } from '../../components/ui/Stat';
 import type { DayReport, Totals } from '../../domain/counting/report';

@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { createEntry, parseMoment, parseTimestamp } from '../../../test/records';
 import { fillIn, press, renderApp, setSwitch } from '../../../test/renderApp';
-import { listAllEntries } from '../../store/entryIndex';
 import { stopTimer } from '../../store/actions/timerActions';
+import { listAllEntries } from '../../store/entryIndex';
 
 const MORNING_AT_SCHOOL = { records: { entries: [createEntry('2027-01-14 08:00', '13:20')] } };
 const RUNNING_SCHOOL = { records: { entries: [createEntry('2027-01-14 16:00', null)] } };

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { EmptyState } from '../../components/ui/EmptyState';
 import { Sheet } from '../../components/layout/Sheet';
+import { EmptyState } from '../../components/ui/EmptyState';
 import { toEntryDraft } from '../../domain/entries/entryDraft';
 import { useAppStore } from '../../hooks/useAppState';
 import { useLocale } from '../../locales/LocaleProvider';

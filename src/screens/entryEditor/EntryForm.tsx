@@ -1,10 +1,11 @@
 import { useState } from 'react';
-import { Button } from '../../components/ui/Button';
 import { CategoryPicker } from '../../components/categories/CategoryPicker';
 import { NoteField } from '../../components/entries/NoteField';
-import { Notice } from '../../components/ui/Notice';
 import { PlacePicker } from '../../components/entries/PlacePicker';
 import { Sheet } from '../../components/layout/Sheet';
+import { useEditorSheet } from '../../components/layout/useEditorSheet';
+import { Button } from '../../components/ui/Button';
+import { Notice } from '../../components/ui/Notice';
 import type { DraftContext } from '../../domain/entries/draftMoments';
 import {
   endDraftNow,
@@ -12,13 +13,14 @@ import {
   followEndedEntry,
   resolveEntryDraft,
 } from '../../domain/entries/entryDraft';
-import { deviceTimeZone } from '../../domain/time/localTime';
-import { markDeleted, type TimeEntry } from '../../domain/records/records';
 import { isForgottenTimer } from '../../domain/entries/timeEntry';
+import type { TimeEntry } from '../../domain/records/records';
+import { deviceTimeZone } from '../../domain/time/localTime';
 import { useAppState, useAppStore } from '../../hooks/useAppState';
 import { useNow } from '../../hooks/useClock';
-import { useEditorSheet } from '../../components/layout/useEditorSheet';
 import { useLocale } from '../../locales/LocaleProvider';
+import { deleteEntry, saveEntry } from '../../store/actions/entryActions';
+import { findEntry } from '../../store/entryIndex';
 import { selectLastPlace } from '../../store/selectors';
 import { EntryTimeFields } from './EntryTimeFields';
 import { OverlapNotice } from './OverlapNotice';
@@ -34,7 +36,7 @@ export function EntryForm({ entryId, isNew, initialDraft }: EntryFormProps) {
   const store = useAppStore();
   const { t } = useLocale();
   const nowMs = useNow().timestampMs;
-  const original = useAppState(() => (isNew ? undefined : store.findRecord('entries', entryId)));
+  const original = useAppState((state) => (isNew ? undefined : findEntry(state.entries, entryId)));
   const [editedDraft, setDraft] = useState(initialDraft);
   const [isPlaceChosen, setIsPlaceChosen] = useState(!isNew);
   const [isDurationValid, setIsDurationValid] = useState(true);
@@ -55,14 +57,14 @@ export function EntryForm({ entryId, isNew, initialDraft }: EntryFormProps) {
   const editTitleKey =
     original?.end === null ? 'entryEditor.runningTitle' : 'entryEditor.editTitle';
 
-  function saveEntry(): void {
-    if (entry) void sheet.submit(() => store.saveRecords({ entries: [entry] }));
+  function submitEntry(): void {
+    if (entry) void sheet.submit(() => saveEntry(store, entry));
   }
 
-  function deleteEntry(storedEntry: TimeEntry): void {
+  function submitDeletion(storedEntry: TimeEntry): void {
     void sheet.submitDeletion(
       { title: t('entryEditor.deleteTitle'), message: t('entryEditor.deleteMessage') },
-      () => store.saveRecords({ entries: [markDeleted(storedEntry)] }),
+      () => deleteEntry(store, storedEntry),
     );
   }
 
@@ -76,7 +78,7 @@ export function EntryForm({ entryId, isNew, initialDraft }: EntryFormProps) {
   return (
     <Sheet
       title={t(isNew ? 'common.addTime' : editTitleKey)}
-      action={{ label: t('common.save'), onPress: saveEntry, isDisabled: !entry }}
+      action={{ label: t('common.save'), onPress: submitEntry, isDisabled: !entry }}
     >
       {isForgotten && (
         <Notice
@@ -94,7 +96,7 @@ export function EntryForm({ entryId, isNew, initialDraft }: EntryFormProps) {
         onChange={setDraft}
         onDurationValidityChange={setIsDurationValid}
       />
-      {overlap && <OverlapNotice overlap={overlap} onSave={saveEntry} />}
+      {overlap && <OverlapNotice overlap={overlap} onSave={submitEntry} />}
       {areTimesFirst && categoryPicker}
       <PlacePicker
         place={draft.place}
@@ -109,7 +111,7 @@ export function EntryForm({ entryId, isNew, initialDraft }: EntryFormProps) {
           variant="destructive"
           icon="trash"
           label={t('entryEditor.delete')}
-          onPress={() => deleteEntry(original)}
+          onPress={() => submitDeletion(original)}
         />
       )}
     </Sheet>

@@ -3,8 +3,6 @@ import { DateRow, TimeRow } from '../../components/dates/DateTimeRows';
 import { NumberRow } from '../../components/ui/NumberRow';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { SwitchRow } from '../../components/ui/SwitchRow';
-import { addDays, MINUTES_PER_DAY } from '../../domain/time/calendarDate';
-import { formatDuration } from '../../domain/time/duration';
 import type { DraftContext } from '../../domain/entries/draftMoments';
 import {
   changeDraftDuration,
@@ -14,6 +12,8 @@ import {
   type EntryDraft,
   shiftDraftStart,
 } from '../../domain/entries/entryDraft';
+import { addDays, MINUTES_PER_DAY } from '../../domain/time/calendarDate';
+import { formatDuration } from '../../domain/time/duration';
 import { toEpochMinute } from '../../domain/time/localTime';
 import { parseHours } from '../../domain/time/numberInput';
 import { useLocale } from '../../locales/LocaleProvider';

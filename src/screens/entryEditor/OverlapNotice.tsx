@@ -1,8 +1,8 @@
-import { Notice } from '../../components/ui/Notice';
-import { formatDuration } from '../../domain/time/duration';
-import type { Overlap } from '../../domain/entries/overlap';
-import { useAnnouncement } from '../../components/ui/useAnnouncement';
 import { useCategoryLookup } from '../../components/categories/useCategoryLookup';
+import { Notice } from '../../components/ui/Notice';
+import { useAnnouncement } from '../../components/ui/useAnnouncement';
+import type { Overlap } from '../../domain/entries/overlap';
+import { formatDuration } from '../../domain/time/duration';
 import { useLocale } from '../../locales/LocaleProvider';
 
 export function OverlapNotice({ overlap, onSave }: { overlap: Overlap; onSave: () => void }) {

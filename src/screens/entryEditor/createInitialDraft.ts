@@ -1,8 +1,8 @@
-import { getDayRange } from '../../domain/time/calendarDate';
+import { buildReport } from '../../domain/counting/report';
 import type { EntryDraft } from '../../domain/entries/entryDraft';
 import { suggestEntryTimes } from '../../domain/entries/freeTime';
+import { getDayRange } from '../../domain/time/calendarDate';
 import { type Moment, toLocalTime } from '../../domain/time/localTime';
-import { buildReport } from '../../domain/counting/report';
 import type { AppState } from '../../store/appState';
 import {
   selectActiveCategories,

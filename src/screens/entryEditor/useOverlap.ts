@@ -1,6 +1,6 @@
-import { addDays, type CalendarDate } from '../../domain/time/calendarDate';
 import { findOverlap, type Overlap } from '../../domain/entries/overlap';
 import type { TimeEntry } from '../../domain/records/records';
+import { addDays, type CalendarDate } from '../../domain/time/calendarDate';
 import { useAppState } from '../../hooks/useAppState';
 import { listEntriesNear } from '../../store/entryIndex';
 

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
+import { useAnnualTerms } from '../../components/reports/useAnnualAccount';
 import { Notice } from '../../components/ui/Notice';
 import { getMaskedTargetIncreaseMinutes } from '../../domain/absences/absenceMasking';
 import type { DateRange } from '../../domain/time/calendarDate';
 import { formatDuration } from '../../domain/time/duration';
-import { useAnnualTerms } from '../../components/reports/useAnnualAccount';
 import { useAppState } from '../../hooks/useAppState';
 import { useLocale } from '../../locales/LocaleProvider';
 

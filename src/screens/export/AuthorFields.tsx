@@ -2,8 +2,8 @@ import { Section } from '../../components/ui/Section';
 import { TextField } from '../../components/ui/TextField';
 import { useAppState, useAppStore } from '../../hooks/useAppState';
 import { useLocale } from '../../locales/LocaleProvider';
-import { selectSettings } from '../../store/selectors';
 import { saveSettings } from '../../store/actions/settingsActions';
+import { selectSettings } from '../../store/selectors';
 
 const MAX_NAME_LENGTH = 120;
 const FIELDS = [

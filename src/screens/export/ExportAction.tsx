@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
-import type { DateRange } from '../../domain/time/calendarDate';
 import { useAnnouncement } from '../../components/ui/useAnnouncement';
+import type { DateRange } from '../../domain/time/calendarDate';
 import { useAppStore } from '../../hooks/useAppState';
 import { useNow } from '../../hooks/useClock';
 import { useServices } from '../../hooks/useServices';
@@ -21,7 +21,7 @@ interface ExportActionProps {
 /** The button that builds and shares the file, with its progress and its error. */
 export function ExportAction({ format, range, options, isDisabled }: ExportActionProps) {
   const store = useAppStore();
-  const { files } = useServices();
+  const { files, logger } = useServices();
   const locale = useLocale();
   const { t } = locale;
   const now = useNow();
@@ -39,7 +39,8 @@ export function ExportAction({ format, range, options, isDisabled }: ExportActio
             createPdfDocument({ ...input, settings: selectSettings(state), options }),
           ));
       setStatus('idle');
-    } catch {
+    } catch (error) {
+      logger.logError(`The ${format} export failed`, error);
       setStatus('failed');
     }
   }

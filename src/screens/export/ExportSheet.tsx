@@ -1,13 +1,13 @@
 import { useState } from 'react';
-import { LockedFeatureCard } from '../../components/subscription/LockedFeatureCard';
 import { RangePicker } from '../../components/dates/RangePicker';
-import { SegmentedControl } from '../../components/ui/SegmentedControl';
+import { useRangeSelection } from '../../components/dates/useRangeSelection';
 import { Sheet } from '../../components/layout/Sheet';
+import { useReport } from '../../components/reports/useReport';
+import { LockedFeatureCard } from '../../components/subscription/LockedFeatureCard';
+import { useIsEntitled } from '../../components/subscription/useIsEntitled';
+import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { hasAnnualAccount } from '../../domain/reports/annualAccount';
 import { useAppState } from '../../hooks/useAppState';
-import { useIsEntitled } from '../../components/subscription/useIsEntitled';
-import { useRangeSelection } from '../../components/dates/useRangeSelection';
-import { useReport } from '../../components/reports/useReport';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { DEFAULT_PDF_OPTIONS } from '../../pdf/pdfContent';

@@ -1,7 +1,7 @@
-import type { DateRange } from '../../domain/time/calendarDate';
+import { buildReport } from '../../domain/counting/report';
 import { buildCsv } from '../../domain/reports/csv';
 import { listEntryRows } from '../../domain/reports/entryRows';
-import { buildReport } from '../../domain/counting/report';
+import type { DateRange } from '../../domain/time/calendarDate';
 import type { Locale } from '../../locales/locale';
 import { buildPdfHtml } from '../../pdf/buildPdfHtml';
 import { getPaperSize } from '../../pdf/paperSize';

@@ -1,10 +1,10 @@
 import { FlatList, StyleSheet, View } from 'react-native';
+import { ScreenFrame, useScreenScrollProps } from '../../components/layout/Screen';
+import { BackHeader } from '../../components/layout/ScreenHeader';
 import { AppText } from '../../components/ui/AppText';
 import { Card } from '../../components/ui/Card';
 import { Row } from '../../components/ui/Row';
 import { RowGroup } from '../../components/ui/RowGroup';
-import { ScreenFrame, useScreenScrollProps } from '../../components/layout/Screen';
-import { BackHeader } from '../../components/layout/ScreenHeader';
 import { Section } from '../../components/ui/Section';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useLocale } from '../../locales/LocaleProvider';

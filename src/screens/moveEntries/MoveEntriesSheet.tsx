@@ -1,17 +1,21 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import { useCategoryLookup } from '../../components/categories/useCategoryLookup';
+import { Sheet } from '../../components/layout/Sheet';
+import { useEditorSheet } from '../../components/layout/useEditorSheet';
 import { Notice } from '../../components/ui/Notice';
 import { Row } from '../../components/ui/Row';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { Section } from '../../components/ui/Section';
-import { Sheet } from '../../components/layout/Sheet';
 import { getAnnualAccountEffect } from '../../domain/categories/categoryDraft';
 import { useAppState, useAppStore } from '../../hooks/useAppState';
-import { useCategoryLookup } from '../../components/categories/useCategoryLookup';
-import { useEditorSheet } from '../../components/layout/useEditorSheet';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { ScreenProps } from '../../navigation/routes';
-import { deleteCategory, selectCategoryUsage } from '../../store/actions/categoryActions';
+import {
+  deleteCategory,
+  selectCategoryUsage,
+  setCategoryArchived,
+} from '../../store/actions/categoryActions';
 import { selectCategories, selectSettings } from '../../store/selectors';
 
 /** Opens in place of a deletion that the category's entries or timetable slots block. */
@@ -52,8 +56,7 @@ export function MoveEntriesSheet({ route }: ScreenProps<'MoveEntries'>) {
 
   const archiveAction = source && {
     label: t('categories.move.archiveInstead'),
-    onPress: () =>
-      sheet.submit(() => store.saveRecords({ categories: [{ ...source, archived: true }] })),
+    onPress: () => sheet.submit(() => setCategoryArchived(store, source, true)),
   };
 
   return (

@@ -1,9 +1,9 @@
 import { useState } from 'react';
+import { Screen } from '../../components/layout/Screen';
+import { WorkTermsForm } from '../../components/schedules/WorkTermsForm';
 import { BrandMark } from '../../components/ui/BrandMark';
 import { Button } from '../../components/ui/Button';
 import { Hero } from '../../components/ui/Hero';
-import { Screen } from '../../components/layout/Screen';
-import { WorkTermsForm } from '../../components/schedules/WorkTermsForm';
 import { createDefaultCategories } from '../../domain/records/defaults';
 import {
   createWorkTermsDraft,

@@ -1,9 +1,9 @@
+import { Screen } from '../../components/layout/Screen';
+import { BackHeader } from '../../components/layout/ScreenHeader';
 import { Hero } from '../../components/ui/Hero';
 import { IconChip } from '../../components/ui/IconChip';
 import { Row } from '../../components/ui/Row';
 import { RowGroup } from '../../components/ui/RowGroup';
-import { Screen } from '../../components/layout/Screen';
-import { BackHeader } from '../../components/layout/ScreenHeader';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
 

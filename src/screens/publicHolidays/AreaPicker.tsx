@@ -1,9 +1,9 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
+import { SheetFrame, useSheetScrollProps } from '../../components/layout/Sheet';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Row } from '../../components/ui/Row';
 import { RowList } from '../../components/ui/RowList';
-import { SheetFrame, useSheetScrollProps } from '../../components/layout/Sheet';
 import { TextField } from '../../components/ui/TextField';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { AreaLevel } from './useAreaSelection';

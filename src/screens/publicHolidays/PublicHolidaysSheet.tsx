@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { Notice } from '../../components/ui/Notice';
 import { Sheet } from '../../components/layout/Sheet';
+import { Notice } from '../../components/ui/Notice';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { useTheme } from '../../theme/ThemeProvider';

@@ -1,11 +1,11 @@
-import { Button } from '../../components/ui/Button';
-import { Card } from '../../components/ui/Card';
-import { AppText } from '../../components/ui/AppText';
-import { Columns } from '../../components/ui/Columns';
-import { LockedFeatureCard } from '../../components/subscription/LockedFeatureCard';
 import { Screen } from '../../components/layout/Screen';
 import { BackHeader } from '../../components/layout/ScreenHeader';
+import { LockedFeatureCard } from '../../components/subscription/LockedFeatureCard';
 import { useIsEntitled } from '../../components/subscription/useIsEntitled';
+import { AppText } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { Columns } from '../../components/ui/Columns';
 import { useServices } from '../../hooks/useServices';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { ScreenProps } from '../../navigation/routes';

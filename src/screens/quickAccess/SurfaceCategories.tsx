@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
+import { useCategoryLookup } from '../../components/categories/useCategoryLookup';
 import { AppText } from '../../components/ui/AppText';
 import { IconChip } from '../../components/ui/IconChip';
 import { useAppState } from '../../hooks/useAppState';
-import { useCategoryLookup } from '../../components/categories/useCategoryLookup';
 import { useLocale } from '../../locales/LocaleProvider';
 import { selectSurfaceCategories } from '../../surfaces/timerSnapshot';
 import { spacing } from '../../theme/tokens';

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
+import { useRawDataExport } from '../../components/backups/useRawDataExport';
+import { Screen } from '../../components/layout/Screen';
 import { Button } from '../../components/ui/Button';
 import { Hero } from '../../components/ui/Hero';
 import { IconChip } from '../../components/ui/IconChip';
 import { Notice } from '../../components/ui/Notice';
-import { Screen } from '../../components/layout/Screen';
-import { useRawDataExport } from '../../components/backups/useRawDataExport';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
 

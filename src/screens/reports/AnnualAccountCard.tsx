@@ -1,4 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { useCategoryLookup } from '../../components/categories/useCategoryLookup';
+import { useAnnualAccount, useAnnualTerms } from '../../components/reports/useAnnualAccount';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { ChipGroup } from '../../components/ui/ChoiceChip';
@@ -6,12 +8,10 @@ import { Columns } from '../../components/ui/Columns';
 import { getBalanceTone } from '../../components/ui/DurationText';
 import { ProgressBar } from '../../components/ui/ProgressBar';
 import { Stat, StatRow } from '../../components/ui/Stat';
+import type { Report } from '../../domain/counting/report';
 import type { AnnualAccount } from '../../domain/reports/annualAccount';
 import { getTargetSource } from '../../domain/reports/annualTermsDraft';
 import type { CalendarDate } from '../../domain/time/calendarDate';
-import type { Report } from '../../domain/counting/report';
-import { useAnnualAccount, useAnnualTerms } from '../../components/reports/useAnnualAccount';
-import { useCategoryLookup } from '../../components/categories/useCategoryLookup';
 import { useLocale } from '../../locales/LocaleProvider';
 import { ReportCard } from './ReportCard';
 

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { buildPieSlices, getRingPath } from '../../charts/pieChart';
+import { useCategoryLookup } from '../../components/categories/useCategoryLookup';
 import { AppText } from '../../components/ui/AppText';
 import { DurationText } from '../../components/ui/DurationText';
-import { addPercentages } from '../../domain/reports/percentages';
-import { buildPieSlices, getRingPath } from '../../charts/pieChart';
-import type { Report } from '../../domain/counting/report';
-import { useCategoryLookup } from '../../components/categories/useCategoryLookup';
 import { useLayout } from '../../components/ui/useLayout';
+import type { Report } from '../../domain/counting/report';
+import { addPercentages } from '../../domain/reports/percentages';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
 import { spacing } from '../../theme/tokens';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
+import type { BarColumn } from '../../charts/barChart';
 import { AppText } from '../../components/ui/AppText';
 import { IconButton } from '../../components/ui/IconButton';
-import type { BarColumn } from '../../charts/barChart';
 import { formatDuration } from '../../domain/time/duration';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';

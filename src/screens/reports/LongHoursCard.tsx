@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Separator } from '../../components/ui/RowGroup';
-import type { DateRange } from '../../domain/time/calendarDate';
 import type { Report } from '../../domain/counting/report';
 import {
   listLongDays,
@@ -11,6 +10,7 @@ import {
   LONG_WEEK_MINUTES,
   MIN_REST_MINUTES,
 } from '../../domain/reports/workPatterns';
+import type { DateRange } from '../../domain/time/calendarDate';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTabNavigation } from '../../navigation/useTabNavigation';
 import { spacing } from '../../theme/tokens';

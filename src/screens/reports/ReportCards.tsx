@@ -1,12 +1,12 @@
 import { memo } from 'react';
-import { Columns } from '../../components/ui/Columns';
-import { LockedFeatureCard } from '../../components/subscription/LockedFeatureCard';
 import { LongEntryNotice } from '../../components/entries/LongEntryNotice';
 import { UntrackedTimeNotice } from '../../components/reports/UntrackedTimeNotice';
+import { LockedFeatureCard } from '../../components/subscription/LockedFeatureCard';
+import { useIsEntitled } from '../../components/subscription/useIsEntitled';
+import { Columns } from '../../components/ui/Columns';
 import type { Report } from '../../domain/counting/report';
 import { hasAnnualAccount } from '../../domain/reports/annualAccount';
 import { useAppState } from '../../hooks/useAppState';
-import { useIsEntitled } from '../../components/subscription/useIsEntitled';
 import { useLocale } from '../../locales/LocaleProvider';
 import { selectSettings } from '../../store/selectors';
 import { AnnualAccountCard } from './AnnualAccountCard';

@@ -1,11 +1,11 @@
 import { FlatList, StyleSheet, View } from 'react-native';
-import { IconButton } from '../../components/ui/IconButton';
 import { RangePicker } from '../../components/dates/RangePicker';
+import { useRangeSelection } from '../../components/dates/useRangeSelection';
 import { ScreenFrame, useScreenScrollProps } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
-import { useTodayDate } from '../../hooks/useClock';
-import { useRangeSelection } from '../../components/dates/useRangeSelection';
 import { useReport } from '../../components/reports/useReport';
+import { IconButton } from '../../components/ui/IconButton';
+import { useTodayDate } from '../../hooks/useClock';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme/tokens';

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { Circle, Path } from 'react-native-svg';
-import { DurationText, getBalanceTone } from '../../components/ui/DurationText';
 import { buildBalanceChart, listRunningBalances } from '../../charts/balanceChart';
+import { DurationText, getBalanceTone } from '../../components/ui/DurationText';
 import type { Report } from '../../domain/counting/report';
 import { useTodayDate } from '../../hooks/useClock';
 import { useLocale } from '../../locales/LocaleProvider';

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/ui/Icon';
 import { ProgressBar } from '../../components/ui/ProgressBar';
-import { addPercentages } from '../../domain/reports/percentages';
-import type { Place } from '../../domain/records/records';
 import type { Report } from '../../domain/counting/report';
+import type { Place } from '../../domain/records/records';
+import { addPercentages } from '../../domain/reports/percentages';
 import {
   EVENING_START_MINUTE,
   type OffHours,

@@ -1,11 +1,11 @@
 import { useMemo, useState } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import { Rect } from 'react-native-svg';
-import { AppText } from '../../components/ui/AppText';
-import { type CalendarDate, isInRange } from '../../domain/time/calendarDate';
 import { type BarColumn, buildBarChart } from '../../charts/barChart';
 import type { Rectangle } from '../../charts/chartFrame';
+import { AppText } from '../../components/ui/AppText';
 import type { Report } from '../../domain/counting/report';
+import { type CalendarDate, isInRange } from '../../domain/time/calendarDate';
 import { useTodayDate } from '../../hooks/useClock';
 import { useLocale } from '../../locales/LocaleProvider';
 import { mixColors, withAlpha } from '../../theme/colors';

@@ -1,15 +1,15 @@
 import { Row } from '../../components/ui/Row';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { Section } from '../../components/ui/Section';
-import type { DateRange } from '../../domain/time/calendarDate';
-import { toLocalTime } from '../../domain/time/localTime';
+import { getStartMoment } from '../../domain/entries/timeEntry';
 import {
   omitDeleted,
   type RecordSet,
   type SyncedRecord,
   type TimeEntry,
 } from '../../domain/records/records';
-import { getStartMoment } from '../../domain/entries/timeEntry';
+import type { DateRange } from '../../domain/time/calendarDate';
+import { toLocalTime } from '../../domain/time/localTime';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
 

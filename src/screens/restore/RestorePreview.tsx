@@ -1,17 +1,18 @@
 import { useState } from 'react';
+import { Sheet } from '../../components/layout/Sheet';
+import { useEditorSheet } from '../../components/layout/useEditorSheet';
 import { Button } from '../../components/ui/Button';
 import { RowGroup } from '../../components/ui/RowGroup';
-import { Sheet } from '../../components/layout/Sheet';
 import { SwitchRow } from '../../components/ui/SwitchRow';
+import { useToast } from '../../components/ui/useToast';
 import type { Backup } from '../../domain/backups/backup';
 import { resolveTimerEnd, suggestTimerEnd } from '../../domain/backups/restoredTimer';
 import { includeEndedEntry } from '../../domain/backups/restorePlan';
-import { deviceTimeZone, type LocalTime } from '../../domain/time/localTime';
 import { countRecords } from '../../domain/records/recordSet';
+import { deviceTimeZone, type LocalTime } from '../../domain/time/localTime';
 import { useAppStore } from '../../hooks/useAppState';
-import { useEditorSheet } from '../../components/layout/useEditorSheet';
-import { useToast } from '../../components/ui/useToast';
 import { useLocale } from '../../locales/LocaleProvider';
+import { restoreRecords } from '../../store/actions/backupActions';
 import { BackupContents } from './BackupContents';
 import { BackupSummary } from './BackupSummary';
 import { TimerEndFields } from './TimerEndFields';
@@ -42,7 +43,7 @@ export function RestorePreview({ backup, onPickAnother }: RestorePreviewProps) {
 
   async function restoreBackup(): Promise<boolean> {
     const records = resolution?.entry ? includeEndedEntry(changes, resolution.entry) : changes;
-    const isStored = await store.mergeRecords(records);
+    const isStored = await restoreRecords(store, records);
     if (isStored) showToast({ message: t('backup.restored') });
     return isStored;
   }

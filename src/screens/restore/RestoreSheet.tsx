@@ -1,8 +1,8 @@
+import { Sheet } from '../../components/layout/Sheet';
 import { Button } from '../../components/ui/Button';
 import { Hero } from '../../components/ui/Hero';
 import { IconChip } from '../../components/ui/IconChip';
 import { Notice } from '../../components/ui/Notice';
-import { Sheet } from '../../components/layout/Sheet';
 import { MAX_BACKUP_MEGABYTES } from '../../domain/backups/backup';
 import type { Translate } from '../../locales/locale';
 import { useLocale } from '../../locales/LocaleProvider';

@@ -1,7 +1,9 @@
 import { useState } from 'react';
-import { Button } from '../../components/ui/Button';
 import { Sheet } from '../../components/layout/Sheet';
+import { useEditorSheet } from '../../components/layout/useEditorSheet';
+import { useSchedules } from '../../components/schedules/useSchedules';
 import { WorkTermsForm } from '../../components/schedules/WorkTermsForm';
+import { Button } from '../../components/ui/Button';
 import {
   checkValidFromDate,
   findCurrentSchedule,
@@ -10,8 +12,6 @@ import {
 import { createWorkTermsDraft, parseWorkTermsDraft } from '../../domain/schedules/workTermsDraft';
 import { useAppStore } from '../../hooks/useAppState';
 import { useTodayDate } from '../../hooks/useClock';
-import { useEditorSheet } from '../../components/layout/useEditorSheet';
-import { useSchedules } from '../../components/schedules/useSchedules';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { deleteSchedule, saveSchedule } from '../../store/actions/settingsActions';

@@ -1,8 +1,8 @@
 import { DateRow } from '../../components/dates/DateTimeRows';
 import { Notice } from '../../components/ui/Notice';
 import { RowGroup } from '../../components/ui/RowGroup';
-import type { CalendarDate } from '../../domain/time/calendarDate';
 import type { ValidFromCheck } from '../../domain/schedules/scheduleHistory';
+import type { CalendarDate } from '../../domain/time/calendarDate';
 import { useLocale } from '../../locales/LocaleProvider';
 
 const ERROR_KEYS = {

@@ -1,8 +1,8 @@
 import { Section } from '../../components/ui/Section';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
+import { APPEARANCES } from '../../domain/records/appearance';
 import { useAppState, useAppStore } from '../../hooks/useAppState';
 import { useLocale } from '../../locales/LocaleProvider';
-import { APPEARANCES } from '../../store/deviceData';
 import { savePreferences } from '../../store/actions/settingsActions';
 
 export function AppearanceSection() {

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useRawDataExport } from '../../components/backups/useRawDataExport';
 import { Row } from '../../components/ui/Row';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { Section } from '../../components/ui/Section';
 import { MAX_BACKUP_MEGABYTES } from '../../domain/backups/backup';
 import { deviceTimeZone, toLocalTime, toMoment } from '../../domain/time/localTime';
 import { useAppState, useAppStore } from '../../hooks/useAppState';
-import { useRawDataExport } from '../../components/backups/useRawDataExport';
 import { useServices } from '../../hooks/useServices';
 import { useLocale } from '../../locales/LocaleProvider';
 import { type BackupResult, shareBackup } from '../../store/actions/backupActions';

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import { useSchedules } from '../../components/schedules/useSchedules';
 import { Row } from '../../components/ui/Row';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { Section } from '../../components/ui/Section';
-import { formatDuration } from '../../domain/time/duration';
 import { findCurrentSchedule } from '../../domain/schedules/scheduleHistory';
 import { getWeeklyTargetMinutes } from '../../domain/schedules/workSchedule';
+import { formatDuration } from '../../domain/time/duration';
 import { useTodayDate } from '../../hooks/useClock';
-import { useSchedules } from '../../components/schedules/useSchedules';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
 

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { DateRow } from '../../components/dates/DateTimeRows';
-import { type CalendarDate, getSchoolYearRange } from '../../domain/time/calendarDate';
 import { toSchoolYearStart } from '../../domain/schedules/schoolYearStart';
+import { type CalendarDate, getSchoolYearRange } from '../../domain/time/calendarDate';
 import { useAppState, useAppStore } from '../../hooks/useAppState';
 import { useTodayDate } from '../../hooks/useClock';
 import { useLocale } from '../../locales/LocaleProvider';
-import { selectSettings } from '../../store/selectors';
 import { saveSettings } from '../../store/actions/settingsActions';
+import { selectSettings } from '../../store/selectors';
 
 export function SchoolYearRow() {
   const store = useAppStore();

@@ -1,6 +1,6 @@
-import { Columns } from '../../components/ui/Columns';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { Columns } from '../../components/ui/Columns';
 import { useLocale } from '../../locales/LocaleProvider';
 import { AboutSection } from './AboutSection';
 import { AppearanceSection } from './AppearanceSection';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEntitlementStatus } from '../../components/subscription/useIsEntitled';
 import { Row } from '../../components/ui/Row';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { Section } from '../../components/ui/Section';
-import { useEntitlementStatus } from '../../components/subscription/useIsEntitled';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';

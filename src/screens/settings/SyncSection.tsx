@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useStore } from 'zustand';
+import { useIsEntitled } from '../../components/subscription/useIsEntitled';
+import { SyncNotice } from '../../components/sync/SyncNotice';
+import { useSyncEngine } from '../../components/sync/useSync';
 import { Row } from '../../components/ui/Row';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { Section } from '../../components/ui/Section';
 import { SwitchRow } from '../../components/ui/SwitchRow';
-import { SyncNotice } from '../../components/sync/SyncNotice';
 import { useAppState, useAppStore } from '../../hooks/useAppState';
-import { useIsEntitled } from '../../components/subscription/useIsEntitled';
-import { useSyncEngine } from '../../components/sync/useSync';
 import { useLocale } from '../../locales/LocaleProvider';
 import { savePreferences } from '../../store/actions/settingsActions';
 import type { SyncEngine, SyncStatus } from '../../sync/syncEngine';

@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { DateRow } from '../../components/dates/DateTimeRows';
-import { type CalendarDate, isInRange, SUPPORTED_DATES } from '../../domain/time/calendarDate';
+import { useSchedules } from '../../components/schedules/useSchedules';
+import { useAnnouncement } from '../../components/ui/useAnnouncement';
 import type { WorkSchedule } from '../../domain/records/records';
 import {
   getFirstSchedule,
   listSchedulesEndingBefore,
 } from '../../domain/schedules/scheduleHistory';
-import { useAnnouncement } from '../../components/ui/useAnnouncement';
+import { type CalendarDate, isInRange, SUPPORTED_DATES } from '../../domain/time/calendarDate';
 import { useAppStore } from '../../hooks/useAppState';
-import { useSchedules } from '../../components/schedules/useSchedules';
 import { useLocale } from '../../locales/LocaleProvider';
 import { setTrackingStart } from '../../store/actions/settingsActions';
 import { RowNotice } from './RowNotice';

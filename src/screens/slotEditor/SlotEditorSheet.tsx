@@ -1,14 +1,15 @@
 import { useState } from 'react';
-import { Button } from '../../components/ui/Button';
 import { CategoryPicker } from '../../components/categories/CategoryPicker';
 import { DateRow } from '../../components/dates/DateTimeRows';
 import { PlacePicker } from '../../components/entries/PlacePicker';
-import { RotationPicker } from '../../components/timetable/RotationPicker';
-import { RowGroup } from '../../components/ui/RowGroup';
 import { Sheet } from '../../components/layout/Sheet';
-import { type CalendarDate, getWeekRange } from '../../domain/time/calendarDate';
+import { useEditorSheet } from '../../components/layout/useEditorSheet';
+import { RotationPicker } from '../../components/timetable/RotationPicker';
+import { Button } from '../../components/ui/Button';
+import { RowGroup } from '../../components/ui/RowGroup';
 import { DEFAULT_CATEGORY_IDS } from '../../domain/records/defaults';
 import { TIMETABLE_ROTATIONS } from '../../domain/records/records';
+import { type CalendarDate, getWeekRange } from '../../domain/time/calendarDate';
 import {
   findSlotDraftError,
   listDraftSlots,
@@ -20,17 +21,16 @@ import {
 import { getRotationWeek } from '../../domain/timetable/timetable';
 import { useAppState, useAppStore } from '../../hooks/useAppState';
 import { useTodayDate } from '../../hooks/useClock';
-import { useEditorSheet } from '../../components/layout/useEditorSheet';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { ScreenProps } from '../../navigation/routes';
-import type { AppState } from '../../store/appState';
-import { selectActiveCategories, selectCategories } from '../../store/selectors';
 import {
   deleteSlots,
   saveSlots,
   selectSlots,
   selectWeekAStartDate,
 } from '../../store/actions/timetableActions';
+import type { AppState } from '../../store/appState';
+import { selectActiveCategories, selectCategories } from '../../store/selectors';
 import { SlotTimeFields } from './SlotTimeFields';
 
 /** Continues the weekday's last slot. */

@@ -1,15 +1,15 @@
+import { useCategoryLookup } from '../../components/categories/useCategoryLookup';
 import { TimeRow } from '../../components/dates/DateTimeRows';
+import { WeekdayPicker } from '../../components/dates/WeekdayPicker';
 import { FieldError } from '../../components/ui/FieldError';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { Section } from '../../components/ui/Section';
-import { WeekdayPicker } from '../../components/dates/WeekdayPicker';
 import { MINUTES_PER_DAY } from '../../domain/time/calendarDate';
 import {
   moveIntervalStart,
   type SlotDraft,
   type SlotDraftError,
 } from '../../domain/timetable/slotDraft';
-import { useCategoryLookup } from '../../components/categories/useCategoryLookup';
 import { useLocale } from '../../locales/LocaleProvider';
 
 interface SlotTimeFieldsProps {

@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
+import { useSyncEngine } from '../../components/sync/useSync';
 import { Row } from '../../components/ui/Row';
 import { RowGroup } from '../../components/ui/RowGroup';
-import { useServices } from '../../hooks/useServices';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
 
@@ -22,8 +22,8 @@ const BENEFITS = [
 export function Benefits() {
   const { t } = useLocale();
   const { getHueColor } = useTheme();
-  const { syncClient } = useServices();
-  const benefits = BENEFITS.filter(({ name }) => name !== 'sync' || syncClient);
+  const syncEngine = useSyncEngine();
+  const benefits = BENEFITS.filter(({ name }) => name !== 'sync' || syncEngine);
   return (
     <RowGroup>
       {benefits.map(({ name, icon, hue }) => (

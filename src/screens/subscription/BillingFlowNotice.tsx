@@ -1,6 +1,6 @@
+import { useIsEntitled } from '../../components/subscription/useIsEntitled';
 import { Notice } from '../../components/ui/Notice';
 import { useAnnouncement } from '../../components/ui/useAnnouncement';
-import { useIsEntitled } from '../../components/subscription/useIsEntitled';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { BillingFlowOutcome } from '../../store/actions/entitlementActions';
 

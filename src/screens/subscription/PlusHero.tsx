@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
+import { useEntitlementStatus } from '../../components/subscription/useIsEntitled';
 import { AppText } from '../../components/ui/AppText';
 import { Card } from '../../components/ui/Card';
 import { GradientFill } from '../../components/ui/GradientFill';
 import { IconChip } from '../../components/ui/IconChip';
-import { useEntitlementStatus } from '../../components/subscription/useIsEntitled';
 import { useLocale } from '../../locales/LocaleProvider';
 import { BRAND_GRADIENT, ON_BRAND_COLOR } from '../../theme/palette';
 import { radius, spacing } from '../../theme/tokens';

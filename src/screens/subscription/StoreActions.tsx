@@ -1,7 +1,7 @@
 import { useState } from 'react';
+import { useEntitlementStatus } from '../../components/subscription/useIsEntitled';
 import { Button } from '../../components/ui/Button';
 import { useAppStore } from '../../hooks/useAppState';
-import { useEntitlementStatus } from '../../components/subscription/useIsEntitled';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useServices } from '../../hooks/useServices';
 import { useLocale } from '../../locales/LocaleProvider';

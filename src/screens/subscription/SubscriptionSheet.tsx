@@ -1,7 +1,7 @@
+import { Sheet } from '../../components/layout/Sheet';
 import { Notice } from '../../components/ui/Notice';
 import { Row } from '../../components/ui/Row';
 import { RowGroup } from '../../components/ui/RowGroup';
-import { Sheet } from '../../components/layout/Sheet';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
 import { Benefits } from './Benefits';

@@ -1,8 +1,8 @@
-import { deviceTimeZone, toLocalTime, toMoment } from '../../domain/time/localTime';
+import { useEntitlementStatus } from '../../components/subscription/useIsEntitled';
 import { findPlan } from '../../domain/subscription/plans';
+import { deviceTimeZone, toLocalTime, toMoment } from '../../domain/time/localTime';
 import { useAppState } from '../../hooks/useAppState';
 import { useNow } from '../../hooks/useClock';
-import { useEntitlementStatus } from '../../components/subscription/useIsEntitled';
 import { useLocale } from '../../locales/LocaleProvider';
 
 /** Returns one line such as "Active · Yearly · paid until 14 Jan 2028". */

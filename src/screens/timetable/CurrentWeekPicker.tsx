@@ -8,8 +8,8 @@ import {
 import { useAppState, useAppStore } from '../../hooks/useAppState';
 import { useTodayDate } from '../../hooks/useClock';
 import { useLocale } from '../../locales/LocaleProvider';
-import { selectSettings } from '../../store/selectors';
 import { saveSettings } from '../../store/actions/settingsActions';
+import { selectSettings } from '../../store/selectors';
 
 export function CurrentWeekPicker() {
   const store = useAppStore();

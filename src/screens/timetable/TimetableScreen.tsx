@@ -1,9 +1,9 @@
+import { Screen } from '../../components/layout/Screen';
+import { BackHeader } from '../../components/layout/ScreenHeader';
 import { Button } from '../../components/ui/Button';
 import { Columns } from '../../components/ui/Columns';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { IconButton } from '../../components/ui/IconButton';
-import { Screen } from '../../components/layout/Screen';
-import { BackHeader } from '../../components/layout/ScreenHeader';
 import { ISO_WEEKDAYS, MONDAY_TO_FRIDAY } from '../../domain/time/calendarDate';
 import { hasRotatingSlot } from '../../domain/timetable/timetable';
 import { useAppState, useAppStore } from '../../hooks/useAppState';

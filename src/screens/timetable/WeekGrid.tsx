@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
+import { useCategoryLookup } from '../../components/categories/useCategoryLookup';
 import { AppText } from '../../components/ui/AppText';
 import { Icon } from '../../components/ui/Icon';
-import { getIntervalMinutes } from '../../domain/time/dayInterval';
-import type { TimetableSlot } from '../../domain/records/records';
-import { useCategoryLookup } from '../../components/categories/useCategoryLookup';
 import { useLayout } from '../../components/ui/useLayout';
+import type { TimetableSlot } from '../../domain/records/records';
+import { getIntervalMinutes } from '../../domain/time/dayInterval';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
 import { spacing, textVariants } from '../../theme/tokens';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { SlotRow } from '../../components/timetable/SlotRow';
 import { Button } from '../../components/ui/Button';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { Section } from '../../components/ui/Section';
-import { SlotRow } from '../../components/timetable/SlotRow';
 import type { TimetableSlot } from '../../domain/records/records';
 import { useLocale } from '../../locales/LocaleProvider';
 

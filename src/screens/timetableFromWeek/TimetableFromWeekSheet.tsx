@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { DateRow } from '../../components/dates/DateTimeRows';
-import { EmptyState } from '../../components/ui/EmptyState';
+import { Sheet } from '../../components/layout/Sheet';
+import { useEditorSheet } from '../../components/layout/useEditorSheet';
+import { useReport } from '../../components/reports/useReport';
 import { RotationPicker } from '../../components/timetable/RotationPicker';
+import { SlotRow } from '../../components/timetable/SlotRow';
+import { EmptyState } from '../../components/ui/EmptyState';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { Section } from '../../components/ui/Section';
-import { Sheet } from '../../components/layout/Sheet';
-import { SlotRow } from '../../components/timetable/SlotRow';
 import {
   type CalendarDate,
   getWeekRange,
@@ -22,8 +24,6 @@ import {
 import { findConflictingSlot, getRotationWeek } from '../../domain/timetable/timetable';
 import { useAppState, useAppStore } from '../../hooks/useAppState';
 import { useTodayDate } from '../../hooks/useClock';
-import { useEditorSheet } from '../../components/layout/useEditorSheet';
-import { useReport } from '../../components/reports/useReport';
 import { useLocale } from '../../locales/LocaleProvider';
 import { saveSlots, selectSlots, selectWeekAStartDate } from '../../store/actions/timetableActions';
 import { WeekStepper } from './WeekStepper';

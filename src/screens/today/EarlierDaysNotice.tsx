@@ -1,7 +1,7 @@
 import { Notice } from '../../components/ui/Notice';
-import type { CalendarDate } from '../../domain/time/calendarDate';
 import type { Report } from '../../domain/counting/report';
 import { listEffectiveSchedules } from '../../domain/schedules/workSchedule';
+import type { CalendarDate } from '../../domain/time/calendarDate';
 import { useAppState, useAppStore } from '../../hooks/useAppState';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTabNavigation } from '../../navigation/useTabNavigation';

@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { HolidaySetupRow } from '../../components/absences/HolidaySetupRow';
 import { AppText } from '../../components/ui/AppText';
 import { Card } from '../../components/ui/Card';
-import { HolidaySetupRow } from '../../components/absences/HolidaySetupRow';
 import { IconButton } from '../../components/ui/IconButton';
 import { Row } from '../../components/ui/Row';
-import { getSchoolYearRange, isInRange } from '../../domain/time/calendarDate';
 import { omitDeleted } from '../../domain/records/records';
+import { getSchoolYearRange, isInRange } from '../../domain/time/calendarDate';
 import { useAppState, useAppStore } from '../../hooks/useAppState';
 import { useTodayDate } from '../../hooks/useClock';
 import { useLocale } from '../../locales/LocaleProvider';
-import { selectSettings } from '../../store/selectors';
 import { savePreferences } from '../../store/actions/settingsActions';
+import { selectSettings } from '../../store/selectors';
 import { useTheme } from '../../theme/ThemeProvider';
 import { spacing } from '../../theme/tokens';
 

@@ -1,5 +1,5 @@
-import { EmptyState } from '../../components/ui/EmptyState';
 import { EntryRow } from '../../components/entries/EntryRow';
+import { EmptyState } from '../../components/ui/EmptyState';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { Section } from '../../components/ui/Section';
 import { sumMinutesByEntry } from '../../domain/counting/countedTime';

@@ -5,9 +5,9 @@ import { Card } from '../../components/ui/Card';
 import { DurationText, getBalanceTone } from '../../components/ui/DurationText';
 import { ProgressBar } from '../../components/ui/ProgressBar';
 import { Touchable } from '../../components/ui/Touchable';
-import { formatBalance, formatDuration } from '../../domain/time/duration';
-import type { DayReport, Report } from '../../domain/counting/report';
 import { useLayout } from '../../components/ui/useLayout';
+import type { DayReport, Report } from '../../domain/counting/report';
+import { formatBalance, formatDuration } from '../../domain/time/duration';
 import { useLocale } from '../../locales/LocaleProvider';
 import { spacing } from '../../theme/tokens';
 

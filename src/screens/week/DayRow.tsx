@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { AbsenceBadges, describeAbsences } from '../../components/absences/AbsenceBadges';
+import { DayBar } from '../../components/entries/DayBar';
 import { AppText } from '../../components/ui/AppText';
 import { Badge } from '../../components/ui/Badge';
-import { DayBar } from '../../components/entries/DayBar';
 import { DurationText } from '../../components/ui/DurationText';
 import { Touchable } from '../../components/ui/Touchable';
-import { formatDuration } from '../../domain/time/duration';
-import type { DayReport } from '../../domain/counting/report';
 import { useLayout } from '../../components/ui/useLayout';
+import type { DayReport } from '../../domain/counting/report';
+import { formatDuration } from '../../domain/time/duration';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
 import { radius, spacing } from '../../theme/tokens';

@@ -1,9 +1,9 @@
+import { useCategoryLookup } from '../../components/categories/useCategoryLookup';
 import { DurationText } from '../../components/ui/DurationText';
 import { Row } from '../../components/ui/Row';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { Section } from '../../components/ui/Section';
 import type { Report } from '../../domain/counting/report';
-import { useCategoryLookup } from '../../components/categories/useCategoryLookup';
 import { useLocale } from '../../locales/LocaleProvider';
 
 /** The key to the colors of the day bars. */

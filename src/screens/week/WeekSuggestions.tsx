@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { Notice } from '../../components/ui/Notice';
 import { SuggestionCard } from '../../components/timetable/SuggestionCard';
+import { useSuggestedDays } from '../../components/timetable/useSuggestions';
+import { Notice } from '../../components/ui/Notice';
 import type { DateRange } from '../../domain/time/calendarDate';
 import { useTodayDate } from '../../hooks/useClock';
-import { useSuggestedDays } from '../../components/timetable/useSuggestions';
 import { useLocale } from '../../locales/LocaleProvider';
 
 /** Confirms the days before today at once, except those with a half-day absence. */

@@ -1,6 +1,6 @@
-import type { CalendarDate } from '../../domain/time/calendarDate';
 import type { WorkSchedule } from '../../domain/records/records';
 import { getWorkdays } from '../../domain/schedules/workSchedule';
+import type { CalendarDate } from '../../domain/time/calendarDate';
 import type { Locale } from '../../locales/locale';
 
 /** Returns the model with its lessons, such as "Teaching load · 20 of 25 lessons". */

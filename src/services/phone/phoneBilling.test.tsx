@@ -1,4 +1,5 @@
 import { Platform } from 'react-native';
+import { createTestLogger } from '../../../test/logger';
 import { PRODUCT_IDS } from '../../domain/subscription/plans';
 import { createPhoneBilling } from './phoneBilling';
 
@@ -12,7 +13,7 @@ function createBilling(purchases) {
     syncPurchases: jest.fn().mockResolvedValue('completed'),
     acknowledgePurchase: jest.fn().mockResolvedValue(undefined),
   };
-  return { nativeModule, billing: createPhoneBilling(nativeModule) };
+  return { nativeModule, billing: createPhoneBilling(nativeModule, createTestLogger()) };
 }
 
 it.each([

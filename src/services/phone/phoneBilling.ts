@@ -3,6 +3,7 @@ import type { NativePurchase, StoreBillingModule } from '../../../modules/store-
 import { NO_ENTITLEMENT, type StoreEntitlement } from '../../domain/subscription/entitlement';
 import { findPlan, PRODUCT_IDS } from '../../domain/subscription/plans';
 import type { Billing, Storefront } from '../billing';
+import type { Logger } from '../logger';
 
 const APP_STORE: Storefront = {
   name: 'App Store',
@@ -20,14 +21,16 @@ function isPaidPlan(purchase: NativePurchase): boolean {
   return purchase.isPurchased && findPlan(purchase.productId) !== undefined;
 }
 
-export function createPhoneBilling(nativeModule: StoreBillingModule): Billing {
+export function createPhoneBilling(nativeModule: StoreBillingModule, logger: Logger): Billing {
   const isAppStore = Platform.OS === 'ios';
 
   /** Play refunds a purchase that is not acknowledged within three days. */
   function acknowledgePurchase({ unacknowledgedToken }: NativePurchase): void {
     if (!unacknowledgedToken) return;
     // The purchase is paid either way, and the next check acknowledges it again.
-    nativeModule.acknowledgePurchase(unacknowledgedToken).catch(() => {});
+    nativeModule
+      .acknowledgePurchase(unacknowledgedToken)
+      .catch((error: unknown) => logger.logError('Acknowledging a purchase failed', error));
   }
 
   async function getEntitlement(): Promise<StoreEntitlement> {

@@ -5,7 +5,7 @@ import {
 } from '../../domain/backups/backup';
 import { type Moment, toLocalTime } from '../../domain/time/localTime';
 import type { Files } from '../../services/files';
-import type { AppStore } from '../appStore';
+import type { AppStore, RecordChanges } from '../appStore';
 import { selectAllRecords } from '../selectors';
 import { savePreferences } from './settingsActions';
 
@@ -24,4 +24,8 @@ export async function shareBackup(
   await files.shareTextFile({ fileName, mimeType: 'application/json', text });
   await savePreferences(store, { lastBackupAt: now.timestampMs });
   return 'shared';
+}
+
+export function restoreRecords(store: AppStore, records: RecordChanges): Promise<boolean> {
+  return store.mergeRecords(records);
 }

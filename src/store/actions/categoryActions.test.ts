@@ -2,8 +2,8 @@ import { CATEGORIES, CATEGORY_IDS, createEntry } from '../../../test/records';
 import { createSeededStore, loadStore } from '../../../test/stores';
 import { createSlot } from '../../../test/timetable';
 import { DEFAULT_SETTINGS } from '../../domain/records/defaults';
-import { deleteCategory, moveCategory, selectCategoryUsage } from './categoryActions';
 import { selectActiveCategories, selectSettings } from '../selectors';
+import { deleteCategory, moveCategory, selectCategoryUsage } from './categoryActions';
 
 const { school, marking, tests } = CATEGORY_IDS;
 

@@ -3,7 +3,7 @@ import {
   normalizeCategoryName,
   removeAnnualCategory,
 } from '../../domain/categories/categoryDraft';
-import { markDeleted, type RecordSet } from '../../domain/records/records';
+import { type Category, markDeleted, type RecordSet } from '../../domain/records/records';
 import type { AppState } from '../appState';
 import type { AppStore } from '../appStore';
 import { listAllEntries } from '../entryIndex';
@@ -43,6 +43,22 @@ export function saveCategory(
   };
   const name = normalizeCategoryName(changes.name);
   return store.saveRecords({ categories: [{ ...original, ...changes, name, deleted: false }] });
+}
+
+export function setCategoryArchived(
+  store: AppStore,
+  category: Category,
+  archived: boolean,
+): Promise<boolean> {
+  return store.saveRecords({ categories: [{ ...category, archived }] });
+}
+
+export function setCategoryQuickStart(
+  store: AppStore,
+  category: Category,
+  quickStart: boolean,
+): Promise<boolean> {
+  return store.saveRecords({ categories: [{ ...category, quickStart }] });
 }
 
 /** `toIndex` is an index among the active categories. Archived ones sort after them. */

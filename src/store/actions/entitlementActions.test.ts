@@ -1,11 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import { createFakeBilling } from '../../../dev/billing.fake';
 import { parseTimestamp } from '../../../test/records';
-import { createSeededStore, loadStore } from '../../../test/stores';
-import { MS_PER_DAY, MS_PER_HOUR } from '../../domain/time/calendarDate';
+import { createSeededStore, loadStore, createTestStore } from '../../../test/stores';
 import { isEntitled } from '../../domain/subscription/entitlement';
 import { PRODUCT_IDS } from '../../domain/subscription/plans';
-import { createAppStore } from '../appStore';
+import { MS_PER_DAY, MS_PER_HOUR } from '../../domain/time/calendarDate';
 import { checkEntitlement, finishBillingFlow } from './entitlementActions';
 
 const CHECKED_AT = parseTimestamp('2027-01-14 16:42');
@@ -40,7 +38,7 @@ it('saves an active answer with the time of the check', async () => {
 });
 
 it('loads the store itself on a launch without a screen', async () => {
-  store = createAppStore({ storage, createId: randomUUID });
+  store = createTestStore(storage);
 
   await checkAt(0, 'active');
 
@@ -49,7 +47,7 @@ it('loads the store itself on a launch without a screen', async () => {
 
 it('writes nothing to an unreadable storage', async () => {
   storage.values.set('afterbell/absences', 'damaged');
-  store = createAppStore({ storage, createId: randomUUID });
+  store = createTestStore(storage);
 
   await checkAt(0, 'active');
 

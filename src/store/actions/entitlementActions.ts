@@ -11,7 +11,9 @@ export async function checkEntitlement(store: AppStore, billing: Billing): Promi
   await store.load();
   if (store.getState().status !== 'ready') return;
   const startedAt = Date.now();
-  const answer = await withTimeout(billing.getEntitlement(), BILLING_TIMEOUT_MS).catch(() => null);
+  const answer = await withTimeout(billing.getEntitlement(), BILLING_TIMEOUT_MS).catch(
+    (error: unknown) => store.logger.logError('The entitlement check failed', error),
+  );
 
   const nowMs = Date.now();
   const saved = store.getState().entitlement;
@@ -32,7 +34,9 @@ export async function finishBillingFlow(
   store: AppStore,
   flow: Promise<BillingResult>,
 ): Promise<BillingFlowOutcome> {
-  const result = await flow.catch(() => null);
+  const result = await flow.catch((error: unknown) =>
+    store.logger.logError('The billing flow failed', error),
+  );
   if (!result) return 'unreachable';
   if (result.status !== 'completed') return result.status;
   await store.saveDeviceData('entitlement', { ...result.entitlement, lastCheckedAt: Date.now() });

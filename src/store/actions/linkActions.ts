@@ -2,8 +2,8 @@ import { isEntitled } from '../../domain/subscription/entitlement';
 import { findLinkedCategory } from '../../domain/timer/timerLink';
 import type { AppStore } from '../appStore';
 import { getCurrentMoment } from '../clock';
-import { applyTimerCommand } from './commandActions';
 import { selectCategories } from '../selectors';
+import { applyTimerCommand } from './commandActions';
 import type { TimerChange } from './timerActions';
 
 export interface LinkRefusal {

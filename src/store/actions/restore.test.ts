@@ -1,4 +1,5 @@
 import { createBackupText, parseValidBackup } from '../../../test/backups';
+import { createMemoryStorage } from '../../../test/memoryStorage';
 import {
   CATEGORIES,
   createAbsence,
@@ -7,15 +8,14 @@ import {
   parseTimestamp,
 } from '../../../test/records';
 import { createSeededStore, loadStore } from '../../../test/stores';
-import { createMemoryStorage } from '../../../test/memoryStorage';
-import type { AppStore } from '../appStore';
-import { selectAllRecords, selectCategories, selectReportInput } from '../selectors';
 import { serializeBackup } from '../../domain/backups/backup';
 import { compareBackup } from '../../domain/backups/backupComparison';
-import { MS_PER_HOUR, MS_PER_MINUTE } from '../../domain/time/calendarDate';
-import { markDeleted } from '../../domain/records/records';
-import { buildReport } from '../../domain/counting/report';
 import { planRestore, type RestoreOptions } from '../../domain/backups/restorePlan';
+import { buildReport } from '../../domain/counting/report';
+import { markDeleted } from '../../domain/records/records';
+import { MS_PER_HOUR, MS_PER_MINUTE } from '../../domain/time/calendarDate';
+import type { AppStore } from '../appStore';
+import { selectAllRecords, selectCategories, selectReportInput } from '../selectors';
 
 const NOW_MS = parseTimestamp('2027-01-14 16:42');
 const entry = createEntry('2027-01-11 08:00', '13:00', { updatedAt: 10 });

@@ -1,4 +1,3 @@
-import { type CalendarDate, getWeekRange } from '../../domain/time/calendarDate';
 import { DEFAULT_SETTINGS } from '../../domain/records/defaults';
 import {
   type Category,
@@ -12,6 +11,7 @@ import {
   listSchedulesEndingBefore,
 } from '../../domain/schedules/scheduleHistory';
 import { listEffectiveSchedules, type WorkTerms } from '../../domain/schedules/workSchedule';
+import { type CalendarDate, getWeekRange } from '../../domain/time/calendarDate';
 import type { AppStore } from '../appStore';
 import type { Preferences } from '../deviceData';
 import { selectSettings } from '../selectors';

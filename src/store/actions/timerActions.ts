@@ -1,6 +1,6 @@
-import type { Moment } from '../../domain/time/localTime';
-import { type EntrySource, markDeleted, type TimeEntry } from '../../domain/records/records';
 import { endEntry, getStartMoment } from '../../domain/entries/timeEntry';
+import { type EntrySource, markDeleted, type TimeEntry } from '../../domain/records/records';
+import type { Moment } from '../../domain/time/localTime';
 import type { AdjacentTimers } from '../../domain/timer/timerCommand';
 import type { AppStore } from '../appStore';
 import { selectLastPlace } from '../selectors';

@@ -1,5 +1,5 @@
-import type { CalendarDate } from '../../domain/time/calendarDate';
 import { markDeleted, type TimeEntry, type TimetableSlot } from '../../domain/records/records';
+import type { CalendarDate } from '../../domain/time/calendarDate';
 import {
   isSuggestionOpen,
   markReopened,

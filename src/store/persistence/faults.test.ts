@@ -1,10 +1,10 @@
 import { CATEGORIES, CATEGORY_IDS, createEntry, parseMoment } from '../../../test/records';
 import { createSeededStore, loadStore } from '../../../test/stores';
-import { getDayRange, getWeekRange, MS_PER_MINUTE } from '../../domain/time/calendarDate';
 import { buildReport } from '../../domain/counting/report';
+import { getDayRange, getWeekRange, MS_PER_MINUTE } from '../../domain/time/calendarDate';
+import { stopTimer, toggleTimer } from '../actions/timerActions';
 import { getCurrentMoment } from '../clock';
 import { selectReportInput } from '../selectors';
-import { stopTimer, toggleTimer } from '../actions/timerActions';
 
 const LATER = parseMoment('2028-06-01 12:00');
 

@@ -1,3 +1,4 @@
+import { createTestLogger } from '../../../test/logger';
 import { createMemoryStorage } from '../../../test/memoryStorage';
 import { CATEGORIES, createEntry } from '../../../test/records';
 import { createSeededStore, loadStore } from '../../../test/stores';
@@ -16,7 +17,7 @@ async function loadWithValues(textsByKey) {
 }
 
 async function listQuarantinedTexts(storage) {
-  const textsByName = JSON.parse(await exportRawData(storage));
+  const textsByName = JSON.parse(await exportRawData(storage, createTestLogger()));
   return Object.keys(textsByName)
     .filter((name) => name.startsWith('quarantine/'))
     .map((name) => textsByName[name]);

@@ -1,6 +1,7 @@
 import { upsertRecords } from '../../domain/records/merge';
 import { type Category, RECORD_TYPES } from '../../domain/records/records';
 import { recordListSchemas } from '../../domain/records/recordSchemas';
+import type { Logger } from '../../services/logger';
 import type { KeyValueStorage } from '../../services/storage';
 import { DEFAULT_DEVICE_DATA } from '../deviceData';
 import { type ReadProblem, readStorage } from './readStorage';
@@ -16,6 +17,7 @@ type DamagedValue = ReadProblem & { name: string; text: string };
 
 interface QuarantineOptions {
   createId: () => string;
+  logger: Logger;
   /** They replace lost categories, because no time can be recorded without one. */
   defaultCategories: readonly Category[];
 }
@@ -45,7 +47,7 @@ export async function quarantineDamagedValues(
   storage: KeyValueStorage,
   options: QuarantineOptions,
 ): Promise<void> {
-  const result = await readStorage(storage);
+  const result = await readStorage(storage, options.logger);
   const problems: readonly ReadProblem[] | null = 'problems' in result ? result.problems : null;
   if (!problems || !canQuarantine(problems)) return;
 

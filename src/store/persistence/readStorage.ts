@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 import type { RecordSet, TimeEntry } from '../../domain/records/records';
 import { isTimeEntry, recordListSchemas } from '../../domain/records/recordSchemas';
+import type { Logger } from '../../services/logger';
 import type { KeyValueStorage } from '../../services/storage';
 import { type DeviceData, deviceDataSchemas } from '../deviceData';
 import {
@@ -32,10 +33,13 @@ async function listNames(storage: KeyValueStorage): Promise<string[]> {
 }
 
 /** A text is `null` when its read failed. */
-function readTexts(storage: KeyValueStorage, names: readonly string[]) {
+function readTexts(storage: KeyValueStorage, names: readonly string[], logger: Logger) {
   return Promise.all(
     names.map(async (name) => {
-      const text = await storage.readValue(toStorageKey(name)).catch(() => null);
+      const text = await storage.readValue(toStorageKey(name)).catch((error: unknown) => {
+        logger.logError(`Reading "${name}" failed`, error);
+        return null;
+      });
       return [name, text] as const;
     }),
   );
@@ -57,15 +61,18 @@ function addValue(data: StoredData, name: string, value: unknown): boolean {
 /** Reads and validates everything. A value that cannot be read is a problem, never an empty one. */
 export async function readStorage(
   storage: KeyValueStorage,
+  logger: Logger,
 ): Promise<{ data: StoredData } | { problems: ReadProblem[] }> {
-  const allNames = await listNames(storage).catch(() => null);
+  const allNames = await listNames(storage).catch((error: unknown) =>
+    logger.logError('Listing the storage keys failed', error),
+  );
   if (!allNames) return { problems: [{ name: null, cause: 'readFailed' }] };
   const names = allNames.filter((name) => !isQuarantineName(name));
 
   const hasQuarantinedValues = names.length < allNames.length;
   const data: StoredData = { values: {}, months: new Map(), hasQuarantinedValues };
   const problems: ReadProblem[] = [];
-  for (const [name, text] of await readTexts(storage, names)) {
+  for (const [name, text] of await readTexts(storage, names, logger)) {
     if (text === null) {
       problems.push({ name, cause: 'readFailed' });
       continue;
@@ -78,7 +85,7 @@ export async function readStorage(
 }
 
 /** Returns the stored texts as they are, quarantined ones included, as one JSON object by name. */
-export async function exportRawData(storage: KeyValueStorage): Promise<string> {
-  const texts = await readTexts(storage, await listNames(storage));
+export async function exportRawData(storage: KeyValueStorage, logger: Logger): Promise<string> {
+  const texts = await readTexts(storage, await listNames(storage), logger);
   return JSON.stringify(Object.fromEntries(texts));
 }

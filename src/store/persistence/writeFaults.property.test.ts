@@ -2,12 +2,12 @@ import fc from 'fast-check';
 import { createMemoryStorage } from '../../../test/memoryStorage';
 import { CATEGORY_IDS, createAbsence, parseTimestamp } from '../../../test/records';
 import { createSeededStore, loadStore } from '../../../test/stores';
-import { MS_PER_DAY, MS_PER_HOUR } from '../../domain/time/calendarDate';
-import { markDeleted, RECORD_TYPES } from '../../domain/records/records';
 import { isRunning } from '../../domain/entries/timeEntry';
+import { markDeleted, RECORD_TYPES } from '../../domain/records/records';
+import { MS_PER_DAY, MS_PER_HOUR } from '../../domain/time/calendarDate';
+import { stopTimer, toggleTimer, undoTimerChange } from '../actions/timerActions';
 import { listAllEntries } from '../entryIndex';
 import { selectAllRecords } from '../selectors';
-import { stopTimer, toggleTimer, undoTimerChange } from '../actions/timerActions';
 
 const SEED = 20270131;
 // Close to a month's end, so that switches and edits write two keys.

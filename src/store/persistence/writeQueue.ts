@@ -1,3 +1,5 @@
+import type { Logger } from '../../services/logger';
+import { createSerialTask } from '../../services/serialTask';
 import type { KeyValueStorage } from '../../services/storage';
 import { encodeValue, toStorageKey } from './storageFormat';
 
@@ -9,15 +11,15 @@ export interface WriteQueue {
 }
 
 /** Writes one value at a time, in order. A failed write stays first in line for the next flush. */
-export function createWriteQueue(storage: KeyValueStorage): WriteQueue {
+export function createWriteQueue(storage: KeyValueStorage, logger: Logger): WriteQueue {
   const pendingWrites: { name: string; data: unknown }[] = [];
-  let lastFlush = Promise.resolve(true);
 
   async function writePending(): Promise<boolean> {
     for (let write = pendingWrites[0]; write; write = pendingWrites[0]) {
       try {
         await storage.writeValue(toStorageKey(write.name), encodeValue(write.data));
-      } catch {
+      } catch (error) {
+        logger.logError(`Writing "${write.name}" failed`, error);
         return false;
       }
       pendingWrites.shift();
@@ -29,9 +31,6 @@ export function createWriteQueue(storage: KeyValueStorage): WriteQueue {
     enqueue(name, data) {
       pendingWrites.push({ name, data });
     },
-    flush() {
-      lastFlush = lastFlush.then(writePending);
-      return lastFlush;
-    },
+    flush: createSerialTask(writePending),
   };
 }

@@ -4,11 +4,11 @@ import { PixelRatio } from 'react-native';
 import { FlexWidget } from 'react-native-android-widget';
 import { formatDuration } from '../../domain/time/duration';
 import { QUICK_ACCESS_LINK, TODAY_LINK } from '../../domain/timer/timerLink';
-import { isSnapshotLocked, type SnapshotCategory, type TimerSnapshot } from '../timerSnapshot';
 import { mixColors } from '../../theme/colors';
 import { ICONS } from '../../theme/icons';
 import { type ColorScheme, THEME_COLORS } from '../../theme/palette';
 import { MIN_TOUCH_SIZE, radius, spacing, tintAlpha } from '../../theme/tokens';
+import { isSnapshotLocked, type SnapshotCategory, type TimerSnapshot } from '../timerSnapshot';
 import {
   createLinkClick,
   Frame,

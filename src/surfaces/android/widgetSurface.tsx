@@ -5,11 +5,11 @@ import {
 } from 'react-native-android-widget';
 import { getDeviceLocale } from '../../locales/deviceLocale';
 import { getCurrentMoment } from '../../store/clock';
-import { AndroidFailureWidget } from './AndroidFailureWidget';
-import { AndroidTimerWidget } from './AndroidTimerWidget';
 import { isCommandPending, type Surface } from '../surface';
 import type { SyncSurfaces } from '../surfaceSync';
 import type { TimerSnapshot } from '../timerSnapshot';
+import { AndroidFailureWidget } from './AndroidFailureWidget';
+import { AndroidTimerWidget } from './AndroidTimerWidget';
 
 /** The widget's name in `app.config.ts`. */
 const WIDGET_NAME = 'TimerWidget';

@@ -18,8 +18,8 @@ import {
 import type { WidgetEnvironment } from 'expo-widgets';
 import type { ReactElement } from 'react';
 import type { TimerCommand } from '../../domain/timer/timerCommand';
-import type { SnapshotCategory, SnapshotTimer, TimerSnapshot } from '../timerSnapshot';
 import type { THEME_COLORS } from '../../theme/palette';
+import type { SnapshotCategory, SnapshotTimer, TimerSnapshot } from '../timerSnapshot';
 
 export interface IosTimerWidgetProps {
   snapshot: TimerSnapshot;

@@ -1,9 +1,9 @@
 import { createLiveActivity } from 'expo-widgets';
 import { AppState } from 'react-native';
 import { buildStopLink, TODAY_LINK } from '../../domain/timer/timerLink';
-import { IosTimerActivity } from './IosTimerActivity';
 import type { Surface } from '../surface';
 import { isSnapshotLocked } from '../timerSnapshot';
+import { IosTimerActivity } from './IosTimerActivity';
 
 export function createLiveActivitySurface(): Surface {
   const factory = createLiveActivity('TimerActivity', IosTimerActivity);

@@ -1,8 +1,8 @@
 import { addUserInteractionListener, createWidget } from 'expo-widgets';
 import { QUICK_ACCESS_LINK, TODAY_LINK } from '../../domain/timer/timerLink';
 import { THEME_COLORS } from '../../theme/palette';
-import { IosTimerWidget, type IosTimerWidgetProps } from './IosTimerWidget';
 import { isCommandPending, type Surface } from '../surface';
+import { IosTimerWidget, type IosTimerWidgetProps } from './IosTimerWidget';
 
 /** The widget's name in `app.config.ts`. */
 const WIDGET_NAME = 'TimerWidget';

@@ -1,6 +1,7 @@
 import ICAL from 'ical.js';
-import { comparePeriods, type Period } from '../absence';
 import { type DateRange, fromEpochDay, SUPPORTED_DATES, toEpochDay } from '../../time/calendarDate';
+import { deviceTimeZone, type TimeZone } from '../../time/localTime';
+import { comparePeriods, type Period } from '../absence';
 import { CalendarError } from './CalendarError';
 import {
   getEventTimeZone,
@@ -10,7 +11,6 @@ import {
   floorToEpochDay,
 } from './eventTimes';
 import { createRuleExpander, type ExpandRule } from './recurrence';
-import { deviceTimeZone, type TimeZone } from '../../time/localTime';
 
 export const MAX_CALENDAR_BYTES = 5 * 1024 * 1024;
 const MAX_PERIOD_COUNT = 1000;

@@ -1,0 +1,3 @@
+export function createTestLogger() {
+  return { logError: jest.fn() };
+}
