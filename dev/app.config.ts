@@ -10,7 +10,7 @@ const scriptConfig: ExpoConfig = {
   plugins: rootConfig.plugins?.filter((plugin) => !SURFACE_PLUGINS.includes(plugin)),
 };
 
-/** The root config's asset and plugin paths start with `./`, and this project root is one level down. */
+/** The root config's asset and plugin paths start with `./`, and this project is in `dev/`. */
 const config: ExpoConfig = JSON.parse(JSON.stringify(scriptConfig).replaceAll('"./', '"../'));
 
 export default config;

@@ -5,12 +5,12 @@ import { MS_PER_DAY } from '../src/domain/time/calendarDate';
 import type { Billing, BillingResult, Storefront } from '../src/services/billing';
 
 /**
- * - `active`, `expired`: the store answers at once, and a purchase succeeds.
+ * - `active`, `expired`: the storefront responds immediately, and a purchase succeeds.
  * - `slow`: as `active`, after 15 seconds.
  * - `unreachable`: every call rejects.
  * - `refused`: the check rejects, and a purchase or restore is refused.
- * - `cancelled`, `pending`: there is no subscription, and a purchase ends that way.
- * - `noStore`: the device has no store.
+ * - `cancelled`, `pending`: there is no subscription, and a purchase resolves with that status.
+ * - `noStore`: the device has no storefront.
  */
 export const BILLING_OUTCOMES = [
   'active',
@@ -26,7 +26,7 @@ export const BILLING_OUTCOMES = [
 export type BillingOutcome = (typeof BILLING_OUTCOMES)[number];
 
 export interface FakeBilling extends Billing {
-  /** Setting it also notifies the app, as a store does when a subscription changes. */
+  /** Setting it also notifies the app, as a real storefront does when a subscription changes. */
   outcome: StoreApi<BillingOutcome>;
 }
 
@@ -47,9 +47,10 @@ export function createFakeBilling(initialOutcome: BillingOutcome = 'active'): Fa
   const outcome = createStore(() => initialOutcome);
   let productId = PRODUCT_IDS.yearly;
 
-  async function waitForStore(): Promise<BillingOutcome> {
+  async function waitForOutcome(): Promise<BillingOutcome> {
     const current = outcome.getState();
-    if (current === 'unreachable') throw new Error('The fake store has outcome "unreachable"');
+    if (current === 'unreachable')
+      throw new Error('The fake billing service has outcome "unreachable"');
     if (current === 'slow') await new Promise((resolve) => setTimeout(resolve, SLOW_DELAY_MS));
     return current;
   }
@@ -64,14 +65,14 @@ export function createFakeBilling(initialOutcome: BillingOutcome = 'active'): Fa
     outcome,
     subscribeToUpdates: outcome.subscribe,
     getStorefront: async () => (outcome.getState() === 'noStore' ? null : STOREFRONT),
-    listProducts: () => waitForStore().then(() => PRODUCTS),
+    listProducts: () => waitForOutcome().then(() => PRODUCTS),
     async getEntitlement() {
-      const current = await waitForStore();
-      if (current === 'refused') throw new Error('The fake store has outcome "refused"');
+      const current = await waitForOutcome();
+      if (current === 'refused') throw new Error('The fake billing service has outcome "refused"');
       return createEntitlement(current);
     },
     async purchase(purchasedProductId): Promise<BillingResult> {
-      const current = await waitForStore();
+      const current = await waitForOutcome();
       if (current === 'refused' || current === 'cancelled' || current === 'pending') {
         return { status: current };
       }
@@ -80,7 +81,7 @@ export function createFakeBilling(initialOutcome: BillingOutcome = 'active'): Fa
       return { status: 'completed', entitlement: createEntitlement('active') };
     },
     async restore(): Promise<BillingResult> {
-      const current = await waitForStore();
+      const current = await waitForOutcome();
       if (current === 'refused' || current === 'cancelled') return { status: current };
       return { status: 'completed', entitlement: createEntitlement(current) };
     },

@@ -9,8 +9,8 @@ export interface FakeServices {
 }
 
 /**
- * Starts active and online. In a browser, `query` picks another start, such as
- * `?billing=expired&sync=offline`. `sync=none` hands in no client, as the release does.
+ * Starts active and online. In a browser, `query` selects the initial state, such as
+ * `?billing=expired&sync=offline`. `sync=none` injects no client, as the release does.
  */
 export function createFakeServices(query = new URLSearchParams()): FakeServices {
   const outcome = BILLING_OUTCOMES.find((name) => name === query.get('billing'));

@@ -11,7 +11,7 @@ Promise.withResolvers ??= () => {
 };
 
 const config = getDefaultConfig(__dirname);
-// Metro resolves and watches only the project root by default, and src/ lies outside it.
+// Metro resolves and watches only the project root by default, and src/ is outside it.
 config.watchFolders = [path.join(__dirname, '..')];
 
 module.exports = config;

@@ -53,7 +53,7 @@ export function createOnboardedRecords({ nowMs, locale }: SampleOptions): Record
   };
 }
 
-/** Returns a full-time teacher's school year up to `nowMs`. Equal options give equal records. */
+/** Returns a full-time teacher's school year up to `nowMs`. The result is deterministic. */
 export function createSampleRecords(options: SampleOptions): RecordSet {
   const texts = SAMPLE_TEXTS[options.locale.language];
   const todayDate = getTodayDate(options.nowMs);

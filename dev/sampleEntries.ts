@@ -111,7 +111,7 @@ function createEntry(
   };
 }
 
-/** Returns the days of each sixth term week that lies wholly in `dates`. */
+/** Returns the days of each sixth term week that is fully contained in `dates`. */
 function listExamDates(dates: readonly CalendarDate[], holidays: readonly Absence[]) {
   return dates
     .filter((date) => getWeekday(date) === 1 && isTermDay(date, holidays))

@@ -21,7 +21,7 @@ async function buildServiceWorker(): Promise<void> {
     navigateFallback: '/index.html',
     inlineWorkboxRuntime: true,
     sourcemap: false,
-    // The first version serves the open page at once. An update waits until every window is closed.
+    // The first version serves the open page immediately. An update waits for all windows to close.
     clientsClaim: true,
     skipWaiting: false,
   });

@@ -9,7 +9,7 @@ interface IndexSourceMap {
   sections: { map: { sources: string[] } }[];
 }
 
-/** Returns the paths in the platform's source maps. `/` stands for the exported project's root. */
+/** Returns the paths in the platform's source maps. `/` denotes the exported project's root. */
 export function listBundleSources(
   platform: string,
   exportDirectory = PHONE_EXPORT_DIRECTORY,

@@ -15,7 +15,7 @@ const PREBUILD_INPUTS = [
   'plugins',
   'targets',
 ];
-/** docs/surfaces.md gives the use of each. */
+/** docs/surfaces.md documents the purpose of each. */
 const EXPECTED_PERMISSIONS = [
   'android.permission.INTERNET',
   'android.permission.POST_NOTIFICATIONS',
@@ -110,10 +110,13 @@ function checkAndroidProject(): void {
     .map((libraryManifestPath) => readFileSync(libraryManifestPath, 'utf8'))
     .concat(readProjectFile(manifestPath))
     .join();
-  const removed = listMatches(manifests, /<uses-permission [^>]*?name="([^"]+)"[^>]*"remove"/g);
-  const declared = listMatches(manifests, /<uses-permission [^>]*?name="([^"]+)"/g);
+  const removedPermissions = listMatches(
+    manifests,
+    /<uses-permission [^>]*?name="([^"]+)"[^>]*"remove"/g,
+  );
+  const declaredPermissions = listMatches(manifests, /<uses-permission [^>]*?name="([^"]+)"/g);
   assert.deepEqual(
-    declared.filter((permission) => !removed.includes(permission)),
+    declaredPermissions.filter((permission) => !removedPermissions.includes(permission)),
     EXPECTED_PERMISSIONS,
   );
 }

@@ -1,4 +1,4 @@
-// Renders the PNG icons in assets/ from the drawings in assets/source/.
+// Renders the PNG icons in assets/ from the SVG files in assets/source/.
 import { chromium } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';

@@ -9,7 +9,7 @@ const entries = [
   createEntry('2027-01-14 08:00', '15:12'),
 ];
 
-it("ends today at the report's balance so far", () => {
+it("ends today at the report's balanceToDateMinutes", () => {
   const absences = [createAbsence('sick', '2027-01-13')];
   const report = buildReport(createReportInput({ entries, absences, now: '2027-01-14 16:00' }));
 
@@ -24,7 +24,7 @@ it('stays at 0 before the first schedule', () => {
   expect(listRunningBalances(report, '2027-01-12')).toEqual([0, 0, 45]);
 });
 
-it('extends the axis below 0 for a shortfall', () => {
+it('extends the axis below 0 for a negative balance', () => {
   const report = buildReport(createReportInput());
   const size = { width: 300, height: 170, fontSize: 11 };
 

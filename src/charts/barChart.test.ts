@@ -21,7 +21,7 @@ it('makes the heights of the bars proportional to their minutes', () => {
   expect(column.plannedBar.height / column.actualBar.height).toBeCloseTo(2);
 });
 
-it('puts grid lines at round hours up to the highest bar', () => {
+it('positions grid lines at round hours up to the highest bar', () => {
   const { gridLines } = buildBarChart(createWeeks(4), PHONE_SIZE);
 
   expect(gridLines.map((line) => line.hours)).toEqual([0, 20, 40, 60]);
@@ -39,7 +39,7 @@ it.each([
   { weekCount: 157, isPaired: false, weeksPerColumn: 4, unit: 'year' },
   { weekCount: 523, isPaired: false, weeksPerColumn: 13, unit: 'year' },
 ])(
-  'shows $weekCount weeks at $weeksPerColumn per column, labelled by $unit',
+  'lays out $weekCount weeks at $weeksPerColumn per column, labelled by $unit',
   ({ weekCount, unit, ...expectedLayout }) => {
     const chart = buildBarChart(createWeeks(weekCount), PHONE_SIZE);
 
@@ -48,7 +48,7 @@ it.each([
   },
 );
 
-it('shows the weekly average of grouped weeks', () => {
+it('returns the weekly average of grouped weeks', () => {
   const weeks = createWeeks(100, (index) => (index % 2 === 0 ? 600 : 1200));
 
   expect(buildBarChart(weeks, PHONE_SIZE).columns[0]).toMatchObject({

@@ -9,7 +9,7 @@ type ChartWeek = Pick<WeekReport, 'range' | 'actualMinutes' | 'plannedMinutes'>;
 export interface BarColumn extends ChartWeek {
   /** The column's share of the plot. */
   bounds: Rectangle;
-  /** Draw it first: in a narrow column it lies behind `actualBar`. */
+  /** Draw it first: in a narrow column it is behind `actualBar`. */
   plannedBar: Rectangle;
   actualBar: Rectangle;
 }
@@ -17,13 +17,13 @@ export interface BarColumn extends ChartWeek {
 export interface BarChart extends ChartFrame {
   columns: BarColumn[];
   weeksPerColumn: number;
-  /** Whether the two bars stand side by side. Otherwise the planned bars form one stepped band. */
+  /** Whether the two bars are side by side. Otherwise the planned bars form one stepped band. */
   isPaired: boolean;
 }
 
 const GROUP_SIZES = [1, 2, 4, 13];
 const MAX_GROUP_SIZE = 26;
-/** A school year touches at most 54 weeks. It is never grouped. */
+/** A school year overlaps at most 54 weeks. It is never grouped. */
 const MIN_COLUMN_LIMIT = 54;
 const MIN_COLUMN_WIDTH = 6;
 const MIN_PAIRED_COLUMN_WIDTH = 18;

@@ -15,7 +15,7 @@ export interface Rectangle {
 export interface ChartSize {
   width: number;
   height: number;
-  /** Of the axis labels. It decides the margins and how many labels fit. */
+  /** Of the axis labels. It determines the margins and how many labels fit. */
   fontSize: number;
 }
 
@@ -80,7 +80,7 @@ function getUnitStart(unit: TimeLabel['unit'], date: CalendarDate): CalendarDate
   return unit === 'month' ? `${date.slice(0, 7)}-01` : `${date.slice(0, 4)}-01-01`;
 }
 
-/** Labels the columns in which a unit starts, thinned evenly until they fit. */
+/** Labels the columns in which a unit starts, sampled at a stride at which they fit. */
 function listTimeLabels(
   columns: readonly DateRange[],
   plot: Rectangle,

@@ -18,7 +18,7 @@ it('draws a single category as a whole ring without a seam', () => {
   );
 });
 
-it('puts the center of a slice halfway across the ring', () => {
+it('positions the center of a slice halfway across the ring', () => {
   const [slice] = buildPieSlices([{ recordedMinutes: 60 }, { recordedMinutes: 60 }], 100);
 
   expect(slice.center).toEqual({ x: 90.5, y: 50 });

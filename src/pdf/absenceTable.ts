@@ -25,7 +25,7 @@ export function renderAbsenceTable({ report, absences, options, locale }: PdfCon
   }
 
   function getNote({ range, plans }: AbsencePeriod): string {
-    // A note such as "Flu" gives the type away.
+    // A note such as "Flu" reveals the absence type.
     if (!options.includesNotes || !options.includesAbsenceTypes) return '';
     return omitDeleted(absences)
       .filter(({ startDate, endDate }) => startDate <= range.toDate && endDate >= range.fromDate)
@@ -34,7 +34,7 @@ export function renderAbsenceTable({ report, absences, options, locale }: PdfCon
       .join('\n');
   }
 
-  function listFigures(plans: readonly DayPlan[]): string[] {
+  function formatMetrics(plans: readonly DayPlan[]): string[] {
     const minutes = sumBy(plans, (plan) => plan.baseMinutes - plan.dueMinutes);
     return [formatNumber(countAbsentWorkdays(plans)), formatDuration(minutes)];
   }
@@ -53,9 +53,9 @@ export function renderAbsenceTable({ report, absences, options, locale }: PdfCon
       { title: t('exports.pdf.hours'), widthPercent: 16, isNumeric: true },
     ],
     rows: periods.map((period) => ({
-      cells: [formatDateRange(period.range), period.label, ...listFigures(period.plans)],
+      cells: [formatDateRange(period.range), period.label, ...formatMetrics(period.plans)],
       note: getNote(period),
     })),
-    totalCells: [t('exports.pdf.total'), '', ...listFigures(allPlans)],
+    totalCells: [t('exports.pdf.total'), '', ...formatMetrics(allPlans)],
   });
 }

@@ -3,12 +3,12 @@ import { getTargetSource } from '../domain/reports/annualTermsDraft';
 import { formatBalance, formatDuration } from '../domain/time/duration';
 import { html, type Html } from './html';
 import type { PdfContent } from './pdfContent';
-import { type Figure, renderFigures } from './summary';
+import { type Metric, renderMetrics } from './summary';
 import { renderSection } from './table';
 
 function listFigures(account: AnnualAccount, { report, locale: { t } }: PdfContent) {
   const { isInProgress } = report;
-  const figures: (Figure | false)[] = [
+  const figures: (Metric | false)[] = [
     { label: t('common.recorded'), value: formatDuration(account.recordedToDateMinutes) },
     isInProgress && {
       label: t('annualAccount.targetToDate'),
@@ -62,7 +62,7 @@ function describeCalculation(account: AnnualAccount, content: PdfContent): strin
 export function renderAnnualAccount(account: AnnualAccount, content: PdfContent): Html {
   const { t } = content.locale;
   const body = account.hasSchoolHolidays
-    ? html`${renderFigures(listFigures(account, content))}
+    ? html`${renderMetrics(listFigures(account, content))}
         <p>${t(`annualAccount.explanations.${getTargetSource(content.settings)}`)}</p>
         <p>${describeCalculation(account, content)}</p>`
     : html`<p>${t('exports.pdf.annual.noHolidays')}</p>`;

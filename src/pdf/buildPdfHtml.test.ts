@@ -10,13 +10,13 @@ import { DEFAULT_SETTINGS } from '../domain/records/defaults';
 import { buildPdfHtml } from './buildPdfHtml';
 
 describe('page one', () => {
-  it('names the teacher, the school and the period', () => {
+  it('displays the teacher, the school and the period', () => {
     const settings = { ...DEFAULT_SETTINGS, teacherName: 'Teacher 9b', schoolName: 'Hill School' };
 
     expect(buildPdfText({ settings })).toContain('11 Jan – 17 Jan 2027 Teacher 9b Hill School');
   });
 
-  it('shows 0:00 for a range without entries', () => {
+  it('displays 0:00 for a range without entries', () => {
     expect(buildPdfText()).toContain('Hours by category 0:00 No time was recorded in this period.');
   });
 
@@ -34,7 +34,7 @@ describe('page one', () => {
     );
   });
 
-  it('shows the plan and the balance so far while the range is in progress', () => {
+  it('displays the plan and the balance so far while the range is in progress', () => {
     const entries = [
       createEntry('2027-01-11 08:00', '17:20'),
       createEntry('2027-01-12 08:00', '16:45'),
@@ -47,7 +47,7 @@ describe('page one', () => {
     ).toContain('Sick credit 8:00 Planned so far 31:12 Whole period: 40:00 Balance so far +2:05');
   });
 
-  it('says that time before the first schedule is not in the balance', () => {
+  it('displays a note that time before the first schedule is not in the balance', () => {
     const entries = [createEntry('2027-01-11 08:00', '10:00')];
     const workSchedules = [createSchedule({ validFromDate: '2027-01-18' })];
 
@@ -62,7 +62,7 @@ describe('page one', () => {
     );
   });
 
-  it('says that the plan so far includes a sick day after today', () => {
+  it('displays a note that the plan so far includes a sick day after today', () => {
     const absences = [createAbsence('sick', '2027-01-15')];
 
     expect(buildPdfText({ absences, options: ALL_PDF_OPTIONS, now: '2027-01-14 16:00' })).toMatch(
@@ -70,7 +70,7 @@ describe('page one', () => {
     );
   });
 
-  it('says that time entered for a later day is not in the balance', () => {
+  it('displays a note that time entered for a later day is not in the balance', () => {
     const entries = [createEntry('2027-01-15 08:00', '10:00')];
 
     expect(buildPdfText({ entries, now: '2027-01-11 07:00' })).toMatch(
@@ -78,7 +78,7 @@ describe('page one', () => {
     );
   });
 
-  it('says when the bars include the sick credit', () => {
+  it('displays the credited legend when the bars include the sick credit', () => {
     const absences = [createAbsence('sick', '2027-01-13')];
 
     expect(buildPdfText({ absences, options: ALL_PDF_OPTIONS })).toContain(
@@ -112,13 +112,13 @@ describe('page one', () => {
 });
 
 describe('the tables', () => {
-  it('gives a future week no balance', () => {
+  it('displays no balance for a future week', () => {
     expect(buildPdfText({ now: '2027-01-05 12:00' })).toContain(
       '2 11 Jan – 17 Jan 2027 – 40:00 – 0:00 – Total',
     );
   });
 
-  it('gives a running week the plan so far that its balance follows from', () => {
+  it('displays the planned time to date for a week in progress', () => {
     const entries = [createEntry('2027-01-11 08:00', '17:00')];
 
     expect(buildPdfText({ entries, now: '2027-01-12 07:00' })).toContain(
@@ -126,7 +126,7 @@ describe('the tables', () => {
     );
   });
 
-  it("says under a week how much of its time precedes the plan's start", () => {
+  it("displays under a week how much of its time precedes the plan's start", () => {
     const entries = [createEntry('2027-01-11 08:00', '10:00')];
     const workSchedules = [createSchedule({ validFromDate: '2027-01-15' })];
 
@@ -170,7 +170,7 @@ it('counts widget entries as timed and edited entries as manual', () => {
   );
 });
 
-it('says that an entry over 24 hours is not counted', () => {
+it('displays a note that an entry over 24 hours is not counted', () => {
   expect(
     buildPdfText({ entries: [createEntry('2027-01-11 08:00', '2027-01-12 09:00')] }),
   ).toContain('1 entry is longer than 24 hours and is not counted.');

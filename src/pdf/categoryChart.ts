@@ -8,10 +8,10 @@ import { renderSection, renderTable } from './table';
 
 const PIE_SIZE = 144;
 const CENTER = PIE_SIZE / 2;
-/** A narrower slice has no room for its number. */
+/** A narrower slice is too small for its number. */
 const MIN_LABELLED_PERCENTAGE = 3;
 
-/** Slices and table rows carry the same numbers, so the chart also reads in black and white. */
+/** Slices and table rows have the same numbers, so the chart is legible in grayscale. */
 function renderPie({ report, getCategory }: PdfContent): Html {
   const slices = buildPieSlices(addPercentages(report.categories), PIE_SIZE).map((slice, index) => {
     const { x, y } = slice.center;

@@ -4,7 +4,7 @@ import { sumTimedMinutes } from '../domain/reports/reportFigures';
 import { formatDuration } from '../domain/time/duration';
 import { html, type Html } from './html';
 import type { PdfContent } from './pdfContent';
-import { renderFigures } from './summary';
+import { renderMetrics } from './summary';
 import { renderSection } from './table';
 
 function renderSourceShares({ report, locale: { t } }: PdfContent): Html {
@@ -16,7 +16,7 @@ function renderSourceShares({ report, locale: { t } }: PdfContent): Html {
       recordedMinutes: report.recordedMinutes - timedMinutes,
     },
   ]);
-  return renderFigures(
+  return renderMetrics(
     shares.map(({ label, percentage, recordedMinutes }) => ({
       label,
       value: `${t('reports.percentage', { percentage })} · ${formatDuration(recordedMinutes)}`,
@@ -24,11 +24,11 @@ function renderSourceShares({ report, locale: { t } }: PdfContent): Html {
   );
 }
 
-/** Says how the time was recorded and counted, and ends with the signature lines. */
+/** Renders the recording method, the counting rules and the signature lines. */
 export function renderClosing(content: PdfContent): Html {
   const { report, settings, nowMs } = content;
   const { t, formatDateRange } = content.locale;
-  // The signatures can end up on a page of their own, which must say what is signed.
+  // The signatures can be printed on a separate page, which must identify the report.
   const statementParts = [
     settings.teacherName.trim(),
     formatDateRange(report.range),

@@ -29,7 +29,7 @@ export interface PdfInput extends ReportInput {
   locale: Locale;
 }
 
-/** All that the parts of the document can read. While types are hidden, it holds no sick day. */
+/** The input of every section. It contains no sick day unless `includesAbsenceTypes` is set. */
 export interface PdfContent extends PdfInput {
   report: Report;
   entryRows: EntryRow[];

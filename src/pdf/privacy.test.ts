@@ -27,11 +27,11 @@ function buildText(options) {
   });
 }
 
-it('takes the sick credit off planned time while types are hidden', () => {
+it('subtracts the sick credit from planned time while types are hidden', () => {
   expect(buildText({})).toContain('Planned 32:00 Balance −31:00');
 });
 
-it('shows the sick credit once types are included', () => {
+it('displays the sick credit once types are included', () => {
   expect(buildText({ includesAbsenceTypes: true })).toContain(
     'Sick credit 8:00 Planned 40:00 Balance −31:00',
   );

@@ -84,7 +84,7 @@ text { fill: ${secondaryText} }
 .signatures p { flex: 1; padding-top: 4px; border-top: 1px solid ${text}; color: ${secondaryText}; font-size: 9.5px }
 `;
 
-/** `footerText` is not escaped for HTML, so it must not hold a user's text. */
+/** `footerText` is not escaped for HTML, so it must not contain user input. */
 export function renderStylesheet(footerText: string): Html {
   const footerRule = `@bottom-left { content: ${JSON.stringify(footerText)}; ${FOOTER_STYLE} }`;
   return { markup: `<style>${RULES}@page { ${footerRule} }</style>` };

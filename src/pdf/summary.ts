@@ -4,21 +4,21 @@ import { formatBalance, formatDuration } from '../domain/time/duration';
 import { html, type Html } from './html';
 import type { PdfContent } from './pdfContent';
 
-export interface Figure {
+export interface Metric {
   label: string;
   value: string;
   detail?: string | false;
 }
 
-/** Sets labelled figures side by side. */
-export function renderFigures(figures: readonly (Figure | false)[]): Html {
-  const renderFigure = ({ label, value, detail }: Figure) =>
+/** Renders labelled metrics in a row. */
+export function renderMetrics(metrics: readonly (Metric | false)[]): Html {
+  const renderMetric = ({ label, value, detail }: Metric) =>
     html`<div>
       <dt>${label}</dt>
       <dd class="value">${value}</dd>
       ${detail && html`<dd class="muted">${detail}</dd>`}
     </div>`;
-  return html`<dl>${figures.map((figure) => figure && renderFigure(figure))}</dl>`;
+  return html`<dl>${metrics.map((metric) => metric && renderMetric(metric))}</dl>`;
 }
 
 export function renderHeader({ range, settings, todayDate, locale }: PdfContent): Html {
@@ -38,7 +38,7 @@ export function renderHeader({ range, settings, todayDate, locale }: PdfContent)
   </header>`;
 }
 
-/** Names the recorded time of `days` that the balance omits, so that a reader's sum works out. */
+/** Describes the recorded time of `days` that the balance omits, so that the totals reconcile. */
 export function listBalanceExclusions(
   { untrackedMinutes }: Totals,
   days: readonly DayReport[],
@@ -66,7 +66,7 @@ export function renderTotals(content: PdfContent): Html {
   const { report, todayDate } = content;
   const { t } = content.locale;
   const { isInProgress, creditedMinutes, days } = report;
-  const figures = renderFigures([
+  const metrics = renderMetrics([
     {
       label: t('common.recorded'),
       value: formatDuration(report.recordedMinutes),
@@ -90,5 +90,5 @@ export function renderTotals(content: PdfContent): Html {
     ...(isInProgress ? [describePlanToDate(content)] : []),
     ...listBalanceExclusions(report, days, content),
   ].join(' ');
-  return html`<div class="totals">${figures} ${remarks && html`<p>${remarks}</p>`}</div>`;
+  return html`<div class="totals">${metrics} ${remarks && html`<p>${remarks}</p>`}</div>`;
 }

@@ -1,7 +1,7 @@
 import { html, type Html, type HtmlValue } from './html';
 
 /**
- * WebKit, which prints on iOS, neither repeats a table's header nor keeps its rows whole. So a long
+ * WebKit, which prints on iOS, neither repeats a table's header nor avoids row breaks. So a long
  * table is split into unbreakable blocks that fit the smallest page, each with its own header.
  */
 const MAX_BLOCK_LINE_COUNT = 54;

@@ -9,7 +9,7 @@ import { renderSection } from './table';
 
 const MIN_CHART_HEIGHT = 100;
 const MAX_CHART_HEIGHT = 250;
-/** What the chart, the annual account and the category rows share on a page that iOS prints. */
+/** The pixel height available to the chart, annual account and category rows on iOS. */
 const SHARED_HEIGHTS = { letter: 420, a4: 470 };
 const ANNUAL_ACCOUNT_HEIGHT = 210;
 /** The pie is as high as a table of this many rows. */
@@ -17,7 +17,7 @@ const MIN_CATEGORY_ROW_COUNT = 6;
 const CATEGORY_ROW_HEIGHT = 17;
 const MAX_LABELLED_COLUMN_COUNT = 6;
 
-/** The chart shrinks so that page one stays one page. */
+/** The chart shrinks so that the first page does not overflow. */
 function getChartSize({ report, annualAccount, locale }: PdfContent): ChartSize {
   const freeHeight =
     SHARED_HEIGHTS[getPaperSize(locale.regionCode)] -

@@ -15,9 +15,9 @@ interface Period extends Totals {
   days: readonly DayReport[];
 }
 
-interface FigureColumn {
+interface MetricColumn {
   title: string;
-  /** Returns `false` where the figure does not apply. */
+  /** Returns `false` where the metric does not apply. */
   formatCell: (period: Period) => string | false;
 }
 
@@ -25,11 +25,11 @@ function hasBalance({ days }: Period, { todayDate }: PdfContent): boolean {
   return days.some(({ date, plan }) => plan.isTracked && date <= todayDate);
 }
 
-/** In each row, recorded and credited time less the last planned column gives the balance. */
-function listFigureColumns(content: PdfContent): FigureColumn[] {
+/** In each row, recorded and credited time minus the last planned column equals the balance. */
+function listMetricColumns(content: PdfContent): MetricColumn[] {
   const { report, todayDate } = content;
   const { t, formatNumber } = content.locale;
-  const columns: (FigureColumn | false)[] = [
+  const columns: (MetricColumn | false)[] = [
     {
       title: t('exports.pdf.weeks.absentDays'),
       formatCell({ days }) {
@@ -69,9 +69,9 @@ function listFigureColumns(content: PdfContent): FigureColumn[] {
 export function renderWeeklyTable(content: PdfContent): Html[] {
   const { report, todayDate } = content;
   const { t, formatDateRange } = content.locale;
-  const figureColumns = listFigureColumns(content);
-  const listFigures = (period: Period) =>
-    figureColumns.map(({ formatCell }) => formatCell(period) || NO_VALUE);
+  const metricColumns = listMetricColumns(content);
+  const formatMetrics = (period: Period) =>
+    metricColumns.map(({ formatCell }) => formatCell(period) || NO_VALUE);
 
   function createRow(week: WeekReport): TableRow {
     const { fromDate, toDate } = week.range;
@@ -82,7 +82,11 @@ export function renderWeeklyTable(content: PdfContent): Html[] {
     const period = { ...week, days };
     return {
       isMuted: fromDate > todayDate,
-      cells: [getIsoWeek(fromDate).weekNumber, formatDateRange(week.range), ...listFigures(period)],
+      cells: [
+        getIsoWeek(fromDate).weekNumber,
+        formatDateRange(week.range),
+        ...formatMetrics(period),
+      ],
       note: hasBalance(period, content) ? listBalanceExclusions(week, days, content).join(' ') : '',
     };
   }
@@ -91,9 +95,9 @@ export function renderWeeklyTable(content: PdfContent): Html[] {
     columns: [
       { title: t('exports.pdf.weeks.week'), widthPercent: 6 },
       { title: t('exports.pdf.period'), widthPercent: 24 },
-      ...figureColumns.map(({ title }) => ({ title, isNumeric: true })),
+      ...metricColumns.map(({ title }) => ({ title, isNumeric: true })),
     ],
     rows: report.weeks.map(createRow),
-    totalCells: [t('exports.pdf.total'), '', ...listFigures(report)],
+    totalCells: [t('exports.pdf.total'), '', ...formatMetrics(report)],
   });
 }

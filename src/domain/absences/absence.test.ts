@@ -67,7 +67,7 @@ it('compares an edited absence with the plan without its stored version', () => 
   });
 });
 
-it('returns a leave day to the plan when a sick day replaces it', () => {
+it('restores the planned minutes of a leave day that a sick day replaces', () => {
   const leave = createAbsence('leave', '2027-01-13');
 
   expect(getEffect(createAbsence('sick', '2027-01-13'), [leave])).toMatchObject({

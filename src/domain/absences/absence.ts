@@ -45,7 +45,7 @@ export function toAbsence(draft: AbsenceDraft, id: string): Absence {
   return { ...draft, note: draft.note.trim(), id, updatedAt: 0, deleted: false };
 }
 
-/** The end follows when the period is a single date, or when the start passes it. */
+/** Also sets `endDate` to `startDate` if the period is a single date or would end before it. */
 export function changeStartDate(period: Period, startDate: CalendarDate): Period {
   const movesEnd = period.startDate === period.endDate || startDate > period.endDate;
   return { startDate, endDate: movesEnd ? startDate : period.endDate };

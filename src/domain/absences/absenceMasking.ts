@@ -5,10 +5,10 @@ import { type AnnualTerms, buildAnnualAccount } from '../reports/annualAccount';
 
 /**
  * Returns the absences with the sick days of `range` replaced by leave. A report over the result
- * has the same balance, with the sick credit taken off planned time, and no trace of sickness.
+ * has the same balance, with the sick credit subtracted from planned time, and no sick days.
  */
 export function maskSickDays(input: PlanInput): Absence[] {
-  // Works per date: retyping the records would merge half a sick day with half a day of leave.
+  // Works per date: changing `type` would merge half a sick day with half a day of leave.
   const replacements = buildDayPlans(input)
     .filter(({ absenceHalves }) => absenceHalves.includes('sick'))
     .map(({ date, absenceHalves }): Absence => ({

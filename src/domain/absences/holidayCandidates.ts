@@ -2,7 +2,7 @@ import { type Absence, type AbsenceType, MAX_NOTE_LENGTH } from '../records/reco
 import { type AbsenceDraft, overlapsRange, toDateRange } from './absence';
 import type { HolidayPeriod } from './calendars/holidayCalendar';
 
-/** A calendar with more periods in one year also lists events that are no holidays. */
+/** A calendar with more periods in one year also lists events that are not holidays. */
 const MAX_PRESELECTED_PERIOD_COUNT = 20;
 
 /** An absence that a preview offers to add. `key` is unique in its list. */
@@ -55,7 +55,7 @@ export function isAlreadyAdded(draft: AbsenceDraft, absences: readonly Absence[]
   );
 }
 
-/** Returns the selected drafts that are no duplicates of `absences`. */
+/** Returns the selected drafts that are not duplicates of `absences`. */
 export function listNewDrafts(
   candidates: readonly HolidayCandidate[],
   absences: readonly Absence[],

@@ -28,11 +28,11 @@ it('adds the holidays of a district', () => {
   expect(findHoliday(['DE', 'BY', 'A'], '2026-08-08').isSelected).toBe(true);
 });
 
-it('gives a holiday of several days that starts at sunset as its daytimes', () => {
+it('returns the daytime dates of a multi-day holiday that starts at sunset', () => {
   expect(findHoliday(['AE'], '2027-03-09').draft.endDate).toBe('2027-03-11');
 });
 
-it('keeps a holiday to one date when the clocks go back on it', () => {
+it('limits a holiday to one date when DST ends on it', () => {
   const range = { fromDate: '2025-10-26', toDate: '2025-10-26' };
 
   expect(listPublicHolidays(['AT'], range, 'de')[0].draft.endDate).toBe('2025-10-26');

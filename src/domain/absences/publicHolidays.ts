@@ -20,7 +20,7 @@ function findAreaNames([country, state, district]: AreaPath, language: string) {
   return district ? undefined : areaCatalog.getRegions(country, state, language);
 }
 
-/** Returns the areas one level below `path`, sorted by name. An empty `path` gives the countries. */
+/** Returns the areas one level below `path`, sorted by name. For `[]`, returns the countries. */
 export function listAreas(path: AreaPath, language: string): Area[] {
   const { compare } = new Intl.Collator(language);
   return Object.entries(findAreaNames(path, language) ?? {})

@@ -12,7 +12,7 @@ function overrideFields(fields: object): string {
 }
 
 describe('the version 1 fixture', () => {
-  it('gives its report', () => {
+  it('produces the expected report', () => {
     const { records } = parseValidBackup(fixtureText);
 
     const report = buildReport(createReportInput(records));
@@ -42,7 +42,7 @@ it.each([
   ['JSON null', 'null', 'notBackup'],
   ['a later version with other fields', overrideFields({ version: 2, records: 7 }), 'newerVersion'],
   ['a backup without records', overrideFields({ records: undefined }), 'damaged'],
-  ['a backup with an impossible date', overrideFields({ createdAt: 9e15 }), 'damaged'],
+  ['a backup with an out-of-range createdAt', overrideFields({ createdAt: 9e15 }), 'damaged'],
 ])('rejects %s', (_description, text, cause) => {
   expect(parseBackup(text)).toEqual({ failure: { cause } });
 });
@@ -67,7 +67,7 @@ it.each([
   ],
   ['an absence on 30 February', { absences: [createAbsence('sick', '2027-02-30')] }],
   ['no schedule', { workSchedules: [] }],
-])('names the record type for %s', (_description, records) => {
+])('returns the record type for %s', (_description, records) => {
   const [recordType] = Object.keys(records);
 
   expect(parseBackup(createBackupText(records))).toEqual({

@@ -40,7 +40,7 @@ export function serializeBackup({ createdAt, records }: Backup): string {
   return JSON.stringify({ format: BACKUP_FORMAT, version: BACKUP_VERSION, createdAt, records });
 }
 
-/** Whether a restore would refuse `text` for its size as a UTF-8 file. */
+/** Whether a restore would reject `text` for its size as a UTF-8 file. */
 export function exceedsBackupLimit(text: string): boolean {
   return new TextEncoder().encode(text).length > MAX_BACKUP_BYTES;
 }

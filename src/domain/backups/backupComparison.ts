@@ -3,7 +3,7 @@ import { omitDeleted, type RecordSet, type WorkSchedule } from '../records/recor
 import { mapRecordSet, type RecordMapper } from '../records/recordSet';
 import { MS_PER_DAY } from '../time/calendarDate';
 
-/** A device without older entries than this counts as freshly set up. */
+/** A device without older entries than this counts as a fresh install. */
 const FRESH_INSTALL_MS = 7 * MS_PER_DAY;
 
 /** How a backup differs from the records on the device. */
@@ -18,7 +18,7 @@ export interface BackupComparison {
   isFreshInstall: boolean;
 }
 
-/** Untouched defaults tie at `updatedAt: 0` and differ by language. The backup's names win. */
+/** Unmodified defaults tie at `updatedAt: 0` and differ by language. The backup's names win. */
 const selectWinningVersions: RecordMapper = (incoming, findCurrent) =>
   selectNewerVersions(
     incoming.map((record) => {

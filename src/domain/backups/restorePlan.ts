@@ -21,7 +21,7 @@ export interface RestoreOptions {
 export interface RestorePlan {
   /** The versions to merge into the store. */
   changes: RecordSet;
-  /** Leaves out the replaced onboarding schedule, which the preview names separately. */
+  /** Excludes the replaced onboarding schedule, which the preview lists separately. */
   effectCounts: Record<RestoreEffect, number>;
   /** The backup's running entry, if the restore would start it on this device. */
   runningEntry: TimeEntry | null;
@@ -64,7 +64,7 @@ export function planRestore(
   };
 }
 
-/** `updatedAt` rises by 1 only, so that the real stop in a later backup still wins. */
+/** `updatedAt` is incremented by 1 only, so that the real stop in a later backup still wins. */
 export function includeEndedEntry(changes: RecordSet, endedEntry: TimeEntry): RecordSet {
   const entry = { ...endedEntry, updatedAt: endedEntry.updatedAt + 1 };
   return { ...changes, entries: upsertRecords(changes.entries, [entry]) };
@@ -75,7 +75,7 @@ function getEffect(isOnDevice: boolean, isDeleted: boolean): RestoreEffect | nul
   return isOnDevice ? 'updated' : 'added';
 }
 
-/** Counts the changes that the user would see. A tombstone of an unknown record is none. */
+/** Counts the changes that the user would see. A tombstone of an unknown record is not counted. */
 function countRestoreEffects(changes: RecordSet, device: RecordSet): Record<RestoreEffect, number> {
   const countEffect = (effect: RestoreEffect) =>
     countRecords(

@@ -15,7 +15,7 @@ export function normalizeCategoryName(name: string): string {
 }
 
 /**
- * Names are unique without regard to case, because exports and voice commands identify a category
+ * Names are unique case-insensitively, because exports and voice commands identify a category
  * by name. A duplicate that a restore or sync created stays editable under its stored name.
  */
 export function findCategoryNameError(
@@ -32,7 +32,7 @@ export function findCategoryNameError(
 
 /**
  * Returns `annualCategoryIds` without the deleted category. A list is never left empty: it then
- * holds `targetId`, which took over the entries, or becomes `null` when there is no target.
+ * holds `targetId`, which received the entries, or becomes `null` when there is no target.
  */
 export function removeAnnualCategory(
   annualCategoryIds: readonly string[],

@@ -19,7 +19,7 @@ export interface Segment extends DayInterval {
 export interface CountedTime {
   /** In order of time. No two segments overlap. */
   segments: Segment[];
-  /** Every entry that touches the range, oldest first, including those that count as 0. */
+  /** Every entry that overlaps the range, oldest first, including those that count as 0. */
   entries: TimeEntry[];
 }
 
@@ -65,7 +65,7 @@ function listSortedSpans(entries: readonly TimeEntry[], range: DateRange, nowMs:
   return spans.sort(compareSpans);
 }
 
-/** Decides which entry each minute of `range` counts for. Every total derives from this. */
+/** Determines which entry each minute of `range` counts for. Every total derives from this. */
 export function countTime(
   allEntries: readonly TimeEntry[],
   range: DateRange,
@@ -78,20 +78,20 @@ export function countTime(
 
   /** Clips the UTC minutes to the range and splits them at each local midnight. */
   function addSegments(entry: TimeEntry, startMinute: number, endMinute: number): void {
-    const shift = entry.startOffsetMinutes - rangeStartMinute;
-    const clippedEnd = Math.min(endMinute + shift, rangeMinuteCount);
-    let minute = Math.max(startMinute + shift, 0);
-    while (minute < clippedEnd) {
+    const rangeOffsetMinutes = entry.startOffsetMinutes - rangeStartMinute;
+    const clippedEndMinute = Math.min(endMinute + rangeOffsetMinutes, rangeMinuteCount);
+    let minute = Math.max(startMinute + rangeOffsetMinutes, 0);
+    while (minute < clippedEndMinute) {
       const startMinuteOfDay = minute % MINUTES_PER_DAY;
-      const midnight = minute - startMinuteOfDay;
-      const endMinuteOfDay = Math.min(clippedEnd - midnight, MINUTES_PER_DAY);
+      const midnightMinute = minute - startMinuteOfDay;
+      const endMinuteOfDay = Math.min(clippedEndMinute - midnightMinute, MINUTES_PER_DAY);
       segments.push({
         entry,
-        dayIndex: midnight / MINUTES_PER_DAY,
+        dayIndex: midnightMinute / MINUTES_PER_DAY,
         startMinuteOfDay,
         endMinuteOfDay,
       });
-      minute = midnight + endMinuteOfDay;
+      minute = midnightMinute + endMinuteOfDay;
     }
   }
 
@@ -99,7 +99,7 @@ export function countTime(
   const openSpans: Span[] = [];
   let cursorMinute = -Infinity;
 
-  function countUntil(limitMinute: number): void {
+  function countSpansUntil(limitMinute: number): void {
     for (let span = openSpans.pop(); span; span = openSpans.pop()) {
       const endMinute = Math.min(span.endMinute, limitMinute);
       if (endMinute > cursorMinute) {
@@ -115,18 +115,18 @@ export function countTime(
   }
 
   for (const span of listSortedSpans(allEntries, range, nowMs)) {
-    const shift = span.entry.startOffsetMinutes - rangeStartMinute;
-    const start = span.startMinute + shift;
-    // An entry shorter than a minute still touches the date on which it starts.
-    if (start < rangeMinuteCount && (start >= 0 || span.endMinute + shift > 0)) {
+    const rangeOffsetMinutes = span.entry.startOffsetMinutes - rangeStartMinute;
+    const start = span.startMinute + rangeOffsetMinutes;
+    // An entry shorter than a minute still overlaps the date on which it starts.
+    if (start < rangeMinuteCount && (start >= 0 || span.endMinute + rangeOffsetMinutes > 0)) {
       entries.push(span.entry);
     }
     if (span.isCounted) {
-      countUntil(span.startMinute);
+      countSpansUntil(span.startMinute);
       openSpans.push(span);
     }
   }
-  countUntil(Infinity);
+  countSpansUntil(Infinity);
 
   return { segments, entries };
 }

@@ -17,7 +17,7 @@ function getDueMinutes(input) {
 }
 
 describe('schedules', () => {
-  it('spreads 41:00 × 20 ÷ 25 with the leftover minutes on the earliest days', () => {
+  it('distributes 41:00 × 20 ÷ 25 with the remainder on the earliest days', () => {
     const workSchedules = [createSchedule(TEACHING_LOAD)];
 
     expect(getDueMinutes({ workSchedules })).toEqual([394, 394, 394, 393, 393, 0, 0]);
@@ -29,7 +29,7 @@ describe('schedules', () => {
     expect(getWeeklyTargetMinutes(schedule)).toBe(1929);
   });
 
-  it('spreads weekly hours over the chosen workdays', () => {
+  it('distributes weekly hours over the selected workdays', () => {
     const workSchedules = [createSchedule({ model: 'weeklyHours', workdays: [6, 1, 3, 2] })];
 
     expect(getDueMinutes({ workSchedules })).toEqual([600, 600, 600, 0, 0, 600, 0]);
@@ -113,7 +113,7 @@ describe('absences', () => {
     });
   });
 
-  it('shows 0:00 as planned on a sick day', () => {
+  it('returns 0 due minutes for a sick day', () => {
     expect(getDueMinutes({ absences: [createAbsence('sick', WEDNESDAY)] })[2]).toBe(0);
   });
 
@@ -127,7 +127,7 @@ describe('absences', () => {
   });
 });
 
-describe('the balance so far', () => {
+describe('balanceToDateMinutes', () => {
   function buildThursdayReport(thursdayEnd) {
     const entries = [
       createEntry('2027-01-11 08:00', '17:20'),
@@ -138,7 +138,7 @@ describe('the balance so far', () => {
     return buildReport(createReportInput({ entries, absences, now: '2027-01-14 18:00' }));
   }
 
-  it('leaves out today while today is under its plan', () => {
+  it('excludes today while today is under its plan', () => {
     expect(buildThursdayReport('15:12')).toMatchObject({
       balanceMinutes: -403,
       balanceToDateMinutes: 125,

@@ -27,7 +27,7 @@ const entriesArbitrary = fc.array(
   { maxLength: 25, size: 'max' },
 );
 
-function sumRecorded(items) {
+function sumRecordedMinutes(items) {
   return items.reduce((sum, item) => sum + item.recordedMinutes, 0);
 }
 
@@ -40,8 +40,10 @@ function assertForAllEntries(assertion) {
   );
 }
 
-it.each(['days', 'weeks', 'categories', 'places'])('adds up the %s to the total', (key) => {
-  assertForAllEntries((report) => expect(sumRecorded(report[key])).toBe(report.recordedMinutes));
+it.each(['days', 'weeks', 'categories', 'places'])('sums the %s to the total', (key) => {
+  assertForAllEntries((report) =>
+    expect(sumRecordedMinutes(report[key])).toBe(report.recordedMinutes),
+  );
 });
 
 it('does not depend on the order of the entries', () => {
@@ -51,7 +53,7 @@ it('does not depend on the order of the entries', () => {
   });
 });
 
-it('gives a date the same minutes in a one-day report as in a longer one', () => {
+it('returns the same minutes for a date in a one-day report as in a longer one', () => {
   assertForAllEntries((report, entries) => {
     const minutesByDay = listDates(RANGE).map(
       (date) =>

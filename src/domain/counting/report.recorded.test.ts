@@ -54,7 +54,7 @@ describe('midnight', () => {
     expect(buildReport(input).weeks.map((week) => week.recordedMinutes)).toEqual([60, 61]);
   });
 
-  it('counts elapsed time when the clocks go forward', () => {
+  it('counts elapsed time when DST starts', () => {
     const input = createReportInput({
       entries: [createEntry('2027-03-27 23:00', '2027-03-28 04:00')],
       range: { fromDate: '2027-03-22', toDate: '2027-03-28' },
@@ -63,7 +63,7 @@ describe('midnight', () => {
     expect(getMinutesByDate(buildReport(input))).toEqual({ '2027-03-27': 60, '2027-03-28': 180 });
   });
 
-  it('keeps an entry on its date whatever the device’s time zone', () => {
+  it('keeps an entry on its date regardless of the device’s time zone', () => {
     const input = createReportInput({
       entries: [createEntry('2026-11-09 10:00', '22:01')],
       range: { fromDate: '2026-11-09', toDate: '2026-11-10' },
@@ -91,7 +91,7 @@ describe('midnight', () => {
 describe('overlaps', () => {
   const morning = createEntry('2027-01-11 08:00', '13:00');
 
-  it('gives the shared minutes to the entry that started later', () => {
+  it('assigns the shared minutes to the entry that started later', () => {
     const later = createEntry('2027-01-11 12:00', '14:00', { categoryId: marking });
 
     expect(getMinutesByCategory([later, morning])).toEqual({ [school]: 240, [marking]: 120 });
@@ -163,7 +163,7 @@ describe('entries that do not count', () => {
   });
 });
 
-it('keeps time before the first schedule out of the balance', () => {
+it('excludes time before the first schedule from the balance', () => {
   const input = createReportInput({
     entries: [createEntry('2027-01-11 08:00', '10:00')],
     workSchedules: [createSchedule({ validFromDate: '2027-01-12' })],

@@ -21,7 +21,7 @@ it('lists a gap of 5 minutes, and none of 4', () => {
   ]);
 });
 
-it('lists no gap between adjacent entries after the clocks go forward', () => {
+it('lists no gap between adjacent entries after DST starts', () => {
   const entries = [
     createEntry('2027-03-27 23:00', '2027-03-28 04:00'),
     createEntry('2027-03-28 04:00', '05:00'),
@@ -30,7 +30,7 @@ it('lists no gap between adjacent entries after the clocks go forward', () => {
   expect(listGaps('2027-03-28', entries)).toEqual([]);
 });
 
-it('starts a gap at the previous end’s clock time after the clocks go back', () => {
+it('starts a gap at the previous end’s clock time after DST ends', () => {
   const entries = [
     createEntry('2026-10-24 23:00', '2026-10-25 04:00'),
     createEntry('2026-10-25 10:00', '11:00'),
@@ -41,7 +41,7 @@ it('starts a gap at the previous end’s clock time after the clocks go back', (
   ]);
 });
 
-it('measures a gap across a clock change in elapsed time', () => {
+it('measures a gap across a DST transition in elapsed time', () => {
   const entries = [
     createEntry('2027-03-28 00:00', '01:00'),
     createEntry('2027-03-28 04:00', '05:00'),

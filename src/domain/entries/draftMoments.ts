@@ -41,7 +41,7 @@ function isSameLocalTime(left: LocalTime, right: LocalTime): boolean {
   return left.date === right.date && left.minuteOfDay === right.minuteOfDay;
 }
 
-/** Returns the moments that `time` can mean, best first. An unchanged time keeps its instant. */
+/** Returns the moments that `time` can denote, best first. An unchanged time keeps its instant. */
 export function findDraftMoments(time: DraftTime, edge: Edge, context: DraftContext): Moment[] {
   const moments = findMoments(time, getEditingTimeZone(context, edge));
   const preferred = moments.find((moment) => moment.offsetMinutes === time.preferredOffsetMinutes);

@@ -27,7 +27,7 @@ function editEnd(original, end, context = {}) {
   return resolveEntryDraft(draft, createContext({ original, ...context })).entry;
 }
 
-function getMinutes(entry) {
+function getDurationMinutes(entry) {
   return toEpochMinute(entry.end) - toEpochMinute(entry.start);
 }
 
@@ -35,10 +35,10 @@ describe('a new entry', () => {
   it.each([
     ['23:00', '01:00', 120],
     ['22:00', '06:00', 480],
-  ])('ends %s–%s on the next day by itself', (start, end, expectedMinutes) => {
+  ])('ends %s–%s on the next day automatically', (start, end, expectedMinutes) => {
     const { entry } = resolveEntryDraft(createDraft('2027-01-11', start, end), createContext());
 
-    expect(getMinutes(entry)).toBe(expectedMinutes);
+    expect(getDurationMinutes(entry)).toBe(expectedMinutes);
   });
 
   it.each([
@@ -71,22 +71,22 @@ describe('a new entry', () => {
 
     const { entry } = resolveEntryDraft(createDraft(date, '00:30', '02:30'), context);
 
-    expect(getMinutes(entry)).toBe(expectedMinutes);
+    expect(getDurationMinutes(entry)).toBe(expectedMinutes);
   });
 
-  it('rejects a time that the clocks skip', () => {
+  it('rejects a time in a DST gap', () => {
     const draft = createDraft('2027-03-28', '02:30', '04:00');
 
     expect(resolveEntryDraft(draft, createContext()).error).toBe('skippedTime');
   });
 
-  it('rejects a year that is a typing error', () => {
+  it('rejects a year outside the supported range', () => {
     const draft = createDraft('0202-01-11', '08:00', '09:00');
 
     expect(resolveEntryDraft(draft, createContext()).error).toBe('unsupportedDate');
   });
 
-  it('takes a duration as elapsed time across a clock change', () => {
+  it('treats a duration as elapsed time across a DST transition', () => {
     const draft = createDraft('2027-03-28', '01:00', '01:30');
 
     expect(changeDraftDuration(draft, 120, createContext()).endMinuteOfDay).toBe(4 * 60);
@@ -100,17 +100,17 @@ describe('an edit', () => {
     const entry = editEnd(original, '05:00');
 
     expect(entry.start).toBe(Date.parse('2026-10-25T02:05+02:00'));
-    expect(getMinutes(entry)).toBe(235);
+    expect(getDurationMinutes(entry)).toBe(235);
   });
 
   it('uses the offset of the entry’s date, not today’s', () => {
     const entry = editEnd(createEntry('2027-03-01 15:00', '16:00'), '17:00');
 
     expect(toEntryDraft(entry)).toMatchObject({ startMinuteOfDay: 900, endMinuteOfDay: 1020 });
-    expect(getMinutes(entry)).toBe(120);
+    expect(getDurationMinutes(entry)).toBe(120);
   });
 
-  it('shows the recorded clock times', () => {
+  it('returns the recorded clock times', () => {
     const draft = toEntryDraft(createEntry('2026-11-09 10:00', '22:01'));
 
     expect(draft).toMatchObject({
@@ -125,16 +125,16 @@ describe('an edit', () => {
 
     const entry = editEnd(original, '12:00', { timeZone: createTimeZone('Europe/Istanbul') });
 
-    expect(getMinutes(entry)).toBe(120);
+    expect(getDurationMinutes(entry)).toBe(120);
   });
 
   it('edits an end that was recorded in another time zone in that zone', () => {
     const original = createEntry('2026-11-09 10:00', '12:00', { endOffsetMinutes: 180 });
 
-    expect(getMinutes(editEnd(original, '14:30'))).toBe(150);
+    expect(getDurationMinutes(editEnd(original, '14:30'))).toBe(150);
   });
 
-  it('keeps the end of a long night when only the start changes', () => {
+  it('keeps the end of a long overnight entry when only the start changes', () => {
     const original = createEntry('2027-01-11 18:00', '2027-01-12 08:00');
     const draft = changeDraftTimes(toEntryDraft(original), { startMinuteOfDay: 19 * 60 });
 
@@ -150,21 +150,21 @@ describe('an edit', () => {
     expect(entry).toEqual({ ...original, note: 'Register' });
   });
 
-  it('makes the source manual when a time changes', () => {
+  it('sets source to manual when a time changes', () => {
     expect(editEnd(createEntry('2027-01-11 08:00', '09:00'), '10:00').source).toBe('manual');
   });
 
-  it('brings a forgotten timer’s end back to its start date', () => {
+  it('moves a forgotten timer’s end to its start date', () => {
     const original = createEntry('2027-01-08 14:00', '2027-01-11 07:30');
 
-    expect(getMinutes(editEnd(original, '16:00'))).toBe(120);
+    expect(getDurationMinutes(editEnd(original, '16:00'))).toBe(120);
   });
 });
 
 describe('a running entry', () => {
   const original = createEntry('2027-04-02 00:10', null);
 
-  it('moves to the previous date when its start shifts past midnight', () => {
+  it('moves to the previous date when its start moves past midnight', () => {
     const draft = shiftDraftStart(toEntryDraft(original), -20, createContext({ original }));
 
     expect(draft).toMatchObject({ date: '2027-04-01', startMinuteOfDay: 23 * 60 + 50 });
@@ -176,7 +176,7 @@ describe('a running entry', () => {
     expect(resolveEntryDraft(draft, createContext({ original })).error).toBe('tooLong');
   });
 
-  it('takes a note after it has run for over 24 hours', () => {
+  it('accepts a note after it has run for over 24 hours', () => {
     const context = createContext({ original, nowMs: parseTimestamp('2027-04-05 12:00') });
     const draft = { ...toEntryDraft(original), note: 'Class trip' };
 
@@ -197,7 +197,7 @@ describe('in the second pass of the hour that repeats on 2026-10-25', () => {
     const context = createContext();
     const draft = changeDraftDuration(createDraft('2026-10-24', '18:00', '19:00'), 540, context);
 
-    expect(getMinutes(resolveEntryDraft(draft, context).entry)).toBe(540);
+    expect(getDurationMinutes(resolveEntryDraft(draft, context).entry)).toBe(540);
   });
 
   it('adds an hour to an entry that ended in the first pass', () => {

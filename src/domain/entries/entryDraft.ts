@@ -23,9 +23,9 @@ export interface EntryDraft {
   endMinuteOfDay: number | null;
   /** Days from `date` to the end's date. Only a forgotten timer has more than 1. */
   endDayOffset: number;
-  /** Whether "Ends next day" was stored or switched on by hand. Time changes then leave it on. */
+  /** Whether "Ends next day" was stored or enabled by the user. Time changes then preserve it. */
   isOvernightChosen: boolean;
-  /** Set where a time was computed from an instant, since clocks that go back repeat an hour. */
+  /** Set where a time was computed from an instant, since an hour repeats when DST ends. */
   preferredStartOffsetMinutes?: number;
   preferredEndOffsetMinutes?: number;
   place: Place;
@@ -106,21 +106,26 @@ export function changeDraftDuration(
   return setDraftEnd(draft, toMoment(endMs, getEditingTimeZone(context, 'end')));
 }
 
-/** Moves the start of a running entry by `shiftMinutes` of elapsed time. */
+/** Moves the start of a running entry by `deltaMinutes` of elapsed time. */
 export function shiftDraftStart(
   draft: EntryDraft,
-  shiftMinutes: number,
+  deltaMinutes: number,
   context: DraftContext,
 ): EntryDraft {
   const start = findStartMoment(draft, context);
   if (!start) return draft;
-  const startMs = start.timestampMs + shiftMinutes * MS_PER_MINUTE;
-  const shifted = toMoment(startMs, getEditingTimeZone(context, 'start'));
-  const { date, minuteOfDay: startMinuteOfDay } = toLocalTime(shifted);
-  return { ...draft, date, startMinuteOfDay, preferredStartOffsetMinutes: shifted.offsetMinutes };
+  const startMs = start.timestampMs + deltaMinutes * MS_PER_MINUTE;
+  const movedStart = toMoment(startMs, getEditingTimeZone(context, 'start'));
+  const { date, minuteOfDay: startMinuteOfDay } = toLocalTime(movedStart);
+  return {
+    ...draft,
+    date,
+    startMinuteOfDay,
+    preferredStartOffsetMinutes: movedStart.offsetMinutes,
+  };
 }
 
-/** Takes over the end of a timer that was stopped elsewhere while its editor was open. */
+/** Copies the end of a timer that was stopped elsewhere while its editor was open. */
 export function followEndedEntry(draft: EntryDraft, entry: TimeEntry | undefined): EntryDraft {
   const endMoment = entry && getEndMoment(entry);
   return draft.endMinuteOfDay === null && endMoment ? setDraftEnd(draft, endMoment) : draft;

@@ -6,7 +6,7 @@ const DEFAULT_DURATION_MINUTES = 60;
 const LAST_START_MINUTE = MINUTES_PER_DAY - 1 - DEFAULT_DURATION_MINUTES;
 
 /**
- * Returns the times that Add time starts with: today, the free time up to now or up to the
+ * Returns the times that Add time defaults to: today, the free time up to now or up to the
  * running timer; on another date, the hour after the last entry.
  */
 export function suggestEntryTimes(

@@ -25,7 +25,7 @@ it('treats the same content in another key order as the same version', () => {
   ]);
 });
 
-it('raises updatedAt by 1 when the clock is behind the previous version', () => {
+it('increments updatedAt by 1 when the clock is behind the previous version', () => {
   expect(stampChange(entry, entry, 50).updatedAt).toBe(101);
 });
 

@@ -8,7 +8,7 @@ function toCanonicalJson(record: SyncedRecord): string {
 
 /**
  * The merge rule of loading, restore and sync: the newest `updatedAt` wins. A tie is broken on
- * content, so every device picks the same version.
+ * content, so every device selects the same version.
  */
 export function isNewerVersion(candidate: SyncedRecord, current: SyncedRecord): boolean {
   if (candidate.updatedAt !== current.updatedAt) return candidate.updatedAt > current.updatedAt;
@@ -39,8 +39,8 @@ export function stampChange<Item extends SyncedRecord>(
 }
 
 /**
- * Ends each running entry where the next one starts, and returns the ended ones. `updatedAt` rises
- * by 1 only, so that a real stop or edit from another device still wins.
+ * Ends each running entry where the next one starts, and returns the ended ones. `updatedAt` is
+ * incremented by 1 only, so that a real stop or edit from another device still wins.
  */
 export function endSupersededEntries(runningEntries: readonly TimeEntry[]): TimeEntry[] {
   const sortedEntries = [...runningEntries].sort(

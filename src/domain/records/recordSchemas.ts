@@ -30,7 +30,7 @@ function isOffset(value: unknown): boolean {
   );
 }
 
-/** Written out because it runs for each entry at launch, where a zod object is ten times slower. */
+/** Avoids zod because it runs for each entry at launch, where a zod object is ten times slower. */
 export function isTimeEntry(value: unknown): value is TimeEntry {
   if (typeof value !== 'object' || value === null) return false;
   const entry: Partial<Record<keyof TimeEntry, unknown>> = value;
@@ -118,7 +118,7 @@ const timetableSlotSchema = z
 
 const settingsSchema = z.object({
   ...syncedFields,
-  // The first day must exist in every year, so it is checked in one that is no leap year.
+  // The first day must exist in every year, so it is checked in a non-leap year.
   schoolYearStart: z
     .string()
     .check(z.refine((monthDay) => dateSchema.safeParse(`2001-${monthDay}`).success)),
@@ -130,7 +130,7 @@ const settingsSchema = z.object({
   schoolName: z.string(),
 });
 
-/** Validates whatever enters the store: stored values, local changes, backups and pulled records. */
+/** Validates all input to the store: stored values, local changes, backups and pulled records. */
 export const recordListSchemas: { [Type in RecordType]: z.ZodMiniType<RecordSet[Type]> } = {
   categories: z.array(categorySchema),
   workSchedules: z.array(workScheduleSchema),

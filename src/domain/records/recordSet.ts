@@ -7,7 +7,7 @@ import {
   type SyncedRecord,
 } from './records';
 
-/** Picks or transforms the records of one type, given a lookup of their current versions. */
+/** Filters or transforms the records of one type, given a lookup of their current versions. */
 export type RecordMapper = <Item extends SyncedRecord>(
   records: readonly Item[],
   findCurrent: (id: string) => Item | undefined,

@@ -79,7 +79,7 @@ export interface TimetableSlot extends SyncedRecord {
   validFromDate: CalendarDate;
 }
 
-/** The settings that follow the user to another device. There is one record. */
+/** The settings that are synchronized between devices. There is one record. */
 export interface Settings extends SyncedRecord {
   /** The school year's first day as `MM-DD`. */
   schoolYearStart: string;

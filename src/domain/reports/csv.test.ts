@@ -40,7 +40,7 @@ describe.each([
   ['.', ','],
   [',', ';'],
 ])('with decimal separator "%s"', (decimalSeparator, delimiter) => {
-  function readBackNote(note) {
+  function roundTripNote(note) {
     const text = exportCsv([createEntry('2027-01-12 08:00', '09:00', { note })], {
       decimalSeparator,
     });
@@ -57,13 +57,13 @@ describe.each([
     ' padded ',
     '1+1=2',
   ])('round-trips the note %j', (note) => {
-    expect(readBackNote(note)).toEqual([note]);
+    expect(roundTripNote(note)).toEqual([note]);
   });
 
   it.each(['=1+1', '+49 30', '-5', '@home', '\tx', '\rx', '=SUM(1;"2")'])(
     'prefixes the note %j with an apostrophe',
     (note) => {
-      expect(readBackNote(note)).toEqual([`'${note}`]);
+      expect(roundTripNote(note)).toEqual([`'${note}`]);
     },
   );
 });
@@ -98,11 +98,14 @@ it('clips entries to the range', () => {
   expect(exportTimes(entries)).toEqual(['2027-01-11 00:00–00:30 30', '2027-01-17 23:15–00:00 45']);
 });
 
-it('omits deleted entries and entries outside the range', () => {
-  const entries = [
-    createEntry('2027-01-12 08:00', '09:00', { deleted: true }),
-    createEntry('2027-01-10 23:00', '2027-01-11 00:00'),
-  ];
+it('omits a deleted entry', () => {
+  const entries = [createEntry('2027-01-12 08:00', '09:00', { deleted: true })];
+
+  expect(exportTimes(entries)).toEqual([]);
+});
+
+it('omits an entry outside the range', () => {
+  const entries = [createEntry('2027-01-10 23:00', '2027-01-11 00:00')];
 
   expect(exportTimes(entries)).toEqual([]);
 });

@@ -6,7 +6,7 @@ const BYTE_ORDER_MARK = '\uFEFF';
 const LINE_END = '\r\n';
 
 const FORMULA_START = /^[=+\-@\t\r]/;
-// Includes every common separator, so that a cell stays whole if a spreadsheet splits on another.
+// Includes every common separator, so that a cell is not split if a spreadsheet splits on another.
 const SPECIAL_CHARACTER = /[",;\t\r\n]/;
 
 interface CsvOptions {

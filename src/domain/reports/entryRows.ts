@@ -17,21 +17,21 @@ export interface EntryRow {
   overlapMinutes: number;
 }
 
-/** Returns one row per entry that touches the report's range, oldest first. */
+/** Returns one row per entry that overlaps the report's range, oldest first. */
 export function listEntryRows(report: Report, nowMs: number): EntryRow[] {
   const minutesByEntryId = sumMinutesByEntry(report.segments);
   const rangeStartMinute = toEpochDay(report.range.fromDate) * MINUTES_PER_DAY;
   const rangeMinuteCount = report.days.length * MINUTES_PER_DAY;
 
   function createRow(entry: TimeEntry): EntryRow {
-    const shift = entry.startOffsetMinutes - rangeStartMinute;
+    const rangeOffsetMinutes = entry.startOffsetMinutes - rangeStartMinute;
     const endEpochMinute = toEpochMinute(entry.start + getDurationMs(entry, nowMs));
-    const startMinute = Math.max(toEpochMinute(entry.start) + shift, 0);
-    const endMinute = Math.min(endEpochMinute + shift, rangeMinuteCount);
+    const startMinute = Math.max(toEpochMinute(entry.start) + rangeOffsetMinutes, 0);
+    const endMinute = Math.min(endEpochMinute + rangeOffsetMinutes, rangeMinuteCount);
     const day = report.days[Math.floor(startMinute / MINUTES_PER_DAY)];
     if (!day) throw new RangeError(`entry ${entry.id} starts after the report's range`);
 
-    const isEndClipped = endEpochMinute + shift > rangeMinuteCount;
+    const isEndClipped = endEpochMinute + rangeOffsetMinutes > rangeMinuteCount;
     const endClockMinute = isEndClipped ? 0 : endEpochMinute + (entry.endOffsetMinutes ?? 0);
     const countedMinutes = minutesByEntryId.get(entry.id) ?? 0;
     return {

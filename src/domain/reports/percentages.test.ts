@@ -11,11 +11,11 @@ it.each([
   { minutes: [504, 336, 160], expected: [50, 34, 16] },
   { minutes: [90], expected: [100] },
   { minutes: [0, 0], expected: [0, 0] },
-])('gives $expected for $minutes', ({ minutes, expected }) => {
+])('returns $expected for $minutes', ({ minutes, expected }) => {
   expect(listPercentages(minutes)).toEqual(expected);
 });
 
-it('always adds up to 100', () => {
+it('always sums to 100', () => {
   const minuteValues = fc.array(fc.integer({ min: 1, max: 200_000 }), { minLength: 1 });
 
   fc.assert(

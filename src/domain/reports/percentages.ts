@@ -1,7 +1,7 @@
 import { sumBy } from '../counting/sum';
 
 /**
- * Adds each item's share of the recorded time as a whole percentage. The percentages add up to 100
+ * Adds each item's share of the recorded time as a whole percentage. The percentages sum to 100
  * (largest remainder method), or are all 0 when nothing is recorded.
  */
 export function addPercentages<Item extends { recordedMinutes: number }>(
@@ -15,10 +15,10 @@ export function addPercentages<Item extends { recordedMinutes: number }>(
     percentage: Math.floor((item.recordedMinutes * 100) / totalMinutes),
   }));
   const getRemainder = (item: Item) => (item.recordedMinutes * 100) % totalMinutes;
-  const missingPoints = shares.reduce((points, share) => points - share.percentage, 100);
+  const remainingPoints = shares.reduce((points, share) => points - share.percentage, 100);
   const sharesByRemainder = [...shares].sort(
     (left, right) => getRemainder(right) - getRemainder(left),
   );
-  for (const share of sharesByRemainder.slice(0, missingPoints)) share.percentage += 1;
+  for (const share of sharesByRemainder.slice(0, remainingPoints)) share.percentage += 1;
   return shares;
 }

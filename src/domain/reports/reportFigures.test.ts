@@ -20,7 +20,7 @@ const inputArbitrary = fc.record({
   now: dateArbitrary.map((date) => `${date} 12:00`),
 });
 
-it('accounts for every minute of the balance so far', () => {
+it('accounts for every minute of balanceToDateMinutes', () => {
   fc.assert(
     fc.property(inputArbitrary, (overrides) => {
       const input = createReportInput(overrides);

@@ -9,7 +9,7 @@ export function sumTimedMinutes({ segments }: Report): number {
 }
 
 /**
- * Returns the planned time behind `balanceToDateMinutes`: that of the dates before today, as much
+ * Returns the planned time used in `balanceToDateMinutes`: that of the dates before today, as much
  * of today's as is recorded, and all that is credited.
  */
 export function sumPlannedToDateMinutes(

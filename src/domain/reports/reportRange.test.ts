@@ -15,6 +15,6 @@ it.each([
   ['2017-08-01', '2027-08-01', 'tooLong'],
   ['2027-01-11', '2027-01-10', 'endBeforeStart'],
   ['0202-01-11', '2027-01-10', 'unsupportedDate'],
-])('finds for %s to %s the problem %s', (fromDate, toDate, expectedProblem) => {
-  expect(findRangeProblem({ fromDate, toDate })).toBe(expectedProblem);
+])('finds for %s to %s the error %s', (fromDate, toDate, expectedError) => {
+  expect(findRangeProblem({ fromDate, toDate })).toBe(expectedError);
 });

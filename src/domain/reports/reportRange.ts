@@ -23,7 +23,7 @@ export function getPresetRange(
   return preset === 'month' ? getMonthRange(date) : getSchoolYearRange(date, schoolYearStart);
 }
 
-/** Returns the preset that gives exactly `range`, if there is one. */
+/** Returns the preset whose range equals `range`, if there is one. */
 export function findRangePreset(
   range: DateRange,
   schoolYearStart: string,

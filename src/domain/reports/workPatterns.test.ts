@@ -4,20 +4,20 @@ import { buildReport } from '../counting/report';
 import { listLongDays, listLongWeeks, listShortRests, sumOffHours } from './workPatterns';
 
 /** Each span is the `start` and `end` of `createEntry`. */
-function buildReportOf(spans: string[][], overrides = {}) {
+function buildReportFromSpans(spans: string[][], overrides = {}) {
   const entries = spans.map(([start, end]) => createEntry(start, end));
   return buildReport(createReportInput({ entries, ...overrides }));
 }
 
 describe('sumOffHours', () => {
   it('counts evenings from 18:00 to midnight', () => {
-    const report = buildReportOf([['2027-01-11 17:00', '2027-01-12 01:00']]);
+    const report = buildReportFromSpans([['2027-01-11 17:00', '2027-01-12 01:00']]);
 
     expect(sumOffHours(report).eveningMinutes).toBe(360);
   });
 
   it('counts the weekend from midnight on Saturday', () => {
-    const report = buildReportOf([
+    const report = buildReportFromSpans([
       ['2027-01-15 23:00', '2027-01-16 00:30'],
       ['2027-01-17 10:00', '11:00'],
     ]);
@@ -36,7 +36,7 @@ describe('sumOffHours', () => {
     ({ type, halfDay, expectedMinutes }) => {
       const absences = [createAbsence(type, '2027-01-11', { halfDay })];
 
-      const report = buildReportOf([['2027-01-11 10:00', '12:00']], { absences });
+      const report = buildReportFromSpans([['2027-01-11 10:00', '12:00']], { absences });
 
       expect(sumOffHours(report).holidayMinutes).toBe(expectedMinutes);
     },
@@ -44,7 +44,7 @@ describe('sumOffHours', () => {
 });
 
 it('lists a day over 10 hours, but not one of exactly 10', () => {
-  const report = buildReportOf([
+  const report = buildReportFromSpans([
     ['2027-01-11 08:00', '18:00'],
     ['2027-01-12 08:00', '18:01'],
   ]);
@@ -58,7 +58,7 @@ describe('listLongWeeks', () => {
   const fortyEightHours = [11, 12, 13, 14].map((day) => [`2027-01-${day} 08:00`, '20:00']);
 
   it('lists a week over 48 hours', () => {
-    const report = buildReportOf([...fortyEightHours, ['2027-01-15 08:00', '08:01']]);
+    const report = buildReportFromSpans([...fortyEightHours, ['2027-01-15 08:00', '08:01']]);
 
     expect(listLongWeeks(report).map((week) => week.minutes)).toEqual([2881]);
   });
@@ -66,13 +66,13 @@ describe('listLongWeeks', () => {
   it('does not count the sick credit as work', () => {
     const absences = [createAbsence('sick', '2027-01-15')];
 
-    expect(listLongWeeks(buildReportOf(fortyEightHours, { absences }))).toEqual([]);
+    expect(listLongWeeks(buildReportFromSpans(fortyEightHours, { absences }))).toEqual([]);
   });
 });
 
 describe('listShortRests', () => {
-  it('names the two dates of the night', () => {
-    const report = buildReportOf([
+  it('returns the two dates of the night', () => {
+    const report = buildReportFromSpans([
       ['2027-01-11 20:00', '22:00'],
       ['2027-01-12 07:30', '13:00'],
     ]);
@@ -108,7 +108,7 @@ describe('listShortRests', () => {
       expectedMinutes: [420],
     },
     {
-      name: 'takes the longest break when work starts before 06:00',
+      name: 'uses the longest break when work starts before 06:00',
       spans: [
         ['2027-01-11 08:00', '16:00'],
         ['2027-01-12 05:00', '05:30'],
@@ -117,24 +117,24 @@ describe('listShortRests', () => {
       expectedMinutes: [],
     },
     {
-      name: 'gives 0 for a night that is worked through',
+      name: 'returns 0 for an entry that covers the whole night',
       spans: [['2027-01-11 22:00', '2027-01-12 07:00']],
       expectedMinutes: [0],
     },
     { name: 'lists nothing without entries', spans: [], expectedMinutes: [] },
   ])('$name', ({ spans, expectedMinutes }) => {
-    const rests = listShortRests(buildReportOf(spans));
+    const rests = listShortRests(buildReportFromSpans(spans));
 
     expect(rests.map((rest) => rest.minutes)).toEqual(expectedMinutes);
   });
 
-  it('measures elapsed time when the clocks go forward', () => {
+  it('measures elapsed time when DST starts', () => {
     const spans = [
       ['2027-03-27 19:00', '21:00'],
       ['2027-03-28 08:00', '09:00'],
     ];
 
-    const report = buildReportOf(spans, {
+    const report = buildReportFromSpans(spans, {
       range: { fromDate: '2027-03-22', toDate: '2027-03-28' },
     });
 

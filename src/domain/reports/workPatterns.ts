@@ -7,7 +7,7 @@ export const EVENING_START_MINUTE = 18 * 60;
 export const LONG_DAY_MINUTES = 10 * 60;
 export const LONG_WEEK_MINUTES = 48 * 60;
 export const MIN_REST_MINUTES = 11 * 60;
-/** A night's rest is the longest break that touches the time from midnight to this minute. */
+/** A night's rest is the longest break that overlaps the time from midnight to this minute. */
 const NIGHT_END_MINUTE = 6 * 60;
 
 /** One minute can count in several of these. */
@@ -56,7 +56,7 @@ export function listLongWeeks({ weeks }: Report): PeriodDuration[] {
 /** Returns the longest rest by the index of the date on which the night ends. */
 function measureNightRests(segments: readonly Segment[], dayCount: number): number[] {
   const restMinutesByDay = new Array<number>(dayCount).fill(0);
-  // Work outside the range is unknown, so the breaks at both of its ends count as unlimited.
+  // Work outside the range is unknown, so the breaks at both of its ends are unbounded.
   for (let index = 0; index <= segments.length; index += 1) {
     const [before, after] = [segments[index - 1], segments[index]];
     const start = before ? before.dayIndex * MINUTES_PER_DAY + before.endMinuteOfDay : -Infinity;

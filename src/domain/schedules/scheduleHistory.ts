@@ -10,7 +10,7 @@ export function getFirstSchedule(schedules: readonly WorkSchedule[]): WorkSchedu
   return first;
 }
 
-/** Returns the schedule in force on `date`, or the first one if tracking starts later. */
+/** Returns the schedule effective on `date`, or the first one if tracking starts later. */
 export function findCurrentSchedule(
   schedules: readonly WorkSchedule[],
   date: CalendarDate,
@@ -40,12 +40,12 @@ export interface ValidFromCheck {
   error: ValidFromError | null;
   /** Whether a new schedule replaces one with the same `validFromDate`. */
   isReplacement: boolean;
-  /** The new tracking start, or `null` if it stays. */
+  /** The new tracking start, or `null` if it is unchanged. */
   trackingStartDate: CalendarDate | null;
   validToDate: CalendarDate | null;
 }
 
-/** Returns what saving the schedule with `id` from `validFromDate` would do to the others. */
+/** Returns how saving the schedule with `id` from `validFromDate` would affect the others. */
 export function checkValidFromDate(
   schedules: readonly WorkSchedule[],
   { id, validFromDate }: Pick<WorkSchedule, 'id' | 'validFromDate'>,

@@ -19,21 +19,21 @@ export function getWorkdays(terms: WorkTerms): number[] {
   return ISO_WEEKDAYS.filter((weekday) => workdays.includes(weekday));
 }
 
-/** Returns the minutes for Monday to Sunday. Leftover minutes go to the earliest workdays. */
+/** Returns the minutes for Monday to Sunday. The remainder goes to the earliest workdays. */
 export function getBaseMinutesByWeekday(terms: WorkTerms): number[] {
   const workdays = getWorkdays(terms);
   const targetMinutes = getWeeklyTargetMinutes(terms);
   const evenMinutes = Math.floor(targetMinutes / workdays.length);
-  const leftoverMinutes = targetMinutes % workdays.length;
+  const remainderMinutes = targetMinutes % workdays.length;
   return ISO_WEEKDAYS.map((weekday) => {
     const workdayIndex = workdays.indexOf(weekday);
     if (workdayIndex === -1) return 0;
-    return workdayIndex < leftoverMinutes ? evenMinutes + 1 : evenMinutes;
+    return workdayIndex < remainderMinutes ? evenMinutes + 1 : evenMinutes;
   });
 }
 
 /**
- * Returns the schedules in force, oldest first. Where two devices made a schedule for the same
+ * Returns the effective schedules, oldest first. Where two devices created a schedule for the same
  * date, the newer one applies.
  */
 export function listEffectiveSchedules(schedules: readonly WorkSchedule[]): WorkSchedule[] {

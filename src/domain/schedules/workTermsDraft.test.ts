@@ -5,7 +5,7 @@ function parseFields(fields) {
   return parseWorkTermsDraft({ ...createWorkTermsDraft(DEFAULT_WORK_TERMS, String), ...fields });
 }
 
-it.each(['38:30', '38,5', '38.5', ' 38,50 ', '38.5 h'])('reads "%s" as 2,310 minutes', (text) => {
+it.each(['38:30', '38,5', '38.5', ' 38,50 ', '38.5 h'])('parses "%s" as 2,310 minutes', (text) => {
   expect(parseFields({ weeklyHoursText: text }).terms.targetWeeklyMinutes).toBe(2310);
 });
 

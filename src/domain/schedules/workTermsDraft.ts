@@ -42,33 +42,33 @@ export function createWorkTermsDraft(
   };
 }
 
-function keepInRange(value: number | null, maximum: number): number | null {
+function validateRange(value: number | null, maximum: number): number | null {
   return value !== null && value > 0 && value <= maximum ? value : null;
 }
 
-/** Only the chosen model's fields can have errors. `terms` is `null` when there is one. */
+/** Only the selected model's fields can have errors. `terms` is `null` when there is one. */
 export function parseWorkTermsDraft(draft: WorkTermsDraft): {
   terms: WorkTerms | null;
   errors: WorkTermsErrors;
 } {
-  const weeklyMinutes = keepInRange(parseHours(draft.weeklyHoursText), MAX_WEEKLY_MINUTES);
-  const fullTimeMinutes = keepInRange(parseHours(draft.fullTimeHoursText), MAX_WEEKLY_MINUTES);
-  const lessons = keepInRange(parseDecimal(draft.lessonsText), MAX_LESSON_COUNT);
-  const fullLoad = keepInRange(parseDecimal(draft.fullLoadText), MAX_LESSON_COUNT);
+  const weeklyMinutes = validateRange(parseHours(draft.weeklyHoursText), MAX_WEEKLY_MINUTES);
+  const fullTimeMinutes = validateRange(parseHours(draft.fullTimeHoursText), MAX_WEEKLY_MINUTES);
+  const lessonCount = validateRange(parseDecimal(draft.lessonsText), MAX_LESSON_COUNT);
+  const fullLoadLessonCount = validateRange(parseDecimal(draft.fullLoadText), MAX_LESSON_COUNT);
   const terms: WorkTerms = {
     model: draft.model,
     targetWeeklyMinutes: weeklyMinutes ?? DEFAULT_WORK_TERMS.targetWeeklyMinutes,
     workdays: draft.workdays.length > 0 ? draft.workdays : DEFAULT_WORK_TERMS.workdays,
-    lessonsPerWeek: lessons ?? DEFAULT_WORK_TERMS.lessonsPerWeek,
-    fullLoadLessons: fullLoad ?? DEFAULT_WORK_TERMS.fullLoadLessons,
+    lessonsPerWeek: lessonCount ?? DEFAULT_WORK_TERMS.lessonsPerWeek,
+    fullLoadLessons: fullLoadLessonCount ?? DEFAULT_WORK_TERMS.fullLoadLessons,
     fullTimeWeeklyMinutes: fullTimeMinutes ?? DEFAULT_WORK_TERMS.fullTimeWeeklyMinutes,
   };
 
   const errors: WorkTermsErrors = {};
   if (draft.model === 'teachingLoad') {
     if (getWeeklyTargetMinutes(terms) > MAX_WEEKLY_MINUTES) errors.lessonsText = 'loadTooHigh';
-    if (lessons === null) errors.lessonsText = 'invalidLessons';
-    if (fullLoad === null) errors.fullLoadText = 'invalidLessons';
+    if (lessonCount === null) errors.lessonsText = 'invalidLessons';
+    if (fullLoadLessonCount === null) errors.fullLoadText = 'invalidLessons';
     if (fullTimeMinutes === null) errors.fullTimeHoursText = 'invalidHours';
   } else if (weeklyMinutes === null) {
     errors.weeklyHoursText = 'invalidHours';

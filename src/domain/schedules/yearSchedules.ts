@@ -2,7 +2,7 @@ import type { WorkSchedule } from '../records/records';
 import type { CalendarDate } from '../time/calendarDate';
 import { listEffectiveSchedules } from './workSchedule';
 
-/** Returns the schedules in force. The first one is extended back to `fromDate` if it starts later. */
+/** Returns the effective schedules. The first is extended back to `fromDate` if it starts later. */
 export function listSchedulesFrom(
   workSchedules: readonly WorkSchedule[],
   fromDate: CalendarDate,

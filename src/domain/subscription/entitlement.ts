@@ -1,10 +1,10 @@
 import { MS_PER_DAY, MS_PER_MINUTE } from '../time/calendarDate';
 
-/** What the store says about the subscription. */
+/** The subscription state that the billing service returns. */
 export interface StoreEntitlement {
   active: boolean;
   productId: string | null;
-  /** The end of the paid period. `null` where the store does not tell the client. */
+  /** The end of the paid period. `null` if the billing service does not expose it. */
   expiresAt: number | null;
 }
 
@@ -16,16 +16,16 @@ export interface Entitlement extends StoreEntitlement {
 
 export const NO_ENTITLEMENT: StoreEntitlement = { active: false, productId: null, expiresAt: null };
 
-/** How long the saved state holds while the store cannot be reached. */
+/** How long the saved state is valid while the billing service is unreachable. */
 export const OFFLINE_GRACE_MS = 7 * MS_PER_DAY;
 
-/** Covers network time corrections, and callers that cut `nowMs` down to the minute. */
+/** Covers network time corrections, and callers that truncate `nowMs` to the minute. */
 const CLOCK_TOLERANCE_MS = 5 * MS_PER_MINUTE;
 
-/** `unverified`: the store's last answer was active, but it is too old or its age is unknown. */
+/** `unverified`: the last billing response was active, but it is stale or its age is unknown. */
 export type EntitlementStatus = 'active' | 'inactive' | 'unverified';
 
-/** `expiresAt` plays no part: the store keeps `active` set during its billing grace period. */
+/** `expiresAt` is ignored: the billing service keeps `active` set during its grace period. */
 export function getEntitlementStatus(
   entitlement: Entitlement | null,
   nowMs: number,
@@ -34,16 +34,16 @@ export function getEntitlementStatus(
   const { lastCheckedAt, lastFailedAt = lastCheckedAt } = entitlement;
   const latestMs = Math.max(nowMs, lastFailedAt);
   const isClockSetBack = latestMs - nowMs > CLOCK_TOLERANCE_MS;
-  const isTooOld = latestMs - lastCheckedAt > OFFLINE_GRACE_MS;
-  return isClockSetBack || isTooOld ? 'unverified' : 'active';
+  const isStale = latestMs - lastCheckedAt > OFFLINE_GRACE_MS;
+  return isClockSetBack || isStale ? 'unverified' : 'active';
 }
 
-/** Decides every lock. */
+/** The single entitlement check for all paid features. */
 export function isEntitled(entitlement: Entitlement | null, nowMs: number): boolean {
   return getEntitlementStatus(entitlement, nowMs) === 'active';
 }
 
-/** Keeps the saved state and the latest time seen, so that a clock set back gains no time. */
+/** Keeps the saved state and the latest time seen, so that a clock rollback extends nothing. */
 export function markCheckFailed(entitlement: Entitlement, nowMs: number): Entitlement {
   const { lastCheckedAt, lastFailedAt = lastCheckedAt } = entitlement;
   return { ...entitlement, lastFailedAt: Math.max(lastFailedAt, nowMs) };

@@ -21,7 +21,7 @@ it.each([
   ]);
 });
 
-it('offers only the known plans that the store sells', () => {
+it('offers only the known plans that the storefront sells', () => {
   const products = [createProduct('other', 1), createProduct(PRODUCT_IDS.yearly, 20)];
 
   expect(listOffers(products)).toMatchObject([{ plan: 'yearly', savingPercent: 0 }]);

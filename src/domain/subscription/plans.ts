@@ -3,7 +3,7 @@ export const PLANS = ['yearly', 'monthly'] as const;
 
 export type Plan = (typeof PLANS)[number];
 
-/** The ids are the same in every store. */
+/** The ids are the same in every storefront. */
 export const PRODUCT_IDS: Record<Plan, string> = {
   yearly: 'afterbell.plus.yearly',
   monthly: 'afterbell.plus.monthly',
@@ -11,9 +11,9 @@ export const PRODUCT_IDS: Record<Plan, string> = {
 
 export interface Product {
   id: string;
-  /** In the store account's currency. It serves only to compare plans. */
+  /** In the storefront's currency. It serves only to compare plans. */
   price: number;
-  /** The store's own text, such as `19,99 €`. */
+  /** The storefront's localized text, such as `19,99 €`. */
   formattedPrice: string;
 }
 
@@ -28,7 +28,7 @@ export interface Offer {
   savingPercent: number;
 }
 
-/** Returns the plans that the store sells, in the order of `PLANS`. */
+/** Returns the plans that the storefront sells, in the order of `PLANS`. */
 export function listOffers(products: readonly Product[]): Offer[] {
   const findProduct = (plan: Plan) => products.find(({ id }) => id === PRODUCT_IDS[plan]);
   const twelveMonthsPrice = 12 * (findProduct('monthly')?.price ?? 0);

@@ -13,7 +13,7 @@ it('follows 2026-W52 with 2026-W53, from 28 December to 3 January', () => {
   expect(getWeekRange(date)).toEqual({ fromDate: '2026-12-28', toDate: '2027-01-03' });
 });
 
-it('puts the last days of December 2025 in 2026-W01', () => {
+it('assigns the last days of December 2025 to 2026-W01', () => {
   expect(getIsoWeek('2025-12-29')).toEqual({ year: 2026, weekNumber: 1 });
 });
 
@@ -21,13 +21,13 @@ it('ends the week on a Sunday', () => {
   expect(getWeekRange('2027-01-10')).toEqual({ fromDate: '2027-01-04', toDate: '2027-01-10' });
 });
 
-it('gives February 29 days in a leap year', () => {
+it('ends February on day 29 in a leap year', () => {
   expect(getMonthRange('2028-02-10')).toEqual({ fromDate: '2028-02-01', toDate: '2028-02-29' });
 });
 
 it.each([
   ['2027-07-31', '2026-08-01', '2027-07-31'],
   ['2027-08-01', '2027-08-01', '2028-07-31'],
-])('puts %s in the school year from %s to %s', (date, fromDate, toDate) => {
+])('assigns %s to the school year from %s to %s', (date, fromDate, toDate) => {
   expect(getSchoolYearRange(date, '08-01')).toEqual({ fromDate, toDate });
 });

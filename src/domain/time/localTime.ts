@@ -13,7 +13,7 @@ export interface Moment {
   offsetMinutes: number;
 }
 
-/** What a wall clock and a calendar show. */
+/** A wall-clock date and time, without a UTC offset. */
 export interface LocalTime {
   date: CalendarDate;
   minuteOfDay: number;
@@ -22,7 +22,7 @@ export interface LocalTime {
 /** Returns a zone's UTC offset at an instant, in minutes east of UTC. */
 export type TimeZone = (timestampMs: number) => number;
 
-// Subtracting from 0 avoids the -0 that negation gives in UTC.
+// Subtracting from 0 avoids the -0 that negation returns in UTC.
 export const deviceTimeZone: TimeZone = (timestampMs) =>
   0 - new Date(timestampMs).getTimezoneOffset();
 
@@ -41,8 +41,8 @@ export function toLocalTime({ timestampMs, offsetMinutes }: Moment): LocalTime {
 }
 
 /**
- * Returns the moments at which the clock shows `localTime`, earliest first: none when the clocks
- * skip it, two when they repeat it.
+ * Returns the moments at which the clock shows `localTime`, earliest first: none in a DST gap,
+ * two in a DST overlap.
  */
 export function findMoments(localTime: LocalTime, timeZone: TimeZone): Moment[] {
   const localMs = toEpochDay(localTime.date) * MS_PER_DAY + localTime.minuteOfDay * MS_PER_MINUTE;

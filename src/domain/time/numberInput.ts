@@ -3,7 +3,7 @@ const HOURS_AND_MINUTES_PATTERN = /^(\d+):([0-5]\d)$/;
 
 /**
  * Parses a number with a decimal point or comma. Returns `null` for anything else. Three decimals
- * are refused, because `1.265` can also mean 1265.
+ * are rejected, because `1.265` can also mean 1265.
  */
 export function parseDecimal(text: string): number | null {
   const trimmedText = text.trim();

@@ -20,8 +20,8 @@ const commandSchema = z.discriminatedUnion('action', [
 const identifiedSchema = z.object({ id: idSchema });
 
 /**
- * A start's `id` becomes its entry's id, so a surface can stop a timer that the app has not seen
- * yet. A stop without `entryId` ends the timer that was running at `timestampMs`.
+ * A start's `id` becomes its entry's id, so a surface can stop a timer that the app has not
+ * received yet. A stop without `entryId` ends the timer that was running at `timestampMs`.
  */
 export type TimerCommand = z.infer<typeof commandSchema>;
 
@@ -32,7 +32,7 @@ export function parseTimerCommands(values: readonly unknown[]): TimerCommand[] {
     .sort((left, right) => left.timestampMs - right.timestampMs);
 }
 
-/** Reads the id of a malformed command too, so that its queue can be told to remove it. */
+/** Reads the id of a malformed command too, so that it can be removed from its queue. */
 export function parseCommandId(value: unknown): string | undefined {
   return identifiedSchema.safeParse(value).data?.id;
 }

@@ -27,7 +27,7 @@ function decodeArgument(text: string): string {
   try {
     return decodeURIComponent(text);
   } catch {
-    // A typed name can contain a percent sign that is no escape sequence.
+    // A typed name can contain a percent sign that is not an escape sequence.
     return text;
   }
 }
@@ -52,7 +52,7 @@ export function parseTimerLink(url: string): TimerLink | null {
   }
 }
 
-/** Matches an id first, then a name in any letter case. An active category wins a shared name. */
+/** Matches an id first, then a name, ignoring case. An active category wins a name collision. */
 export function findLinkedCategory(
   categories: readonly Category[],
   idOrName: string,

@@ -18,7 +18,7 @@ function listTimes(entries) {
   );
 }
 
-it('never rounds a timer into a typed entry', () => {
+it('never rounds a timer into a manual entry', () => {
   const entries = [
     createEntry('2027-01-14 07:58', '08:48'),
     createEntry('2027-01-14 08:48', '09:32', { source: 'manual' }),
@@ -37,8 +37,14 @@ it('splits an entry around one that lies inside it', () => {
   expect(listTimes(entries)).toEqual(['08:00-10:00', '10:00-10:30', '10:30-13:00']);
 });
 
-it('leaves out the running timer and entries under 5 minutes', () => {
-  const entries = [createEntry('2027-01-14 08:01', '08:04'), createEntry('2027-01-14 15:00', null)];
+it('omits an entry under 5 minutes', () => {
+  const entries = [createEntry('2027-01-14 08:01', '08:04')];
+
+  expect(listTimes(entries)).toEqual([]);
+});
+
+it('omits the running timer', () => {
+  const entries = [createEntry('2027-01-14 15:00', null)];
 
   expect(listTimes(entries)).toEqual([]);
 });

@@ -51,7 +51,7 @@ export function listSlotCandidates(day: DayReport): SlotCandidate[] {
     .filter((candidate) => getIntervalMinutes(candidate) > 0);
 }
 
-/** Returns the candidates to select at first: those at school, or all if none is. */
+/** Returns the candidates to preselect: those at school, or all if none is. */
 export function listPreselectedCandidates(candidates: readonly SlotCandidate[]) {
   const schoolCandidates = candidates.filter(({ place }) => place === 'school');
   return schoolCandidates.length > 0 ? schoolCandidates : candidates;

@@ -70,13 +70,13 @@ it.each([
   ['07:30', '09:00', ['09:00-13:00']],
   ['10:00', '10:30', ['08:00-10:00', '10:30-13:00']],
   ['08:05', '13:00', ['08:00-08:05']],
-])('leaves out the recorded time %s to %s', (start, end, expectedTimes) => {
+])('excludes the recorded time %s to %s', (start, end, expectedTimes) => {
   const entries = [createEntry(`${THURSDAY} ${start}`, end)];
 
   expect(listTimes({ entries })).toEqual(expectedTimes);
 });
 
-it('leaves out the time of the running timer', () => {
+it('excludes the time of the running timer', () => {
   const entries = [createEntry(`${THURSDAY} 11:00`, null)];
 
   expect(listTimes({ entries, now: `${THURSDAY} 14:00` })).toEqual(['08:00-11:00']);
@@ -145,7 +145,7 @@ it.each([
   ['2026-10-25', '01:00-04:00', 240],
   ['2027-03-28', '02:15-02:45', 0],
   ['2027-03-28', '23:00-24:00', 60],
-])('suggests elapsed time when the clocks change: %s %s', (date, times, expectedMinutes) => {
+])('suggests elapsed time across a DST transition: %s %s', (date, times, expectedMinutes) => {
   const { suggestions } = buildDay({
     slots: [createSlot(7, times)],
     date,

@@ -33,7 +33,7 @@ export function getSuggestionId(slot: TimetableSlot, date: CalendarDate): string
   return `${slot.id}_${date}`;
 }
 
-/** Undo cannot remove the record, because sync and restore would bring it back. */
+/** Undo cannot remove the record, because sync and restore would recreate it. */
 export function markReopened(entry: TimeEntry): TimeEntry {
   return { ...entry, deleted: true, isSuggestionReopened: true };
 }
@@ -107,7 +107,7 @@ export function listSuggestions(day: DayReport, context: SuggestionContext): Sug
         timeZone,
         nowMs: now.timestampMs,
       });
-      // An interval has no entry when the clocks skip its start or end.
+      // An interval has no entry when its start or end is in a DST gap.
       if (!entry) continue;
       suggestion.intervals.push(interval);
       suggestion.entries.push(entry);

@@ -26,7 +26,7 @@ export function listValues(event: ICAL.Component, propertyName: string): string[
     .map((value) => String(Array.isArray(value) ? value[0] : value));
 }
 
-/** A time with a TZID is taken as written, which gives the date at the school. */
+/** A time with a TZID is not converted, so its date is the school's local date. */
 export function parseClockTime(value: string, timeZone: TimeZone): ClockTime {
   const writtenMs = Date.parse(value.length === 10 ? value : `${value.slice(0, 19)}Z`);
   if (
@@ -52,7 +52,7 @@ function readDurationMs(event: ICAL.Component, start: ClockTime, timeZone: TimeZ
   return duration ? ICAL.Duration.fromString(duration).toSeconds() * MS_PER_SECOND : 0;
 }
 
-/** `dayCount` is the number of dates that the event touches. Its end is exclusive. */
+/** `dayCount` is the number of dates that the event overlaps. Its end is exclusive. */
 export function readEventTimes(event: ICAL.Component, timeZone: TimeZone) {
   const start = parseClockTime(listValues(event, 'dtstart')[0] ?? '', timeZone);
   const durationMs = readDurationMs(event, start, timeZone);

@@ -10,7 +10,7 @@ function listPeriods(events, timeZone = BERLIN) {
   );
 }
 
-function getProblem(icsText) {
+function getErrorCode(icsText) {
   try {
     parseHolidayCalendar(icsText, SCHOOL_YEAR);
   } catch (error) {
@@ -34,13 +34,13 @@ it.each([
   ['trailing spaces', SCHOOL_CALENDAR.replaceAll('\r\n', '  \r\n')],
   ['a line folded after a space', SCHOOL_CALENDAR.replace('Autumn break', 'Autumn \r\n break')],
   ['the calendar twice', SCHOOL_CALENDAR + SCHOOL_CALENDAR],
-])('gives the same result with %s', (_name, icsText) => {
+])('returns the same result with %s', (_name, icsText) => {
   expect(parseHolidayCalendar(icsText, SCHOOL_YEAR)).toEqual(
     parseHolidayCalendar(SCHOOL_CALENDAR, SCHOOL_YEAR),
   );
 });
 
-it('keeps a period whole that overlaps the range by one date', () => {
+it('does not clip a period that overlaps the range by one date', () => {
   const events = [
     createEvent('Last', '20270731', '20270901'),
     createEvent('First', '20260720', '20260802'),
@@ -50,7 +50,7 @@ it('keeps a period whole that overlaps the range by one date', () => {
   expect(listPeriods(events)).toEqual(['2026-07-20/2026-08-01', '2027-07-31/2027-08-31']);
 });
 
-it('unescapes a name and puts it on one line', () => {
+it('unescapes a name and joins its lines', () => {
   const icsText = createCalendar(
     createEvent('Lehrer’s day\\, no\\nschool', '20261005', '20261006'),
   );
@@ -93,7 +93,7 @@ it('reads an evening event that starts at UTC midnight on its local date', () =>
   expect(listPeriods([event], createTimeZone('America/New_York'))).toEqual(['2026-10-05']);
 });
 
-it('leaves out a cancelled event', () => {
+it('omits a cancelled event', () => {
   const events = [['DTSTART:20261005', 'STATUS:CANCELLED'], ['DTSTART:20261006']];
 
   expect(listPeriods(events)).toEqual(['2026-10-06']);
@@ -144,10 +144,10 @@ describe('recurrence', () => {
     'FREQ=DAILY;INTERVAL=2000000000',
     'FREQ=MONTHLY;INTERVAL=48;BYDAY=5MO',
     'FREQ=YEARLY;BYSECOND=1,2,3',
-  ])('refuses %s', (rule) => {
+  ])('rejects %s', (rule) => {
     const icsText = createCalendar(['DTSTART:20270201T080000', `RRULE:${rule}`]);
 
-    expect(getProblem(icsText)).toBe('unsupportedRecurrence');
+    expect(getErrorCode(icsText)).toBe('unsupportedRecurrence');
   });
 
   it.each([
@@ -159,7 +159,7 @@ describe('recurrence', () => {
       ...Array(eventCount).fill([`DTSTART:${start}`, `RRULE:${rule}`]),
     );
 
-    expect(getProblem(icsText)).toBe('tooManyEvents');
+    expect(getErrorCode(icsText)).toBe('tooManyEvents');
   });
 });
 
@@ -174,9 +174,11 @@ it.each([
   ['over 5 MB', SCHOOL_CALENDAR.padEnd(5 * 1024 * 1024 + 1), 'tooLarge'],
   [
     '1,001 events',
-    createCalendar(...Array.from({ length: 1001 }, (_, n) => [`SUMMARY:${n}`, 'DTSTART:20261005'])),
+    createCalendar(
+      ...Array.from({ length: 1001 }, (_, index) => [`SUMMARY:${index}`, 'DTSTART:20261005']),
+    ),
     'tooManyEvents',
   ],
-])('names the cause for %s', (_name, icsText, expectedProblem) => {
-  expect(getProblem(icsText)).toBe(expectedProblem);
+])('throws the error code for %s', (_name, icsText, expectedCode) => {
+  expect(getErrorCode(icsText)).toBe(expectedCode);
 });

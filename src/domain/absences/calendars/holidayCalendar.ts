@@ -68,7 +68,7 @@ function indexReplacedDays(events: readonly ICAL.Component[], timeZone: TimeZone
   return replacedDays;
 }
 
-/** Leaves out the empty `RRULE:` that some producers write on every event. */
+/** Omits the empty `RRULE:` that some producers write on every event. */
 function listRules(event: ICAL.Component): ICAL.Recur[] {
   return event
     .getAllProperties('rrule')
@@ -111,12 +111,12 @@ function readPeriods(icsText: string, range: DateRange, timeZone: TimeZone): Hol
       .flatMap((event) => listPeriods(event, { range, timeZone, expandRule, replacedDays }));
   } catch (error) {
     if (error instanceof CalendarError) throw error;
-    throw new CalendarError('damaged', `The calendar is damaged: ${error}`, { cause: error });
+    throw new CalendarError('damaged', `icsText is corrupt: ${error}`, { cause: error });
   }
 }
 
 /**
- * Returns each period that overlaps `range` once, unclipped and earliest first. `timeZone` gives
+ * Returns each period that overlaps `range` once, unclipped and earliest first. `timeZone` sets
  * the date of a UTC time. Throws a `CalendarError`.
  */
 export function parseHolidayCalendar(
