@@ -26,7 +26,7 @@ it('acceptance 7: a sick day sets its planned time to 0 and keeps the week at 40
   expect(screen.getByLabelText('Planned, 40 hours')).toHaveTextContent(/40:00/);
 });
 
-it('shows what a period does to the plan before it is saved', async () => {
+it('previews the effect of a period on the plan before it is saved', async () => {
   await renderApp();
   await openNewAbsence();
 

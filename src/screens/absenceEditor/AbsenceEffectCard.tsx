@@ -21,7 +21,7 @@ import { useTheme } from '../../theme/ThemeProvider';
 function useAbsenceEffect({ id, type, startDate, endDate, halfDay }: Absence): AbsenceEffect {
   const state = useAppState((appState) => appState);
   const now = useNow();
-  // The note is left out, so that typing it builds no reports.
+  // The note is omitted, so that typing it builds no reports.
   return useMemo(() => {
     const absence = toAbsence({ type, startDate, endDate, halfDay, note: '' }, id);
     return getAbsenceEffect(selectReportInput(state, toDateRange(absence), now), absence);

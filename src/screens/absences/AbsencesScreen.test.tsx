@@ -40,7 +40,7 @@ it('shows the previous school year', async () => {
   expect(screen.getByRole('button', { name: /^Leave, Mon,? 2 Mar 2026/ })).toBeOnTheScreen();
 });
 
-it('names the absence of each day in the month that is shown', async () => {
+it('labels each day of the displayed month with its absence', async () => {
   await openAbsences();
 
   await press('Previous month');

@@ -14,7 +14,7 @@ import { withAlpha } from '../../theme/colors';
 import { useTheme } from '../../theme/ThemeProvider';
 import { radius, tintAlpha } from '../../theme/tokens';
 
-/** Seven columns leave no room for larger text. The list of periods has the same content. */
+/** Larger text overflows the seven columns. The list of periods has the same content. */
 export const MAX_CALENDAR_TEXT_SCALE = 1.4;
 
 /** `Calendar` passes no custom props to its `dayComponent`. */

@@ -34,7 +34,7 @@ it('adds the selected periods with their changed type and dates', async () => {
   ]);
 });
 
-it('offers nothing on a second import, also after a period was changed', async () => {
+it('lists no new period on a second import, also after a period was changed', async () => {
   await openPreview();
   await press('Change Autumn break');
   await fillIn('Last day', '2026-10-28');

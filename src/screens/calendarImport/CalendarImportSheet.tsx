@@ -20,7 +20,7 @@ export function CalendarImportSheet({ navigation, route }: ScreenProps<'Calendar
   const { t, formatDateRange } = useLocale();
   const scrollProps = useSheetScrollProps();
   const { date, range, moveYear } = useSchoolYear(route.params?.date);
-  const { fileName, periods, problem, isPicking, pickFile } = useCalendarFile(range);
+  const { fileName, periods, errorCode, isPicking, pickFile } = useCalendarFile(range);
   const preview = useCalendarCandidates(periods);
   const action = useHolidaySubmission(preview.candidates, preview.editsByKey);
   const [expandedKey, setExpandedKey] = useState<string | null>(null);
@@ -28,10 +28,10 @@ export function CalendarImportSheet({ navigation, route }: ScreenProps<'Calendar
   const header = (
     <>
       <PeriodStepper preset="schoolYear" range={range} onMove={moveYear} />
-      {problem && (
+      {errorCode && (
         <Notice
           kind="error"
-          message={t(`holidays.import.problems.${problem}`, { range: formatDateRange(range) })}
+          message={t(`holidays.import.problems.${errorCode}`, { range: formatDateRange(range) })}
         />
       )}
       {fileName === undefined ? (

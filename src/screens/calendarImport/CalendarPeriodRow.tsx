@@ -30,14 +30,14 @@ export function CalendarPeriodRow({ candidate, isExpanded, ...props }: CalendarP
   const { t } = locale;
   const { draft, isAdded, isSelected } = candidate;
   const name = draft.note || formatAbsenceDates(draft, locale);
-  const problem = isSelected && !isExpanded && findRangeProblem(toDateRange(draft));
+  const rangeError = isSelected && !isExpanded && findRangeProblem(toDateRange(draft));
   return (
     <>
       <HolidayCandidateRow
         candidate={candidate}
         isAdded={isAdded}
         showsType={props.showsType}
-        error={problem ? t(PERIOD_PROBLEM_KEYS[problem]) : undefined}
+        error={rangeError ? t(PERIOD_PROBLEM_KEYS[rangeError]) : undefined}
         onToggle={props.onToggle}
       >
         {!isAdded && (

@@ -11,7 +11,7 @@ import { useAppState } from '../../hooks/useAppState';
 export type CalendarType = 'holiday' | 'publicHoliday';
 
 export interface CalendarCandidate extends HolidayCandidate {
-  /** Refers to the period as the file has it, so that an edit does not hide the row's controls. */
+  /** Refers to the unedited period, so that an edit does not hide the row's controls. */
   isAdded: boolean;
 }
 

@@ -8,28 +8,28 @@ import {
 import type { DateRange } from '../../domain/time/calendarDate';
 import { useServices } from '../../hooks/useServices';
 
-type FileProblem = CalendarProblem | 'unreadable';
-type PickedFile = { fileName: string; text: string } | { problem: FileProblem };
+type FileErrorCode = CalendarProblem | 'unreadable';
+type PickedFile = { fileName: string; text: string } | { errorCode: FileErrorCode };
 
 interface CalendarContent {
   fileName?: string;
   periods: readonly HolidayPeriod[];
-  problem?: FileProblem;
+  errorCode?: FileErrorCode;
 }
 
 function readContent(file: PickedFile | null, range: DateRange): CalendarContent {
-  if (!file || 'problem' in file) return { periods: [], problem: file?.problem };
+  if (!file || 'errorCode' in file) return { periods: [], errorCode: file?.errorCode };
   try {
     return { fileName: file.fileName, periods: parseHolidayCalendar(file.text, range) };
   } catch (error) {
     if (!(error instanceof CalendarError)) throw error;
-    return { fileName: file.fileName, periods: [], problem: error.problem };
+    return { fileName: file.fileName, periods: [], errorCode: error.problem };
   }
 }
 
 /** Keeps the picked file's text, so that another school year needs no second pick. */
 export function useCalendarFile(range: DateRange) {
-  const { files } = useServices();
+  const { files, logger } = useServices();
   const [file, setFile] = useState<PickedFile | null>(null);
   const [isPicking, setIsPicking] = useState(false);
   const content = useMemo(() => readContent(file, range), [file, range]);
@@ -40,9 +40,10 @@ export function useCalendarFile(range: DateRange) {
     try {
       const result = await files.pickTextFile({ maxBytes: MAX_CALENDAR_BYTES });
       if (result.status === 'picked') setFile(result);
-      if (result.status === 'tooLarge') setFile({ problem: 'tooLarge' });
-    } catch {
-      setFile({ problem: 'unreadable' });
+      if (result.status === 'tooLarge') setFile({ errorCode: 'tooLarge' });
+    } catch (error) {
+      logger.logError('Reading the calendar file failed', error);
+      setFile({ errorCode: 'unreadable' });
     }
     setIsPicking(false);
   }

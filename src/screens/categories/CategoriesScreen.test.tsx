@@ -94,7 +94,7 @@ it.each([
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 });
 
-it('takes a category off quick-start from the list', async () => {
+it('removes a category from quick-start with its switch in the list', async () => {
   await openCategories();
 
   await press('Show on quick-start: School', 'switch');
@@ -164,7 +164,7 @@ it('moves the entries and then deletes the category', async () => {
   expect(screen.getByRole('button', { name: /^Marking, 08:00–13:20/ })).toBeOnTheScreen();
 });
 
-it('archives in place of a blocked deletion', async () => {
+it('archives instead of a blocked deletion', async () => {
   await openCategories({ entries: [SCHOOL_MORNING] });
   await press('Edit School');
   await press('Delete category');
@@ -178,19 +178,22 @@ it.each([
   [[CATEGORY_IDS.school, CATEGORY_IDS.tests], 'will lose this time'],
   [[CATEGORY_IDS.marking], 'will count this time too'],
   [[CATEGORY_IDS.school], 'will count “Marking” in place of “School”'],
-])('says how a move changes the annual account (%#)', async (annualCategoryIds, expectedText) => {
-  const settings = [{ ...DEFAULT_SETTINGS, annualCategoryIds }];
-  const { services } = await openCategories({ entries: [SCHOOL_MORNING], settings });
-  await press('Edit School');
-  await press('Delete category');
+])(
+  'displays how a move changes the annual account (%#)',
+  async (annualCategoryIds, expectedText) => {
+    const settings = [{ ...DEFAULT_SETTINGS, annualCategoryIds }];
+    const { services } = await openCategories({ entries: [SCHOOL_MORNING], settings });
+    await press('Edit School');
+    await press('Delete category');
 
-  await press('Marking', 'radio');
-  await press('Move');
+    await press('Marking', 'radio');
+    await press('Move');
 
-  expect(services.dialogs.requestConfirmation).toHaveBeenCalledWith(
-    expect.objectContaining({ message: expect.stringContaining(expectedText) }),
-  );
-});
+    expect(services.dialogs.requestConfirmation).toHaveBeenCalledWith(
+      expect.objectContaining({ message: expect.stringContaining(expectedText) }),
+    );
+  },
+);
 
 it('lists 100 categories', async () => {
   await openCategories({ categories: [...CATEGORIES, ...createExtraCategories(94)] });

@@ -27,7 +27,7 @@ import { useTheme } from '../../theme/ThemeProvider';
 import { spacing } from '../../theme/tokens';
 import { ColorPicker, IconPicker } from './AppearancePickers';
 
-/** A new category takes the first color that no other has, so that charts can tell them apart. */
+/** A new category gets the first unused color, so that categories are distinct in charts. */
 function createInitialDraft(categories: readonly Category[]): CategoryDraft {
   const usedColors = new Set(categories.map(({ colour }) => colour));
   const hue = Object.values(HUES).find(({ light }) => !usedColors.has(light)) ?? HUES.slate;

@@ -132,7 +132,7 @@ it('counts the shared minutes once after "Save anyway"', async () => {
   expect(screen.getByRole('button', { name: /^Today, 6 hours 30 minutes/ })).toBeOnTheScreen();
 });
 
-it('keeps a note that is too long and says by how much', async () => {
+it('keeps a note that is too long and displays its length', async () => {
   await renderApp();
   await press('Add time');
 
@@ -153,7 +153,7 @@ it('stays open when the user declines to discard changes', async () => {
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Class trip');
 });
 
-it('closes without a question when nothing was changed', async () => {
+it('closes without a prompt when nothing was changed', async () => {
   const { services } = await renderApp();
   await press('Add time');
 
@@ -186,7 +186,7 @@ it('closes once a retry has stored the edit', async () => {
   expect(screen.getByRole('button', { name: /^School, 14:00–15:30/ })).toBeOnTheScreen();
 });
 
-it('leaves a sheet open that covers it when a retry stores the edit', async () => {
+it('keeps the sheet above it open when a retry stores the edit', async () => {
   const entry = createEntry('2027-01-14 04:00', null);
   const { services, storage } = await renderApp({ records: { entries: [entry] } });
   await openAddTime('02:00', '03:00');

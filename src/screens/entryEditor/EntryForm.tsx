@@ -41,7 +41,7 @@ export function EntryForm({ entryId, isNew, initialDraft }: EntryFormProps) {
   const [isPlaceChosen, setIsPlaceChosen] = useState(!isNew);
   const [isDurationValid, setIsDurationValid] = useState(true);
   const isForgotten = !!original && isForgottenTimer(original, nowMs);
-  // A forgotten timer needs its times first. The order is fixed while the sheet is open.
+  // A forgotten timer renders its time fields first. The order is fixed while the sheet is open.
   const [areTimesFirst] = useState(isForgotten);
   const sheet = useEditorSheet(editedDraft);
 

@@ -35,7 +35,7 @@ function parseEntryDuration(text: string): number | null {
 
 export function EntryTimeFields({ draft, context, resolution, ...props }: EntryTimeFieldsProps) {
   const { t, formatDate } = useLocale();
-  // What the user typed as the duration. It is `null` while the duration follows the times.
+  // The raw duration input. It is `null` while the duration is derived from the times.
   const [durationText, setDurationText] = useState<string | null>(null);
   const { entry, error } = resolution;
   const hasEnd = draft.endMinuteOfDay !== null;

@@ -22,7 +22,7 @@ interface ExportContentsProps {
   includesAnnualAccount: boolean;
 }
 
-/** Says what the file will hold, and why its rows may show less than end minus start. */
+/** Displays the file's contents, and why its rows may show less than end minus start. */
 export function ExportContents({ format, report, includesAnnualAccount }: ExportContentsProps) {
   const { colors } = useTheme();
   const { isLargeText } = useLayout();

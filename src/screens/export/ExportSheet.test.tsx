@@ -88,7 +88,7 @@ it('disables the export while the range is invalid', async () => {
   expect(screen.getByRole('button', { name: 'Export PDF' })).toBeDisabled();
 });
 
-it('offers the subscription in place of the PDF without an entitlement', async () => {
+it('offers the subscription instead of the PDF without an entitlement', async () => {
   await renderExport({ billingOutcome: 'expired' });
 
   await press('PDF', 'radio');
@@ -106,19 +106,36 @@ it('shows progress until the file is shared', async () => {
   expect(screen.getByRole('button', { name: 'Creating the file…' })).toBeBusy();
 });
 
-it('shows an error when sharing fails, and succeeds on retry', async () => {
+it('shows an error when sharing fails', async () => {
+  const { files } = await renderExport();
+  files.sharePdf.mockRejectedValueOnce(new Error('ENOSPC'));
+
+  await press('Export PDF');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/could not be created or shared/);
+});
+
+it('shares the file again on retry', async () => {
   const { files } = await renderExport();
   files.sharePdf.mockRejectedValueOnce(new Error('ENOSPC'));
   await press('Export PDF');
-  expect(screen.getByRole('alert')).toHaveTextContent(/could not be created or shared/);
 
   await press('Try again');
 
   expect(files.sharePdf).toHaveBeenCalledTimes(2);
+});
+
+it('clears the error after a successful retry', async () => {
+  const { files } = await renderExport();
+  files.sharePdf.mockRejectedValueOnce(new Error('ENOSPC'));
+  await press('Export PDF');
+
+  await press('Try again');
+
   expect(screen.queryByRole('alert')).toBeNull();
 });
 
-it("drops a format's error when the other format is chosen", async () => {
+it("clears a format's error when the other format is chosen", async () => {
   const { files } = await renderExport();
   files.sharePdf.mockRejectedValueOnce(new Error('ENOSPC'));
   await press('Export PDF');
@@ -129,7 +146,7 @@ it("drops a format's error when the other format is chosen", async () => {
   expect(screen.getByRole('button', { name: 'Export CSV' })).toBeOnTheScreen();
 });
 
-it('says how much time overlaps', async () => {
+it('displays the overlap duration', async () => {
   const entries = [
     createEntry('2027-01-11 08:00', '13:00'),
     createEntry('2027-01-11 12:00', '14:00'),
@@ -139,12 +156,19 @@ it('says how much time overlaps', async () => {
   expect(screen.getByText(/Some entries overlap by 1:00/)).toBeOnTheScreen();
 });
 
-it('says that an entry over 24 hours counts as 0', async () => {
+it('warns about an entry over 24 hours', async () => {
   await renderExport({
     records: { entries: [createEntry('2027-01-11 08:00', '2027-01-12 09:00')] },
   });
 
   expect(screen.getByText(/is longer than 24 hours/)).toBeOnTheScreen();
+});
+
+it('does not report an entry over 24 hours as an overlap', async () => {
+  await renderExport({
+    records: { entries: [createEntry('2027-01-11 08:00', '2027-01-12 09:00')] },
+  });
+
   expect(screen.queryByText(/overlap/)).toBeNull();
 });
 
@@ -167,7 +191,7 @@ it('omits notes and absence types by default', async () => {
   expect(await exportPdfText(files)).not.toMatch(/Private|sick/i);
 });
 
-it('includes notes and absence types once they are switched on', async () => {
+it('includes notes and absence types when their options are enabled', async () => {
   const entries = [createEntry('2027-01-11 08:00', '09:00', { note: 'Private' })];
   const { files } = await renderExport({ records: { entries, absences: [SICK_DAY] } });
 
@@ -177,7 +201,7 @@ it('includes notes and absence types once they are switched on', async () => {
   expect(await exportPdfText(files)).toMatch(/13 Jan 2027 Sick.*Private/);
 });
 
-it('says by how much hidden absence types raise the annual target', async () => {
+it('displays by how much hidden absence types raise the annual target', async () => {
   // August 2026 has 21 of the year's 260 workdays, so each of the other 239 has a target of 5:00.
   const absences = [createAbsence('holiday', '2026-08-03', { endDate: '2026-08-31' }), SICK_DAY];
   const settings = [{ ...DEFAULT_SETTINGS, annualTargetMinutes: 239 * 300, updatedAt: 1 }];
@@ -211,7 +235,7 @@ describe('for any entries', () => {
     return Number(hours) * 60 + Number(minutes);
   }
 
-  it('gives one total on the Reports screen, in the CSV and in the PDF', async () => {
+  it('reports the same total on the Reports screen, in the CSV and in the PDF', async () => {
     const { store, files } = await renderExport({ records: { absences: [SICK_DAY] } });
 
     await fc.assert(

@@ -9,7 +9,7 @@ interface PdfOptionsFieldsProps {
   onChange: (options: PdfOptions) => void;
 }
 
-/** Notes are printed in the list of entries, so they switch it on and are switched off with it. */
+/** Notes are printed in the list of entries, so `includesNotes` requires `includesEntries`. */
 export function PdfOptionsFields({ options, onChange }: PdfOptionsFieldsProps) {
   const { t } = useLocale();
   return (

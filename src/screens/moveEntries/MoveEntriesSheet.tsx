@@ -18,7 +18,7 @@ import {
 } from '../../store/actions/categoryActions';
 import { selectCategories, selectSettings } from '../../store/selectors';
 
-/** Opens in place of a deletion that the category's entries or timetable slots block. */
+/** Opens instead of a deletion that the category's entries or timetable slots block. */
 export function MoveEntriesSheet({ route }: ScreenProps<'MoveEntries'>) {
   const { categoryId } = route.params;
   const store = useAppStore();

@@ -55,7 +55,7 @@ it('names the default categories in the device’s language', async () => {
   expect(screen.getByRole('button', { name: 'Korrekturen starten' })).toBeOnTheScreen();
 });
 
-it('takes the empty earlier days out of the balance on "Count from today"', async () => {
+it('excludes the empty earlier days from the balance on "Count from today"', async () => {
   await renderFreshInstall();
   await press('Start tracking');
 

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Sheet } from '../../components/layout/Sheet';
 import { Notice } from '../../components/ui/Notice';
+import { useServices } from '../../hooks/useServices';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -13,14 +14,18 @@ function loadHolidaySource(): Promise<HolidaySource> {
 }
 
 export function PublicHolidaysSheet({ route }: ScreenProps<'PublicHolidays'>) {
+  const { logger } = useServices();
   const { t } = useLocale();
   const { colors } = useTheme();
   const [source, setSource] = useState<HolidaySource | 'loading' | 'failed'>('loading');
 
   useEffect(() => {
     if (source !== 'loading') return;
-    loadHolidaySource().then(setSource, () => setSource('failed'));
-  }, [source]);
+    loadHolidaySource().then(setSource, (error: unknown) => {
+      logger.logError('Loading the public holiday data failed', error);
+      setSource('failed');
+    });
+  }, [source, logger]);
 
   if (typeof source === 'object') {
     return <PublicHolidaysForm source={source} initialDate={route.params?.date} />;

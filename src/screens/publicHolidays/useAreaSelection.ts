@@ -12,7 +12,7 @@ export interface AreaLevel {
   selectedArea: Area | undefined;
 }
 
-/** Starts with the device's country. `levels` holds those that offer a choice. */
+/** Defaults to the device's country. `levels` omits a level without areas. */
 export function useAreaSelection(listAreas: (path: AreaPath, language: string) => Area[]) {
   const { t, language, regionCode } = useLocale();
   const countries = useMemo(() => listAreas([], language), [listAreas, language]);

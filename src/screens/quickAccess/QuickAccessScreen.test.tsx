@@ -9,21 +9,21 @@ async function openQuickAccess(options = {}) {
   await press(/^Quick access/);
 }
 
-it('explains the surfaces of this phone only', async () => {
+it('lists only the surfaces of the current platform', async () => {
   await openQuickAccess();
 
   const titles = ['Apple Watch', 'Timer notification'].filter((title) => screen.queryByText(title));
   expect(titles).toEqual([Platform.OS === 'ios' ? 'Apple Watch' : 'Timer notification']);
 });
 
-it('names the four categories that a widget offers', async () => {
+it('lists the four categories that a widget offers', async () => {
   await openQuickAccess();
 
   expect(screen.getByText('Tests')).toBeOnTheScreen();
   expect(screen.queryByText('Parent meetings')).toBeNull();
 });
 
-it('asks for quick-start categories when there are none', async () => {
+it('prompts for quick-start categories when there are none', async () => {
   const categories = CATEGORIES.map((category) => ({ ...category, quickStart: false }));
   await openQuickAccess({ records: { categories } });
 

@@ -10,8 +10,8 @@ import { selectActiveCategories } from '../../store/selectors';
 import { HUES } from '../../theme/palette';
 import { useTheme } from '../../theme/ThemeProvider';
 
-const PHONE_SYSTEMS = ['ios', 'android'] as const;
-type PhoneSystem = (typeof PHONE_SYSTEMS)[number];
+const PHONE_PLATFORMS = ['ios', 'android'] as const;
+type PhonePlatform = (typeof PHONE_PLATFORMS)[number];
 
 /** `key` names the guide's texts under `surfaces`. */
 const GUIDES = {
@@ -32,24 +32,26 @@ const GUIDES = {
   ],
 } as const;
 
-/** A phone shows its own guides. The desktop app lets the user choose the phone. */
+/** A phone shows its platform's guides. The desktop app shows a platform selector. */
 export function SetupSection() {
   const { t } = useLocale();
   const { scheme } = useTheme();
-  const [system, setSystem] = useState<PhoneSystem>(Platform.OS === 'android' ? 'android' : 'ios');
+  const [platform, setPlatform] = useState<PhonePlatform>(
+    Platform.OS === 'android' ? 'android' : 'ios',
+  );
   const name = useAppState((state) => selectActiveCategories(state)[0]?.name ?? '…');
   return (
-    <Section title={t('surfaces.setup')} footer={t(`surfaces.${system}.footer`)}>
+    <Section title={t('surfaces.setup')} footer={t(`surfaces.${platform}.footer`)}>
       {Platform.OS === 'web' && (
         <SegmentedControl
           accessibilityLabel={t('surfaces.phone')}
-          options={PHONE_SYSTEMS.map((value) => ({ value, label: t(`surfaces.${value}.name`) }))}
-          value={system}
-          onChange={setSystem}
+          options={PHONE_PLATFORMS.map((value) => ({ value, label: t(`surfaces.${value}.name`) }))}
+          value={platform}
+          onChange={setPlatform}
         />
       )}
       <RowGroup>
-        {GUIDES[system].map(({ key, icon, hue }) => (
+        {GUIDES[platform].map(({ key, icon, hue }) => (
           <Row
             key={key}
             icon={icon}

@@ -10,20 +10,20 @@ async function renderWithMonth(text) {
   return renderApp({ storage });
 }
 
-it('names the month that is damaged and writes nothing', async () => {
+it('displays the corrupt month and writes nothing', async () => {
   const { storage } = await renderWithMonth('{"version":1,"data":[{');
 
   expect(screen.getByText('Entries from November 2026')).toBeOnTheScreen();
   expect(storage.writtenKeys).toEqual([]);
 });
 
-it('asks for an update when the data has a newer format', async () => {
+it('prompts for an update when the data has a newer format', async () => {
   await renderWithMonth('{"version":2,"data":[]}');
 
   expect(screen.getByText('Saved by a newer version. Update Afterbell.')).toBeOnTheScreen();
 });
 
-it('exports the damaged text as it is', async () => {
+it('exports the corrupt text unchanged', async () => {
   const { services } = await renderWithMonth('{"version":1,"data":[{');
 
   await press('Export raw data');
@@ -41,7 +41,7 @@ it('opens the app when a retry can read the data', async () => {
   expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
 });
 
-it('says so when a retry fails too', async () => {
+it('displays an error when a retry fails too', async () => {
   await renderWithMonth('{');
 
   await press('Try again');
@@ -50,7 +50,7 @@ it('says so when a retry fails too', async () => {
 });
 
 describe('Open the rest', () => {
-  it('opens the app, where Settings still exports the damaged text', async () => {
+  it('opens the app, where Settings still exports the corrupt text', async () => {
     const { services } = await renderWithMonth('{"version":1,"data":[{');
 
     await press('Open the rest');
@@ -70,7 +70,7 @@ describe('Open the rest', () => {
     expect(storage.writtenKeys).toEqual([]);
   });
 
-  it('names the cause when the disk is full', async () => {
+  it('displays the cause when the disk is full', async () => {
     const { storage } = await renderWithMonth('{');
     storage.isFull = true;
 

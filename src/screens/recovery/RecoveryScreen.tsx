@@ -25,7 +25,7 @@ function describeSubject(name: string | null, { t, formatDate }: Locale): string
 export function RecoveryScreen() {
   const store = useAppStore();
   const { dialogs } = useServices();
-  const problems = useAppState((state) => state.readProblems);
+  const readErrors = useAppState((state) => state.readProblems);
   const locale = useLocale();
   const { t } = locale;
   const [failedAttempt, setFailedAttempt] = useState<'retry' | 'quarantine' | null>(null);
@@ -59,7 +59,7 @@ export function RecoveryScreen() {
       onRetry={retryLoad}
       footer={
         <>
-          {canQuarantine(problems) && (
+          {canQuarantine(readErrors) && (
             <Button
               variant="secondary"
               label={t('recovery.quarantine.action')}
@@ -73,7 +73,7 @@ export function RecoveryScreen() {
       }
     >
       <RowGroup>
-        {problems.map(({ name, cause }) => (
+        {readErrors.map(({ name, cause }) => (
           <Row
             key={name}
             isEmphasized

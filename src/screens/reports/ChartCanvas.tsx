@@ -14,7 +14,7 @@ interface ChartCanvasProps {
   children: ReactNode;
 }
 
-/** Draws the axes. It takes no touches, so that a parent gets them in the chart's coordinates. */
+/** Draws the axes. It ignores touches, so that a parent receives them in chart coordinates. */
 export function ChartCanvas({ frame, size, children }: ChartCanvasProps) {
   const { colors } = useTheme();
   const locale = useLocale();

@@ -15,7 +15,7 @@ interface ColumnValuesProps {
   onSelect: (column: BarColumn) => void;
 }
 
-/** The exact values of the selected bar. Its buttons reach bars that are too narrow to tap. */
+/** The exact values of the selected bar. Its buttons select bars that are too narrow to tap. */
 export function ColumnValues({ column, previousColumn, nextColumn, ...props }: ColumnValuesProps) {
   const { colors } = useTheme();
   const { t, formatDateRange, formatSpokenDuration } = useLocale();

@@ -50,7 +50,7 @@ export function LongHoursCard({ report }: { report: Report }) {
   );
 }
 
-// The rows bring their own padding.
+// The rows have their own padding.
 const styles = StyleSheet.create({
   lists: { marginHorizontal: -spacing.lg, marginVertical: -spacing.sm },
 });

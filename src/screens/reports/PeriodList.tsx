@@ -98,7 +98,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.lg,
   },
-  // Keeps the count in line with those that an icon follows.
+  // Aligns the count with the counts of rows that have a trailing icon.
   empty: { paddingRight: spacing.lg + spacing.sm + ICON_SIZE },
   title: { flex: 1 },
   periods: { marginHorizontal: spacing.sm, marginBottom: spacing.sm, borderRadius: radius.field },

@@ -6,7 +6,7 @@ import { spacing } from '../../theme/tokens';
 
 interface ReportCardProps {
   title: string;
-  /** A key, figure or button beside the title. */
+  /** A legend, metric or button beside the title. */
   accessory?: ReactNode;
   footnote?: string;
   children: ReactNode;

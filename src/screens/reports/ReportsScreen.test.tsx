@@ -62,7 +62,7 @@ it.each(['2027-01-11', '2027-01-12'])(
 );
 
 describe('the summary', () => {
-  it('leads with the balance so far while the period is running', async () => {
+  it('displays the balance so far while the period is in progress', async () => {
     const entries = [
       createEntry('2027-01-11 08:00', '17:20'),
       createEntry('2027-01-12 08:00', '16:45'),
@@ -87,7 +87,7 @@ describe('the summary', () => {
     expect(screen.queryByTestId('pie-slice')).toBeNull();
   });
 
-  it('names an entry over 24 hours', async () => {
+  it('warns about an entry over 24 hours', async () => {
     const entries = [createEntry('2027-01-11 08:00', '2027-01-12 09:00')];
 
     await renderReports({ records: { entries } });
@@ -121,7 +121,7 @@ describe('the range', () => {
     expect(screen.getByText('December 2026')).toBeOnTheScreen();
   });
 
-  it('follows the clock into the next month', async () => {
+  it('advances to the next month at midnight', async () => {
     await renderReports({ now: '2027-01-31 23:59' });
 
     await advanceTime(60_000);
@@ -266,7 +266,7 @@ describe('the advanced reports', () => {
 });
 
 describe('the annual account', () => {
-  it('asks for the school holidays until they are entered', async () => {
+  it('prompts for the school holidays until they are entered', async () => {
     await renderReports();
 
     await press('School year', 'radio');

@@ -7,7 +7,7 @@ import { useLocale } from '../../locales/LocaleProvider';
 import { spacing } from '../../theme/tokens';
 
 const PERCENTAGE_WIDTH = 38;
-/** Keeps a word as long as "Unterrichtsvorbereitung" whole at 320 pt. */
+/** Prevents a line break in a word as long as "Unterrichtsvorbereitung" at 320 pt. */
 const MAX_LABEL_SCALE = 1.5;
 
 interface ShareRowProps {
@@ -40,7 +40,7 @@ export function ShareRow({ marker, label, minutes, percentage }: ShareRowProps) 
           {label}
         </AppText>
       </View>
-      <View style={styles.figures}>
+      <View style={styles.metrics}>
         <DurationText variant="calloutStrong" minutes={minutes} />
         <AppText
           variant="footnote"
@@ -59,6 +59,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   label: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, maxWidth: '100%' },
   labelText: { flexShrink: 1 },
-  figures: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs, marginLeft: 'auto' },
+  metrics: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs, marginLeft: 'auto' },
   percentage: { textAlign: 'right' },
 });

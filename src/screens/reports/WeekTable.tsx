@@ -18,7 +18,7 @@ import { radius, spacing } from '../../theme/tokens';
 
 const COLUMN_KEYS = ['reports.chart.actual', 'common.planned', 'common.balance'] as const;
 
-/** The top of the table's card. Each row carries the labels too, so a screen reader skips them. */
+/** The top of the table's card. Each row includes the labels too, so a screen reader skips them. */
 export function WeekTableHeader() {
   const { colors } = useTheme();
   const { t } = useLocale();
@@ -29,7 +29,7 @@ export function WeekTableHeader() {
         <View style={styles.weekCell} />
         {!isLargeText &&
           COLUMN_KEYS.map((key) => (
-            <AppText key={key} variant="footnote" tone="secondaryText" style={styles.figureCell}>
+            <AppText key={key} variant="footnote" tone="secondaryText" style={styles.metricCell}>
               {t(key)}
             </AppText>
           ))}
@@ -44,7 +44,7 @@ interface WeekTableRowProps {
   todayDate: CalendarDate;
 }
 
-/** Shows the balance so far, so that the column adds up to the summary's leading figure. */
+/** Shows the balance so far, so that the column sums to the summary's primary metric. */
 export const WeekTableRow = memo(function WeekTableRow(props: WeekTableRowProps) {
   const { week, isLast, todayDate } = props;
   const { colors } = useTheme();
@@ -96,19 +96,19 @@ export const WeekTableRow = memo(function WeekTableRow(props: WeekTableRowProps)
               <DurationText
                 variant="callout"
                 minutes={week.actualMinutes}
-                style={styles.figureCell}
+                style={styles.metricCell}
               />
               <DurationText
                 variant="callout"
                 minutes={week.plannedMinutes}
-                style={styles.figureCell}
+                style={styles.metricCell}
               />
               {isFuture ? (
-                <AppText variant="callout" tone="secondaryText" style={styles.figureCell}>
+                <AppText variant="callout" tone="secondaryText" style={styles.metricCell}>
                   –
                 </AppText>
               ) : (
-                <DurationText variant="calloutStrong" {...balanceProps} style={styles.figureCell} />
+                <DurationText variant="calloutStrong" {...balanceProps} style={styles.metricCell} />
               )}
             </>
           )}
@@ -146,5 +146,5 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center' },
   details: { flex: 1 },
   weekCell: { flex: 1.15 },
-  figureCell: { flex: 1, textAlign: 'right' },
+  metricCell: { flex: 1, textAlign: 'right' },
 });

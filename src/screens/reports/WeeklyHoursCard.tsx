@@ -23,9 +23,9 @@ function getCornerRadius({ width }: Rectangle): number {
   return Math.min(MAX_CORNER_RADIUS, width / 3);
 }
 
-function KeyItem({ color, label }: { color: string; label: string }) {
+function LegendItem({ color, label }: { color: string; label: string }) {
   return (
-    <View style={styles.keyItem}>
+    <View style={styles.legendItem}>
       <ColorDot color={color} />
       <AppText variant="footnote" tone="secondaryText">
         {label}
@@ -62,9 +62,9 @@ export function WeeklyHoursCard({ report }: { report: Report }) {
     <ReportCard
       title={t('reports.chart.title')}
       accessory={
-        <View style={styles.key}>
-          <KeyItem color={colors.accent} label={t('reports.chart.actual')} />
-          <KeyItem color={plannedColor} label={t('common.planned')} />
+        <View style={styles.legend}>
+          <LegendItem color={colors.accent} label={t('reports.chart.actual')} />
+          <LegendItem color={plannedColor} label={t('common.planned')} />
         </View>
       }
       footnote={
@@ -120,6 +120,6 @@ export function WeeklyHoursCard({ report }: { report: Report }) {
 }
 
 const styles = StyleSheet.create({
-  key: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, maxWidth: '100%' },
-  keyItem: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, maxWidth: '100%' },
+  legendItem: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

@@ -4,7 +4,7 @@ import type { ChartSize } from '../../charts/chartFrame';
 import { useLayout } from '../../components/ui/useLayout';
 import { textVariants } from '../../theme/tokens';
 
-/** Used until the first layout: the inside of a card on a common phone. */
+/** Used until the first layout: the content width of a card on a common phone. */
 const INITIAL_WIDTH = 326;
 const HEIGHTS = { narrow: 170, wide: 200 };
 const MAX_LABEL_SCALE = 1.4;

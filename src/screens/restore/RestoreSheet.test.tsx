@@ -91,7 +91,7 @@ describe('with an entry that was deleted since the backup', () => {
     expect(screen.getByRole('button', { name: 'Restore' })).toBeDisabled();
   });
 
-  it('brings the entry back on request', async () => {
+  it('recovers the entry on request', async () => {
     await openPreview();
 
     await setSwitch('Bring back deleted items', true);
@@ -135,7 +135,7 @@ describe('with a timer that was running in the backup', () => {
     expect(screen.getByRole('button', { name: 'Restore' })).toBeDisabled();
   });
 
-  it('lets it keep running', async () => {
+  it('keeps it running on request', async () => {
     const { store } = await openPreview();
 
     await setSwitch('Still running', true);
@@ -146,11 +146,11 @@ describe('with a timer that was running in the backup', () => {
 });
 
 it.each([
-  ['wrong', 'date,start,end', /not an Afterbell backup/],
+  ['non-backup', 'date,start,end', /not an Afterbell backup/],
   ['truncated', createBackupText().slice(0, 400), /cut off/],
   ['newer-version', '{"format":"afterbell-backup","version":2}', /newer version/],
   ['invalid', createBackupText({ workSchedules: [] }), /“Working times” part/],
-])('names the cause and changes nothing: %s file', async (_description, text, expected) => {
+])('displays the cause and changes nothing: %s file', async (_description, text, expected) => {
   const app = await openFromSettings();
 
   await pickFile(app, text);
@@ -159,7 +159,7 @@ it.each([
   expect(app.storage.writtenKeys).toEqual([]);
 });
 
-it('refuses a file over 50 MB', async () => {
+it('rejects a file over 50 MB', async () => {
   const { services } = await openFromSettings();
   jest.mocked(services.files.pickTextFile).mockResolvedValue({ status: 'tooLarge' });
 
@@ -169,7 +169,7 @@ it('refuses a file over 50 MB', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent(/larger than 50 MB/);
 });
 
-it('says when the file cannot be read', async () => {
+it('displays an error when the file cannot be read', async () => {
   const { services } = await openFromSettings();
   jest.mocked(services.files.pickTextFile).mockRejectedValue(new Error('Read failed'));
 

@@ -7,6 +7,7 @@ import {
 } from '../../domain/backups/backup';
 import { useServices } from '../../hooks/useServices';
 import type { Files } from '../../services/files';
+import type { Logger } from '../../services/logger';
 
 export type PickFailure = BackupFailure | { cause: 'tooLarge' | 'readFailed' };
 type PickResult = { backup: Backup } | { failure: PickFailure };
@@ -19,22 +20,25 @@ interface BackupPicker {
 }
 
 /** Resolves to `null` when the user cancels. */
-async function readBackupFile(files: Files): Promise<PickResult | null> {
-  const file = await files.pickTextFile({ maxBytes: MAX_BACKUP_BYTES }).catch(() => null);
+async function readBackupFile(files: Files, logger: Logger): Promise<PickResult | null> {
+  const file = await files.pickTextFile({ maxBytes: MAX_BACKUP_BYTES }).catch((error: unknown) => {
+    logger.logError('Reading the backup file failed', error);
+    return null;
+  });
   if (!file) return { failure: { cause: 'readFailed' } };
   if (file.status === 'tooLarge') return { failure: { cause: 'tooLarge' } };
   return file.status === 'picked' ? parseBackup(file.text) : null;
 }
 
 export function useBackupPicker(): BackupPicker {
-  const { files } = useServices();
+  const { files, logger } = useServices();
   const [result, setResult] = useState<PickResult | null>(null);
   const [isReading, setIsReading] = useState(false);
 
   async function pickBackup(): Promise<void> {
     setResult(null);
     setIsReading(true);
-    setResult(await readBackupFile(files));
+    setResult(await readBackupFile(files, logger));
     setIsReading(false);
   }
 

@@ -58,7 +58,7 @@ it('edits a past schedule', async () => {
   expect(screen.getByLabelText('Planned, 20 hours 30 minutes')).toBeOnTheScreen();
 });
 
-it('says that a change replaces the schedule that starts on the same date', async () => {
+it('explains that a change replaces the schedule that starts on the same date', async () => {
   await openWorkingTime([teachingLoad, laterSchedule]);
   await press('Change working time');
 
@@ -67,7 +67,7 @@ it('says that a change replaces the schedule that starts on the same date', asyn
   expect(screen.getByText(/replaces the working time that already starts/)).toBeOnTheScreen();
 });
 
-it('says that a date before the first schedule moves the tracking start', async () => {
+it('explains that a date before the first schedule moves the tracking start', async () => {
   await openWorkingTime([laterSchedule]);
   await press('Change working time');
 

@@ -34,7 +34,7 @@ function RawDataRow() {
 export function BackupSection() {
   const store = useAppStore();
   const navigation = useNavigation();
-  const { files } = useServices();
+  const { files, logger } = useServices();
   const { getHueColor } = useTheme();
   const { t, formatDate } = useLocale();
   const lastBackupAt = useAppState((state) => state.preferences.lastBackupAt);
@@ -53,7 +53,10 @@ export function BackupSection() {
 
   function createBackup(): void {
     setStatus('sharing');
-    shareBackup(store, files, getCurrentMoment()).then(setStatus, () => setStatus('failed'));
+    shareBackup(store, files, getCurrentMoment()).then(setStatus, (cause: unknown) => {
+      logger.logError('Sharing the backup failed', cause);
+      setStatus('failed');
+    });
   }
 
   return (

@@ -25,7 +25,7 @@ function listScheduleDates(store: AppStore): string[] {
 describe('tracking start', () => {
   const workSchedules = [createSchedule(), createSchedule({ validFromDate: '2026-11-02' })];
 
-  it('moves at once when no schedule ends before the new date', async () => {
+  it('moves immediately when no schedule ends before the new date', async () => {
     const { store } = await openSettings({ workSchedules });
 
     await pickDate('Tracking start', '2026-11-01');
@@ -33,7 +33,7 @@ describe('tracking start', () => {
     expect(listScheduleDates(store)).toEqual(['2026-11-01', '2026-11-02']);
   });
 
-  it('asks before it deletes a schedule', async () => {
+  it('prompts before it deletes a schedule', async () => {
     const { storage } = await openSettings({ workSchedules });
 
     await pickDate('Tracking start', '2026-11-02');
@@ -116,7 +116,7 @@ it('does not count a failed backup', async () => {
   expect(screen.getByText('No backup yet')).toBeOnTheScreen();
 });
 
-it('says when a backup would be too large to restore', async () => {
+it('displays an error when a backup would be too large to restore', async () => {
   const entry = createEntry('2020-01-13 08:00', '09:00', { note: '課'.repeat(500) });
   await openSettings({
     entries: Array.from({ length: 31_000 }, (_, index) => ({ ...entry, id: `id-${index}` })),

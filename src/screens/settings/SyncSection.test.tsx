@@ -22,17 +22,24 @@ async function enableSync(condition) {
   return { server, syncClient };
 }
 
-it.each([
+describe.each([
   ['a sync client', null, /^Not available in this version/],
   ['a cloud account', createFakeSyncClient('noAccount'), /^Sign in to your cloud account/],
-])('disables the switch and explains why without %s', async (_name, syncClient, expectedText) => {
-  await openSettings({ syncClient });
+])('without %s', (_name, syncClient, expectedText) => {
+  it('disables the switch', async () => {
+    await openSettings({ syncClient });
 
-  expect(screen.getByRole('switch', { name: 'Sync' })).toBeDisabled();
-  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    expect(screen.getByRole('switch', { name: 'Sync' })).toBeDisabled();
+  });
+
+  it('displays the reason', async () => {
+    await openSettings({ syncClient });
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
 });
 
-it('leads to the subscription without an entitlement', async () => {
+it('navigates to the subscription without an entitlement', async () => {
   await openSettings({ syncClient: createFakeSyncClient(), billing: createFakeBilling('expired') });
 
   await press(/^Sync/);
@@ -40,19 +47,31 @@ it('leads to the subscription without an entitlement', async () => {
   expect(screen.getByRole('button', { name: 'Subscribe' })).toBeOnTheScreen();
 });
 
-it('sends the existing entries when it is turned on', async () => {
+it('pushes the existing entries when sync is enabled', async () => {
   const { server } = await enableSync('online');
 
   expect(listServerEntries(server)).toEqual([entry]);
+});
+
+it('displays "Up to date" after a successful sync', async () => {
+  await enableSync('online');
+
   expect(screen.getByText('Up to date')).toBeOnTheScreen();
 });
 
-it('shows a failure on Today beside the untouched entries', async () => {
+it('shows a failure on Today', async () => {
   await enableSync('failing');
 
   await press('Today', 'tab');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/^Sync did not work/);
+});
+
+it('keeps the local entries when sync fails', async () => {
+  await enableSync('failing');
+
+  await press('Today', 'tab');
+
   expect(screen.getByRole('button', { name: /^School, 08:00/ })).toBeOnTheScreen();
 });
 
@@ -65,14 +84,24 @@ it('removes the banner after a retry that succeeds', async () => {
   expect(screen.queryByRole('alert')).toBeNull();
 });
 
-it('pulls on return to the foreground, and keeps an entry whose category was deleted', async () => {
-  const { server } = await enableSync('online');
-  await press('Today', 'tab');
-  server.storeChanges({ categories: [{ ...CATEGORIES[0], deleted: true, updatedAt: 2 }] });
-  const schoolButtonCount = screen.getAllByRole('button', { name: /School/ }).length;
+describe('with a category that was deleted on another device', () => {
+  beforeEach(async () => {
+    const { server } = await enableSync('online');
+    await press('Today', 'tab');
+    server.storeChanges({ categories: [{ ...CATEGORIES[0], deleted: true, updatedAt: 2 }] });
+  });
 
-  await returnToForeground();
+  it('pulls the deletion on return to the foreground', async () => {
+    const schoolButtonCount = screen.getAllByRole('button', { name: /School/ }).length;
 
-  expect(screen.getAllByRole('button', { name: /School/ })).toHaveLength(schoolButtonCount - 1);
-  expect(screen.getByRole('button', { name: /^School, 08:00/ })).toBeOnTheScreen();
+    await returnToForeground();
+
+    expect(screen.getAllByRole('button', { name: /School/ })).toHaveLength(schoolButtonCount - 1);
+  });
+
+  it('keeps the entry of that category after the pull', async () => {
+    await returnToForeground();
+
+    expect(screen.getByRole('button', { name: /^School, 08:00/ })).toBeOnTheScreen();
+  });
 });

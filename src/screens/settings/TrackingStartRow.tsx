@@ -13,29 +13,30 @@ import { useLocale } from '../../locales/LocaleProvider';
 import { setTrackingStart } from '../../store/actions/settingsActions';
 import { RowNotice } from './RowNotice';
 
-function canSaveAtOnce(schedules: readonly WorkSchedule[], date: CalendarDate): boolean {
+function canSaveWithoutPrompt(schedules: readonly WorkSchedule[], date: CalendarDate): boolean {
   return (
     isInRange(date, SUPPORTED_DATES) && listSchedulesEndingBefore(schedules, date).length === 0
   );
 }
 
-/** Asks inline, because a date field reports each intermediate date and a dialog would interrupt. */
+/** Prompts inline, as a date field emits each intermediate date and a dialog would interrupt. */
 export function TrackingStartRow() {
   const store = useAppStore();
   const schedules = useSchedules();
   const { t, formatDate } = useLocale();
   const [unsavedDate, setUnsavedDate] = useState<CalendarDate | null>(null);
-  const pendingDate = unsavedDate && !canSaveAtOnce(schedules, unsavedDate) ? unsavedDate : null;
+  const pendingDate =
+    unsavedDate && !canSaveWithoutPrompt(schedules, unsavedDate) ? unsavedDate : null;
   const date = pendingDate ?? getFirstSchedule(schedules).validFromDate;
   const isSupported = isInRange(date, SUPPORTED_DATES);
-  const question =
+  const prompt =
     pendingDate && isSupported
       ? t('settings.trackingStart.deletesSchedules', {
           count: listSchedulesEndingBefore(schedules, date).length,
           date: formatDate(date, 'medium'),
         })
       : null;
-  useAnnouncement(question);
+  useAnnouncement(prompt);
 
   function saveDate(newDate: CalendarDate): void {
     setUnsavedDate(null);
@@ -43,7 +44,7 @@ export function TrackingStartRow() {
   }
 
   function changeDate(newDate: CalendarDate): void {
-    if (canSaveAtOnce(schedules, newDate)) saveDate(newDate);
+    if (canSaveWithoutPrompt(schedules, newDate)) saveDate(newDate);
     else setUnsavedDate(newDate);
   }
 
@@ -56,10 +57,10 @@ export function TrackingStartRow() {
         error={isSupported ? undefined : t('common.unsupportedDate')}
         onChange={changeDate}
       />
-      {question && (
+      {prompt && (
         <RowNotice
           kind="warning"
-          message={question}
+          message={prompt}
           actions={[
             { label: t('settings.trackingStart.confirm'), onPress: () => saveDate(date) },
             { label: t('common.cancel'), onPress: () => setUnsavedDate(null) },

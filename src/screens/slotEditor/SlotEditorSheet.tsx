@@ -33,7 +33,7 @@ import type { AppState } from '../../store/appState';
 import { selectActiveCategories, selectCategories } from '../../store/selectors';
 import { SlotTimeFields } from './SlotTimeFields';
 
-/** Continues the weekday's last slot. */
+/** Returns a draft that starts at the end of the last slot on `weekday`. */
 function createInitialDraft(state: AppState, weekday: number, todayDate: CalendarDate): SlotDraft {
   const lastSlot = selectSlots(state).findLast((slot) => slot.weekday === weekday);
   const firstCategory = selectActiveCategories(state)[0] ?? selectCategories(state)[0];

@@ -32,7 +32,7 @@ export function SlotTimeFields({ draft, error, isNew, onChange }: SlotTimeFields
   }
 
   function changeStart(startMinuteOfDay: number): void {
-    // While the end is before the start, there is no length to keep.
+    // While the end is before the start, there is no duration to preserve.
     const times =
       error?.cause === 'endNotAfterStart'
         ? { startMinuteOfDay }

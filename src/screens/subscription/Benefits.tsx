@@ -5,7 +5,7 @@ import { RowGroup } from '../../components/ui/RowGroup';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
 
-// Each phone has other surfaces, and a subscription from a desktop store unlocks none of them.
+// Each phone has other surfaces, and a subscription from a desktop storefront unlocks none of them.
 const WIDGET_BENEFIT = Platform.select({
   ios: 'iosWidgets',
   android: 'androidWidgets',

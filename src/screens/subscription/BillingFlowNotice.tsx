@@ -16,7 +16,7 @@ const NOTICE_KINDS = {
 export function BillingFlowNotice(props: { outcome: BillingFlowOutcome }) {
   const { t } = useLocale();
   const isEntitled = useIsEntitled();
-  // The store can confirm a pending purchase while this notice is shown.
+  // The storefront can confirm a pending purchase while this notice is shown.
   const outcome = props.outcome === 'pending' && isEntitled ? 'active' : props.outcome;
   const kind = NOTICE_KINDS[outcome];
   const message = t(`subscription.outcomes.${outcome}`);

@@ -24,7 +24,7 @@ async function openSheet(outcome, options = {}) {
 }
 
 describe('the sheet', () => {
-  it('shows the store’s prices and the renewal terms', async () => {
+  it('shows the storefront’s prices and the renewal terms', async () => {
     await openSheet('expired');
 
     expect(screen.getByRole('radio', { name: 'Yearly, €19.99 a year, Save 33%' })).toBeChecked();
@@ -47,7 +47,7 @@ describe('the sheet', () => {
     ['refused', /^The store declined this/],
     ['cancelled', /^Cancelled. Nothing has changed/],
     ['pending', /^Your purchase is waiting for payment or approval/],
-  ])('says that a purchase was %s and stays locked', async (outcome, expectedMessage) => {
+  ])('displays the purchase outcome %s and stays locked', async (outcome, expectedMessage) => {
     await openSheet(outcome);
 
     await press('Subscribe');
@@ -56,7 +56,7 @@ describe('the sheet', () => {
     expect(screen.getByRole('button', { name: 'Subscribe' })).toBeEnabled();
   });
 
-  it('unlocks when the store confirms a pending purchase', async () => {
+  it('unlocks when the storefront confirms a pending purchase', async () => {
     const { billing } = await openSheet('pending');
     await press('Subscribe');
 
@@ -75,7 +75,7 @@ describe('the sheet', () => {
     expect(purchase).toHaveBeenCalledTimes(1);
   });
 
-  it('stops waiting for prices after 10 seconds', async () => {
+  it('times out loading the prices after 10 seconds', async () => {
     await openSheet('slow');
 
     await advanceTime(10_000);
@@ -103,7 +103,7 @@ describe('the sheet', () => {
     expect(screen.getByRole('heading', { name: 'You have Afterbell Plus' })).toBeOnTheScreen();
   });
 
-  it('offers nothing on a device without a store', async () => {
+  it('offers nothing on a device without a storefront', async () => {
     await openSheet('noStore');
 
     expect(screen.getByText(/^This device has no app store/)).toBeOnTheScreen();
@@ -121,7 +121,7 @@ describe('the sheet', () => {
     );
   });
 
-  it('leads to the privacy policy', async () => {
+  it('navigates to the privacy policy', async () => {
     await openSheet('expired');
 
     await press('Privacy policy');
@@ -131,7 +131,7 @@ describe('the sheet', () => {
 });
 
 describe('Settings', () => {
-  it('opens the store’s management page', async () => {
+  it('opens the storefront’s management page', async () => {
     await openSettings('active');
 
     await press('Manage subscription');
@@ -148,7 +148,7 @@ describe('Settings', () => {
     expect(screen.getByRole('button', { name: /^Afterbell Plus, Active/ })).toBeOnTheScreen();
   });
 
-  it('says when there is nothing to restore', async () => {
+  it('displays a notice when there is nothing to restore', async () => {
     await openSettings('expired');
 
     await press('Restore purchases');
@@ -159,17 +159,20 @@ describe('Settings', () => {
   it.each([
     ['2027-01-21 16:42', /^Afterbell Plus, Active/],
     ['2027-01-21 16:43', /^Afterbell Plus, Could not be confirmed/],
-  ])('without a store answer since 14 January 16:42, at %s shows %s', async (now, expectedName) => {
-    const { storage } = await renderApp();
-    await screen.unmount();
+  ])(
+    'without a billing response since 14 January 16:42, at %s shows %s',
+    async (now, expectedName) => {
+      const { storage } = await renderApp();
+      await screen.unmount();
 
-    await openSettings('unreachable', { storage, now });
+      await openSettings('unreachable', { storage, now });
 
-    expect(screen.getByRole('button', { name: expectedName })).toBeOnTheScreen();
-  });
+      expect(screen.getByRole('button', { name: expectedName })).toBeOnTheScreen();
+    },
+  );
 });
 
-describe('the check', () => {
+describe('the entitlement check', () => {
   it('does not delay the first screen', async () => {
     await renderApp({ services: { billing: createFakeBilling('slow') } });
 

@@ -5,9 +5,9 @@ import { RowGroup } from '../../components/ui/RowGroup';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
 import { Benefits } from './Benefits';
+import { BillingActions } from './BillingActions';
 import { PlusHero } from './PlusHero';
-import { StoreActions } from './StoreActions';
-import { StoreTerms } from './StoreTerms';
+import { StorefrontTerms } from './StorefrontTerms';
 import { useStorefront } from './useStorefront';
 
 export function SubscriptionSheet() {
@@ -19,7 +19,7 @@ export function SubscriptionSheet() {
       <PlusHero />
       <Benefits />
       {storefront === null && <Notice kind="info" message={t('subscription.noStore')} />}
-      {storefront && <StoreActions storefront={storefront} />}
+      {storefront && <BillingActions storefront={storefront} />}
       <RowGroup>
         <Row
           isEmphasized
@@ -29,7 +29,7 @@ export function SubscriptionSheet() {
           subtitle={t('subscription.alwaysFree.message')}
         />
       </RowGroup>
-      {storefront && <StoreTerms storefront={storefront} />}
+      {storefront && <StorefrontTerms storefront={storefront} />}
     </Sheet>
   );
 }

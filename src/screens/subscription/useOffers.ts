@@ -7,14 +7,17 @@ import { BILLING_TIMEOUT_MS } from '../../store/actions/entitlementActions';
 type Offers = readonly Offer[] | 'loading' | 'unreachable';
 
 export function useOffers(): { offers: Offers; reloadOffers: () => void } {
-  const { billing } = useServices();
+  const { billing, logger } = useServices();
   const [offers, setOffers] = useState<Offers>('loading');
   const loadOffers = useCallback(() => {
     withTimeout(billing.listProducts(), BILLING_TIMEOUT_MS).then(
       (products) => setOffers(listOffers(products)),
-      () => setOffers('unreachable'),
+      (error: unknown) => {
+        logger.logError('Listing the billing products failed', error);
+        setOffers('unreachable');
+      },
     );
-  }, [billing]);
+  }, [billing, logger]);
   useEffect(loadOffers, [loadOffers]);
 
   function reloadOffers(): void {

@@ -15,7 +15,7 @@ export function useSubscriptionSummary(): string {
   if (status === 'active' && entitlement) {
     const plan = findPlan(entitlement.productId);
     if (plan) parts.push(t(`subscription.plans.${plan}`));
-    // In the store's billing grace period the date is in the past.
+    // During the billing grace period, `expiresAt` is in the past.
     if (entitlement.expiresAt !== null && entitlement.expiresAt > nowMs) {
       const { date } = toLocalTime(toMoment(entitlement.expiresAt, deviceTimeZone));
       parts.push(t('subscription.paidUntil', { date: formatDate(date, 'medium') }));

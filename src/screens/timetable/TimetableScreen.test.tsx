@@ -32,7 +32,7 @@ it('adds a slot to several weekdays at once', async () => {
   ]);
 });
 
-it("continues the weekday's last slot", async () => {
+it("starts a new slot at the end of the weekday's last slot", async () => {
   await openTimetable(MONDAY_LESSON);
 
   await press('Add slot, Monday');
@@ -144,7 +144,7 @@ describe('copying a recorded week', () => {
     createEntry('2027-01-11 08:00', '09:00'),
   ];
 
-  it('takes the school time of the last typical week, and rounds only timer times', async () => {
+  it('copies the school time of the last typical week, and rounds only timer times', async () => {
     await openTimetable({ entries });
 
     await press('Copy a recorded week');
@@ -157,7 +157,7 @@ describe('copying a recorded week', () => {
     ]);
   });
 
-  it('takes the selected rows for week A only', async () => {
+  it('copies the selected rows for week A only', async () => {
     await openTimetable({ entries });
     await press('Copy a recorded week');
 
@@ -177,7 +177,7 @@ describe('copying a recorded week', () => {
     expect(screen.getByRole('button', { name: 'Add 2' })).toBeEnabled();
   });
 
-  it('says when a week has no entries', async () => {
+  it('displays the empty state when a week has no entries', async () => {
     await openTimetable({ entries });
     await press('Copy a recorded week');
 

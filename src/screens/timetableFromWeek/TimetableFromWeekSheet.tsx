@@ -36,9 +36,9 @@ export function TimetableFromWeekSheet() {
   const [sourceDate, setSourceDate] = useState(() => findTypicalWeek(recentWeeks) ?? todayDate);
   const [isRotating, setIsRotating] = useState(false);
   const [validFromDate, setValidFromDate] = useState(getWeekRange(todayDate).fromDate);
-  // Holds the rows that the user toggled. The others follow their default.
+  // Holds the rows that the user toggled. The others use their default.
   const [selectionById, setSelectionById] = useState<Record<string, boolean>>({});
-  // The timetable as it was on opening, so that the saved slots do not conflict with themselves.
+  // A snapshot of the timetable at mount, so that the saved slots do not conflict with themselves.
   const [existingSlots] = useState(() => selectSlots(store.getState()));
   const [idPrefix] = useState(store.createId);
   const sheet = useEditorSheet({ selectionById, isRotating, validFromDate });

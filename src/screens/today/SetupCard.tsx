@@ -15,7 +15,7 @@ import { selectSettings } from '../../store/selectors';
 import { useTheme } from '../../theme/ThemeProvider';
 import { spacing } from '../../theme/tokens';
 
-/** Shown until it is dismissed, while a step is open for the current school year. */
+/** Shown until it is dismissed, while a step is incomplete for the current school year. */
 export function SetupCard() {
   const navigation = useNavigation();
   const store = useAppStore();

@@ -7,7 +7,7 @@ import { listAllEntries } from '../../store/entryIndex';
 
 const RUNNING_SCHOOL = { records: { entries: [createEntry('2027-01-14 16:00', null)] } };
 
-it('says what to do while nothing is recorded', async () => {
+it('displays the empty state while nothing is recorded', async () => {
   await renderApp();
 
   expect(screen.getByText('No time recorded yet — tap a category to start.')).toBeOnTheScreen();
@@ -108,7 +108,7 @@ it('stores the timer on a retry after a failed write', async () => {
   expect(storage.writtenKeys).toContain('afterbell/entries/2027-01');
 });
 
-it('asks about a timer that has run for over 12 hours', async () => {
+it('warns about a timer that has run for over 12 hours', async () => {
   await renderApp({ records: { entries: [createEntry('2027-01-14 04:00', null)] } });
 
   expect(screen.getByText(/School has been running for over 12 hours/)).toBeOnTheScreen();
@@ -122,7 +122,7 @@ it('opens the editor on stopping a timer that ran for over 12 hours', async () =
   expect(screen.getByRole('heading', { name: 'Edit entry' })).toBeOnTheScreen();
 });
 
-it('says that an entry over 24 hours counts as 0, however old it is', async () => {
+it('warns about an entry over 24 hours, regardless of its age', async () => {
   await renderApp({ records: { entries: [createEntry('2026-10-01 08:00', '2026-10-03 08:00')] } });
 
   expect(screen.getByText(/School from 1 Oct is longer than 24 hours/)).toBeOnTheScreen();
@@ -134,7 +134,7 @@ it('shows that today is an absence', async () => {
   expect(screen.getByText('Sick · 8:00 credited')).toBeOnTheScreen();
 });
 
-it('leads to the categories when none is on quick-start', async () => {
+it('links to the categories when none is on quick-start', async () => {
   const categories = CATEGORIES.map((category) => ({ ...category, quickStart: false }));
   await renderApp({ records: { categories } });
 

@@ -39,7 +39,7 @@ export function TodayScreen({ navigation }: ScreenProps<'Today'>) {
   const categories = useAppState(selectQuickStartCategories);
   const overLimitEntries = useAppState((state) => state.entries.overLimit);
 
-  // Whatever a timer tap can show or hide comes after the tiles, so that they never move.
+  // Content that a timer tap shows or hides renders after the tiles, to avoid a layout shift.
   const controls = (
     <>
       <TimerCard

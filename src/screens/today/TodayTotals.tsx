@@ -57,7 +57,7 @@ export function TodayTotals({ day, week, onOpenDay, onOpenWeek }: TodayTotalsPro
         ]}
         onPress={onOpenDay}
       >
-        <View style={styles.figures}>
+        <View style={styles.metrics}>
           <DurationText variant="title" minutes={day.recordedMinutes} />
           <AppText variant="footnote" tone="secondaryText" isTabular>
             {t('common.ofPlanned', { duration: formatDuration(dueMinutes) })}
@@ -97,6 +97,6 @@ const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row' },
   half: { flex: 1 },
   card: { flexGrow: 1, gap: 0, paddingVertical: spacing.md },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
+  metrics: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
   progress: { paddingVertical: 6 },
 });

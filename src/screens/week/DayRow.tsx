@@ -69,7 +69,7 @@ export function DayRow(props: DayRowProps) {
           </AppText>
         </View>
         <View style={styles.content}>{!isLargeText && <DayContent {...props} />}</View>
-        <View style={styles.figures}>
+        <View style={styles.metrics}>
           <DurationText variant="calloutStrong" minutes={day.recordedMinutes} />
           <AppText variant="footnote" tone="secondaryText" isTabular>
             {t('common.ofPlanned', { duration: formatDuration(day.plan.dueMinutes) })}
@@ -87,5 +87,5 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   date: { alignItems: 'center', minWidth: 40, padding: spacing.xs, borderRadius: radius.control },
   content: { flex: 1, gap: spacing.sm, paddingVertical: spacing.xs },
-  figures: { alignItems: 'flex-end', minWidth: 60 },
+  metrics: { alignItems: 'flex-end', minWidth: 60 },
 });

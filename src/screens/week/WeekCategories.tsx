@@ -6,7 +6,7 @@ import { Section } from '../../components/ui/Section';
 import type { Report } from '../../domain/counting/report';
 import { useLocale } from '../../locales/LocaleProvider';
 
-/** The key to the colors of the day bars. */
+/** The legend for the colors of the day bars. */
 export function WeekCategories({ week }: { week: Report }) {
   const { t } = useLocale();
   const getCategory = useCategoryLookup();

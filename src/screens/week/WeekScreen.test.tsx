@@ -62,7 +62,7 @@ it('returns to this week in one tap', async () => {
   expect(screen.getByText('Week 2 · 11 Jan – 17 Jan 2027')).toBeOnTheScreen();
 });
 
-it('follows the clock into the next week after it was opened from Today', async () => {
+it('advances to the next week at midnight after it was opened from Today', async () => {
   await renderApp({ now: '2027-01-17 23:59' });
   await press(/^Week balance/);
 
@@ -85,7 +85,7 @@ it('marks the day of a timer that ran for over 12 hours', async () => {
   expect(screen.getByRole('button', { name: /12 January.*Over 12 hours$/ })).toBeOnTheScreen();
 });
 
-it('counts a week before the plan once the user asks for it', async () => {
+it('counts a week before the plan on request', async () => {
   const workSchedules = [createSchedule({ validFromDate: '2027-01-11' })];
   const entries = [createEntry('2027-01-05 08:00', '10:00')];
   await renderWeek({ records: { workSchedules, entries } });

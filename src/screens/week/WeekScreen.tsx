@@ -37,7 +37,7 @@ export function WeekScreen({ navigation, route }: ScreenProps<'Week'>) {
 
   function moveByWeeks(weekCount: number): void {
     const target = getWeekRange(addDays(range.fromDate, weekCount * 7));
-    // Without a date the screen follows the clock into the next week.
+    // Without `date`, the screen shows the current week, also after a week boundary.
     navigation.setParams({ date: isInRange(todayDate, target) ? undefined : target.fromDate });
   }
 

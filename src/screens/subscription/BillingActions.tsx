@@ -12,7 +12,7 @@ import { PurchaseForm } from './PurchaseForm';
 import { useBillingFlow } from './useBillingFlow';
 
 /** A subscriber is offered no purchase, because Play would charge for both plans. */
-export function StoreActions({ storefront }: { storefront: Storefront }) {
+export function BillingActions({ storefront }: { storefront: Storefront }) {
   const store = useAppStore();
   const { billing } = useServices();
   const { t } = useLocale();
@@ -23,7 +23,7 @@ export function StoreActions({ storefront }: { storefront: Storefront }) {
   const isShownByForm = status === 'inactive' && flow.attempt?.kind === 'purchase';
   const outcome = isShownByForm ? null : flow.attempt?.outcome;
 
-  async function checkAgain(): Promise<void> {
+  async function retryEntitlementCheck(): Promise<void> {
     setIsChecking(true);
     await checkEntitlement(store, billing);
     setIsChecking(false);
@@ -32,7 +32,7 @@ export function StoreActions({ storefront }: { storefront: Storefront }) {
   return (
     <>
       {status === 'unverified' && (
-        <Button label={t('common.retry')} isBusy={isChecking} onPress={checkAgain} />
+        <Button label={t('common.retry')} isBusy={isChecking} onPress={retryEntitlementCheck} />
       )}
       {status === 'inactive' ? (
         <PurchaseForm flow={flow} />

@@ -7,8 +7,8 @@ import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { Storefront } from '../../services/billing';
 
-/** The terms and links that the stores require beside a subscription offer. */
-export function StoreTerms({ storefront }: { storefront: Storefront }) {
+/** The terms and links that the storefronts require beside a subscription offer. */
+export function StorefrontTerms({ storefront }: { storefront: Storefront }) {
   const navigation = useNavigation();
   const { t } = useLocale();
   const openUrl = useOpenUrl();
