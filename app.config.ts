@@ -12,7 +12,7 @@ const UNUSED_PERMISSIONS = [
   'android.permission.WRITE_EXTERNAL_STORAGE',
   // The widget's background work never runs as a foreground service.
   'android.permission.FOREGROUND_SERVICE',
-  // expo-notifications brings push messages, the install referrer and launcher badges.
+  // expo-notifications declares these for push messages, the install referrer and launcher badges.
   'com.google.android.c2dm.permission.RECEIVE',
   'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
   'android.permission.READ_APP_BADGE',

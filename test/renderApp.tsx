@@ -27,7 +27,7 @@ jest.mock('expo-localization', () => ({
 interface RenderOptions {
   /** Added to an onboarded store: see `createSeededStore`. */
   records?: RecordChanges;
-  /** Used in place of `records`. An empty one is a fresh install; a used one is a restart. */
+  /** Used instead of `records`. An empty one is a fresh install; a used one is a restart. */
   storage?: MemoryStorage;
   /** Berlin time. */
   now?: string;

@@ -2,7 +2,7 @@ import type { ReportInput } from '../src/domain/counting/report';
 import { toLocalTime } from '../src/domain/time/localTime';
 import { createSchedule, parseMoment } from './records';
 
-/** Defaults to the week of 11 to 17 January 2027, seen after it has ended. `now` is Berlin time. */
+/** Defaults to the week of 11 to 17 January 2027, with `now` after its end. `now` is Berlin time. */
 export function createReportInput({
   now = '2027-08-15 12:00',
   ...overrides

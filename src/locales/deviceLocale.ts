@@ -1,7 +1,7 @@
 import { getCalendars, getLocales } from 'expo-localization';
 import { createLocale, type Locale } from './locale';
 
-// Creating a locale takes milliseconds, and the surfaces ask for one after every change.
+// Creating a locale takes milliseconds, and the surfaces request one after every change.
 let cache: { settingsJson: string; locale: Locale } | undefined;
 
 /** The parameters default to the device's current settings, for code that runs outside React. */

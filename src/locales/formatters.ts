@@ -83,6 +83,7 @@ export function createFormatters(languageTag: string, uses24hourClock: boolean |
       return `${formatDate(fromDate, fromStyle)} – ${formatDate(toDate, 'medium')}`;
     },
     formatWeekday: (weekday, style) => formatDate(addDays(REFERENCE_MONDAY, weekday - 1), style),
-    formatTimeRange: (start, end) => `${formatTime(start)}–${formatTime(end)}`,
+    formatTimeRange: (startMinuteOfDay, endMinuteOfDay) =>
+      `${formatTime(startMinuteOfDay)}–${formatTime(endMinuteOfDay)}`,
   };
 }

@@ -2,7 +2,7 @@ import { de } from './de';
 import { en } from './en';
 import { createLocale } from './locale';
 
-function createDevice(overrides) {
+function createTestLocale(overrides) {
   const defaults = { languageCodes: ['en'], regionCode: 'GB', decimalSeparator: '.' };
   return createLocale({ ...defaults, uses24hourClock: true, ...overrides });
 }
@@ -23,28 +23,28 @@ it('has the same placeholders in German as in English', () => {
 it.each([
   [['fr', 'de', 'en'], 'de'],
   [['fr'], 'en'],
-])('picks the language for %j as %s', (languageCodes, expectedLanguage) => {
-  expect(createDevice({ languageCodes }).language).toBe(expectedLanguage);
+])('selects the language for %j as %s', (languageCodes, expectedLanguage) => {
+  expect(createTestLocale({ languageCodes }).language).toBe(expectedLanguage);
 });
 
 it.each([
   ['GB', '14/01/2027'],
   ['US', '01/14/2027'],
 ])('formats a date for the region %s as %s', (regionCode, expectedText) => {
-  expect(createDevice({ regionCode }).formatDate('2027-01-14', 'numeric')).toBe(expectedText);
+  expect(createTestLocale({ regionCode }).formatDate('2027-01-14', 'numeric')).toBe(expectedText);
 });
 
 it.each([
   [true, /^00:05$/],
   [false, /^12:05\sam$/],
 ])('formats a time when uses24hourClock is %s', (uses24hourClock, expectedPattern) => {
-  expect(createDevice({ uses24hourClock }).formatTime(5)).toMatch(expectedPattern);
+  expect(createTestLocale({ uses24hourClock }).formatTime(5)).toMatch(expectedPattern);
 });
 
 it.each([
   [425, 'plus 7 hours 5 minutes'],
   [-61, 'minus 1 hour 1 minute'],
   [0, '0 minutes'],
-])('speaks a balance of %i as "%s"', (minutes, expectedText) => {
-  expect(createDevice({}).formatSpokenBalance(minutes)).toBe(expectedText);
+])('formats a spoken balance of %i as "%s"', (minutes, expectedText) => {
+  expect(createTestLocale({}).formatSpokenBalance(minutes)).toBe(expectedText);
 });

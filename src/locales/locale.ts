@@ -16,7 +16,7 @@ type KeyPaths<Table> = {
 
 export type TranslationKey = KeyPaths<typeof en>;
 
-/** `values` fills `%{name}` placeholders. Its `count` also picks the plural form. */
+/** `values` fills `%{name}` placeholders. Its `count` also selects the plural form. */
 export type Translate = (key: TranslationKey, values?: Record<string, string | number>) => string;
 
 /** The device's settings, in the terms of expo-localization. */

@@ -4,9 +4,9 @@ import type { Product } from '../domain/subscription/plans';
 export interface Storefront {
   /** The brand name, such as `Google Play`. It is not translated. */
   name: string;
-  /** The store's page on which the user changes or cancels a subscription. */
+  /** The storefront's page on which the user changes or cancels a subscription. */
   managementUrl: string;
-  /** The licence terms under which the store sells the subscription. */
+  /** The licence terms under which the storefront sells the subscription. */
   termsUrl: string;
 }
 
@@ -15,20 +15,23 @@ export type BillingResult =
   | { status: 'completed'; entitlement: StoreEntitlement }
   | { status: 'pending' | 'cancelled' | 'refused' };
 
-/** The store's own billing. A call rejects when the store cannot be reached. */
+/** The storefront's billing API. A call rejects when the storefront is unreachable. */
 export interface Billing {
   /**
-   * Never rejects. `null` means that this device has no store: `getEntitlement` then resolves to
+   * Never rejects. `null` means that this device has no storefront: `getEntitlement` then resolves to
    * `NO_ENTITLEMENT`, and the app does not call `listProducts`, `purchase` or `restore`.
    */
   getStorefront(): Promise<Storefront | null>;
   getEntitlement(): Promise<StoreEntitlement>;
-  /** Returns those of `PRODUCT_IDS` that the store sells to this account, in any order. */
+  /** Returns those of `PRODUCT_IDS` that the storefront sells to this account, in any order. */
   listProducts(): Promise<Product[]>;
-  /** Opens the store's purchase sheet and resolves when it closes. */
+  /** Opens the storefront's purchase sheet and resolves when it closes. */
   purchase(productId: string): Promise<BillingResult>;
-  /** Reads the purchases from the store again. The store may ask the user to sign in. */
+  /** Reloads the purchases from the storefront, which may prompt the user to sign in. */
   restore(): Promise<BillingResult>;
-  /** Calls `listener` on a renewal, a refund or a completed pending purchase. Returns its removal. */
+  /**
+   * Calls `listener` on a renewal, a refund or a completed pending purchase. Returns the
+   * unsubscribe function.
+   */
   subscribeToUpdates(listener: () => void): () => void;
 }

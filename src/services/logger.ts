@@ -1,6 +1,6 @@
 /** Records an error that the app caught. Nothing is sent anywhere. */
 export interface Logger {
-  /** `message` names the operation that failed, and never holds a user's text. */
+  /** `message` names the operation that failed, and never contains user input. */
   logError(message: string, cause: unknown): void;
 }
 

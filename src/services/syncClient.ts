@@ -12,7 +12,7 @@ export interface PullResponse {
 export interface SyncClient {
   /** Returns the device's cloud account without a network request, or `null` if it has none. */
   getAccountId(): Promise<string | null>;
-  /** Resolves once the server has stored the changes. Sending a version twice is harmless. */
+  /** Resolves once the server has stored the changes. It is idempotent. */
   push(changes: Partial<RecordSet>): Promise<void>;
   /** Returns one page of the changes after the cursor `since`. `null` starts at the beginning. */
   pull(since: string | null): Promise<PullResponse>;

@@ -1,13 +1,13 @@
 import type { RecordSet } from '../domain/records/records';
 import { DEFAULT_DEVICE_DATA, type DeviceData } from './deviceData';
 import { EMPTY_ENTRY_INDEX, type EntryIndex } from './entryIndex';
-import type { ReadProblem } from './persistence/readStorage';
+import type { ReadError } from './persistence/readStorage';
 
 /** The record lists include tombstones. Selectors return the views that screens need. */
 export interface AppState extends Omit<RecordSet, 'entries'>, DeviceData {
   status: 'loading' | 'ready' | 'unreadable';
-  readProblems: readonly ReadProblem[];
-  /** Whether the storage holds the copy of a damaged value. */
+  readProblems: readonly ReadError[];
+  /** Whether the storage holds the copy of a corrupt value. */
   hasQuarantinedValues: boolean;
   /** Whether a change is in memory only, because its write failed. */
   hasWriteFailed: boolean;

@@ -17,24 +17,24 @@ import { type AppState, INITIAL_STATE } from './appState';
 import type { DeviceData, DeviceDataKey } from './deviceData';
 import { findEntry } from './entryIndex';
 import { includeSupersededEntries, indexStoredMonths, updateEntryIndex } from './entryUpdates';
-import { quarantineDamagedValues } from './persistence/quarantine';
+import { quarantineCorruptValues } from './persistence/quarantine';
 import { readStorage } from './persistence/readStorage';
-import { getMonthName } from './persistence/storageFormat';
+import { getPartitionName } from './persistence/storageFormat';
 import { createWriteQueue } from './persistence/writeQueue';
 
 export type RecordChanges = Partial<RecordSet>;
 
 /**
- * A change shows in the state at once. Its promise resolves to `true` when it is stored. On
+ * A change updates the state synchronously. Its promise resolves to `true` when it is stored. On
  * `false` the change stays in memory, `hasWriteFailed` is set, and the next write retries it.
  */
 export interface AppStore extends Pick<
   StoreApi<AppState>,
   'getState' | 'getInitialState' | 'subscribe'
 > {
-  /** Reads the storage once. After a failure, another call tries again. */
+  /** Reads the storage once. After a failure, another call retries. */
   load(): Promise<void>;
-  /** Like `load`, after `quarantineDamagedValues`. If that fails, `status` stays `unreadable`. */
+  /** Like `load`, after `quarantineCorruptValues`. If that fails, `status` stays `unreadable`. */
   quarantineAndLoad(defaultCategories: readonly Category[]): Promise<void>;
   createId(): string;
   /** The entry point's logger, for the actions. */
@@ -43,7 +43,7 @@ export interface AppStore extends Pick<
   findRecord<Type extends RecordType>(type: Type, id: string): RecordsByType[Type] | undefined;
   /** Saves changes made on this device, and sets their `updatedAt`. */
   saveRecords(changes: RecordChanges): Promise<boolean>;
-  /** Takes those versions that are newer than the store's, with their own `updatedAt`. */
+  /** Saves the versions that are newer than the store's, with their own `updatedAt`. */
   mergeRecords(incoming: RecordChanges): Promise<boolean>;
   /** Like `mergeRecords`, for versions that the sync server has and that need no push. */
   mergePulledRecords(pulled: RecordChanges): Promise<boolean>;
@@ -106,7 +106,7 @@ export function createAppStore({ storage, createId, logger }: AppStoreOptions): 
     if (entries.length > 0) {
       const { index, writes } = updateEntryIndex(state.entries, entries);
       nextState.entries = index;
-      for (const write of writes) writeQueue.enqueue(getMonthName(write.month), write.entries);
+      for (const write of writes) writeQueue.enqueue(getPartitionName(write.month), write.entries);
     }
     return nextState;
   }
@@ -120,7 +120,8 @@ export function createAppStore({ storage, createId, logger }: AppStoreOptions): 
   /** A write before a successful load would replace data that was not read. */
   function assertReady(): void {
     const { status } = getState();
-    if (status !== 'ready') throw new Error(`A write needs status "ready", received "${status}"`);
+    if (status !== 'ready')
+      throw new Error(`A write requires status "ready", received "${status}"`);
   }
 
   function commitChanges(
@@ -140,9 +141,9 @@ export function createAppStore({ storage, createId, logger }: AppStoreOptions): 
 
   async function readIntoState(): Promise<void> {
     const result = await readStorage(storage, logger);
-    if ('problems' in result) {
+    if ('errors' in result) {
       pendingLoad = null;
-      setState({ status: 'unreadable', readProblems: result.problems });
+      setState({ status: 'unreadable', readProblems: result.errors });
       return;
     }
     const { index, runningEntries } = indexStoredMonths(result.data.months);
@@ -169,8 +170,8 @@ export function createAppStore({ storage, createId, logger }: AppStoreOptions): 
     load: () => (pendingLoad ??= readIntoState()),
     quarantineAndLoad(defaultCategories) {
       const options = { createId, defaultCategories, logger };
-      // After a failed write, the read finds the damaged values again and reports them.
-      pendingLoad ??= quarantineDamagedValues(storage, options)
+      // After a failed write, the read finds the corrupt values again and reports them.
+      pendingLoad ??= quarantineCorruptValues(storage, options)
         .catch((error: unknown) => logger.logError('The quarantine failed', error))
         .then(readIntoState);
       return pendingLoad;

@@ -10,7 +10,7 @@ export interface EntryIndex {
   /** By id, split by `getIdBucketIndex`, so that a change copies one small map. */
   idBuckets: readonly (ReadonlyMap<string, TimeEntry> | undefined)[];
   running: TimeEntry | null;
-  /** Ended entries over 24 hours, which can touch dates far from their start month. */
+  /** Ended entries over 24 hours, which can overlap dates far from their start month. */
   overLimit: readonly TimeEntry[];
 }
 
@@ -41,7 +41,7 @@ export function isEndedOverLimit(entry: TimeEntry): boolean {
   return entry.end !== null && entry.end - entry.start > MAX_ENTRY_MS && !entry.deleted;
 }
 
-/** Returns every entry that can touch `range`, and others from the same months. */
+/** Returns every entry that can overlap `range`, and others from the same months. */
 export function listEntriesNear(index: EntryIndex, range: DateRange): TimeEntry[] {
   const { fromMs, toMs } = getUtcBounds(range);
   const firstMonth = getMonthKey(fromMs - MS_PER_DAY);

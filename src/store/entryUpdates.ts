@@ -106,7 +106,7 @@ export interface LoadedEntries {
   runningEntries: TimeEntry[];
 }
 
-/** Indexes the stored months. Of an id that an interrupted write left twice, the newest stays. */
+/** Indexes the stored months. For an id duplicated by an interrupted write, keeps the newest. */
 export function indexStoredMonths(storedMonths: Map<string, readonly TimeEntry[]>): LoadedEntries {
   const idBuckets: Map<string, TimeEntry>[] = [];
   const staleEntries = new Set<TimeEntry>();

@@ -1,6 +1,6 @@
 import { parseTimerLink, type TimerLink } from '../domain/timer/timerLink';
 
-// A link that launches the app arrives before the navigator is mounted, and waits here.
+// A link that launches the app arrives before the navigator is mounted, and is queued here.
 const pendingLinks: TimerLink[] = [];
 let activeListener: ((link: TimerLink) => void) | null = null;
 
@@ -11,7 +11,7 @@ export function enqueueLink(url: string): void {
   else pendingLinks.push(link);
 }
 
-/** Delivers each link once, those that are waiting first. Returns the unsubscribe function. */
+/** Delivers each link once, the queued ones first. Returns the unsubscribe function. */
 export function subscribeToLinks(listener: (link: TimerLink) => void): () => void {
   activeListener = listener;
   pendingLinks.splice(0).forEach(listener);

@@ -90,23 +90,30 @@ async function launchSurfaces({ entries = [], isEntitled = true, isStorageFull =
 
 const listActionTitles = () => setItems.mock.lastCall[0].map(({ title }) => title);
 
-it('offers four starts and the total on the app icon', async () => {
-  await launchSurfaces();
+describe('the app icon', () => {
+  it('lists four start actions and the total', async () => {
+    await launchSurfaces();
 
-  expect(listActionTitles()).toEqual([
-    'Start School',
-    'Start Lesson preparation',
-    'Start Marking',
-    'Start Tests',
-    'Today’s total',
-  ]);
-  expect(setItems.mock.lastCall[0][2].id).toBe(`afterbell://start/${CATEGORY_IDS.marking}`);
-});
+    expect(listActionTitles()).toEqual([
+      'Start School',
+      'Start Lesson preparation',
+      'Start Marking',
+      'Start Tests',
+      'Today’s total',
+    ]);
+  });
 
-it('keeps Stop on the app icon without an entitlement', async () => {
-  await launchSurfaces({ entries: [RUNNING_SCHOOL], isEntitled: false });
+  it('uses the start link as the id of a start action', async () => {
+    await launchSurfaces();
 
-  expect(listActionTitles()).toEqual(['Stop timer', 'Afterbell Plus']);
+    expect(setItems.mock.lastCall[0][2].id).toBe(`afterbell://start/${CATEGORY_IDS.marking}`);
+  });
+
+  it('keeps Stop without an entitlement', async () => {
+    await launchSurfaces({ entries: [RUNNING_SCHOOL], isEntitled: false });
+
+    expect(listActionTitles()).toEqual(['Stop timer', 'Afterbell Plus']);
+  });
 });
 
 it('delivers the link that launched the app once', async () => {
@@ -131,10 +138,15 @@ if (Platform.OS === 'ios') {
       ]);
     });
 
-    it('stores a command from before the launch, then removes its invocation', async () => {
+    it('stores a command from before the launch', async () => {
       const { storage } = await launchSurfaces();
 
       expect(describeEntries(await loadStore(storage))).toEqual(['Marking 09:00–']);
+    });
+
+    it('removes the invocation of a stored command', async () => {
+      await launchSurfaces();
+
       expect(AppIntents.removePendingInvocationAsync).toHaveBeenCalledWith('invocation');
     });
 
@@ -165,22 +177,33 @@ if (Platform.OS === 'ios') {
     });
   });
 
-  describe('the watch', () => {
+  describe('the watch surface', () => {
     const payload = { commands: [START_MARKING, createStopCommand('marking', '10:00')] };
 
-    it('gets a queue acknowledged that arrives as message and as transfer', async () => {
-      const { store } = await launchSurfaces();
-
+    async function receiveAsMessageAndTransfer() {
       emitWatchEvent('message', payload);
       await flushPromises();
       emitWatchEvent('user-info', [payload, { commands: 'malformed' }]);
       await flushPromises();
+    }
+
+    it('applies a queue once that arrives as message and as transfer', async () => {
+      const { store } = await launchSurfaces();
+
+      await receiveAsMessageAndTransfer();
 
       expect(describeEntries(store)).toEqual(['Marking 09:00–10:00']);
+    });
+
+    it('acknowledges each command of that queue once', async () => {
+      await launchSurfaces();
+
+      await receiveAsMessageAndTransfer();
+
       expect(getWatchSnapshot().appliedCommandIds).toEqual(['marking', 'stop-marking-10:00']);
     });
 
-    it('gets no acknowledgement when the write fails', async () => {
+    it('acknowledges no command when the write fails', async () => {
       await launchSurfaces({ isStorageFull: true });
 
       emitWatchEvent('message', payload);
@@ -215,23 +238,29 @@ if (Platform.OS === 'ios') {
     });
   }
 
+  /** Returns the storage once the headless task has ended. */
+  async function pressStartOnColdStart() {
+    const { storage } = await createSeededStore({ entries: [RUNNING_SCHOOL] });
+    AppState.currentState = 'background';
+    void startPhoneSurfaces(createTestStore(storage), createTestServices(storage));
+    const clickActionData = JSON.stringify({ categoryId: CATEGORY_IDS.marking });
+    await runHeadlessTask({ widgetAction: 'WIDGET_CLICK', clickAction: 'start', clickActionData });
+    return storage;
+  }
+
   describe('the widget', () => {
     it('has stored a press on a cold start when its task ends', async () => {
-      const { storage } = await createSeededStore({ entries: [RUNNING_SCHOOL] });
-      AppState.currentState = 'background';
-      void startPhoneSurfaces(createTestStore(storage), createTestServices(storage));
-
-      const clickActionData = JSON.stringify({ categoryId: CATEGORY_IDS.marking });
-      await runHeadlessTask({
-        widgetAction: 'WIDGET_CLICK',
-        clickAction: 'start',
-        clickActionData,
-      });
+      const storage = await pressStartOnColdStart();
 
       expect(describeEntries(await loadStore(storage))).toEqual([
         'School 08:00–16:00',
         'Marking 16:00–',
       ]);
+    });
+
+    it('does not update the app icon from the background', async () => {
+      await pressStartOnColdStart();
+
       expect(setItems).not.toHaveBeenCalled();
     });
 
@@ -244,6 +273,13 @@ if (Platform.OS === 'ios') {
         categoryId: CATEGORY_IDS.marking,
         source: 'widget',
       });
+    });
+
+    it('displays the timer that a press started', async () => {
+      await launchSurfaces();
+
+      await pressWidget('Start Marking');
+
       expect(listWidgetTexts().slice(0, 2)).toEqual(['Marking', 'Since 16:00']);
     });
 
@@ -278,36 +314,53 @@ if (Platform.OS === 'ios') {
       [128, 1, [4]],
       [200, 1, [2, 2]],
       [200, 2, [4]],
-    ])('has at %i dp and font scale %i the tile rows %j', async (height, fontScale, expected) => {
-      jest.spyOn(PixelRatio, 'getFontScale').mockReturnValue(fontScale);
-      await launchSurfaces();
+    ])(
+      'at %i dp and font scale %i, renders tile rows of %j',
+      async (height, fontScale, expected) => {
+        jest.spyOn(PixelRatio, 'getFontScale').mockReturnValue(fontScale);
+        await launchSurfaces();
 
-      await runHeadlessTask({ widgetAction: 'WIDGET_RESIZED', height });
+        await runHeadlessTask({ widgetAction: 'WIDGET_RESIZED', height });
 
-      const tileCounts = listNodes(
-        NativeModules.AndroidWidget.drawWidgetById.mock.lastCall[0].light,
-      )
-        .map(({ children = [] }) => children.filter(({ props }) => props.clickAction === 'start'))
-        .map((tiles) => tiles.length);
-      expect(tileCounts.filter((count) => count > 0)).toEqual(expected);
-    });
+        const tileCounts = listNodes(
+          NativeModules.AndroidWidget.drawWidgetById.mock.lastCall[0].light,
+        )
+          .map(({ children = [] }) => children.filter(({ props }) => props.clickAction === 'start'))
+          .map((tiles) => tiles.length);
+        expect(tileCounts.filter((count) => count > 0)).toEqual(expected);
+      },
+    );
 
-    it('stops a timer without an entitlement, and offers no start', async () => {
+    it('stops a timer without an entitlement', async () => {
       const { store } = await launchSurfaces({ entries: [RUNNING_SCHOOL], isEntitled: false });
 
       await pressWidget('Stop School');
 
       expect(describeEntries(store)).toEqual(['School 08:00–16:00']);
+    });
+
+    it('displays no start button after a stop without an entitlement', async () => {
+      await launchSurfaces({ entries: [RUNNING_SCHOOL], isEntitled: false });
+
+      await pressWidget('Stop School');
+
       expect(listWidgetTexts()).toEqual([
         'Afterbell Plus',
         'Open Afterbell to unlock timers here.',
       ]);
     });
 
-    it('reports a failed write, and stores the press at its own time at the next update', async () => {
+    it('displays an error when the write fails', async () => {
+      await launchSurfaces({ isStorageFull: true });
+
+      await pressWidget('Start Marking');
+
+      expect(listWidgetTexts()).toEqual([expect.stringContaining('could not be loaded or saved')]);
+    });
+
+    it('retries a failed write at the next update, with the time of the press', async () => {
       const { storage } = await launchSurfaces({ isStorageFull: true });
       await pressWidget('Start Marking');
-      expect(listWidgetTexts()).toEqual([expect.stringContaining('could not be loaded or saved')]);
 
       storage.isFull = false;
       jest.setSystemTime(parseTimestamp('2027-01-14 16:30'));
@@ -316,9 +369,14 @@ if (Platform.OS === 'ios') {
       expect(describeEntries(await loadStore(storage))).toEqual(['Marking 16:00–']);
     });
 
-    it('shows each total with its date', async () => {
+    it('displays the total with its date', async () => {
       await launchSurfaces({ entries: [createEntry('2027-01-14 08:00', '13:05')] });
+
       expect(listWidgetTexts().slice(1, 3)).toEqual(['5:05 h', 'Thu 14 Jan']);
+    });
+
+    it('displays the total of the next day after midnight', async () => {
+      await launchSurfaces({ entries: [createEntry('2027-01-14 08:00', '13:05')] });
 
       jest.setSystemTime(parseTimestamp('2027-01-15 00:20'));
       await runHeadlessTask({ widgetAction: 'WIDGET_UPDATE' });
@@ -348,7 +406,7 @@ if (Platform.OS === 'ios') {
       expect(contents).toMatchObject([{ title: 'School', body: 'Since 08:00', sticky: true }]);
     });
 
-    it('turns Stop into a link that stops only its timer', async () => {
+    it('maps Stop to a link that stops only its timer', async () => {
       await launchSurfaces({ entries: [RUNNING_SCHOOL] });
       const [request] = Notifications.scheduleNotificationAsync.mock.lastCall;
       const [emitResponse] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;

@@ -11,7 +11,7 @@ import { createAndroidWidgetSurface } from './android/widgetSurface';
 import { appIconSurface } from './appIconSurface';
 import { enqueueLink } from './linkInbox';
 import type { Surface } from './surface';
-import { startSurfaceSync } from './surfaceSync';
+import { startSurfaceUpdates } from './surfaceSync';
 import { subscribeToSystemLinks } from './systemLinks';
 
 function connectSurfaces(
@@ -25,14 +25,14 @@ function connectSurfaces(
     publish: () => updateTimerReminder(store, notifications, getDeviceLocale().t),
   };
   const surfaces = [...platformSurfaces, appIconSurface, reminderSurface];
-  const sync = startSurfaceSync(store, surfaces, getDeviceLocale);
+  const updateSurfaces = startSurfaceUpdates(store, surfaces, getDeviceLocale);
   // Queued commands are older than the link, so they apply first.
-  const openLink = (url: string) => void sync().then(() => enqueueLink(url));
+  const openLink = (url: string) => void updateSurfaces().then(() => enqueueLink(url));
   AppState.addEventListener('change', (status) => {
-    if (status === 'active') void sync();
+    if (status === 'active') void updateSurfaces();
   });
   subscribeToSystemLinks(openLink);
-  return { sync, openLink };
+  return { updateSurfaces, openLink };
 }
 
 /**
@@ -51,11 +51,11 @@ export async function startPhoneSurfaces(
   }
   const widget = createAndroidWidgetSurface(store.createId);
   const androidSurfaces = [widget, createNotificationSurface()];
-  const { sync, openLink } = connectSurfaces(store, notifications, androidSurfaces);
+  const { updateSurfaces, openLink } = connectSurfaces(store, notifications, androidSurfaces);
   registerWidgetTaskHandler(async (task) => {
     // The periodic update keeps the widget unlocked while no screen is opened. A press does not wait.
     if (task.widgetAction === 'WIDGET_UPDATE') await checkEntitlement(store, billing);
-    await widget.handleTask(task, sync);
+    await widget.handleTask(task, updateSurfaces);
   });
   subscribeToStopPresses(openLink);
 }

@@ -10,7 +10,7 @@ import { createLocale } from '../locales/locale';
 import { startTimer } from '../store/actions/timerActions';
 import { getCurrentMoment } from '../store/clock';
 import { isCommandPending } from './surface';
-import { startSurfaceSync } from './surfaceSync';
+import { startSurfaceUpdates } from './surfaceSync';
 
 const START_MARKING = createStartCommand('marking', 'marking', '09:00');
 
@@ -39,10 +39,10 @@ function createQueueSurface(queue = []) {
   return surface;
 }
 
-async function startSync(store, ...surfaces) {
-  const sync = startSurfaceSync(store, surfaces, getLocale);
+async function startUpdates(store, ...surfaces) {
+  const updateSurfaces = startSurfaceUpdates(store, surfaces, getLocale);
   await jest.advanceTimersByTimeAsync(0);
-  return sync;
+  return updateSurfaces;
 }
 
 it('loads the store and merges the queues by time on a cold start', async () => {
@@ -50,7 +50,7 @@ it('loads the store and merges the queues by time on a cold start', async () => 
   const widget = createQueueSurface([START_MARKING, createStartCommand('tests', 'tests', '11:00')]);
   const voice = createQueueSurface([createStopCommand(undefined, '10:00')]);
 
-  await startSync(createTestStore(storage), voice, widget);
+  await startUpdates(createTestStore(storage), voice, widget);
 
   expect(describeEntries(await loadStore(storage))).toEqual([
     'Marking 09:00–10:00',
@@ -63,7 +63,7 @@ it('leaves a command in its queue until the write succeeds', async () => {
   const { store, storage } = await createSeededStore();
   const surface = createQueueSurface([START_MARKING]);
   storage.isFull = true;
-  await startSync(store, surface);
+  await startUpdates(store, surface);
   expect(surface.queue).toEqual([START_MARKING]);
 
   storage.isFull = false;
@@ -79,16 +79,16 @@ it('leaves a command in its queue while the storage is unreadable', async () => 
   storage.values.set('afterbell/categories', '{');
   const surface = createQueueSurface([START_MARKING]);
 
-  await startSync(createTestStore(storage), surface);
+  await startUpdates(createTestStore(storage), surface);
 
   expect(surface).toMatchObject({ queue: [START_MARKING], snapshot: null });
 });
 
 it('removes malformed commands from the queue', async () => {
   const { store } = await createSeededStore();
-  const surface = createQueueSurface([{ id: 'bad', action: 'pause' }, 42]);
+  const surface = createQueueSurface([{ id: 'invalid', action: 'pause' }, 42]);
 
-  await startSync(store, surface);
+  await startUpdates(store, surface);
 
   expect(surface.queue).toEqual([]);
 });
@@ -97,22 +97,22 @@ it('applies an accepted start although the entitlement has ended since', async (
   const { store } = await createSeededStore();
   const surface = createQueueSurface([START_MARKING]);
 
-  await startSync(store, surface);
+  await startUpdates(store, surface);
 
   expect(surface.snapshot).toMatchObject({ unlockedUntilMs: 0, running: { entryId: 'marking' } });
 });
 
-it('serves the other surfaces when one fails', async () => {
+it('updates the other surfaces when one fails', async () => {
   const { store } = await createSeededStore();
   const error = new Error('Unavailable');
-  const failing = {
+  const failingSurface = {
     name: 'watch',
     readCommands: jest.fn().mockRejectedValue(error),
     publish: jest.fn().mockRejectedValue(error),
   };
   const surface = createQueueSurface([START_MARKING]);
 
-  await startSync(store, failing, surface);
+  await startUpdates(store, failingSurface, surface);
 
   expect(surface.snapshot.running.entryId).toBe('marking');
   expect(store.loggedErrors).toContainEqual({
@@ -124,7 +124,7 @@ it('serves the other surfaces when one fails', async () => {
 it('publishes a timer that was started in the app', async () => {
   const { store } = await createSeededStore();
   const surface = createQueueSurface();
-  await startSync(store, surface);
+  await startUpdates(store, surface);
 
   startTimer(store, {
     categoryId: CATEGORY_IDS.marking,
@@ -143,8 +143,8 @@ describe('the snapshot', () => {
   async function publishSnapshot(records) {
     const { store } = await createSeededStore(records);
     await grantEntitlement(store);
-    const sync = await startSync(store);
-    return sync();
+    const updateSurfaces = await startUpdates(store);
+    return updateSurfaces();
   }
 
   it('counts only today’s part of the entries', async () => {
@@ -159,7 +159,7 @@ describe('the snapshot', () => {
     });
   });
 
-  it('offers the first four quick-start categories', async () => {
+  it('contains the first four quick-start categories', async () => {
     const categories = CATEGORIES.map((category, index) => ({
       ...category,
       archived: index === 0,

@@ -8,9 +8,9 @@ import type { Surface } from './surface';
 import { buildTimerSnapshot, type TimerSnapshot } from './timerSnapshot';
 
 /** Resolves to the published snapshot, or to `null` if the storage cannot be read or written. */
-export type SyncSurfaces = () => Promise<TimerSnapshot | null>;
+export type UpdateSurfaces = () => Promise<TimerSnapshot | null>;
 
-/** One surface's failure must not keep the others from their commands and their snapshot. */
+/** One surface's failure must not prevent reading from or publishing to the others. */
 async function readCommands(surface: Surface, logger: Logger): Promise<readonly unknown[]> {
   try {
     return (await surface.readCommands?.()) ?? [];
@@ -36,14 +36,14 @@ async function publishSnapshot(
  * Applies the surfaces' commands and publishes a snapshot: now, after each change of the store,
  * and whenever a surface or the caller requests it. Runs never overlap.
  */
-export function startSurfaceSync(
+export function startSurfaceUpdates(
   store: AppStore,
   surfaces: readonly Surface[],
   getLocale: () => Locale,
-): SyncSurfaces {
+): UpdateSurfaces {
   const { logger } = store;
 
-  async function runSync(): ReturnType<SyncSurfaces> {
+  async function runUpdate(): ReturnType<UpdateSurfaces> {
     await store.load();
     if (store.getState().status !== 'ready') return null;
     // The queues are merged, because their commands interleave in time.
@@ -57,18 +57,18 @@ export function startSurfaceSync(
     return snapshot;
   }
 
-  const sync = createSerialTask(() =>
-    runSync().catch((error: unknown) => {
-      logger.logError('The surface sync failed', error);
+  const updateSurfaces = createSerialTask(() =>
+    runUpdate().catch((error: unknown) => {
+      logger.logError('The surface update failed', error);
       return null;
     }),
   );
-  const requestSync = () => void sync();
+  const requestUpdate = () => void updateSurfaces();
 
   store.subscribe((state) => {
-    if (state.status === 'ready') requestSync();
+    if (state.status === 'ready') requestUpdate();
   });
-  for (const surface of surfaces) surface.subscribe?.(requestSync);
-  requestSync();
-  return sync;
+  for (const surface of surfaces) surface.subscribe?.(requestUpdate);
+  requestUpdate();
+  return updateSurfaces;
 }

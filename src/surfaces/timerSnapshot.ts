@@ -32,7 +32,7 @@ export interface SnapshotTimer {
 }
 
 /**
- * All that a surface shows. It holds no `null`, which iOS cannot store in a property list.
+ * The data that a surface displays. It holds no `null`, which iOS cannot store in a property list.
  * `targets/watch/_shared/TimerSnapshot.swift` decodes it.
  */
 export interface TimerSnapshot {

@@ -37,8 +37,8 @@ const stepArbitrary = fc.record({
   category: fc.constantFrom(...CATEGORIES),
   entryIndex: fc.nat(),
   note: fc.constantFrom('a', 'b', 'c'),
-  then: fc.constantFrom('wait', 'restart', 'sync', 'syncDuringEdit'),
-  /** What happens to each request of the round, in turn. */
+  nextAction: fc.constantFrom('wait', 'restart', 'sync', 'syncDuringEdit'),
+  /** The fault for each request of the round, in order. */
   faults: fc.array(fc.constantFrom('none', 'none', 'dropRequest', 'dropResponse'), {
     maxLength: 4,
   }),
@@ -70,7 +70,7 @@ function listSortedRecords({ store }) {
   return records.sort((left, right) => left.id.localeCompare(right.id));
 }
 
-/** Returns the three devices after `steps`, none of them synced to the end. */
+/** Returns the three devices after `steps`, none of them fully synced. */
 async function runSteps(skewsMs, steps) {
   const faults = [];
   const server = createLossyServer(createFakeSyncServer({ pageSize: 4 }), faults);
@@ -82,8 +82,9 @@ async function runSteps(skewsMs, steps) {
     nowMs += step.delayMs;
     jest.setSystemTime(nowMs + skewsMs[step.deviceIndex]);
     await runEdit(store, step);
-    if (step.then === 'restart') devices[step.deviceIndex] = await launchDevice(server, storage);
-    if (step.then === 'syncDuringEdit') {
+    if (step.nextAction === 'restart')
+      devices[step.deviceIndex] = await launchDevice(server, storage);
+    if (step.nextAction === 'syncDuringEdit') {
       const { push } = client;
       client.push = (changes) => {
         client.push = push;
@@ -91,7 +92,7 @@ async function runSteps(skewsMs, steps) {
       };
     }
     faults.push(...step.faults);
-    if (step.then.startsWith('sync')) await engine.requestSync();
+    if (step.nextAction.startsWith('sync')) await engine.requestSync();
     faults.length = 0;
   }
   return devices;

@@ -39,7 +39,7 @@ it('acceptance 10: an entry added offline appears on a second device after recon
   expect(tablet.store.findRecord('entries', entry.id)).toMatchObject({ start: entry.start });
 });
 
-it('sends a change at once', async () => {
+it('sends a change immediately', async () => {
   const { store } = await startDevice();
 
   await saveEntry(store);

@@ -13,7 +13,7 @@ const FIRST_RETRY_DELAY_MS = 2 * MS_PER_SECOND;
 const POLL_INTERVAL_MS = 5 * MS_PER_MINUTE;
 
 export interface SyncStatus {
-  /** Of the last finished round. It stays while the next one runs. */
+  /** Of the last finished round. It is unchanged while the next one runs. */
   result: SyncResult;
   isSyncing: boolean;
 }
@@ -33,7 +33,7 @@ function isFailure(result: SyncResult): boolean {
 function needsSync(state: AppState, previous: AppState, lastResult: SyncResult): boolean {
   if (state.preferences.syncEnabled !== previous.preferences.syncEnabled) return true;
   if (state.entitlement !== previous.entitlement) return true;
-  // A push of everything reads the whole history, so it waits for its retry instead of each tap.
+  // A full push reads the whole history, so it runs on retry, not on each change.
   if (state.syncOutbox === 'all' && isFailure(lastResult)) return false;
   const hasRecordChange = RECORD_TYPES.some((type) => state[type] !== previous[type]);
   return hasRecordChange && !isOutboxEmpty(state.syncOutbox);

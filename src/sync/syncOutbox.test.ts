@@ -74,7 +74,7 @@ describe('the outbox', () => {
     const { store, storage } = await createSyncedDevice(server);
     storage.writtenKeys.length = 0;
 
-    for (const added of createEntries(250)) await store.saveRecords({ entries: [added] });
+    for (const addedEntry of createEntries(250)) await store.saveRecords({ entries: [addedEntry] });
 
     expect(storage.writtenKeys.filter((key) => key === 'afterbell/syncOutbox')).toHaveLength(201);
   });

@@ -39,9 +39,9 @@ export function isOutboxEmpty(outbox: SyncOutbox): boolean {
 /** Returns `outbox` itself if it covers `changes` already. */
 export function addToOutbox(outbox: SyncOutbox, changes: Partial<RecordSet>): SyncOutbox {
   if (outbox === 'all') return outbox;
-  const added = flattenRecords(changes)
+  const addedItems = flattenRecords(changes)
     .map(({ type, record }) => ({ type, id: record.id }))
     .filter(({ type, id }) => !outbox.some((item) => item.id === id && item.type === type));
-  if (added.length === 0) return outbox;
-  return outbox.length + added.length > MAX_OUTBOX_LENGTH ? 'all' : [...outbox, ...added];
+  if (addedItems.length === 0) return outbox;
+  return outbox.length + addedItems.length > MAX_OUTBOX_LENGTH ? 'all' : [...outbox, ...addedItems];
 }

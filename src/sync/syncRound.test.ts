@@ -23,6 +23,16 @@ async function syncInOrder(...devices) {
   for (const device of devices) await device.engine.requestSync();
 }
 
+it('logs a failed round with its cause', async () => {
+  const { store, client, engine } = await createSyncedDevice(server);
+  const cause = new Error('Status 500');
+  client.pull = () => Promise.reject(cause);
+
+  await engine.requestSync();
+
+  expect(store.loggedErrors).toEqual([{ message: 'The sync round failed', cause }]);
+});
+
 describe('merging', () => {
   it('keeps the edit with the newest updatedAt, whichever arrives last', async () => {
     const phone = await createSyncedDevice(server, { entries: [entry] });
@@ -68,8 +78,8 @@ describe('merging', () => {
   it.each([
     ['an entry that ends before it starts', { entries: [entry, { ...entry, id: 'x', end: 0 }] }],
     ['a category without a name', { categories: [{ id: 'x', updatedAt: 1, deleted: false }] }],
-    ['text in place of records', '<html>'],
-  ])('refuses a page with %s, and changes nothing', async (_name, changes) => {
+    ['text instead of records', '<html>'],
+  ])('rejects a page with %s, and changes nothing', async (_name, changes) => {
     const { client, engine, storage } = await createSyncedDevice(server);
     const expectedValues = new Map(storage.values);
     client.pull = async () => ({ changes, cursor: '99', hasMore: false });
@@ -80,7 +90,7 @@ describe('merging', () => {
     expect(storage.values).toEqual(expectedValues);
   });
 
-  it('refuses a page that announces more and repeats the cursor', async () => {
+  it('rejects a page with hasMore and an unchanged cursor', async () => {
     const { client, engine } = await createSyncedDevice(server);
     client.pull = async (since) => ({ changes: {}, cursor: since, hasMore: true });
 
@@ -123,7 +133,7 @@ describe('pushing', () => {
     expect(listServerEntries(server)).toHaveLength(entryCount);
   });
 
-  it('sends the end that the store gives to the earlier of two running entries', async () => {
+  it('sends the end that the store assigns to the earlier of two running entries', async () => {
     const earlier = createEntry('2027-01-14 08:00', null);
     const { engine } = await createSyncedDevice(server, { entries: [earlier] });
     server.storeChanges({ entries: [createEntry('2027-01-14 10:00', null)] });

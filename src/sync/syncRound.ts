@@ -17,7 +17,7 @@ import {
 const PUSH_BATCH_SIZE = 500;
 const REQUEST_TIMEOUT_MS = 30_000;
 
-/** `off`: the switch is off or the entitlement is missing. `invalidData`: a page was refused. */
+/** `off`: the switch is off or the entitlement is missing. `invalidData`: a page was rejected. */
 export type SyncResult = 'synced' | 'off' | 'noAccount' | 'offline' | 'failed' | 'invalidData';
 
 const pullResponseSchema = z.object({
@@ -38,8 +38,8 @@ function listOutboxRecords(store: AppStore): TypedRecord[] {
 
 /** Returns the function that pushes and then pulls once. It never rejects. Calls must not overlap. */
 export function createSyncRound(store: AppStore, client: SyncClient): () => Promise<SyncResult> {
-  // Records are immutable, so identity tells a pushed version from a change made during the push.
-  // It also lets a long push continue at the batch that failed.
+  // Records are immutable, so identity distinguishes a pushed version from a change made during
+  // the push. It also lets a long push resume at the batch that failed.
   let pushedVersions = new WeakSet<SyncedRecord>();
 
   function isSyncAllowed(): boolean {

@@ -3,14 +3,14 @@ import { createTestLogger } from '../../../test/logger';
 import { PRODUCT_IDS } from '../../domain/subscription/plans';
 import { createPhoneBilling } from './phoneBilling';
 
-const PAID = { productId: PRODUCT_IDS.yearly, isPurchased: true };
-const UNPAID = { ...PAID, isPurchased: false, unacknowledgedToken: 'token' };
+const PAID_PURCHASE = { productId: PRODUCT_IDS.yearly, isPurchased: true };
+const UNPAID_PURCHASE = { ...PAID_PURCHASE, isPurchased: false, unacknowledgedToken: 'token' };
 
 function createBilling(purchases) {
   const nativeModule = {
     getPurchases: jest.fn().mockResolvedValue(purchases),
     purchase: jest.fn().mockResolvedValue('completed'),
-    syncPurchases: jest.fn().mockResolvedValue('completed'),
+    restorePurchases: jest.fn().mockResolvedValue('completed'),
     acknowledgePurchase: jest.fn().mockResolvedValue(undefined),
   };
   return { nativeModule, billing: createPhoneBilling(nativeModule, createTestLogger()) };
@@ -18,21 +18,21 @@ function createBilling(purchases) {
 
 it.each([
   ['no purchase', false, []],
-  ['a paid plan', true, [PAID]],
-  ['a plan in the grace period', true, [{ ...PAID, expiresAt: 1 }]],
-  ['a plan that waits for payment', false, [UNPAID]],
-  ['another product', false, [{ ...PAID, productId: 'other' }]],
+  ['a paid plan', true, [PAID_PURCHASE]],
+  ['a plan in the grace period', true, [{ ...PAID_PURCHASE, expiresAt: 1 }]],
+  ['a plan with a pending payment', false, [UNPAID_PURCHASE]],
+  ['another product', false, [{ ...PAID_PURCHASE, productId: 'other' }]],
 ])('given %s, is active: %p', async (_name, isExpectedActive, purchases) => {
   const { billing } = createBilling(purchases);
 
   expect((await billing.getEntitlement()).active).toBe(isExpectedActive);
 });
 
-it('acknowledges only paid purchases that wait for it', async () => {
+it('acknowledges only paid, unacknowledged purchases', async () => {
   const { billing, nativeModule } = createBilling([
-    UNPAID,
-    PAID,
-    { ...PAID, unacknowledgedToken: 'new' },
+    UNPAID_PURCHASE,
+    PAID_PURCHASE,
+    { ...PAID_PURCHASE, unacknowledgedToken: 'new' },
   ]);
 
   await billing.getEntitlement();
@@ -41,14 +41,16 @@ it('acknowledges only paid purchases that wait for it', async () => {
 });
 
 it('is active also when the acknowledgement fails', async () => {
-  const { billing, nativeModule } = createBilling([{ ...PAID, unacknowledgedToken: 'new' }]);
+  const { billing, nativeModule } = createBilling([
+    { ...PAID_PURCHASE, unacknowledgedToken: 'new' },
+  ]);
   nativeModule.acknowledgePurchase.mockRejectedValue(new Error('NETWORK_ERROR'));
 
   expect((await billing.getEntitlement()).active).toBe(true);
 });
 
 it('returns the entitlement of a completed purchase', async () => {
-  const { billing } = createBilling([{ ...PAID, expiresAt: 5000 }]);
+  const { billing } = createBilling([{ ...PAID_PURCHASE, expiresAt: 5000 }]);
 
   expect(await billing.purchase(PRODUCT_IDS.yearly)).toEqual({
     status: 'completed',
@@ -57,29 +59,29 @@ it('returns the entitlement of a completed purchase', async () => {
 });
 
 it('reports a completed flow without payment as pending', async () => {
-  const { billing } = createBilling([UNPAID]);
+  const { billing } = createBilling([UNPAID_PURCHASE]);
 
   expect(await billing.purchase(PRODUCT_IDS.yearly)).toEqual({ status: 'pending' });
 });
 
-it.each(['cancelled', 'refused', 'pending'])('passes on a purchase that is %s', async (status) => {
+it.each(['cancelled', 'refused', 'pending'])('returns the purchase status %s', async (status) => {
   const { billing, nativeModule } = createBilling([]);
   nativeModule.purchase.mockResolvedValue(status);
 
   expect(await billing.purchase(PRODUCT_IDS.yearly)).toEqual({ status });
 });
 
-it('never asks for a sign-in during a check', async () => {
-  const { billing, nativeModule } = createBilling([PAID]);
+it('never prompts for a sign-in during a check', async () => {
+  const { billing, nativeModule } = createBilling([PAID_PURCHASE]);
 
   await billing.getEntitlement();
 
-  expect(nativeModule.syncPurchases).not.toHaveBeenCalled();
+  expect(nativeModule.restorePurchases).not.toHaveBeenCalled();
 });
 
 it('restores through AppStore.sync on iOS only', async () => {
-  const { billing, nativeModule } = createBilling([PAID]);
+  const { billing, nativeModule } = createBilling([PAID_PURCHASE]);
 
   expect(await billing.restore()).toMatchObject({ entitlement: { active: true } });
-  expect(nativeModule.syncPurchases).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 1 : 0);
+  expect(nativeModule.restorePurchases).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 1 : 0);
 });

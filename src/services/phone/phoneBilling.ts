@@ -27,7 +27,7 @@ export function createPhoneBilling(nativeModule: StoreBillingModule, logger: Log
   /** Play refunds a purchase that is not acknowledged within three days. */
   function acknowledgePurchase({ unacknowledgedToken }: NativePurchase): void {
     if (!unacknowledgedToken) return;
-    // The purchase is paid either way, and the next check acknowledges it again.
+    // The purchase is valid regardless, and the next check retries the acknowledgement.
     nativeModule
       .acknowledgePurchase(unacknowledgedToken)
       .catch((error: unknown) => logger.logError('Acknowledging a purchase failed', error));
@@ -49,11 +49,11 @@ export function createPhoneBilling(nativeModule: StoreBillingModule, logger: Log
       const status = await nativeModule.purchase(productId);
       if (status !== 'completed') return { status };
       const entitlement = await getEntitlement();
-      // Play closes its sheet with success also when the payment is still to be made.
+      // Play closes its sheet with success also when the payment is pending.
       return entitlement.active ? { status, entitlement } : { status: 'pending' };
     },
     async restore() {
-      const status = isAppStore ? await nativeModule.syncPurchases() : 'completed';
+      const status = isAppStore ? await nativeModule.restorePurchases() : 'completed';
       return status === 'completed' ? { status, entitlement: await getEntitlement() } : { status };
     },
     subscribeToUpdates(listener) {

@@ -70,7 +70,7 @@ it('reads a picked file of exactly maxBytes', async () => {
   expect(result).toEqual({ status: 'picked', fileName: 'holidays.ics', text: 'BEGIN' });
 });
 
-it('refuses a picked file larger than maxBytes', async () => {
+it('returns tooLarge for a picked file larger than maxBytes', async () => {
   await mockPickedFile('BEGIN');
 
   expect(await phoneFiles.pickTextFile({ maxBytes: 4 })).toEqual({ status: 'tooLarge' });

@@ -3,10 +3,10 @@ import { Platform } from 'react-native';
 import { getDeviceLocale } from '../../locales/deviceLocale';
 import type { NotificationPermission, Notifications } from '../notifications';
 
-// Scheduling under an existing identifier replaces that notification. It names the channel too.
+// Scheduling under an existing identifier replaces that notification. It is also the channel id.
 const REMINDER_IDENTIFIER = 'timer-reminder';
 
-// Android 13 reports the status `denied` before the first request, so `canAskAgain` decides.
+// Android 13 reports the status `denied` before the first request, so `canAskAgain` is used.
 function toPermission({
   granted,
   canAskAgain,

@@ -64,12 +64,16 @@ export function setCategoryQuickStart(
 /** `toIndex` is an index among the active categories. Archived ones sort after them. */
 export function moveCategory(store: AppStore, id: string, toIndex: number): Promise<boolean> {
   const state = store.getState();
-  const active = selectActiveCategories(state);
-  const reordered = active.filter((category) => category.id !== id);
-  reordered.splice(toIndex, 0, ...active.filter((category) => category.id === id));
-  const archived = selectCategories(state).filter((category) => category.archived);
-  const categories = [...reordered, ...archived].flatMap((category, sortIndex) =>
-    category.sortIndex === sortIndex ? [] : { ...category, sortIndex },
+  const activeCategories = selectActiveCategories(state);
+  const reorderedCategories = activeCategories.filter((category) => category.id !== id);
+  reorderedCategories.splice(
+    toIndex,
+    0,
+    ...activeCategories.filter((category) => category.id === id),
+  );
+  const archivedCategories = selectCategories(state).filter((category) => category.archived);
+  const categories = [...reorderedCategories, ...archivedCategories].flatMap(
+    (category, sortIndex) => (category.sortIndex === sortIndex ? [] : { ...category, sortIndex }),
   );
   return store.saveRecords({ categories });
 }

@@ -14,14 +14,14 @@ const START_MARKING = createStartCommand('marking', 'marking', '09:00');
 
 beforeEach(() => jest.useFakeTimers({ now: parseTimestamp('2027-01-14 16:00') }));
 
-async function applyTo(entries, commands) {
+async function createStoreWithCommands(entries, commands) {
   const { store } = await createSeededStore({ entries });
   applyQueuedCommands(store, commands);
   return store;
 }
 
 it('records a start with its own id, time, offset and source', async () => {
-  const store = await applyTo([], [{ ...START_MARKING, offsetMinutes: 180 }]);
+  const store = await createStoreWithCommands([], [{ ...START_MARKING, offsetMinutes: 180 }]);
 
   expect(store.getState().entries.running).toMatchObject({
     id: 'marking',
@@ -33,25 +33,34 @@ it('records a start with its own id, time, offset and source', async () => {
 });
 
 it('ends the running timer at the time of a start', async () => {
-  const store = await applyTo([RUNNING_SCHOOL], [START_MARKING]);
+  const store = await createStoreWithCommands([RUNNING_SCHOOL], [START_MARKING]);
 
   expect(describeEntries(store)).toEqual(['School 08:00–09:00', 'Marking 09:00–']);
 });
 
 it('applies an out-of-order queue by timestamp', async () => {
-  const store = await applyTo([], [createStopCommand('marking', '10:00'), START_MARKING]);
+  const store = await createStoreWithCommands(
+    [],
+    [createStopCommand('marking', '10:00'), START_MARKING],
+  );
 
   expect(describeEntries(store)).toEqual(['Marking 09:00–10:00']);
 });
 
-it('stops the timer that was running at its time when a stop names no entry', async () => {
-  const store = await applyTo([RUNNING_SCHOOL], [createStopCommand(undefined, '10:00')]);
+it('stops the timer that was running at its time when a stop has no entryId', async () => {
+  const store = await createStoreWithCommands(
+    [RUNNING_SCHOOL],
+    [createStopCommand(undefined, '10:00')],
+  );
 
   expect(describeEntries(store)).toEqual(['School 08:00–10:00']);
 });
 
 it('applies a command from a clock that is ahead at the current time', async () => {
-  const store = await applyTo([], [createStartCommand('marking', 'marking', '16:05')]);
+  const store = await createStoreWithCommands(
+    [],
+    [createStartCommand('marking', 'marking', '16:05')],
+  );
 
   expect(describeEntries(store)).toEqual(['Marking 16:00–']);
 });
@@ -74,20 +83,20 @@ describe('a late command', () => {
   it.each(['school', undefined])(
     'stops entry %s at its own time, and not the newer timer',
     async (entryId) => {
-      const store = await applyTo(entries, [createStopCommand(entryId, '10:00')]);
+      const store = await createStoreWithCommands(entries, [createStopCommand(entryId, '10:00')]);
 
       expect(describeEntries(store)).toEqual(['School 08:00–10:00', 'School 11:00–']);
     },
   );
 
   it('changes nothing when it stops an entry that had ended before', async () => {
-    const store = await applyTo(entries, [createStopCommand('school', '12:00')]);
+    const store = await createStoreWithCommands(entries, [createStopCommand('school', '12:00')]);
 
     expect(describeEntries(store)).toEqual(['School 08:00–11:00', 'School 11:00–']);
   });
 
   it('starts a closed entry that ends at the next start', async () => {
-    const store = await applyTo(entries, [START_MARKING]);
+    const store = await createStoreWithCommands(entries, [START_MARKING]);
 
     expect(describeEntries(store)).toEqual([
       'School 08:00–09:00',
@@ -97,23 +106,29 @@ describe('a late command', () => {
   });
 
   it('ends a timer from the previous month', async () => {
-    const store = await applyTo([createEntry('2026-12-20 08:00', null)], [START_MARKING]);
+    const store = await createStoreWithCommands(
+      [createEntry('2026-12-20 08:00', null)],
+      [START_MARKING],
+    );
 
     expect(describeEntries(store)).toEqual(['School 08:00–09:00', 'Marking 09:00–']);
   });
 
-  it('leaves times that the user typed unchanged', async () => {
-    const typedEntry = createEntry('2027-01-14 08:00', '11:00', { id: 'school', source: 'manual' });
+  it('leaves a manual entry unchanged', async () => {
+    const manualEntry = createEntry('2027-01-14 08:00', '11:00', {
+      id: 'school',
+      source: 'manual',
+    });
 
-    const store = await applyTo(
-      [typedEntry],
+    const store = await createStoreWithCommands(
+      [manualEntry],
       [START_MARKING, createStopCommand('school', '10:00')],
     );
 
     expect(describeEntries(store)).toEqual(['School 08:00–11:00', 'Marking 09:00–']);
   });
 
-  it('gives the same entries in any order of delivery', async () => {
+  it('produces the same entries in any order of delivery', async () => {
     const deliveries = [
       [createStartCommand('a', 'school', '08:00'), createStopCommand('a', '12:30')],
       [createStartCommand('b', 'marking', '09:00'), createStopCommand('b', '09:30')],
@@ -140,14 +155,14 @@ describe('a late command', () => {
 
 describe('a duplicate command', () => {
   it('applies once within one queue', async () => {
-    const store = await applyTo([], [START_MARKING, START_MARKING]);
+    const store = await createStoreWithCommands([], [START_MARKING, START_MARKING]);
 
     expect(describeEntries(store)).toEqual(['Marking 09:00–']);
   });
 
   it('does not stop again a timer whose stop was undone', async () => {
     const stopCommand = createStopCommand('school', '10:00');
-    const store = await applyTo([RUNNING_SCHOOL], [stopCommand]);
+    const store = await createStoreWithCommands([RUNNING_SCHOOL], [stopCommand]);
     await store.saveRecords({ entries: [RUNNING_SCHOOL] });
 
     applyQueuedCommands(store, [stopCommand]);
@@ -164,30 +179,33 @@ describe('a duplicate command', () => {
     expect(describeEntries(store)).toEqual([]);
   });
 
-  it.each([0, 1, 2, 3])('gives the same entries after a crash at write %i', async (writeCount) => {
-    const commands = [
-      START_MARKING,
-      createStopCommand('marking', '10:00'),
-      createStartCommand('tests', 'tests', '11:00'),
-    ];
-    const { store, storage } = await createSeededStore({ entries: [RUNNING_SCHOOL] });
-    const { writeValue } = storage;
-    storage.writeValue = async (key, value) => {
-      storage.isFull = storage.writtenKeys.length >= writeCount;
-      return writeValue(key, value);
-    };
-    applyQueuedCommands(store, commands);
-    expect(await store.flushWrites()).toBe(false);
+  it.each([0, 1, 2, 3])(
+    'produces the same entries after a crash at write %i',
+    async (writeCount) => {
+      const commands = [
+        START_MARKING,
+        createStopCommand('marking', '10:00'),
+        createStartCommand('tests', 'tests', '11:00'),
+      ];
+      const { store, storage } = await createSeededStore({ entries: [RUNNING_SCHOOL] });
+      const { writeValue } = storage;
+      storage.writeValue = async (key, value) => {
+        storage.isFull = storage.writtenKeys.length >= writeCount;
+        return writeValue(key, value);
+      };
+      applyQueuedCommands(store, commands);
+      expect(await store.flushWrites()).toBe(false);
 
-    const restartedStore = await loadStore(Object.assign(storage, { writeValue, isFull: false }));
-    applyQueuedCommands(restartedStore, commands);
+      const restartedStore = await loadStore(Object.assign(storage, { writeValue, isFull: false }));
+      applyQueuedCommands(restartedStore, commands);
 
-    expect(describeEntries(restartedStore)).toEqual([
-      'School 08:00–09:00',
-      'Marking 09:00–10:00',
-      'Tests 11:00–',
-    ]);
-  });
+      expect(describeEntries(restartedStore)).toEqual([
+        'School 08:00–09:00',
+        'Marking 09:00–10:00',
+        'Tests 11:00–',
+      ]);
+    },
+  );
 });
 
 it.each([
@@ -203,7 +221,10 @@ it.each([
   ['the source manual', { ...START_MARKING, source: 'manual' }],
   ['an unknown entryId', createStopCommand('missing', '09:00')],
 ])('skips a malformed command (%s) and applies the next', async (_name, malformed) => {
-  const store = await applyTo([RUNNING_SCHOOL], [malformed, createStopCommand('school', '10:00')]);
+  const store = await createStoreWithCommands(
+    [RUNNING_SCHOOL],
+    [malformed, createStopCommand('school', '10:00')],
+  );
 
   expect(describeEntries(store)).toEqual(['School 08:00–10:00']);
 });
@@ -214,13 +235,13 @@ describe('appliedCommandIds', () => {
   );
 
   it('holds every id of a queue that is longer than the limit', async () => {
-    const store = await applyTo([], commands);
+    const store = await createStoreWithCommands([], commands);
 
     expect(store.getState().appliedCommandIds).toHaveLength(250);
   });
 
-  it('is cut to the latest 200 afterwards', async () => {
-    const store = await applyTo([], commands);
+  it('is truncated to the latest 200 afterwards', async () => {
+    const store = await createStoreWithCommands([], commands);
 
     applyQueuedCommands(store, [START_MARKING]);
 

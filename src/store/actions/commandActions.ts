@@ -16,8 +16,8 @@ const MAX_APPLIED_ID_COUNT = 200;
 /**
  * Applies the command at its own timestamp. Returns `null` if it changes nothing.
  *
- * A second call changes nothing, because a start finds its entry and a stop only moves an end
- * back. So a crash between the entry's write and that of `appliedCommandIds` does no harm.
+ * It is idempotent, because a start finds its entry and a stop only decreases `end`. So a crash
+ * between the entry's write and that of `appliedCommandIds` is safe.
  */
 export function applyTimerCommand(store: AppStore, command: TimerCommand): TimerChange | null {
   const now = getCurrentMoment();
@@ -39,7 +39,7 @@ export function applyTimerCommand(store: AppStore, command: TimerCommand): Timer
 
 /**
  * Applies what the surfaces have queued, oldest first and once each, and adds every id to
- * `appliedCommandIds`. The caller awaits `flushWrites` before it lets a queue remove anything.
+ * `appliedCommandIds`. The caller awaits `flushWrites` before it acknowledges a command.
  */
 export function applyQueuedCommands(store: AppStore, values: readonly unknown[]): void {
   const previousIds = store.getState().appliedCommandIds;

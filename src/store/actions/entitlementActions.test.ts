@@ -15,7 +15,7 @@ beforeEach(async () => {
   ({ store, storage } = await createSeededStore());
 });
 
-async function checkAt(elapsedMs, outcome) {
+async function checkEntitlementAt(elapsedMs, outcome) {
   jest.setSystemTime(CHECKED_AT + elapsedMs);
   const check = checkEntitlement(store, createFakeBilling(outcome));
   await jest.runAllTimersAsync();
@@ -26,8 +26,8 @@ function isUnlocked() {
   return isEntitled(store.getState().entitlement, Date.now());
 }
 
-it('saves an active answer with the time of the check', async () => {
-  await checkAt(0, 'active');
+it('saves an active response with the time of the check', async () => {
+  await checkEntitlementAt(0, 'active');
 
   expect((await loadStore(storage)).getState().entitlement).toEqual({
     active: true,
@@ -40,22 +40,22 @@ it('saves an active answer with the time of the check', async () => {
 it('loads the store itself on a launch without a screen', async () => {
   store = createTestStore(storage);
 
-  await checkAt(0, 'active');
+  await checkEntitlementAt(0, 'active');
 
   expect(isUnlocked()).toBe(true);
 });
 
 it('writes nothing to an unreadable storage', async () => {
-  storage.values.set('afterbell/absences', 'damaged');
+  storage.values.set('afterbell/absences', 'corrupt');
   store = createTestStore(storage);
 
-  await checkAt(0, 'active');
+  await checkEntitlementAt(0, 'active');
 
   expect(storage.writtenKeys).toEqual([]);
 });
 
 it('stays locked when the first check fails', async () => {
-  await checkAt(0, 'unreachable');
+  await checkEntitlementAt(0, 'unreachable');
 
   expect(isUnlocked()).toBe(false);
 });
@@ -63,10 +63,10 @@ it('stays locked when the first check fails', async () => {
 it.each([
   [9_999, true],
   [10_001, false],
-])('given an active answer after %i ms, is unlocked: %s', async (delayMs, isExpectedUnlocked) => {
+])('given an active response after %i ms, is unlocked: %s', async (delayMs, isExpectedUnlocked) => {
   const billing = createFakeBilling();
-  const answer = await billing.getEntitlement();
-  billing.getEntitlement = () => new Promise((resolve) => setTimeout(resolve, delayMs, answer));
+  const response = await billing.getEntitlement();
+  billing.getEntitlement = () => new Promise((resolve) => setTimeout(resolve, delayMs, response));
 
   void checkEntitlement(store, billing);
   await jest.runAllTimersAsync();
@@ -74,25 +74,25 @@ it.each([
   expect(isUnlocked()).toBe(isExpectedUnlocked);
 });
 
-it('stays unlocked in the store’s grace period, after expiresAt', () => {
+it('stays unlocked in the storefront’s grace period, after expiresAt', () => {
   const entitlement = { active: true, productId: null, expiresAt: 1, lastCheckedAt: CHECKED_AT };
 
   expect(isEntitled(entitlement, CHECKED_AT)).toBe(true);
 });
 
 describe('after an active check', () => {
-  beforeEach(() => checkAt(0, 'active'));
+  beforeEach(() => checkEntitlementAt(0, 'active'));
 
-  it('locks at once when the store answers expired', async () => {
-    await checkAt(MS_PER_HOUR, 'expired');
+  it('locks immediately when the storefront returns expired', async () => {
+    await checkEntitlementAt(MS_PER_HOUR, 'expired');
 
     expect(isUnlocked()).toBe(false);
   });
 
   it.each(['slow', 'unreachable', 'refused'])(
-    'keeps the state when the store is %s',
+    'keeps the state when the storefront is %s',
     async (outcome) => {
-      await checkAt(MS_PER_DAY, outcome);
+      await checkEntitlementAt(MS_PER_DAY, outcome);
 
       expect(store.getState().entitlement).toMatchObject({
         active: true,
@@ -101,14 +101,14 @@ describe('after an active check', () => {
     },
   );
 
-  it('is unlocked after exactly 7 days without an answer', async () => {
-    await checkAt(7 * MS_PER_DAY, 'unreachable');
+  it('is unlocked after exactly 7 days without a response', async () => {
+    await checkEntitlementAt(7 * MS_PER_DAY, 'unreachable');
 
     expect(isUnlocked()).toBe(true);
   });
 
-  it('is locked after 7 days and 1 ms without an answer', async () => {
-    await checkAt(7 * MS_PER_DAY + 1, 'unreachable');
+  it('is locked after 7 days and 1 ms without a response', async () => {
+    await checkEntitlementAt(7 * MS_PER_DAY + 1, 'unreachable');
 
     expect(isUnlocked()).toBe(false);
   });
@@ -119,16 +119,16 @@ describe('after an active check', () => {
     ['from day 8 to day 6', 8 * MS_PER_DAY, 6 * MS_PER_DAY],
     ['by 2 ms across the limit', 7 * MS_PER_DAY + 1, 7 * MS_PER_DAY - 1],
   ])('is locked after a restart with the clock set back %s', async (_name, fromMs, toMs) => {
-    await checkAt(fromMs, 'unreachable');
+    await checkEntitlementAt(fromMs, 'unreachable');
     store = await loadStore(storage);
 
-    await checkAt(toMs, 'unreachable');
+    await checkEntitlementAt(toMs, 'unreachable');
 
     expect(isUnlocked()).toBe(false);
   });
 
   it('stays unlocked when the clock is corrected by one minute', async () => {
-    await checkAt(-60_000, 'unreachable');
+    await checkEntitlementAt(-60_000, 'unreachable');
 
     expect(isUnlocked()).toBe(true);
   });
@@ -136,10 +136,10 @@ describe('after an active check', () => {
   it.each([
     ['30 days', 30 * MS_PER_DAY],
     ['a clock set back', -MS_PER_DAY],
-  ])('unlocks again when the store answers after %s', async (_name, elapsedMs) => {
-    await checkAt(elapsedMs, 'unreachable');
+  ])('unlocks again when the storefront responds after %s', async (_name, elapsedMs) => {
+    await checkEntitlementAt(elapsedMs, 'unreachable');
 
-    await checkAt(elapsedMs, 'active');
+    await checkEntitlementAt(elapsedMs, 'active');
 
     expect(isUnlocked()).toBe(true);
   });
@@ -165,10 +165,10 @@ it('waits longer than 10 seconds for a purchase', async () => {
   expect(await flow).toBe('active');
 });
 
-it('ignores an inactive answer to a check that started before the purchase', async () => {
+it('ignores an inactive response to a check that started before the purchase', async () => {
   const billing = createFakeBilling('expired');
-  const answer = await billing.getEntitlement();
-  billing.getEntitlement = () => new Promise((resolve) => setTimeout(resolve, 5000, answer));
+  const response = await billing.getEntitlement();
+  billing.getEntitlement = () => new Promise((resolve) => setTimeout(resolve, 5000, response));
   void checkEntitlement(store, billing);
   await jest.advanceTimersByTimeAsync(1000);
 

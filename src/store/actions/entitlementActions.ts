@@ -3,24 +3,24 @@ import type { Billing, BillingResult } from '../../services/billing';
 import { withTimeout } from '../../services/withTimeout';
 import type { AppStore } from '../appStore';
 
-/** Applies to calls that show no store UI. A purchase or a sign-in takes as long as the user does. */
+/** Applies to calls without storefront UI. A purchase or a sign-in has no timeout. */
 export const BILLING_TIMEOUT_MS = 10_000;
 
-/** Asks the store and saves its answer. After a timeout or a failure the saved state stays. */
+/** Queries the storefront and saves its response. A timeout or a failure keeps the saved state. */
 export async function checkEntitlement(store: AppStore, billing: Billing): Promise<void> {
   await store.load();
   if (store.getState().status !== 'ready') return;
   const startedAt = Date.now();
-  const answer = await withTimeout(billing.getEntitlement(), BILLING_TIMEOUT_MS).catch(
+  const response = await withTimeout(billing.getEntitlement(), BILLING_TIMEOUT_MS).catch(
     (error: unknown) => store.logger.logError('The entitlement check failed', error),
   );
 
   const nowMs = Date.now();
   const saved = store.getState().entitlement;
-  // A purchase or a later check that finished in the meantime has the newer answer.
+  // A purchase or a later check that finished in the meantime has the newer response.
   if (saved && saved.lastCheckedAt > startedAt && saved.lastCheckedAt <= nowMs) return;
-  if (answer) {
-    await store.saveDeviceData('entitlement', { ...answer, lastCheckedAt: startedAt });
+  if (response) {
+    await store.saveDeviceData('entitlement', { ...response, lastCheckedAt: startedAt });
   } else if (saved?.active) {
     await store.saveDeviceData('entitlement', markCheckFailed(saved, nowMs));
   }

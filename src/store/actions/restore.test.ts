@@ -32,7 +32,7 @@ async function restoreBackup(store: AppStore, text: string, options: Partial<Res
   return effectCounts;
 }
 
-it('gives identical reports after 20,000 entries are restored on a fresh install', async () => {
+it('produces identical reports after 20,000 entries are restored on a fresh install', async () => {
   const entries = Array.from({ length: 20_000 }, (_, index) => {
     const start = entry.start - index * 3 * MS_PER_HOUR;
     const end = start + 45 * MS_PER_MINUTE;
@@ -102,7 +102,7 @@ it('counts what it adds, updates and deletes, but no tombstone of an unknown rec
   expect(await restoreBackup(store, text)).toEqual({ added: 1, updated: 1, deleted: 1 });
 });
 
-it('takes the backup’s default category names over those of another language', async () => {
+it('prefers the backup’s default category names over those of another language', async () => {
   const { store } = await createSeededStore();
   const categories = [{ ...CATEGORIES[2], name: 'Korrekturen' }];
 

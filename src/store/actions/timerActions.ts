@@ -5,7 +5,7 @@ import type { AdjacentTimers } from '../../domain/timer/timerCommand';
 import type { AppStore } from '../appStore';
 import { selectLastPlace } from '../selectors';
 
-/** What a start, switch or stop did. A switch has both entries. */
+/** The result of a start, switch or stop. A switch has both entries. */
 export interface TimerChange {
   startedEntry: TimeEntry | null;
   stoppedEntry: TimeEntry | null;
@@ -63,7 +63,7 @@ export function stopTimer(
   return saveTimerChange(store, null, entry && endEntry(entry, moment));
 }
 
-/** A tile: stops the category's own timer, and otherwise starts or switches to it. */
+/** Handles a tile press: stops the category's own timer, and otherwise starts or switches to it. */
 export function toggleTimer(store: AppStore, start: TimerStart): TimerChange {
   const isRunningCategory = store.getState().entries.running?.categoryId === start.categoryId;
   return isRunningCategory ? stopTimer(store, start.moment) : startTimer(store, start);

@@ -19,7 +19,7 @@ function selectTimerReminder(state: AppState, t: Translate, nowMs: number): Time
   };
 }
 
-/** Schedules or cancels the reminder to match the store. It never asks for permission. */
+/** Schedules or cancels the reminder to match the store. It never requests permission. */
 export async function updateTimerReminder(
   store: AppStore,
   notifications: Notifications,

@@ -12,7 +12,7 @@ import { decideSuggestions, reopenSuggestions, selectSlots } from './timetableAc
 const NOW = parseMoment('2027-01-14 16:42');
 const RECORDS = { timetableSlots: createSchoolDay(4) };
 
-function readToday(store) {
+function getTodayState(store) {
   const report = buildReport(selectReportInput(store.getState(), getDayRange('2027-01-14'), NOW));
   const suggestions = listSuggestions(report.days[0], {
     slots: selectSlots(store.getState()),
@@ -28,7 +28,7 @@ function readToday(store) {
 
 it('stores nothing when the same suggestions are confirmed twice', async () => {
   const { store } = await createSeededStore(RECORDS);
-  const { suggestions } = readToday(store);
+  const { suggestions } = getTodayState(store);
   decideSuggestions(store, suggestions, 'confirmed');
 
   expect(decideSuggestions(store, suggestions, 'confirmed')).toEqual([]);
@@ -37,40 +37,40 @@ it('stores nothing when the same suggestions are confirmed twice', async () => {
 it('merges the confirmations of two devices into one entry per slot', async () => {
   const { store: phone } = await createSeededStore(RECORDS);
   const { store: tablet } = await createSeededStore(RECORDS);
-  decideSuggestions(phone, readToday(phone).suggestions, 'confirmed');
-  decideSuggestions(tablet, readToday(tablet).suggestions, 'confirmed');
+  decideSuggestions(phone, getTodayState(phone).suggestions, 'confirmed');
+  decideSuggestions(tablet, getTodayState(tablet).suggestions, 'confirmed');
 
   await phone.mergeRecords(selectAllRecords(tablet.getState()));
 
-  expect(readToday(phone).entries).toHaveLength(5);
+  expect(getTodayState(phone).entries).toHaveLength(5);
 });
 
 it('keeps a dismissal after a restart', async () => {
   const { store, storage } = await createSeededStore(RECORDS);
-  decideSuggestions(store, readToday(store).suggestions, 'dismissed');
+  decideSuggestions(store, getTodayState(store).suggestions, 'dismissed');
   await store.flushWrites();
 
-  expect(readToday(await loadStore(storage))).toEqual({ suggestions: [], entries: [] });
+  expect(getTodayState(await loadStore(storage))).toEqual({ suggestions: [], entries: [] });
 });
 
 it('keeps an undone suggestion open after a restart', async () => {
   const { store, storage } = await createSeededStore(RECORDS);
-  const decidedEntries = decideSuggestions(store, readToday(store).suggestions, 'confirmed');
+  const decidedEntries = decideSuggestions(store, getTodayState(store).suggestions, 'confirmed');
   await reopenSuggestions(store, decidedEntries);
 
-  expect(readToday(await loadStore(storage)).suggestions).toHaveLength(5);
+  expect(getTodayState(await loadStore(storage)).suggestions).toHaveLength(5);
 });
 
-it('keeps a dismissal through a restore that brings back deleted records', async () => {
+it('keeps a dismissal through a restore that recovers deleted records', async () => {
   const { store } = await createSeededStore(RECORDS);
-  decideSuggestions(store, readToday(store).suggestions, 'dismissed');
+  decideSuggestions(store, getTodayState(store).suggestions, 'dismissed');
   const records = selectAllRecords(store.getState());
 
   const comparison = compareBackup(records, records, NOW.timestampMs);
   const options = { recoversDeleted: true, replacesOnboardingSchedule: false };
   await store.mergeRecords(planRestore(comparison, options, NOW.timestampMs).changes);
 
-  expect(readToday(store)).toEqual({ suggestions: [], entries: [] });
+  expect(getTodayState(store)).toEqual({ suggestions: [], entries: [] });
 });
 
 it.each(['confirmed', 'dismissed'])(
@@ -78,12 +78,12 @@ it.each(['confirmed', 'dismissed'])(
   async (decision) => {
     const { store: phone } = await createSeededStore(RECORDS);
     const { store: tablet } = await createSeededStore(RECORDS);
-    const decidedEntries = decideSuggestions(phone, readToday(phone).suggestions, decision);
+    const decidedEntries = decideSuggestions(phone, getTodayState(phone).suggestions, decision);
     await tablet.mergeRecords(selectAllRecords(phone.getState()));
 
     await reopenSuggestions(phone, decidedEntries);
     await tablet.mergeRecords(selectAllRecords(phone.getState()));
 
-    expect(readToday(tablet).suggestions).toHaveLength(5);
+    expect(getTodayState(tablet).suggestions).toHaveLength(5);
   },
 );

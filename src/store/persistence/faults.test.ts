@@ -6,7 +6,7 @@ import { stopTimer, toggleTimer } from '../actions/timerActions';
 import { getCurrentMoment } from '../clock';
 import { selectReportInput } from '../selectors';
 
-const LATER = parseMoment('2028-06-01 12:00');
+const REPORT_MOMENT = parseMoment('2028-06-01 12:00');
 
 function toggleCategory(store, moment, categoryId = CATEGORY_IDS.school) {
   return toggleTimer(store, { categoryId, moment, source: 'timer' }).isStored;
@@ -14,14 +14,14 @@ function toggleCategory(store, moment, categoryId = CATEGORY_IDS.school) {
 
 async function buildReportAfterRestart(storage, range) {
   const restarted = await loadStore(storage);
-  return buildReport(selectReportInput(restarted.getState(), range, LATER));
+  return buildReport(selectReportInput(restarted.getState(), range, REPORT_MOMENT));
 }
 
 afterEach(() => jest.useRealTimers());
 
 it.each([
-  ['the clocks going forward', '2027-03-27 23:00', '2027-03-28 04:00', [60, 180]],
-  ['the clocks going back', '2026-10-24 23:00', '2026-10-25 04:00', [60, 300]],
+  ['the start of daylight saving time', '2027-03-27 23:00', '2027-03-28 04:00', [60, 180]],
+  ['the end of daylight saving time', '2026-10-24 23:00', '2026-10-25 04:00', [60, 300]],
   ['the end of 29 February', '2028-02-29 23:30', '2028-03-01 01:15', [30, 75]],
   ['the end of the year', '2026-12-31 23:00', '2027-01-01 02:00', [60, 120]],
 ])('splits a timer that runs across %s', async (_name, start, end, expectedMinutes) => {

@@ -14,7 +14,7 @@ function loadMonths(entriesByKey) {
 }
 
 describe('writing', () => {
-  it('gives the same records after a restart', async () => {
+  it('produces the same records after a restart', async () => {
     const entries = [
       createEntry('2026-12-01 08:00', '09:00'),
       createEntry('2027-01-11 08:00', null),
@@ -48,7 +48,17 @@ describe('writing', () => {
     expect(storage.writtenKeys).toEqual([JANUARY_KEY, FEBRUARY_KEY]);
   });
 
-  it('refuses a record that could not be read back', async () => {
+  it('logs a failed write with its cause', async () => {
+    const { store, storage } = await createSeededStore();
+    const cause = new Error('Disk is full');
+    storage.writeValue = () => Promise.reject(cause);
+
+    await store.saveRecords({ entries: [createEntry('2027-01-11 08:00', '09:00')] });
+
+    expect(store.loggedErrors).toEqual([{ message: 'Writing "entries/2027-01" failed', cause }]);
+  });
+
+  it('rejects a record that could not be read back', async () => {
     const { store, storage } = await createSeededStore();
 
     expect(() => store.saveRecords({ categories: [{ ...CATEGORIES[0], name: '' }] })).toThrow();
@@ -96,7 +106,7 @@ describe('an unreadable storage', () => {
     });
   });
 
-  it('reports a list without data as damaged, not as empty', async () => {
+  it('reports a list without data as corrupt, not as empty', async () => {
     const store = await loadStore(createMemoryStorage([['afterbell/absences', '{"version":1}']]));
 
     expect(store.getState().readProblems).toEqual([
@@ -115,14 +125,24 @@ describe('an unreadable storage', () => {
     ]);
   });
 
-  it('refuses to write', async () => {
-    const store = await loadStore(createMemoryStorage([[JANUARY_KEY, 'damaged']]));
+  it('logs a failed read with its cause', async () => {
+    const storage = createMemoryStorage([[JANUARY_KEY, encodeValue([entry])]]);
+    const cause = new Error('Database is locked');
+    storage.readValue = () => Promise.reject(cause);
+
+    const store = await loadStore(storage);
+
+    expect(store.loggedErrors).toEqual([{ message: 'Reading "entries/2027-01" failed', cause }]);
+  });
+
+  it('throws on a write', async () => {
+    const store = await loadStore(createMemoryStorage([[JANUARY_KEY, 'corrupt']]));
 
     expect(() => store.saveRecords({ entries: [entry] })).toThrow('received "unreadable"');
   });
 });
 
-it('finds a long entry from an earlier month that reaches into a range', async () => {
+it('finds a long entry from an earlier month that overlaps a range', async () => {
   const entry = createEntry('2026-10-01 08:00', '2027-01-12 08:00');
   const { store } = await createSeededStore({ entries: [entry] });
   const range = { fromDate: '2027-01-11', toDate: '2027-01-17' };

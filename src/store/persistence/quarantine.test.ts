@@ -7,11 +7,11 @@ import { exportRawData } from './readStorage';
 import { encodeValue } from './storageFormat';
 
 const MONTH_KEY = 'afterbell/entries/2026-11';
-const DAMAGED_TEXT = '{"version":1,"data":[{"id":"a';
-const INTACT_ENTRY = createEntry('2026-12-01 08:00', '09:00');
+const CORRUPT_TEXT = '{"version":1,"data":[{"id":"a';
+const VALID_ENTRY = createEntry('2026-12-01 08:00', '09:00');
 
 async function loadWithValues(textsByKey) {
-  const { storage } = await createSeededStore({ entries: [INTACT_ENTRY] });
+  const { storage } = await createSeededStore({ entries: [VALID_ENTRY] });
   for (const [key, text] of Object.entries(textsByKey)) storage.values.set(key, text);
   return { storage, store: await loadStore(storage) };
 }
@@ -23,27 +23,27 @@ async function listQuarantinedTexts(storage) {
     .map((name) => textsByName[name]);
 }
 
-it('loads the intact months, also after a restart', async () => {
-  const { store, storage } = await loadWithValues({ [MONTH_KEY]: DAMAGED_TEXT });
+it('loads the valid months, also after a restart', async () => {
+  const { store, storage } = await loadWithValues({ [MONTH_KEY]: CORRUPT_TEXT });
 
   await store.quarantineAndLoad(CATEGORIES);
 
   const restarted = await loadStore(storage);
-  expect(listAllEntries(store.getState().entries)).toEqual([INTACT_ENTRY]);
+  expect(listAllEntries(store.getState().entries)).toEqual([VALID_ENTRY]);
   expect(restarted.getState()).toMatchObject({ status: 'ready', hasQuarantinedValues: true });
 });
 
-it('keeps both texts in the raw export when a month is damaged twice', async () => {
-  const { store, storage } = await loadWithValues({ [MONTH_KEY]: DAMAGED_TEXT });
+it('keeps both texts in the raw export when a month is corrupt twice', async () => {
+  const { store, storage } = await loadWithValues({ [MONTH_KEY]: CORRUPT_TEXT });
   await store.quarantineAndLoad(CATEGORIES);
   storage.values.set(MONTH_KEY, 'second');
 
   await (await loadStore(storage)).quarantineAndLoad(CATEGORIES);
 
-  expect(await listQuarantinedTexts(storage)).toEqual([DAMAGED_TEXT, 'second']);
+  expect(await listQuarantinedTexts(storage)).toEqual([CORRUPT_TEXT, 'second']);
 });
 
-it('keeps the valid entries of a damaged month', async () => {
+it('keeps the valid entries of a corrupt month', async () => {
   const validEntry = createEntry('2026-11-02 08:00', '09:00');
   const text = encodeValue([validEntry, { ...validEntry, id: 'invalid', start: null }]);
   const { store } = await loadWithValues({ [MONTH_KEY]: text });
@@ -54,7 +54,7 @@ it('keeps the valid entries of a damaged month', async () => {
 });
 
 it('replaces lost categories with the default ones', async () => {
-  const { store } = await loadWithValues({ 'afterbell/categories': DAMAGED_TEXT });
+  const { store } = await loadWithValues({ 'afterbell/categories': CORRUPT_TEXT });
 
   await store.quarantineAndLoad(CATEGORIES);
 
@@ -62,20 +62,20 @@ it('replaces lost categories with the default ones', async () => {
 });
 
 it.each(['workSchedules', 'settings', 'preferences', 'entitlement', 'syncOutbox', 'syncPosition'])(
-  'loads with a damaged %s value and keeps its text',
+  'loads with a corrupt %s value and keeps its text',
   async (name) => {
-    const { store, storage } = await loadWithValues({ [`afterbell/${name}`]: DAMAGED_TEXT });
+    const { store, storage } = await loadWithValues({ [`afterbell/${name}`]: CORRUPT_TEXT });
 
     await store.quarantineAndLoad(CATEGORIES);
 
     expect(store.getState().status).toBe('ready');
-    expect(await listQuarantinedTexts(storage)).toEqual([DAMAGED_TEXT]);
+    expect(await listQuarantinedTexts(storage)).toEqual([CORRUPT_TEXT]);
   },
 );
 
 it('resets the sync position, so that the lost records are pulled again', async () => {
   const { store } = await loadWithValues({
-    [MONTH_KEY]: DAMAGED_TEXT,
+    [MONTH_KEY]: CORRUPT_TEXT,
     'afterbell/syncPosition': encodeValue({ accountId: 'account', cursor: '7' }),
   });
 
@@ -85,18 +85,18 @@ it('resets the sync position, so that the lost records are pulled again', async 
 });
 
 it('makes one copy for two overlapping calls', async () => {
-  const { store, storage } = await loadWithValues({ [MONTH_KEY]: DAMAGED_TEXT });
+  const { store, storage } = await loadWithValues({ [MONTH_KEY]: CORRUPT_TEXT });
 
   await Promise.all([store.quarantineAndLoad(CATEGORIES), store.quarantineAndLoad(CATEGORIES)]);
 
-  expect(await listQuarantinedTexts(storage)).toEqual([DAMAGED_TEXT]);
+  expect(await listQuarantinedTexts(storage)).toEqual([CORRUPT_TEXT]);
 });
 
 it.each(['{"version":2,"data":[]}', '{"version":2,"rows":[]}'])(
   'writes nothing while another value is the newer format %s',
   async (text) => {
     const { store, storage } = await loadWithValues({
-      [MONTH_KEY]: DAMAGED_TEXT,
+      [MONTH_KEY]: CORRUPT_TEXT,
       'afterbell/absences': text,
     });
 
@@ -107,7 +107,7 @@ it.each(['{"version":2,"data":[]}', '{"version":2,"rows":[]}'])(
 );
 
 it('writes nothing when a read fails', async () => {
-  const { store, storage } = await loadWithValues({ [MONTH_KEY]: DAMAGED_TEXT });
+  const { store, storage } = await loadWithValues({ [MONTH_KEY]: CORRUPT_TEXT });
   storage.readValue = () => Promise.reject(new Error('Database is locked'));
 
   await store.quarantineAndLoad(CATEGORIES);
@@ -115,18 +115,18 @@ it('writes nothing when a read fails', async () => {
   expect(storage.writtenKeys).toEqual([]);
 });
 
-it('leaves the damaged value unchanged when its copy cannot be read back', async () => {
-  const { store, storage } = await loadWithValues({ [MONTH_KEY]: DAMAGED_TEXT });
+it('leaves the corrupt value unchanged when its copy cannot be read back', async () => {
+  const { store, storage } = await loadWithValues({ [MONTH_KEY]: CORRUPT_TEXT });
   const { readValue } = storage;
   storage.readValue = async (key) => (key.includes('quarantine') ? null : readValue(key));
 
   await store.quarantineAndLoad(CATEGORIES);
 
-  expect(storage.values.get(MONTH_KEY)).toBe(DAMAGED_TEXT);
+  expect(storage.values.get(MONTH_KEY)).toBe(CORRUPT_TEXT);
 });
 
 it.each([0, 1, 2])('keeps the text when the disk is full after %i writes', async (writeCount) => {
-  const storage = createMemoryStorage([[MONTH_KEY, DAMAGED_TEXT]]);
+  const storage = createMemoryStorage([[MONTH_KEY, CORRUPT_TEXT]]);
   const store = await loadStore(storage);
   const { writeValue } = storage;
   storage.writeValue = (key, value) => {
@@ -137,5 +137,5 @@ it.each([0, 1, 2])('keeps the text when the disk is full after %i writes', async
   await store.quarantineAndLoad(CATEGORIES);
 
   expect(store.getState().status).toBe('unreadable');
-  expect(storage.values.get(MONTH_KEY)).toBe(DAMAGED_TEXT);
+  expect(storage.values.get(MONTH_KEY)).toBe(CORRUPT_TEXT);
 });

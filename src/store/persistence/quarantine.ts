@@ -4,7 +4,7 @@ import { recordListSchemas } from '../../domain/records/recordSchemas';
 import type { Logger } from '../../services/logger';
 import type { KeyValueStorage } from '../../services/storage';
 import { DEFAULT_DEVICE_DATA } from '../deviceData';
-import { type ReadProblem, readStorage } from './readStorage';
+import { type ReadError, readStorage } from './readStorage';
 import {
   decodeValue,
   encodeValue,
@@ -13,7 +13,7 @@ import {
   toStorageKey,
 } from './storageFormat';
 
-type DamagedValue = ReadProblem & { name: string; text: string };
+type CorruptValue = ReadError & { name: string; text: string };
 
 interface QuarantineOptions {
   createId: () => string;
@@ -22,15 +22,13 @@ interface QuarantineOptions {
   defaultCategories: readonly Category[];
 }
 
-/** A failed read can succeed later and a newer format is intact, so neither may be replaced. */
-export function canQuarantine(
-  problems: readonly ReadProblem[],
-): problems is readonly DamagedValue[] {
-  return problems.every(({ cause }) => cause === 'damaged');
+/** A failed read can succeed later and a newer format is valid, so neither may be replaced. */
+export function canQuarantine(errors: readonly ReadError[]): errors is readonly CorruptValue[] {
+  return errors.every(({ cause }) => cause === 'damaged');
 }
 
-/** Returns the valid records of a damaged list, or the default of a device value. */
-function createReplacement({ name, text }: DamagedValue, options: QuarantineOptions): unknown {
+/** Returns the valid records of a corrupt list, or the default of a device value. */
+function createReplacement({ name, text }: CorruptValue, options: QuarantineOptions): unknown {
   const type = parseMonthName(name) ? 'entries' : RECORD_TYPES.find((item) => item === name);
   if (!type) return new Map(Object.entries(DEFAULT_DEVICE_DATA)).get(name) ?? null;
   const decoded = decodeValue(text);
@@ -40,27 +38,29 @@ function createReplacement({ name, text }: DamagedValue, options: QuarantineOpti
 }
 
 /**
- * Copies each damaged text to a key of its own, then replaces the value with what is valid in it.
- * Writes nothing if a problem has another cause. Rejects when a write fails.
+ * Copies each corrupt text to a key of its own, then replaces the value with what is valid in it.
+ * Writes nothing if an error has another cause. Rejects when a write fails.
  */
-export async function quarantineDamagedValues(
+export async function quarantineCorruptValues(
   storage: KeyValueStorage,
   options: QuarantineOptions,
 ): Promise<void> {
   const result = await readStorage(storage, options.logger);
-  const problems: readonly ReadProblem[] | null = 'problems' in result ? result.problems : null;
-  if (!problems || !canQuarantine(problems)) return;
+  const errors: readonly ReadError[] | null = 'errors' in result ? result.errors : null;
+  if (!errors || !canQuarantine(errors)) return;
 
-  for (const { name, text } of problems) {
+  for (const { name, text } of errors) {
     const key = toStorageKey(getQuarantineName(name, options.createId()));
     await storage.writeValue(key, text);
     // Android can accept a value that it cannot read back.
-    if ((await storage.readValue(key)) !== text) throw new Error(`${key} differs from ${name}`);
+    if ((await storage.readValue(key)) !== text) {
+      throw new Error(`The copy at key "${key}" differs from the value "${name}"`);
+    }
   }
   // Without a position, the next sync pulls every record, including the lost ones.
   await storage.writeValue(toStorageKey('syncPosition'), encodeValue(null));
-  for (const problem of problems) {
-    const replacement = createReplacement(problem, options);
-    await storage.writeValue(toStorageKey(problem.name), encodeValue(replacement));
+  for (const corruptValue of errors) {
+    const replacement = createReplacement(corruptValue, options);
+    await storage.writeValue(toStorageKey(corruptValue.name), encodeValue(replacement));
   }
 }

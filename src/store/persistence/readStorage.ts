@@ -13,7 +13,7 @@ import {
   toStorageKey,
 } from './storageFormat';
 
-export type ReadProblem =
+export type ReadError =
   | { cause: DecodeFailure; name: string; text: string }
   /** `name` is `null` when the storage as a whole cannot be read. */
   | { cause: 'readFailed'; name: string | null };
@@ -58,33 +58,33 @@ function addValue(data: StoredData, name: string, value: unknown): boolean {
   return true;
 }
 
-/** Reads and validates everything. A value that cannot be read is a problem, never an empty one. */
+/** Reads and validates everything. A value that cannot be read is an error, never an empty value. */
 export async function readStorage(
   storage: KeyValueStorage,
   logger: Logger,
-): Promise<{ data: StoredData } | { problems: ReadProblem[] }> {
+): Promise<{ data: StoredData } | { errors: ReadError[] }> {
   const allNames = await listNames(storage).catch((error: unknown) =>
     logger.logError('Listing the storage keys failed', error),
   );
-  if (!allNames) return { problems: [{ name: null, cause: 'readFailed' }] };
+  if (!allNames) return { errors: [{ name: null, cause: 'readFailed' }] };
   const names = allNames.filter((name) => !isQuarantineName(name));
 
   const hasQuarantinedValues = names.length < allNames.length;
   const data: StoredData = { values: {}, months: new Map(), hasQuarantinedValues };
-  const problems: ReadProblem[] = [];
+  const errors: ReadError[] = [];
   for (const [name, text] of await readTexts(storage, names, logger)) {
     if (text === null) {
-      problems.push({ name, cause: 'readFailed' });
+      errors.push({ name, cause: 'readFailed' });
       continue;
     }
     const decoded = decodeValue(text);
-    if ('failure' in decoded) problems.push({ name, text, cause: decoded.failure });
-    else if (!addValue(data, name, decoded.data)) problems.push({ name, text, cause: 'damaged' });
+    if ('failure' in decoded) errors.push({ name, text, cause: decoded.failure });
+    else if (!addValue(data, name, decoded.data)) errors.push({ name, text, cause: 'damaged' });
   }
-  return problems.length > 0 ? { problems } : { data };
+  return errors.length > 0 ? { errors } : { data };
 }
 
-/** Returns the stored texts as they are, quarantined ones included, as one JSON object by name. */
+/** Returns the stored texts unmodified, quarantined ones included, as one JSON object by name. */
 export async function exportRawData(storage: KeyValueStorage, logger: Logger): Promise<string> {
   const texts = await readTexts(storage, await listNames(storage), logger);
   return JSON.stringify(Object.fromEntries(texts));

@@ -3,7 +3,7 @@ import * as z from 'zod/mini';
 const FORMAT_VERSION = 1;
 
 const KEY_PREFIX = 'afterbell/';
-const MONTH_NAME_PREFIX = 'entries/';
+const PARTITION_NAME_PREFIX = 'entries/';
 const QUARANTINE_NAME_PREFIX = 'quarantine/';
 
 // A newer format need not have `data`.
@@ -11,7 +11,7 @@ const envelopeSchema = z.object({ version: z.int(), data: z.optional(z.unknown()
 
 export type DecodeFailure = 'damaged' | 'newerVersion';
 
-/** `name` is a record type, a device data key, a month name or a quarantine name. */
+/** `name` is a record type, a device data key, a partition name or a quarantine name. */
 export function toStorageKey(name: string): string {
   return KEY_PREFIX + name;
 }
@@ -21,16 +21,16 @@ export function parseStorageKey(key: string): string | null {
   return key.startsWith(KEY_PREFIX) ? key.slice(KEY_PREFIX.length) : null;
 }
 
-export function getMonthName(month: string): string {
-  return MONTH_NAME_PREFIX + month;
+export function getPartitionName(month: string): string {
+  return PARTITION_NAME_PREFIX + month;
 }
 
 /** Returns the `YYYY-MM` of an entry partition's name, or `null` for any other name. */
 export function parseMonthName(name: string): string | null {
-  return name.startsWith(MONTH_NAME_PREFIX) ? name.slice(MONTH_NAME_PREFIX.length) : null;
+  return name.startsWith(PARTITION_NAME_PREFIX) ? name.slice(PARTITION_NAME_PREFIX.length) : null;
 }
 
-/** `id` keeps an earlier copy of the same value from being overwritten. */
+/** `id` prevents an earlier copy of the same value from being overwritten. */
 export function getQuarantineName(name: string, id: string): string {
   return `${QUARANTINE_NAME_PREFIX}${name}/${id}`;
 }

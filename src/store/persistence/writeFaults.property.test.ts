@@ -18,18 +18,20 @@ const actionArbitrary = fc.record({
   // A negative step is a clock set back; 0 is a double tap.
   stepMs: fc.constantFrom(0, 300, MS_PER_HOUR, 9 * MS_PER_HOUR, 9 * MS_PER_DAY, -2 * MS_PER_HOUR),
   categoryId: fc.constantFrom(...Object.values(CATEGORY_IDS)),
-  pick: fc.nat(),
+  entryIndex: fc.nat(),
 });
 
 /** Returns a function that runs one action and resolves to whether it was acknowledged. */
 function createActionRunner(store) {
   let timestampMs = START_MS;
   let lastChange = null;
-  return ({ kind, stepMs, categoryId, pick }) => {
+  return ({ kind, stepMs, categoryId, entryIndex }) => {
     timestampMs += stepMs;
     const moment = { timestampMs, offsetMinutes: 60 };
-    const ended = listAllEntries(store.getState().entries).filter((entry) => entry.end !== null);
-    const [first, second] = [ended[pick % ended.length], ended.at(-1)];
+    const endedEntries = listAllEntries(store.getState().entries).filter(
+      (entry) => entry.end !== null,
+    );
+    const [first, second] = [endedEntries[entryIndex % endedEntries.length], endedEntries.at(-1)];
     if (kind === 'toggle') lastChange = toggleTimer(store, { categoryId, moment, source: 'timer' });
     if (kind === 'stop') lastChange = stopTimer(store, moment);
     if (kind === 'undo' && lastChange) undoTimerChange(store, lastChange);
@@ -49,7 +51,7 @@ function createActionRunner(store) {
   };
 }
 
-function countRunning(store) {
+function countRunningEntries(store) {
   return listAllEntries(store.getState().entries).filter(isRunning).length;
 }
 
@@ -70,7 +72,7 @@ it('never leaves two running entries', async () => {
       const runAction = createActionRunner(store);
       for (const action of actions) {
         await runAction(action);
-        expect(countRunning(store)).toBe(store.getState().entries.running ? 1 : 0);
+        expect(countRunningEntries(store)).toBe(store.getState().entries.running ? 1 : 0);
       }
     },
   );
@@ -100,7 +102,7 @@ describe('in a sequence of 200 actions', () => {
     for (const crashPoint of crashPoints) {
       const restarted = await loadStore(createMemoryStorage(crashPoint.values));
       expect(findLostRecords(restarted, crashPoint.acknowledged)).toEqual([]);
-      expect(countRunning(restarted)).toBeLessThanOrEqual(1);
+      expect(countRunningEntries(restarted)).toBeLessThanOrEqual(1);
     }
   });
 

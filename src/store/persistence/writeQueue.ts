@@ -4,17 +4,17 @@ import type { KeyValueStorage } from '../../services/storage';
 import { encodeValue, toStorageKey } from './storageFormat';
 
 export interface WriteQueue {
-  /** `data` must not be mutated afterwards: it is serialized when its turn comes. */
+  /** `data` must not be mutated afterwards: it is serialized when it reaches the queue head. */
   enqueue(name: string, data: unknown): void;
   /** Resolves to `true` once everything enqueued is stored, and to `false` if a write fails. */
   flush(): Promise<boolean>;
 }
 
-/** Writes one value at a time, in order. A failed write stays first in line for the next flush. */
+/** Writes one value at a time, in order. A failed write stays at the queue head for a retry. */
 export function createWriteQueue(storage: KeyValueStorage, logger: Logger): WriteQueue {
   const pendingWrites: { name: string; data: unknown }[] = [];
 
-  async function writePending(): Promise<boolean> {
+  async function writePendingValues(): Promise<boolean> {
     for (let write = pendingWrites[0]; write; write = pendingWrites[0]) {
       try {
         await storage.writeValue(toStorageKey(write.name), encodeValue(write.data));
@@ -31,6 +31,6 @@ export function createWriteQueue(storage: KeyValueStorage, logger: Logger): Writ
     enqueue(name, data) {
       pendingWrites.push({ name, data });
     },
-    flush: createSerialTask(writePending),
+    flush: createSerialTask(writePendingValues),
   };
 }

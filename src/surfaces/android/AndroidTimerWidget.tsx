@@ -31,7 +31,7 @@ interface WidgetProps extends SnapshotProps {
 }
 
 /** The header's two lines of text grow with the system's font size. */
-function getHeaderHeight(): number {
+function getHeaderHeightDp(): number {
   return MIN_TOUCH_SIZE * Math.max(1, PixelRatio.getFontScale());
 }
 
@@ -58,7 +58,7 @@ function Header({ snapshot, scheme }: SnapshotProps) {
   // Without its unit, a total beside a date reads as a time of day.
   const total = `${formatDuration(snapshot.todayMinutes)} h`;
   return (
-    <FlexWidget style={{ ...layouts.row, height: getHeaderHeight() }}>
+    <FlexWidget style={{ ...layouts.row, height: getHeaderHeightDp() }}>
       {running && (
         <FlexWidget
           {...createToggleClick(running.category, snapshot)}
@@ -99,11 +99,11 @@ function Tile({ category, snapshot, scheme }: SnapshotProps & { category: Snapsh
   );
 }
 
-/** Two rows leave a name twice the width, and are used where each is high enough to tap. */
+/** Two rows double the tile width, and are used if each has the minimum touch height. */
 function splitIntoRows(categories: SnapshotCategory[], heightDp: number): SnapshotCategory[][] {
-  const headerHeight = getHeaderHeight();
-  const rowHeight = (heightDp - 2 * FRAME_PADDING - headerHeight - 2 * GAP) / 2;
-  const hasTwoRows = categories.length > 2 && rowHeight >= headerHeight;
+  const headerHeightDp = getHeaderHeightDp();
+  const rowHeightDp = (heightDp - 2 * FRAME_PADDING - headerHeightDp - 2 * GAP) / 2;
+  const hasTwoRows = categories.length > 2 && rowHeightDp >= headerHeightDp;
   return hasTwoRows ? [categories.slice(0, 2), categories.slice(2)] : [categories];
 }
 

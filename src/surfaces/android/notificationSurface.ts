@@ -4,7 +4,7 @@ import { getDeviceLocale } from '../../locales/deviceLocale';
 import type { Surface } from '../surface';
 import { isSnapshotLocked } from '../timerSnapshot';
 
-/** Names the notification, its channel and its category. */
+/** Identifies the notification, its channel and its category. */
 const RUNNING_TIMER_ID = 'running-timer';
 const STOP_ACTION_ID = 'stop';
 
@@ -31,7 +31,7 @@ async function showNotification(content: Notifications.NotificationContentInput)
 }
 
 export function createNotificationSurface(): Surface {
-  // Posting only on a change keeps a notification that the user swiped away from returning.
+  // Posting only on a change prevents a dismissed notification from reappearing.
   let shownContentJson: string | null = null;
   return {
     name: 'notification',

@@ -6,7 +6,7 @@ import {
 import { getDeviceLocale } from '../../locales/deviceLocale';
 import { getCurrentMoment } from '../../store/clock';
 import { isCommandPending, type Surface } from '../surface';
-import type { SyncSurfaces } from '../surfaceSync';
+import type { UpdateSurfaces } from '../surfaceSync';
 import type { TimerSnapshot } from '../timerSnapshot';
 import { AndroidFailureWidget } from './AndroidFailureWidget';
 import { AndroidTimerWidget } from './AndroidTimerWidget';
@@ -16,7 +16,7 @@ const WIDGET_NAME = 'TimerWidget';
 
 interface AndroidWidgetSurface extends Surface {
   /** The headless task. It runs in the open app's runtime, or in a new one without a screen. */
-  handleTask(task: WidgetTaskHandlerProps, sync: SyncSurfaces): Promise<void>;
+  handleTask(task: WidgetTaskHandlerProps, updateSurfaces: UpdateSurfaces): Promise<void>;
 }
 
 function renderSnapshot(snapshot: TimerSnapshot, { height }: WidgetInfo) {
@@ -48,13 +48,13 @@ export function createAndroidWidgetSurface(createId: () => string): AndroidWidge
       });
     },
 
-    async handleTask(task, sync) {
+    async handleTask(task, updateSurfaces) {
       const { widgetAction, widgetInfo, clickAction, clickActionData, renderWidget } = task;
       if (widgetAction === 'WIDGET_CLICK') {
         const fields = { id: createId(), action: clickAction, source: 'widget' };
         queuedCommands.push({ ...clickActionData, ...fields, ...getCurrentMoment() });
       }
-      const snapshot = await sync();
+      const snapshot = await updateSurfaces();
       renderWidget(snapshot ? renderSnapshot(snapshot, widgetInfo) : renderFailure());
     },
   };

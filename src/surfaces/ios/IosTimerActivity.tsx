@@ -39,7 +39,7 @@ export function IosTimerActivity(
     );
   }
 
-  // A ticking text takes all the width that it is offered, so each has a limit.
+  // A timer `Text` fills the proposed width, so each has a `maxWidth`.
   function renderElapsedTime(size: number, maxWidth: number) {
     return (
       <Text

@@ -51,7 +51,7 @@ export function IosTimerWidget(
   const now = new Date();
   const isLocked = now.getTime() > snapshot.unlockedUntilMs;
 
-  /** Advances the snapshot to `now`, through the presses that the app has not seen. */
+  /** Advances the snapshot to `now`, applying `pendingCommands`. */
   function projectSnapshot() {
     const toMinute = (timestampMs: number) => Math.floor(timestampMs / MS_PER_MINUTE);
     const epochDay = Math.floor((toMinute(now.getTime()) - now.getTimezoneOffset()) / (24 * 60));
@@ -82,7 +82,7 @@ export function IosTimerWidget(
   }
   const { running, totalMinutes, totalOriginMs } = projectSnapshot();
 
-  // The target names the command, so a press on an outdated rendering cannot mean another one.
+  // `target` identifies the command, so a press on a stale rendering cannot trigger another.
   function renderButton(category: SnapshotCategory, content: ReactElement) {
     const entryId = running?.category.id === category.id ? running.entryId : undefined;
     function appendCommand() {
@@ -110,8 +110,8 @@ export function IosTimerWidget(
   }
 
   function getTextStyle(size: number, color: string, weight: 'light' | 'semibold' = 'semibold') {
-    const fitting = [lineLimit(1), minimumScaleFactor(0.7)];
-    return [font({ size, weight }), monospacedDigit(), foregroundStyle(color)].concat(fitting);
+    const fitModifiers = [lineLimit(1), minimumScaleFactor(0.7)];
+    return [font({ size, weight }), monospacedDigit(), foregroundStyle(color)].concat(fitModifiers);
   }
 
   function renderElapsedTime(startMs: number, size: number) {

@@ -9,7 +9,7 @@ import { isCommandPending, type Surface } from '../surface';
 /** Siri, Shortcuts and the Action button. The Swift side is in `app-intents/`. */
 export const intentSurface: Surface = {
   name: 'appIntents',
-  subscribe: (requestSync) => void addAppIntentListener(requestSync),
+  subscribe: (requestUpdate) => void addAppIntentListener(requestUpdate),
 
   async readCommands() {
     return (await getPendingInvocationsAsync()).map(({ params }) => params);

@@ -7,7 +7,7 @@ import { IosTimerActivity } from './IosTimerActivity';
 
 export function createLiveActivitySurface(): Surface {
   const factory = createLiveActivity('TimerActivity', IosTimerActivity);
-  // An activity that the user dismissed does not return for the same timer.
+  // An activity that the user dismissed is not restarted for the same timer.
   let shownEntryId: string | null = null;
   return {
     name: 'liveActivity',
@@ -24,7 +24,7 @@ export function createLiveActivitySurface(): Surface {
         shownEntryId = running.entryId;
         await Promise.all(activities.map((activity) => activity.update(props)));
       } else if (shownEntryId !== running.entryId && AppState.currentState === 'active') {
-        // ActivityKit refuses a start from the background.
+        // ActivityKit rejects a start from the background.
         shownEntryId = running.entryId;
         factory.start(props, TODAY_LINK);
       }

@@ -14,16 +14,16 @@ export function createWatchSurface(): Surface {
     name: 'watch',
     readCommands: async () => receivedCommands,
 
-    subscribe(requestSync) {
+    subscribe(requestUpdate) {
       function receivePayload(payload: unknown): void {
         receivedCommands.push(...(payloadSchema.safeParse(payload).data?.commands ?? []));
-        requestSync();
+        requestUpdate();
       }
       watchEvents.addListener('message', receivePayload);
       watchEvents.addListener('user-info', (payloads) => payloads.forEach(receivePayload));
       // A context that was published before the watch app was installed did not reach it.
-      watchEvents.addListener('installed', requestSync);
-      watchEvents.addListener('reachability', requestSync);
+      watchEvents.addListener('installed', requestUpdate);
+      watchEvents.addListener('reachability', requestUpdate);
     },
 
     async publish(snapshot) {

@@ -5,11 +5,11 @@ import { findModifier, listNodes, loadWidgetRuntime } from '../../../test/widget
 import { createLocale } from '../../locales/locale';
 import { stopTimer } from '../../store/actions/timerActions';
 import { getCurrentMoment } from '../../store/clock';
-import { startSurfaceSync } from '../surfaceSync';
+import { startSurfaceUpdates } from '../surfaceSync';
 import { createLiveActivitySurface } from './liveActivitySurface';
 import { createIosWidgetSurface } from './widgetSurface';
 
-// What the native module stores. The layouts are the strings that Babel made of them.
+// What the native module stores. The layouts are the strings that Babel compiled them to.
 const mockNative = { widgetLayout: '', widgetProps: undefined, activityLayout: '', activities: [] };
 const mockAppState = { currentState: 'active' };
 
@@ -79,9 +79,9 @@ async function launchApp(records = {}, { isEntitled = true, language = 'en' } = 
     uses24hourClock: true,
   });
   const surfaces = [createIosWidgetSurface(), createLiveActivitySurface()];
-  const sync = startSurfaceSync(store, surfaces, () => locale);
-  await sync();
-  return { store, storage, sync };
+  const updateSurfaces = startSurfaceUpdates(store, surfaces, () => locale);
+  await updateSurfaces();
+  return { store, storage, updateSurfaces };
 }
 
 function renderWidget(widgetFamily = 'systemMedium', colorScheme = 'light') {
@@ -108,24 +108,24 @@ describe('the widget', () => {
     ['systemMedium', ['Start School', 'Start Lesson preparation', 'Start Marking', 'Start Tests']],
     ['accessoryCircular', ['Start School']],
     ['accessoryRectangular', ['Start School']],
-  ])('offers its starts as %s', async (family, expected) => {
+  ])('displays its start buttons as %s', async (family, expected) => {
     await launchApp();
 
     expect(listButtonLabels(renderWidget(family))).toEqual(expected);
   });
 
   it.each(FAMILIES.filter((family) => family !== 'accessoryCircular'))(
-    'ticks from the timer’s start as %s',
+    'displays the time since the timer’s start as %s',
     async (family) => {
       await launchApp({ entries: [RUNNING_MARKING] });
 
-      const ticking = renderWidget(family).find(({ props }) => props.dateStyle === 'timer');
-      expect(ticking.props.date).toBe(parseTimestamp('2027-01-14 15:00'));
+      const timerText = renderWidget(family).find(({ props }) => props.dateStyle === 'timer');
+      expect(timerText.props.date).toBe(parseTimestamp('2027-01-14 15:00'));
     },
   );
 
   it.each(FAMILIES.filter((family) => family !== 'accessoryInline'))(
-    'offers only Stop as %s without an entitlement',
+    'displays only Stop as %s without an entitlement',
     async (family) => {
       await launchApp({ entries: [RUNNING_MARKING] }, { isEntitled: false });
 
@@ -152,7 +152,7 @@ describe('the widget', () => {
     expect(renderWidget()[0].props.systemName).toBe('bell.fill');
   });
 
-  it('says what to do without quick-start categories', async () => {
+  it('displays a hint without quick-start categories', async () => {
     await launchApp({
       categories: CATEGORIES.map((category) => ({ ...category, quickStart: false })),
     });
@@ -178,7 +178,7 @@ describe('the widget', () => {
     expect(values.filter((value) => value === null || value === undefined)).toEqual([]);
   });
 
-  it('adds the presses that the app has not seen to the total', async () => {
+  it('adds the pending commands to the total', async () => {
     await launchApp({ entries: [MORNING_ENTRY] });
 
     pressWidget('Start Marking', '2027-01-14 17:00');
@@ -207,13 +207,13 @@ describe('the widget', () => {
   });
 
   it('delivers a day of presses at their own times when the app opens', async () => {
-    const { store, sync } = await launchApp({ entries: [RUNNING_MARKING] });
+    const { store, updateSurfaces } = await launchApp({ entries: [RUNNING_MARKING] });
     pressWidget('Start Tests', '2027-01-14 17:00');
     pressWidget('Stop Tests', '2027-01-14 17:30');
     pressWidget('Start School', '2027-01-14 18:00');
     jest.setSystemTime(parseTimestamp('2027-01-14 21:00'));
 
-    await sync();
+    await updateSurfaces();
 
     expect(describeEntries(store)).toEqual([
       'Marking 15:00–17:00',
@@ -224,7 +224,7 @@ describe('the widget', () => {
   });
 
   it('keeps a press that arrives while the open app writes', async () => {
-    const { storage, sync } = await launchApp();
+    const { storage, updateSurfaces } = await launchApp();
     pressWidget('Start Tests', '2027-01-14 17:00');
     const { writeValue } = storage;
     storage.writeValue = (key, value) => {
@@ -233,7 +233,7 @@ describe('the widget', () => {
       return writeValue(key, value);
     };
 
-    await sync();
+    await updateSurfaces();
 
     expect(listButtonLabels(renderWidget())).not.toContain('Stop Tests');
   });
@@ -255,40 +255,40 @@ describe('the Live Activity', () => {
     expect(sections.minimal.props.systemName).toBe('square.and.pencil');
   });
 
-  it('follows a switch', async () => {
-    const { sync } = await launchApp({ entries: [RUNNING_MARKING] });
+  it('updates after a switch', async () => {
+    const { updateSurfaces } = await launchApp({ entries: [RUNNING_MARKING] });
     pressWidget('Start Tests', '2027-01-14 17:00');
 
-    await sync();
+    await updateSurfaces();
 
     expect(mockNative.activities.map(({ props }) => props.category.name)).toEqual(['Tests']);
   });
 
   it('ends with the timer', async () => {
-    const { store, sync } = await launchApp({ entries: [RUNNING_MARKING] });
+    const { store, updateSurfaces } = await launchApp({ entries: [RUNNING_MARKING] });
 
     stopTimer(store, getCurrentMoment());
-    await sync();
+    await updateSurfaces();
 
     expect(mockNative.activities).toEqual([]);
   });
 
   it('starts only once the app is in the foreground', async () => {
     mockAppState.currentState = 'background';
-    const { sync } = await launchApp({ entries: [RUNNING_MARKING] });
+    const { updateSurfaces } = await launchApp({ entries: [RUNNING_MARKING] });
     expect(mockNative.activities).toHaveLength(0);
 
     mockAppState.currentState = 'active';
-    await sync();
+    await updateSurfaces();
 
     expect(mockNative.activities).toHaveLength(1);
   });
 
-  it('does not return after the user dismissed it', async () => {
-    const { sync } = await launchApp({ entries: [RUNNING_MARKING] });
+  it('is not restarted after the user dismissed it', async () => {
+    const { updateSurfaces } = await launchApp({ entries: [RUNNING_MARKING] });
     mockNative.activities = [];
 
-    await sync();
+    await updateSurfaces();
 
     expect(mockNative.activities).toEqual([]);
   });

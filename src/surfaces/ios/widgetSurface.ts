@@ -18,10 +18,10 @@ export function createIosWidgetSurface(): Surface {
   return {
     name: 'iosWidget',
     readCommands,
-    subscribe: (requestSync) => void addUserInteractionListener(requestSync),
+    subscribe: (requestUpdate) => void addUserInteractionListener(requestUpdate),
 
     async publish(snapshot) {
-      // `updateSnapshot` replaces the props, so a press since the last read is carried over.
+      // `updateSnapshot` replaces the props, so a press since the last read is preserved.
       const commands = await readCommands();
       // One timeline entry only: a press changes the props of the entry that is showing.
       widget.updateSnapshot({
