@@ -74,6 +74,41 @@ test('keeps the Tab key inside a dialog', async ({ page }) => {
   await expect(getField(page, 'Note')).toBeFocused();
 });
 
+test('keeps the Tab key inside a dialog after a confirmation', async ({ page }) => {
+  await getButton(page, 'Add time').click();
+  await getField(page, 'Note').fill('Essays');
+  await page.keyboard.press('Escape');
+  await getButton(page, 'Keep editing').click();
+
+  await page.keyboard.press('Tab');
+
+  await expect(getButton(page, 'Cancel')).toBeFocused();
+});
+
+test('moves between the buttons of a confirmation above a dialog', async ({ page }) => {
+  await getButton(page, 'Add time').click();
+  await getField(page, 'Note').fill('Essays');
+  await page.keyboard.press('Escape');
+
+  await getButton(page, 'Keep editing').press('Tab');
+
+  await expect(getButton(page, 'Discard')).toBeFocused();
+});
+
+test('keeps a toast above a dialog operable', async ({ page }) => {
+  const pageEvent = page.context().waitForEvent('page');
+  await getButton(page, 'Open the floating window').click();
+  const floatingPage = await pageEvent;
+  await getButton(floatingPage, 'Start Marking').click();
+  await getButton(page, 'Add time').click();
+  await page.getByRole('dialog').waitFor();
+  await getButton(floatingPage, 'Stop').click();
+
+  await getButton(page, 'Undo').click();
+
+  await expect(getButton(floatingPage, 'Stop Marking')).toBeVisible();
+});
+
 test('makes the screen behind a dialog inert', async ({ page }) => {
   await getButton(page, 'Add time').click();
 
@@ -82,7 +117,7 @@ test('makes the screen behind a dialog inert', async ({ page }) => {
   await expect(page.getByRole('dialog')).toBeFocused();
 });
 
-test('asks before Escape discards typed text, and returns to the field', async ({ page }) => {
+test('prompts before Escape discards typed text, and returns to the field', async ({ page }) => {
   await getButton(page, 'Add time').click();
   await getField(page, 'Note').fill('Essays');
 
