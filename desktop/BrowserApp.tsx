@@ -2,6 +2,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { enableScreens } from 'react-native-screens';
 import { useStore } from 'zustand';
 import { App } from '../src/App';
+import { MouseDragContext } from '../src/hooks/useMouseDragHandler';
 import { LocaleProvider, useLocale } from '../src/locales/LocaleProvider';
 import type { Services } from '../src/services/services';
 import type { AppStore } from '../src/store/appStore';
@@ -13,6 +14,7 @@ import { KeyboardShortcuts } from './keyboard/KeyboardShortcuts';
 import { useKeyDown } from './keyboard/useKeyDown';
 import { PageStyle } from './PageStyle';
 import { DialogHost } from './services/DialogHost';
+import { suppressNextClick } from './suppressNextClick';
 import { getTextScale } from './textScale';
 import { useUnloadWarning } from './unsavedWork';
 import { WindowTitle } from './WindowTitle';
@@ -22,7 +24,7 @@ import { createWriterLock } from './writerLock/writerLock';
 // Without this, the Tab key reaches the controls of the tabs behind the selected one.
 enableScreens();
 
-/** Tells the browser the page's language and the color of an installed app's title bar. */
+/** Sets the page's language and the color of an installed app's title bar. */
 function PageMetadata() {
   const { language } = useLocale();
   useEffect(() => document.documentElement.setAttribute('lang', language), [language]);
@@ -54,12 +56,14 @@ export function BrowserApp({ store, services, syncEngine, children }: BrowserApp
         <PageStyle />
         <DialogHost />
         {lockStatus === 'held' ? (
-          <App store={store} services={services} syncEngine={syncEngine} textScale={textScale}>
-            <WindowTitle />
-            <KeyboardShortcuts targetWindow={window} />
-            <FloatingWindow />
-            {children}
-          </App>
+          <MouseDragContext value={suppressNextClick}>
+            <App store={store} services={services} syncEngine={syncEngine} textScale={textScale}>
+              <WindowTitle />
+              <KeyboardShortcuts targetWindow={window} />
+              <FloatingWindow />
+              {children}
+            </App>
+          </MouseDragContext>
         ) : (
           <AlreadyOpenScreen status={lockStatus} onTakeOver={writerLock.takeOver} />
         )}

@@ -1,22 +1,13 @@
 import type { ReactNode } from 'react';
-import { Platform } from 'react-native';
 import { GestureDetector, PointerType, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useMouseDragHandler } from '../../hooks/useMouseDragHandler';
 
 const MIN_SWIPE_DISTANCE = 60;
 const MIN_SWIPE_VELOCITY = 600;
-/** The share of the finger's travel that the content follows. */
+/** The fraction of the pointer's translation that the content follows. */
 const FOLLOW_RATIO = 0.4;
-
-/** A browser ends a mouse drag with a click, which would open the day under the pointer. */
-function suppressNextClick(): void {
-  if (Platform.OS !== 'web') return;
-  window.addEventListener('click', (event) => event.stopPropagation(), {
-    capture: true,
-    once: true,
-  });
-}
 
 interface WeekSwipeProps {
   /** `weekCount` is 1 for the next week and -1 for the previous one. */
@@ -25,13 +16,14 @@ interface WeekSwipeProps {
 }
 
 export function WeekSwipe({ onSwipe, children }: WeekSwipeProps) {
+  const onMouseDrag = useMouseDragHandler();
   const offset = useSharedValue(0);
   const gesture = usePanGesture({
     testID: 'week-swipe',
     activeOffsetX: [-16, 16],
     failOffsetY: [-16, 16],
     onActivate: ({ pointerType }) => {
-      if (pointerType === PointerType.MOUSE) scheduleOnRN(suppressNextClick);
+      if (pointerType === PointerType.MOUSE && onMouseDrag) scheduleOnRN(onMouseDrag);
     },
     onUpdate: ({ translationX }) => {
       offset.set(translationX * FOLLOW_RATIO);
