@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 import { toMoment } from '../../src/domain/time/localTime';
 import type { Files } from '../../src/services/files';
@@ -7,34 +8,67 @@ import { createSeededStore } from '../../test/stores';
 import { DEFAULT_NOW, openApp } from '../support/openApp';
 import { expect, failWrites, getButton, getField, test } from './support';
 
-test('onboards, records, edits, reports and downloads a CSV', async ({ page }) => {
+/** Completes onboarding and records Marking from 17:00 to 17:45. */
+async function recordFirstEntry(page: Page): Promise<void> {
   await openApp(page, { data: 'fresh' });
   await getButton(page, 'Start tracking').click();
-
   await page.clock.setFixedTime('2027-01-14T17:00+01:00');
   await getButton(page, 'Start Marking').click();
   await page.clock.setFixedTime('2027-01-14T17:45+01:00');
   await getButton(page, 'Stop').click();
+}
 
+async function editMarkingEntry(page: Page, start: string, note: string): Promise<void> {
   await page.getByRole('button', { name: /^Marking, / }).click();
-  await getField(page, 'Start').fill('16:15');
-  await getField(page, 'Note').fill('Essays');
+  await getField(page, 'Start').fill(start);
+  await getField(page, 'Note').fill(note);
   await getButton(page, 'Save').click();
+}
+
+/** Returns the list that receives the title of each notification that the page creates. */
+async function recordNotificationTitles(page: Page): Promise<string[]> {
+  const titles: string[] = [];
+  await page.exposeFunction('recordNotification', (title: string) => titles.push(title));
+  // Playwright cannot observe the system's notifications.
+  await page.addInitScript(`window.Notification = class extends EventTarget {
+    static permission = 'granted';
+    constructor(title) { super(); recordNotification(title); }
+  }`);
+  return titles;
+}
+
+test('records a timer after onboarding', async ({ page }) => {
+  await recordFirstEntry(page);
+
+  await expect(page.getByRole('button', { name: /^Marking, 17:00–17:45/ })).toBeVisible();
+});
+
+test('counts an edited entry in Reports', async ({ page }) => {
+  await recordFirstEntry(page);
+  await editMarkingEntry(page, '16:15', 'Essays');
 
   await page.getByRole('tab', { name: 'Reports' }).click();
+
   await expect(page.getByRole('group', { name: 'Recorded, 1 hour 30 minutes' })).toBeVisible();
+});
+
+test('downloads an edited entry as CSV', async ({ page }) => {
+  await recordFirstEntry(page);
+  await editMarkingEntry(page, '16:15', 'Essays');
+  await page.getByRole('tab', { name: 'Reports' }).click();
 
   await getButton(page, 'Export').click();
   const downloadEvent = page.waitForEvent('download');
   await getButton(page, 'Export CSV').click();
   const csv = await readFile(await (await downloadEvent).path(), 'utf8');
+
   expect(csv.trim().split('\r\n')).toEqual([
     'date,start,end,minutes,category,place,note',
     '2027-01-14,16:15,17:45,90,Marking,home,Essays',
   ]);
 });
 
-test('restores a backup that the phone code made', async ({ page }) => {
+test('restores a backup that the phone code created', async ({ page }) => {
   const entries = [createEntry('2027-01-14 08:00', '13:30', { note: 'From the phone' })];
   const { store } = await createSeededStore({ entries });
   let backupText = '';
@@ -64,28 +98,38 @@ test('shows the running timer in the window title', async ({ page }) => {
 
   await getButton(page, 'Start Marking').click();
   await page.clock.fastForward('47:12');
+
   await expect(page).toHaveTitle('0:47 Marking – Afterbell');
+});
+
+test('resets the window title when the timer stops', async ({ page }) => {
+  await openApp(page);
+  await getButton(page, 'Start Marking').click();
+  await expect(page).toHaveTitle(/Marking/);
 
   await getButton(page, 'Stop').click();
+
   await expect(page).toHaveTitle('Afterbell');
 });
 
-test('shows a notification when a timer passes 12 hours', async ({ page }) => {
-  const titles: string[] = [];
-  await page.exposeFunction('recordNotification', (title: string) => titles.push(title));
-  // Playwright cannot observe the system's notifications.
-  await page.addInitScript(`window.Notification = class extends EventTarget {
-    static permission = 'granted';
-    constructor(title) { super(); recordNotification(title); }
-  }`);
+test('shows no notification before a timer reaches 12 hours', async ({ page }) => {
+  const titles = await recordNotificationTitles(page);
   await openApp(page);
   await getButton(page, 'Start Marking').click();
 
   await page.clock.fastForward('11:58:00');
   await page.getByText(/^11:58:/).waitFor();
-  expect(titles).toHaveLength(0);
 
-  await page.clock.fastForward('03:00');
+  expect(titles).toHaveLength(0);
+});
+
+test('shows a notification when a timer passes 12 hours', async ({ page }) => {
+  const titles = await recordNotificationTitles(page);
+  await openApp(page);
+  await getButton(page, 'Start Marking').click();
+
+  await page.clock.fastForward('12:01:00');
+
   await expect.poll(() => titles).toHaveLength(1);
 });
 
@@ -103,7 +147,7 @@ test('warns before it unloads with a failed write', async ({ page }) => {
   await dialog.dismiss();
 });
 
-test('says that a plain browser has no store', async ({ page }) => {
+test('displays a notice in a browser without a storefront', async ({ page }) => {
   await openApp(page);
   await page.getByRole('tab', { name: 'Reports' }).click();
 
