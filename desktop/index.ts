@@ -6,7 +6,8 @@ import { BrowserApp } from './BrowserApp';
 import { createBrowserBilling } from './services/browserBilling';
 import { createBrowserServices } from './services/browserServices';
 
-const services = { ...createBrowserServices(), billing: createBrowserBilling() };
+const browserServices = createBrowserServices();
+const services = { ...browserServices, billing: createBrowserBilling(browserServices.logger) };
 const store = createAppStore({
   storage: services.storage,
   logger: services.logger,

@@ -25,7 +25,7 @@ test('records a week with timers, with a restart each day', async ({ page }) => 
   await expect(page.getByRole('group', { name: /^Week balance, plus 2 hours 30/ })).toBeVisible();
 });
 
-test('keeps the tiles in place when a timer starts', async ({ page }) => {
+test('does not move the tiles when a timer starts', async ({ page }) => {
   await openApp(page);
   const tile = page.getByRole('button', { name: /^(Start|Stop) Tests$/ });
   const boxBefore = await tile.boundingBox();

@@ -24,18 +24,18 @@ test('a locked feature leads to a purchase that unlocks it', async ({ page, t })
   await expect(lockButton).toBeHidden();
 });
 
-test('the management page opens beside the app', async ({ page, context, t }) => {
+test('the management page opens in a new tab', async ({ page, context, t }) => {
   await context.route('https://example.com/**', (route) => route.fulfill({ body: '' }));
   await openApp(page);
   await page.getByRole('tab', { name: t('common.tabs.settings') }).click();
-  const newPage = context.waitForEvent('page');
+  const pageEvent = context.waitForEvent('page');
 
   await page.getByRole('button', { name: t('subscription.manage') }).click();
 
-  await expect(await newPage).toHaveURL('https://example.com/subscriptions');
+  await expect(await pageEvent).toHaveURL('https://example.com/subscriptions');
 });
 
-test('sync catches up when the connection returns', async ({ page, t }) => {
+test('sync resumes when the connection returns', async ({ page, t }) => {
   await openApp(page, { data: 'sample', showsDevMenu: true });
   await selectFakeState(page, 'offline');
   await page.getByRole('tab', { name: t('common.tabs.settings') }).click();

@@ -34,6 +34,9 @@ export function App({ store, services, syncEngine, textScale = 1, children }: Ap
   const appearance = useStore(store, (state) => state.preferences.appearance);
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   useEffect(() => void store.load(), [store]);
+  useEffect(() => {
+    if (fontError) services.logger.logError('Loading the fonts failed', fontError);
+  }, [fontError, services]);
 
   // The splash screen stays until the first view is rendered.
   if (status === 'loading' || (!areFontsLoaded && !fontError)) return null;

@@ -37,7 +37,7 @@ function FloatingTimer() {
 }
 
 /** Pressable waits for the key's release in the main document, so it would stay pressed here. */
-function hideKeyFromPressable(event: KeyboardEvent): void {
+function stopKeyPropagation(event: KeyboardEvent): void {
   event.stopPropagation();
 }
 
@@ -51,7 +51,7 @@ export function FloatingWindow() {
     <ClockTimersContext value={floatingWindow}>
       <PageStyle />
       <KeyboardShortcuts targetWindow={floatingWindow} />
-      <main style={ROOT_STYLE} onKeyDownCapture={hideKeyFromPressable}>
+      <main style={ROOT_STYLE} onKeyDownCapture={stopKeyPropagation}>
         <FloatingTimer />
       </main>
     </ClockTimersContext>,

@@ -6,14 +6,14 @@ import { useToast } from '../../src/components/ui/useToast';
 import { useLocale } from '../../src/locales/LocaleProvider';
 import { floatingWindowStore, openFloatingWindow } from './floatingWindowStore';
 
-/** Returns the function that opens or closes the floating window, or says why it cannot. */
+/** Returns the function that opens or closes the floating window, or shows a toast on failure. */
 export function useFloatingWindowToggle(): () => void {
   const showToast = useToast();
   const { t } = useLocale();
   return async () => {
     const { floatingWindow } = floatingWindowStore.getState();
     if (floatingWindow) return floatingWindow.close();
-    // A browser that has the API can still refuse, as under an administrator's policy.
+    // A browser that has the API can still reject, as under an administrator's policy.
     const isOpen = await openFloatingWindow().catch(() => false);
     if (!isOpen) showToast({ message: t('desktopApp.floatingWindow.unavailable') });
   };

@@ -24,7 +24,7 @@ async function copyFont({ style }: CSSFontFaceRule, target: Document): Promise<v
   target.fonts.add(new FontFace(family, await (await fetch(url)).arrayBuffer()));
 }
 
-/** Leaves out the style sheets in the body, which React renders in each window itself. */
+/** Omits the style sheets in the body, which React renders in each window itself. */
 async function copyStyles(target: Document): Promise<void> {
   const rules = [...document.head.querySelectorAll('style')].flatMap(({ sheet }) => [
     ...(sheet?.cssRules ?? []),

@@ -95,7 +95,7 @@ function CommandShortcuts() {
         <ShortcutRow title={t('desktopApp.shortcuts.closeDialog')} icon="close" keys={['Esc']} />
       </RowGroup>
       <RowGroup>
-        {/* WCAG 2.1.4: speech input can set off a single-key shortcut by accident. */}
+        {/* WCAG 2.1.4: speech input can trigger a single-key shortcut by accident. */}
         <SwitchRow
           title={t('desktopApp.shortcuts.singleKeys')}
           subtitle={t('desktopApp.shortcuts.singleKeysHint')}

@@ -1,4 +1,4 @@
-/** The digits 1 to 9 stand for the first nine quick-start categories. */
+/** The digits 1 to 9 map to the first nine quick-start categories. */
 export const CATEGORY_SHORTCUT_COUNT = 9;
 
 export const COMMAND_KEYS = { stop: 'S', addTime: 'A', floatingWindow: 'F', help: '?' } as const;

@@ -4,7 +4,7 @@ const YEARLY_ID = 'afterbell.plus.yearly';
 const INACTIVE = { active: false, productId: null, expiresAt: null };
 const ACTIVE = { active: true, productId: YEARLY_ID, expiresAt: null };
 
-function installStore(overrides: Partial<DigitalGoodsService> = {}): void {
+function installStorefront(overrides: Partial<DigitalGoodsService> = {}): void {
   const service = { getDetails: async () => [], listPurchases: async () => [], ...overrides };
   globalThis.getDigitalGoodsService = async () => service;
 }
@@ -15,37 +15,37 @@ function installPaymentRequest(show: () => Promise<Pick<PaymentResponse, 'comple
   return PaymentRequest;
 }
 
-const billing = createBrowserBilling();
+const billing = createBrowserBilling({ logError: () => {} });
 const completePayment = async () => ({ complete: async () => {} });
 
 afterEach(() => (globalThis.getDigitalGoodsService = undefined));
 
-it('has no store in a browser without the API', async () => {
+it('has no storefront in a browser without the API', async () => {
   expect(await billing.getStorefront()).toBeNull();
   expect(await billing.getEntitlement()).toEqual(INACTIVE);
 });
 
-it('has no store when the app was not installed from it', async () => {
+it('has no storefront when the app was not installed from it', async () => {
   globalThis.getDigitalGoodsService = () => Promise.reject(new Error('unsupported context'));
 
   expect(await billing.getStorefront()).toBeNull();
 });
 
 it('restores a subscription and ignores other items', async () => {
-  installStore({ listPurchases: async () => [{ itemId: 'other' }, { itemId: YEARLY_ID }] });
+  installStorefront({ listPurchases: async () => [{ itemId: 'other' }, { itemId: YEARLY_ID }] });
 
   expect(await billing.restore()).toEqual({ status: 'completed', entitlement: ACTIVE });
 });
 
-it('rejects when the store is unreachable, so that the saved state holds', async () => {
-  installStore({ listPurchases: () => Promise.reject(new Error('offline')) });
+it('rejects when the storefront is unreachable, so that the saved state is kept', async () => {
+  installStorefront({ listPurchases: () => Promise.reject(new Error('offline')) });
 
   await expect(billing.getEntitlement()).rejects.toThrow('offline');
 });
 
-it("lists products with the store's prices", async () => {
+it("lists products with the storefront's prices", async () => {
   const price = { currency: 'EUR', value: '19.99' };
-  installStore({ getDetails: async () => [{ itemId: YEARLY_ID, price }] });
+  installStorefront({ getDetails: async () => [{ itemId: YEARLY_ID, price }] });
 
   expect(await billing.listProducts()).toEqual([
     { id: YEARLY_ID, price: 19.99, formattedPrice: expect.stringMatching(/€19\.99|19,99\s€/) },
@@ -53,7 +53,7 @@ it("lists products with the store's prices", async () => {
 });
 
 it('buys the product by its id', async () => {
-  installStore({ listPurchases: async () => [{ itemId: YEARLY_ID }] });
+  installStorefront({ listPurchases: async () => [{ itemId: YEARLY_ID }] });
   const PaymentRequest = installPaymentRequest(completePayment);
 
   expect(await billing.purchase(YEARLY_ID)).toEqual({ status: 'completed', entitlement: ACTIVE });
@@ -62,8 +62,8 @@ it('buys the product by its id', async () => {
   ]);
 });
 
-it('reports a payment that the store does not list yet as pending', async () => {
-  installStore();
+it('reports a payment that the storefront does not list yet as pending', async () => {
+  installStorefront();
   installPaymentRequest(completePayment);
 
   expect(await billing.purchase(YEARLY_ID)).toEqual({ status: 'pending' });

@@ -1,11 +1,12 @@
 import { NO_ENTITLEMENT, type StoreEntitlement } from '../../src/domain/subscription/entitlement';
 import { findPlan, PRODUCT_IDS } from '../../src/domain/subscription/plans';
 import type { Billing, Storefront } from '../../src/services/billing';
+import type { Logger } from '../../src/services/logger';
 
 /** The part of https://wicg.github.io/digital-goods/ that the app uses. */
 export interface DigitalGoodsService {
   getDetails(itemIds: string[]): Promise<{ itemId: string; price: PaymentCurrencyAmount }[]>;
-  /** Leaves out expired subscriptions. */
+  /** Omits expired subscriptions. */
   listPurchases(): Promise<{ itemId: string }[]>;
 }
 
@@ -22,13 +23,18 @@ const MICROSOFT_STORE: Storefront = {
   termsUrl: 'https://www.microsoft.com/servicesagreement',
 };
 
-/** Resolves to `null` unless the app was installed from the store. */
-async function connectToStore(): Promise<DigitalGoodsService | null> {
-  return (await globalThis.getDigitalGoodsService?.(PAYMENT_METHOD).catch(() => null)) ?? null;
+/** Resolves to `null` unless the app was installed from the storefront. */
+async function connectToStorefront(logger: Logger): Promise<DigitalGoodsService | null> {
+  try {
+    return (await globalThis.getDigitalGoodsService?.(PAYMENT_METHOD)) ?? null;
+  } catch (error) {
+    logger.logError('Connecting to the storefront failed', error);
+    return null;
+  }
 }
 
-async function getEntitlement(): Promise<StoreEntitlement> {
-  const purchases = (await (await connectToStore())?.listPurchases()) ?? [];
+async function getEntitlement(logger: Logger): Promise<StoreEntitlement> {
+  const purchases = (await (await connectToStorefront(logger))?.listPurchases()) ?? [];
   const purchase = purchases.find(({ itemId }) => findPlan(itemId));
   return purchase ? { active: true, productId: purchase.itemId, expiresAt: null } : NO_ENTITLEMENT;
 }
@@ -37,21 +43,24 @@ function formatPrice({ currency, value }: PaymentCurrencyAmount): string {
   return new Intl.NumberFormat(undefined, { style: 'currency', currency }).format(Number(value));
 }
 
-/** The store sets the price, so the request has no details. The DOM types still require them. */
+/** The storefront sets the price, so the request has no details. The DOM types still require them. */
 function createPaymentRequest(productId: string): PaymentRequest {
-  const StorePaymentRequest = PaymentRequest as new (
+  const StorefrontPaymentRequest = PaymentRequest as new (
     methodData: PaymentMethodData[],
   ) => PaymentRequest;
-  return new StorePaymentRequest([{ supportedMethods: PAYMENT_METHOD, data: { sku: productId } }]);
+  return new StorefrontPaymentRequest([
+    { supportedMethods: PAYMENT_METHOD, data: { sku: productId } },
+  ]);
 }
 
-export function createBrowserBilling(): Billing {
+export function createBrowserBilling(logger: Logger): Billing {
   return {
-    getEntitlement,
-    getStorefront: async () => ((await connectToStore()) ? MICROSOFT_STORE : null),
+    getEntitlement: () => getEntitlement(logger),
+    getStorefront: async () => ((await connectToStorefront(logger)) ? MICROSOFT_STORE : null),
 
     async listProducts() {
-      const items = (await (await connectToStore())?.getDetails(Object.values(PRODUCT_IDS))) ?? [];
+      const items =
+        (await (await connectToStorefront(logger))?.getDetails(Object.values(PRODUCT_IDS))) ?? [];
       return items.map(({ itemId, price }) => ({
         id: itemId,
         price: Number(price.value),
@@ -65,13 +74,14 @@ export function createBrowserBilling(): Billing {
         await response.complete('success');
       } catch (error) {
         const isCancelled = error instanceof DOMException && error.name === 'AbortError';
+        if (!isCancelled) logger.logError('The payment request failed', error);
         return { status: isCancelled ? 'cancelled' : 'refused' };
       }
-      const entitlement = await getEntitlement();
+      const entitlement = await getEntitlement(logger);
       return entitlement.active ? { status: 'completed', entitlement } : { status: 'pending' };
     },
 
-    restore: async () => ({ status: 'completed', entitlement: await getEntitlement() }),
+    restore: async () => ({ status: 'completed', entitlement: await getEntitlement(logger) }),
 
     // The API has no events. The app checks at launch, in the foreground and at an interval.
     subscribeToUpdates: () => () => {},

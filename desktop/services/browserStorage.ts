@@ -6,7 +6,7 @@ export const OBJECT_STORE_NAME = 'values';
 
 export function createBrowserStorage(): KeyValueStorage {
   const objectStore = createStore(DATABASE_NAME, OBJECT_STORE_NAME);
-  // Asks the browser not to evict the data when the disk is low. Storage also works if it refuses.
+  // Requests exemption from eviction on low disk space. Storage also works if that is denied.
   void navigator.storage.persist();
 
   return {

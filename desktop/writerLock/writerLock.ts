@@ -14,7 +14,7 @@ type LockMessage = 'takeoverRequest' | 'takeoverRefusal';
 
 export interface WriterLock {
   status: StoreApi<LockStatus>;
-  /** Asks the tab that holds the lock to store its changes and release it. */
+  /** Requests that the tab with the lock flush its writes and release the lock. */
   takeOver(): Promise<void>;
 }
 

@@ -6,7 +6,7 @@ import { expect, getButton, listLoadedFonts, test, waitForServiceWorker } from '
 
 const EXPORT_DIRECTORY = path.join(__dirname, '..', '..', 'desktop', 'dist');
 
-test('holds no development or test code', () => {
+test('contains no development or test code', () => {
   const sources = listBundleSources('web', EXPORT_DIRECTORY);
 
   expect(sources).toContain('../src/App.tsx');

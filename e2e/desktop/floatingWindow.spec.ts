@@ -47,7 +47,7 @@ test('has its fonts and icons offline', async ({ page, context }) => {
   );
 });
 
-test('takes shortcuts and the Enter key', async ({ page }) => {
+test('handles shortcuts and the Enter key', async ({ page }) => {
   await openApp(page);
   const floatingPage = await openFloatingWindow(page);
 

@@ -9,7 +9,7 @@ async function openSecondTab(page: Page): Promise<Page> {
   return secondPage;
 }
 
-test('loses nothing when two tabs take over in turn', async ({ page }) => {
+test('keeps every entry when two tabs take over alternately', async ({ page }) => {
   await openApp(page);
   const secondPage = await openSecondTab(page);
 
@@ -24,7 +24,7 @@ test('loses nothing when two tabs take over in turn', async ({ page }) => {
   await expect(getButton(secondPage, 'Use it here')).toBeVisible();
 });
 
-test('refuses a takeover while an editor has unsaved text', async ({ page }) => {
+test('rejects a takeover while an editor has unsaved text', async ({ page }) => {
   await openApp(page);
   await getButton(page, 'Add time').click();
   await getField(page, 'Note').fill('Half a thought');
@@ -36,7 +36,7 @@ test('refuses a takeover while an editor has unsaved text', async ({ page }) => 
   await expect(getField(page, 'Note')).toHaveValue('Half a thought');
 });
 
-test('refuses a takeover while a write fails', async ({ page }) => {
+test('rejects a takeover while a write fails', async ({ page }) => {
   await openApp(page);
   await failWrites(page);
   await getButton(page, 'Start School').click();

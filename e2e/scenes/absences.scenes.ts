@@ -19,21 +19,21 @@ async function openAbsences(page: Page, t: Translate): Promise<void> {
 export const scenes: Scene[] = [
   {
     name: 'empty',
-    async steps({ page, t }) {
+    async runSteps({ page, t }) {
       await openApp(page);
       await openAbsences(page, t);
     },
   },
   {
     name: 'year',
-    async steps({ page, t }) {
+    async runSteps({ page, t }) {
       await openApp(page, { data: 'sample', records: { absences: [LEAVE] } });
       await openAbsences(page, t);
     },
   },
   {
     name: 'new',
-    async steps({ page, t }) {
+    async runSteps({ page, t }) {
       await openApp(page, { data: 'sample' });
       await openAbsences(page, t);
       await page.getByRole('button', { name: t('absences.add') }).click();
@@ -42,7 +42,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'edit-error',
-    async steps({ page, t }) {
+    async runSteps({ page, t }) {
       await openApp(page, { records: { absences: [LEAVE] } });
       await openAbsences(page, t);
       await page.getByRole('button', { name: LEAVE.note }).click();

@@ -20,7 +20,7 @@ async function openSchoolEditor(page: Page, t: Translate): Promise<void> {
 export const scenes: Scene[] = [
   {
     name: 'list',
-    steps: ({ page, t }) => {
+    runSteps: ({ page, t }) => {
       const categories = createExtraCategories(3).map((category, index) => ({
         ...category,
         archived: index > 0,
@@ -30,28 +30,28 @@ export const scenes: Scene[] = [
   },
   {
     name: 'hundred',
-    async steps({ page, t }) {
+    async runSteps({ page, t }) {
       await openCategories(page, t, { records: { categories: createExtraCategories(94) } });
       await page.getByRole('button', { name: t('categories.showMoveButtons') }).click();
     },
   },
   {
     name: 'all-archived',
-    steps: ({ page, t }) => {
+    runSteps: ({ page, t }) => {
       const categories = CATEGORIES.map((item) => ({ ...item, archived: true, updatedAt: 2 }));
       return openCategories(page, t, { records: { categories } });
     },
   },
   {
     name: 'editor',
-    async steps({ page, t }) {
+    async runSteps({ page, t }) {
       await openCategories(page, t);
       await openSchoolEditor(page, t);
     },
   },
   {
     name: 'name-too-long',
-    async steps({ page, t }) {
+    async runSteps({ page, t }) {
       await openCategories(page, t);
       await page.getByRole('button', { name: t('categories.add') }).click();
       await page.getByRole('dialog').getByRole('textbox').fill(`${LONGEST_CATEGORY_NAME} b`);
@@ -60,7 +60,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'move-entries',
-    async steps({ page, t }) {
+    async runSteps({ page, t }) {
       await openCategories(page, t, { data: 'sample' });
       await openSchoolEditor(page, t);
       await page.getByRole('button', { name: t('categories.editor.delete') }).click();

@@ -11,7 +11,7 @@ async function openInWideWindow(page: Page): Promise<void> {
 export const scenes: Scene[] = [
   {
     name: 'shortcuts',
-    async steps({ page, t }) {
+    async runSteps({ page, t }) {
       await openInWideWindow(page);
       await page.keyboard.press('?');
       await page.getByRole('heading', { name: t('desktopApp.shortcuts.timerTitle') }).waitFor();
@@ -19,7 +19,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'already-open',
-    async steps({ page, t }) {
+    async runSteps({ page, t }) {
       const otherPage = await page.context().newPage();
       await openApp(otherPage);
       await otherPage.keyboard.press('a');
@@ -31,7 +31,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'no-floating-window',
-    async steps({ page, t }) {
+    async runSteps({ page, t }) {
       await page.addInitScript(() => Reflect.deleteProperty(window, 'documentPictureInPicture'));
       await openInWideWindow(page);
       await page.getByRole('button', { name: t('desktopApp.floatingWindow.open') }).click();

@@ -4,7 +4,7 @@ import type { Scene } from '../support/scenes';
 export const scenes: Scene[] = [
   {
     name: 'open',
-    async steps({ page }) {
+    async runSteps({ page }) {
       await openApp(page, { showsDevMenu: true });
       await page.getByRole('button', { name: 'Developer menu' }).click();
       await page.getByRole('dialog', { name: 'Developer menu' }).waitFor();

@@ -14,13 +14,13 @@ async function openAddTime(page: Page, t: Translate, start: string, end: string)
 export const scenes: Scene[] = [
   {
     name: 'add',
-    async steps({ page, t }) {
+    async runSteps({ page, t }) {
       await openAddTime(page, t, '06:00', '07:00');
     },
   },
   {
     name: 'overlap',
-    async steps({ page, t }) {
+    async runSteps({ page, t }) {
       await openAddTime(page, t, '11:00', '14:30');
       await page
         .getByRole('button', { name: t('entryEditor.saveAnyway') })
@@ -30,14 +30,14 @@ export const scenes: Scene[] = [
   },
   {
     name: 'end-before-start',
-    async steps({ page, t }) {
+    async runSteps({ page, t }) {
       await openAddTime(page, t, '15:30', '14:00');
       await page.getByText(t('entryEditor.errors.endNotAfterStart')).waitFor();
     },
   },
   {
     name: 'discard',
-    async steps({ page, t }) {
+    async runSteps({ page, t }) {
       await openAddTime(page, t, '06:00', '07:00');
       await page.getByRole('button', { name: t('common.cancel') }).click();
       await page.getByRole('dialog', { name: t('common.discard.title') }).waitFor();
@@ -45,7 +45,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'forgotten-timer',
-    async steps({ page, t }) {
+    async runSteps({ page, t }) {
       await openApp(page, { records: { entries: [createEntry('2027-01-14 04:00', null)] } });
       await page.getByRole('button', { name: t('timer.correct') }).click();
       await page.getByText(t('entryEditor.startedEarlier')).waitFor();
@@ -53,7 +53,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'forgotten-timer-end',
-    async steps({ page, t }) {
+    async runSteps({ page, t }) {
       await openApp(page, { records: { entries: [createEntry('2027-01-13 20:00', null)] } });
       await page.getByRole('button', { name: t('timer.correct') }).click();
       await page.getByRole('button', { name: t('entryEditor.setEnd') }).click();

@@ -6,14 +6,14 @@ import type { Scene } from '../support/scenes';
 export const scenes: Scene[] = [
   {
     name: 'csv',
-    async steps({ page, t }) {
+    async runSteps({ page, t }) {
       await openApp(page, { data: 'sample' });
       await openExport(page, t, { format: 'csv', mode: 'month' });
     },
   },
   {
     name: 'pdf',
-    async steps({ page, t }) {
+    async runSteps({ page, t }) {
       await openApp(page, { data: 'sample' });
       await openExport(page, t, { format: 'pdf', mode: 'schoolYear' });
       await page.getByLabel(t('exports.author.teacherName')).fill('Class teacher, 9b');
@@ -21,7 +21,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'locked',
-    async steps({ page, t }) {
+    async runSteps({ page, t }) {
       await openApp(page, { data: 'sample', path: '/?billing=expired' });
       await openExport(page, t, { format: 'pdf', mode: 'month' });
       await page.getByText(t('exports.locked.title')).waitFor();
@@ -29,7 +29,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'empty',
-    async steps({ page, t }) {
+    async runSteps({ page, t }) {
       await openApp(page);
       await openExport(page, t, { format: 'csv', mode: 'month' });
       await page.getByText(t('exports.contents.empty')).waitFor();
@@ -37,7 +37,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'warnings-and-failure',
-    async steps({ page, t }) {
+    async runSteps({ page, t }) {
       const entries = [
         createEntry('2027-01-11 08:00', '13:00'),
         createEntry('2027-01-11 12:00', '14:00'),

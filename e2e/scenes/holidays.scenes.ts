@@ -7,7 +7,7 @@ import type { Scene } from '../support/scenes';
 export const scenes: Scene[] = [
   {
     name: 'setup-card',
-    async steps({ page, t }) {
+    async runSteps({ page, t }) {
       await openApp(page);
       await openPublicHolidays(page, t);
       await page
@@ -19,7 +19,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'public',
-    async steps({ page, t }) {
+    async runSteps({ page, t }) {
       await openApp(page, {
         records: { absences: [createAbsence('publicHoliday', '2026-12-25')] },
       });
@@ -28,7 +28,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'countries',
-    async steps({ page, t }) {
+    async runSteps({ page, t }) {
       await openApp(page);
       await openPublicHolidays(page, t);
       await page.getByRole('button', { name: `${t('holidays.public.country')},` }).click();
@@ -37,7 +37,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'import-error',
-    async steps({ page, t }) {
+    async runSteps({ page, t }) {
       await openApp(page);
       await importCalendar(page, t, SCHOOL_CALENDAR.slice(0, 200));
       await page.getByRole('alert').waitFor();
@@ -45,7 +45,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'import-empty',
-    async steps({ page, t }) {
+    async runSteps({ page, t }) {
       await openApp(page);
       await page.getByRole('button', { name: t('holidays.setup.holiday.title') }).click();
       await page.getByText(t('holidays.import.introTitle')).waitFor();
@@ -53,7 +53,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'import-preview',
-    async steps({ page, t }) {
+    async runSteps({ page, t }) {
       await openApp(page);
       await importCalendar(page, t, SCHOOL_CALENDAR);
       const name = t('holidays.import.edit', { name: 'Winter break' });
@@ -63,7 +63,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'import-long',
-    async steps({ page, t }) {
+    async runSteps({ page, t }) {
       await openApp(page);
       const event = ['SUMMARY:Unterrichtsfreier Fortbildungstag', 'DTSTART:20261005'];
       await importCalendar(page, t, createCalendar([...event, 'RRULE:FREQ=WEEKLY;COUNT=21']));

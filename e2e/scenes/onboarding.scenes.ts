@@ -4,13 +4,13 @@ import type { Scene } from '../support/scenes';
 export const scenes: Scene[] = [
   {
     name: 'start',
-    async steps({ page }) {
+    async runSteps({ page }) {
       await openApp(page, { data: 'fresh' });
     },
   },
   {
     name: 'teaching-load',
-    async steps({ page, t }) {
+    async runSteps({ page, t }) {
       await openApp(page, { data: 'fresh' });
       await page.getByRole('radio', { name: t('workTerms.models.teachingLoad') }).click();
       await page.getByLabel(t('workTerms.lessons')).fill('20');
@@ -18,7 +18,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'invalid-hours',
-    async steps({ page, t }) {
+    async runSteps({ page, t }) {
       await openApp(page, { data: 'fresh' });
       await page.getByLabel(t('workTerms.weeklyHours'), { exact: true }).fill('200');
       await page.keyboard.press('Tab');

@@ -11,7 +11,7 @@ async function openQuickAccess(page: Page, t: Translate): Promise<void> {
 export const scenes: Scene[] = [
   {
     name: 'iphone',
-    async steps({ page, t }) {
+    async runSteps({ page, t }) {
       await openApp(page);
       await openQuickAccess(page, t);
       await page.getByRole('heading', { name: t('surfaces.intro.title') }).waitFor();
@@ -19,7 +19,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'android-locked',
-    async steps({ page, t }) {
+    async runSteps({ page, t }) {
       await openApp(page, { path: '/?billing=expired' });
       await openQuickAccess(page, t);
       await page.getByRole('radio', { name: t('surfaces.android.name') }).click();

@@ -4,10 +4,10 @@ import { openApp } from '../support/openApp';
 import type { Scene } from '../support/scenes';
 import { openSettings } from '../support/settingsSteps';
 
-const DAMAGED_MONTH = { data: 'sample', rawValues: { 'afterbell/entries/2026-11': '{' } } as const;
+const CORRUPT_MONTH = { data: 'sample', rawValues: { 'afterbell/entries/2026-11': '{' } } as const;
 
 async function openQuarantineDialog(page: Page, t: Translate) {
-  await openApp(page, DAMAGED_MONTH);
+  await openApp(page, CORRUPT_MONTH);
   await page.getByRole('button', { name: t('recovery.quarantine.action') }).click();
   const dialog = page.getByRole('dialog', { name: t('recovery.quarantine.title') });
   await dialog.waitFor();
@@ -16,15 +16,15 @@ async function openQuarantineDialog(page: Page, t: Translate) {
 
 export const scenes: Scene[] = [
   {
-    name: 'damaged',
-    async steps({ page, t }) {
-      await openApp(page, DAMAGED_MONTH);
+    name: 'corrupt',
+    async runSteps({ page, t }) {
+      await openApp(page, CORRUPT_MONTH);
       await page.getByText(t('recovery.title')).waitFor();
     },
   },
   {
     name: 'newer-version-after-retry',
-    async steps({ page, t }) {
+    async runSteps({ page, t }) {
       await openApp(page, { rawValues: { 'afterbell/absences': '{"version":2}' } });
       await page.getByRole('button', { name: t('common.retry') }).click();
       await page.getByRole('alert').waitFor();
@@ -32,13 +32,13 @@ export const scenes: Scene[] = [
   },
   {
     name: 'confirmation',
-    async steps({ page, t }) {
+    async runSteps({ page, t }) {
       await openQuarantineDialog(page, t);
     },
   },
   {
     name: 'raw-export-in-settings',
-    async steps({ page, t }) {
+    async runSteps({ page, t }) {
       const dialog = await openQuarantineDialog(page, t);
       await dialog.getByRole('button', { name: t('recovery.quarantine.confirm') }).click();
       await openSettings(page, t);

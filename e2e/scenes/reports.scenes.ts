@@ -31,14 +31,14 @@ async function openEditor(page: Page, t: Translate): Promise<void> {
 export const scenes: Scene[] = [
   {
     name: 'empty',
-    async steps({ page, t }) {
+    async runSteps({ page, t }) {
       await openApp(page);
       await openReports(page, t, 'schoolYear');
     },
   },
   {
     name: 'month-locked',
-    async steps({ page, t }) {
+    async runSteps({ page, t }) {
       await openApp(page, { data: 'sample', path: '/?billing=expired' });
       await openReports(page, t, 'month');
       await page.getByRole('button', { name: t('reports.range.previous.month') }).click();
@@ -47,14 +47,14 @@ export const scenes: Scene[] = [
   },
   {
     name: 'week',
-    async steps({ page, t }) {
+    async runSteps({ page, t }) {
       await openApp(page, { data: 'sample' });
       await openReports(page, t, 'week');
     },
   },
   {
     name: 'school-year',
-    async steps({ page, t }) {
+    async runSteps({ page, t }) {
       await openApp(page, { data: 'sample' });
       await openReports(page, t, 'schoolYear');
       await page.getByRole('button', { name: t('reports.longHours.days', { hours: 10 }) }).click();
@@ -62,7 +62,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'several-years',
-    async steps({ page, t }) {
+    async runSteps({ page, t }) {
       await openApp(page, { data: 'sample', records: createEarlierYears() });
       await openReports(page, t, 'custom');
       await page.getByLabel(t('reports.range.from'), { exact: true }).fill('2023-08-01');
@@ -70,7 +70,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'invalid-range',
-    async steps({ page, t }) {
+    async runSteps({ page, t }) {
       await openApp(page, { data: 'sample' });
       await openReports(page, t, 'custom');
       await page.getByLabel(t('reports.range.to'), { exact: true }).fill('2026-12-01');
@@ -79,11 +79,11 @@ export const scenes: Scene[] = [
   },
   {
     name: 'annual-leave-days',
-    steps: ({ page, t }) => openEditor(page, t),
+    runSteps: ({ page, t }) => openEditor(page, t),
   },
   {
     name: 'annual-contract-hours',
-    async steps({ page, t }) {
+    async runSteps({ page, t }) {
       await openEditor(page, t);
       const name = t('annualAccount.editor.sources.contractHours');
       await page.getByRole('radio', { name }).click();

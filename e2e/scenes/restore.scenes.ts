@@ -13,10 +13,10 @@ async function openFromOnboarding(page: Page, t: Translate): Promise<void> {
 }
 
 export const scenes: Scene[] = [
-  { name: 'choose-file', steps: ({ page, t }) => openFromOnboarding(page, t) },
+  { name: 'choose-file', runSteps: ({ page, t }) => openFromOnboarding(page, t) },
   {
     name: 'truncated-file',
-    async steps({ page, t }) {
+    async runSteps({ page, t }) {
       await openFromOnboarding(page, t);
       await pickBackupFile(page, t, createBackupText().slice(0, 400));
       await page.getByRole('alert').waitFor();
@@ -24,15 +24,15 @@ export const scenes: Scene[] = [
   },
   {
     name: 'preview',
-    async steps({ page, t }) {
+    async runSteps({ page, t }) {
       await openFromOnboarding(page, t);
       await pickBackupFile(page, t, readFixture('backup-v1.json'));
       await page.getByText(t('backup.contents')).waitFor();
     },
   },
   {
-    name: 'preview-with-questions',
-    async steps({ page, t }) {
+    name: 'preview-with-prompts',
+    async runSteps({ page, t }) {
       const entry = createEntry('2027-01-11 08:00', '13:00');
       await openApp(page, { records: { entries: [{ ...entry, deleted: true, updatedAt: 2 }] } });
       await openSettings(page, t);

@@ -21,14 +21,14 @@ async function openPage(page: Page, t: Translate, title: string): Promise<void> 
 export const scenes: Scene[] = [
   {
     name: 'overview',
-    async steps({ page, t }) {
+    async runSteps({ page, t }) {
       await openApp(page, { data: 'sample' });
       await openSettings(page, t);
     },
   },
   {
-    name: 'tracking-start-question',
-    async steps({ page, t }) {
+    name: 'tracking-start-prompt',
+    async runSteps({ page, t }) {
       await openApp(page, { data: 'sample', records: { workSchedules } });
       await openSettings(page, t);
       await page.getByLabel(t('settings.trackingStart.title')).fill('2026-11-02');
@@ -37,10 +37,10 @@ export const scenes: Scene[] = [
         .scrollIntoViewIfNeeded();
     },
   },
-  { name: 'working-time', steps: ({ page, t }) => openPage(page, t, t('settings.workingTime')) },
+  { name: 'working-time', runSteps: ({ page, t }) => openPage(page, t, t('settings.workingTime')) },
   {
     name: 'change-working-time',
-    async steps({ page, t }) {
+    async runSteps({ page, t }) {
       await openPage(page, t, t('settings.workingTime'));
       await page.getByRole('button', { name: t('settings.schedules.change') }).click();
       await page.getByLabel(t('settings.scheduleEditor.validFrom')).waitFor();
@@ -48,7 +48,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'edit-working-time-error',
-    async steps({ page, t }) {
+    async runSteps({ page, t }) {
       await openPage(page, t, t('settings.workingTime'));
       await page
         .getByRole('button', { name: t('workTerms.models.weeklyHours') })
@@ -58,6 +58,6 @@ export const scenes: Scene[] = [
       await page.getByRole('alert').waitFor();
     },
   },
-  { name: 'privacy', steps: ({ page, t }) => openPage(page, t, t('settings.privacy.title')) },
-  { name: 'licences', steps: ({ page, t }) => openPage(page, t, t('settings.licences.title')) },
+  { name: 'privacy', runSteps: ({ page, t }) => openPage(page, t, t('settings.privacy.title')) },
+  { name: 'licences', runSteps: ({ page, t }) => openPage(page, t, t('settings.licences.title')) },
 ];

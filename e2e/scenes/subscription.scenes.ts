@@ -3,7 +3,7 @@ import type { TranslationKey } from '../../src/locales/locale';
 import { openApp, type OpenAppOptions } from '../support/openApp';
 import type { Scene } from '../support/scenes';
 
-type SceneContext = Parameters<Scene['steps']>[0];
+type SceneContext = Parameters<Scene['runSteps']>[0];
 
 async function openSheet(
   { page, t }: SceneContext,
@@ -23,7 +23,7 @@ function createSheetScene(
 ): Scene {
   return {
     name,
-    async steps(context) {
+    async runSteps(context) {
       await openSheet(context, outcome, options);
       await context.page.getByText(context.t(textKey), { exact: true }).waitFor();
     },
@@ -37,7 +37,7 @@ function createPurchaseScene(
 ): Scene {
   return {
     name,
-    async steps(context) {
+    async runSteps(context) {
       const { page, t } = context;
       await openSheet(context, outcome);
       await page.getByRole('button', { name: t('subscription.subscribe'), exact: true }).click();
@@ -53,7 +53,7 @@ export const scenes: Scene[] = [
   createSheetScene('active', 'active', 'subscription.headlines.active'),
   createSheetScene('loading', 'slow', 'subscription.loadingPrices'),
   createSheetScene('unreachable', 'unreachable', 'subscription.pricesFailed'),
-  createSheetScene('no-store', 'noStore', 'subscription.noStore'),
+  createSheetScene('no-storefront', 'noStore', 'subscription.noStore'),
   createSheetScene('unverified', 'unreachable', 'subscription.headlines.unverified', {
     deviceData: { entitlement: OLD_ENTITLEMENT },
   }),

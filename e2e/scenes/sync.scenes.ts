@@ -12,7 +12,7 @@ function createSettingsScene(
 ): Scene {
   return {
     name,
-    async steps({ page, t }) {
+    async runSteps({ page, t }) {
       await openApp(page, options);
       await page.getByRole('tab', { name: t('common.tabs.settings') }).click();
       await page.getByText(t(textKey)).scrollIntoViewIfNeeded();
@@ -31,7 +31,7 @@ export const scenes: Scene[] = [
   }),
   {
     name: 'failed-banner',
-    async steps({ page, t }) {
+    async runSteps({ page, t }) {
       await openApp(page, { deviceData: SYNC_ON, path: '/?sync=failing' });
       await page.getByText(t('sync.problems.failed')).scrollIntoViewIfNeeded();
     },

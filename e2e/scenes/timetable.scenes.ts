@@ -34,12 +34,12 @@ async function openWeekWithHalfDay(page: Page, t: Translate): Promise<void> {
 }
 
 export const scenes: Scene[] = [
-  { name: 'empty', steps: ({ page, t }) => openTimetable(page, t) },
-  { name: 'filled', steps: ({ page, t }) => openTimetable(page, t, { records: RECORDS }) },
-  { name: 'sample', steps: ({ page, t }) => openTimetable(page, t, { data: 'sample' }) },
+  { name: 'empty', runSteps: ({ page, t }) => openTimetable(page, t) },
+  { name: 'filled', runSteps: ({ page, t }) => openTimetable(page, t, { records: RECORDS }) },
+  { name: 'sample', runSteps: ({ page, t }) => openTimetable(page, t, { data: 'sample' }) },
   {
     name: 'slot-conflict',
-    async steps({ page, t }) {
+    async runSteps({ page, t }) {
       await openTimetable(page, t, { records: RECORDS });
       await page.getByRole('button', { name: t('timetable.add'), exact: true }).click();
       await page
@@ -53,7 +53,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'from-week',
-    async steps({ page, t }) {
+    async runSteps({ page, t }) {
       const entries = ['2027-01-11', '2027-01-12', '2027-01-13'].flatMap((date) => [
         createEntry(`${date} 07:43`, '13:12'),
         createEntry(`${date} 16:00`, '17:30', { categoryId: CATEGORY_IDS.marking, place: 'home' }),
@@ -66,7 +66,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'from-empty-week',
-    async steps({ page, t }) {
+    async runSteps({ page, t }) {
       await openTimetable(page, t);
       await page.getByRole('button', { name: t('timetable.copyWeek') }).click();
       await page.getByText(t('timetable.fromWeek.empty.title')).waitFor();
@@ -74,15 +74,15 @@ export const scenes: Scene[] = [
   },
   {
     name: 'today',
-    async steps({ page, t }) {
+    async runSteps({ page, t }) {
       await openApp(page, { records: RECORDS });
       await page.getByText(t('timetable.suggestions.dismissDay')).scrollIntoViewIfNeeded();
     },
   },
-  { name: 'week', steps: ({ page, t }) => openWeekWithHalfDay(page, t) },
+  { name: 'week', runSteps: ({ page, t }) => openWeekWithHalfDay(page, t) },
   {
     name: 'half-day',
-    async steps({ page, t }) {
+    async runSteps({ page, t }) {
       await openWeekWithHalfDay(page, t);
       await page.getByRole('button', { name: /^(Open Tuesday|Dienstag öffnen)$/ }).click();
       await page.getByText(t('timetable.suggestions.halfDay')).waitFor();

@@ -16,19 +16,19 @@ async function startMarking(page: Page, t: Translate): Promise<void> {
 export const scenes: Scene[] = [
   {
     name: 'empty',
-    async steps({ page }) {
+    async runSteps({ page }) {
       await openApp(page);
     },
   },
   {
     name: 'idle',
-    async steps({ page }) {
+    async runSteps({ page }) {
       await openApp(page, { data: 'sample' });
     },
   },
   {
     name: 'running',
-    async steps({ page, t }) {
+    async runSteps({ page, t }) {
       await openApp(page, { data: 'sample' });
       await startMarking(page, t);
       await page.clock.fastForward('47:12');
@@ -36,7 +36,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'stopped',
-    async steps({ page, t }) {
+    async runSteps({ page, t }) {
       await openApp(page, { data: 'sample' });
       await startMarking(page, t);
       await page.clock.fastForward('47:12');
@@ -49,7 +49,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'forgotten-timer',
-    async steps({ page, t }) {
+    async runSteps({ page, t }) {
       await openApp(page, { data: 'sample' });
       await startMarking(page, t);
       await page.clock.fastForward('13:00:00');
@@ -58,7 +58,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'long-names-on-a-sick-day',
-    async steps({ page }) {
+    async runSteps({ page }) {
       const names = ['Unterrichtsvorbereitung', 'Department meetings and whole-staff days'];
       const categories = names.map((name, index) => ({ ...CATEGORIES[index], name, updatedAt: 2 }));
       const absences = [createAbsence('sick', '2027-01-14', { halfDay: true })];
@@ -67,14 +67,14 @@ export const scenes: Scene[] = [
   },
   {
     name: 'no-quick-start',
-    async steps({ page }) {
+    async runSteps({ page }) {
       const categories = CATEGORIES.map((item) => ({ ...item, quickStart: false, updatedAt: 2 }));
       await openApp(page, { records: { categories } });
     },
   },
   {
     name: 'write-failed',
-    async steps({ page, t }) {
+    async runSteps({ page, t }) {
       await openApp(page, { data: 'sample' });
       await page.evaluate(() => {
         IDBObjectStore.prototype.put = () => {

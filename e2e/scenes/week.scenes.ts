@@ -11,21 +11,21 @@ async function openWeek(page: Page, t: Translate): Promise<void> {
 export const scenes: Scene[] = [
   {
     name: 'empty',
-    async steps({ page, t }) {
+    async runSteps({ page, t }) {
       await openApp(page);
       await openWeek(page, t);
     },
   },
   {
     name: 'current',
-    async steps({ page, t }) {
+    async runSteps({ page, t }) {
       await openApp(page, { data: 'sample' });
       await openWeek(page, t);
     },
   },
   {
     name: 'holidays',
-    async steps({ page, t }) {
+    async runSteps({ page, t }) {
       await openApp(page, { data: 'sample' });
       await openWeek(page, t);
       await page.getByRole('button', { name: t('week.previous') }).click();
@@ -34,7 +34,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'day-detail',
-    async steps({ page, t }) {
+    async runSteps({ page, t }) {
       await openApp(page, { data: 'sample' });
       await openWeek(page, t);
       await page.getByRole('button', { name: /^(Tuesday|Dienstag)/ }).click();
@@ -43,7 +43,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'empty-day',
-    async steps({ page, t }) {
+    async runSteps({ page, t }) {
       await openApp(page);
       await openWeek(page, t);
       await page.getByRole('button', { name: /^(Tuesday|Dienstag)/ }).click();

@@ -25,7 +25,7 @@ export interface OpenAppOptions {
   /** Merged into `data`. */
   records?: RecordChanges;
   deviceData?: Partial<DeviceData>;
-  /** Stored as they are, by storage key, for example to simulate damaged data. */
+  /** Stored as they are, by storage key, for example to simulate corrupt data. */
   rawValues?: Record<string, string>;
   path?: string;
   showsDevMenu?: boolean;

@@ -9,10 +9,10 @@ interface SceneContext {
   t: Translate;
 }
 
-/** One state of one screen. `steps` opens the app and ends when that state is visible. */
+/** One state of one screen. `runSteps` opens the app and ends when that state is visible. */
 export interface Scene {
   name: string;
-  steps(context: SceneContext): Promise<void>;
+  runSteps(context: SceneContext): Promise<void>;
 }
 
 const SCENE_DIRECTORY = path.join(__dirname, '..', 'scenes');
@@ -31,7 +31,7 @@ export function loadScenes(): Scene[] {
 }
 
 export async function openScene(scene: Scene, { page, t }: SceneContext): Promise<void> {
-  await scene.steps({ page, t });
+  await scene.runSteps({ page, t });
   // Ends the hover state of the last control that the steps pressed.
   await page.mouse.move(0, 0);
   // A focused date or time input uses the browser's own language, not the project's.

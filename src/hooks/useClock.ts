@@ -12,7 +12,7 @@ interface ClockTimers {
 export const ClockTimersContext = createContext<ClockTimers>(globalThis);
 
 /**
- * Returns the current time, cut down to whole intervals since `originMs`. The component renders
+ * Returns the current time, truncated to whole intervals since `originMs`. The component renders
  * again at each interval and on return from the background, where timeouts do not fire.
  */
 export function useClock(intervalMs: number, originMs = 0): number {

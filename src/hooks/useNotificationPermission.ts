@@ -11,19 +11,25 @@ interface NotificationPermissionState {
 
 /** Reads the permission again on return from the system settings. A failed call counts as denied. */
 export function useNotificationPermission(): NotificationPermissionState {
-  const { notifications } = useServices();
+  const { notifications, logger } = useServices();
   const [permission, setPermission] = useState<NotificationPermission | null>(null);
 
   const readPermission = useCallback(() => {
-    notifications.getPermission().then(setPermission, () => setPermission('denied'));
-  }, [notifications]);
+    notifications.getPermission().then(setPermission, (error: unknown) => {
+      logger.logError('Reading the notification permission failed', error);
+      setPermission('denied');
+    });
+  }, [notifications, logger]);
   useForegroundEffect(readPermission);
 
   const requestPermission = useCallback(async () => {
-    const answer = await notifications.requestPermission().catch(() => 'denied' as const);
-    setPermission(answer);
-    return answer;
-  }, [notifications]);
+    const response = await notifications.requestPermission().catch((error: unknown) => {
+      logger.logError('Requesting the notification permission failed', error);
+      return 'denied' as const;
+    });
+    setPermission(response);
+    return response;
+  }, [notifications, logger]);
 
   return { permission, requestPermission };
 }

@@ -15,7 +15,7 @@ async function openLink(url: string): Promise<void> {
   await advanceTime(0);
 }
 
-it('switches the timer, returns to Today and says so', async () => {
+it('switches the timer, returns to Today and displays a toast', async () => {
   const { store } = await renderApp({ records });
   await press('Week', 'tab');
 
@@ -35,7 +35,7 @@ it.each([START_MARKING_LINK, 'afterbell://stop'])('undoes %s', async (url) => {
   expect(describeEntries(store)).toEqual(['School 08:00–']);
 });
 
-it('carries out a link that arrived before the first screen', async () => {
+it('handles a link that arrived before the first screen', async () => {
   enqueueLink('afterbell://stop');
 
   const { store } = await renderApp({ records });
@@ -51,7 +51,7 @@ it.each([
   ['afterbell://start/school', 'School is already running'],
   ['afterbell://stop/older-entry', 'That timer has already stopped. Nothing was changed.'],
   ['afterbell://erase', 'Afterbell does not know this link. Nothing was changed.'],
-])('answers %s and changes nothing', async (url, message) => {
+])('displays a message for %s and changes nothing', async (url, message) => {
   const categories = CATEGORIES.map((category) => ({
     ...category,
     archived: category.id === CATEGORY_IDS.tests,
@@ -64,7 +64,7 @@ it.each([
   expect(describeEntries(store)).toEqual(['School 08:00–']);
 });
 
-it('says that there is no timer to stop', async () => {
+it('displays a message when there is no timer to stop', async () => {
   await renderApp();
 
   await openLink('afterbell://stop');
@@ -98,13 +98,13 @@ describe('a start that launches the app 8 days after the last entitlement check'
     return renderApp({ storage, services: { billing } });
   }
 
-  it('starts the timer once the store has confirmed the subscription', async () => {
+  it('starts the timer once the storefront has confirmed the subscription', async () => {
     const { store } = await launchWithLink(createFakeBilling('active'));
 
     expect(describeEntries(store)).toEqual(['Marking 16:42–']);
   });
 
-  it('is refused when the store is unreachable', async () => {
+  it('is rejected when the storefront is unreachable', async () => {
     const { store } = await launchWithLink(createFakeBilling('unreachable'));
 
     expect(describeEntries(store)).toEqual([]);
@@ -116,7 +116,7 @@ describe('without an entitlement', () => {
   const renderLockedApp = () =>
     renderApp({ records, services: { billing: createFakeBilling('expired') } });
 
-  it('refuses a start and offers the subscription', async () => {
+  it('rejects a start and offers the subscription', async () => {
     const { store } = await renderLockedApp();
 
     await openLink(START_MARKING_LINK);

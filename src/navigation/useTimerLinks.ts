@@ -15,7 +15,7 @@ import { subscribeToLinks } from '../surfaces/linkInbox';
 import { countTodayMinutes } from '../surfaces/timerSnapshot';
 import { useTabNavigation } from './useTabNavigation';
 
-/** Carries out each `afterbell://` link, and shows what it did. */
+/** Handles each `afterbell://` link, and displays the result. */
 export function useTimerLinks(): void {
   const store = useAppStore();
   const { billing } = useServices();
@@ -39,7 +39,7 @@ export function useTimerLinks(): void {
   }
 
   async function startTimer(categoryIdOrName: string): Promise<void> {
-    // After 7 days without a launch, the link arrives before the answer to the launch's check.
+    // After 7 days without a launch, the link arrives before the response to the launch's check.
     const status = getEntitlementStatus(store.getState().entitlement, Date.now());
     if (status === 'unverified') await checkEntitlement(store, billing);
     showResult(startLinkedTimer(store, categoryIdOrName));

@@ -3,7 +3,7 @@ import { useColorScheme, useWindowDimensions } from 'react-native';
 import type { Appearance } from '../domain/records/appearance';
 import { type ColorScheme, type Hue, HUES, THEME_COLORS, type ThemeColors } from './palette';
 
-/** The window's width less this is the text width of a card that has a trailing icon. */
+/** The window's width minus this is the text width of a card that has a trailing icon. */
 const CARD_MARGINS = 100;
 
 export interface Theme {

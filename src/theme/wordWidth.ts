@@ -1,6 +1,6 @@
 import { type TextVariant, textVariants } from './tokens';
 
-/** The mean width of a letter of Inter SemiBold, as a share of the font size. */
+/** The mean width of a letter of Inter SemiBold, as a fraction of the font size. */
 const LETTER_WIDTH_EM = 0.52;
 
 /** Estimates the width, at the default text size, that keeps every word of `text` unbroken. */

@@ -40,8 +40,8 @@ export function AbsenceTypePicker(props: {
 export function PeriodRows(props: { period: Period; onChange: (period: Period) => void }) {
   const { period, onChange } = props;
   const { t } = useLocale();
-  const problem = findRangeProblem(toDateRange(period));
-  const error = problem ? t(PERIOD_PROBLEM_KEYS[problem]) : undefined;
+  const rangeError = findRangeProblem(toDateRange(period));
+  const error = rangeError ? t(PERIOD_PROBLEM_KEYS[rangeError]) : undefined;
   const isStartSupported = isInRange(period.startDate, SUPPORTED_DATES);
   return (
     <>

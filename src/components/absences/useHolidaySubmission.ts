@@ -9,7 +9,7 @@ import { useToast } from '../ui/useToast';
 
 /**
  * Returns the header action that adds the selected candidates and closes the sheet. Closing with
- * changed `edits` asks first.
+ * changed `edits` prompts for confirmation.
  */
 export function useHolidaySubmission(candidates: readonly HolidayCandidate[], edits: unknown) {
   const store = useAppStore();
@@ -20,12 +20,12 @@ export function useHolidaySubmission(candidates: readonly HolidayCandidate[], ed
   const drafts = listNewDrafts(candidates, absences);
 
   async function addDrafts(): Promise<boolean> {
-    const added = drafts.map((draft) => toAbsence(draft, store.createId()));
-    const isStored = await saveAbsences(store, added);
+    const addedAbsences = drafts.map((draft) => toAbsence(draft, store.createId()));
+    const isStored = await saveAbsences(store, addedAbsences);
     if (isStored) {
-      const undoAddition = () => deleteAbsences(store, added);
+      const undoAddition = () => deleteAbsences(store, addedAbsences);
       showToast({
-        message: t('holidays.added', { count: added.length }),
+        message: t('holidays.added', { count: addedAbsences.length }),
         action: { label: t('common.undo'), onPress: undoAddition },
       });
     }

@@ -28,7 +28,7 @@ async function renderField(Field, value) {
   return onChange;
 }
 
-/** Picks `date` in the native picker, and returns the date that the picker showed at first. */
+/** Picks `date` in the native picker, and returns the date that the picker showed initially. */
 async function pickDate(date) {
   const field = screen.getByLabelText('Start');
   const timestamp = date.getTime();

@@ -11,7 +11,7 @@ import type { RangeMode, RangeSelection } from './useRangeSelection';
 
 const MODES: readonly RangeMode[] = [...RANGE_PRESETS, 'custom'];
 
-const PROBLEM_KEYS = {
+const RANGE_ERROR_KEYS = {
   unsupportedDate: 'common.unsupportedDate',
   endBeforeStart: 'reports.range.endBeforeStart',
   tooLong: 'reports.range.tooLong',
@@ -37,7 +37,7 @@ function CustomRangeFields({ selection }: { selection: RangeSelection }) {
       <DateRow
         title={t('reports.range.to')}
         value={draft.toDate}
-        error={problem ? t(PROBLEM_KEYS[problem], { count: MAX_RANGE_YEARS }) : undefined}
+        error={problem ? t(RANGE_ERROR_KEYS[problem], { count: MAX_RANGE_YEARS }) : undefined}
         onChange={(toDate) => setDraft({ ...draft, toDate })}
       />
     </RowGroup>

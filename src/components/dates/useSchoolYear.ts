@@ -4,7 +4,7 @@ import { useAppState } from '../../hooks/useAppState';
 import { useTodayDate } from '../../hooks/useClock';
 import { selectSettings } from '../../store/selectors';
 
-/** Holds a date, at first `initialDate` or today, and gives the school year that contains it. */
+/** Holds a date, initially `initialDate` or today, and returns the school year that contains it. */
 export function useSchoolYear(initialDate?: CalendarDate) {
   const todayDate = useTodayDate();
   const schoolYearStart = useAppState((state) => selectSettings(state).schoolYearStart);

@@ -43,7 +43,7 @@ export function DayBar({ day, scaleMinutes }: { day: DayReport; scaleMinutes: nu
   );
 }
 
-/** Returns a scale that holds every day's time and plan, with room after the longest plan. */
+/** Returns a scale that fits every day's time and plan, with a margin after the longest plan. */
 export function getDayBarScale(days: readonly DayReport[]): number {
   return Math.max(60, ...days.flatMap((day) => [day.recordedMinutes, day.plan.dueMinutes * 1.25]));
 }

@@ -8,7 +8,7 @@ import { TextField } from '../ui/TextField';
 
 const COUNTER_MIN_LENGTH = 400;
 
-/** Takes text past the limit and shows an error, because `maxLength` would cut a pasted note. */
+/** Accepts text over the limit and shows an error, because `maxLength` would truncate a paste. */
 export function NoteField({ text, onChange }: { text: string; onChange: (text: string) => void }) {
   const { t } = useLocale();
   const lengths = { length: text.trim().length, limit: MAX_NOTE_LENGTH };

@@ -10,7 +10,7 @@ import { WriteFailureNotice } from './WriteFailureNotice';
 
 const MAX_WIDTHS = { form: 520, single: 760, columns: 1240 } as const;
 
-/** The most that the content grows in a wide window. */
+/** The maximum width of the content in a wide window. */
 export type ContentWidth = keyof typeof MAX_WIDTHS;
 
 function useContentStyle(width: ContentWidth) {
@@ -43,7 +43,7 @@ interface ScreenProps {
   children: ReactNode;
 }
 
-/** A screen whose child is its own list. It keeps clear of the status bar and the keyboard. */
+/** A screen whose child is its own list. It is inset from the status bar and the keyboard. */
 export function ScreenFrame({ header, width = 'single', children }: ScreenProps) {
   const { colors } = useTheme();
   const { top, left, right } = useSafeAreaInsets();

@@ -33,7 +33,7 @@ export function ScreenHeader({ title, eyebrow, actions }: ScreenHeaderProps) {
   );
 }
 
-/** The header of a pushed screen. It stays in place, so that Back is always in reach. */
+/** The header of a pushed screen. It does not scroll, so that Back is always visible. */
 export function BackHeader({ title, eyebrow, actions }: ScreenHeaderProps) {
   const navigation = useNavigation();
   const { t } = useLocale();

@@ -100,7 +100,7 @@ export function SheetFrame({ children, ...headerProps }: SheetProps) {
   );
 }
 
-/** `footer` stays under the scrolling content, for a main action that must always be in reach. */
+/** `footer` stays under the scrolling content, for a main action that must always be visible. */
 export function Sheet({ children, footer, ...headerProps }: SheetProps & { footer?: ReactNode }) {
   const scrollProps = useSheetScrollProps();
   const borderColor = useTheme().colors.separator;

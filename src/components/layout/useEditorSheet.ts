@@ -6,16 +6,16 @@ import { useLocale } from '../../locales/LocaleProvider';
 import type { ConfirmationRequest } from '../../services/dialogs';
 
 type Write = () => Promise<boolean>;
-type Question = Pick<ConfirmationRequest, 'title' | 'message'>;
+type ConfirmationPrompt = Pick<ConfirmationRequest, 'title' | 'message'>;
 
 export interface EditorSheet {
   /** Runs `write`, and closes the sheet once it is stored, at once or after a retry. */
   submit: (write: Write) => Promise<void>;
-  /** Asks first, then submits `write`. */
-  submitDeletion: (question: Question, write: Write) => Promise<void>;
+  /** Prompts for confirmation, then submits `write`. */
+  submitDeletion: (prompt: ConfirmationPrompt, write: Write) => Promise<void>;
 }
 
-/** Asks before a sheet closes with changes to `draft`, which holds its fields as plain data. */
+/** Prompts before a sheet closes with changes to `draft`, which holds its fields as plain data. */
 export function useEditorSheet(draft: unknown): EditorSheet {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
@@ -28,7 +28,7 @@ export function useEditorSheet(draft: unknown): EditorSheet {
   const isDialogOpenRef = useRef(false);
   const isDirty = draftJson !== savedJson;
 
-  /** A double tap would queue a second dialog, whose answer would apply after the sheet closed. */
+  /** A double tap would queue a second dialog, whose response would apply after the sheet closed. */
   async function confirmOnce(request: Omit<ConfirmationRequest, 'isDestructive'>) {
     if (isDialogOpenRef.current) return false;
     isDialogOpenRef.current = true;
@@ -61,9 +61,9 @@ export function useEditorSheet(draft: unknown): EditorSheet {
     setPhase('submitted');
   }
 
-  async function submitDeletion(question: Question, write: Write): Promise<void> {
+  async function submitDeletion(prompt: ConfirmationPrompt, write: Write): Promise<void> {
     const labels = { confirmLabel: t('common.delete'), cancelLabel: t('common.cancel') };
-    if (await confirmOnce({ ...question, ...labels })) await submit(write);
+    if (await confirmOnce({ ...prompt, ...labels })) await submit(write);
   }
 
   return { submit, submitDeletion };

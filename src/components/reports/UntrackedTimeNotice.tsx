@@ -6,7 +6,7 @@ import { useLocale } from '../../locales/LocaleProvider';
 import { setTrackingStart } from '../../store/actions/settingsActions';
 import { Notice } from '../ui/Notice';
 
-/** Names the time recorded before the first schedule, and offers to count from its week. */
+/** Displays the time recorded before the first schedule, and offers to count from its week. */
 export function UntrackedTimeNotice({ report }: { report: Report }) {
   const store = useAppStore();
   const { t, formatDate } = useLocale();

@@ -9,7 +9,7 @@ import { useAppState } from '../../hooks/useAppState';
 import { useTodayDate } from '../../hooks/useClock';
 import { selectSettings } from '../../store/selectors';
 
-/** Ignores the other settings, so that typing a name for the PDF does not count the year again. */
+/** Ignores the other settings, so that typing a name for the PDF does not recompute the year. */
 export function useAnnualTerms(): AnnualTerms {
   return useAppState((state) => {
     const { annualLeaveDays, annualTargetMinutes, annualCategoryIds } = selectSettings(state);

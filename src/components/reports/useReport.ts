@@ -6,7 +6,7 @@ import { useFocusedAppState, useLastFocusedValue } from '../../hooks/useFocusedS
 import { selectReportInput } from '../../store/selectors';
 
 /**
- * Follows the store and the clock while its screen is focused. Otherwise it keeps its result, so
+ * Subscribes to the store and the clock while its screen is focused. Otherwise it keeps its result, so
  * that a timer tap does not render the tabs behind Today.
  */
 export function useReport({ fromDate, toDate }: DateRange): Report {

@@ -28,7 +28,7 @@ interface WorkTermsFormProps {
   onChange: (draft: WorkTermsDraft) => void;
 }
 
-/** The three models, the chosen one's inputs, and the weekly plan that they give. */
+/** The three models, the chosen one's inputs, and the resulting weekly plan. */
 export function WorkTermsForm({ draft, onChange }: WorkTermsFormProps) {
   const { t, formatSpokenDuration } = useLocale();
   const { terms, errors } = parseWorkTermsDraft(draft);

@@ -2,7 +2,7 @@ import type { WorkSchedule } from '../../domain/records/records';
 import { listEffectiveSchedules } from '../../domain/schedules/workSchedule';
 import { useAppState } from '../../hooks/useAppState';
 
-/** Returns the schedules in force, oldest first. */
+/** Returns the effective schedules, oldest first. */
 export function useSchedules(): WorkSchedule[] {
   return useAppState((state) => listEffectiveSchedules(state.workSchedules));
 }

@@ -7,7 +7,7 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { useLayout } from '../ui/useLayout';
 
-/** Stands in place of a paid feature: says what it offers and leads to the subscription. */
+/** Replaces a paid feature with its description and a link to the subscription. */
 export function LockedFeatureCard({ title, message }: { title: string; message: string }) {
   const navigation = useNavigation();
   const { colors } = useTheme();

@@ -5,7 +5,7 @@ import { useForegroundEffect } from '../../hooks/useForegroundEffect';
 import { useServices } from '../../hooks/useServices';
 import { checkEntitlement } from '../../store/actions/entitlementActions';
 
-/** A desktop window can stay in the foreground for longer than the saved state holds. */
+/** A desktop window can stay in the foreground for longer than the saved state is valid. */
 const RECHECK_INTERVAL_MS = 6 * MS_PER_HOUR;
 
 export function useEntitlementCheck(): void {

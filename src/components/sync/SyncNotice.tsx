@@ -6,7 +6,7 @@ import { useIsEntitled } from '../subscription/useIsEntitled';
 import { Notice } from '../ui/Notice';
 import { useSyncEngine } from './useSync';
 
-function SyncProblemNotice({ engine }: { engine: SyncEngine }) {
+function SyncErrorNotice({ engine }: { engine: SyncEngine }) {
   const { t } = useLocale();
   const result = useStore(engine.status, (status) => status.result);
   if (result === 'synced' || result === 'off') return null;
@@ -24,5 +24,5 @@ export function SyncNotice() {
   const engine = useSyncEngine();
   const isSyncEnabled = useAppState((state) => state.preferences.syncEnabled);
   const isEntitled = useIsEntitled();
-  return engine && isSyncEnabled && isEntitled ? <SyncProblemNotice engine={engine} /> : null;
+  return engine && isSyncEnabled && isEntitled ? <SyncErrorNotice engine={engine} /> : null;
 }

@@ -4,7 +4,7 @@ import type { SyncEngine } from '../../sync/syncEngine';
 
 export const SyncEngineContext = createContext<SyncEngine | null>(null);
 
-/** Returns `null` when the entry point handed in no engine. */
+/** Returns `null` when the entry point provided no engine. */
 export function useSyncEngine(): SyncEngine | null {
   return use(SyncEngineContext);
 }

@@ -6,7 +6,7 @@ import { useClock } from '../../hooks/useClock';
 import { textVariants } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 
-/** The mean width of the digits and colons in `10:47:12`, as a share of the font size. */
+/** The mean width of the digits and colons in `10:47:12`, as a fraction of the font size. */
 const CHARACTER_WIDTH_EM = 0.54;
 
 /** The digits shrink to the available width, and the height stays the same. */

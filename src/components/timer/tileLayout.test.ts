@@ -7,7 +7,7 @@ it.each([
   ['Unterrichtsvorbereitung', 1, 358],
   ['Lesson preparation', 1.5, 175],
   ['Lesson preparation', 2, 358],
-])('gives "%s" at text scale %d a tile of %i pt', (name, fontScale, expectedWidth) => {
+])('lays out "%s" at text scale %d in a tile of %i pt', (name, fontScale, expectedWidth) => {
   expect(getTileLayout([name], GRID_WIDTH, fontScale).tileWidth).toBe(expectedWidth);
 });
 

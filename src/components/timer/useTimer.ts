@@ -13,7 +13,7 @@ import { getCurrentMoment } from '../../store/clock';
 import { useCategoryLookup } from '../categories/useCategoryLookup';
 import { useToast } from '../ui/useToast';
 
-/** Returns the function that tells the user what a timer change did and offers Undo. */
+/** Returns the function that displays the result of a timer change and offers Undo. */
 export function useTimerFeedback(): (change: TimerChange) => void {
   const store = useAppStore();
   const navigation = useNavigation();

@@ -93,7 +93,7 @@ it('opens the entry’s editor when the reminder is pressed', async () => {
   expect(screen.getByLabelText('Start')).toHaveDisplayValue('14:00');
 });
 
-it('does not ask for permission at launch, even with a running timer', async () => {
+it('does not request permission at launch, even with a running timer', async () => {
   const system = await renderWithNotifications({
     entries: [runningEntry],
     permission: 'undetermined',
@@ -102,7 +102,7 @@ it('does not ask for permission at launch, even with a running timer', async () 
   expect(system.requestCount).toBe(0);
 });
 
-it('asks for permission at the first start, then schedules', async () => {
+it('requests permission at the first start, then schedules', async () => {
   const system = await renderWithNotifications({ permission: 'undetermined' });
 
   await press('Start Marking');
@@ -111,7 +111,7 @@ it('asks for permission at the first start, then schedules', async () => {
   expect(system.reminder).not.toBeNull();
 });
 
-it('keeps timers working after a denial, and does not ask again', async () => {
+it('keeps timers working after a denial, and does not prompt again', async () => {
   const system = await renderWithNotifications({
     permission: 'undetermined',
     permissionAfterRequest: 'undetermined',
@@ -124,7 +124,7 @@ it('keeps timers working after a denial, and does not ask again', async () => {
   expect(system).toMatchObject({ requestCount: 1, reminder: null });
 });
 
-it('explains in Settings that notifications are turned off', async () => {
+it('displays in Settings that notifications are turned off', async () => {
   await renderWithNotifications({ permission: 'denied' });
 
   await press('Settings', 'tab');

@@ -8,7 +8,7 @@ import { savePreferences } from '../../store/actions/settingsActions';
 import { updateTimerReminder } from '../../store/actions/timerReminder';
 import { selectIsOnboarded } from '../../store/selectors';
 
-/** Keeps the forgotten-timer notification in step with the running entry, and handles its press. */
+/** Updates the forgotten-timer notification to match the running entry, and handles its press. */
 export function useTimerReminder(): void {
   const store = useAppStore();
   const navigation = useNavigation();
@@ -31,7 +31,7 @@ export function useTimerReminder(): void {
     return store.subscribe(async ({ entries }, previousState) => {
       const isNewTimer = entries.running?.id !== previousState.entries.running?.id;
       if (!isNewTimer || entries.running?.source !== 'timer') return;
-      // Android and browsers allow a second request, so a denial is stored to ask only once.
+      // Android and browsers allow a second request, so a denial is stored to prompt only once.
       if ((await requestPermission()) !== 'granted') {
         await savePreferences(store, { remindersEnabled: false });
       }

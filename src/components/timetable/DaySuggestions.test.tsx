@@ -38,7 +38,7 @@ it('confirms one slot', async () => {
   expect(countSuggestions()).toBe(4);
 });
 
-it('leaves a dismissed slot out of the confirmed day', async () => {
+it('excludes a dismissed slot from the confirmed day', async () => {
   await renderApp(THURSDAY);
 
   await press('Dismiss School, 08:00–09:30');
@@ -119,7 +119,7 @@ describe('on Week', () => {
     expect(screen.getByLabelText('Recorded, 11 hours 40 minutes')).toBeOnTheScreen();
   });
 
-  it('leaves a half-day absence to Day detail', async () => {
+  it('defers a half-day absence to Day detail', async () => {
     const absences = [createAbsence('leave', '2027-01-12', { halfDay: true })];
     await renderApp({ records: { timetableSlots, absences } });
     await press('Week', 'tab');

@@ -26,12 +26,12 @@ import { useToast } from '../ui/useToast';
 
 export interface SuggestedDay {
   date: CalendarDate;
-  /** The timetable cannot tell which slots such an absence cancelled. */
+  /** The timetable does not determine which slots such an absence cancelled. */
   hasHalfDayAbsence: boolean;
   suggestions: Suggestion[];
 }
 
-/** Returns the dates of `range` that have suggestions. Follows the store and the clock. */
+/** Returns the dates of `range` that have suggestions. Subscribes to the store and the clock. */
 export function useSuggestedDays(range: DateRange): SuggestedDay[] {
   const { days } = useReport(range);
   const now = useNow();

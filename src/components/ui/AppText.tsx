@@ -8,7 +8,7 @@ import { estimateLongestWordWidth } from '../../theme/wordWidth';
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
   tone?: keyof ThemeColors;
-  /** Gives all digits one width, so that figures line up and do not jump. */
+  /** Gives all digits one width, so that numbers align and keep their width. */
   isTabular?: boolean;
   isCentered?: boolean;
 }

@@ -11,7 +11,7 @@ interface EmptyStateProps {
   icon: IconName;
   title?: string;
   message: string;
-  /** The buttons that say what to do next. */
+  /** The buttons for the next actions. */
   children?: ReactNode;
 }
 

@@ -9,7 +9,7 @@ interface IconButtonProps {
   icon: IconName;
   accessibilityLabel: string;
   onPress: () => void;
-  /** Leaves out the round background, for use inside a card. */
+  /** Omits the round background, for use inside a card. */
   isPlain?: boolean;
   isDisabled?: boolean;
 }

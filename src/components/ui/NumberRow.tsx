@@ -8,7 +8,7 @@ import { useLayout } from './useLayout';
 const FIELD_WIDTH = 80;
 
 interface NumberRowProps extends Pick<RowProps, 'title' | 'subtitle' | 'error'> {
-  /** `hours` also takes `38:30`. */
+  /** `hours` also accepts `38:30`. */
   kind: 'hours' | 'decimal';
   text: string;
   onChangeText: (text: string) => void;

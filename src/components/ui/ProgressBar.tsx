@@ -11,7 +11,7 @@ interface ProgressBarProps {
   height?: number;
 }
 
-/** Decorative: the figures beside it carry the values. */
+/** Decorative: the numbers beside it convey the values. */
 export function ProgressBar({ value, maximum, color, height = 8 }: ProgressBarProps) {
   const { colors } = useTheme();
   const barColor = color ?? colors.accent;

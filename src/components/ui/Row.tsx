@@ -16,14 +16,14 @@ const MIN_TEXTS_WIDTH = 110;
 export interface RowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'disabled'> {
   title: string;
   subtitle?: string;
-  /** The user's note, cut to two lines. */
+  /** The user's note, truncated to two lines. */
   note?: string;
   /** Secondary text at the trailing edge. */
   value?: string;
   icon?: IconName;
   /** Defaults to the accent. */
   iconColor?: string;
-  /** Makes the title semibold, for a row that stands for a record. */
+  /** Makes the title semibold, for a row that represents a record. */
   isEmphasized?: boolean;
   /** Shown under the row. */
   error?: string;
@@ -32,7 +32,7 @@ export interface RowProps extends Pick<TouchableProps, 'role' | 'aria-checked' |
   trailingIcon?: IconName | null;
   /** Defaults to the row's texts. */
   accessibilityLabel?: string;
-  /** A control or figure at the trailing edge. It moves under the title when text is large. */
+  /** A control or number at the trailing edge. It moves under the title when text is large. */
   children?: ReactNode;
 }
 
@@ -40,7 +40,7 @@ export function Row({ title, subtitle, value, icon, onPress, children, ...props 
   const { colors } = useTheme();
   const { isLargeText, fontScale } = useLayout();
   const { trailingIcon = onPress ? 'forward' : null } = props;
-  // With less room than this beside it, the trailing content wraps under the texts.
+  // With less width than this beside it, the trailing content wraps under the texts.
   const flexBasis = Math.max(
     MIN_TEXTS_WIDTH,
     estimateLongestWordWidth(title, 'calloutStrong') * fontScale,

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Has the screen reader speak `message` when it appears or changes. */
+/** Announces `message` to the screen reader when it appears or changes. */
 export function useAnnouncement(message: string | null): void {
   useEffect(() => {
     if (message) AccessibilityInfo.announceForAccessibility(message);
