@@ -3,8 +3,8 @@ import { useCategoryLookup } from '../src/components/categories/useCategoryLooku
 import type { TimeEntry } from '../src/domain/records/records';
 import { MS_PER_MINUTE } from '../src/domain/time/calendarDate';
 import { formatDuration } from '../src/domain/time/duration';
-import { useAppState } from '../src/hooks/useAppState';
 import { useClock } from '../src/hooks/useClock';
+import { useStoreState } from '../src/hooks/useStoreState';
 
 const APP_TITLE = 'Afterbell';
 
@@ -21,6 +21,6 @@ function RunningTitle({ entry }: { entry: TimeEntry }) {
 }
 
 export function WindowTitle() {
-  const entry = useAppState((state) => state.entries.running);
+  const entry = useStoreState((state) => state.entries.running);
   return entry && <RunningTitle entry={entry} />;
 }

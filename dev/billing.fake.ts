@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { NO_ENTITLEMENT, type StoreEntitlement } from '../src/domain/subscription/entitlement';
+import { NO_ENTITLEMENT, type BillingEntitlement } from '../src/domain/subscription/entitlement';
 import { type Product, PRODUCT_IDS } from '../src/domain/subscription/plans';
 import { MS_PER_DAY } from '../src/domain/time/calendarDate';
 import type { Billing, BillingResult, Storefront } from '../src/services/billing';
@@ -10,7 +10,7 @@ import type { Billing, BillingResult, Storefront } from '../src/services/billing
  * - `unreachable`: every call rejects.
  * - `refused`: the check rejects, and a purchase or restore is refused.
  * - `cancelled`, `pending`: there is no subscription, and a purchase resolves with that status.
- * - `noStore`: the device has no storefront.
+ * - `noStorefront`: the device has no storefront.
  */
 export const BILLING_OUTCOMES = [
   'active',
@@ -20,7 +20,7 @@ export const BILLING_OUTCOMES = [
   'refused',
   'cancelled',
   'pending',
-  'noStore',
+  'noStorefront',
 ] as const;
 
 export type BillingOutcome = (typeof BILLING_OUTCOMES)[number];
@@ -55,7 +55,7 @@ export function createFakeBilling(initialOutcome: BillingOutcome = 'active'): Fa
     return current;
   }
 
-  function createEntitlement(current: BillingOutcome): StoreEntitlement {
+  function createEntitlement(current: BillingOutcome): BillingEntitlement {
     if (current !== 'active' && current !== 'slow') return NO_ENTITLEMENT;
     const periodDays = productId === PRODUCT_IDS.yearly ? 365 : 30;
     return { active: true, productId, expiresAt: Date.now() + periodDays * MS_PER_DAY };
@@ -64,7 +64,7 @@ export function createFakeBilling(initialOutcome: BillingOutcome = 'active'): Fa
   return {
     outcome,
     subscribeToUpdates: outcome.subscribe,
-    getStorefront: async () => (outcome.getState() === 'noStore' ? null : STOREFRONT),
+    getStorefront: async () => (outcome.getState() === 'noStorefront' ? null : STOREFRONT),
     listProducts: () => waitForOutcome().then(() => PRODUCTS),
     async getEntitlement() {
       const current = await waitForOutcome();

@@ -59,7 +59,7 @@ export async function press(name: string | RegExp, role = 'button'): Promise<voi
   await advanceTime(0);
 }
 
-export async function fillIn(label: string, text: string): Promise<void> {
+export async function fillField(label: string, text: string): Promise<void> {
   await fireEvent.changeText(screen.getByLabelText(label), text);
 }
 

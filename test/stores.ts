@@ -8,7 +8,7 @@ import { CATEGORIES, createSchedule } from './records';
 export function createTestStore(storage: KeyValueStorage) {
   const loggedErrors: { message: string; cause: unknown }[] = [];
   const logger = {
-    logError: (message: string, cause: unknown) => loggedErrors.push({ message, cause }),
+    logError: (message: string, cause: unknown) => void loggedErrors.push({ message, cause }),
   };
   return { ...createAppStore({ storage, logger, createId: randomUUID }), loggedErrors };
 }

@@ -7,8 +7,8 @@ import { WriteFailureNotice } from '../../src/components/layout/WriteFailureNoti
 import { QuickStartGrid } from '../../src/components/timer/QuickStartGrid';
 import { TimerCard } from '../../src/components/timer/TimerCard';
 import { useTimer } from '../../src/components/timer/useTimer';
-import { useAppState } from '../../src/hooks/useAppState';
 import { ClockTimersContext } from '../../src/hooks/useClock';
+import { useStoreState } from '../../src/hooks/useStoreState';
 import { selectQuickStartCategories } from '../../src/store/selectors';
 import { spacing } from '../../src/theme/tokens';
 import { KeyboardShortcuts } from '../keyboard/KeyboardShortcuts';
@@ -20,7 +20,7 @@ const ROOT_STYLE: CSSProperties = { height: '100vh', overflowY: 'auto' };
 function FloatingTimer() {
   const navigation = useNavigation();
   const timer = useTimer();
-  const categories = useAppState(selectQuickStartCategories);
+  const categories = useStoreState(selectQuickStartCategories);
 
   function editEntry(entryId: string): void {
     window.focus();

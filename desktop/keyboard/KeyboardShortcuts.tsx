@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTimerFeedback } from '../../src/components/timer/useTimer';
-import { useAppStore } from '../../src/hooks/useAppState';
+import { useAppStore } from '../../src/hooks/useStoreState';
 import { useOpenShortcuts } from '../../src/navigation/useOpenShortcuts';
 import { stopTimer, toggleTimer } from '../../src/store/actions/timerActions';
 import { getCurrentMoment } from '../../src/store/clock';

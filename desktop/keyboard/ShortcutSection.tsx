@@ -6,7 +6,7 @@ import { Row, type RowProps } from '../../src/components/ui/Row';
 import { RowGroup } from '../../src/components/ui/RowGroup';
 import { Section } from '../../src/components/ui/Section';
 import { SwitchRow } from '../../src/components/ui/SwitchRow';
-import { useAppState, useAppStore } from '../../src/hooks/useAppState';
+import { useStoreState, useAppStore } from '../../src/hooks/useStoreState';
 import { useLocale } from '../../src/locales/LocaleProvider';
 import { savePreferences } from '../../src/store/actions/settingsActions';
 import { selectQuickStartCategories } from '../../src/store/selectors';
@@ -37,7 +37,7 @@ function ShortcutRow({ keys, ...rowProps }: ShortcutRowProps) {
 function CategoryShortcuts() {
   const { t } = useLocale();
   const getCategory = useCategoryLookup();
-  const categories = useAppState(selectQuickStartCategories).slice(0, CATEGORY_SHORTCUT_COUNT);
+  const categories = useStoreState(selectQuickStartCategories).slice(0, CATEGORY_SHORTCUT_COUNT);
   return (
     <Section
       title={t('desktopApp.shortcuts.timerTitle')}
@@ -69,7 +69,7 @@ function CategoryShortcuts() {
 function CommandShortcuts() {
   const store = useAppStore();
   const { t } = useLocale();
-  const isDisabled = useAppState((state) => state.preferences.areShortcutsDisabled);
+  const isDisabled = useStoreState((state) => state.preferences.areShortcutsDisabled);
   const modifierKey = navigator.userAgent.includes('Mac')
     ? '⌘'
     : t('desktopApp.shortcuts.controlKey');

@@ -1,4 +1,4 @@
-import { NO_ENTITLEMENT, type StoreEntitlement } from '../../src/domain/subscription/entitlement';
+import { NO_ENTITLEMENT, type BillingEntitlement } from '../../src/domain/subscription/entitlement';
 import { findPlan, PRODUCT_IDS } from '../../src/domain/subscription/plans';
 import type { Billing, Storefront } from '../../src/services/billing';
 import type { Logger } from '../../src/services/logger';
@@ -33,7 +33,7 @@ async function connectToStorefront(logger: Logger): Promise<DigitalGoodsService 
   }
 }
 
-async function getEntitlement(logger: Logger): Promise<StoreEntitlement> {
+async function getEntitlement(logger: Logger): Promise<BillingEntitlement> {
   const purchases = (await (await connectToStorefront(logger))?.listPurchases()) ?? [];
   const purchase = purchases.find(({ itemId }) => findPlan(itemId));
   return purchase ? { active: true, productId: purchase.itemId, expiresAt: null } : NO_ENTITLEMENT;

@@ -53,7 +53,7 @@ export const scenes: Scene[] = [
   createSheetScene('active', 'active', 'subscription.headlines.active'),
   createSheetScene('loading', 'slow', 'subscription.loadingPrices'),
   createSheetScene('unreachable', 'unreachable', 'subscription.pricesFailed'),
-  createSheetScene('no-storefront', 'noStore', 'subscription.noStore'),
+  createSheetScene('no-storefront', 'noStorefront', 'subscription.noStorefront'),
   createSheetScene('unverified', 'unreachable', 'subscription.headlines.unverified', {
     deviceData: { entitlement: OLD_ENTITLEMENT },
   }),

@@ -33,7 +33,7 @@ export const scenes: Scene[] = [
     name: 'failed-banner',
     async runSteps({ page, t }) {
       await openApp(page, { deviceData: SYNC_ON, path: '/?sync=failing' });
-      await page.getByText(t('sync.problems.failed')).scrollIntoViewIfNeeded();
+      await page.getByText(t('sync.errors.failed')).scrollIntoViewIfNeeded();
     },
   },
 ];

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
-import type { AppState } from '../store/appState';
-import { useAppState, useAppStore } from './useAppState';
+import type { StoreState } from '../store/storeState';
+import { useStoreState, useAppStore } from './useStoreState';
 
 /** Returns `value` while the screen is focused, and otherwise the last one that it returned. */
 export function useLastFocusedValue<Value>(value: Value): Value {
@@ -11,10 +11,12 @@ export function useLastFocusedValue<Value>(value: Value): Value {
   return isFocused ? value : lastValue;
 }
 
-/** Like `useAppState`, but a change causes no render while the screen is not focused. */
-export function useFocusedAppState<Selection>(selector: (state: AppState) => Selection): Selection {
+/** Like `useStoreState`, but a change causes no render while the screen is not focused. */
+export function useFocusedStoreState<Selection>(
+  selector: (state: StoreState) => Selection,
+): Selection {
   const store = useAppStore();
   const isFocused = useIsFocused();
   const [initialSelection] = useState(() => selector(store.getState()));
-  return useLastFocusedValue(useAppState(isFocused ? selector : () => initialSelection));
+  return useLastFocusedValue(useStoreState(isFocused ? selector : () => initialSelection));
 }

@@ -3,7 +3,7 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 import { Platform } from 'react-native';
-import { useAppState } from '../hooks/useAppState';
+import { useStoreState } from '../hooks/useStoreState';
 import { AbsenceEditorSheet } from '../screens/absenceEditor/AbsenceEditorSheet';
 import { AnnualAccountEditorSheet } from '../screens/annualAccountEditor/AnnualAccountEditorSheet';
 import { CalendarImportSheet } from '../screens/calendarImport/CalendarImportSheet';
@@ -30,7 +30,7 @@ const SHEET_OPTIONS: NativeStackNavigationOptions =
     : { presentation: 'transparentModal', animation: 'fade_from_bottom' };
 
 export function RootNavigator() {
-  const isOnboarded = useAppState(selectIsOnboarded);
+  const isOnboarded = useStoreState(selectIsOnboarded);
   return (
     <Root.Navigator screenOptions={{ headerShown: false }}>
       {isOnboarded ? (

@@ -1,6 +1,6 @@
 import { isOverLimit } from '../domain/entries/timeEntry';
 import { addPercentages } from '../domain/reports/percentages';
-import { sumTimedMinutes } from '../domain/reports/reportFigures';
+import { sumTimedMinutes } from '../domain/reports/reportMetrics';
 import { formatDuration } from '../domain/time/duration';
 import { html, type Html } from './html';
 import type { PdfContent } from './pdfContent';

@@ -1,5 +1,5 @@
 import type { DayReport, Totals } from '../domain/counting/report';
-import { sumFutureMinutes, sumPlannedToDateMinutes } from '../domain/reports/reportFigures';
+import { sumFutureMinutes, sumPlannedToDateMinutes } from '../domain/reports/reportMetrics';
 import { formatBalance, formatDuration } from '../domain/time/duration';
 import { html, type Html } from './html';
 import type { PdfContent } from './pdfContent';

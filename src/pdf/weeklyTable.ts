@@ -1,6 +1,6 @@
 import { countAbsentWorkdays } from '../domain/absences/absencePeriods';
 import type { DayReport, Totals, WeekReport } from '../domain/counting/report';
-import { sumPlannedToDateMinutes } from '../domain/reports/reportFigures';
+import { sumPlannedToDateMinutes } from '../domain/reports/reportMetrics';
 import { getDayDifference, getIsoWeek } from '../domain/time/calendarDate';
 import { formatBalance, formatDuration } from '../domain/time/duration';
 import type { Html } from './html';

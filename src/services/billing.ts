@@ -1,4 +1,4 @@
-import type { StoreEntitlement } from '../domain/subscription/entitlement';
+import type { BillingEntitlement } from '../domain/subscription/entitlement';
 import type { Product } from '../domain/subscription/plans';
 
 export interface Storefront {
@@ -12,7 +12,7 @@ export interface Storefront {
 
 /** `pending`: the purchase waits for a payment or an approval. */
 export type BillingResult =
-  | { status: 'completed'; entitlement: StoreEntitlement }
+  | { status: 'completed'; entitlement: BillingEntitlement }
   | { status: 'pending' | 'cancelled' | 'refused' };
 
 /** The storefront's billing API. A call rejects when the storefront is unreachable. */
@@ -22,7 +22,7 @@ export interface Billing {
    * `NO_ENTITLEMENT`, and the app does not call `listProducts`, `purchase` or `restore`.
    */
   getStorefront(): Promise<Storefront | null>;
-  getEntitlement(): Promise<StoreEntitlement>;
+  getEntitlement(): Promise<BillingEntitlement>;
   /** Returns those of `PRODUCT_IDS` that the storefront sells to this account, in any order. */
   listProducts(): Promise<Product[]>;
   /** Opens the storefront's purchase sheet and resolves when it closes. */

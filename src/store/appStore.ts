@@ -13,7 +13,6 @@ import { createRecordSet, type RecordMapper } from '../domain/records/recordSet'
 import type { Logger } from '../services/logger';
 import type { KeyValueStorage } from '../services/storage';
 import { addToOutbox } from '../sync/syncOutbox';
-import { type AppState, INITIAL_STATE } from './appState';
 import type { DeviceData, DeviceDataKey } from './deviceData';
 import { findEntry } from './entryIndex';
 import { includeSupersededEntries, indexStoredMonths, updateEntryIndex } from './entryUpdates';
@@ -21,6 +20,7 @@ import { quarantineCorruptValues } from './persistence/quarantine';
 import { readStorage } from './persistence/readStorage';
 import { getPartitionName } from './persistence/storageFormat';
 import { createWriteQueue } from './persistence/writeQueue';
+import { type StoreState, INITIAL_STATE } from './storeState';
 
 export type RecordChanges = Partial<RecordSet>;
 
@@ -29,7 +29,7 @@ export type RecordChanges = Partial<RecordSet>;
  * `false` the change stays in memory, `hasWriteFailed` is set, and the next write retries it.
  */
 export interface AppStore extends Pick<
-  StoreApi<AppState>,
+  StoreApi<StoreState>,
   'getState' | 'getInitialState' | 'subscribe'
 > {
   /** Reads the storage once. After a failure, another call retries. */
@@ -83,7 +83,11 @@ export function createAppStore({ storage, createId, logger }: AppStoreOptions): 
   }
 
   /** Returns `state` with the changes, and enqueues their writes. */
-  function applyChanges(state: AppState, changes: RecordChanges, origin: ChangeOrigin): AppState {
+  function applyChanges(
+    state: StoreState,
+    changes: RecordChanges,
+    origin: ChangeOrigin,
+  ): StoreState {
     const receivedEntries = new Set(changes.entries);
     const entries = includeSupersededEntries(state.entries, changes.entries ?? []);
     const syncOutbox = addToOutbox(
@@ -143,11 +147,11 @@ export function createAppStore({ storage, createId, logger }: AppStoreOptions): 
     const result = await readStorage(storage, logger);
     if ('errors' in result) {
       pendingLoad = null;
-      setState({ status: 'unreadable', readProblems: result.errors });
+      setState({ status: 'unreadable', readErrors: result.errors });
       return;
     }
     const { index, runningEntries } = indexStoredMonths(result.data.months);
-    const state: AppState = {
+    const state: StoreState = {
       ...INITIAL_STATE,
       ...result.data.values,
       hasQuarantinedValues: result.data.hasQuarantinedValues,

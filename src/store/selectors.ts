@@ -3,38 +3,38 @@ import { DEFAULT_SETTINGS, getDefaultPlace } from '../domain/records/defaults';
 import type { Category, Place, RecordSet, Settings } from '../domain/records/records';
 import type { DateRange } from '../domain/time/calendarDate';
 import { type Moment, toLocalTime } from '../domain/time/localTime';
-import type { AppState } from './appState';
 import { findLatestEntry, listAllEntries, listEntriesNear } from './entryIndex';
+import type { StoreState } from './storeState';
 
-export function selectIsOnboarded(state: AppState): boolean {
+export function selectIsOnboarded(state: StoreState): boolean {
   return state.workSchedules.some((schedule) => !schedule.deleted);
 }
 
-export function selectSettings(state: AppState): Settings {
+export function selectSettings(state: StoreState): Settings {
   return state.settings[0] ?? DEFAULT_SETTINGS;
 }
 
 /** Returns the categories in the user's order, archived ones included. */
-export function selectCategories(state: AppState): Category[] {
+export function selectCategories(state: StoreState): Category[] {
   return state.categories
     .filter((category) => !category.deleted)
     .sort((left, right) => left.sortIndex - right.sortIndex || (left.id < right.id ? -1 : 1));
 }
 
-export function selectActiveCategories(state: AppState): Category[] {
+export function selectActiveCategories(state: StoreState): Category[] {
   return selectCategories(state).filter((category) => !category.archived);
 }
 
-export function selectQuickStartCategories(state: AppState): Category[] {
+export function selectQuickStartCategories(state: StoreState): Category[] {
   return selectActiveCategories(state).filter((category) => category.quickStart);
 }
 
-export function selectLastPlace(state: AppState, categoryId: string): Place {
+export function selectLastPlace(state: StoreState, categoryId: string): Place {
   return findLatestEntry(state.entries, categoryId)?.place ?? getDefaultPlace(categoryId);
 }
 
 export function selectReportInput(
-  state: Pick<AppState, 'entries' | 'absences' | 'workSchedules'>,
+  state: Pick<StoreState, 'entries' | 'absences' | 'workSchedules'>,
   range: DateRange,
   now: Moment,
 ): ReportInput {
@@ -49,7 +49,7 @@ export function selectReportInput(
 }
 
 /** Includes tombstones. */
-export function selectAllRecords(state: AppState): RecordSet {
+export function selectAllRecords(state: StoreState): RecordSet {
   const { categories, workSchedules, absences, timetableSlots, settings } = state;
   const entries = listAllEntries(state.entries);
   return { categories, workSchedules, absences, timetableSlots, settings, entries };

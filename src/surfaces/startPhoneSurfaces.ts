@@ -11,7 +11,7 @@ import { createAndroidWidgetSurface } from './android/widgetSurface';
 import { appIconSurface } from './appIconSurface';
 import { enqueueLink } from './linkInbox';
 import type { Surface } from './surface';
-import { startSurfaceUpdates } from './surfaceSync';
+import { startSurfaceUpdates } from './surfaceUpdates';
 import { subscribeToSystemLinks } from './systemLinks';
 
 function connectSurfaces(

@@ -5,12 +5,12 @@ import { isEntitled, OFFLINE_GRACE_MS } from '../domain/subscription/entitlement
 import { getDayRange, toEpochDay } from '../domain/time/calendarDate';
 import { type Moment, toLocalTime } from '../domain/time/localTime';
 import type { Locale } from '../locales/locale';
-import type { AppState } from '../store/appState';
 import {
   selectActiveCategories,
   selectQuickStartCategories,
   selectReportInput,
 } from '../store/selectors';
+import type { StoreState } from '../store/storeState';
 import { createCategoryLookup } from '../theme/categoryAppearance';
 import { type IconGlyphs, ICONS } from '../theme/icons';
 import type { ColorScheme } from '../theme/palette';
@@ -66,16 +66,16 @@ export function isSnapshotLocked(snapshot: TimerSnapshot): boolean {
   return snapshot.createdAtMs > snapshot.unlockedUntilMs;
 }
 
-export function selectSurfaceCategories(state: AppState): Category[] {
+export function selectSurfaceCategories(state: StoreState): Category[] {
   return selectQuickStartCategories(state).slice(0, QUICK_START_COUNT);
 }
 
-export function countTodayMinutes(state: AppState, now: Moment): number {
+export function countTodayMinutes(state: StoreState, now: Moment): number {
   const range = getDayRange(toLocalTime(now).date);
   return buildReport(selectReportInput(state, range, now)).recordedMinutes;
 }
 
-export function buildTimerSnapshot(state: AppState, now: Moment, locale: Locale): TimerSnapshot {
+export function buildTimerSnapshot(state: StoreState, now: Moment, locale: Locale): TimerSnapshot {
   const { t } = locale;
   const { entitlement } = state;
   const { running } = state.entries;

@@ -3,8 +3,8 @@ import { RECORD_TYPES } from '../domain/records/records';
 import { MS_PER_MINUTE, MS_PER_SECOND } from '../domain/time/calendarDate';
 import { createSerialTask } from '../services/serialTask';
 import type { SyncClient } from '../services/syncClient';
-import type { AppState } from '../store/appState';
 import type { AppStore } from '../store/appStore';
+import type { StoreState } from '../store/storeState';
 import { isOutboxEmpty } from './syncOutbox';
 import { createSyncRound, type SyncResult } from './syncRound';
 
@@ -30,7 +30,7 @@ function isFailure(result: SyncResult): boolean {
   return result === 'offline' || result === 'failed' || result === 'invalidData';
 }
 
-function needsSync(state: AppState, previous: AppState, lastResult: SyncResult): boolean {
+function needsSync(state: StoreState, previous: StoreState, lastResult: SyncResult): boolean {
   if (state.preferences.syncEnabled !== previous.preferences.syncEnabled) return true;
   if (state.entitlement !== previous.entitlement) return true;
   // A full push reads the whole history, so it runs on retry, not on each change.

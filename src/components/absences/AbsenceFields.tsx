@@ -1,6 +1,6 @@
 import { changeStartDate, type Period, toDateRange } from '../../domain/absences/absence';
 import type { AbsenceType } from '../../domain/records/records';
-import { findRangeProblem } from '../../domain/reports/reportRange';
+import { findRangeError } from '../../domain/reports/reportRange';
 import { isInRange, SUPPORTED_DATES } from '../../domain/time/calendarDate';
 import { useLocale } from '../../locales/LocaleProvider';
 import { ABSENCE_DISPLAY_ORDER, ABSENCE_STYLES } from '../../theme/absenceStyles';
@@ -9,7 +9,7 @@ import { DateRow } from '../dates/DateTimeRows';
 import { ChipGroup, ChoiceChip } from '../ui/ChoiceChip';
 import { Separator } from '../ui/RowGroup';
 
-export const PERIOD_PROBLEM_KEYS = {
+export const PERIOD_ERROR_KEYS = {
   unsupportedDate: 'common.unsupportedDate',
   endBeforeStart: 'absences.errors.endBeforeStart',
   tooLong: 'absences.errors.tooLong',
@@ -40,8 +40,8 @@ export function AbsenceTypePicker(props: {
 export function PeriodRows(props: { period: Period; onChange: (period: Period) => void }) {
   const { period, onChange } = props;
   const { t } = useLocale();
-  const rangeError = findRangeProblem(toDateRange(period));
-  const error = rangeError ? t(PERIOD_PROBLEM_KEYS[rangeError]) : undefined;
+  const rangeError = findRangeError(toDateRange(period));
+  const error = rangeError ? t(PERIOD_ERROR_KEYS[rangeError]) : undefined;
   const isStartSupported = isInRange(period.startDate, SUPPORTED_DATES);
   return (
     <>

@@ -1,7 +1,7 @@
 import { toAbsence, toDateRange } from '../../domain/absences/absence';
 import { type HolidayCandidate, listNewDrafts } from '../../domain/absences/holidayCandidates';
-import { findRangeProblem } from '../../domain/reports/reportRange';
-import { useAppState, useAppStore } from '../../hooks/useAppState';
+import { findRangeError } from '../../domain/reports/reportRange';
+import { useStoreState, useAppStore } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import { deleteAbsences, saveAbsences } from '../../store/actions/absenceActions';
 import { useEditorSheet } from '../layout/useEditorSheet';
@@ -16,7 +16,7 @@ export function useHolidaySubmission(candidates: readonly HolidayCandidate[], ed
   const { t } = useLocale();
   const showToast = useToast();
   const sheet = useEditorSheet(edits);
-  const absences = useAppState((state) => state.absences);
+  const absences = useStoreState((state) => state.absences);
   const drafts = listNewDrafts(candidates, absences);
 
   async function addDrafts(): Promise<boolean> {
@@ -34,7 +34,7 @@ export function useHolidaySubmission(candidates: readonly HolidayCandidate[], ed
 
   return {
     label: drafts.length > 0 ? t('holidays.addCount', { count: drafts.length }) : t('holidays.add'),
-    isDisabled: drafts.length === 0 || drafts.some((draft) => findRangeProblem(toDateRange(draft))),
+    isDisabled: drafts.length === 0 || drafts.some((draft) => findRangeError(toDateRange(draft))),
     onPress: () => void sheet.submit(addDrafts),
   };
 }

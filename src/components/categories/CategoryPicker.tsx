@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useAppState } from '../../hooks/useAppState';
+import { useStoreState } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import { selectActiveCategories } from '../../store/selectors';
 import { ChipGroup, ChoiceChip } from '../ui/ChoiceChip';
@@ -15,7 +15,7 @@ interface CategoryPickerProps {
 export function CategoryPicker({ categoryId, onChange }: CategoryPickerProps) {
   const { t } = useLocale();
   const getCategory = useCategoryLookup();
-  const activeIds = useAppState((state) => selectActiveCategories(state).map(({ id }) => id));
+  const activeIds = useStoreState((state) => selectActiveCategories(state).map(({ id }) => id));
   const [initialId] = useState(categoryId);
   return (
     <Section title={t('common.category')}>

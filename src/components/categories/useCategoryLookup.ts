@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
-import { useAppState } from '../../hooks/useAppState';
+import { useStoreState } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import { type CategoryAppearance, createCategoryLookup } from '../../theme/categoryAppearance';
 import { useTheme } from '../../theme/ThemeProvider';
 
 export function useCategoryLookup(): (categoryId: string) => CategoryAppearance {
-  const categories = useAppState((state) => state.categories);
+  const categories = useStoreState((state) => state.categories);
   const { scheme } = useTheme();
   const unknownName = useLocale().t('common.unknownCategory');
   return useMemo(

@@ -26,7 +26,7 @@ interface RangePickerProps {
 
 function CustomRangeFields({ selection }: { selection: RangeSelection }) {
   const { t } = useLocale();
-  const { draft, problem, setDraft } = selection;
+  const { draft, rangeError, setDraft } = selection;
   return (
     <RowGroup>
       <DateRow
@@ -37,7 +37,7 @@ function CustomRangeFields({ selection }: { selection: RangeSelection }) {
       <DateRow
         title={t('reports.range.to')}
         value={draft.toDate}
-        error={problem ? t(RANGE_ERROR_KEYS[problem], { count: MAX_RANGE_YEARS }) : undefined}
+        error={rangeError ? t(RANGE_ERROR_KEYS[rangeError], { count: MAX_RANGE_YEARS }) : undefined}
         onChange={(toDate) => setDraft({ ...draft, toDate })}
       />
     </RowGroup>

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import {
   findRangePreset,
-  findRangeProblem,
+  findRangeError,
   getPresetRange,
   type RangePreset,
-  type RangeProblem,
+  type DateRangeError,
 } from '../../domain/reports/reportRange';
 import {
   addDays,
@@ -12,8 +12,8 @@ import {
   type DateRange,
   isInRange,
 } from '../../domain/time/calendarDate';
-import { useAppState } from '../../hooks/useAppState';
 import { useTodayDate } from '../../hooks/useClock';
+import { useStoreState } from '../../hooks/useStoreState';
 import { selectSettings } from '../../store/selectors';
 
 export type RangeMode = RangePreset | 'custom';
@@ -26,11 +26,11 @@ type SelectionState =
 /** The state of a `RangePicker`. */
 export interface RangeSelection {
   mode: RangeMode;
-  /** Always valid: while `draft` has a `problem`, this is the last range without one. */
+  /** Always valid: while `draft` has a `rangeError`, this is the last range without one. */
   range: DateRange;
   /** The dates as entered. */
   draft: DateRange;
-  problem: RangeProblem | null;
+  rangeError: DateRangeError | null;
   includesToday: boolean;
   /** A preset starts at its current period; the custom range starts as the one shown. */
   selectMode: (mode: RangeMode) => void;
@@ -42,7 +42,7 @@ export interface RangeSelection {
 /** `initial` is a preset, or a range, for which the matching preset is selected if there is one. */
 export function useRangeSelection(initial: RangePreset | DateRange): RangeSelection {
   const todayDate = useTodayDate();
-  const schoolYearStart = useAppState((appState) => selectSettings(appState).schoolYearStart);
+  const schoolYearStart = useStoreState((storeState) => selectSettings(storeState).schoolYearStart);
   const [state, setState] = useState((): SelectionState => {
     if (typeof initial === 'string') return { mode: initial };
     const mode = findRangePreset(initial, schoolYearStart);
@@ -57,14 +57,14 @@ export function useRangeSelection(initial: RangePreset | DateRange): RangeSelect
       : getPresetRange(state.mode, state.date ?? todayDate, schoolYearStart);
 
   function setDraft(draft: DateRange): void {
-    setState({ mode: 'custom', draft, validRange: findRangeProblem(draft) ? range : draft });
+    setState({ mode: 'custom', draft, validRange: findRangeError(draft) ? range : draft });
   }
 
   return {
     mode: state.mode,
     range,
     draft: state.mode === 'custom' ? state.draft : range,
-    problem: state.mode === 'custom' ? findRangeProblem(state.draft) : null,
+    rangeError: state.mode === 'custom' ? findRangeError(state.draft) : null,
     includesToday: isInRange(todayDate, range),
     selectMode: (mode) => (mode === 'custom' ? setDraft(range) : setState({ mode })),
     movePeriod(direction) {

@@ -1,13 +1,13 @@
 import { useMemo, useState } from 'react';
 import { addDays, type CalendarDate, getSchoolYearRange } from '../../domain/time/calendarDate';
-import { useAppState } from '../../hooks/useAppState';
 import { useTodayDate } from '../../hooks/useClock';
+import { useStoreState } from '../../hooks/useStoreState';
 import { selectSettings } from '../../store/selectors';
 
 /** Holds a date, initially `initialDate` or today, and returns the school year that contains it. */
 export function useSchoolYear(initialDate?: CalendarDate) {
   const todayDate = useTodayDate();
-  const schoolYearStart = useAppState((state) => selectSettings(state).schoolYearStart);
+  const schoolYearStart = useStoreState((state) => selectSettings(state).schoolYearStart);
   const [date, setDate] = useState(initialDate ?? todayDate);
   const range = useMemo(() => getSchoolYearRange(date, schoolYearStart), [date, schoolYearStart]);
 

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useAppState, useAppStore } from '../../hooks/useAppState';
+import { useStoreState, useAppStore } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import { spacing } from '../../theme/tokens';
 import { Notice } from '../ui/Notice';
@@ -8,7 +8,7 @@ import { Notice } from '../ui/Notice';
 export function WriteFailureNotice() {
   const store = useAppStore();
   const { t } = useLocale();
-  const hasWriteFailed = useAppState((state) => state.hasWriteFailed);
+  const hasWriteFailed = useStoreState((state) => state.hasWriteFailed);
   if (!hasWriteFailed) return null;
   return (
     <View style={styles.container}>

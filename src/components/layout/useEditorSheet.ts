@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
-import { useAppState } from '../../hooks/useAppState';
 import { useServices } from '../../hooks/useServices';
+import { useStoreState } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { ConfirmationRequest } from '../../services/dialogs';
 
@@ -21,7 +21,7 @@ export function useEditorSheet(draft: unknown): EditorSheet {
   const isFocused = useIsFocused();
   const { dialogs } = useServices();
   const { t } = useLocale();
-  const hasWriteFailed = useAppState((state) => state.hasWriteFailed);
+  const hasWriteFailed = useStoreState((state) => state.hasWriteFailed);
   const draftJson = JSON.stringify(draft);
   const [savedJson, setSavedJson] = useState(draftJson);
   const [phase, setPhase] = useState<'editing' | 'writing' | 'submitted'>('editing');

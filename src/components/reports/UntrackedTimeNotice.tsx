@@ -1,7 +1,7 @@
 import type { Report } from '../../domain/counting/report';
 import { getWeekRange } from '../../domain/time/calendarDate';
 import { formatDuration } from '../../domain/time/duration';
-import { useAppStore } from '../../hooks/useAppState';
+import { useAppStore } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import { setTrackingStart } from '../../store/actions/settingsActions';
 import { Notice } from '../ui/Notice';

@@ -5,13 +5,13 @@ import {
   type AnnualTerms,
   buildAnnualAccount,
 } from '../../domain/reports/annualAccount';
-import { useAppState } from '../../hooks/useAppState';
 import { useTodayDate } from '../../hooks/useClock';
+import { useStoreState } from '../../hooks/useStoreState';
 import { selectSettings } from '../../store/selectors';
 
 /** Ignores the other settings, so that typing a name for the PDF does not recompute the year. */
 export function useAnnualTerms(): AnnualTerms {
-  return useAppState((state) => {
+  return useStoreState((state) => {
     const { annualLeaveDays, annualTargetMinutes, annualCategoryIds } = selectSettings(state);
     return { annualLeaveDays, annualTargetMinutes, annualCategoryIds };
   });
@@ -19,7 +19,7 @@ export function useAnnualTerms(): AnnualTerms {
 
 /** `report` covers one whole school year. */
 export function useAnnualAccount(report: Report, settings: AnnualTerms): AnnualAccount {
-  const records = useAppState(({ absences, workSchedules }) => ({ absences, workSchedules }));
+  const records = useStoreState(({ absences, workSchedules }) => ({ absences, workSchedules }));
   const todayDate = useTodayDate();
   return useMemo(
     () => buildAnnualAccount({ ...records, report, settings, todayDate }),

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { buildReport, type DayReport, type Report } from '../../domain/counting/report';
 import { type CalendarDate, type DateRange, getDayRange } from '../../domain/time/calendarDate';
 import { useNow } from '../../hooks/useClock';
-import { useFocusedAppState, useLastFocusedValue } from '../../hooks/useFocusedState';
+import { useFocusedStoreState, useLastFocusedValue } from '../../hooks/useFocusedState';
 import { selectReportInput } from '../../store/selectors';
 
 /**
@@ -10,7 +10,7 @@ import { selectReportInput } from '../../store/selectors';
  * that a timer tap does not render the tabs behind Today.
  */
 export function useReport({ fromDate, toDate }: DateRange): Report {
-  const records = useFocusedAppState(({ entries, absences, workSchedules }) => ({
+  const records = useFocusedStoreState(({ entries, absences, workSchedules }) => ({
     entries,
     absences,
     workSchedules,

@@ -1,8 +1,8 @@
 import type { WorkSchedule } from '../../domain/records/records';
 import { listEffectiveSchedules } from '../../domain/schedules/workSchedule';
-import { useAppState } from '../../hooks/useAppState';
+import { useStoreState } from '../../hooks/useStoreState';
 
 /** Returns the effective schedules, oldest first. */
 export function useSchedules(): WorkSchedule[] {
-  return useAppState((state) => listEffectiveSchedules(state.workSchedules));
+  return useStoreState((state) => listEffectiveSchedules(state.workSchedules));
 }

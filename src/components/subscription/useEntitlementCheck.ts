@@ -1,8 +1,8 @@
 import { useCallback, useEffect } from 'react';
 import { MS_PER_HOUR } from '../../domain/time/calendarDate';
-import { useAppStore } from '../../hooks/useAppState';
 import { useForegroundEffect } from '../../hooks/useForegroundEffect';
 import { useServices } from '../../hooks/useServices';
+import { useAppStore } from '../../hooks/useStoreState';
 import { checkEntitlement } from '../../store/actions/entitlementActions';
 
 /** A desktop window can stay in the foreground for longer than the saved state is valid. */

@@ -2,11 +2,11 @@ import {
   type EntitlementStatus,
   getEntitlementStatus,
 } from '../../domain/subscription/entitlement';
-import { useAppState } from '../../hooks/useAppState';
 import { useNow } from '../../hooks/useClock';
+import { useStoreState } from '../../hooks/useStoreState';
 
 export function useEntitlementStatus(): EntitlementStatus {
-  const entitlement = useAppState((state) => state.entitlement);
+  const entitlement = useStoreState((state) => state.entitlement);
   return getEntitlementStatus(entitlement, useNow().timestampMs);
 }
 

@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import { useAppState } from '../../hooks/useAppState';
+import { useStoreState } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { SyncEngine } from '../../sync/syncEngine';
 import { useIsEntitled } from '../subscription/useIsEntitled';
@@ -13,7 +13,7 @@ function SyncErrorNotice({ engine }: { engine: SyncEngine }) {
   return (
     <Notice
       kind={result === 'offline' ? 'info' : 'error'}
-      message={t(`sync.problems.${result}`)}
+      message={t(`sync.errors.${result}`)}
       actions={[{ label: t('common.retry'), onPress: engine.requestSync }]}
     />
   );
@@ -22,7 +22,7 @@ function SyncErrorNotice({ engine }: { engine: SyncEngine }) {
 /** The banner that shows for as long as sync is on and its last round did not succeed. */
 export function SyncNotice() {
   const engine = useSyncEngine();
-  const isSyncEnabled = useAppState((state) => state.preferences.syncEnabled);
+  const isSyncEnabled = useStoreState((state) => state.preferences.syncEnabled);
   const isEntitled = useIsEntitled();
   return engine && isSyncEnabled && isEntitled ? <SyncErrorNotice engine={engine} /> : null;
 }

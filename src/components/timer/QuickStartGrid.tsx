@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Category } from '../../domain/records/records';
-import { useAppState } from '../../hooks/useAppState';
+import { useStoreState } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { CategoryAppearance } from '../../theme/categoryAppearance';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -68,7 +68,7 @@ export function QuickStartGrid({ categories, onToggle, isCompact }: QuickStartGr
   const { t } = useLocale();
   const { windowWidth, fontScale } = useLayout();
   const getCategory = useCategoryLookup();
-  const runningCategoryId = useAppState((state) => state.entries.running?.categoryId);
+  const runningCategoryId = useStoreState((state) => state.entries.running?.categoryId);
   const [gridWidth, setGridWidth] = useState(windowWidth - 2 * spacing.lg);
   const names = categories.map((category) => category.name);
   const layout = isCompact ? null : getTileLayout(names, gridWidth, fontScale);

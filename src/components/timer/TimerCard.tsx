@@ -3,8 +3,8 @@ import { getDurationMs, getStartMoment } from '../../domain/entries/timeEntry';
 import type { TimeEntry } from '../../domain/records/records';
 import { MS_PER_MINUTE } from '../../domain/time/calendarDate';
 import { toLocalTime } from '../../domain/time/localTime';
-import { useAppState } from '../../hooks/useAppState';
 import { useNow } from '../../hooks/useClock';
+import { useStoreState } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
@@ -71,7 +71,7 @@ export function TimerCard({ onEdit, onStop }: TimerCardProps) {
   const { t } = useLocale();
   const { isLargeText } = useLayout();
   const getCategory = useCategoryLookup();
-  const entry = useAppState((state) => state.entries.running);
+  const entry = useStoreState((state) => state.entries.running);
   const stopButton = (
     <Button
       variant="inverse"

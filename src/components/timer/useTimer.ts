@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { isForgottenTimer } from '../../domain/entries/timeEntry';
-import { useAppStore } from '../../hooks/useAppState';
+import { useAppStore } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import {
   stopTimer,

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { createEntry, parseTimestamp } from '../../../test/records';
-import { advanceTime, fillIn, press, renderApp, setSwitch } from '../../../test/renderApp';
+import { advanceTime, fillField, press, renderApp, setSwitch } from '../../../test/renderApp';
 import type { TimeEntry } from '../../domain/records/records';
 import type { NotificationPermission, TimerReminder } from '../../services/notifications';
 
@@ -52,7 +52,7 @@ it('reschedules it when the start is edited', async () => {
   const system = await renderWithNotifications({ entries: [runningEntry] });
   await press(/^Edit the running timer/);
 
-  await fillIn('Start', '13:15');
+  await fillField('Start', '13:15');
   await press('Save');
 
   expect(system.reminder?.dueAtMs).toBe(parseTimestamp('2027-01-15 01:15'));

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useAppState, useAppStore } from '../../hooks/useAppState';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { useServices } from '../../hooks/useServices';
+import { useStoreState, useAppStore } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import { savePreferences } from '../../store/actions/settingsActions';
 import { updateTimerReminder } from '../../store/actions/timerReminder';
@@ -15,9 +15,9 @@ export function useTimerReminder(): void {
   const { notifications } = useServices();
   const { t } = useLocale();
   const { permission, requestPermission } = useNotificationPermission();
-  const running = useAppState((state) => state.entries.running);
-  const categories = useAppState((state) => state.categories);
-  const isEnabled = useAppState((state) => state.preferences.remindersEnabled);
+  const running = useStoreState((state) => state.entries.running);
+  const categories = useStoreState((state) => state.categories);
+  const isEnabled = useStoreState((state) => state.preferences.remindersEnabled);
 
   useEffect(() => {
     // A failure needs no message: Today shows the same prompt, and the next change retries.

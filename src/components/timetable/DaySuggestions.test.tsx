@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createAbsence, createEntry } from '../../../test/records';
-import { advanceTime, fillIn, press, renderApp } from '../../../test/renderApp';
+import { advanceTime, fillField, press, renderApp } from '../../../test/renderApp';
 import { createSchoolDay, createSlot } from '../../../test/timetable';
 
 const THURSDAY = { records: { timetableSlots: createSchoolDay(4) } };
@@ -61,7 +61,7 @@ it('adjusts a slot in the entry editor', async () => {
   await renderApp(THURSDAY);
 
   await press('Adjust School, 08:00–09:30');
-  await fillIn('End', '08:45');
+  await fillField('End', '08:45');
   await press('Save');
 
   expect(getTodayTotal()).toHaveTextContent(/0:45/);
@@ -72,7 +72,7 @@ it('does not suggest a slot whose entry was adjusted to another month', async ()
   await renderApp(THURSDAY);
 
   await press('Adjust School, 08:00–09:30');
-  await fillIn('Date', '2026-10-15');
+  await fillField('Date', '2026-10-15');
   await press('Save');
 
   expect(countSuggestions()).toBe(4);

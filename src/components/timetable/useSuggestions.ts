@@ -10,8 +10,8 @@ import {
   sumSuggestedMinutes,
 } from '../../domain/timetable/suggestions';
 import { isSlotOnDate } from '../../domain/timetable/timetable';
-import { useAppState, useAppStore } from '../../hooks/useAppState';
 import { useNow } from '../../hooks/useClock';
+import { useStoreState, useAppStore } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import {
   decideSuggestions,
@@ -35,15 +35,15 @@ export interface SuggestedDay {
 export function useSuggestedDays(range: DateRange): SuggestedDay[] {
   const { days } = useReport(range);
   const now = useNow();
-  const slots = useAppState(selectSlots);
-  const weekAStartDate = useAppState((state) => selectSettings(state).weekAStartDate);
+  const slots = useStoreState(selectSlots);
+  const weekAStartDate = useStoreState((state) => selectSettings(state).weekAStartDate);
   const suggestionIds = listDates(range).flatMap((date) =>
     slots
       .filter((slot) => isSlotOnDate(slot, date, weekAStartDate))
       .map((slot) => getSuggestionId(slot, date)),
   );
   // Found by id, because an adjusted entry can lie on a date outside `range`.
-  const decidedIds = useAppState((state) =>
+  const decidedIds = useStoreState((state) =>
     suggestionIds.filter((id) => !isSuggestionOpen(findEntry(state.entries, id))),
   );
   const context = { slots, weekAStartDate, decidedIds, now, timeZone: deviceTimeZone };

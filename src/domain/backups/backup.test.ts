@@ -41,8 +41,8 @@ it.each([
   ['JSON from another app', '{"version":1,"records":{}}', 'notBackup'],
   ['JSON null', 'null', 'notBackup'],
   ['a later version with other fields', overrideFields({ version: 2, records: 7 }), 'newerVersion'],
-  ['a backup without records', overrideFields({ records: undefined }), 'damaged'],
-  ['a backup with an out-of-range createdAt', overrideFields({ createdAt: 9e15 }), 'damaged'],
+  ['a backup without records', overrideFields({ records: undefined }), 'corrupt'],
+  ['a backup with an out-of-range createdAt', overrideFields({ createdAt: 9e15 }), 'corrupt'],
 ])('rejects %s', (_description, text, cause) => {
   expect(parseBackup(text)).toEqual({ failure: { cause } });
 });

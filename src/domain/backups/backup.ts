@@ -29,7 +29,7 @@ export interface Backup {
 }
 
 export type BackupFailure =
-  | { cause: 'empty' | 'notBackup' | 'truncated' | 'newerVersion' | 'damaged' }
+  | { cause: 'empty' | 'notBackup' | 'truncated' | 'newerVersion' | 'corrupt' }
   | { cause: 'invalidRecords'; recordType: RecordType };
 
 export function getBackupFileName(date: CalendarDate): string {
@@ -64,7 +64,7 @@ export function parseBackup(fileText: string): { backup: Backup } | { failure: B
   const result = backupSchema.safeParse(json);
   if (!result.success) {
     const recordType = RECORD_TYPES.find((type) => type === result.error.issues[0]?.path[1]);
-    return { failure: recordType ? { cause: 'invalidRecords', recordType } : { cause: 'damaged' } };
+    return { failure: recordType ? { cause: 'invalidRecords', recordType } : { cause: 'corrupt' } };
   }
   const recordType = findInconsistentType(result.data.records);
   return recordType

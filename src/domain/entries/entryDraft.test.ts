@@ -6,7 +6,7 @@ import {
   endDraftNow,
   changeDraftTimes,
   resolveEntryDraft,
-  shiftDraftStart,
+  moveDraftStart,
   toEntryDraft,
 } from './entryDraft';
 
@@ -165,7 +165,7 @@ describe('a running entry', () => {
   const original = createEntry('2027-04-02 00:10', null);
 
   it('moves to the previous date when its start moves past midnight', () => {
-    const draft = shiftDraftStart(toEntryDraft(original), -20, createContext({ original }));
+    const draft = moveDraftStart(toEntryDraft(original), -20, createContext({ original }));
 
     expect(draft).toMatchObject({ date: '2027-04-01', startMinuteOfDay: 23 * 60 + 50 });
   });
@@ -220,7 +220,7 @@ describe('in the second pass of the hour that repeats on 2026-10-25', () => {
     const overrides = { start: secondHalfPastTwoMs, startOffsetMinutes: 60 };
     const original = createEntry('2026-10-25 02:30', null, overrides);
     const context = createContext({ original, nowMs: secondHalfPastTwoMs });
-    const draft = shiftDraftStart(toEntryDraft(original), -5, context);
+    const draft = moveDraftStart(toEntryDraft(original), -5, context);
 
     expect(resolveEntryDraft(draft, context).entry.start).toBe(
       Date.parse('2026-10-25T02:25+01:00'),

@@ -107,7 +107,7 @@ export function changeDraftDuration(
 }
 
 /** Moves the start of a running entry by `deltaMinutes` of elapsed time. */
-export function shiftDraftStart(
+export function moveDraftStart(
   draft: EntryDraft,
   deltaMinutes: number,
   context: DraftContext,
@@ -126,7 +126,7 @@ export function shiftDraftStart(
 }
 
 /** Copies the end of a timer that was stopped elsewhere while its editor was open. */
-export function followEndedEntry(draft: EntryDraft, entry: TimeEntry | undefined): EntryDraft {
+export function copyEntryEnd(draft: EntryDraft, entry: TimeEntry | undefined): EntryDraft {
   const endMoment = entry && getEndMoment(entry);
   return draft.endMinuteOfDay === null && endMoment ? setDraftEnd(draft, endMoment) : draft;
 }

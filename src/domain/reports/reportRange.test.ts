@@ -1,4 +1,4 @@
-import { findRangePreset, findRangeProblem } from './reportRange';
+import { findRangePreset, findRangeError } from './reportRange';
 
 it.each([
   ['2027-01-11', '2027-01-17', 'week'],
@@ -16,5 +16,5 @@ it.each([
   ['2027-01-11', '2027-01-10', 'endBeforeStart'],
   ['0202-01-11', '2027-01-10', 'unsupportedDate'],
 ])('finds for %s to %s the error %s', (fromDate, toDate, expectedError) => {
-  expect(findRangeProblem({ fromDate, toDate })).toBe(expectedError);
+  expect(findRangeError({ fromDate, toDate })).toBe(expectedError);
 });

@@ -12,7 +12,7 @@ export const RANGE_PRESETS = ['week', 'month', 'schoolYear'] as const;
 export const MAX_RANGE_YEARS = 10;
 
 export type RangePreset = (typeof RANGE_PRESETS)[number];
-export type RangeProblem = 'unsupportedDate' | 'endBeforeStart' | 'tooLong';
+export type DateRangeError = 'unsupportedDate' | 'endBeforeStart' | 'tooLong';
 
 export function getPresetRange(
   preset: RangePreset,
@@ -34,7 +34,7 @@ export function findRangePreset(
   });
 }
 
-export function findRangeProblem({ fromDate, toDate }: DateRange): RangeProblem | null {
+export function findRangeError({ fromDate, toDate }: DateRange): DateRangeError | null {
   if (!isInRange(fromDate, SUPPORTED_DATES) || !isInRange(toDate, SUPPORTED_DATES)) {
     return 'unsupportedDate';
   }

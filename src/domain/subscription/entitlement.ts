@@ -1,20 +1,24 @@
 import { MS_PER_DAY, MS_PER_MINUTE } from '../time/calendarDate';
 
 /** The subscription state that the billing service returns. */
-export interface StoreEntitlement {
+export interface BillingEntitlement {
   active: boolean;
   productId: string | null;
   /** The end of the paid period. `null` if the billing service does not expose it. */
   expiresAt: number | null;
 }
 
-export interface Entitlement extends StoreEntitlement {
+export interface Entitlement extends BillingEntitlement {
   lastCheckedAt: number;
   /** The latest clock reading at a failed check since `lastCheckedAt`. */
   lastFailedAt?: number;
 }
 
-export const NO_ENTITLEMENT: StoreEntitlement = { active: false, productId: null, expiresAt: null };
+export const NO_ENTITLEMENT: BillingEntitlement = {
+  active: false,
+  productId: null,
+  expiresAt: null,
+};
 
 /** How long the saved state is valid while the billing service is unreachable. */
 export const OFFLINE_GRACE_MS = 7 * MS_PER_DAY;

@@ -57,7 +57,7 @@ export const backup: typeof english = {
     notBackup: 'Diese Datei ist kein Afterbell-Backup. Suche eine Datei namens afterbell-backup.',
     truncated: 'Dieses Backup ist abgeschnitten oder beschädigt. Kopiere oder lade es erneut.',
     newerVersion: 'Dieses Backup stammt aus einer neueren Version. Aktualisiere zuerst Afterbell.',
-    damaged: 'Dieses Backup ist beschädigt. Versuche eine andere Kopie.',
+    corrupt: 'Dieses Backup ist beschädigt. Versuche eine andere Kopie.',
     invalidRecords: 'Der Teil „%{part}“ dieses Backups ist beschädigt. Versuche eine andere Kopie.',
     tooLarge: 'Diese Datei ist größer als %{megabytes} MB, die Grenze für ein Backup.',
     readFailed: 'Diese Datei ließ sich nicht lesen. Liegt sie in der Cloud, lade sie zuerst.',

@@ -49,12 +49,12 @@ export const holidays: typeof english = {
     closeEditor: 'Ändern von %{name} beenden',
     mixedCalendar: 'Dieser Kalender hat viele Termine. Wähle nur die schulfreien Tage.',
     allAdded: 'Für dieses Schuljahr ist schon alles aus dieser Datei eingetragen.',
-    problems: {
+    errors: {
       unreadable:
         'Die Datei konnte nicht gelesen werden. Speichere sie auf diesem Gerät und wähle sie erneut.',
       tooLarge: 'Die Datei ist größer als 5 MB. Wähle einen Kalender, der nur die Ferien enthält.',
       notCalendar: 'Das ist keine Kalenderdatei. Wähle eine Datei mit der Endung .ics.',
-      damaged: 'Die Kalenderdatei ist beschädigt oder unvollständig. Lade sie erneut herunter.',
+      corrupt: 'Die Kalenderdatei ist beschädigt oder unvollständig. Lade sie erneut herunter.',
       unsupportedRecurrence:
         'Ein Termin wiederholt sich mehrmals am Tag oder nach einer Regel, die Afterbell nicht kennt. Wähle einen Kalender, der nur die Ferien enthält.',
       tooManyEvents:

@@ -16,7 +16,7 @@ export const recovery: typeof english = {
     settings: 'Einstellungen',
   },
   causes: {
-    damaged: 'Beschädigt',
+    corrupt: 'Beschädigt',
     newerVersion: 'Von einer neueren Version gesichert. Aktualisiere Afterbell.',
     readFailed: 'Konnte nicht gelesen werden',
   },

@@ -57,7 +57,7 @@ export const subscription: typeof english = {
   pricesFailed:
     'Die Preise konnten nicht geladen werden. Prüfe deine Verbindung und versuche es erneut.',
   notSold: 'Der Store bietet Afterbell Plus für dein Konto gerade nicht an.',
-  noStore:
+  noStorefront:
     'Dieses Gerät hat keinen App-Store, den Afterbell nutzen kann. Plus lässt sich hier deshalb weder kaufen noch wiederherstellen. Ein Abo vom Smartphone gilt hier nicht, aber du kannst dort ein Backup einspielen und Plus mit diesen Stunden nutzen.',
   outcomes: {
     active: 'Dein Abo ist aktiv.',

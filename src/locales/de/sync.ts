@@ -12,7 +12,7 @@ export const sync: typeof english = {
     synced: 'Auf dem neuesten Stand',
     waiting: 'Wartet auf den Abgleich',
   },
-  problems: {
+  errors: {
     offline:
       'Du bist offline. Änderungen sind auf diesem Gerät gespeichert und werden später abgeglichen.',
     failed:

@@ -55,7 +55,7 @@ export const backup = {
     notBackup: 'This file is not an Afterbell backup. Look for a file named afterbell-backup.',
     truncated: 'This backup is cut off or damaged. Copy or download it again.',
     newerVersion: 'This backup is from a newer version of Afterbell. Update the app first.',
-    damaged: 'This backup is damaged. Try another copy.',
+    corrupt: 'This backup is damaged. Try another copy.',
     invalidRecords: 'The “%{part}” part of this backup is damaged. Try another copy.',
     tooLarge: 'This file is larger than %{megabytes} MB, the limit for a backup.',
     readFailed: 'This file could not be read. If it is in the cloud, download it first.',

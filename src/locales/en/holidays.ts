@@ -45,11 +45,11 @@ export const holidays = {
     closeEditor: 'Finish changing %{name}',
     mixedCalendar: 'This calendar has many events. Select only the days without school.',
     allAdded: 'Everything in this file is already in your absences for this school year.',
-    problems: {
+    errors: {
       unreadable: 'The file could not be read. Save it to this device and choose it again.',
       tooLarge: 'The file is larger than 5 MB. Choose a calendar that has only the holidays.',
       notCalendar: 'This is not a calendar file. Choose a file that ends in .ics.',
-      damaged: 'The calendar file is damaged or incomplete. Download it again.',
+      corrupt: 'The calendar file is damaged or incomplete. Download it again.',
       unsupportedRecurrence:
         'An event in this calendar repeats more than once a day, or by a rule that Afterbell cannot follow. Choose a calendar that has only the holidays.',
       tooManyEvents:

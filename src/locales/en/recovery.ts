@@ -13,7 +13,7 @@ export const recovery = {
     settings: 'Settings',
   },
   causes: {
-    damaged: 'Damaged',
+    corrupt: 'Damaged',
     newerVersion: 'Saved by a newer version. Update Afterbell.',
     readFailed: 'Could not be read',
   },

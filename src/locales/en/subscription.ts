@@ -51,7 +51,7 @@ export const subscription = {
   loadingPrices: 'Loading prices…',
   pricesFailed: 'The prices could not be loaded. Check your connection and try again.',
   notSold: 'The store does not offer Afterbell Plus for your account at the moment.',
-  noStore:
+  noStorefront:
     'This device has no app store that Afterbell can use, so Plus cannot be bought or restored here. A subscription from your phone does not carry over, but you can restore a backup there and use Plus with these hours.',
   outcomes: {
     active: 'Your subscription is active.',

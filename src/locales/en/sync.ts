@@ -10,7 +10,7 @@ export const sync = {
     synced: 'Up to date',
     waiting: 'Waiting to sync',
   },
-  problems: {
+  errors: {
     offline: 'You are offline. Changes are saved on this device and will sync later.',
     failed: 'Sync did not work. Your entries are safe on this device, and Afterbell keeps trying.',
     noAccount:

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createAbsence, createEntry, createSchedule } from '../../../test/records';
-import { fillIn, press, renderApp, setSwitch } from '../../../test/renderApp';
+import { fillField, press, renderApp, setSwitch } from '../../../test/renderApp';
 
 const LEAVE_ON_WEDNESDAY = { records: { absences: [createAbsence('leave', '2027-01-13')] } };
 
@@ -31,7 +31,7 @@ it('previews the effect of a period on the plan before it is saved', async () =>
   await openNewAbsence();
 
   await press('Leave', 'radio');
-  await fillIn('Last day', '2027-01-18');
+  await fillField('Last day', '2027-01-18');
   await setSwitch('Half day', true);
 
   expect(screen.getByText('4 workdays. The time off is taken out of your plan.')).toBeOnTheScreen();
@@ -47,7 +47,7 @@ it.each([
   await renderApp({ records: { absences: [createAbsence('holiday', '2027-02-01')] } });
   await openNewAbsence();
 
-  await fillIn('First day', date);
+  await fillField('First day', date);
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
@@ -66,7 +66,7 @@ it('blocks Save with an inline error when the last day is before the first', asy
   await renderApp();
   await openNewAbsence();
 
-  await fillIn('Last day', '2027-01-12');
+  await fillField('Last day', '2027-01-12');
 
   expect(screen.getByRole('alert')).toHaveTextContent(
     'The last day cannot be before the first day.',
@@ -78,7 +78,7 @@ it('blocks Save while the note is too long', async () => {
   await renderApp();
   await openNewAbsence();
 
-  await fillIn('Note', 'x'.repeat(501));
+  await fillField('Note', 'x'.repeat(501));
 
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 });
@@ -89,7 +89,7 @@ it('replaces the stored absence on an edit', async () => {
   await press(/^Leave, 13 Jan/);
 
   await press('Holiday', 'radio');
-  await fillIn('Note', ' Snow day ');
+  await fillField('Note', ' Snow day ');
   await press('Save');
 
   expect(store.getState().absences).toMatchObject([{ type: 'holiday', note: 'Snow day' }]);

@@ -11,15 +11,15 @@ import {
 } from '../../domain/absences/absence';
 import type { Absence } from '../../domain/records/records';
 import { formatDuration } from '../../domain/time/duration';
-import { useAppState } from '../../hooks/useAppState';
 import { useNow } from '../../hooks/useClock';
+import { useStoreState } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import { selectReportInput } from '../../store/selectors';
 import { ABSENCE_STYLES } from '../../theme/absenceStyles';
 import { useTheme } from '../../theme/ThemeProvider';
 
 function useAbsenceEffect({ id, type, startDate, endDate, halfDay }: Absence): AbsenceEffect {
-  const state = useAppState((appState) => appState);
+  const state = useStoreState((storeState) => storeState);
   const now = useNow();
   // The note is omitted, so that typing it builds no reports.
   return useMemo(() => {

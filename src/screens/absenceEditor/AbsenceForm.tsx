@@ -9,8 +9,8 @@ import { Section } from '../../components/ui/Section';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { type AbsenceDraft, toAbsence, toDateRange } from '../../domain/absences/absence';
 import { type Absence, MAX_NOTE_LENGTH } from '../../domain/records/records';
-import { findRangeProblem } from '../../domain/reports/reportRange';
-import { useAppStore } from '../../hooks/useAppState';
+import { findRangeError } from '../../domain/reports/reportRange';
+import { useAppStore } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import { deleteAbsences, saveAbsences } from '../../store/actions/absenceActions';
 import { AbsenceEffectCard } from './AbsenceEffectCard';
@@ -27,7 +27,7 @@ export function AbsenceForm({
   const [draft, setDraft] = useState<AbsenceDraft>(initialAbsence);
   const sheet = useEditorSheet(draft);
   const absence = toAbsence(draft, initialAbsence.id);
-  const hasValidDates = findRangeProblem(toDateRange(draft)) === null;
+  const hasValidDates = findRangeError(toDateRange(draft)) === null;
 
   function changeDraft(changes: Partial<AbsenceDraft>): void {
     setDraft((current) => ({ ...current, ...changes }));

@@ -12,7 +12,7 @@ import { Section } from '../../components/ui/Section';
 import { useLayout } from '../../components/ui/useLayout';
 import { findAbsenceOn, listAbsencesIn } from '../../domain/absences/absence';
 import type { CalendarDate } from '../../domain/time/calendarDate';
-import { useAppState } from '../../hooks/useAppState';
+import { useStoreState } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme/tokens';
@@ -26,7 +26,7 @@ export function AbsencesScreen({ navigation, route }: ScreenProps<'Absences'>) {
   const width = hasColumns ? 'columns' : 'single';
   const scrollProps = useScreenScrollProps(width);
   const { date, range, setDate, moveYear } = useSchoolYear(route.params?.date);
-  const absences = useAppState((state) => state.absences);
+  const absences = useStoreState((state) => state.absences);
   const yearAbsences = listAbsencesIn(absences, range);
   const columnScrollProps = {
     contentContainerStyle: [scrollProps.contentContainerStyle, styles.columnContent],

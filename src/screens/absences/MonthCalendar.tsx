@@ -12,8 +12,8 @@ import {
   isInRange,
   ISO_WEEKDAYS,
 } from '../../domain/time/calendarDate';
-import { useAppState } from '../../hooks/useAppState';
 import { useTodayDate } from '../../hooks/useClock';
+import { useStoreState } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
 import { CalendarDay, MAX_CALENDAR_TEXT_SCALE, MonthContext } from './CalendarDay';
@@ -52,7 +52,7 @@ function WeekdayHeader() {
 export function MonthCalendar({ date, onChangeDate, onPressDate }: MonthCalendarProps) {
   const todayDate = useTodayDate();
   const needsFullWidth = useLayout().windowWidth < MIN_CALENDAR_WIDTH + 2 * spacing.lg;
-  const records = useAppState(({ absences, workSchedules }) => ({ absences, workSchedules }));
+  const records = useStoreState(({ absences, workSchedules }) => ({ absences, workSchedules }));
   const range = getMonthRange(date);
   const plans = buildDayPlans({ ...records, range });
 

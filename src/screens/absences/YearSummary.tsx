@@ -6,7 +6,7 @@ import { IconChip } from '../../components/ui/IconChip';
 import { useLayout } from '../../components/ui/useLayout';
 import { countAbsenceDays } from '../../domain/absences/absence';
 import type { DateRange } from '../../domain/time/calendarDate';
-import { useAppState } from '../../hooks/useAppState';
+import { useStoreState } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import { ABSENCE_DISPLAY_ORDER, ABSENCE_STYLES } from '../../theme/absenceStyles';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -18,7 +18,7 @@ export function YearSummary(props: { range: DateRange; onMoveYear: (direction: -
   const { t, formatNumber } = useLocale();
   const { colors, getHueColor } = useTheme();
   const { isLargeText } = useLayout();
-  const records = useAppState(({ absences, workSchedules }) => ({ absences, workSchedules }));
+  const records = useStoreState(({ absences, workSchedules }) => ({ absences, workSchedules }));
   const dayCounts = countAbsenceDays({ ...records, range });
   return (
     <Card tint={colors.accent}>

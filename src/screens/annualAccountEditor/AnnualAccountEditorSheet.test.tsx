@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { CATEGORY_IDS, createAbsence, createEntry } from '../../../test/records';
-import { fillIn, press, renderApp, setSwitch } from '../../../test/renderApp';
+import { fillField, press, renderApp, setSwitch } from '../../../test/renderApp';
 
 async function renderEditor() {
   const absences = [createAbsence('holiday', '2026-10-19', { endDate: '2026-10-30' })];
@@ -17,7 +17,7 @@ async function renderEditor() {
 it('previews the target while the leave days are typed', async () => {
   await renderEditor();
 
-  await fillIn('Leave days per year', '25');
+  await fillField('Leave days per year', '25');
 
   expect(screen.getByLabelText('Target for a whole year, 1880 hours')).toBeOnTheScreen();
 });
@@ -25,7 +25,7 @@ it('previews the target while the leave days are typed', async () => {
 it('blocks Save and names the limit for too many leave days', async () => {
   await renderEditor();
 
-  await fillIn('Leave days per year', '300');
+  await fillField('Leave days per year', '300');
 
   expect(screen.getByRole('alert')).toHaveTextContent('Enter up to 260 days, such as 30 or 27.5.');
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
@@ -34,7 +34,7 @@ it('blocks Save and names the limit for too many leave days', async () => {
 it("shows the contract's hours as the target after saving", async () => {
   await renderEditor();
   await press('Contract hours', 'radio');
-  await fillIn('Hours per year', '1,265');
+  await fillField('Hours per year', '1,265');
 
   await press('Save');
 
@@ -44,7 +44,7 @@ it("shows the contract's hours as the target after saving", async () => {
 it('counts only the chosen categories after saving', async () => {
   await renderEditor();
   await press('Contract hours', 'radio');
-  await fillIn('Hours per year', '1265');
+  await fillField('Hours per year', '1265');
   await setSwitch('Count only some categories', true);
   await press('Marking', 'checkbox');
 

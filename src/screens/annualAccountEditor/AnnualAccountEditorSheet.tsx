@@ -12,7 +12,7 @@ import {
   parseAnnualTermsDraft,
   TARGET_SOURCES,
 } from '../../domain/reports/annualTermsDraft';
-import { useAppState, useAppStore } from '../../hooks/useAppState';
+import { useStoreState, useAppStore } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import { saveSettings } from '../../store/actions/settingsActions';
 import { selectSettings } from '../../store/selectors';
@@ -22,7 +22,7 @@ import { TargetPreview } from './TargetPreview';
 export function AnnualAccountEditorSheet() {
   const store = useAppStore();
   const { t, formatNumber } = useLocale();
-  const settings = useAppState(selectSettings);
+  const settings = useStoreState(selectSettings);
   const [draft, setDraft] = useState(() => createAnnualTermsDraft(settings, formatNumber));
   const sheet = useEditorSheet(draft);
   const { terms, invalidFields } = parseAnnualTermsDraft(draft, settings);

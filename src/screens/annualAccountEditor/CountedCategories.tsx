@@ -4,7 +4,7 @@ import { ChipGroup, ChoiceChip } from '../../components/ui/ChoiceChip';
 import { FieldError } from '../../components/ui/FieldError';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { SwitchRow } from '../../components/ui/SwitchRow';
-import { useAppState } from '../../hooks/useAppState';
+import { useStoreState } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import { selectCategories } from '../../store/selectors';
 
@@ -19,7 +19,7 @@ interface CountedCategoriesProps {
 export function CountedCategories({ categoryIds, isInvalid, onChange }: CountedCategoriesProps) {
   const { t } = useLocale();
   const getCategory = useCategoryLookup();
-  const existingIds = useAppState((state) => selectCategories(state).map(({ id }) => id));
+  const existingIds = useStoreState((state) => selectCategories(state).map(({ id }) => id));
   const [initialIds] = useState(categoryIds ?? []);
   return (
     <>

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createCalendar, SCHOOL_CALENDAR } from '../../../test/calendars';
-import { fillIn, press, renderApp } from '../../../test/renderApp';
+import { fillField, press, renderApp } from '../../../test/renderApp';
 
 const toPickedFile = (text) => ({ status: 'picked', fileName: 'holidays.ics', text });
 
@@ -25,7 +25,7 @@ it('adds the selected periods with their changed type and dates', async () => {
   await press(/^Spring break/, 'checkbox');
   await press('Change Autumn break');
   await press('Leave', 'radio');
-  await fillIn('Last day', '2026-10-31');
+  await fillField('Last day', '2026-10-31');
   await press('Add 2');
 
   expect(store.getState().absences).toMatchObject([
@@ -37,7 +37,7 @@ it('adds the selected periods with their changed type and dates', async () => {
 it('lists no new period on a second import, also after a period was changed', async () => {
   await openPreview();
   await press('Change Autumn break');
-  await fillIn('Last day', '2026-10-28');
+  await fillField('Last day', '2026-10-28');
   await press('Add 3');
 
   await chooseFile();
@@ -88,7 +88,7 @@ it('blocks adding while a period ends before it starts', async () => {
   await openPreview();
   await press('Change Autumn break');
 
-  await fillIn('Last day', '2026-10-01');
+  await fillField('Last day', '2026-10-01');
   await press('Finish changing Autumn break');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/^The last day cannot be before/);

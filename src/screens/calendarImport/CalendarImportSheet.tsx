@@ -31,7 +31,7 @@ export function CalendarImportSheet({ navigation, route }: ScreenProps<'Calendar
       {errorCode && (
         <Notice
           kind="error"
-          message={t(`holidays.import.problems.${errorCode}`, { range: formatDateRange(range) })}
+          message={t(`holidays.import.errors.${errorCode}`, { range: formatDateRange(range) })}
         />
       )}
       {fileName === undefined ? (

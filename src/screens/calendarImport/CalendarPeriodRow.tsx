@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import {
   AbsenceTypePicker,
-  PERIOD_PROBLEM_KEYS,
+  PERIOD_ERROR_KEYS,
   PeriodRows,
 } from '../../components/absences/AbsenceFields';
 import { HolidayCandidateRow } from '../../components/absences/HolidayCandidateRow';
 import { IconButton } from '../../components/ui/IconButton';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { type AbsenceDraft, toDateRange } from '../../domain/absences/absence';
-import { findRangeProblem } from '../../domain/reports/reportRange';
+import { findRangeError } from '../../domain/reports/reportRange';
 import { formatAbsenceDates } from '../../locales/absenceLabels';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -30,14 +30,14 @@ export function CalendarPeriodRow({ candidate, isExpanded, ...props }: CalendarP
   const { t } = locale;
   const { draft, isAdded, isSelected } = candidate;
   const name = draft.note || formatAbsenceDates(draft, locale);
-  const rangeError = isSelected && !isExpanded && findRangeProblem(toDateRange(draft));
+  const rangeError = isSelected && !isExpanded && findRangeError(toDateRange(draft));
   return (
     <>
       <HolidayCandidateRow
         candidate={candidate}
         isAdded={isAdded}
         showsType={props.showsType}
-        error={rangeError ? t(PERIOD_PROBLEM_KEYS[rangeError]) : undefined}
+        error={rangeError ? t(PERIOD_ERROR_KEYS[rangeError]) : undefined}
         onToggle={props.onToggle}
       >
         {!isAdded && (

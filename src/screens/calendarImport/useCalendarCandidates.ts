@@ -6,7 +6,7 @@ import {
   type HolidayCandidate,
   isAlreadyAdded,
 } from '../../domain/absences/holidayCandidates';
-import { useAppState } from '../../hooks/useAppState';
+import { useStoreState } from '../../hooks/useStoreState';
 
 export type CalendarType = 'holiday' | 'publicHoliday';
 
@@ -17,7 +17,7 @@ export interface CalendarCandidate extends HolidayCandidate {
 
 /** Applies the user's selection and edits to the file's periods. */
 export function useCalendarCandidates(periods: readonly HolidayPeriod[]) {
-  const absences = useAppState((state) => state.absences);
+  const absences = useStoreState((state) => state.absences);
   const [calendarType, setCalendarType] = useState<CalendarType>('holiday');
   const [selectionByKey, setSelectionByKey] = useState<Record<string, boolean>>({});
   const [editsByKey, setEditsByKey] = useState<Record<string, Partial<AbsenceDraft>>>({});

@@ -1,5 +1,8 @@
 import { useMemo, useState } from 'react';
-import { CalendarError, type CalendarProblem } from '../../domain/absences/calendars/CalendarError';
+import {
+  CalendarError,
+  type CalendarErrorCode,
+} from '../../domain/absences/calendars/CalendarError';
 import {
   type HolidayPeriod,
   MAX_CALENDAR_BYTES,
@@ -8,7 +11,7 @@ import {
 import type { DateRange } from '../../domain/time/calendarDate';
 import { useServices } from '../../hooks/useServices';
 
-type FileErrorCode = CalendarProblem | 'unreadable';
+type FileErrorCode = CalendarErrorCode | 'unreadable';
 type PickedFile = { fileName: string; text: string } | { errorCode: FileErrorCode };
 
 interface CalendarContent {
@@ -23,7 +26,7 @@ function readContent(file: PickedFile | null, range: DateRange): CalendarContent
     return { fileName: file.fileName, periods: parseHolidayCalendar(file.text, range) };
   } catch (error) {
     if (!(error instanceof CalendarError)) throw error;
-    return { fileName: file.fileName, periods: [], errorCode: error.problem };
+    return { fileName: file.fileName, periods: [], errorCode: error.code };
   }
 }
 

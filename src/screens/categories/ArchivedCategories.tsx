@@ -4,7 +4,7 @@ import { ActionRow } from '../../components/ui/ActionRow';
 import { IconButton } from '../../components/ui/IconButton';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { Section } from '../../components/ui/Section';
-import { useAppState, useAppStore } from '../../hooks/useAppState';
+import { useStoreState, useAppStore } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import { setCategoryArchived } from '../../store/actions/categoryActions';
 import { selectCategories } from '../../store/selectors';
@@ -14,7 +14,7 @@ export function ArchivedCategories() {
   const navigation = useNavigation();
   const { t } = useLocale();
   const getCategory = useCategoryLookup();
-  const categories = useAppState((state) =>
+  const categories = useStoreState((state) =>
     selectCategories(state).filter((category) => category.archived),
   );
   if (categories.length === 0) return null;

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createExtraCategories, LONGEST_CATEGORY_NAME } from '../../../test/categories';
 import { CATEGORIES, CATEGORY_IDS, createEntry } from '../../../test/records';
-import { advanceTime, fillIn, press, renderApp, setSwitch } from '../../../test/renderApp';
+import { advanceTime, fillField, press, renderApp, setSwitch } from '../../../test/renderApp';
 import { setUpSortableList } from '../../../test/sortableList';
 import { createSlot } from '../../../test/timetable';
 import { DEFAULT_SETTINGS } from '../../domain/records/defaults';
@@ -61,7 +61,7 @@ it('adds a category with its color and icon as the last tile', async () => {
   const { store } = await openCategories();
 
   await press('Add category');
-  await fillIn('Name', '  Break   duty ');
+  await fillField('Name', '  Break   duty ');
   await press('Olive', 'radio');
   await press('Eye', 'radio');
   await press('Save');
@@ -74,7 +74,7 @@ it('renames a category to 40 characters', async () => {
   await openCategories();
 
   await press('Edit School');
-  await fillIn('Name', LONGEST_CATEGORY_NAME);
+  await fillField('Name', LONGEST_CATEGORY_NAME);
   await press('Save');
 
   expect((await listTileNames())[0]).toBe('Fachkonferenz Naturwissenschaften Sek II');
@@ -88,7 +88,7 @@ it.each([
   await openCategories();
   await press('Edit School');
 
-  await fillIn('Name', name);
+  await fillField('Name', name);
 
   expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();

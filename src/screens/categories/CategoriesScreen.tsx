@@ -8,7 +8,7 @@ import { AppText } from '../../components/ui/AppText';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { IconButton } from '../../components/ui/IconButton';
 import { Section } from '../../components/ui/Section';
-import { useAppState, useAppStore } from '../../hooks/useAppState';
+import { useStoreState, useAppStore } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { moveCategory } from '../../store/actions/categoryActions';
@@ -30,7 +30,7 @@ export function CategoriesScreen({ navigation }: ScreenProps<'Categories'>) {
     AUTO_SCROLL_MARGIN,
     AUTO_SCROLL_MARGIN + tabBarHeight,
   ];
-  const categories = useAppState(selectActiveCategories);
+  const categories = useStoreState(selectActiveCategories);
   const [showsMoveButtons, setShowsMoveButtons] = useState(false);
 
   const header = (

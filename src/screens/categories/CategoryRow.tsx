@@ -8,7 +8,7 @@ import { IconButton } from '../../components/ui/IconButton';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { Touchable } from '../../components/ui/Touchable';
 import type { Category } from '../../domain/records/records';
-import { useAppStore } from '../../hooks/useAppState';
+import { useAppStore } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import { moveCategory, setCategoryQuickStart } from '../../store/actions/categoryActions';
 import { getCategoryIconName } from '../../theme/icons';

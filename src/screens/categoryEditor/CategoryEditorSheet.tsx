@@ -16,7 +16,7 @@ import {
   toCategoryDraft,
 } from '../../domain/categories/categoryDraft';
 import { type Category, MAX_CATEGORY_NAME_LENGTH } from '../../domain/records/records';
-import { useAppState, useAppStore } from '../../hooks/useAppState';
+import { useStoreState, useAppStore } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { deleteCategory, isCategoryInUse, saveCategory } from '../../store/actions/categoryActions';
@@ -38,7 +38,7 @@ export function CategoryEditorSheet({ navigation, route }: ScreenProps<'Category
   const store = useAppStore();
   const { t } = useLocale();
   const { scheme } = useTheme();
-  const categories = useAppState(selectCategories);
+  const categories = useStoreState(selectCategories);
   const [id] = useState(() => route.params.categoryId ?? store.createId());
   const [original] = useState(() => store.findRecord('categories', id));
   const [draft, setDraft] = useState(() =>
@@ -46,7 +46,7 @@ export function CategoryEditorSheet({ navigation, route }: ScreenProps<'Category
   );
   const [isNameEdited, setIsNameEdited] = useState(false);
   const sheet = useEditorSheet(draft);
-  const isRunning = useAppState((state) => state.entries.running?.categoryId === id);
+  const isRunning = useStoreState((state) => state.entries.running?.categoryId === id);
 
   const color = getCategoryColor(draft.colour, scheme);
   const icon = getCategoryIconName(draft.icon);

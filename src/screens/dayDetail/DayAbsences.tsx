@@ -4,7 +4,7 @@ import { RowGroup } from '../../components/ui/RowGroup';
 import { overlapsRange } from '../../domain/absences/absence';
 import { omitDeleted } from '../../domain/records/records';
 import { type CalendarDate, getDayRange } from '../../domain/time/calendarDate';
-import { useAppState } from '../../hooks/useAppState';
+import { useStoreState } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import { ABSENCE_STYLES } from '../../theme/absenceStyles';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -13,7 +13,7 @@ export function DayAbsences({ date }: { date: CalendarDate }) {
   const navigation = useNavigation();
   const { getHueColor } = useTheme();
   const { t, formatDateRange } = useLocale();
-  const absences = useAppState((state) =>
+  const absences = useStoreState((state) =>
     omitDeleted(state.absences).filter((item) => overlapsRange(item, getDayRange(date))),
   );
   return (

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { createEntry, parseMoment, parseTimestamp } from '../../../test/records';
-import { fillIn, press, renderApp, setSwitch } from '../../../test/renderApp';
+import { fillField, press, renderApp, setSwitch } from '../../../test/renderApp';
 import { stopTimer } from '../../store/actions/timerActions';
 import { listAllEntries } from '../../store/entryIndex';
 
@@ -9,8 +9,8 @@ const RUNNING_SCHOOL = { records: { entries: [createEntry('2027-01-14 16:00', nu
 
 async function openAddTime(start, end) {
   await press('Add time');
-  await fillIn('Start', start);
-  await fillIn('End', end);
+  await fillField('Start', start);
+  await fillField('End', end);
 }
 
 it('acceptance 3: adds missed time and shows it on Week', async () => {
@@ -47,7 +47,7 @@ it('acceptance 5: deletes an entry after confirmation', async () => {
 it('acceptance 11: splits 23:00–01:00 over two dates on Week', async () => {
   await renderApp();
   await openAddTime('23:00', '01:00');
-  await fillIn('Date', '2027-01-12');
+  await fillField('Date', '2027-01-12');
 
   await press('Save');
   await press('Week', 'tab');
@@ -92,7 +92,7 @@ it('sets the end from a typed duration', async () => {
   await renderApp();
   await openAddTime('14:00', '15:00');
 
-  await fillIn('Duration', '1,75');
+  await fillField('Duration', '1,75');
 
   expect(screen.getByLabelText('End')).toHaveDisplayValue('15:45');
 });
@@ -101,7 +101,7 @@ it('blocks Save while the duration is invalid', async () => {
   await renderApp();
   await openAddTime('14:00', '15:00');
 
-  await fillIn('Duration', '90');
+  await fillField('Duration', '90');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/Enter up to 24 hours/);
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
@@ -136,7 +136,7 @@ it('keeps a note that is too long and displays its length', async () => {
   await renderApp();
   await press('Add time');
 
-  await fillIn('Note', 'x'.repeat(501));
+  await fillField('Note', 'x'.repeat(501));
 
   expect(screen.getByRole('alert')).toHaveTextContent(/501 characters. Shorten it to 500/);
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
@@ -146,7 +146,7 @@ it('stays open when the user declines to discard changes', async () => {
   const { services } = await renderApp();
   services.dialogs.requestConfirmation.mockResolvedValue(false);
   await press('Add time');
-  await fillIn('Note', 'Class trip');
+  await fillField('Note', 'Class trip');
 
   await press('Cancel');
 
@@ -216,7 +216,7 @@ it('ends the running timer at an earlier time', async () => {
   await press(/^Edit the running timer/);
 
   await setSwitch('Still running', false);
-  await fillIn('End', '16:15');
+  await fillField('End', '16:15');
   await press('Save');
 
   expect(screen.getByRole('button', { name: /^School, 16:00–16:15/ })).toBeOnTheScreen();
@@ -228,7 +228,7 @@ it('ends a timer that was forgotten yesterday on its start date', async () => {
   await press(/^Edit the running timer/);
 
   await press('Set the end');
-  await fillIn('End', '21:30');
+  await fillField('End', '21:30');
   await press('Save');
 
   expect(store.findRecord('entries', entry.id).end).toBe(parseTimestamp('2027-01-13 21:30'));
@@ -237,7 +237,7 @@ it('ends a timer that was forgotten yesterday on its start date', async () => {
 it('does not restart a timer that was stopped while its editor was open', async () => {
   const { store } = await renderApp(RUNNING_SCHOOL);
   await press(/^Edit the running timer/);
-  await fillIn('Note', 'Corridor duty');
+  await fillField('Note', 'Corridor duty');
   await act(() => stopTimer(store, parseMoment('2027-01-14 16:42')).isStored);
 
   await press('Save');

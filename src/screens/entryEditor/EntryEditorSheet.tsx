@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Sheet } from '../../components/layout/Sheet';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { toEntryDraft } from '../../domain/entries/entryDraft';
-import { useAppStore } from '../../hooks/useAppState';
+import { useAppStore } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { ScreenProps, SheetParamList } from '../../navigation/routes';
 import type { AppStore } from '../../store/appStore';

@@ -10,14 +10,14 @@ import type { DraftContext } from '../../domain/entries/draftMoments';
 import {
   endDraftNow,
   type EntryDraft,
-  followEndedEntry,
+  copyEntryEnd,
   resolveEntryDraft,
 } from '../../domain/entries/entryDraft';
 import { isForgottenTimer } from '../../domain/entries/timeEntry';
 import type { TimeEntry } from '../../domain/records/records';
 import { deviceTimeZone } from '../../domain/time/localTime';
-import { useAppState, useAppStore } from '../../hooks/useAppState';
 import { useNow } from '../../hooks/useClock';
+import { useStoreState, useAppStore } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import { deleteEntry, saveEntry } from '../../store/actions/entryActions';
 import { findEntry } from '../../store/entryIndex';
@@ -36,7 +36,9 @@ export function EntryForm({ entryId, isNew, initialDraft }: EntryFormProps) {
   const store = useAppStore();
   const { t } = useLocale();
   const nowMs = useNow().timestampMs;
-  const original = useAppState((state) => (isNew ? undefined : findEntry(state.entries, entryId)));
+  const original = useStoreState((state) =>
+    isNew ? undefined : findEntry(state.entries, entryId),
+  );
   const [editedDraft, setDraft] = useState(initialDraft);
   const [isPlaceChosen, setIsPlaceChosen] = useState(!isNew);
   const [isDurationValid, setIsDurationValid] = useState(true);
@@ -45,7 +47,7 @@ export function EntryForm({ entryId, isNew, initialDraft }: EntryFormProps) {
   const [areTimesFirst] = useState(isForgotten);
   const sheet = useEditorSheet(editedDraft);
 
-  const draft = followEndedEntry(editedDraft, original);
+  const draft = copyEntryEnd(editedDraft, original);
   const context: DraftContext = { id: entryId, original, timeZone: deviceTimeZone, nowMs };
   const resolution = resolveEntryDraft(draft, context);
   const entry = isDurationValid ? resolution.entry : undefined;

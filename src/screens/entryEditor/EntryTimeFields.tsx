@@ -10,7 +10,7 @@ import {
   type DraftResolution,
   endDraftNow,
   type EntryDraft,
-  shiftDraftStart,
+  moveDraftStart,
 } from '../../domain/entries/entryDraft';
 import { addDays, MINUTES_PER_DAY } from '../../domain/time/calendarDate';
 import { formatDuration } from '../../domain/time/duration';
@@ -125,7 +125,7 @@ export function EntryTimeFields({ draft, context, resolution, ...props }: EntryT
       </RowGroup>
       {!hasEnd && (
         <EarlierStartButtons
-          onPress={(minutes) => changeTimes(shiftDraftStart(draft, -minutes, context))}
+          onPress={(minutes) => changeTimes(moveDraftStart(draft, -minutes, context))}
         />
       )}
     </>

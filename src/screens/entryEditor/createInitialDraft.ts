@@ -3,17 +3,17 @@ import type { EntryDraft } from '../../domain/entries/entryDraft';
 import { suggestEntryTimes } from '../../domain/entries/freeTime';
 import { getDayRange } from '../../domain/time/calendarDate';
 import { type Moment, toLocalTime } from '../../domain/time/localTime';
-import type { AppState } from '../../store/appState';
 import {
   selectActiveCategories,
   selectCategories,
   selectLastPlace,
   selectReportInput,
 } from '../../store/selectors';
+import type { StoreState } from '../../store/storeState';
 
 /** Completes `values` to the draft of a new entry. Returns `null` when there is no category. */
 export function createInitialDraft(
-  state: AppState,
+  state: StoreState,
   values: Partial<EntryDraft>,
   now: Moment,
 ): EntryDraft | null {

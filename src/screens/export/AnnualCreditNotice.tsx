@@ -4,14 +4,14 @@ import { Notice } from '../../components/ui/Notice';
 import { getMaskedTargetIncreaseMinutes } from '../../domain/absences/absenceMasking';
 import type { DateRange } from '../../domain/time/calendarDate';
 import { formatDuration } from '../../domain/time/duration';
-import { useAppState } from '../../hooks/useAppState';
+import { useStoreState } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 
 /** Says by how much hiding absence types raises the annual target. `range` is a school year. */
 export function AnnualCreditNotice({ range }: { range: DateRange }) {
   const { t } = useLocale();
-  const absences = useAppState((state) => state.absences);
-  const workSchedules = useAppState((state) => state.workSchedules);
+  const absences = useStoreState((state) => state.absences);
+  const workSchedules = useStoreState((state) => state.workSchedules);
   const settings = useAnnualTerms();
   const increaseMinutes = useMemo(
     () => getMaskedTargetIncreaseMinutes({ absences, workSchedules, range }, settings),

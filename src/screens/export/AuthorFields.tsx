@@ -1,6 +1,6 @@
 import { Section } from '../../components/ui/Section';
 import { TextField } from '../../components/ui/TextField';
-import { useAppState, useAppStore } from '../../hooks/useAppState';
+import { useStoreState, useAppStore } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import { saveSettings } from '../../store/actions/settingsActions';
 import { selectSettings } from '../../store/selectors';
@@ -14,7 +14,7 @@ const FIELDS = [
 /** Saves as the user types, so that closing the sheet loses nothing. */
 export function AuthorFields() {
   const store = useAppStore();
-  const settings = useAppState(selectSettings);
+  const settings = useStoreState(selectSettings);
   const { t } = useLocale();
   return FIELDS.map(({ key, textContentType }) => (
     <Section key={key} title={t(`exports.author.${key}`)}>

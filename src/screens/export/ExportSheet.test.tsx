@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { createFakeBilling } from '../../../dev/billing.fake';
 import { extractText } from '../../../test/pdf';
 import { CATEGORY_IDS, createAbsence, createEntry } from '../../../test/records';
-import { fillIn, press, renderApp, setSwitch } from '../../../test/renderApp';
+import { fillField, press, renderApp, setSwitch } from '../../../test/renderApp';
 import { DEFAULT_SETTINGS } from '../../domain/records/defaults';
 import { markDeleted } from '../../domain/records/records';
 import { selectAllRecords } from '../../store/selectors';
@@ -83,7 +83,7 @@ it('disables the export while the range is invalid', async () => {
   await renderExport();
   await press('Custom', 'radio');
 
-  await fillIn('To', '2027-01-01');
+  await fillField('To', '2027-01-01');
 
   expect(screen.getByRole('button', { name: 'Export PDF' })).toBeDisabled();
 });
@@ -174,8 +174,8 @@ it('does not report an entry over 24 hours as an overlap', async () => {
 
 it('keeps the name and the school for the next PDF', async () => {
   const { storage } = await renderExport();
-  await fillIn('Your name', 'Teacher 9b');
-  await fillIn('School', 'Hill School');
+  await fillField('Your name', 'Teacher 9b');
+  await fillField('School', 'Hill School');
   await press('Close');
   await screen.unmount();
 

@@ -7,7 +7,7 @@ import { LockedFeatureCard } from '../../components/subscription/LockedFeatureCa
 import { useIsEntitled } from '../../components/subscription/useIsEntitled';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { hasAnnualAccount } from '../../domain/reports/annualAccount';
-import { useAppState } from '../../hooks/useAppState';
+import { useStoreState } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { DEFAULT_PDF_OPTIONS } from '../../pdf/pdfContent';
@@ -22,7 +22,7 @@ import { PdfOptionsFields } from './PdfOptionsFields';
 export function ExportSheet({ route }: ScreenProps<'Export'>) {
   const { t } = useLocale();
   const isEntitled = useIsEntitled();
-  const schoolYearStart = useAppState((state) => selectSettings(state).schoolYearStart);
+  const schoolYearStart = useStoreState((state) => selectSettings(state).schoolYearStart);
   const selection = useRangeSelection(route.params.range);
   const report = useReport(selection.range);
   const [format, setFormat] = useState<ExportFormat>(isEntitled ? 'pdf' : 'csv');
@@ -37,7 +37,7 @@ export function ExportSheet({ route }: ScreenProps<'Export'>) {
       format={format}
       range={range}
       options={options}
-      isDisabled={selection.problem !== null}
+      isDisabled={selection.rangeError !== null}
     />
   );
 

@@ -8,7 +8,7 @@ import { Row } from '../../components/ui/Row';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { Section } from '../../components/ui/Section';
 import { getAnnualAccountEffect } from '../../domain/categories/categoryDraft';
-import { useAppState, useAppStore } from '../../hooks/useAppState';
+import { useStoreState, useAppStore } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import {
@@ -24,7 +24,7 @@ export function MoveEntriesSheet({ route }: ScreenProps<'MoveEntries'>) {
   const store = useAppStore();
   const { t } = useLocale();
   const getCategory = useCategoryLookup();
-  const categories = useAppState(selectCategories);
+  const categories = useStoreState(selectCategories);
   const [usage] = useState(() => selectCategoryUsage(store.getState(), categoryId));
   const [targetId, setTargetId] = useState<string | null>(null);
   const sheet = useEditorSheet(null);

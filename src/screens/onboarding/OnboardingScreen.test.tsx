@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createMemoryStorage } from '../../../test/memoryStorage';
-import { advanceTime, fillIn, press, renderApp } from '../../../test/renderApp';
+import { advanceTime, fillField, press, renderApp } from '../../../test/renderApp';
 
 function renderFreshInstall(options = {}) {
   return renderApp({ storage: createMemoryStorage(), ...options });
@@ -20,9 +20,9 @@ it('acceptance 1: starts a timer whose minutes add to today’s total', async ()
 it('acceptance 6: plans 32:48 for 20 of 25 lessons at 41 hours', async () => {
   await renderFreshInstall();
   await press(/^Teaching load/, 'radio');
-  await fillIn('Your lessons per week', '20');
-  await fillIn('Full load in lessons', '25');
-  await fillIn('Full-time hours', '41');
+  await fillField('Your lessons per week', '20');
+  await fillField('Full load in lessons', '25');
+  await fillField('Full-time hours', '41');
 
   await press('Start tracking');
   await press('Week', 'tab');
@@ -33,7 +33,7 @@ it('acceptance 6: plans 32:48 for 20 of 25 lessons at 41 hours', async () => {
 it('shows the weekly plan while the user types', async () => {
   await renderFreshInstall();
 
-  await fillIn('Hours per week', '38,5');
+  await fillField('Hours per week', '38,5');
 
   expect(screen.getByText('Your plan: 38:30 a week')).toBeOnTheScreen();
 });
@@ -41,7 +41,7 @@ it('shows the weekly plan while the user types', async () => {
 it('blocks the start while the hours are invalid', async () => {
   await renderFreshInstall();
 
-  await fillIn('Hours per week', '38:75');
+  await fillField('Hours per week', '38:75');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/Enter up to 168 hours/);
   expect(screen.getByRole('button', { name: 'Start tracking' })).toBeDisabled();

@@ -10,8 +10,8 @@ import {
   DEFAULT_WORK_TERMS,
   parseWorkTermsDraft,
 } from '../../domain/schedules/workTermsDraft';
-import { useAppStore } from '../../hooks/useAppState';
 import { useTodayDate } from '../../hooks/useClock';
+import { useAppStore } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { completeOnboarding } from '../../store/actions/settingsActions';

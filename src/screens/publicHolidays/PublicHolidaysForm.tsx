@@ -12,7 +12,7 @@ import { RowList } from '../../components/ui/RowList';
 import { isAlreadyAdded } from '../../domain/absences/holidayCandidates';
 import type * as publicHolidays from '../../domain/absences/publicHolidays';
 import type { CalendarDate } from '../../domain/time/calendarDate';
-import { useAppState } from '../../hooks/useAppState';
+import { useStoreState } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import { AreaPicker } from './AreaPicker';
 import { HolidayAttribution } from './HolidayAttribution';
@@ -24,7 +24,7 @@ export function PublicHolidaysForm(props: { source: HolidaySource; initialDate?:
   const { source } = props;
   const { t, language } = useLocale();
   const scrollProps = useSheetScrollProps();
-  const absences = useAppState((state) => state.absences);
+  const absences = useStoreState((state) => state.absences);
   const { range, moveYear } = useSchoolYear(props.initialDate);
   const { path, levels, selectArea } = useAreaSelection(source.listAreas);
   const [pickerIndex, setPickerIndex] = useState<number | null>(null);

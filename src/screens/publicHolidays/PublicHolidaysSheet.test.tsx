@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createAbsence } from '../../../test/records';
-import { fillIn, press, renderApp } from '../../../test/renderApp';
+import { fillField, press, renderApp } from '../../../test/renderApp';
 import { omitDeleted } from '../../domain/records/records';
 
 async function openPublicHolidays(options = {}) {
@@ -25,7 +25,7 @@ it('previews the days of a country that is selected by search', async () => {
   await openPublicHolidays();
   await press(/^Country/);
 
-  await fillIn('Search', ' AUSTRIA');
+  await fillField('Search', ' AUSTRIA');
   await press('Austria', 'radio');
 
   expect(screen.getByRole('checkbox', { name: /^National Holiday, Mon,? 26 Oct/ })).toBeChecked();

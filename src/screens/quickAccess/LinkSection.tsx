@@ -3,14 +3,14 @@ import { AppText } from '../../components/ui/AppText';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { Section } from '../../components/ui/Section';
 import { buildStartLink, STOP_LINK, TODAY_LINK } from '../../domain/timer/timerLink';
-import { useAppState } from '../../hooks/useAppState';
+import { useStoreState } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import { selectActiveCategories } from '../../store/selectors';
 import { spacing } from '../../theme/tokens';
 
 export function LinkSection() {
   const { t } = useLocale();
-  const categories = useAppState(selectActiveCategories);
+  const categories = useStoreState(selectActiveCategories);
   const links = [
     { label: t('surfaces.stopTimer'), url: STOP_LINK },
     { label: t('surfaces.todayTotal'), url: TODAY_LINK },

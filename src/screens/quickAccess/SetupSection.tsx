@@ -4,7 +4,7 @@ import { Row } from '../../components/ui/Row';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { Section } from '../../components/ui/Section';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
-import { useAppState } from '../../hooks/useAppState';
+import { useStoreState } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import { selectActiveCategories } from '../../store/selectors';
 import { HUES } from '../../theme/palette';
@@ -39,7 +39,7 @@ export function SetupSection() {
   const [platform, setPlatform] = useState<PhonePlatform>(
     Platform.OS === 'android' ? 'android' : 'ios',
   );
-  const name = useAppState((state) => selectActiveCategories(state)[0]?.name ?? '…');
+  const name = useStoreState((state) => selectActiveCategories(state)[0]?.name ?? '…');
   return (
     <Section title={t('surfaces.setup')} footer={t(`surfaces.${platform}.footer`)}>
       {Platform.OS === 'web' && (

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useCategoryLookup } from '../../components/categories/useCategoryLookup';
 import { AppText } from '../../components/ui/AppText';
 import { IconChip } from '../../components/ui/IconChip';
-import { useAppState } from '../../hooks/useAppState';
+import { useStoreState } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import { selectSurfaceCategories } from '../../surfaces/timerSnapshot';
 import { spacing } from '../../theme/tokens';
@@ -10,7 +10,7 @@ import { spacing } from '../../theme/tokens';
 /** The categories that the widgets and the watch offer. */
 export function SurfaceCategories() {
   const { t } = useLocale();
-  const categories = useAppState(selectSurfaceCategories);
+  const categories = useStoreState(selectSurfaceCategories);
   const getCategory = useCategoryLookup();
   if (categories.length === 0) {
     return <AppText variant="calloutStrong">{t('surfaces.noCategories')}</AppText>;

@@ -4,19 +4,19 @@ import { Notice } from '../../components/ui/Notice';
 import { Row } from '../../components/ui/Row';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { createDefaultCategories } from '../../domain/records/defaults';
-import { useAppState, useAppStore } from '../../hooks/useAppState';
 import { useServices } from '../../hooks/useServices';
+import { useStoreState, useAppStore } from '../../hooks/useStoreState';
 import type { Locale } from '../../locales/locale';
 import { useLocale } from '../../locales/LocaleProvider';
 import { canQuarantine } from '../../store/persistence/quarantine';
-import { parseMonthName } from '../../store/persistence/storageFormat';
+import { parsePartitionName } from '../../store/persistence/storageFormat';
 import { FailureScreen } from './FailureScreen';
 
 const NAMED_SUBJECTS = ['categories', 'workSchedules', 'absences', 'timetableSlots'] as const;
 
 function describeSubject(name: string | null, { t, formatDate }: Locale): string {
   if (name === null) return t('recovery.subjects.storage');
-  const month = parseMonthName(name);
+  const month = parsePartitionName(name);
   if (month) return t('recovery.monthEntries', { month: formatDate(`${month}-01`, 'monthYear') });
   return t(`recovery.subjects.${NAMED_SUBJECTS.find((subject) => subject === name) ?? 'settings'}`);
 }
@@ -25,7 +25,7 @@ function describeSubject(name: string | null, { t, formatDate }: Locale): string
 export function RecoveryScreen() {
   const store = useAppStore();
   const { dialogs } = useServices();
-  const readErrors = useAppState((state) => state.readProblems);
+  const readErrors = useStoreState((state) => state.readErrors);
   const locale = useLocale();
   const { t } = locale;
   const [failedAttempt, setFailedAttempt] = useState<'retry' | 'quarantine' | null>(null);

@@ -6,7 +6,7 @@ import { useIsEntitled } from '../../components/subscription/useIsEntitled';
 import { Columns } from '../../components/ui/Columns';
 import type { Report } from '../../domain/counting/report';
 import { hasAnnualAccount } from '../../domain/reports/annualAccount';
-import { useAppState } from '../../hooks/useAppState';
+import { useStoreState } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import { selectSettings } from '../../store/selectors';
 import { AnnualAccountCard } from './AnnualAccountCard';
@@ -41,7 +41,7 @@ function AdvancedReports({ report }: { report: Report }) {
 
 /** Memoized, because the screen renders each minute even while its report is unchanged. */
 export const ReportCards = memo(function ReportCards({ report }: { report: Report }) {
-  const schoolYearStart = useAppState((state) => selectSettings(state).schoolYearStart);
+  const schoolYearStart = useStoreState((state) => selectSettings(state).schoolYearStart);
   return (
     <>
       <ReportSummary report={report} />

@@ -7,7 +7,7 @@ import {
   createEntry,
   createSchedule,
 } from '../../../test/records';
-import { advanceTime, fillIn, press, renderApp } from '../../../test/renderApp';
+import { advanceTime, fillField, press, renderApp } from '../../../test/renderApp';
 import * as reportModule from '../../domain/counting/report';
 
 /** Without the subscription, unless `options` has other services. */
@@ -18,8 +18,8 @@ async function renderReports(options = {}) {
 
 async function chooseCustomRange(fromDate: string, toDate: string) {
   await press('Custom', 'radio');
-  await fillIn('From', fromDate);
-  await fillIn('To', toDate);
+  await fillField('From', fromDate);
+  await fillField('To', toDate);
 }
 
 async function renderAdvancedReports(entries) {
@@ -49,9 +49,9 @@ it.each(['2027-01-11', '2027-01-12'])(
   async (date) => {
     await renderApp();
     await press('Add time');
-    await fillIn('Date', '2027-01-11');
-    await fillIn('Start', '23:00');
-    await fillIn('End', '01:00');
+    await fillField('Date', '2027-01-11');
+    await fillField('Start', '23:00');
+    await fillField('End', '01:00');
     await press('Save');
     await press('Reports', 'tab');
 
@@ -136,7 +136,7 @@ describe('the range', () => {
     await renderReports();
     await press('Custom', 'radio');
 
-    await fillIn(label, date);
+    await fillField(label, date);
 
     expect(screen.getByRole('alert')).toHaveTextContent(expectedError);
     expect(screen.getByText('1 Jan – 31 Jan 2027')).toBeOnTheScreen();

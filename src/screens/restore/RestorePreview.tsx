@@ -10,7 +10,7 @@ import { resolveTimerEnd, suggestTimerEnd } from '../../domain/backups/restoredT
 import { includeEndedEntry } from '../../domain/backups/restorePlan';
 import { countRecords } from '../../domain/records/recordSet';
 import { deviceTimeZone, type LocalTime } from '../../domain/time/localTime';
-import { useAppStore } from '../../hooks/useAppState';
+import { useAppStore } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import { restoreRecords } from '../../store/actions/backupActions';
 import { BackupContents } from './BackupContents';

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createBackupText, readFixture } from '../../../test/backups';
 import { createMemoryStorage } from '../../../test/memoryStorage';
 import { createEntry, createSchedule, parseTimestamp } from '../../../test/records';
-import { fillIn, press, renderApp, setSwitch } from '../../../test/renderApp';
+import { fillField, press, renderApp, setSwitch } from '../../../test/renderApp';
 
 type RenderedApp = Awaited<ReturnType<typeof renderApp>>;
 
@@ -120,7 +120,7 @@ describe('with a timer that was running in the backup', () => {
   it('ends it at the chosen time', async () => {
     const { store } = await openPreview();
 
-    await fillIn('End', '19:15');
+    await fillField('End', '19:15');
     await press('Restore');
 
     expect(store.findRecord('entries', entry.id)?.end).toBe(parseTimestamp('2027-01-13 19:15'));
@@ -129,7 +129,7 @@ describe('with a timer that was running in the backup', () => {
   it('blocks an end before the start', async () => {
     await openPreview();
 
-    await fillIn('End', '16:00');
+    await fillField('End', '16:00');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/within 24 hours after the start/);
     expect(screen.getByRole('button', { name: 'Restore' })).toBeDisabled();

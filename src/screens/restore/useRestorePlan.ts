@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import type { Backup } from '../../domain/backups/backup';
 import { compareBackup } from '../../domain/backups/backupComparison';
 import { planRestore, type RestoreOptions } from '../../domain/backups/restorePlan';
-import { useAppStore } from '../../hooks/useAppState';
+import { useAppStore } from '../../hooks/useStoreState';
 import { selectAllRecords } from '../../store/selectors';
 
 /**

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createSchedule } from '../../../test/records';
-import { fillIn, press, renderApp } from '../../../test/renderApp';
+import { fillField, press, renderApp } from '../../../test/renderApp';
 import type { WorkSchedule } from '../../domain/records/records';
 
 const teachingLoad = createSchedule({
@@ -25,8 +25,8 @@ it('leaves earlier weeks unchanged when the load changes in mid-year', async () 
   await openWorkingTime([teachingLoad]);
   await press('Change working time');
 
-  await fillIn('Applies from', '2027-01-11');
-  await fillIn('Your lessons per week', '25');
+  await fillField('Applies from', '2027-01-11');
+  await fillField('Your lessons per week', '25');
   await press('Save');
 
   await press('Week', 'tab');
@@ -40,7 +40,7 @@ it('changes earlier weeks too when it corrects the current schedule', async () =
   await press('Change working time');
 
   await press(/^Correct the current one/, 'radio');
-  await fillIn('Your lessons per week', '25');
+  await fillField('Your lessons per week', '25');
   await press('Save');
   await openPreviousWeek();
 
@@ -51,7 +51,7 @@ it('edits a past schedule', async () => {
   await openWorkingTime([teachingLoad, laterSchedule]);
   await press(/^27 Jul 2026 – 10 Jan 2027/);
 
-  await fillIn('Your lessons per week', '12,5');
+  await fillField('Your lessons per week', '12,5');
   await press('Save');
   await openPreviousWeek();
 
@@ -62,7 +62,7 @@ it('explains that a change replaces the schedule that starts on the same date', 
   await openWorkingTime([teachingLoad, laterSchedule]);
   await press('Change working time');
 
-  await fillIn('Applies from', '2027-01-11');
+  await fillField('Applies from', '2027-01-11');
 
   expect(screen.getByText(/replaces the working time that already starts/)).toBeOnTheScreen();
 });
@@ -71,7 +71,7 @@ it('explains that a date before the first schedule moves the tracking start', as
   await openWorkingTime([laterSchedule]);
   await press('Change working time');
 
-  await fillIn('Applies from', '2027-01-04');
+  await fillField('Applies from', '2027-01-04');
 
   expect(screen.getByText(/tracking start to 4 Jan 2027.*until 10 Jan 2027/)).toBeOnTheScreen();
 });
@@ -80,7 +80,7 @@ it('blocks moving a schedule to the date of another one', async () => {
   await openWorkingTime([teachingLoad, laterSchedule]);
   await press(/^Since 11 Jan 2027/);
 
-  await fillIn('Applies from', '2026-07-27');
+  await fillField('Applies from', '2026-07-27');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/Another working time starts on that day/);
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();

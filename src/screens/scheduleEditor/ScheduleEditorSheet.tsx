@@ -10,8 +10,8 @@ import {
   getFirstSchedule,
 } from '../../domain/schedules/scheduleHistory';
 import { createWorkTermsDraft, parseWorkTermsDraft } from '../../domain/schedules/workTermsDraft';
-import { useAppStore } from '../../hooks/useAppState';
 import { useTodayDate } from '../../hooks/useClock';
+import { useAppStore } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { deleteSchedule, saveSchedule } from '../../store/actions/settingsActions';

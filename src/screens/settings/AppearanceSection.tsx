@@ -1,14 +1,14 @@
 import { Section } from '../../components/ui/Section';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { APPEARANCES } from '../../domain/records/appearance';
-import { useAppState, useAppStore } from '../../hooks/useAppState';
+import { useStoreState, useAppStore } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import { savePreferences } from '../../store/actions/settingsActions';
 
 export function AppearanceSection() {
   const store = useAppStore();
   const { t } = useLocale();
-  const appearance = useAppState((state) => state.preferences.appearance);
+  const appearance = useStoreState((state) => state.preferences.appearance);
   return (
     <Section title={t('settings.sections.appearance')}>
       <SegmentedControl

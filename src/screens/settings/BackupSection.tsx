@@ -6,8 +6,8 @@ import { RowGroup } from '../../components/ui/RowGroup';
 import { Section } from '../../components/ui/Section';
 import { MAX_BACKUP_MEGABYTES } from '../../domain/backups/backup';
 import { deviceTimeZone, toLocalTime, toMoment } from '../../domain/time/localTime';
-import { useAppState, useAppStore } from '../../hooks/useAppState';
 import { useServices } from '../../hooks/useServices';
+import { useStoreState, useAppStore } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import { type BackupResult, shareBackup } from '../../store/actions/backupActions';
 import { getCurrentMoment } from '../../store/clock';
@@ -37,8 +37,8 @@ export function BackupSection() {
   const { files, logger } = useServices();
   const { getHueColor } = useTheme();
   const { t, formatDate } = useLocale();
-  const lastBackupAt = useAppState((state) => state.preferences.lastBackupAt);
-  const hasQuarantinedValues = useAppState((state) => state.hasQuarantinedValues);
+  const lastBackupAt = useStoreState((state) => state.preferences.lastBackupAt);
+  const hasQuarantinedValues = useStoreState((state) => state.hasQuarantinedValues);
   const [status, setStatus] = useState<'idle' | 'sharing' | 'failed' | BackupResult>('idle');
   const error =
     status === 'failed' || status === 'tooLarge'

@@ -1,8 +1,8 @@
 import { openSettings } from 'expo-linking';
 import { Platform } from 'react-native';
 import { SwitchRow } from '../../components/ui/SwitchRow';
-import { useAppState, useAppStore } from '../../hooks/useAppState';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
+import { useStoreState, useAppStore } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import { savePreferences } from '../../store/actions/settingsActions';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -13,7 +13,7 @@ export function ReminderRow() {
   const { t } = useLocale();
   const { getHueColor } = useTheme();
   const { permission, requestPermission } = useNotificationPermission();
-  const isEnabled = useAppState((state) => state.preferences.remindersEnabled);
+  const isEnabled = useStoreState((state) => state.preferences.remindersEnabled);
   // A web page cannot open the browser's settings.
   const actions =
     Platform.OS === 'web' ? [] : [{ label: t('reminders.openSettings'), onPress: openSettings }];

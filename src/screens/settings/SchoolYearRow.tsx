@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { DateRow } from '../../components/dates/DateTimeRows';
 import { toSchoolYearStart } from '../../domain/schedules/schoolYearStart';
 import { type CalendarDate, getSchoolYearRange } from '../../domain/time/calendarDate';
-import { useAppState, useAppStore } from '../../hooks/useAppState';
 import { useTodayDate } from '../../hooks/useClock';
+import { useStoreState, useAppStore } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import { saveSettings } from '../../store/actions/settingsActions';
 import { selectSettings } from '../../store/selectors';
@@ -11,7 +11,7 @@ import { selectSettings } from '../../store/selectors';
 export function SchoolYearRow() {
   const store = useAppStore();
   const { t } = useLocale();
-  const { schoolYearStart } = useAppState(selectSettings);
+  const { schoolYearStart } = useStoreState(selectSettings);
   const { fromDate } = getSchoolYearRange(useTodayDate(), schoolYearStart);
   const [rejectedDate, setRejectedDate] = useState<CalendarDate | null>(null);
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { parseValidBackup } from '../../../test/backups';
 import { createEntry, createSchedule } from '../../../test/records';
-import { advanceTime, fillIn, press, renderApp } from '../../../test/renderApp';
+import { advanceTime, fillField, press, renderApp } from '../../../test/renderApp';
 import { listEffectiveSchedules } from '../../domain/schedules/workSchedule';
 import type { AppStore, RecordChanges } from '../../store/appStore';
 import { selectSettings } from '../../store/selectors';
@@ -14,7 +14,7 @@ async function openSettings(records?: RecordChanges) {
 }
 
 async function pickDate(label: string, date: string): Promise<void> {
-  await fillIn(label, date);
+  await fillField(label, date);
   await advanceTime(0);
 }
 

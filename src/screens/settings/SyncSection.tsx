@@ -7,7 +7,7 @@ import { Row } from '../../components/ui/Row';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { Section } from '../../components/ui/Section';
 import { SwitchRow } from '../../components/ui/SwitchRow';
-import { useAppState, useAppStore } from '../../hooks/useAppState';
+import { useStoreState, useAppStore } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import { savePreferences } from '../../store/actions/settingsActions';
 import type { SyncEngine, SyncStatus } from '../../sync/syncEngine';
@@ -38,7 +38,7 @@ function AvailableSyncRow({ engine }: { engine: SyncEngine }) {
   const { t } = useLocale();
   const { getHueColor } = useTheme();
   const isEntitled = useIsEntitled();
-  const isSyncEnabled = useAppState((state) => state.preferences.syncEnabled);
+  const isSyncEnabled = useStoreState((state) => state.preferences.syncEnabled);
   const statusKey = useStore(engine.status, (status) => getStatusKey(status, isSyncEnabled));
   if (!isEntitled) {
     return (

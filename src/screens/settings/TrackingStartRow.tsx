@@ -8,7 +8,7 @@ import {
   listSchedulesEndingBefore,
 } from '../../domain/schedules/scheduleHistory';
 import { type CalendarDate, isInRange, SUPPORTED_DATES } from '../../domain/time/calendarDate';
-import { useAppStore } from '../../hooks/useAppState';
+import { useAppStore } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import { setTrackingStart } from '../../store/actions/settingsActions';
 import { RowNotice } from './RowNotice';

@@ -19,8 +19,8 @@ import {
   toSlotDraft,
 } from '../../domain/timetable/slotDraft';
 import { getRotationWeek } from '../../domain/timetable/timetable';
-import { useAppState, useAppStore } from '../../hooks/useAppState';
 import { useTodayDate } from '../../hooks/useClock';
+import { useStoreState, useAppStore } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import {
@@ -29,12 +29,16 @@ import {
   selectSlots,
   selectWeekAStartDate,
 } from '../../store/actions/timetableActions';
-import type { AppState } from '../../store/appState';
 import { selectActiveCategories, selectCategories } from '../../store/selectors';
+import type { StoreState } from '../../store/storeState';
 import { SlotTimeFields } from './SlotTimeFields';
 
 /** Returns a draft that starts at the end of the last slot on `weekday`. */
-function createInitialDraft(state: AppState, weekday: number, todayDate: CalendarDate): SlotDraft {
+function createInitialDraft(
+  state: StoreState,
+  weekday: number,
+  todayDate: CalendarDate,
+): SlotDraft {
   const lastSlot = selectSlots(state).findLast((slot) => slot.weekday === weekday);
   const firstCategory = selectActiveCategories(state)[0] ?? selectCategories(state)[0];
   return {
@@ -52,14 +56,14 @@ export function SlotEditorSheet({ route }: ScreenProps<'SlotEditor'>) {
   const store = useAppStore();
   const { t } = useLocale();
   const todayDate = useTodayDate();
-  const weekAStartDate = useAppState((state) => selectWeekAStartDate(state, todayDate));
+  const weekAStartDate = useStoreState((state) => selectWeekAStartDate(state, todayDate));
   const [original] = useState(() => selectSlots(store.getState()).find(({ id }) => id === slotId));
   const [draft, setDraft] = useState<SlotDraft>(() =>
     original ? toSlotDraft(original) : createInitialDraft(store.getState(), weekday, todayDate),
   );
   // The ids are fixed, so that saving again after a failed write adds no second slot.
   const [idPrefix] = useState(store.createId);
-  const otherSlots = useAppState((state) =>
+  const otherSlots = useStoreState((state) =>
     selectSlots(state).filter(({ id }) => id !== slotId && !id.startsWith(idPrefix)),
   );
   const sheet = useEditorSheet(draft);

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useEntitlementStatus } from '../../components/subscription/useIsEntitled';
 import { Button } from '../../components/ui/Button';
-import { useAppStore } from '../../hooks/useAppState';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useServices } from '../../hooks/useServices';
+import { useAppStore } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { Storefront } from '../../services/billing';
 import { checkEntitlement } from '../../store/actions/entitlementActions';

@@ -104,7 +104,7 @@ describe('the sheet', () => {
   });
 
   it('offers nothing on a device without a storefront', async () => {
-    await openSheet('noStore');
+    await openSheet('noStorefront');
 
     expect(screen.getByText(/^This device has no app store/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /Subscribe|Restore/ })).toBeNull();

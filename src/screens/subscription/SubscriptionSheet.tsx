@@ -18,7 +18,7 @@ export function SubscriptionSheet() {
     <Sheet title={t('subscription.title')}>
       <PlusHero />
       <Benefits />
-      {storefront === null && <Notice kind="info" message={t('subscription.noStore')} />}
+      {storefront === null && <Notice kind="info" message={t('subscription.noStorefront')} />}
       {storefront && <BillingActions storefront={storefront} />}
       <RowGroup>
         <Row

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeBilling } from '../../../dev/billing.fake';
 import { createAbsence, createEntry } from '../../../test/records';
-import { fillIn, press, renderApp } from '../../../test/renderApp';
+import { fillField, press, renderApp } from '../../../test/renderApp';
 import { setUpSortableList } from '../../../test/sortableList';
 
 const MORNING_AT_SCHOOL = { entries: [createEntry('2027-01-14 08:00', '13:20')] };
@@ -29,7 +29,7 @@ describe('without an entitlement', () => {
     await renderUnsubscribed(MORNING_AT_SCHOOL);
     await press(/^School, 08:00/);
 
-    await fillIn('End', '14:00');
+    await fillField('End', '14:00');
     await press('Save');
     await press('Week', 'tab');
 
@@ -56,7 +56,7 @@ describe('without an entitlement', () => {
     await press('Categories');
 
     await press('Add category');
-    await fillIn('Name', 'Choir');
+    await fillField('Name', 'Choir');
     await press('Save');
     await press('Today', 'tab');
 
@@ -79,7 +79,7 @@ describe('without an entitlement', () => {
     await press('Reports', 'tab');
 
     await press('Custom', 'radio');
-    await fillIn('From', '2026-11-02');
+    await fillField('From', '2026-11-02');
 
     expect(screen.getByRole('heading', { name: 'Hours per week' })).toBeOnTheScreen();
     expect(screen.getByLabelText('School, 5 hours 20 minutes, 100%')).toBeOnTheScreen();

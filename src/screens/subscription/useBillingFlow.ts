@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useAppStore } from '../../hooks/useAppState';
 import { useServices } from '../../hooks/useServices';
+import { useAppStore } from '../../hooks/useStoreState';
 import type { BillingResult } from '../../services/billing';
 import { type BillingFlowOutcome, finishBillingFlow } from '../../store/actions/entitlementActions';
 

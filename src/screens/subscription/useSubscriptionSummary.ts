@@ -1,15 +1,15 @@
 import { useEntitlementStatus } from '../../components/subscription/useIsEntitled';
 import { findPlan } from '../../domain/subscription/plans';
 import { deviceTimeZone, toLocalTime, toMoment } from '../../domain/time/localTime';
-import { useAppState } from '../../hooks/useAppState';
 import { useNow } from '../../hooks/useClock';
+import { useStoreState } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 
 /** Returns one line such as "Active · Yearly · paid until 14 Jan 2028". */
 export function useSubscriptionSummary(): string {
   const { t, formatDate } = useLocale();
   const status = useEntitlementStatus();
-  const entitlement = useAppState((state) => state.entitlement);
+  const entitlement = useStoreState((state) => state.entitlement);
   const nowMs = useNow().timestampMs;
   const parts = [t(`subscription.statuses.${status}`)];
   if (status === 'active' && entitlement) {

@@ -5,8 +5,8 @@ import {
   getWeekAStartDate,
   ROTATION_WEEKS,
 } from '../../domain/timetable/timetable';
-import { useAppState, useAppStore } from '../../hooks/useAppState';
 import { useTodayDate } from '../../hooks/useClock';
+import { useStoreState, useAppStore } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import { saveSettings } from '../../store/actions/settingsActions';
 import { selectSettings } from '../../store/selectors';
@@ -15,7 +15,7 @@ export function CurrentWeekPicker() {
   const store = useAppStore();
   const { t } = useLocale();
   const todayDate = useTodayDate();
-  const { weekAStartDate } = useAppState(selectSettings);
+  const { weekAStartDate } = useStoreState(selectSettings);
   return (
     <Section title={t('timetable.currentWeek')} footer={t('timetable.currentWeekHint')}>
       <SegmentedControl

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { CATEGORY_IDS, createEntry } from '../../../test/records';
-import { fillIn, press, renderApp } from '../../../test/renderApp';
+import { fillField, press, renderApp } from '../../../test/renderApp';
 import { createSchoolDay, createSlot } from '../../../test/timetable';
 
 const MONDAY_LESSON = { timetableSlots: [createSlot(1, '08:00-09:30')] };
@@ -23,7 +23,7 @@ it('adds a slot to several weekdays at once', async () => {
 
   await press('Add your first slot');
   await press('Thursday', 'checkbox');
-  await fillIn('Start', '09:00');
+  await fillField('Start', '09:00');
   await press('Save');
 
   expect(listSlotLabels()).toEqual([
@@ -48,7 +48,7 @@ it('edits a slot', async () => {
   await press('Saturday', 'radio');
   await press('Marking', 'radio');
   await press('Home', 'radio');
-  await fillIn('End', '00:00');
+  await fillField('End', '00:00');
   await press('Save');
 
   expect(listSlotLabels()).toEqual(['Marking, Saturday, 08:00–00:00, Home']);
@@ -76,7 +76,7 @@ it.each([
   await openTimetable(MONDAY_LESSON);
   await press('Add slot, Monday');
 
-  await fillIn(label, text);
+  await fillField(label, text);
 
   expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
@@ -95,7 +95,7 @@ it('accepts the same time in week A and week B', async () => {
   await openTimetable({ timetableSlots: [createSlot(1, '08:00-09:30', { rotation: 'a' })] });
 
   await press('Add slot, Monday');
-  await fillIn('Start', '08:00');
+  await fillField('Start', '08:00');
   await press('Week B', 'radio');
   await press('Save');
 

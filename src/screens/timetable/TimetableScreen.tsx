@@ -6,8 +6,8 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { IconButton } from '../../components/ui/IconButton';
 import { ISO_WEEKDAYS, MONDAY_TO_FRIDAY } from '../../domain/time/calendarDate';
 import { hasRotatingSlot } from '../../domain/timetable/timetable';
-import { useAppState, useAppStore } from '../../hooks/useAppState';
 import { useServices } from '../../hooks/useServices';
+import { useStoreState, useAppStore } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { deleteSlots, selectSlots } from '../../store/actions/timetableActions';
@@ -19,7 +19,7 @@ export function TimetableScreen({ navigation }: ScreenProps<'Timetable'>) {
   const store = useAppStore();
   const { dialogs } = useServices();
   const { t } = useLocale();
-  const slots = useAppState(selectSlots);
+  const slots = useStoreState(selectSlots);
   const weekdays = ISO_WEEKDAYS.filter(
     (weekday) =>
       weekday <= MONDAY_TO_FRIDAY.length || slots.some((slot) => slot.weekday === weekday),

@@ -22,8 +22,8 @@ import {
   listSlotCandidates,
 } from '../../domain/timetable/slotsFromWeek';
 import { findConflictingSlot, getRotationWeek } from '../../domain/timetable/timetable';
-import { useAppState, useAppStore } from '../../hooks/useAppState';
 import { useTodayDate } from '../../hooks/useClock';
+import { useStoreState, useAppStore } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import { saveSlots, selectSlots, selectWeekAStartDate } from '../../store/actions/timetableActions';
 import { WeekStepper } from './WeekStepper';
@@ -44,7 +44,7 @@ export function TimetableFromWeekSheet() {
   const sheet = useEditorSheet({ selectionById, isRotating, validFromDate });
 
   const week = useReport(getWeekRange(sourceDate));
-  const weekAStartDate = useAppState((state) => selectWeekAStartDate(state, sourceDate));
+  const weekAStartDate = useStoreState((state) => selectWeekAStartDate(state, sourceDate));
   const rotationWeek = getRotationWeek(sourceDate, weekAStartDate);
   const rotation = isRotating ? rotationWeek : 'every';
   const candidates = week.days.flatMap(listSlotCandidates);

@@ -2,7 +2,7 @@ import { Notice } from '../../components/ui/Notice';
 import type { Report } from '../../domain/counting/report';
 import { listEffectiveSchedules } from '../../domain/schedules/workSchedule';
 import type { CalendarDate } from '../../domain/time/calendarDate';
-import { useAppState, useAppStore } from '../../hooks/useAppState';
+import { useStoreState, useAppStore } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTabNavigation } from '../../navigation/useTabNavigation';
 import { setTrackingStart } from '../../store/actions/settingsActions';
@@ -12,7 +12,7 @@ export function EarlierDaysNotice({ week, todayDate }: { week: Report; todayDate
   const store = useAppStore();
   const { openWeek } = useTabNavigation();
   const { t } = useLocale();
-  const trackingStart = useAppState(
+  const trackingStart = useStoreState(
     (state) => listEffectiveSchedules(state.workSchedules)[0]?.validFromDate,
   );
   const earlierDays = week.days.filter((day) => day.date < todayDate);

@@ -7,8 +7,8 @@ import { IconButton } from '../../components/ui/IconButton';
 import { Row } from '../../components/ui/Row';
 import { omitDeleted } from '../../domain/records/records';
 import { getSchoolYearRange, isInRange } from '../../domain/time/calendarDate';
-import { useAppState, useAppStore } from '../../hooks/useAppState';
 import { useTodayDate } from '../../hooks/useClock';
+import { useStoreState, useAppStore } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import { savePreferences } from '../../store/actions/settingsActions';
 import { selectSettings } from '../../store/selectors';
@@ -22,8 +22,8 @@ export function SetupCard() {
   const { t } = useLocale();
   const { colors, getHueColor } = useTheme();
   const todayDate = useTodayDate();
-  const isDismissed = useAppState((state) => state.preferences.isSetupCardDismissed);
-  const { hasPublicHolidays, hasSchoolHolidays, hasTimetable } = useAppState((state) => {
+  const isDismissed = useStoreState((state) => state.preferences.isSetupCardDismissed);
+  const { hasPublicHolidays, hasSchoolHolidays, hasTimetable } = useStoreState((state) => {
     const range = getSchoolYearRange(todayDate, selectSettings(state).schoolYearStart);
     const absences = omitDeleted(state.absences).filter((item) => isInRange(item.startDate, range));
     return {

@@ -15,9 +15,9 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { IconButton } from '../../components/ui/IconButton';
 import { getWeekRange } from '../../domain/time/calendarDate';
 import { toLocalTime } from '../../domain/time/localTime';
-import { useAppState } from '../../hooks/useAppState';
 import { useNow } from '../../hooks/useClock';
 import { useServices } from '../../hooks/useServices';
+import { useStoreState } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { useTabNavigation } from '../../navigation/useTabNavigation';
@@ -36,8 +36,8 @@ export function TodayScreen({ navigation }: ScreenProps<'Today'>) {
   const todayDate = toLocalTime(now).date;
   const { report, day } = useDayReport(todayDate);
   const week = useReport(getWeekRange(todayDate));
-  const categories = useAppState(selectQuickStartCategories);
-  const overLimitEntries = useAppState((state) => state.entries.overLimit);
+  const categories = useStoreState(selectQuickStartCategories);
+  const overLimitEntries = useStoreState((state) => state.entries.overLimit);
 
   // Content that a timer tap shows or hides renders after the tiles, to avoid a layout shift.
   const controls = (

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 import type { NativePurchase, StoreBillingModule } from '../../../modules/store-billing';
-import { NO_ENTITLEMENT, type StoreEntitlement } from '../../domain/subscription/entitlement';
+import { NO_ENTITLEMENT, type BillingEntitlement } from '../../domain/subscription/entitlement';
 import { findPlan, PRODUCT_IDS } from '../../domain/subscription/plans';
 import type { Billing, Storefront } from '../billing';
 import type { Logger } from '../logger';
@@ -33,7 +33,7 @@ export function createPhoneBilling(nativeModule: StoreBillingModule, logger: Log
       .catch((error: unknown) => logger.logError('Acknowledging a purchase failed', error));
   }
 
-  async function getEntitlement(): Promise<StoreEntitlement> {
+  async function getEntitlement(): Promise<BillingEntitlement> {
     const purchases = (await nativeModule.getPurchases()).filter(isPaidPlan);
     purchases.forEach(acknowledgePurchase);
     const [purchase] = purchases;

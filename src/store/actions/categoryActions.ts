@@ -4,15 +4,15 @@ import {
   removeAnnualCategory,
 } from '../../domain/categories/categoryDraft';
 import { type Category, markDeleted, type RecordSet } from '../../domain/records/records';
-import type { AppState } from '../appState';
 import type { AppStore } from '../appStore';
 import { listAllEntries } from '../entryIndex';
 import { selectActiveCategories, selectCategories, selectSettings } from '../selectors';
+import type { StoreState } from '../storeState';
 import { saveSettings } from './settingsActions';
 
 /** Returns the records that refer to the category, without tombstones. */
 export function selectCategoryUsage(
-  state: Pick<AppState, 'entries' | 'timetableSlots'>,
+  state: Pick<StoreState, 'entries' | 'timetableSlots'>,
   categoryId: string,
 ): Pick<RecordSet, 'entries' | 'timetableSlots'> {
   const isUsage = (record: { categoryId: string; deleted: boolean }) =>
@@ -23,7 +23,7 @@ export function selectCategoryUsage(
   };
 }
 
-export function isCategoryInUse(state: AppState, categoryId: string): boolean {
+export function isCategoryInUse(state: StoreState, categoryId: string): boolean {
   const { entries, timetableSlots } = selectCategoryUsage(state, categoryId);
   return entries.length + timetableSlots.length > 0;
 }

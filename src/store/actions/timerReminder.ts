@@ -1,11 +1,11 @@
 import { FORGOTTEN_TIMER_MS } from '../../domain/entries/timeEntry';
 import type { Translate } from '../../locales/locale';
 import type { Notifications, TimerReminder } from '../../services/notifications';
-import type { AppState } from '../appState';
 import type { AppStore } from '../appStore';
+import type { StoreState } from '../storeState';
 
 /** Returns `null` once the reminder is due, because a date in the past would notify again. */
-function selectTimerReminder(state: AppState, t: Translate, nowMs: number): TimerReminder | null {
+function selectTimerReminder(state: StoreState, t: Translate, nowMs: number): TimerReminder | null {
   const { running } = state.entries;
   if (!running || !state.preferences.remindersEnabled) return null;
   const dueAtMs = running.start + FORGOTTEN_TIMER_MS;

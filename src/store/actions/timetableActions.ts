@@ -11,18 +11,18 @@ import {
   type SlotFields,
   sortSlots,
 } from '../../domain/timetable/timetable';
-import type { AppState } from '../appState';
 import type { AppStore } from '../appStore';
 import { selectSettings } from '../selectors';
+import type { StoreState } from '../storeState';
 import { saveSettings } from './settingsActions';
 
 /** Returns the slots by weekday and start, without tombstones. */
-export function selectSlots(state: AppState): TimetableSlot[] {
+export function selectSlots(state: StoreState): TimetableSlot[] {
   return sortSlots(state.timetableSlots);
 }
 
 /** Until the timetable has A/B weeks, the week of `date` counts as week A. */
-export function selectWeekAStartDate(state: AppState, date: CalendarDate): CalendarDate {
+export function selectWeekAStartDate(state: StoreState, date: CalendarDate): CalendarDate {
   return selectSettings(state).weekAStartDate ?? getWeekAStartDate(date, 'a');
 }
 

@@ -102,15 +102,15 @@ describe('an unreadable storage', () => {
 
     expect(store.getState()).toMatchObject({
       status: 'unreadable',
-      readProblems: [{ name: 'entries/2027-01', cause: 'damaged' }],
+      readErrors: [{ name: 'entries/2027-01', cause: 'corrupt' }],
     });
   });
 
   it('reports a list without data as corrupt, not as empty', async () => {
     const store = await loadStore(createMemoryStorage([['afterbell/absences', '{"version":1}']]));
 
-    expect(store.getState().readProblems).toEqual([
-      { name: 'absences', cause: 'damaged', text: '{"version":1}' },
+    expect(store.getState().readErrors).toEqual([
+      { name: 'absences', cause: 'corrupt', text: '{"version":1}' },
     ]);
   });
 
@@ -120,9 +120,7 @@ describe('an unreadable storage', () => {
 
     const store = await loadStore(storage);
 
-    expect(store.getState().readProblems).toEqual([
-      { name: 'entries/2027-01', cause: 'readFailed' },
-    ]);
+    expect(store.getState().readErrors).toEqual([{ name: 'entries/2027-01', cause: 'readFailed' }]);
   });
 
   it('logs a failed read with its cause', async () => {

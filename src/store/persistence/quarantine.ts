@@ -9,7 +9,7 @@ import {
   decodeValue,
   encodeValue,
   getQuarantineName,
-  parseMonthName,
+  parsePartitionName,
   toStorageKey,
 } from './storageFormat';
 
@@ -24,12 +24,12 @@ interface QuarantineOptions {
 
 /** A failed read can succeed later and a newer format is valid, so neither may be replaced. */
 export function canQuarantine(errors: readonly ReadError[]): errors is readonly CorruptValue[] {
-  return errors.every(({ cause }) => cause === 'damaged');
+  return errors.every(({ cause }) => cause === 'corrupt');
 }
 
 /** Returns the valid records of a corrupt list, or the default of a device value. */
 function createReplacement({ name, text }: CorruptValue, options: QuarantineOptions): unknown {
-  const type = parseMonthName(name) ? 'entries' : RECORD_TYPES.find((item) => item === name);
+  const type = parsePartitionName(name) ? 'entries' : RECORD_TYPES.find((item) => item === name);
   if (!type) return new Map(Object.entries(DEFAULT_DEVICE_DATA)).get(name) ?? null;
   const decoded = decodeValue(text);
   const items = 'data' in decoded && Array.isArray(decoded.data) ? decoded.data : [];

@@ -8,7 +8,7 @@ import {
   type DecodeFailure,
   decodeValue,
   isQuarantineName,
-  parseMonthName,
+  parsePartitionName,
   parseStorageKey,
   toStorageKey,
 } from './storageFormat';
@@ -47,7 +47,7 @@ function readTexts(storage: KeyValueStorage, names: readonly string[], logger: L
 
 /** Adds `value` to `data` if it is valid under `name`, and returns whether it was. */
 function addValue(data: StoredData, name: string, value: unknown): boolean {
-  const month = parseMonthName(name);
+  const month = parsePartitionName(name);
   if (month === null) {
     const result = storedValuesSchema.safeParse({ [name]: value });
     Object.assign(data.values, result.data);
@@ -79,7 +79,7 @@ export async function readStorage(
     }
     const decoded = decodeValue(text);
     if ('failure' in decoded) errors.push({ name, text, cause: decoded.failure });
-    else if (!addValue(data, name, decoded.data)) errors.push({ name, text, cause: 'damaged' });
+    else if (!addValue(data, name, decoded.data)) errors.push({ name, text, cause: 'corrupt' });
   }
   return errors.length > 0 ? { errors } : { data };
 }

@@ -9,7 +9,7 @@ const QUARANTINE_NAME_PREFIX = 'quarantine/';
 // A newer format need not have `data`.
 const envelopeSchema = z.object({ version: z.int(), data: z.optional(z.unknown()) });
 
-export type DecodeFailure = 'damaged' | 'newerVersion';
+export type DecodeFailure = 'corrupt' | 'newerVersion';
 
 /** `name` is a record type, a device data key, a partition name or a quarantine name. */
 export function toStorageKey(name: string): string {
@@ -26,7 +26,7 @@ export function getPartitionName(month: string): string {
 }
 
 /** Returns the `YYYY-MM` of an entry partition's name, or `null` for any other name. */
-export function parseMonthName(name: string): string | null {
+export function parsePartitionName(name: string): string | null {
   return name.startsWith(PARTITION_NAME_PREFIX) ? name.slice(PARTITION_NAME_PREFIX.length) : null;
 }
 
@@ -47,8 +47,8 @@ export function decodeValue(text: string): { data: unknown } | { failure: Decode
   try {
     const { version, data } = envelopeSchema.parse(JSON.parse(text));
     if (version > FORMAT_VERSION) return { failure: 'newerVersion' };
-    return data === undefined ? { failure: 'damaged' } : { data };
+    return data === undefined ? { failure: 'corrupt' } : { data };
   } catch {
-    return { failure: 'damaged' };
+    return { failure: 'corrupt' };
   }
 }

@@ -6,7 +6,7 @@ import {
 import { getDeviceLocale } from '../../locales/deviceLocale';
 import { getCurrentMoment } from '../../store/clock';
 import { isCommandPending, type Surface } from '../surface';
-import type { UpdateSurfaces } from '../surfaceSync';
+import type { UpdateSurfaces } from '../surfaceUpdates';
 import type { TimerSnapshot } from '../timerSnapshot';
 import { AndroidFailureWidget } from './AndroidFailureWidget';
 import { AndroidTimerWidget } from './AndroidTimerWidget';

@@ -5,7 +5,7 @@ import { findModifier, listNodes, loadWidgetRuntime } from '../../../test/widget
 import { createLocale } from '../../locales/locale';
 import { stopTimer } from '../../store/actions/timerActions';
 import { getCurrentMoment } from '../../store/clock';
-import { startSurfaceUpdates } from '../surfaceSync';
+import { startSurfaceUpdates } from '../surfaceUpdates';
 import { createLiveActivitySurface } from './liveActivitySurface';
 import { createIosWidgetSurface } from './widgetSurface';
 

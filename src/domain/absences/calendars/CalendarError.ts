@@ -1,11 +1,11 @@
-export type CalendarProblem =
-  'tooLarge' | 'notCalendar' | 'damaged' | 'unsupportedRecurrence' | 'tooManyEvents' | 'noEvents';
+export type CalendarErrorCode =
+  'tooLarge' | 'notCalendar' | 'corrupt' | 'unsupportedRecurrence' | 'tooManyEvents' | 'noEvents';
 
 export class CalendarError extends Error {
   override name = 'CalendarError';
 
   constructor(
-    readonly problem: CalendarProblem,
+    readonly code: CalendarErrorCode,
     message: string,
     options?: ErrorOptions,
   ) {

@@ -14,7 +14,7 @@ function getErrorCode(icsText) {
   try {
     parseHolidayCalendar(icsText, SCHOOL_YEAR);
   } catch (error) {
-    return error.problem;
+    return error.code;
   }
 }
 
@@ -166,10 +166,10 @@ describe('recurrence', () => {
 it.each([
   ['an empty file', '', 'notCalendar'],
   ['a web page', '<!doctype html><title>Holidays</title>', 'notCalendar'],
-  ['a truncated file', SCHOOL_CALENDAR.slice(0, 200), 'damaged'],
-  ['30 February', createCalendar(['DTSTART:20270230']), 'damaged'],
-  ['an event without a start', createCalendar(['SUMMARY:Break']), 'damaged'],
-  ['an end before the start', createCalendar(createEvent('', '20261009', '20261005')), 'damaged'],
+  ['a truncated file', SCHOOL_CALENDAR.slice(0, 200), 'corrupt'],
+  ['30 February', createCalendar(['DTSTART:20270230']), 'corrupt'],
+  ['an event without a start', createCalendar(['SUMMARY:Break']), 'corrupt'],
+  ['an end before the start', createCalendar(createEvent('', '20261009', '20261005')), 'corrupt'],
   ['another year', createCalendar(['DTSTART:20190101']), 'noEvents'],
   ['over 5 MB', SCHOOL_CALENDAR.padEnd(5 * 1024 * 1024 + 1), 'tooLarge'],
   [

@@ -111,7 +111,7 @@ function readPeriods(icsText: string, range: DateRange, timeZone: TimeZone): Hol
       .flatMap((event) => listPeriods(event, { range, timeZone, expandRule, replacedDays }));
   } catch (error) {
     if (error instanceof CalendarError) throw error;
-    throw new CalendarError('damaged', `icsText is corrupt: ${error}`, { cause: error });
+    throw new CalendarError('corrupt', `icsText is corrupt: ${error}`, { cause: error });
   }
 }
 

@@ -1,8 +1,8 @@
 import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import type { AppState } from '../store/appState';
 import type { AppStore } from '../store/appStore';
+import type { StoreState } from '../store/storeState';
 
 export const AppStoreContext = createContext<AppStore | null>(null);
 
@@ -13,6 +13,6 @@ export function useAppStore(): AppStore {
 }
 
 /** Compares shallowly, so `selector` may build a new array or object of unchanged values. */
-export function useAppState<Selection>(selector: (state: AppState) => Selection): Selection {
+export function useStoreState<Selection>(selector: (state: StoreState) => Selection): Selection {
   return useStore(useAppStore(), useShallow(selector));
 }

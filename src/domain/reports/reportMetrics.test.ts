@@ -4,7 +4,7 @@ import { createReportInput } from '../../../test/reportInput';
 import { buildReport } from '../counting/report';
 import { ABSENCE_TYPES } from '../records/records';
 import { addDays } from '../time/calendarDate';
-import { sumFutureMinutes, sumPlannedToDateMinutes } from './reportFigures';
+import { sumFutureMinutes, sumPlannedToDateMinutes } from './reportMetrics';
 
 const dateArbitrary = fc.nat(8).map((dayIndex) => addDays('2027-01-10', dayIndex));
 const entryArbitrary = fc

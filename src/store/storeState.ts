@@ -4,9 +4,9 @@ import { EMPTY_ENTRY_INDEX, type EntryIndex } from './entryIndex';
 import type { ReadError } from './persistence/readStorage';
 
 /** The record lists include tombstones. Selectors return the views that screens need. */
-export interface AppState extends Omit<RecordSet, 'entries'>, DeviceData {
+export interface StoreState extends Omit<RecordSet, 'entries'>, DeviceData {
   status: 'loading' | 'ready' | 'unreadable';
-  readProblems: readonly ReadError[];
+  readErrors: readonly ReadError[];
   /** Whether the storage holds the copy of a corrupt value. */
   hasQuarantinedValues: boolean;
   /** Whether a change is in memory only, because its write failed. */
@@ -14,10 +14,10 @@ export interface AppState extends Omit<RecordSet, 'entries'>, DeviceData {
   entries: EntryIndex;
 }
 
-export const INITIAL_STATE: AppState = {
+export const INITIAL_STATE: StoreState = {
   ...DEFAULT_DEVICE_DATA,
   status: 'loading',
-  readProblems: [],
+  readErrors: [],
   hasQuarantinedValues: false,
   hasWriteFailed: false,
   categories: [],

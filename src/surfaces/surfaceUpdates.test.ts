@@ -10,7 +10,7 @@ import { createLocale } from '../locales/locale';
 import { startTimer } from '../store/actions/timerActions';
 import { getCurrentMoment } from '../store/clock';
 import { isCommandPending } from './surface';
-import { startSurfaceUpdates } from './surfaceSync';
+import { startSurfaceUpdates } from './surfaceUpdates';
 
 const START_MARKING = createStartCommand('marking', 'marking', '09:00');
 
