@@ -9,18 +9,22 @@ import {
   type SyncedRecord,
 } from '../domain/records/records';
 import { recordChangesSchema } from '../domain/records/recordSchemas';
-import { createRecordSet, type RecordMapper } from '../domain/records/recordSet';
+import { countRecords, createRecordSet, type RecordMapper } from '../domain/records/recordSet';
 import type { Logger } from '../services/logger';
 import type { KeyValueStorage } from '../services/storage';
 import { addToOutbox } from '../sync/syncOutbox';
 import type { DeviceData, DeviceDataKey } from './deviceData';
 import { findEntry } from './entryIndex';
 import { includeSupersededEntries, indexStoredMonths, updateEntryIndex } from './entryUpdates';
+import { getExpectedValues } from './persistence/expectedValues';
 import { quarantineCorruptValues } from './persistence/quarantine';
 import { readStorage } from './persistence/readStorage';
 import { getPartitionName } from './persistence/storageFormat';
 import { createWriteQueue } from './persistence/writeQueue';
 import { type StoreState, INITIAL_STATE } from './storeState';
+
+/** A change of more records is a large write: see `WriteQueue.enqueueLargeWrite`. */
+const MAX_SMALL_WRITE_RECORD_COUNT = 20;
 
 export type RecordChanges = Partial<RecordSet>;
 
@@ -50,6 +54,8 @@ export interface AppStore extends Pick<
   saveDeviceData<Key extends DeviceDataKey>(key: Key, value: DeviceData[Key]): Promise<boolean>;
   /** Resolves when every change so far is stored, and retries a failed write. */
   flushWrites(): Promise<boolean>;
+  /** Whether a change is in memory only, for any reason. */
+  hasPendingWrites(): boolean;
 }
 
 const stampChanges: RecordMapper = (records, findCurrent) =>
@@ -65,7 +71,13 @@ interface AppStoreOptions {
 
 export function createAppStore({ storage, createId, logger }: AppStoreOptions): AppStore {
   const { getState, getInitialState, setState, subscribe } = createStore(() => INITIAL_STATE);
-  const writeQueue = createWriteQueue(storage, logger);
+  const writeQueue = createWriteQueue({
+    storage,
+    logger,
+    getExpectedValues: () => getExpectedValues(getState()),
+    onStatusChange: setState,
+  });
+  const { flush: flushWrites, hasPendingWrites } = writeQueue;
   let pendingLoad: Promise<void> | null = null;
 
   function findRecord<Type extends RecordType>(type: Type, id: string) {
@@ -115,12 +127,6 @@ export function createAppStore({ storage, createId, logger }: AppStoreOptions): 
     return nextState;
   }
 
-  async function flushWrites(): Promise<boolean> {
-    const isStored = await writeQueue.flush();
-    if (getState().hasWriteFailed === isStored) setState({ hasWriteFailed: !isStored });
-    return isStored;
-  }
-
   /** A write before a successful load would replace data that was not read. */
   function assertReady(): void {
     const { status } = getState();
@@ -139,7 +145,11 @@ export function createAppStore({ storage, createId, logger }: AppStoreOptions): 
     const records = createRecordSet((type) =>
       mapRecords(validChanges[type] ?? [], (id) => findRecord(type, id)),
     );
-    setState(applyChanges(getState(), records, origin));
+    const applyRecords = () => setState(applyChanges(getState(), records, origin));
+    // An interrupted pull resumes from its cursor, so it needs no notice at the next launch.
+    const isLarge = origin === 'device' && countRecords(records) > MAX_SMALL_WRITE_RECORD_COUNT;
+    if (isLarge) writeQueue.enqueueLargeWrite(applyRecords);
+    else applyRecords();
     return flushWrites();
   }
 
@@ -147,7 +157,8 @@ export function createAppStore({ storage, createId, logger }: AppStoreOptions): 
     const result = await readStorage(storage, logger);
     if ('errors' in result) {
       pendingLoad = null;
-      setState({ status: 'unreadable', readErrors: result.errors });
+      const { errors: readErrors, preferences = INITIAL_STATE.preferences } = result;
+      setState({ status: 'unreadable', readErrors, preferences });
       return;
     }
     const { index, runningEntries } = indexStoredMonths(result.data.months);
@@ -171,6 +182,7 @@ export function createAppStore({ storage, createId, logger }: AppStoreOptions): 
     logger,
     findRecord,
     flushWrites,
+    hasPendingWrites,
     load: () => (pendingLoad ??= readIntoState()),
     quarantineAndLoad(defaultCategories) {
       const options = { createId, defaultCategories, logger };

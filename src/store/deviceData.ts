@@ -23,6 +23,10 @@ export const deviceDataSchemas = {
   ),
   /** The ids of the latest timer commands, so that a second delivery changes nothing. */
   appliedCommandIds: z.array(z.string()),
+  /** Whether an earlier launch ended during a large write, such as a restore or an import. */
+  hasInterruptedWrite: z.boolean(),
+  /** Names the automatic backup that this storage may replace. An emptied storage gets a new one. */
+  backupSeriesId: z.nullable(z.string()),
   syncOutbox: syncOutboxSchema,
   /** The account that `syncOutbox` refers to, and the server's cursor after the last pull. */
   syncPosition: z.nullable(z.object({ accountId: z.string(), cursor: z.nullable(z.string()) })),
@@ -42,6 +46,8 @@ export const DEFAULT_DEVICE_DATA: DeviceData = {
   },
   entitlement: null,
   appliedCommandIds: [],
+  hasInterruptedWrite: false,
+  backupSeriesId: null,
   syncOutbox: 'all',
   syncPosition: null,
 };

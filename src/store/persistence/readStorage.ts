@@ -3,7 +3,7 @@ import type { RecordSet, TimeEntry } from '../../domain/records/records';
 import { isTimeEntry, recordListSchemas } from '../../domain/records/recordSchemas';
 import type { Logger } from '../../services/logger';
 import type { KeyValueStorage } from '../../services/storage';
-import { type DeviceData, deviceDataSchemas } from '../deviceData';
+import { type DeviceData, deviceDataSchemas, type Preferences } from '../deviceData';
 import {
   type DecodeFailure,
   decodeValue,
@@ -62,7 +62,7 @@ function addValue(data: StoredData, name: string, value: unknown): boolean {
 export async function readStorage(
   storage: KeyValueStorage,
   logger: Logger,
-): Promise<{ data: StoredData } | { errors: ReadError[] }> {
+): Promise<{ data: StoredData } | { errors: ReadError[]; preferences?: Preferences }> {
   const allNames = await listNames(storage).catch((error: unknown) =>
     logger.logError('Listing the storage keys failed', error),
   );
@@ -81,7 +81,8 @@ export async function readStorage(
     if ('failure' in decoded) errors.push({ name, text, cause: decoded.failure });
     else if (!addValue(data, name, decoded.data)) errors.push({ name, text, cause: 'corrupt' });
   }
-  return errors.length > 0 ? { errors } : { data };
+  // The recovery screen follows the appearance setting.
+  return errors.length > 0 ? { errors, preferences: data.values.preferences } : { data };
 }
 
 /** Returns the stored texts unmodified, quarantined ones included, as one JSON object by name. */

@@ -1,0 +1,24 @@
+import { RECORD_TYPES } from '../../domain/records/records';
+import { DEFAULT_DEVICE_DATA, type DeviceDataKey } from '../deviceData';
+import type { StoreState } from '../storeState';
+import { getPartitionName } from './storageFormat';
+
+const DEVICE_DATA_KEYS = Object.keys(DEFAULT_DEVICE_DATA) as DeviceDataKey[];
+
+/**
+ * Returns the data, by name, that loading needs to rebuild `state`. Device data comes last, so that
+ * a sync cursor is never stored ahead of its records.
+ */
+export function getExpectedValues(state: StoreState): Map<string, unknown> {
+  const values = new Map<string, unknown>();
+  for (const type of RECORD_TYPES) {
+    if (type !== 'entries' && state[type].length > 0) values.set(type, state[type]);
+  }
+  for (const [month, entries] of state.entries.byMonth) {
+    values.set(getPartitionName(month), entries);
+  }
+  for (const key of DEVICE_DATA_KEYS) {
+    if (state[key] !== DEFAULT_DEVICE_DATA[key]) values.set(key, state[key]);
+  }
+  return values;
+}
