@@ -1,5 +1,6 @@
 import { PhoneDateField, PhoneTimeField } from './components/dates/PhoneDateTimeFields';
 import { consoleLogger } from './services/logger';
+import { phoneBackupDirectory } from './services/phone/phoneBackupDirectory';
 import { phoneDialogs } from './services/phone/phoneDialogs';
 import { phoneFiles } from './services/phone/phoneFiles';
 import { createPhoneNotifications } from './services/phone/phoneNotifications';
@@ -11,6 +12,7 @@ export function createPhoneServices(): PlatformServices {
   return {
     logger: consoleLogger,
     storage: phoneStorage,
+    backupDirectory: phoneBackupDirectory,
     dialogs: phoneDialogs,
     files: phoneFiles,
     notifications: createPhoneNotifications(),

@@ -5,6 +5,7 @@ import { parseHours } from '../src/domain/time/numberInput';
 import type { DateFieldProps, TimeFieldProps } from '../src/services/dateTimeFields';
 import type { KeyValueStorage } from '../src/services/storage';
 import { createTestLogger } from './logger';
+import { createMemoryBackupDirectory } from './memoryBackupDirectory';
 
 function DateField({ accessibilityLabel, value, onChange }: DateFieldProps) {
   return <TextInput aria-label={accessibilityLabel} value={value} onChangeText={onChange} />;
@@ -25,6 +26,7 @@ export function createTestServices(storage: KeyValueStorage) {
   return {
     logger: createTestLogger(),
     storage,
+    backupDirectory: createMemoryBackupDirectory(),
     billing: createFakeBilling(),
     syncClient: null,
     DateField,

@@ -1,4 +1,4 @@
-import type { Files } from '../../src/services/files';
+import { decodePickedFile, type Files } from '../../src/services/files';
 
 // Safari reads the object URL some time after the click.
 const OBJECT_URL_LIFETIME_MS = 60_000;
@@ -59,8 +59,8 @@ export const browserFiles: Files = {
       return { status: 'cancelled' };
     }
     if (file.size > maxBytes) {
-      return { status: 'tooLarge' };
+      return { status: 'tooLarge', fileName: file.name };
     }
-    return { status: 'picked', fileName: file.name, text: await file.text() };
+    return decodePickedFile(file.name, new Uint8Array(await file.arrayBuffer()));
   },
 };

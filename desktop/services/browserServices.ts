@@ -3,6 +3,7 @@ import type { PlatformServices } from '../../src/services/services';
 import { FloatingWindowButton } from '../floatingWindow/FloatingWindowButton';
 import { SheetBoundary } from '../keyboard/SheetBoundary';
 import { ShortcutSection } from '../keyboard/ShortcutSection';
+import { createBrowserBackupDirectory } from './browserBackupDirectory';
 import { BrowserDateField, BrowserTimeField } from './BrowserDateTimeFields';
 import { browserDialogs } from './browserDialogs';
 import { browserFiles } from './browserFiles';
@@ -14,6 +15,7 @@ export function createBrowserServices(): PlatformServices {
   return {
     logger: consoleLogger,
     storage: createBrowserStorage(),
+    backupDirectory: createBrowserBackupDirectory(),
     dialogs: browserDialogs,
     files: browserFiles,
     notifications: createBrowserNotifications(),

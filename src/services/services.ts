@@ -1,4 +1,5 @@
 import type { ComponentType, ReactNode } from 'react';
+import type { BackupDirectory } from './backupDirectory';
 import type { Billing } from './billing';
 import type { DateFieldProps, TimeFieldProps } from './dateTimeFields';
 import type { Dialogs } from './dialogs';
@@ -17,6 +18,7 @@ export interface SheetBoundaryProps {
 export interface PlatformServices {
   logger: Logger;
   storage: KeyValueStorage;
+  backupDirectory: BackupDirectory;
   dialogs: Dialogs;
   files: Files;
   notifications: Notifications;

@@ -4,7 +4,10 @@ export const backup: typeof english = {
   title: 'Backup',
   footer: 'Eine Datei enthält alle deine Daten. Bewahre sie nicht nur auf diesem Gerät auf.',
   create: 'Backup erstellen',
-  lastBackup: 'Letztes Backup: %{date}',
+  lastBackup:
+    'Zuletzt am %{date} begonnen. Es zählt nur, wenn du die Datei gespeichert oder gesendet hast.',
+  save: 'Backup in Ordner speichern',
+  saved: 'Backup gespeichert',
   noBackup: 'Noch kein Backup',
   createErrors: {
     failed: 'Das Backup ließ sich nicht erstellen. Gib Speicher frei und versuche es erneut.',
@@ -60,6 +63,7 @@ export const backup: typeof english = {
     corrupt: 'Dieses Backup ist beschädigt. Versuche eine andere Kopie.',
     invalidRecords: 'Der Teil „%{part}“ dieses Backups ist beschädigt. Versuche eine andere Kopie.',
     tooLarge: 'Diese Datei ist größer als %{megabytes} MB, die Grenze für ein Backup.',
+    notUtf8: 'Diese Datei ist kein UTF-8-Text. Sie ist also kein Afterbell-Backup oder beschädigt.',
     readFailed: 'Diese Datei ließ sich nicht lesen. Liegt sie in der Cloud, lade sie zuerst.',
   },
 };

@@ -12,6 +12,7 @@ import { recovery } from './recovery';
 import { reminders } from './reminders';
 import { reports } from './reports';
 import { settings } from './settings';
+import { storage } from './storage';
 import { subscription } from './subscription';
 import { surfaces } from './surfaces';
 import { sync } from './sync';
@@ -36,6 +37,7 @@ export const de = {
   reminders,
   reports,
   settings,
+  storage,
   subscription,
   surfaces,
   sync,

@@ -2,7 +2,9 @@ export const backup = {
   title: 'Backup',
   footer: 'One file holds all your records. Keep it somewhere other than this device.',
   create: 'Back up now',
-  lastBackup: 'Last backup: %{date}',
+  lastBackup: 'Last started on %{date}. It counts only if you saved or sent the file.',
+  save: 'Save backup to a folder',
+  saved: 'Backup saved',
   noBackup: 'No backup yet',
   createErrors: {
     failed: 'The backup could not be created. Free up some storage, then try again.',
@@ -58,6 +60,7 @@ export const backup = {
     corrupt: 'This backup is damaged. Try another copy.',
     invalidRecords: 'The “%{part}” part of this backup is damaged. Try another copy.',
     tooLarge: 'This file is larger than %{megabytes} MB, the limit for a backup.',
+    notUtf8: 'This file is not UTF-8 text, so it is not an Afterbell backup, or it is damaged.',
     readFailed: 'This file could not be read. If it is in the cloud, download it first.',
   },
 };

@@ -1,3 +1,4 @@
+import { AutomaticBackupSection } from '../../components/backups/AutomaticBackupSection';
 import { Sheet } from '../../components/layout/Sheet';
 import { Button } from '../../components/ui/Button';
 import { Hero } from '../../components/ui/Hero';
@@ -21,7 +22,7 @@ function describeFailure(failure: PickFailure, t: Translate): string {
 export function RestoreSheet() {
   const { t } = useLocale();
   const { colors } = useTheme();
-  const { result, isReading, pickBackup } = useBackupPicker();
+  const { result, isReading, pickBackup, openAutomaticBackup } = useBackupPicker();
   if (result && 'backup' in result) {
     return <RestorePreview backup={result.backup} onPickAnother={pickBackup} />;
   }
@@ -31,6 +32,7 @@ export function RestoreSheet() {
         <IconChip icon="download" color={colors.accent} size={72} />
       </Hero>
       {result && <Notice kind="error" message={describeFailure(result.failure, t)} />}
+      <AutomaticBackupSection onSelect={openAutomaticBackup} />
       <Button
         label={t(result ? 'backup.chooseAnotherFile' : 'backup.chooseFile')}
         isBusy={isReading}

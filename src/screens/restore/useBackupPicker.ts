@@ -9,7 +9,7 @@ import { useServices } from '../../hooks/useServices';
 import type { Files } from '../../services/files';
 import type { Logger } from '../../services/logger';
 
-export type PickFailure = BackupFailure | { cause: 'tooLarge' | 'readFailed' };
+export type PickFailure = BackupFailure | { cause: 'tooLarge' | 'notUtf8' | 'readFailed' };
 type PickResult = { backup: Backup } | { failure: PickFailure };
 
 interface BackupPicker {
@@ -17,6 +17,7 @@ interface BackupPicker {
   result: PickResult | null;
   isReading: boolean;
   pickBackup: () => Promise<void>;
+  openAutomaticBackup: (fileName: string) => Promise<void>;
 }
 
 /** Resolves to `null` when the user cancels. */
@@ -27,11 +28,12 @@ async function readBackupFile(files: Files, logger: Logger): Promise<PickResult 
   });
   if (!file) return { failure: { cause: 'readFailed' } };
   if (file.status === 'tooLarge') return { failure: { cause: 'tooLarge' } };
+  if (file.status === 'notUtf8') return { failure: { cause: 'notUtf8' } };
   return file.status === 'picked' ? parseBackup(file.text) : null;
 }
 
 export function useBackupPicker(): BackupPicker {
-  const { files, logger } = useServices();
+  const { backupDirectory, files, logger } = useServices();
   const [result, setResult] = useState<PickResult | null>(null);
   const [isReading, setIsReading] = useState(false);
 
@@ -42,5 +44,15 @@ export function useBackupPicker(): BackupPicker {
     setIsReading(false);
   }
 
-  return { result, isReading, pickBackup };
+  async function openAutomaticBackup(fileName: string): Promise<void> {
+    setIsReading(true);
+    const text = await backupDirectory.readFile(fileName).catch((error: unknown) => {
+      logger.logError('Reading the automatic backup failed', error);
+      return null;
+    });
+    setResult(text === null ? { failure: { cause: 'readFailed' } } : parseBackup(text));
+    setIsReading(false);
+  }
+
+  return { result, isReading, pickBackup, openAutomaticBackup };
 }

@@ -2,7 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import type { Files } from '../files';
+import { decodePickedFile, type Files } from '../files';
 
 const PAGE_SIZE_POINTS = {
   a4: { width: 595, height: 842 },
@@ -53,8 +53,8 @@ export const phoneFiles: Files = {
     }
     const file = new File(asset.uri);
     if (file.size > maxBytes) {
-      return { status: 'tooLarge' };
+      return { status: 'tooLarge', fileName: asset.name };
     }
-    return { status: 'picked', fileName: asset.name, text: await file.text() };
+    return decodePickedFile(asset.name, await file.bytes());
   },
 };
