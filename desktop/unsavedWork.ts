@@ -12,9 +12,9 @@ export function useUnsavedDraft(isUnsaved: boolean): void {
   }, [isUnsaved]);
 }
 
-/** Whether unloading the page would lose a failed write or the text in an editor. */
+/** Whether unloading the page would lose a change that is not stored yet, or the text in an editor. */
 export function hasUnsavedWork(store: AppStore): boolean {
-  return store.getState().hasWriteFailed || unsavedDraftCount > 0;
+  return store.hasPendingWrites() || unsavedDraftCount > 0;
 }
 
 export function useUnloadWarning(store: AppStore): void {

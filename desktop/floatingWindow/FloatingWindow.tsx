@@ -3,7 +3,7 @@ import { type CSSProperties, type KeyboardEvent, useEffect } from 'react';
 import { createPortal } from 'react-dom';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { WriteFailureNotice } from '../../src/components/layout/WriteFailureNotice';
+import { WriteStatusNotice } from '../../src/components/layout/WriteStatusNotice';
 import { QuickStartGrid } from '../../src/components/timer/QuickStartGrid';
 import { TimerCard } from '../../src/components/timer/TimerCard';
 import { useTimer } from '../../src/components/timer/useTimer';
@@ -29,7 +29,7 @@ function FloatingTimer() {
 
   return (
     <View style={styles.content}>
-      <WriteFailureNotice />
+      <WriteStatusNotice />
       <TimerCard onEdit={editEntry} onStop={timer.stop} />
       <QuickStartGrid categories={categories} onToggle={timer.toggle} isCompact />
     </View>

@@ -48,3 +48,12 @@ it.each([
 ])('formats a spoken balance of %i as "%s"', (minutes, expectedText) => {
   expect(createTestLocale({}).formatSpokenBalance(minutes)).toBe(expectedText);
 });
+
+it.each(['%{time}', '%{records}', '{{time}}', '$& _#$#_'])(
+  'inserts the value %s unchanged',
+  (date) => {
+    const message = createTestLocale({}).t('backup.timer.started', { date, time: '%{date}' });
+
+    expect(message).toBe(`Started ${date}, %{date}`);
+  },
+);

@@ -45,11 +45,19 @@ function isLanguage(code: string | null): code is Language {
   return code !== null && Object.hasOwn(TRANSLATIONS, code);
 }
 
+/** Replaces in one pass. The default of i18n-js also replaces a placeholder inside a user's text. */
+function fillPlaceholders(message: string, values: Record<string, unknown>): string {
+  return message.replace(/%\{(\w+)\}/g, (placeholder, name: string) =>
+    String(values[name] ?? placeholder),
+  );
+}
+
 export function createLocale(device: DeviceLocale): Locale {
   const language = device.languageCodes.find(isLanguage) ?? 'en';
   const { regionCode } = device;
   const decimalSeparator = device.decimalSeparator ?? '.';
   const i18n = new I18n(TRANSLATIONS, { locale: language });
+  i18n.interpolate = (_i18n, message, values) => fillPlaceholders(message, values);
   const t: Translate = (key, values) => i18n.t(key, values);
 
   function formatSpokenDuration(minutes: number): string {

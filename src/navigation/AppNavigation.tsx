@@ -1,5 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { type ReactNode, useMemo, useState } from 'react';
+import { useDailyBackup } from '../components/backups/useDailyBackup';
 import { useEntitlementCheck } from '../components/subscription/useEntitlementCheck';
 import { useSync } from '../components/sync/useSync';
 import { useTimerReminder } from '../components/timer/useTimerReminder';
@@ -9,6 +10,7 @@ import { RootNavigator } from './RootNavigator';
 import { useTimerLinks } from './useTimerLinks';
 
 function BackgroundTasks() {
+  useDailyBackup();
   useEntitlementCheck();
   useSync();
   useTimerLinks();

@@ -8,7 +8,10 @@ export const deviceDataSchemas = {
     appearance: z.enum(APPEARANCES),
     syncEnabled: z.boolean(),
     remindersEnabled: z.boolean(),
+    /** When a backup last went to the share sheet, which does not report a cancellation. */
     lastBackupAt: z.nullable(z.number()),
+    /** When a backup was last written to a directory that the user picked. */
+    lastSavedBackupAt: z.optional(z.number()),
     isSetupCardDismissed: z.boolean(),
     areShortcutsDisabled: z.optional(z.boolean()),
   }),

@@ -6,7 +6,7 @@ import { useTheme } from '../../theme/ThemeProvider';
 import { spacing } from '../../theme/tokens';
 import { KEYBOARD_SCROLL_PROPS, KeyboardSafeView } from '../ui/KeyboardSafeView';
 import { useLayout } from '../ui/useLayout';
-import { WriteFailureNotice } from './WriteFailureNotice';
+import { WriteStatusNotice } from './WriteStatusNotice';
 
 const MAX_WIDTHS = { form: 520, single: 760, columns: 1240 } as const;
 
@@ -52,7 +52,7 @@ export function ScreenFrame({ header, width = 'single', children }: ScreenProps)
     <KeyboardSafeView style={[styles.screen, { backgroundColor: colors.background }]}>
       <View style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
         {header && <View style={[headerStyle, styles.header]}>{header}</View>}
-        <WriteFailureNotice />
+        <WriteStatusNotice />
         {children}
       </View>
     </KeyboardSafeView>

@@ -18,7 +18,7 @@ import { KEYBOARD_SCROLL_PROPS, KeyboardSafeView } from '../ui/KeyboardSafeView'
 import { SheetHeader, type SheetHeaderProps } from '../ui/SheetHeader';
 import { useLayout } from '../ui/useLayout';
 import { useToast } from '../ui/useToast';
-import { WriteFailureNotice } from './WriteFailureNotice';
+import { WriteStatusNotice } from './WriteStatusNotice';
 
 const DIALOG_WIDTH = 560;
 /** A dialog of this height is centred. All start at its top edge, so none moves when it grows. */
@@ -55,7 +55,7 @@ export function SheetFrame({ children, ...headerProps }: SheetProps) {
   const content = (
     <>
       <SheetHeader {...headerProps} />
-      <WriteFailureNotice />
+      <WriteStatusNotice />
       {children}
     </>
   );

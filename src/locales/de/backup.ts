@@ -4,10 +4,10 @@ export const backup: typeof english = {
   title: 'Backup',
   footer: 'Eine Datei enthält alle deine Daten. Bewahre sie nicht nur auf diesem Gerät auf.',
   create: 'Backup erstellen',
-  lastBackup:
+  lastShared:
     'Zuletzt am %{date} begonnen. Es zählt nur, wenn du die Datei gespeichert oder gesendet hast.',
   save: 'Backup in Ordner speichern',
-  saved: 'Backup gespeichert',
+  lastSaved: 'Zuletzt gespeichert: %{date}',
   noBackup: 'Noch kein Backup',
   createErrors: {
     failed: 'Das Backup ließ sich nicht erstellen. Gib Speicher frei und versuche es erneut.',

@@ -1,4 +1,6 @@
-export const storage = {
+import type { storage as english } from '../en/storage';
+
+export const storage: typeof english = {
   saving: 'Wird gesichert … Lass Afterbell geöffnet.',
   slow: 'Noch nicht gesichert: Der Speicher dieses Geräts antwortet nicht. Lass Afterbell geöffnet oder erstelle zur Sicherheit ein Backup.',
   interrupted:

@@ -2,9 +2,9 @@ export const backup = {
   title: 'Backup',
   footer: 'One file holds all your records. Keep it somewhere other than this device.',
   create: 'Back up now',
-  lastBackup: 'Last started on %{date}. It counts only if you saved or sent the file.',
+  lastShared: 'Last started on %{date}. It counts only if you saved or sent the file.',
   save: 'Save backup to a folder',
-  saved: 'Backup saved',
+  lastSaved: 'Last saved: %{date}',
   noBackup: 'No backup yet',
   createErrors: {
     failed: 'The backup could not be created. Free up some storage, then try again.',

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { AutomaticBackupOffer } from '../../components/backups/AutomaticBackupOffer';
 import { Screen } from '../../components/layout/Screen';
 import { WorkTermsForm } from '../../components/schedules/WorkTermsForm';
 import { BrandMark } from '../../components/ui/BrandMark';
@@ -34,6 +35,7 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
       <Hero title={t('onboarding.title')} message={t('onboarding.subtitle')}>
         <BrandMark size={72} />
       </Hero>
+      <AutomaticBackupOffer />
       <WorkTermsForm draft={draft} onChange={setDraft} />
       <Button label={t('onboarding.start')} isDisabled={!terms} onPress={startTracking} />
       <Button

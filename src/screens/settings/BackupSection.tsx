@@ -1,16 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useBackupExport } from '../../components/backups/useBackupExport';
 import { useRawDataExport } from '../../components/backups/useRawDataExport';
 import { Row } from '../../components/ui/Row';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { Section } from '../../components/ui/Section';
-import { MAX_BACKUP_MEGABYTES } from '../../domain/backups/backup';
 import { deviceTimeZone, toLocalTime, toMoment } from '../../domain/time/localTime';
 import { useServices } from '../../hooks/useServices';
-import { useStoreState, useAppStore } from '../../hooks/useStoreState';
+import { useStoreState } from '../../hooks/useStoreState';
+import type { Locale } from '../../locales/locale';
 import { useLocale } from '../../locales/LocaleProvider';
-import { type BackupResult, shareBackup } from '../../store/actions/backupActions';
-import { getCurrentMoment } from '../../store/clock';
 import { useTheme } from '../../theme/ThemeProvider';
 import { ShareFileRow } from './ShareFileRow';
 
@@ -31,46 +29,65 @@ function RawDataRow() {
   );
 }
 
-export function BackupSection() {
-  const store = useAppStore();
-  const navigation = useNavigation();
-  const { files, logger } = useServices();
+function formatDay(timestampMs: number, { formatDate }: Locale): string {
+  return formatDate(toLocalTime(toMoment(timestampMs, deviceTimeZone)).date, 'medium');
+}
+
+function ShareBackupRow() {
   const { getHueColor } = useTheme();
-  const { t, formatDate } = useLocale();
-  const lastBackupAt = useStoreState((state) => state.preferences.lastBackupAt);
-  const hasQuarantinedValues = useStoreState((state) => state.hasQuarantinedValues);
-  const [status, setStatus] = useState<'idle' | 'sharing' | 'failed' | BackupResult>('idle');
-  const error =
-    status === 'failed' || status === 'tooLarge'
-      ? t(`backup.createErrors.${status}`, { megabytes: MAX_BACKUP_MEGABYTES })
-      : undefined;
+  const locale = useLocale();
+  const { t } = locale;
+  const { lastBackupAt, lastSavedBackupAt } = useStoreState((state) => state.preferences);
+  const { isExporting, error, exportBackup } = useBackupExport('share');
 
-  function describeLastBackup(): string {
-    if (lastBackupAt === null) return t('backup.noBackup');
-    const { date } = toLocalTime(toMoment(lastBackupAt, deviceTimeZone));
-    return t('backup.lastBackup', { date: formatDate(date, 'medium') });
-  }
-
-  function createBackup(): void {
-    setStatus('sharing');
-    shareBackup(store, files, getCurrentMoment()).then(setStatus, (cause: unknown) => {
-      logger.logError('Sharing the backup failed', cause);
-      setStatus('failed');
-    });
+  function describeLastShare(): string | undefined {
+    if (lastBackupAt === null) return lastSavedBackupAt ? undefined : t('backup.noBackup');
+    return t('backup.lastShared', { date: formatDay(lastBackupAt, locale) });
   }
 
   return (
+    <ShareFileRow
+      icon="archive"
+      iconColor={getHueColor('blue')}
+      title={t('backup.create')}
+      subtitle={describeLastShare()}
+      isSharing={isExporting}
+      error={error}
+      onPress={exportBackup}
+    />
+  );
+}
+
+function SaveBackupRow() {
+  const { getHueColor } = useTheme();
+  const locale = useLocale();
+  const { t } = locale;
+  const savedAt = useStoreState((state) => state.preferences.lastSavedBackupAt);
+  const { isExporting, error, exportBackup } = useBackupExport('save');
+  return (
+    <Row
+      icon="folder"
+      iconColor={getHueColor('blue')}
+      title={t('backup.save')}
+      subtitle={savedAt ? t('backup.lastSaved', { date: formatDay(savedAt, locale) }) : undefined}
+      disabled={isExporting}
+      error={error}
+      onPress={exportBackup}
+    />
+  );
+}
+
+export function BackupSection() {
+  const navigation = useNavigation();
+  const { files } = useServices();
+  const { getHueColor } = useTheme();
+  const { t } = useLocale();
+  const hasQuarantinedValues = useStoreState((state) => state.hasQuarantinedValues);
+  return (
     <Section title={t('backup.title')} footer={t('backup.footer')}>
       <RowGroup>
-        <ShareFileRow
-          icon="archive"
-          iconColor={getHueColor('blue')}
-          title={t('backup.create')}
-          subtitle={describeLastBackup()}
-          isSharing={status === 'sharing'}
-          error={error}
-          onPress={createBackup}
-        />
+        <ShareBackupRow />
+        {files.saveTextFile && <SaveBackupRow />}
         <Row
           icon="download"
           iconColor={getHueColor('teal')}

@@ -98,12 +98,14 @@ it('shares a backup with the records and without the entitlement', async () => {
   expect(file.text).not.toContain('entitlement');
 });
 
-it('shows the date of the last backup', async () => {
+it('does not claim that a backup exists after the share sheet, which may have been cancelled', async () => {
   await openSettings();
 
   await press('Back up now, No backup yet');
 
-  expect(screen.getByText('Last backup: 14 Jan 2027')).toBeOnTheScreen();
+  expect(
+    screen.getByText('Last started on 14 Jan 2027. It counts only if you saved or sent the file.'),
+  ).toBeOnTheScreen();
 });
 
 it('does not count a failed backup', async () => {

@@ -1,8 +1,9 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import { decodePickedFile, type Files } from '../files';
+import { Platform } from 'react-native';
+import { decodePickedFile, type Files, type TextFile } from '../files';
 
 const PAGE_SIZE_POINTS = {
   a4: { width: 595, height: 842 },
@@ -22,7 +23,28 @@ function shareFile(file: File, mimeType: keyof typeof UNIFORM_TYPE_IDENTIFIERS):
   return shareAsync(file.uri, { mimeType, UTI: UNIFORM_TYPE_IDENTIFIERS[mimeType] });
 }
 
+function isPickerCancellation(error: unknown): boolean {
+  return error instanceof Error && 'code' in error && error.code === 'ERR_PICKER_CANCELLED';
+}
+
+async function saveTextFile({
+  fileName,
+  mimeType,
+  text,
+}: TextFile): Promise<'saved' | 'cancelled'> {
+  const directory = await Directory.pickDirectoryAsync().catch((error: unknown) => {
+    if (!isPickerCancellation(error)) throw error;
+  });
+  if (!directory) return 'cancelled';
+  // Android's document provider numbers the name if it is taken, so no file is overwritten.
+  await directory.createFile(fileName, mimeType).write(text);
+  return 'saved';
+}
+
 export const phoneFiles: Files = {
+  // The share sheet of iOS always has "Save to Files".
+  saveTextFile: Platform.OS === 'android' ? saveTextFile : undefined,
+
   async shareTextFile({ fileName, mimeType, text }) {
     const file = new File(Paths.cache, fileName);
     file.create({ overwrite: true });

@@ -59,6 +59,8 @@ export async function quarantineCorruptValues(
   }
   // Without a position, the next sync pulls every record, including the lost ones.
   await storage.writeValue(toStorageKey('syncPosition'), encodeValue(null));
+  // In a new series, the next automatic backup does not replace the one with the lost records.
+  await storage.writeValue(toStorageKey('backupSeriesId'), encodeValue(null));
   for (const corruptValue of errors) {
     const replacement = createReplacement(corruptValue, options);
     await storage.writeValue(toStorageKey(corruptValue.name), encodeValue(replacement));

@@ -1,0 +1,26 @@
+import { useEffect } from 'react';
+import { useTodayDate } from '../../hooks/useClock';
+import { useServices } from '../../hooks/useServices';
+import { useAppStore, useStoreState } from '../../hooks/useStoreState';
+import { writeDailyBackup } from '../../store/actions/storageActions';
+import { getCurrentMoment } from '../../store/clock';
+import { selectIsOnboarded } from '../../store/selectors';
+
+/** Keeps the backup out of the launch, and is short enough for a visit that only starts a timer. */
+const START_DELAY_MS = 2000;
+
+/** Writes the automatic backup on each day on which the app is open. */
+export function useDailyBackup(): void {
+  const store = useAppStore();
+  const { backupDirectory, logger } = useServices();
+  const isOnboarded = useStoreState(selectIsOnboarded);
+  const todayDate = useTodayDate();
+  useEffect(() => {
+    const timeoutId = setTimeout(() => {
+      writeDailyBackup(store, backupDirectory, getCurrentMoment()).catch((error: unknown) =>
+        logger.logError('Writing the automatic backup failed', error),
+      );
+    }, START_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, [store, backupDirectory, logger, isOnboarded, todayDate]);
+}

@@ -1,0 +1,72 @@
+import type { KeyValueStorage } from '../storage';
+
+/** A UTF-16 code unit takes at most 3 bytes of UTF-8, so a row stays under Android's 2 MiB. */
+const MAX_CHUNK_LENGTH = 600_000;
+const CHUNK_KEY_PREFIX = 'chunk/';
+/** No JSON text starts with it. The chunks' keys follow as a JSON array. */
+const MANIFEST_PREFIX = 'chunks:';
+
+export interface RemovableStorage extends KeyValueStorage {
+  removeValues(keys: readonly string[]): Promise<void>;
+}
+
+function splitText(text: string): string[] {
+  const chunks: string[] = [];
+  for (let startIndex = 0; startIndex < text.length;) {
+    let endIndex = startIndex + MAX_CHUNK_LENGTH;
+    // Half of a surrogate pair would not survive the conversion to UTF-8.
+    if ((text.codePointAt(endIndex - 1) ?? 0) > 0xffff) endIndex -= 1;
+    chunks.push(text.slice(startIndex, endIndex));
+    startIndex = endIndex;
+  }
+  return chunks;
+}
+
+/**
+ * Android writes a row over 2 MiB without an error and can never read it again. A long value is
+ * therefore written as chunks under new keys, and then as a manifest under its own key, so that an
+ * interruption leaves the previous value whole. Writes must not overlap.
+ */
+export function createChunkedStorage(
+  storage: RemovableStorage,
+  createId: () => string,
+): KeyValueStorage {
+  async function readChunk(chunkKey: string): Promise<string> {
+    const chunk = await storage.readValue(chunkKey);
+    if (chunk === null) throw new Error(`The chunk at key "${chunkKey}" is missing`);
+    return chunk;
+  }
+
+  async function writeChunks(keyPrefix: string, value: string): Promise<string[]> {
+    const chunkKeys: string[] = [];
+    for (const chunk of splitText(value)) {
+      const chunkKey = keyPrefix + createId();
+      await storage.writeValue(chunkKey, chunk);
+      chunkKeys.push(chunkKey);
+    }
+    return chunkKeys;
+  }
+
+  return {
+    listKeys: async () =>
+      (await storage.listKeys()).filter((key) => !key.startsWith(CHUNK_KEY_PREFIX)),
+
+    async readValue(key) {
+      const text = await storage.readValue(key);
+      if (!text?.startsWith(MANIFEST_PREFIX)) return text;
+      const chunkKeys: string[] = JSON.parse(text.slice(MANIFEST_PREFIX.length));
+      return (await Promise.all(chunkKeys.map(readChunk))).join('');
+    },
+
+    async writeValue(key, value) {
+      const keyPrefix = `${CHUNK_KEY_PREFIX}${key}#`;
+      const chunkKeys = value.length > MAX_CHUNK_LENGTH ? await writeChunks(keyPrefix, value) : [];
+      const manifest = MANIFEST_PREFIX + JSON.stringify(chunkKeys);
+      await storage.writeValue(key, chunkKeys.length > 0 ? manifest : value);
+      const staleKeys = (await storage.listKeys()).filter(
+        (storedKey) => storedKey.startsWith(keyPrefix) && !chunkKeys.includes(storedKey),
+      );
+      if (staleKeys.length > 0) await storage.removeValues(staleKeys);
+    },
+  };
+}
