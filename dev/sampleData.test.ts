@@ -1,5 +1,6 @@
 import { buildReport } from '../src/domain/counting/report';
 import { recordChangesSchema } from '../src/domain/records/recordSchemas';
+import { toSettings } from '../src/domain/records/settings';
 import { deviceTimeZone, toMoment } from '../src/domain/time/localTime';
 import { listSuggestions } from '../src/domain/timetable/suggestions';
 import { sortSlots } from '../src/domain/timetable/timetable';
@@ -52,7 +53,7 @@ describe('on Thursday 2027-01-14 at 16:42', () => {
   it('has a timetable without an open suggestion', () => {
     const context = {
       slots: sortSlots(records.timetableSlots),
-      weekAStartDate: records.settings[0].weekAStartDate,
+      weekAStartDate: toSettings(records.settings).weekAStartDate,
       decidedIds: [],
       now: toMoment(nowMs, deviceTimeZone),
       timeZone: deviceTimeZone,

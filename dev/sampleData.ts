@@ -1,5 +1,6 @@
-import { createDefaultCategories, DEFAULT_SETTINGS } from '../src/domain/records/defaults';
+import { createDefaultCategories } from '../src/domain/records/defaults';
 import type { RecordSet, WorkSchedule } from '../src/domain/records/records';
+import { DEFAULT_SETTINGS, toSettingRecords } from '../src/domain/records/settings';
 import {
   addDays,
   type CalendarDate,
@@ -46,7 +47,7 @@ export function createOnboardedRecords({ nowMs, locale }: SampleOptions): Record
   return {
     categories: createDefaultCategories((key) => locale.t(`onboarding.categories.${key}`)),
     workSchedules: [createSchedule(getWeekRange(getTodayDate(nowMs)).fromDate)],
-    settings: [DEFAULT_SETTINGS],
+    settings: [],
     absences: [],
     timetableSlots: [],
     entries: [],
@@ -71,9 +72,7 @@ export function createSampleRecords(options: SampleOptions): RecordSet {
   return {
     ...createOnboardedRecords(options),
     workSchedules: [createSchedule(fromDate)],
-    settings: [
-      { ...DEFAULT_SETTINGS, weekAStartDate: getWeekRange(fromDate).fromDate, updatedAt: 1 },
-    ],
+    settings: toSettingRecords({ weekAStartDate: getWeekRange(fromDate).fromDate }),
     absences: [...holidays, ...sickDates.map((date) => createAbsence('sick', '', date))],
     timetableSlots: createTimetable(fromDate),
     entries: entries.filter(({ end }) => end !== null && end <= options.nowMs),

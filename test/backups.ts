@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { type Backup, parseBackup, serializeBackup } from '../src/domain/backups/backup';
 import type { RecordSet } from '../src/domain/records/records';
+import { toRecordSet } from '../src/domain/records/recordSet';
 import { CATEGORIES, createSchedule, parseTimestamp } from './records';
 
 /** Fixtures are files that a released version wrote. Add new ones; never regenerate them. */
@@ -13,15 +14,7 @@ export function readFixture(fileName: string): string {
 export function createBackupText(records: Partial<RecordSet> = {}): string {
   return serializeBackup({
     createdAt: parseTimestamp('2027-01-13 18:30'),
-    records: {
-      categories: CATEGORIES,
-      workSchedules: [createSchedule()],
-      absences: [],
-      timetableSlots: [],
-      settings: [],
-      entries: [],
-      ...records,
-    },
+    records: toRecordSet({ categories: CATEGORIES, workSchedules: [createSchedule()], ...records }),
   });
 }
 

@@ -1,4 +1,4 @@
-import { DEFAULT_SETTINGS } from '../src/domain/records/defaults';
+import { DEFAULT_SETTINGS } from '../src/domain/records/settings';
 import { createLocale } from '../src/locales/locale';
 import { buildPdfHtml } from '../src/pdf/buildPdfHtml';
 import { DEFAULT_PDF_OPTIONS, type PdfInput } from '../src/pdf/pdfContent';

@@ -25,7 +25,7 @@ export const scenes: Scene[] = [
   {
     name: 'newer-version-after-retry',
     async runSteps({ page, t }) {
-      await openApp(page, { rawValues: { 'afterbell/absences': '{"version":2}' } });
+      await openApp(page, { rawValues: { 'afterbell/absences': '{"version":3}' } });
       await page.getByRole('button', { name: t('common.retry') }).click();
       await page.getByRole('alert').waitFor();
     },

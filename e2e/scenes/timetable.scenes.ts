@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { DEFAULT_SETTINGS } from '../../src/domain/records/defaults';
+import { toSettingRecords } from '../../src/domain/records/settings';
 import type { Translate } from '../../src/locales/locale';
 import { CATEGORY_IDS, createAbsence, createEntry } from '../../test/records';
 import { createSchoolDay, createSlot } from '../../test/timetable';
@@ -8,7 +8,7 @@ import { openSettingsRow } from '../support/openSettingsRow';
 import type { Scene } from '../support/scenes';
 
 const RECORDS = {
-  settings: [{ ...DEFAULT_SETTINGS, weekAStartDate: '2027-01-11', updatedAt: 2 }],
+  settings: toSettingRecords({ weekAStartDate: '2027-01-11' }, 2),
   timetableSlots: [
     ...createSchoolDay(1).slice(0, 4),
     ...createSchoolDay(2).slice(1),

@@ -1,6 +1,6 @@
 import { ALL_PDF_OPTIONS, buildPdfText, SCHOOL_YEAR } from '../../test/pdf';
 import { createAbsence, createEntry, createSchedule } from '../../test/records';
-import { DEFAULT_SETTINGS } from '../domain/records/defaults';
+import { DEFAULT_SETTINGS } from '../domain/records/settings';
 
 const AUTUMN_HOLIDAY = createAbsence('holiday', '2026-10-19', { endDate: '2026-10-30' });
 const settings = { ...DEFAULT_SETTINGS, annualTargetMinutes: 1265 * 60 };

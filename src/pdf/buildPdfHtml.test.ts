@@ -6,7 +6,7 @@ import {
   createEntry,
   createSchedule,
 } from '../../test/records';
-import { DEFAULT_SETTINGS } from '../domain/records/defaults';
+import { DEFAULT_SETTINGS } from '../domain/records/settings';
 import { buildPdfHtml } from './buildPdfHtml';
 
 describe('page one', () => {

@@ -1,6 +1,7 @@
 import { maskSickDays } from '../domain/absences/absenceMasking';
 import { buildReport, type Report, type ReportInput } from '../domain/counting/report';
-import type { Category, Settings } from '../domain/records/records';
+import type { Category } from '../domain/records/records';
+import type { Settings } from '../domain/records/settings';
 import {
   type AnnualAccount,
   buildAnnualAccount,

@@ -1,27 +1,18 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { selectNewerVersions, stampChange, upsertRecords } from '../domain/records/merge';
-import {
-  type Category,
-  RECORD_TYPES,
-  type RecordsByType,
-  type RecordSet,
-  type RecordType,
-  type SyncedRecord,
-} from '../domain/records/records';
+import type { Category, RecordsByType, RecordSet, RecordType } from '../domain/records/records';
 import { recordChangesSchema } from '../domain/records/recordSchemas';
-import { countRecords, createRecordSet, type RecordMapper } from '../domain/records/recordSet';
+import { countRecords, toRecordSet } from '../domain/records/recordSet';
 import type { Logger } from '../services/logger';
 import type { KeyValueStorage } from '../services/storage';
 import { addToOutbox } from '../sync/syncOutbox';
 import type { DeviceData, DeviceDataKey } from './deviceData';
-import { findEntry } from './entryIndex';
-import { includeSupersededEntries, indexStoredMonths, updateEntryIndex } from './entryUpdates';
 import { getExpectedValues } from './persistence/expectedValues';
 import { quarantineCorruptValues } from './persistence/quarantine';
 import { readStorage } from './persistence/readStorage';
-import { getPartitionName } from './persistence/storageFormat';
 import { createWriteQueue } from './persistence/writeQueue';
-import { type StoreState, INITIAL_STATE } from './storeState';
+import { selectIncomingChanges, stampLocalChanges } from './recordChanges';
+import { applyRecordChanges, createRecordState, findRecordIn } from './storedRecords';
+import { INITIAL_STATE, type StoreState } from './storeState';
 
 /** A change of more records is a large write: see `WriteQueue.enqueueLargeWrite`. */
 const MAX_SMALL_WRITE_RECORD_COUNT = 20;
@@ -43,9 +34,11 @@ export interface AppStore extends Pick<
   createId(): string;
   /** The entry point's logger, for the actions. */
   logger: Logger;
-  /** Finds tombstones too. */
+  /** Returns the resolved record, or else the stored tombstone or duplicate. */
   findRecord<Type extends RecordType>(type: Type, id: string): RecordsByType[Type] | undefined;
-  /** Saves changes made on this device, and sets their `updatedAt`. */
+  /** Returns the version that is stored and synchronized. */
+  findStoredRecord: AppStore['findRecord'];
+  /** Saves the user's changes of resolved records, and sets their `updatedAt`. */
   saveRecords(changes: RecordChanges): Promise<boolean>;
   /** Saves the versions that are newer than the store's, with their own `updatedAt`. */
   mergeRecords(incoming: RecordChanges): Promise<boolean>;
@@ -57,11 +50,6 @@ export interface AppStore extends Pick<
   /** Whether a change is in memory only, for any reason. */
   hasPendingWrites(): boolean;
 }
-
-const stampChanges: RecordMapper = (records, findCurrent) =>
-  records.map((record) => stampChange(record, findCurrent(record.id), Date.now()));
-
-type ChangeOrigin = 'device' | 'server';
 
 interface AppStoreOptions {
   storage: KeyValueStorage;
@@ -80,51 +68,18 @@ export function createAppStore({ storage, createId, logger }: AppStoreOptions): 
   const { flush: flushWrites, hasPendingWrites } = writeQueue;
   let pendingLoad: Promise<void> | null = null;
 
-  function findRecord<Type extends RecordType>(type: Type, id: string) {
-    const state = getState();
-    const findById = (record: SyncedRecord) => record.id === id;
-    const finders: { [Key in RecordType]: () => RecordsByType[Key] | undefined } = {
-      categories: () => state.categories.find(findById),
-      workSchedules: () => state.workSchedules.find(findById),
-      absences: () => state.absences.find(findById),
-      timetableSlots: () => state.timetableSlots.find(findById),
-      settings: () => state.settings.find(findById),
-      entries: () => findEntry(state.entries, id),
-    };
-    return finders[type]();
-  }
+  const findStoredRecord: AppStore['findRecord'] = (type, id) =>
+    findRecordIn(getState().stored, type, id);
 
-  /** Returns `state` with the changes, and enqueues their writes. */
-  function applyChanges(
-    state: StoreState,
-    changes: RecordChanges,
-    origin: ChangeOrigin,
-  ): StoreState {
-    const receivedEntries = new Set(changes.entries);
-    const entries = includeSupersededEntries(state.entries, changes.entries ?? []);
-    const syncOutbox = addToOutbox(
-      state.syncOutbox,
-      origin === 'device'
-        ? { ...changes, entries }
-        : { entries: entries.filter((entry) => !receivedEntries.has(entry)) },
-    );
+  /** Updates the state and enqueues the writes. `unpushedChanges` are those that the server lacks. */
+  function applyChanges(changes: RecordSet, unpushedChanges: RecordChanges): void {
+    const state = getState();
+    const syncOutbox = addToOutbox(state.syncOutbox, unpushedChanges);
     // The outbox is written first, so a crash never leaves a stored change that is not in it.
     if (syncOutbox !== state.syncOutbox) writeQueue.enqueue('syncOutbox', syncOutbox);
-
-    const nextState = { ...state, syncOutbox };
-    for (const type of RECORD_TYPES) {
-      const records = changes[type];
-      if (type === 'entries' || !records?.length) continue;
-      const list = upsertRecords<SyncedRecord>(state[type], records);
-      Object.assign(nextState, { [type]: list });
-      writeQueue.enqueue(type, list);
-    }
-    if (entries.length > 0) {
-      const { index, writes } = updateEntryIndex(state.entries, entries);
-      nextState.entries = index;
-      for (const write of writes) writeQueue.enqueue(getPartitionName(write.month), write.entries);
-    }
-    return nextState;
+    const update = applyRecordChanges(state, changes);
+    for (const { name, data } of update.writes) writeQueue.enqueue(name, data);
+    setState({ ...update.state, syncOutbox });
   }
 
   /** A write before a successful load would replace data that was not read. */
@@ -134,22 +89,27 @@ export function createAppStore({ storage, createId, logger }: AppStoreOptions): 
       throw new Error(`A write requires status "ready", received "${status}"`);
   }
 
-  function commitChanges(
-    changes: RecordChanges,
-    mapRecords: RecordMapper,
-    origin: ChangeOrigin,
-  ): Promise<boolean> {
+  /** An invalid record would make the storage unreadable at the next launch. */
+  function parseChanges(changes: RecordChanges): RecordSet {
     assertReady();
-    // An invalid record would make the storage unreadable at the next launch.
-    const validChanges: RecordChanges = recordChangesSchema.parse(changes);
-    const records = createRecordSet((type) =>
-      mapRecords(validChanges[type] ?? [], (id) => findRecord(type, id)),
-    );
-    const applyRecords = () => setState(applyChanges(getState(), records, origin));
-    // An interrupted pull resumes from its cursor, so it needs no notice at the next launch.
-    const isLarge = origin === 'device' && countRecords(records) > MAX_SMALL_WRITE_RECORD_COUNT;
-    if (isLarge) writeQueue.enqueueLargeWrite(applyRecords);
+    return toRecordSet(recordChangesSchema.parse(changes));
+  }
+
+  function commitDeviceChanges(changes: RecordSet): Promise<boolean> {
+    const applyRecords = () => applyChanges(changes, changes);
+    if (countRecords(changes) > MAX_SMALL_WRITE_RECORD_COUNT)
+      writeQueue.enqueueLargeWrite(applyRecords);
     else applyRecords();
+    return flushWrites();
+  }
+
+  /** An interrupted pull resumes from its cursor, so it is never a large write. */
+  function mergePulledRecords(pulledChanges: RecordChanges): Promise<boolean> {
+    const pulled = parseChanges(pulledChanges);
+    const changes = selectIncomingChanges(getState(), pulled);
+    // The only version that a merge creates is a category's tombstone with its name.
+    const categories = changes.categories.filter((item) => !pulled.categories.includes(item));
+    applyChanges(changes, { categories });
     return flushWrites();
   }
 
@@ -161,16 +121,16 @@ export function createAppStore({ storage, createId, logger }: AppStoreOptions): 
       setState({ status: 'unreadable', readErrors, preferences });
       return;
     }
-    const { index, runningEntries } = indexStoredMonths(result.data.months);
-    const state: StoreState = {
+    const { lists, months, deviceData, hasQuarantinedValues, writes } = result.data;
+    for (const { name, data } of writes) writeQueue.enqueue(name, data);
+    const records = createRecordState(lists, months);
+    setState({
       ...INITIAL_STATE,
-      ...result.data.values,
-      hasQuarantinedValues: result.data.hasQuarantinedValues,
+      ...deviceData,
+      ...records,
+      hasQuarantinedValues,
       status: 'ready',
-      entries: { ...index, running: runningEntries[0] ?? null },
-    };
-    const needsRepair = runningEntries.length > 1;
-    setState(needsRepair ? applyChanges(state, { entries: runningEntries }, 'device') : state);
+    });
     await flushWrites();
   }
 
@@ -180,7 +140,8 @@ export function createAppStore({ storage, createId, logger }: AppStoreOptions): 
     subscribe,
     createId,
     logger,
-    findRecord,
+    findRecord: (type, id) => findRecordIn(getState(), type, id) ?? findStoredRecord(type, id),
+    findStoredRecord,
     flushWrites,
     hasPendingWrites,
     load: () => (pendingLoad ??= readIntoState()),
@@ -192,9 +153,11 @@ export function createAppStore({ storage, createId, logger }: AppStoreOptions): 
         .then(readIntoState);
       return pendingLoad;
     },
-    saveRecords: (changes) => commitChanges(changes, stampChanges, 'device'),
-    mergeRecords: (incoming) => commitChanges(incoming, selectNewerVersions, 'device'),
-    mergePulledRecords: (pulled) => commitChanges(pulled, selectNewerVersions, 'server'),
+    saveRecords: (changes) =>
+      commitDeviceChanges(stampLocalChanges(getState(), parseChanges(changes), Date.now())),
+    mergeRecords: (incoming) =>
+      commitDeviceChanges(selectIncomingChanges(getState(), parseChanges(incoming))),
+    mergePulledRecords,
     saveDeviceData(key, value) {
       assertReady();
       writeQueue.enqueue(key, value);

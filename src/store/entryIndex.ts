@@ -9,17 +9,11 @@ export interface EntryIndex {
   byMonth: ReadonlyMap<string, readonly TimeEntry[]>;
   /** By id, split by `getIdBucketIndex`, so that a change copies one small map. */
   idBuckets: readonly (ReadonlyMap<string, TimeEntry> | undefined)[];
+  /** Meaningful in the index of resolved entries, of which at most one has no end. */
   running: TimeEntry | null;
   /** Ended entries over 24 hours, which can overlap dates far from their start month. */
   overLimit: readonly TimeEntry[];
 }
-
-export const EMPTY_ENTRY_INDEX: EntryIndex = {
-  byMonth: new Map(),
-  idBuckets: [],
-  running: null,
-  overLimit: [],
-};
 
 const ID_BUCKET_COUNT = 251;
 

@@ -1,5 +1,5 @@
 import { isRunning, MAX_ENTRY_MS } from '../domain/entries/timeEntry';
-import { endSupersededEntries, isNewerVersion, upsertRecords } from '../domain/records/merge';
+import { isNewerVersion, upsertRecords } from '../domain/records/merge';
 import type { TimeEntry } from '../domain/records/records';
 import {
   type EntryIndex,
@@ -37,20 +37,6 @@ function updateIdBuckets(
     idBuckets[bucketIndex] = bucket.set(entry.id, entry);
   }
   return idBuckets;
-}
-
-/** Adds the changes that leave at most one entry running. */
-export function includeSupersededEntries(
-  index: EntryIndex,
-  changedEntries: readonly TimeEntry[],
-): readonly TimeEntry[] {
-  const runningEntries = changedEntries.filter(isRunning);
-  const { running } = index;
-  if (running && !changedEntries.some((entry) => entry.id === running.id)) {
-    runningEntries.push(running);
-  }
-  if (runningEntries.length < 2) return changedEntries;
-  return upsertRecords(changedEntries, endSupersededEntries(runningEntries));
 }
 
 /**
@@ -99,15 +85,10 @@ export function updateEntryIndex(
   };
 }
 
-export interface LoadedEntries {
-  /** Its `running` is not set yet: see `runningEntries`. */
-  index: EntryIndex;
-  /** An interrupted write can leave more than one. */
-  runningEntries: TimeEntry[];
-}
-
 /** Indexes the stored months. For an id duplicated by an interrupted write, keeps the newest. */
-export function indexStoredMonths(storedMonths: Map<string, readonly TimeEntry[]>): LoadedEntries {
+export function indexStoredMonths(
+  storedMonths: ReadonlyMap<string, readonly TimeEntry[]>,
+): EntryIndex {
   const idBuckets: Map<string, TimeEntry>[] = [];
   const staleEntries = new Set<TimeEntry>();
   const unboundedEntries: TimeEntry[] = [];
@@ -132,12 +113,9 @@ export function indexStoredMonths(storedMonths: Map<string, readonly TimeEntry[]
   }
   const currentEntries = unboundedEntries.filter(isCurrent);
   return {
-    index: {
-      byMonth,
-      idBuckets,
-      running: null,
-      overLimit: currentEntries.filter(isEndedOverLimit),
-    },
-    runningEntries: currentEntries.filter(isRunning),
+    byMonth,
+    idBuckets,
+    running: currentEntries.find(isRunning) ?? null,
+    overLimit: currentEntries.filter(isEndedOverLimit),
   };
 }

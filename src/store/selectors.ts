@@ -1,24 +1,24 @@
 import type { ReportInput } from '../domain/counting/report';
-import { DEFAULT_SETTINGS, getDefaultPlace } from '../domain/records/defaults';
-import type { Category, Place, RecordSet, Settings } from '../domain/records/records';
+import { getDefaultPlace } from '../domain/records/defaults';
+import type { Category, Place, RecordSet } from '../domain/records/records';
+import { createRecordSet } from '../domain/records/recordSet';
+import { type Settings, toSettings } from '../domain/records/settings';
 import type { DateRange } from '../domain/time/calendarDate';
 import { type Moment, toLocalTime } from '../domain/time/localTime';
 import { findLatestEntry, listAllEntries, listEntriesNear } from './entryIndex';
 import type { StoreState } from './storeState';
 
 export function selectIsOnboarded(state: StoreState): boolean {
-  return state.workSchedules.some((schedule) => !schedule.deleted);
+  return state.workSchedules.length > 0;
 }
 
 export function selectSettings(state: StoreState): Settings {
-  return state.settings[0] ?? DEFAULT_SETTINGS;
+  return toSettings(state.settings);
 }
 
 /** Returns the categories in the user's order, archived ones included. */
 export function selectCategories(state: StoreState): Category[] {
-  return state.categories
-    .filter((category) => !category.deleted)
-    .sort((left, right) => left.sortIndex - right.sortIndex || (left.id < right.id ? -1 : 1));
+  return [...state.categories];
 }
 
 export function selectActiveCategories(state: StoreState): Category[] {
@@ -48,9 +48,8 @@ export function selectReportInput(
   };
 }
 
-/** Includes tombstones. */
-export function selectAllRecords(state: StoreState): RecordSet {
-  const { categories, workSchedules, absences, timetableSlots, settings } = state;
-  const entries = listAllEntries(state.entries);
-  return { categories, workSchedules, absences, timetableSlots, settings, entries };
+/** Returns the stored records with tombstones, for a backup or sync. They are not resolved. */
+export function selectAllRecords({ stored }: StoreState): RecordSet {
+  const records: RecordSet = { ...stored, entries: listAllEntries(stored.entries) };
+  return createRecordSet((type) => records[type]);
 }

@@ -1,16 +1,13 @@
-import type { RecordSet } from '../domain/records/records';
 import { DEFAULT_DEVICE_DATA, type DeviceData } from './deviceData';
-import { EMPTY_ENTRY_INDEX, type EntryIndex } from './entryIndex';
 import type { ReadError } from './persistence/readStorage';
 import { IDLE_WRITE_STATUS, type WriteStatus } from './persistence/writeQueue';
+import { createRecordState, type RecordState } from './storedRecords';
 
-/** The record lists include tombstones. Selectors return the views that screens need. */
-export interface StoreState extends Omit<RecordSet, 'entries'>, DeviceData, WriteStatus {
+export interface StoreState extends RecordState, DeviceData, WriteStatus {
   status: 'loading' | 'ready' | 'unreadable';
   readErrors: readonly ReadError[];
   /** Whether the storage holds the copy of a corrupt value. */
   hasQuarantinedValues: boolean;
-  entries: EntryIndex;
 }
 
 export const INITIAL_STATE: StoreState = {
@@ -19,10 +16,5 @@ export const INITIAL_STATE: StoreState = {
   status: 'loading',
   readErrors: [],
   hasQuarantinedValues: false,
-  categories: [],
-  workSchedules: [],
-  absences: [],
-  timetableSlots: [],
-  settings: [],
-  entries: EMPTY_ENTRY_INDEX,
+  ...createRecordState(),
 };

@@ -107,14 +107,15 @@ it('converges on three devices with skewed clocks and dropped requests', async (
       const devices = await runSteps(skewsMs, steps);
       const writtenRecords = devices.flatMap(listSortedRecords);
 
-      // A pull can end a running entry, which the next pass pushes and the one after it pulls.
+      // A pull can name a deleted category, which the next pass pushes and the one after it pulls.
       for (const device of [...devices, ...devices, ...devices, ...devices]) {
         await device.engine.requestSync();
       }
 
       const [records, ...otherRecords] = devices.map(listSortedRecords);
       expect(otherRecords).toEqual([records, records]);
-      expect(records.filter(isRunning).length).toBeLessThanOrEqual(1);
+      const { entries } = devices[0].store.getState();
+      expect(listAllEntries(entries).filter(isRunning).length).toBeLessThanOrEqual(1);
       const updatedAtById = new Map(records.map(({ id, updatedAt }) => [id, updatedAt]));
       const isLost = ({ id, updatedAt }) => !(updatedAtById.get(id) >= updatedAt);
       expect(writtenRecords.filter(isLost)).toEqual([]);

@@ -31,7 +31,7 @@ function listOutboxRecords(store: AppStore): TypedRecord[] {
   if (state.syncOutbox === 'all') return flattenRecords(selectAllRecords(state));
   // A crash after the outbox's write can leave the id of a record that was never stored.
   return state.syncOutbox.flatMap(({ type, id }) => {
-    const record = store.findRecord(type, id);
+    const record = store.findStoredRecord(type, id);
     return record ? { type, record } : [];
   });
 }

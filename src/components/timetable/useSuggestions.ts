@@ -4,7 +4,6 @@ import { formatDuration } from '../../domain/time/duration';
 import { deviceTimeZone } from '../../domain/time/localTime';
 import {
   getSuggestionId,
-  isSuggestionOpen,
   listSuggestions,
   type Suggestion,
   sumSuggestedMinutes,
@@ -15,11 +14,11 @@ import { useStoreState, useAppStore } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import {
   decideSuggestions,
+  isSuggestionDecided,
   reopenSuggestions,
   selectSlots,
   type SuggestionDecision,
 } from '../../store/actions/timetableActions';
-import { findEntry } from '../../store/entryIndex';
 import { selectSettings } from '../../store/selectors';
 import { useReport } from '../reports/useReport';
 import { useToast } from '../ui/useToast';
@@ -37,14 +36,16 @@ export function useSuggestedDays(range: DateRange): SuggestedDay[] {
   const now = useNow();
   const slots = useStoreState(selectSlots);
   const weekAStartDate = useStoreState((state) => selectSettings(state).weekAStartDate);
-  const suggestionIds = listDates(range).flatMap((date) =>
-    slots
-      .filter((slot) => isSlotOnDate(slot, date, weekAStartDate))
-      .map((slot) => getSuggestionId(slot, date)),
-  );
   // Found by id, because an adjusted entry can lie on a date outside `range`.
   const decidedIds = useStoreState((state) =>
-    suggestionIds.filter((id) => !isSuggestionOpen(findEntry(state.entries, id))),
+    listDates(range).flatMap((date) =>
+      slots
+        .filter(
+          (slot) =>
+            isSlotOnDate(slot, date, weekAStartDate) && isSuggestionDecided(state, slot, date),
+        )
+        .map((slot) => getSuggestionId(slot, date)),
+    ),
   );
   const context = { slots, weekAStartDate, decidedIds, now, timeZone: deviceTimeZone };
   return days

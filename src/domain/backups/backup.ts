@@ -1,14 +1,14 @@
 import * as z from 'zod/mini';
-import { isRunning } from '../entries/timeEntry';
-import { omitDeleted, RECORD_TYPES, type RecordSet, type RecordType } from '../records/records';
-import { recordListSchemas } from '../records/recordSchemas';
+import { convertFormat1 } from '../records/format1';
+import { type RecordSet, type RecordType } from '../records/records';
+import { parseRecordSet } from '../records/recordSchemas';
 import type { CalendarDate } from '../time/calendarDate';
 
 export const MAX_BACKUP_MEGABYTES = 50;
 export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1024 * 1024;
 
 const BACKUP_FORMAT = 'afterbell-backup';
-const BACKUP_VERSION = 1;
+const BACKUP_VERSION = 2;
 /** `format` is the first field, so it identifies a file that is no longer valid JSON. */
 const BACKUP_START_PATTERN = new RegExp(`^\\{\\s*"format"\\s*:\\s*"${BACKUP_FORMAT}"`);
 
@@ -19,7 +19,7 @@ const headerSchema = z.object({
 
 const backupSchema = z.object({
   createdAt: z.int().check(z.gte(0), z.lt(Date.UTC(9999, 0, 1))),
-  records: z.object(recordListSchemas),
+  records: z.unknown(),
 });
 
 export interface Backup {
@@ -61,19 +61,17 @@ export function parseBackup(fileText: string): { backup: Backup } | { failure: B
   if (!header.success) return { failure: { cause: 'notBackup' } };
   if (header.data.version > BACKUP_VERSION) return { failure: { cause: 'newerVersion' } };
 
-  const result = backupSchema.safeParse(json);
-  if (!result.success) {
-    const recordType = RECORD_TYPES.find((type) => type === result.error.issues[0]?.path[1]);
+  const backup = backupSchema.safeParse(json).data;
+  if (!backup) return { failure: { cause: 'corrupt' } };
+  const result =
+    header.data.version === 1 ? convertFormat1(backup.records) : parseRecordSet(backup.records);
+  if ('invalidType' in result) {
+    const recordType = result.invalidType;
     return { failure: recordType ? { cause: 'invalidRecords', recordType } : { cause: 'corrupt' } };
   }
-  const recordType = findInconsistentType(result.data.records);
-  return recordType
-    ? { failure: { cause: 'invalidRecords', recordType } }
-    : { backup: result.data };
-}
-
-/** An onboarded store has at least one schedule and at most one running entry. */
-function findInconsistentType(records: RecordSet): RecordType | null {
-  if (omitDeleted(records.workSchedules).length === 0) return 'workSchedules';
-  return records.entries.filter(isRunning).length > 1 ? 'entries' : null;
+  // Only an onboarded device writes a backup.
+  if (result.records.workSchedules.length === 0) {
+    return { failure: { cause: 'invalidRecords', recordType: 'workSchedules' } };
+  }
+  return { backup: { createdAt: backup.createdAt, records: result.records } };
 }

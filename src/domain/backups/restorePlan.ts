@@ -1,13 +1,7 @@
 import { isRunning } from '../entries/timeEntry';
 import { stampChange, upsertRecords } from '../records/merge';
-import {
-  type Category,
-  markDeleted,
-  omitDeleted,
-  type RecordSet,
-  type TimeEntry,
-} from '../records/records';
-import { countRecords, createRecordSet, mapRecordSet } from '../records/recordSet';
+import { markDeleted, type RecordSet, type TimeEntry } from '../records/records';
+import { countRecords, mapRecordSet, upsertRecordSet } from '../records/recordSet';
 import type { BackupComparison } from './backupComparison';
 
 export const RESTORE_EFFECTS = ['added', 'updated', 'deleted'] as const;
@@ -27,19 +21,6 @@ export interface RestorePlan {
   runningEntry: TimeEntry | null;
 }
 
-function upsertRecordSet(current: RecordSet, changed: RecordSet): RecordSet {
-  return createRecordSet((type) => upsertRecords(current[type], changed[type]));
-}
-
-/** One side can have deleted a category that the other side's entries or slots still use. */
-function recoverUsedCategories(merged: RecordSet, nowMs: number): Category[] {
-  const references = omitDeleted([...merged.entries, ...merged.timetableSlots]);
-  const usedIds = new Set(references.map(({ categoryId }) => categoryId));
-  return merged.categories
-    .filter((category) => category.deleted && usedIds.has(category.id))
-    .map((category) => stampChange({ ...category, deleted: false }, category, nowMs));
-}
-
 export function planRestore(
   comparison: BackupComparison,
   options: RestoreOptions,
@@ -53,9 +34,8 @@ export function planRestore(
     onboardingSchedule && options.replacesOnboardingSchedule
       ? [stampChange(markDeleted(onboardingSchedule), onboardingSchedule, nowMs)]
       : [];
-  const usedCategories = recoverUsedCategories(upsertRecordSet(device, incoming), nowMs);
   const deviceRunningId = device.entries.find(isRunning)?.id;
-  const changes = { ...incoming, categories: upsertRecords(incoming.categories, usedCategories) };
+  const changes = incoming;
   return {
     changes: { ...changes, workSchedules: [...changes.workSchedules, ...replacedSchedules] },
     effectCounts: countRestoreEffects(changes, device),

@@ -1,4 +1,9 @@
-import { type Category, MAX_CATEGORY_NAME_LENGTH } from '../records/records';
+import {
+  type Category,
+  MAX_CATEGORY_NAME_CODE_UNITS,
+  MAX_CATEGORY_NAME_LENGTH,
+} from '../records/records';
+import { countCharacters, normalizeCategoryName, toCategoryNameKey } from './categoryName';
 
 /** The category editor's fields. */
 export type CategoryDraft = Pick<Category, 'name' | 'colour' | 'icon' | 'quickStart' | 'archived'>;
@@ -10,24 +15,25 @@ export function toCategoryDraft(category: Category): CategoryDraft {
   return { name, colour, icon, quickStart, archived };
 }
 
-export function normalizeCategoryName(name: string): string {
-  return name.normalize().trim().replace(/\s+/g, ' ');
-}
-
-/**
- * Names are unique case-insensitively, because exports and voice commands identify a category
- * by name. A duplicate that a restore or sync created stays editable under its stored name.
- */
+/** Names are unique, because exports and voice commands identify a category by name. */
 export function findCategoryNameError(
   typedName: string,
   categoryId: string,
   categories: readonly Category[],
 ): CategoryNameError | null {
   const name = normalizeCategoryName(typedName);
-  if (name.length === 0) return 'empty';
-  if (name.length > MAX_CATEGORY_NAME_LENGTH) return 'tooLong';
-  const matches = categories.filter((item) => item.name.toLowerCase() === name.toLowerCase());
-  return matches.length > 0 && !matches.some(({ id }) => id === categoryId) ? 'duplicate' : null;
+  const key = toCategoryNameKey(name);
+  if (key === '') return 'empty';
+  if (
+    countCharacters(name) > MAX_CATEGORY_NAME_LENGTH ||
+    name.length > MAX_CATEGORY_NAME_CODE_UNITS
+  ) {
+    return 'tooLong';
+  }
+  const isTaken = categories.some(
+    (item) => item.id !== categoryId && toCategoryNameKey(item.name) === key,
+  );
+  return isTaken ? 'duplicate' : null;
 }
 
 /**

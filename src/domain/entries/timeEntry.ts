@@ -1,4 +1,4 @@
-import type { TimeEntry } from '../records/records';
+import type { EntrySource, TimeEntry } from '../records/records';
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_SECOND } from '../time/calendarDate';
 import type { Moment } from '../time/localTime';
 
@@ -7,13 +7,15 @@ export const MAX_ENTRY_MS = MS_PER_DAY;
 /** A timer that runs longer was probably forgotten. */
 export const FORGOTTEN_TIMER_MS = 12 * MS_PER_HOUR;
 
+const TIMER_SOURCES = new Set<EntrySource>(['timer', 'widget', 'watch', 'voice']);
+
 export function isRunning(entry: TimeEntry): boolean {
   return entry.end === null && !entry.deleted;
 }
 
 /** Whether a timer set the entry's times, in the app or on a widget, a watch or by voice. */
 export function isTimed(entry: TimeEntry): boolean {
-  return entry.source !== 'manual';
+  return TIMER_SOURCES.has(entry.source);
 }
 
 export function getStartMoment(entry: TimeEntry): Moment {

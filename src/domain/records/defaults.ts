@@ -1,4 +1,4 @@
-import type { Category, Place, Settings } from './records';
+import type { Category, Place } from './records';
 
 // Defaults have fixed ids and `updatedAt: 0`, so a new device neither duplicates nor overwrites
 // the user's versions of them.
@@ -27,19 +27,6 @@ const DEFAULT_CATEGORIES: {
   { key: 'parentMeetings', colour: '#C2266D', icon: 'people', place: 'school' },
   { key: 'outsideLessons', colour: '#15803D', icon: 'briefcase', place: 'school' },
 ];
-
-export const DEFAULT_SETTINGS: Settings = {
-  id: 'af7e4be1-0000-4000-8000-000000000100',
-  updatedAt: 0,
-  deleted: false,
-  schoolYearStart: '08-01',
-  annualLeaveDays: 30,
-  annualTargetMinutes: null,
-  annualCategoryIds: null,
-  weekAStartDate: null,
-  teacherName: '',
-  schoolName: '',
-};
 
 export function createDefaultCategories(getName: (key: DefaultCategoryKey) => string): Category[] {
   return DEFAULT_CATEGORIES.map(({ key, colour, icon }, sortIndex) => ({

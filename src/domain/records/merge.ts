@@ -1,18 +1,32 @@
-import { endEntry, getStartMoment } from '../entries/timeEntry';
-import type { SyncedRecord, TimeEntry } from './records';
+import type { SyncedRecord } from './records';
 
-/** Key order differs between devices, so the keys are sorted. Records have no nested objects. */
-function toCanonicalJson(record: SyncedRecord): string {
-  return JSON.stringify(record, Object.keys(record).sort());
+function sortKeys(_key: string, value: unknown): unknown {
+  if (typeof value !== 'object' || value === null || Array.isArray(value)) return value;
+  return Object.fromEntries(
+    Object.entries(value).sort(([left], [right]) => (left < right ? -1 : 1)),
+  );
 }
 
+/** Key order differs between devices, so the keys are sorted. */
+export function toCanonicalJson(value: unknown): string {
+  return JSON.stringify(value, sortKeys);
+}
+
+type RecordVersion = SyncedRecord & { createdAt?: number };
+
 /**
- * The merge rule of loading, restore and sync: the newest `updatedAt` wins. A tie is broken on
- * content, so every device selects the same version.
+ * The merge rule of loading, restore and sync: the newest `updatedAt` wins. On a tie the defaults
+ * of the earlier onboarding win, and then the content decides, so every device selects the same.
  */
-export function isNewerVersion(candidate: SyncedRecord, current: SyncedRecord): boolean {
+export function isNewerVersion(candidate: RecordVersion, current: RecordVersion): boolean {
   if (candidate.updatedAt !== current.updatedAt) return candidate.updatedAt > current.updatedAt;
+  const createdEarlierMs = (current.createdAt ?? 0) - (candidate.createdAt ?? 0);
+  if (createdEarlierMs !== 0) return createdEarlierMs > 0;
   return toCanonicalJson(candidate) > toCanonicalJson(current);
+}
+
+export function compareIds(left: { id: string }, right: { id: string }): number {
+  return left.id < right.id ? -1 : 1;
 }
 
 /** Returns the incoming records that win over the current version of their id, one per id. */
@@ -36,21 +50,6 @@ export function stampChange<Item extends SyncedRecord>(
 ): Item {
   const previousUpdatedAt = Math.max(record.updatedAt, previous?.updatedAt ?? 0);
   return { ...record, updatedAt: Math.max(nowMs, previousUpdatedAt + 1) };
-}
-
-/**
- * Ends each running entry where the next one starts, and returns the ended ones. `updatedAt` is
- * incremented by 1 only, so that a real stop or edit from another device still wins.
- */
-export function endSupersededEntries(runningEntries: readonly TimeEntry[]): TimeEntry[] {
-  const sortedEntries = [...runningEntries].sort(
-    (left, right) => left.start - right.start || (left.id < right.id ? -1 : 1),
-  );
-  return sortedEntries.flatMap((entry, index) => {
-    const nextEntry = sortedEntries[index + 1];
-    if (!nextEntry) return [];
-    return { ...endEntry(entry, getStartMoment(nextEntry)), updatedAt: entry.updatedAt + 1 };
-  });
 }
 
 /** Replaces records by id and appends new ones. */

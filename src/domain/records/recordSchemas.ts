@@ -3,15 +3,17 @@ import { MINUTES_PER_DAY } from '../time/calendarDate';
 import {
   ABSENCE_TYPES,
   ENTRY_SOURCES,
-  MAX_CATEGORY_NAME_LENGTH,
+  MAX_CATEGORY_NAME_CODE_UNITS,
   MAX_NOTE_LENGTH,
   PLACES,
+  RECORD_TYPES,
   type RecordSet,
   type RecordType,
   type TimeEntry,
   TIMETABLE_ROTATIONS,
   WORK_MODELS,
 } from './records';
+import { isValidSetting } from './settings';
 
 export const MAX_WEEKLY_MINUTES = 7 * MINUTES_PER_DAY;
 export const MAX_LESSON_COUNT = 100;
@@ -52,6 +54,7 @@ export function isTimeEntry(value: unknown): value is TimeEntry {
         end > start &&
         end < MAX_TIMESTAMP_MS &&
         isOffset(entry.endOffsetMinutes)) &&
+    Number.isFinite(entry.timerStartedAt ?? 0) &&
     VALID_PLACES.has(entry.place) &&
     VALID_SOURCES.has(entry.source)
   );
@@ -66,18 +69,25 @@ const dateSchema = z.iso.date();
 const weekdaySchema = createIntegerSchema(1, 7);
 const weeklyMinutesSchema = createIntegerSchema(0, MAX_WEEKLY_MINUTES);
 const lessonCountSchema = z.number().check(z.gte(0), z.lte(MAX_LESSON_COUNT));
-const syncedFields = { id: idSchema, updatedAt: z.number(), deleted: z.boolean() };
+const syncedFields = {
+  id: idSchema,
+  updatedAt: z.number(),
+  deleted: z.boolean(),
+  replacedById: z.optional(idSchema),
+};
 
-const categorySchema = z.object({
-  ...syncedFields,
-  name: z.string().check(z.minLength(1), z.maxLength(MAX_CATEGORY_NAME_LENGTH)),
-  colour: z.string().check(z.regex(/^#[0-9A-F]{6}$/i)),
-  icon: z.string(),
-  sortIndex: z.int(),
-  quickStart: z.boolean(),
-  archived: z.boolean(),
-  createdAt: z.number(),
-});
+const categorySchema = z
+  .object({
+    ...syncedFields,
+    name: z.string().check(z.maxLength(MAX_CATEGORY_NAME_CODE_UNITS)),
+    colour: z.string().check(z.regex(/^#[0-9A-F]{6}$/i)),
+    icon: z.string(),
+    sortIndex: z.int(),
+    quickStart: z.boolean(),
+    archived: z.boolean(),
+    createdAt: z.number(),
+  })
+  .check(z.refine((category) => category.deleted || category.name !== ''));
 
 const workScheduleSchema = z
   .object({
@@ -116,19 +126,9 @@ const timetableSlotSchema = z
   })
   .check(z.refine((slot) => slot.startMinuteOfDay < slot.endMinuteOfDay));
 
-const settingsSchema = z.object({
-  ...syncedFields,
-  // The first day must exist in every year, so it is checked in a non-leap year.
-  schoolYearStart: z
-    .string()
-    .check(z.refine((monthDay) => dateSchema.safeParse(`2001-${monthDay}`).success)),
-  annualLeaveDays: z.number().check(z.gte(0), z.lte(366)),
-  annualTargetMinutes: z.nullable(createIntegerSchema(0, 366 * MINUTES_PER_DAY)),
-  annualCategoryIds: z.nullable(z.array(idSchema)),
-  weekAStartDate: z.nullable(dateSchema),
-  teacherName: z.string(),
-  schoolName: z.string(),
-});
+const settingSchema = z
+  .object({ ...syncedFields, value: z.unknown() })
+  .check(z.refine(isValidSetting));
 
 /** Validates all input to the store: stored values, local changes, backups and pulled records. */
 export const recordListSchemas: { [Type in RecordType]: z.ZodMiniType<RecordSet[Type]> } = {
@@ -136,8 +136,22 @@ export const recordListSchemas: { [Type in RecordType]: z.ZodMiniType<RecordSet[
   workSchedules: z.array(workScheduleSchema),
   absences: z.array(absenceSchema),
   timetableSlots: z.array(timetableSlotSchema),
-  settings: z.array(settingsSchema),
+  settings: z.array(settingSchema),
   entries: z.array(z.custom<TimeEntry>(isTimeEntry)),
 };
 
-export const recordChangesSchema = z.partial(z.object(recordListSchemas));
+const recordSetSchema = z.object(recordListSchemas);
+
+export const recordChangesSchema = z.partial(recordSetSchema);
+
+/** `invalidType` is `null` if the value as a whole is invalid. */
+export type RecordSetResult = { records: RecordSet } | { invalidType: RecordType | null };
+
+export function findInvalidType(error: z.core.$ZodError): RecordType | null {
+  return RECORD_TYPES.find((type) => type === error.issues[0]?.path[0]) ?? null;
+}
+
+export function parseRecordSet(value: unknown): RecordSetResult {
+  const result = recordSetSchema.safeParse(value);
+  return result.success ? { records: result.data } : { invalidType: findInvalidType(result.error) };
+}

@@ -1,4 +1,5 @@
 import { sumBy } from '../counting/sum';
+import { upsertRecords } from './merge';
 import {
   RECORD_TYPES,
   type RecordsByType,
@@ -17,14 +18,17 @@ export type RecordMapper = <Item extends SyncedRecord>(
 export function createRecordSet(
   getRecords: <Type extends RecordType>(type: Type) => readonly RecordsByType[Type][],
 ): RecordSet {
-  return {
-    categories: getRecords('categories'),
-    workSchedules: getRecords('workSchedules'),
-    absences: getRecords('absences'),
-    timetableSlots: getRecords('timetableSlots'),
-    settings: getRecords('settings'),
-    entries: getRecords('entries'),
-  };
+  const lists = RECORD_TYPES.map((type) => [type, getRecords(type)]);
+  return Object.fromEntries(lists) as RecordSet;
+}
+
+/** Adds an empty list for each missing type. */
+export function toRecordSet(records: Partial<RecordSet>): RecordSet {
+  return createRecordSet((type) => records[type] ?? []);
+}
+
+export function upsertRecordSet(current: RecordSet, changed: RecordSet): RecordSet {
+  return createRecordSet((type) => upsertRecords(current[type], changed[type]));
 }
 
 /** Applies `mapRecords` to each type of `incoming`, with a lookup of the versions in `current`. */

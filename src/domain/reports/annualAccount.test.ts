@@ -1,7 +1,7 @@
 import { CATEGORY_IDS, createAbsence, createEntry, createSchedule } from '../../../test/records';
 import { createReportInput } from '../../../test/reportInput';
 import { buildReport } from '../counting/report';
-import { DEFAULT_SETTINGS } from '../records/defaults';
+import { DEFAULT_SETTINGS } from '../records/settings';
 import { type AnnualTerms, buildAnnualAccount } from './annualAccount';
 
 const SCHOOL_YEAR = { fromDate: '2026-08-01', toDate: '2027-07-31' };

@@ -1,7 +1,8 @@
 import { buildDayPlans, type DayPlan } from '../counting/plannedTime';
 import type { DayReport, Report } from '../counting/report';
 import { sumBy } from '../counting/sum';
-import type { Absence, Settings, WorkSchedule } from '../records/records';
+import type { Absence, WorkSchedule } from '../records/records';
+import type { Settings } from '../records/settings';
 import { getWeeklyTargetMinutes } from '../schedules/workSchedule';
 import { listSchedulesFrom } from '../schedules/yearSchedules';
 import type { CalendarDate, DateRange } from '../time/calendarDate';

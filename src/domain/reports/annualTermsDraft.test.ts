@@ -1,4 +1,4 @@
-import { DEFAULT_SETTINGS } from '../records/defaults';
+import { DEFAULT_SETTINGS } from '../records/settings';
 import {
   type AnnualTermsDraft,
   createAnnualTermsDraft,

@@ -4,7 +4,7 @@ import { CATEGORIES, CATEGORY_IDS, createEntry } from '../../../test/records';
 import { advanceTime, fillField, press, renderApp, setSwitch } from '../../../test/renderApp';
 import { setUpSortableList } from '../../../test/sortableList';
 import { createSlot } from '../../../test/timetable';
-import { DEFAULT_SETTINGS } from '../../domain/records/defaults';
+import { toSettingRecords } from '../../domain/records/settings';
 
 const SCHOOL_MORNING = createEntry('2027-01-14 08:00', '13:20');
 
@@ -181,7 +181,7 @@ it.each([
 ])(
   'displays how a move changes the annual account (%#)',
   async (annualCategoryIds, expectedText) => {
-    const settings = [{ ...DEFAULT_SETTINGS, annualCategoryIds }];
+    const settings = toSettingRecords({ annualCategoryIds });
     const { services } = await openCategories({ entries: [SCHOOL_MORNING], settings });
     await press('Edit School');
     await press('Delete category');

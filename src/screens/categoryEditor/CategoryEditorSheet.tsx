@@ -12,9 +12,9 @@ import { TextField } from '../../components/ui/TextField';
 import {
   type CategoryDraft,
   findCategoryNameError,
-  normalizeCategoryName,
   toCategoryDraft,
 } from '../../domain/categories/categoryDraft';
+import { countCharacters, normalizeCategoryName } from '../../domain/categories/categoryName';
 import { type Category, MAX_CATEGORY_NAME_LENGTH } from '../../domain/records/records';
 import { useStoreState, useAppStore } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
@@ -95,7 +95,7 @@ export function CategoryEditorSheet({ navigation, route }: ScreenProps<'Category
         {nameError && isNameEdited && (
           <FieldError
             message={t(`categories.editor.errors.${nameError}`, {
-              length: normalizeCategoryName(draft.name).length,
+              length: countCharacters(normalizeCategoryName(draft.name)),
               limit: MAX_CATEGORY_NAME_LENGTH,
             })}
           />

@@ -5,8 +5,8 @@ import { createFakeBilling } from '../../../dev/billing.fake';
 import { extractText } from '../../../test/pdf';
 import { CATEGORY_IDS, createAbsence, createEntry } from '../../../test/records';
 import { fillField, press, renderApp, setSwitch } from '../../../test/renderApp';
-import { DEFAULT_SETTINGS } from '../../domain/records/defaults';
 import { markDeleted } from '../../domain/records/records';
+import { toSettingRecords } from '../../domain/records/settings';
 import { selectAllRecords } from '../../store/selectors';
 
 const SICK_DAY = createAbsence('sick', '2027-01-13');
@@ -204,7 +204,7 @@ it('includes notes and absence types when their options are enabled', async () =
 it('displays by how much hidden absence types raise the annual target', async () => {
   // August 2026 has 21 of the year's 260 workdays, so each of the other 239 has a target of 5:00.
   const absences = [createAbsence('holiday', '2026-08-03', { endDate: '2026-08-31' }), SICK_DAY];
-  const settings = [{ ...DEFAULT_SETTINGS, annualTargetMinutes: 239 * 300, updatedAt: 1 }];
+  const settings = toSettingRecords({ annualTargetMinutes: 239 * 300 });
   await renderExport({ records: { absences, settings } });
 
   await press('School year', 'radio');

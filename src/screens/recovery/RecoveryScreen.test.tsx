@@ -18,7 +18,7 @@ it('displays the corrupt month and writes nothing', async () => {
 });
 
 it('prompts for an update when the data has a newer format', async () => {
-  await renderWithMonth('{"version":2,"data":[]}');
+  await renderWithMonth('{"version":3,"data":[]}');
 
   expect(screen.getByText('Saved by a newer version. Update Afterbell.')).toBeOnTheScreen();
 });
@@ -80,7 +80,7 @@ describe('Open the rest', () => {
   });
 
   it('is not offered for a newer format', async () => {
-    await renderWithMonth('{"version":2,"data":[]}');
+    await renderWithMonth('{"version":3,"data":[]}');
 
     expect(screen.queryByRole('button', { name: 'Open the rest' })).not.toBeOnTheScreen();
   });

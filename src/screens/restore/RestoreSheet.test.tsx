@@ -148,7 +148,7 @@ describe('with a timer that was running in the backup', () => {
 it.each([
   ['non-backup', 'date,start,end', /not an Afterbell backup/],
   ['truncated', createBackupText().slice(0, 400), /cut off/],
-  ['newer-version', '{"format":"afterbell-backup","version":2}', /newer version/],
+  ['newer-version', '{"format":"afterbell-backup","version":3}', /newer version/],
   ['invalid', createBackupText({ workSchedules: [] }), /“Working times” part/],
 ])('displays the cause and changes nothing: %s file', async (_description, text, expected) => {
   const app = await openFromSettings();

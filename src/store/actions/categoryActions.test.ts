@@ -1,7 +1,7 @@
 import { CATEGORIES, CATEGORY_IDS, createEntry } from '../../../test/records';
 import { createSeededStore, loadStore } from '../../../test/stores';
 import { createSlot } from '../../../test/timetable';
-import { DEFAULT_SETTINGS } from '../../domain/records/defaults';
+import { toSettingRecords } from '../../domain/records/settings';
 import { selectActiveCategories, selectSettings } from '../selectors';
 import { deleteCategory, moveCategory, selectCategoryUsage } from './categoryActions';
 
@@ -20,16 +20,13 @@ it('moves the entries, the running timer and the slots of a deleted category', a
   expect(usage.timetableSlots).toHaveLength(1);
 });
 
-it('writes the tombstone after the moved records', async () => {
+it('writes only the tombstone, and no entry', async () => {
   const entries = [createEntry('2027-01-14 08:00', '09:00')];
   const { store, storage } = await createSeededStore({ entries });
 
   await deleteCategory(store, school, marking);
 
-  expect(storage.writtenKeys).toEqual([
-    expect.stringContaining('2027-01'),
-    expect.stringContaining('categories'),
-  ]);
+  expect(storage.writtenKeys).toEqual(['afterbell/categories']);
 });
 
 it.each([null, school, 'unknown'])(
@@ -56,7 +53,7 @@ it.each([
 ])(
   'updates annualCategoryIds %j for targetId %s',
   async (annualCategoryIds, targetId, expected) => {
-    const settings = [{ ...DEFAULT_SETTINGS, annualCategoryIds }];
+    const settings = toSettingRecords({ annualCategoryIds });
     const { store } = await createSeededStore({ settings });
 
     await deleteCategory(store, school, targetId);

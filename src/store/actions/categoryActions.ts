@@ -1,8 +1,5 @@
-import {
-  type CategoryDraft,
-  normalizeCategoryName,
-  removeAnnualCategory,
-} from '../../domain/categories/categoryDraft';
+import { type CategoryDraft, removeAnnualCategory } from '../../domain/categories/categoryDraft';
+import { normalizeCategoryName } from '../../domain/categories/categoryName';
 import { type Category, markDeleted, type RecordSet } from '../../domain/records/records';
 import type { AppStore } from '../appStore';
 import { listAllEntries } from '../entryIndex';
@@ -34,7 +31,10 @@ export function saveCategory(
   id: string,
   changes: CategoryDraft,
 ): Promise<boolean> {
-  const lastSortIndex = selectCategories(store.getState()).at(-1)?.sortIndex ?? -1;
+  const lastSortIndex = Math.max(
+    -1,
+    ...store.getState().categories.map(({ sortIndex }) => sortIndex),
+  );
   const original = store.findRecord('categories', id) ?? {
     id,
     sortIndex: lastSortIndex + 1,
@@ -42,7 +42,10 @@ export function saveCategory(
     updatedAt: 0,
   };
   const name = normalizeCategoryName(changes.name);
-  return store.saveRecords({ categories: [{ ...original, ...changes, name, deleted: false }] });
+  const { sortIndex, createdAt, updatedAt } = original;
+  return store.saveRecords({
+    categories: [{ ...changes, id, name, sortIndex, createdAt, updatedAt, deleted: false }],
+  });
 }
 
 export function setCategoryArchived(
@@ -72,14 +75,12 @@ export function moveCategory(store: AppStore, id: string, toIndex: number): Prom
     ...activeCategories.filter((category) => category.id === id),
   );
   const archivedCategories = selectCategories(state).filter((category) => category.archived);
-  const categories = [...reorderedCategories, ...archivedCategories].flatMap(
-    (category, sortIndex) => (category.sortIndex === sortIndex ? [] : { ...category, sortIndex }),
-  );
-  return store.saveRecords({ categories });
+  const categoryOrder = [...reorderedCategories, ...archivedCategories].map((item) => item.id);
+  return saveSettings(store, { categoryOrder });
 }
 
 /**
- * Deletes the category after moving its entries and timetable slots to `targetId`. Throws if it
+ * Deletes the category. Its entries and timetable slots resolve to `targetId`. Throws if it
  * is the last category, or if it is in use and `targetId` is not another category.
  */
 export function deleteCategory(
@@ -95,20 +96,17 @@ export function deleteCategory(
     throw new Error(`targetId must be a category other than ${id}, received ${targetId}`);
   }
 
-  // Writes keep their order, so an interruption never leaves records in a deleted category.
-  if (targetId !== null) {
-    const { entries, timetableSlots } = selectCategoryUsage(state, id);
-    void store.saveRecords({
-      entries: entries.map((entry) => ({ ...entry, categoryId: targetId })),
-      timetableSlots: timetableSlots.map((slot) => ({ ...slot, categoryId: targetId })),
-    });
-  }
   const { annualCategoryIds } = selectSettings(state);
   if (annualCategoryIds?.includes(id)) {
     const remainingIds = removeAnnualCategory(annualCategoryIds, id, targetId);
     void saveSettings(store, { annualCategoryIds: remainingIds });
   }
   return store.saveRecords({
-    categories: categories.filter((category) => category.id === id).map(markDeleted),
+    categories: categories
+      .filter((category) => category.id === id)
+      .map((category) => ({
+        ...markDeleted(category),
+        ...(targetId && { replacedById: targetId }),
+      })),
   });
 }

@@ -1,11 +1,12 @@
-import { DEFAULT_SETTINGS } from '../../domain/records/defaults';
+import { toCanonicalJson } from '../../domain/records/merge';
 import {
   type Category,
   markDeleted,
   omitDeleted,
-  type Settings,
   type WorkSchedule,
 } from '../../domain/records/records';
+import { type Settings, toSettingRecords } from '../../domain/records/settings';
+import { isOnboardingSchedule } from '../../domain/schedules/resolveSchedules';
 import {
   findCurrentSchedule,
   listSchedulesEndingBefore,
@@ -14,22 +15,32 @@ import { listEffectiveSchedules, type WorkTerms } from '../../domain/schedules/w
 import { type CalendarDate, getWeekRange } from '../../domain/time/calendarDate';
 import type { AppStore } from '../appStore';
 import type { Preferences } from '../deviceData';
-import { selectSettings } from '../selectors';
+import { selectIsOnboarded, selectSettings } from '../selectors';
 
 /** Creates the defaults and the first schedule, which starts on this week's Monday. */
 export function completeOnboarding(
   store: AppStore,
   input: { terms: WorkTerms; categories: readonly Category[]; todayDate: CalendarDate },
 ): Promise<boolean> {
-  // Writes keep their order, so the schedule, which ends onboarding, is stored last.
-  void store.mergeRecords({ categories: input.categories, settings: [DEFAULT_SETTINGS] });
+  if (selectIsOnboarded(store.getState())) return store.flushWrites();
+  const createdAt = Date.now();
   const validFromDate = getWeekRange(input.todayDate).fromDate;
-  const schedule = { ...input.terms, id: store.createId(), updatedAt: 0, deleted: false };
-  return saveSchedule(store, { ...schedule, validFromDate });
+  // Categories are written first, so the schedule, which ends onboarding, is stored last.
+  return store.mergeRecords({
+    categories: input.categories.map((category) => ({ ...category, createdAt })),
+    workSchedules: [
+      { ...input.terms, id: store.createId(), validFromDate, updatedAt: 0, deleted: false },
+    ],
+  });
 }
 
+/** Stamps only the settings whose value differs, so a form may pass all of its fields. */
 export function saveSettings(store: AppStore, changes: Partial<Settings>): Promise<boolean> {
-  return store.saveRecords({ settings: [{ ...selectSettings(store.getState()), ...changes }] });
+  const currentValues = new Map(Object.entries(selectSettings(store.getState())));
+  const settings = toSettingRecords(changes).filter(
+    ({ id, value }) => toCanonicalJson(value) !== toCanonicalJson(currentValues.get(id)),
+  );
+  return store.saveRecords({ settings });
 }
 
 export function savePreferences(store: AppStore, changes: Partial<Preferences>): Promise<boolean> {
@@ -58,16 +69,27 @@ export function deleteSchedule(store: AppStore, schedule: WorkSchedule): Promise
 }
 
 /**
- * Saves `schedule` and deletes the others that start on `dates`. A merge can leave several on one
- * date, and an overridden one must not take effect when the newest is moved or deleted.
+ * Saves `schedule` and deletes the others that start on `dates`. After a merge, some stored
+ * schedules are overridden and a deleted one can apply. This change must not alter which.
  */
 function replaceSchedules(
   store: AppStore,
   dates: readonly CalendarDate[],
   schedule: WorkSchedule,
 ): Promise<boolean> {
-  const replacedSchedules = omitDeleted(store.getState().workSchedules).filter(
-    (item) => item.id !== schedule.id && dates.includes(item.validFromDate),
+  const { workSchedules, stored } = store.getState();
+  const keptSchedules = workSchedules.filter(
+    (item) => item.id !== schedule.id && !dates.includes(item.validFromDate),
   );
-  return store.saveRecords({ workSchedules: [...replacedSchedules.map(markDeleted), schedule] });
+  const replacedSchedules = omitDeleted(stored.workSchedules).filter(
+    ({ id }) => id !== schedule.id && !keptSchedules.some((item) => item.id === id),
+  );
+  const confirmedSchedules = keptSchedules.filter(
+    (item) =>
+      store.findStoredRecord('workSchedules', item.id)?.deleted ||
+      (isOnboardingSchedule(item) && schedule.validFromDate < item.validFromDate),
+  );
+  return store.saveRecords({
+    workSchedules: [...replacedSchedules.map(markDeleted), ...confirmedSchedules, schedule],
+  });
 }

@@ -1,5 +1,7 @@
 import { endEntry, getStartMoment } from '../../domain/entries/timeEntry';
+import { getTimerStartMs } from '../../domain/entries/timerSequence';
 import { type EntrySource, markDeleted, type TimeEntry } from '../../domain/records/records';
+import { MS_PER_SECOND } from '../../domain/time/calendarDate';
 import type { Moment } from '../../domain/time/localTime';
 import type { AdjacentTimers } from '../../domain/timer/timerCommand';
 import type { AppStore } from '../appStore';
@@ -20,13 +22,10 @@ export interface TimerStart {
   entryId?: string;
 }
 
-function saveTimerChange(
-  store: AppStore,
-  startedEntry: TimeEntry | null,
-  stoppedEntry: TimeEntry | null,
-): TimerChange {
-  const entries = [stoppedEntry, startedEntry].filter((entry) => entry !== null);
-  return { startedEntry, stoppedEntry, isStored: store.saveRecords({ entries }) };
+/** Whether a timer that starts at `timestampMs` ends `entry` without a change to its record. */
+function isEndImplied(store: AppStore, entry: TimeEntry, timestampMs: number): boolean {
+  const stored = store.findStoredRecord('entries', entry.id);
+  return stored?.end === null && (getTimerStartMs(stored) ?? Infinity) < timestampMs;
 }
 
 /**
@@ -51,8 +50,17 @@ export function startTimer(
     updatedAt: 0,
     deleted: false,
   };
+  // A clock that is behind the latest timer's start must not put the new timer before it.
+  const latestStartMs = store.getState().stored.timers.at(-1)?.timestampMs ?? -Infinity;
+  const isClockBehind = !next && entry.start <= latestStartMs;
+  if (isClockBehind) entry.timerStartedAt = latestStartMs + MS_PER_SECOND;
+
   const startedEntry = next ? endEntry(entry, getStartMoment(next)) : entry;
-  return saveTimerChange(store, startedEntry, current && endEntry(current, moment));
+  const stoppedEntry = current && endEntry(current, moment);
+  const needsStop =
+    stoppedEntry && (isClockBehind || !isEndImplied(store, stoppedEntry, entry.start));
+  const entries = needsStop ? [stoppedEntry, startedEntry] : [startedEntry];
+  return { startedEntry, stoppedEntry, isStored: store.saveRecords({ entries }) };
 }
 
 export function stopTimer(
@@ -60,7 +68,9 @@ export function stopTimer(
   moment: Moment,
   entry = store.getState().entries.running,
 ): TimerChange {
-  return saveTimerChange(store, null, entry && endEntry(entry, moment));
+  const stoppedEntry = entry && endEntry(entry, moment);
+  const isStored = store.saveRecords({ entries: stoppedEntry ? [stoppedEntry] : [] });
+  return { startedEntry: null, stoppedEntry, isStored };
 }
 
 /** Handles a tile press: stops the category's own timer, and otherwise starts or switches to it. */
@@ -73,11 +83,12 @@ export function toggleTimer(store: AppStore, start: TimerStart): TimerChange {
 export function undoTimerChange(store: AppStore, change: TimerChange): boolean {
   const { running } = store.getState().entries;
   if (running?.id !== change.startedEntry?.id) return false;
-  const entries = running ? [markDeleted(running)] : [];
+  const entries: TimeEntry[] = running ? [{ ...markDeleted(running), timerStartedAt: null }] : [];
   if (change.stoppedEntry) {
     const stopped = store.findRecord('entries', change.stoppedEntry.id);
     if (!stopped || stopped.deleted || stopped.end !== change.stoppedEntry.end) return false;
-    entries.push({ ...stopped, end: null, endOffsetMinutes: null });
+    const isStopStored = store.findStoredRecord('entries', stopped.id)?.end !== null;
+    if (isStopStored) entries.push({ ...stopped, end: null, endOffsetMinutes: null });
   }
   void store.saveRecords({ entries });
   return true;

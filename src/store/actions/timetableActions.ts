@@ -1,6 +1,7 @@
 import { markDeleted, type TimeEntry, type TimetableSlot } from '../../domain/records/records';
 import type { CalendarDate } from '../../domain/time/calendarDate';
 import {
+  getSuggestionId,
   isSuggestionOpen,
   markReopened,
   type Suggestion,
@@ -12,6 +13,7 @@ import {
   sortSlots,
 } from '../../domain/timetable/timetable';
 import type { AppStore } from '../appStore';
+import { findEntry } from '../entryIndex';
 import { selectSettings } from '../selectors';
 import type { StoreState } from '../storeState';
 import { saveSettings } from './settingsActions';
@@ -44,6 +46,20 @@ export function deleteSlots(store: AppStore, slots: readonly TimetableSlot[]): P
   return store.saveRecords({ timetableSlots: slots.map(markDeleted) });
 }
 
+/** A decision about a duplicate of the slot, which another device entered, applies too. */
+export function isSuggestionDecided(
+  state: StoreState,
+  slot: TimetableSlot,
+  date: CalendarDate,
+): boolean {
+  const duplicateIds = [...state.redirects.timetableSlots].flatMap(([id, keptId]) =>
+    keptId === slot.id ? id : [],
+  );
+  return [slot.id, ...duplicateIds].some(
+    (id) => !isSuggestionOpen(findEntry(state.entries, getSuggestionId({ ...slot, id }, date))),
+  );
+}
+
 export type SuggestionDecision = 'confirmed' | 'dismissed';
 
 /**
@@ -56,7 +72,7 @@ export function decideSuggestions(
   decision: SuggestionDecision,
 ): TimeEntry[] {
   const entries = suggestions
-    .filter(({ id }) => isSuggestionOpen(store.findRecord('entries', id)))
+    .filter(({ slot, date }) => !isSuggestionDecided(store.getState(), slot, date))
     .flatMap((suggestion) => suggestion.entries)
     .map((entry) => (decision === 'dismissed' ? markDeleted(entry) : entry));
   void store.saveRecords({ entries });

@@ -1,4 +1,4 @@
-import { RECORD_TYPES } from '../../domain/records/records';
+import { LIST_TYPES } from '../../domain/records/records';
 import { DEFAULT_DEVICE_DATA, type DeviceDataKey } from '../deviceData';
 import type { StoreState } from '../storeState';
 import { getPartitionName } from './storageFormat';
@@ -11,10 +11,10 @@ const DEVICE_DATA_KEYS = Object.keys(DEFAULT_DEVICE_DATA) as DeviceDataKey[];
  */
 export function getExpectedValues(state: StoreState): Map<string, unknown> {
   const values = new Map<string, unknown>();
-  for (const type of RECORD_TYPES) {
-    if (type !== 'entries' && state[type].length > 0) values.set(type, state[type]);
+  for (const type of LIST_TYPES) {
+    if (state.stored[type].length > 0) values.set(type, state.stored[type]);
   }
-  for (const [month, entries] of state.entries.byMonth) {
+  for (const [month, entries] of state.stored.entries.byMonth) {
     values.set(getPartitionName(month), entries);
   }
   for (const key of DEVICE_DATA_KEYS) {

@@ -98,6 +98,7 @@ it('loses no minute in switches through 100 categories', async () => {
   const categories = Array.from({ length: 100 }, (_, sortIndex) => ({
     ...CATEGORIES[0],
     id: `category-${sortIndex}`,
+    name: `Course ${sortIndex}`,
     sortIndex,
   }));
   const { store, storage } = await createSeededStore({ categories });

@@ -92,7 +92,7 @@ it('makes one copy for two overlapping calls', async () => {
   expect(await listQuarantinedTexts(storage)).toEqual([CORRUPT_TEXT]);
 });
 
-it.each(['{"version":2,"data":[]}', '{"version":2,"rows":[]}'])(
+it.each(['{"version":3,"data":[]}', '{"version":3,"rows":[]}'])(
   'writes nothing while another value is the newer format %s',
   async (text) => {
     const { store, storage } = await loadWithValues({

@@ -4,6 +4,7 @@ import { recordListSchemas } from '../../domain/records/recordSchemas';
 import type { Logger } from '../../services/logger';
 import type { KeyValueStorage } from '../../services/storage';
 import { DEFAULT_DEVICE_DATA } from '../deviceData';
+import { isValidFormat1Value } from './migration';
 import { type ReadError, readStorage } from './readStorage';
 import {
   decodeValue,
@@ -27,14 +28,21 @@ export function canQuarantine(errors: readonly ReadError[]): errors is readonly 
   return errors.every(({ cause }) => cause === 'corrupt');
 }
 
-/** Returns the valid records of a corrupt list, or the default of a device value. */
-function createReplacement({ name, text }: CorruptValue, options: QuarantineOptions): unknown {
+/** Returns the valid records of a corrupt list in its own format, or a device value's default. */
+function encodeReplacement({ name, text }: CorruptValue, options: QuarantineOptions): string {
   const type = parsePartitionName(name) ? 'entries' : RECORD_TYPES.find((item) => item === name);
-  if (!type) return new Map(Object.entries(DEFAULT_DEVICE_DATA)).get(name) ?? null;
+  if (!type) return encodeValue(new Map(Object.entries(DEFAULT_DEVICE_DATA)).get(name) ?? null);
   const decoded = decodeValue(text);
-  const items = 'data' in decoded && Array.isArray(decoded.data) ? decoded.data : [];
-  const records = items.filter((item) => recordListSchemas[type].safeParse([item]).success);
-  return type === 'categories' ? upsertRecords(options.defaultCategories, records) : records;
+  const { data, version } = 'data' in decoded ? decoded : { data: [], version: undefined };
+  const records = (Array.isArray(data) ? data : []).filter((item) =>
+    version === 1
+      ? isValidFormat1Value(name, [item])
+      : recordListSchemas[type].safeParse([item]).success,
+  );
+  return encodeValue(
+    type === 'categories' ? upsertRecords(options.defaultCategories, records) : records,
+    version,
+  );
 }
 
 /**
@@ -62,7 +70,9 @@ export async function quarantineCorruptValues(
   // In a new series, the next automatic backup does not replace the one with the lost records.
   await storage.writeValue(toStorageKey('backupSeriesId'), encodeValue(null));
   for (const corruptValue of errors) {
-    const replacement = createReplacement(corruptValue, options);
-    await storage.writeValue(toStorageKey(corruptValue.name), encodeValue(replacement));
+    await storage.writeValue(
+      toStorageKey(corruptValue.name),
+      encodeReplacement(corruptValue, options),
+    );
   }
 }

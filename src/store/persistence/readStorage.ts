@@ -1,9 +1,18 @@
 import * as z from 'zod/mini';
-import type { RecordSet, TimeEntry } from '../../domain/records/records';
+import { FORMAT_1_TYPES } from '../../domain/records/format1';
+import { LIST_TYPES, type RecordLists } from '../../domain/records/records';
 import { isTimeEntry, recordListSchemas } from '../../domain/records/recordSchemas';
 import type { Logger } from '../../services/logger';
 import type { KeyValueStorage } from '../../services/storage';
 import { type DeviceData, deviceDataSchemas, type Preferences } from '../deviceData';
+import type { ValueWrite } from '../storedRecords';
+import {
+  isValidFormat1Value,
+  JOURNAL_NAME,
+  journalSchema,
+  migrateValues,
+  type RecordValues,
+} from './migration';
 import {
   type DecodeFailure,
   decodeValue,
@@ -18,14 +27,21 @@ export type ReadError =
   /** `name` is `null` when the storage as a whole cannot be read. */
   | { cause: 'readFailed'; name: string | null };
 
-export interface StoredData {
-  values: Partial<Omit<RecordSet, 'entries'> & DeviceData>;
-  months: Map<string, readonly TimeEntry[]>;
+export interface StoredData extends RecordValues {
+  deviceData: Partial<DeviceData>;
   hasQuarantinedValues: boolean;
+  /** The writes that migrate the storage to the current format. */
+  writes: ValueWrite[];
 }
 
-const storedValuesSchema = z.partial(
-  z.omit(z.object({ ...recordListSchemas, ...deviceDataSchemas }), { entries: true }),
+interface ReadValues extends RecordValues {
+  deviceData: Partial<DeviceData>;
+  format1Values: Map<string, unknown>;
+  journal: RecordLists | null;
+}
+
+const storedValueSchema = z.partial(
+  z.object({ ...recordListSchemas, ...deviceDataSchemas, [JOURNAL_NAME]: journalSchema }),
 );
 
 async function listNames(storage: KeyValueStorage): Promise<string[]> {
@@ -45,17 +61,23 @@ function readTexts(storage: KeyValueStorage, names: readonly string[], logger: L
   );
 }
 
-/** Adds `value` to `data` if it is valid under `name`, and returns whether it was. */
-function addValue(data: StoredData, name: string, value: unknown): boolean {
+/** Adds `data` to `values` if it is valid under `name`, and returns whether it was. */
+function addValue(values: ReadValues, name: string, data: unknown, version: number): boolean {
   const month = parsePartitionName(name);
-  if (month === null) {
-    const result = storedValuesSchema.safeParse({ [name]: value });
-    Object.assign(data.values, result.data);
-    return result.success;
+  if (version === 1 && (month !== null || FORMAT_1_TYPES.some((type) => type === name))) {
+    values.format1Values.set(name, data);
+    return isValidFormat1Value(name, data);
   }
-  if (!Array.isArray(value) || !value.every(isTimeEntry)) return false;
-  data.months.set(month, value);
-  return true;
+  if (month !== null) {
+    if (!Array.isArray(data) || !data.every(isTimeEntry)) return false;
+    values.months.set(month, data);
+    return true;
+  }
+  const value = storedValueSchema.safeParse({ [name]: data }).data;
+  if (name === JOURNAL_NAME) values.journal = value?.[JOURNAL_NAME] ?? null;
+  else if (LIST_TYPES.some((type) => type === name)) Object.assign(values.lists, value);
+  else if (name in deviceDataSchemas) Object.assign(values.deviceData, value);
+  return value !== undefined;
 }
 
 /** Reads and validates everything. A value that cannot be read is an error, never an empty value. */
@@ -70,7 +92,13 @@ export async function readStorage(
   const names = allNames.filter((name) => !isQuarantineName(name));
 
   const hasQuarantinedValues = names.length < allNames.length;
-  const data: StoredData = { values: {}, months: new Map(), hasQuarantinedValues };
+  const values: ReadValues = {
+    lists: {},
+    months: new Map(),
+    deviceData: {},
+    format1Values: new Map(),
+    journal: null,
+  };
   const errors: ReadError[] = [];
   for (const [name, text] of await readTexts(storage, names, logger)) {
     if (text === null) {
@@ -79,10 +107,16 @@ export async function readStorage(
     }
     const decoded = decodeValue(text);
     if ('failure' in decoded) errors.push({ name, text, cause: decoded.failure });
-    else if (!addValue(data, name, decoded.data)) errors.push({ name, text, cause: 'corrupt' });
+    else if (!addValue(values, name, decoded.data, decoded.version)) {
+      errors.push({ name, text, cause: 'corrupt' });
+    }
   }
+  const { deviceData, format1Values, journal } = values;
   // The recovery screen follows the appearance setting.
-  return errors.length > 0 ? { errors, preferences: data.values.preferences } : { data };
+  if (errors.length > 0) return { errors, preferences: deviceData.preferences };
+  return {
+    data: { ...migrateValues(values, format1Values, journal), deviceData, hasQuarantinedValues },
+  };
 }
 
 /** Returns the stored texts unmodified, quarantined ones included, as one JSON object by name. */

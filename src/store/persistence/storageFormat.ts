@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 
 const KEY_PREFIX = 'afterbell/';
 const PARTITION_NAME_PREFIX = 'entries/';
@@ -39,15 +39,17 @@ export function isQuarantineName(name: string): boolean {
   return name.startsWith(QUARANTINE_NAME_PREFIX);
 }
 
-export function encodeValue(data: unknown): string {
-  return JSON.stringify({ version: FORMAT_VERSION, data });
+export function encodeValue(data: unknown, version = FORMAT_VERSION): string {
+  return JSON.stringify({ version, data });
 }
 
-export function decodeValue(text: string): { data: unknown } | { failure: DecodeFailure } {
+export function decodeValue(
+  text: string,
+): { data: unknown; version: number } | { failure: DecodeFailure } {
   try {
     const { version, data } = envelopeSchema.parse(JSON.parse(text));
     if (version > FORMAT_VERSION) return { failure: 'newerVersion' };
-    return data === undefined ? { failure: 'corrupt' } : { data };
+    return data === undefined ? { failure: 'corrupt' } : { data, version };
   } catch {
     return { failure: 'corrupt' };
   }

@@ -1,0 +1,99 @@
+import { toCategoryNameKey } from '../categories/categoryName';
+import {
+  type Absence,
+  MAX_NOTE_LENGTH,
+  type RecordsByType,
+  type RecordType,
+  type SettingRecord,
+} from './records';
+import { toSettings } from './settings';
+
+type IdMapper = (id: string) => string;
+
+/** How the records of one type are deleted and merged. */
+export interface RecordRules<Item> {
+  /** The values that a tombstone has in place of the user's texts. */
+  erasedFields: Partial<Item>;
+  /** Records with the same key are equal, and resolve to the one with the smallest id. */
+  getEqualityKey?: (record: Item) => string;
+  /** Returns `kept` with the values of `duplicate` that must stay visible. */
+  combineEqual?: (kept: Item, duplicate: Item) => Item;
+  /** Returns the record with `mapId` applied to each category id. */
+  mapCategoryIds?: (record: Item, mapId: IdMapper) => Item;
+}
+
+const ERASED_DATE = '2000-01-01';
+
+/** Returns `record` itself if its category is unchanged. */
+export function mapCategoryId<Item extends { categoryId: string }>(
+  record: Item,
+  mapId: IdMapper,
+): Item {
+  const categoryId = mapId(record.categoryId);
+  return categoryId === record.categoryId ? record : { ...record, categoryId };
+}
+
+function mapSettingCategoryIds(setting: SettingRecord, mapId: IdMapper): SettingRecord {
+  const { annualCategoryIds } = toSettings([setting]);
+  return annualCategoryIds
+    ? { ...setting, value: [...new Set(annualCategoryIds.map(mapId))] }
+    : setting;
+}
+
+/** The note of a public holiday is its name, which differs only by language. */
+function combineNotes(kept: Absence, { note }: Absence): Absence {
+  if (kept.note === '') return { ...kept, note };
+  if (kept.type === 'publicHoliday' || kept.note.toLowerCase().includes(note.toLowerCase()))
+    return kept;
+  return { ...kept, note: `${kept.note} · ${note}`.slice(0, MAX_NOTE_LENGTH) };
+}
+
+export const RECORD_RULES: { [Type in RecordType]: RecordRules<RecordsByType[Type]> } = {
+  categories: {
+    erasedFields: { name: '' },
+    // 1.0.0 accepted invisible names, whose key is empty.
+    getEqualityKey: ({ id, name }) => toCategoryNameKey(name) || id,
+    combineEqual: (kept, duplicate) => ({
+      ...kept,
+      archived: kept.archived && duplicate.archived,
+      quickStart: kept.quickStart || duplicate.quickStart,
+    }),
+  },
+  workSchedules: { erasedFields: {} },
+  absences: {
+    erasedFields: {
+      type: 'holiday',
+      startDate: ERASED_DATE,
+      endDate: ERASED_DATE,
+      halfDay: false,
+      note: '',
+    },
+    getEqualityKey: ({ type, startDate, endDate, halfDay }) =>
+      [type, startDate, endDate, halfDay].join(),
+    combineEqual: combineNotes,
+  },
+  timetableSlots: {
+    erasedFields: {},
+    getEqualityKey: (slot) =>
+      [
+        slot.weekday,
+        slot.startMinuteOfDay,
+        slot.endMinuteOfDay,
+        slot.rotation,
+        slot.categoryId,
+      ].join(),
+    combineEqual: (kept, { validFromDate }) =>
+      validFromDate < kept.validFromDate ? { ...kept, validFromDate } : kept,
+    mapCategoryIds: mapCategoryId,
+  },
+  settings: { erasedFields: {}, mapCategoryIds: mapSettingCategoryIds },
+  entries: { erasedFields: { note: '' }, mapCategoryIds: mapCategoryId },
+};
+
+/** Removes the user's texts from a tombstone. Any other record is returned as it is. */
+export function eraseIfDeleted<Type extends RecordType>(
+  type: Type,
+  record: RecordsByType[Type],
+): RecordsByType[Type] {
+  return record.deleted ? { ...record, ...RECORD_RULES[type].erasedFields } : record;
+}

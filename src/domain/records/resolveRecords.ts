@@ -1,0 +1,112 @@
+import { returnNeededCategories } from '../categories/removedCategories';
+import { applyImpliedEnd, createTimerSequence, type TimerSequence } from '../entries/timerSequence';
+import { resolveSchedules } from '../schedules/resolveSchedules';
+import { compareIds } from './merge';
+import { mapCategoryId, RECORD_RULES, type RecordRules } from './recordRules';
+import {
+  type Category,
+  LIST_TYPES,
+  type ListType,
+  omitDeleted,
+  type RecordLists,
+  type RecordsByType,
+  type RecordSet,
+  type SyncedRecord,
+  type TimeEntry,
+} from './records';
+import { followRedirect, getReplacementIds, type Redirects, toRedirects } from './redirects';
+import { toSettings } from './settings';
+
+// Stored records hold the user's decisions. What follows from them is computed here, as a pure
+// function of the stored records, so devices with the same records display the same.
+
+/** The lists that the user sees: without tombstones and duplicates, and with current references. */
+export interface ResolvedLists extends RecordLists {
+  redirects: Record<ListType, Redirects>;
+}
+
+function resolveList<Item extends SyncedRecord>(
+  storedRecords: readonly Item[],
+  { getEqualityKey, combineEqual, mapCategoryIds }: RecordRules<Item>,
+  categoryRedirects: Redirects,
+): { records: Item[]; redirects: Redirects } {
+  const replacementIds = getReplacementIds(storedRecords);
+  const recordsByKey = new Map<string, Item>();
+  for (const storedRecord of omitDeleted(storedRecords).sort(compareIds)) {
+    const record =
+      mapCategoryIds?.(storedRecord, (id) => followRedirect(categoryRedirects, id)) ?? storedRecord;
+    const key = getEqualityKey?.(record) ?? record.id;
+    const kept = recordsByKey.get(key);
+    if (kept) replacementIds.set(record.id, kept.id);
+    recordsByKey.set(key, kept ? (combineEqual?.(kept, record) ?? kept) : record);
+  }
+  return { records: [...recordsByKey.values()], redirects: toRedirects(replacementIds) };
+}
+
+/** A category that `order` does not list takes the index of its duplicate, or comes last. */
+function sortCategories(
+  categories: readonly Category[],
+  order: readonly string[],
+  redirects: Redirects,
+): Category[] {
+  const redirectedOrder = order.map((id) => followRedirect(redirects, id));
+  const getIndex = ({ id }: Category) =>
+    [order.indexOf(id), redirectedOrder.indexOf(id)].find((index) => index !== -1) ?? order.length;
+  return [...categories].sort(
+    (left, right) =>
+      getIndex(left) - getIndex(right) ||
+      left.sortIndex - right.sortIndex ||
+      compareIds(left, right),
+  );
+}
+
+/** `entryCategoryIds` are the stored `categoryId` values of the entries that are not deleted. */
+export function resolveLists(
+  stored: RecordLists,
+  entryCategoryIds: Iterable<string>,
+): ResolvedLists {
+  const lists: { [Type in ListType]: readonly RecordsByType[Type][] } = {
+    ...stored,
+    categories: returnNeededCategories(stored, entryCategoryIds),
+    workSchedules: resolveSchedules(stored.workSchedules),
+  };
+  const categories = resolveList(lists.categories, RECORD_RULES.categories, new Map());
+  const resolved = { redirects: {} } as ResolvedLists;
+  const resolveType = <Type extends ListType>(type: Type) =>
+    resolveList(lists[type], RECORD_RULES[type], categories.redirects);
+  for (const type of LIST_TYPES) {
+    const { records, redirects } = type === 'categories' ? categories : resolveType(type);
+    Object.assign(resolved, { [type]: records });
+    resolved.redirects[type] = redirects;
+  }
+  const { categoryOrder } = toSettings(stored.settings);
+  return {
+    ...resolved,
+    categories: sortCategories(categories.records, categoryOrder, categories.redirects),
+  };
+}
+
+/** Returns `entry` itself if its end and category are the stored ones. */
+export function resolveEntry(
+  entry: TimeEntry,
+  timers: TimerSequence,
+  categoryRedirects: Redirects,
+): TimeEntry {
+  const endedEntry = entry.end === null ? applyImpliedEnd(entry, timers) : entry;
+  if (!categoryRedirects.has(entry.categoryId)) return endedEntry;
+  return mapCategoryId(endedEntry, (id) => followRedirect(categoryRedirects, id));
+}
+
+export function listEntryCategoryIds(entries: readonly TimeEntry[]): Set<string> {
+  return new Set(omitDeleted(entries).map(({ categoryId }) => categoryId));
+}
+
+/** Returns what a device with exactly these stored records displays. It has no tombstones. */
+export function resolveRecords(stored: RecordSet): RecordSet & ResolvedLists {
+  const lists = resolveLists(stored, listEntryCategoryIds(stored.entries));
+  const timers = createTimerSequence(stored.entries);
+  const entries = omitDeleted(stored.entries).map((entry) =>
+    resolveEntry(entry, timers, lists.redirects.categories),
+  );
+  return { ...lists, entries };
+}
