@@ -1,8 +1,9 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import { phoneFiles } from './phoneFiles';
+import { Platform } from 'react-native';
+import { phoneFiles, saveTextFile } from './phoneFiles';
 
 // jest-expo provides an in-memory file system.
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -73,11 +74,61 @@ it('reads a picked file of exactly maxBytes', async () => {
 it('returns tooLarge for a picked file larger than maxBytes', async () => {
   await mockPickedFile('BEGIN');
 
-  expect(await phoneFiles.pickTextFile({ maxBytes: 4 })).toEqual({ status: 'tooLarge' });
+  expect(await phoneFiles.pickTextFile({ maxBytes: 4 })).toEqual({
+    status: 'tooLarge',
+    fileName: 'holidays.ics',
+  });
 });
 
 it('reports a cancelled picker', async () => {
   getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
 
   expect(await phoneFiles.pickTextFile({ maxBytes: 5 })).toEqual({ status: 'cancelled' });
+});
+
+it('removes the byte-order mark of a picked file', async () => {
+  await mockPickedFile(Uint8Array.of(0xef, 0xbb, 0xbf, 0xc3, 0xbc));
+
+  expect(await phoneFiles.pickTextFile({ maxBytes: 5 })).toMatchObject({ text: 'ü' });
+});
+
+it.each([
+  ['Windows-1252', [0x50, 0x72, 0xfc, 0x66]],
+  ['UTF-16', [0xff, 0xfe, 0x50, 0x00]],
+])('returns notUtf8 for a picked file in %s', async (_encoding, bytes) => {
+  await mockPickedFile(Uint8Array.from(bytes));
+
+  const result = await phoneFiles.pickTextFile({ maxBytes: 5 });
+
+  expect(result).toEqual({ status: 'notUtf8', fileName: 'holidays.ics' });
+});
+
+it('saves to a directory on Android only', () => {
+  expect(phoneFiles.saveTextFile !== undefined).toBe(Platform.OS === 'android');
+});
+
+describe('saveTextFile', () => {
+  const file = { fileName: 'backup.json', mimeType: 'application/json', text: '{}' };
+
+  it('writes to the picked directory', async () => {
+    const directory = new Directory(Paths.cache, 'picked');
+    directory.create();
+    jest.spyOn(Directory, 'pickDirectoryAsync').mockResolvedValue(directory);
+
+    expect(await saveTextFile(file)).toBe('saved');
+    expect(await new File(directory, 'backup.json').text()).toBe('{}');
+  });
+
+  it('reports a cancelled picker', async () => {
+    const error = Object.assign(new Error('Cancelled'), { code: 'ERR_PICKER_CANCELLED' });
+    jest.spyOn(Directory, 'pickDirectoryAsync').mockRejectedValue(error);
+
+    expect(await saveTextFile(file)).toBe('cancelled');
+  });
+
+  it('rejects for another error of the picker', async () => {
+    jest.spyOn(Directory, 'pickDirectoryAsync').mockRejectedValue(new Error('No activity'));
+
+    await expect(saveTextFile(file)).rejects.toThrow('No activity');
+  });
 });

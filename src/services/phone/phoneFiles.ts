@@ -27,7 +27,7 @@ function isPickerCancellation(error: unknown): boolean {
   return error instanceof Error && 'code' in error && error.code === 'ERR_PICKER_CANCELLED';
 }
 
-async function saveTextFile({
+export async function saveTextFile({
   fileName,
   mimeType,
   text,

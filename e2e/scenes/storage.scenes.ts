@@ -1,0 +1,55 @@
+import type { Page } from '@playwright/test';
+import type { Translate } from '../../src/locales/locale';
+import { openApp } from '../support/openApp';
+import type { Scene } from '../support/scenes';
+import { delayStorage, restoreEntries, waitForAutomaticBackup } from '../support/storageFaults';
+
+async function openEmptiedApp(page: Page, t: Translate) {
+  await openApp(page);
+  await waitForAutomaticBackup(page);
+  await openApp(page, { data: 'fresh' });
+  const offer = page.getByRole('button', { name: t('storage.automatic.offerAction') });
+  await offer.waitFor();
+  return offer;
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'progress',
+    async runSteps({ page, t }) {
+      await openApp(page, { data: 'fresh' });
+      await delayStorage(page, 1000);
+      await restoreEntries(page, t, 5000);
+      await page.locator('[role=progressbar][aria-valuenow="3"]').waitFor();
+    },
+  },
+  {
+    name: 'not-saved-yet',
+    async runSteps({ page, t }) {
+      await openApp(page);
+      await delayStorage(page, Infinity);
+      await page.getByRole('button', { name: t('onboarding.categories.marking') }).click();
+      await page.getByText(t('storage.slow')).waitFor();
+    },
+  },
+  {
+    name: 'interrupted',
+    async runSteps({ page, t }) {
+      await openApp(page, { deviceData: { hasInterruptedWrite: true } });
+      await page.getByText(t('storage.interrupted')).waitFor();
+    },
+  },
+  {
+    name: 'automatic-backup-offer',
+    async runSteps({ page, t }) {
+      await openEmptiedApp(page, t);
+    },
+  },
+  {
+    name: 'automatic-backups',
+    async runSteps({ page, t }) {
+      await (await openEmptiedApp(page, t)).click();
+      await page.getByText(t('storage.automatic.beforeLoss')).waitFor();
+    },
+  },
+];

@@ -1,0 +1,70 @@
+import { randomUUID } from 'node:crypto';
+import { createMemoryStorage } from '../../../test/memoryStorage';
+import { createChunkedStorage } from './chunkedStorage';
+
+const MAX_ROW_BYTES = 2 * 1024 * 1024;
+const LONG_TEXT = '課'.repeat(1_500_000);
+
+/** Like Android, it stores UTF-8, and accepts a row that it cannot read. */
+function createAndroidStorage() {
+  const rows = createMemoryStorage();
+  const storage = createChunkedStorage(
+    {
+      listKeys: rows.listKeys,
+      writeValue: (key, value) => rows.writeValue(key, Buffer.from(value).toString()),
+      async readValue(key) {
+        const value = await rows.readValue(key);
+        if (Buffer.byteLength(value ?? '') > MAX_ROW_BYTES) throw new Error('Row too big');
+        return value;
+      },
+      removeValues: async (keys) => keys.forEach((key) => rows.values.delete(key)),
+    },
+    randomUUID,
+  );
+  return { storage, rows };
+}
+
+it.each([
+  ['4.5 MB', LONG_TEXT],
+  ['an emoji across each chunk boundary', `a${'🔔'.repeat(700_000)}`],
+])('reads a value with %s', async (_name, text) => {
+  const { storage } = createAndroidStorage();
+
+  await storage.writeValue('month', text);
+
+  expect((await storage.readValue('month')) === text).toBe(true);
+  expect(await storage.listKeys()).toEqual(['month']);
+});
+
+it.each([0, 1, 2, 3])('keeps the previous value when write %i fails', async (writeIndex) => {
+  const { storage, rows } = createAndroidStorage();
+  await storage.writeValue('month', LONG_TEXT);
+  const { writeValue } = rows;
+  let writeCount = 0;
+  rows.writeValue = (key, value) => {
+    rows.isFull = writeCount++ === writeIndex;
+    return writeValue(key, value);
+  };
+
+  await expect(storage.writeValue('month', 'b'.repeat(1_500_000))).rejects.toThrow('No space');
+
+  expect((await storage.readValue('month')) === LONG_TEXT).toBe(true);
+});
+
+it('removes the chunks of replaced values', async () => {
+  const { storage, rows } = createAndroidStorage();
+  await storage.writeValue('month', LONG_TEXT);
+  await storage.writeValue('month', LONG_TEXT);
+
+  await storage.writeValue('month', '[]');
+
+  expect([...rows.values]).toEqual([['month', '[]']]);
+});
+
+it('rejects a read when a chunk is missing', async () => {
+  const { storage, rows } = createAndroidStorage();
+  await storage.writeValue('month', LONG_TEXT);
+  rows.values.delete(rows.writtenKeys[0]);
+
+  await expect(storage.readValue('month')).rejects.toThrow('is missing');
+});
