@@ -31,11 +31,10 @@ test('writes everything again after the site’s data is cleared', async ({ page
   const session = await context.newCDPSession(page);
   const { origin } = new URL(page.url());
   await session.send('Storage.clearDataForOrigin', { origin, storageTypes: 'indexeddb' });
-  const tile = page.getByRole('button', { name: 'Parent meetings' }).first();
-  await tile.click();
-  await tile.click();
+  await page.getByRole('button', { name: 'Parent meetings' }).first().click();
   const balance = page.getByRole('button', { name: /^Week balance/ });
   const expectedBalance = await balance.innerText();
+  // The event is cancelled for as long as a write is pending.
   await page.waitForFunction(() =>
     window.dispatchEvent(new Event('beforeunload', { cancelable: true })),
   );

@@ -4,7 +4,7 @@ export const storage: typeof english = {
   saving: 'Wird gesichert … Lass Afterbell geöffnet.',
   slow: 'Noch nicht gesichert: Der Speicher dieses Geräts antwortet nicht. Lass Afterbell geöffnet oder erstelle zur Sicherheit ein Backup.',
   interrupted:
-    'Afterbell wurde geschlossen, während es eine große Änderung sicherte, etwa ein Backup oder einen Import. Ein Teil kann fehlen. Wiederhole den Vorgang: Nichts wird doppelt angelegt.',
+    'Eine große Änderung, etwa ein Import, wurde unterbrochen. Ein Teil kann fehlen. Wiederhole sie: Nichts wird doppelt angelegt.',
   dismiss: 'Verstanden',
   automatic: {
     title: 'Automatische Backups',

@@ -2,7 +2,7 @@ export const storage = {
   saving: 'Saving… Keep Afterbell open.',
   slow: 'Not saved yet: this device’s storage is not responding. Keep Afterbell open, or back up now to be safe.',
   interrupted:
-    'Afterbell was closed while it saved a large change, such as a restore or an import. Part of it may be missing. Do it again: nothing is added twice.',
+    'A restore, import or other large change was cut off. Part of it may be missing. Repeat it: nothing is added twice.',
   dismiss: 'Got it',
   automatic: {
     title: 'Automatic backups',
