@@ -12,6 +12,9 @@ const UNUSED_PERMISSIONS = [
   'android.permission.WRITE_EXTERNAL_STORAGE',
   // The widget's background work never runs as a foreground service.
   'android.permission.FOREGROUND_SERVICE',
+  // expo-secure-store's biometric library declares these. The sync key needs no authentication.
+  'android.permission.USE_BIOMETRIC',
+  'android.permission.USE_FINGERPRINT',
   // expo-notifications declares these for push messages, the install referrer and launcher badges.
   'com.google.android.c2dm.permission.RECEIVE',
   'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
@@ -83,6 +86,8 @@ export const SURFACE_PLUGINS: NonNullable<ExpoConfig['plugins']> = [
   '@bacons/apple-targets',
   './plugins/withAndroidShortcuts',
   './plugins/withLinkLaunches',
+  './plugins/withWidgetPresses',
+  './plugins/withWorkManagerKeepRules',
   ['./plugins/withKnownRegions', { languages: LANGUAGES }],
 ];
 
@@ -96,6 +101,8 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    // The widget and watch targets take their build number from here, and must match the app's.
+    buildNumber: process.env.EAS_BUILD_IOS_BUILD_NUMBER,
     appleTeamId: process.env.APPLE_TEAM_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
@@ -147,6 +154,7 @@ const config: ExpoConfig = {
       },
     ],
     ['./plugins/withAsyncStorageSize', { sizeMegabytes: 200 }],
+    './plugins/withAndroidBackupRules',
     ...SURFACE_PLUGINS,
   ],
 };

@@ -10,6 +10,7 @@ import type { Billing, BillingResult, Storefront } from '../src/services/billing
  * - `unreachable`: every call rejects.
  * - `refused`: the check rejects, and a purchase or restore is refused.
  * - `cancelled`, `pending`: there is no subscription, and a purchase resolves with that status.
+ * - `suspended`: the subscription is on hold.
  * - `noStorefront`: the device has no storefront.
  */
 export const BILLING_OUTCOMES = [
@@ -20,6 +21,7 @@ export const BILLING_OUTCOMES = [
   'refused',
   'cancelled',
   'pending',
+  'suspended',
   'noStorefront',
 ] as const;
 
@@ -56,6 +58,7 @@ export function createFakeBilling(initialOutcome: BillingOutcome = 'active'): Fa
   }
 
   function createEntitlement(current: BillingOutcome): BillingEntitlement {
+    if (current === 'suspended') return { ...NO_ENTITLEMENT, isSuspended: true };
     if (current !== 'active' && current !== 'slow') return NO_ENTITLEMENT;
     const periodDays = productId === PRODUCT_IDS.yearly ? 365 : 30;
     return { active: true, productId, expiresAt: Date.now() + periodDays * MS_PER_DAY };

@@ -1,4 +1,5 @@
-const { CodeGenerator, withAppDelegate, withMainActivity } = require('expo/config-plugins');
+const { withAppDelegate, withMainActivity } = require('expo/config-plugins');
+const insertCode = require('./insertCode');
 
 const APP_DELEGATE_MEMBERS = `
   public override func application(
@@ -30,18 +31,6 @@ import expo.modules.quickactions.ExpoQuickActionsModule`;
 
 const ON_CREATE_STATEMENTS = `    val isFromRecents = (intent.flags and Intent.FLAG_ACTIVITY_LAUNCHED_FROM_HISTORY) != 0
     intent = if (isFromRecents || savedInstanceState != null) Intent(Intent.ACTION_MAIN) else toLinkIntent(intent)`;
-
-/** Inserts `code` after the line that matches `anchor`, and throws if no line does. */
-function insertCode(file, name, anchor, code) {
-  file.contents = CodeGenerator.mergeContents({
-    src: file.contents,
-    newSrc: code,
-    tag: `afterbell-${name}`,
-    anchor,
-    offset: 1,
-    comment: '//',
-  }).contents;
-}
 
 /**
  * Opens an app-icon action's id as a link. expo-quick-actions reports a launch by action through a

@@ -1,9 +1,10 @@
-// Generates both native projects in a temporary copy, and checks their targets and permissions.
+// Generates both native projects in a temporary copy, and checks their release settings.
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import config from '../app.config';
 
 const REPOSITORY_ROOT = path.join(__dirname, '..');
 const PREBUILD_INPUTS = [
@@ -13,6 +14,7 @@ const PREBUILD_INPUTS = [
   'assets',
   'modules',
   'plugins',
+  'src/services/phone',
   'targets',
 ];
 /** docs/surfaces.md documents the purpose of each. */
@@ -22,6 +24,9 @@ const EXPECTED_PERMISSIONS = [
   'android.permission.RECEIVE_BOOT_COMPLETED',
   'android.permission.VIBRATE',
 ];
+const XCODE_PROJECT_PATH = 'ios/Afterbell.xcodeproj/project.pbxproj';
+const ANDROID_MANIFEST_PATH = 'android/app/src/main/AndroidManifest.xml';
+const BUILD_NUMBER = '42';
 
 const projectRoot = mkdtempSync(path.join(tmpdir(), 'afterbell-prebuild-'));
 
@@ -29,7 +34,12 @@ function runTool(modulePath: string, toolArguments: string[]): string {
   return execFileSync(process.execPath, [require.resolve(modulePath), ...toolArguments], {
     cwd: projectRoot,
     encoding: 'utf8',
-    env: { ...process.env, CI: '1', EXPO_NO_TELEMETRY: '1' },
+    env: {
+      ...process.env,
+      CI: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EAS_BUILD_IOS_BUILD_NUMBER: BUILD_NUMBER,
+    },
   });
 }
 
@@ -49,18 +59,17 @@ function assertIncludes(relativePath: string, expectedTexts: string[]): void {
 }
 
 function checkIosProject(): void {
-  const projectPath = 'ios/Afterbell.xcodeproj/project.pbxproj';
   assert.deepEqual(
-    listMatches(readProjectFile(projectPath), /PRODUCT_BUNDLE_IDENTIFIER = (.+);/g),
+    listMatches(readProjectFile(XCODE_PROJECT_PATH), /PRODUCT_BUNDLE_IDENTIFIER = (.+);/g),
     ['app.afterbell', 'app.afterbell.watch', 'app.afterbell.widgets'],
   );
-  assertIncludes(projectPath, [
+  assertIncludes(XCODE_PROJECT_PATH, [
     'ExpoWidgetsTarget.appex in Embed Foundation Extensions',
     'AfterbellWatch.app in Embed Watch Content',
     'path = ../app-intents',
     '_shared/TimerSnapshot.swift',
   ]);
-  assert.match(readProjectFile(projectPath), /knownRegions = \([^)]*\bde,/);
+  assert.match(readProjectFile(XCODE_PROJECT_PATH), /knownRegions = \([^)]*\bde,/);
 
   for (const target of ['Afterbell', 'ExpoWidgetsTarget']) {
     const entitlements = readProjectFile(`ios/${target}/${target}.entitlements`);
@@ -74,8 +83,65 @@ function checkIosProject(): void {
   assert.match(infoPlist, /<key>NSSupportsLiveActivities<\/key>\s*<true\/>/);
   assertIncludes('ios/Afterbell/Info.plist', ['<string>afterbell</string>']);
   assertIncludes('ios/Afterbell/PrivacyInfo.xcprivacy', ['1C8F.1']);
-  assertIncludes('ios/Afterbell/AppDelegate.swift', ['performActionFor']);
+  assertIncludes('ios/Afterbell/AppDelegate.swift', ['performActionFor', 'observeWidgetPresses']);
   assertIncludes('ios/ExpoWidgetsTarget/index.swift', ['TimerWidget()', 'WidgetLiveActivity()']);
+}
+
+/** App Store Connect rejects an embedded target whose version differs from the app's. */
+function checkIosVersions(): void {
+  for (const target of ['Afterbell', 'ExpoWidgetsTarget']) {
+    const infoPlist = readProjectFile(`ios/${target}/Info.plist`);
+    assert.deepEqual(listMatches(infoPlist, /CFBundleVersion<\/key>\s*<string>(.+?)</g), [
+      BUILD_NUMBER,
+    ]);
+  }
+  const embeddedSettings = readProjectFile(XCODE_PROJECT_PATH)
+    .split('isa = XCBuildConfiguration')
+    .filter((settings) => /PRODUCT_BUNDLE_IDENTIFIER = app\.afterbell\./.test(settings))
+    .join();
+  assert.deepEqual(listMatches(embeddedSettings, /CURRENT_PROJECT_VERSION = (.+);/g), [
+    BUILD_NUMBER,
+  ]);
+  assert.deepEqual(listMatches(embeddedSettings, /MARKETING_VERSION = (.+);/g), [config.version]);
+}
+
+function checkAndroidBackup(): void {
+  assertIncludes(ANDROID_MANIFEST_PATH, [
+    'android:fullBackupContent="@xml/backup_rules"',
+    'android:dataExtractionRules="@xml/data_extraction_rules"',
+  ]);
+  const expectedRules = {
+    'xml/backup_rules.xml': '<exclude domain="database" path="." />',
+    'xml-v28/backup_rules.xml': 'requireFlags="clientSideEncryption"',
+    'xml/data_extraction_rules.xml': 'disableIfNoEncryptionCapabilities="true"',
+  };
+  for (const [fileName, expectedRule] of Object.entries(expectedRules)) {
+    const rulesPath = `android/app/src/main/res/${fileName}`;
+    assertIncludes(rulesPath, [expectedRule]);
+    // The sync key is in the domain "sharedpref".
+    assert.doesNotMatch(readProjectFile(rulesPath), /<include domain="(?!database")/);
+  }
+}
+
+/** Fails if `npm ci` did not apply `patches/`, or if native and TypeScript names differ. */
+function checkNativeSources(): void {
+  assertIncludes('node_modules/expo-widgets/ios/Widgets/AppIntent.swift', [
+    'WidgetUserInteraction: LiveActivityIntent',
+    'WidgetsHost.onPress?(',
+  ]);
+  assertIncludes(
+    'node_modules/react-native-android-widget/android/src/main/java/com/reactnativeandroidwidget/RNWidget.java',
+    ['getImageToken() + ".png"'],
+  );
+  assertIncludes('app-intents/TimerNotices.swift', ['"timer-reminder"']);
+  assertIncludes('src/services/phone/phoneNotifications.ts', ["'timer-reminder'"]);
+  for (const platform of ['apple', 'android']) {
+    const output = runTool('expo/bin/autolinking', ['resolve', '--platform', platform, '--json']);
+    assert.deepEqual(listMatches(output, /\b(?:StoreBilling|SystemTimeZone)Module\b/g), [
+      'StoreBillingModule',
+      'SystemTimeZoneModule',
+    ]);
+  }
 }
 
 /** Returns the source directories of the libraries that the Android build links. */
@@ -87,14 +153,17 @@ function listAndroidLibraries(): string[] {
 }
 
 function checkAndroidProject(): void {
-  const manifestPath = 'android/app/src/main/AndroidManifest.xml';
-  assertIncludes(manifestPath, [
+  assertIncludes(ANDROID_MANIFEST_PATH, [
     '.widget.TimerWidget',
     'android:scheme="afterbell"',
     '@xml/shortcuts',
   ]);
   assertIncludes('android/app/src/main/res/xml/shortcuts.xml', ['afterbell://stop']);
   assertIncludes('android/app/src/main/java/app/afterbell/MainActivity.kt', ['toLinkIntent']);
+  assertIncludes('android/app/proguard-rules.pro', [
+    '-keep class * extends androidx.room.RoomDatabase { <init>(); }',
+    '-keep class androidx.work.** { <init>(...); }',
+  ]);
   assert.ok(existsSync(path.join(projectRoot, 'android/app/src/main/assets/fonts/Ionicons.ttf')));
 
   // Only iOS uses these, and the Android source of the last one does not match its own spec.
@@ -108,7 +177,7 @@ function checkAndroidProject(): void {
     .map((directory) => path.join(directory, 'src/main/AndroidManifest.xml'))
     .filter(existsSync)
     .map((libraryManifestPath) => readFileSync(libraryManifestPath, 'utf8'))
-    .concat(readProjectFile(manifestPath))
+    .concat(readProjectFile(ANDROID_MANIFEST_PATH))
     .join();
   const removedPermissions = listMatches(
     manifests,
@@ -132,8 +201,11 @@ try {
   );
   runTool('expo/bin/cli', ['prebuild', '--no-install']);
   checkIosProject();
+  checkIosVersions();
   checkAndroidProject();
-  console.log('Both native projects have the expected targets, App Group and permissions');
+  checkAndroidBackup();
+  checkNativeSources();
+  console.log('Both native projects have the expected targets, versions, permissions and rules');
 } finally {
   rmSync(projectRoot, { recursive: true });
 }

@@ -43,6 +43,12 @@ it('rejects when the storefront is unreachable, so that the saved state is kept'
   await expect(billing.getEntitlement()).rejects.toThrow('offline');
 });
 
+it('rejects when getDigitalGoodsService rejects, so that the saved state is kept', async () => {
+  globalThis.getDigitalGoodsService = () => Promise.reject(new Error('internal error'));
+
+  await expect(billing.getEntitlement()).rejects.toThrow('internal error');
+});
+
 it("lists products with the storefront's prices", async () => {
   const price = { currency: 'EUR', value: '19.99' };
   installStorefront({ getDetails: async () => [{ itemId: YEARLY_ID, price }] });

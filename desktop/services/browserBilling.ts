@@ -23,18 +23,16 @@ const MICROSOFT_STORE: Storefront = {
   termsUrl: 'https://www.microsoft.com/servicesagreement',
 };
 
-/** Resolves to `null` unless the app was installed from the storefront. */
-async function connectToStorefront(logger: Logger): Promise<DigitalGoodsService | null> {
-  try {
-    return (await globalThis.getDigitalGoodsService?.(PAYMENT_METHOD)) ?? null;
-  } catch (error) {
-    logger.logError('Connecting to the storefront failed', error);
-    return null;
-  }
+/**
+ * Resolves to `undefined` in a browser without the API. Rejects outside the app that was installed
+ * from the storefront, and on a temporary failure: the error does not distinguish the two.
+ */
+async function connectToStorefront(): Promise<DigitalGoodsService | undefined> {
+  return globalThis.getDigitalGoodsService?.(PAYMENT_METHOD);
 }
 
-async function getEntitlement(logger: Logger): Promise<BillingEntitlement> {
-  const purchases = (await (await connectToStorefront(logger))?.listPurchases()) ?? [];
+async function getEntitlement(): Promise<BillingEntitlement> {
+  const purchases = (await (await connectToStorefront())?.listPurchases()) ?? [];
   const purchase = purchases.find(({ itemId }) => findPlan(itemId));
   return purchase ? { active: true, productId: purchase.itemId, expiresAt: null } : NO_ENTITLEMENT;
 }
@@ -55,12 +53,18 @@ function createPaymentRequest(productId: string): PaymentRequest {
 
 export function createBrowserBilling(logger: Logger): Billing {
   return {
-    getEntitlement: () => getEntitlement(logger),
-    getStorefront: async () => ((await connectToStorefront(logger)) ? MICROSOFT_STORE : null),
+    getEntitlement,
+
+    async getStorefront() {
+      const service = await connectToStorefront().catch((error: unknown) =>
+        logger.logError('Connecting to the storefront failed', error),
+      );
+      return service ? MICROSOFT_STORE : null;
+    },
 
     async listProducts() {
       const items =
-        (await (await connectToStorefront(logger))?.getDetails(Object.values(PRODUCT_IDS))) ?? [];
+        (await (await connectToStorefront())?.getDetails(Object.values(PRODUCT_IDS))) ?? [];
       return items.map(({ itemId, price }) => ({
         id: itemId,
         price: Number(price.value),
@@ -77,11 +81,11 @@ export function createBrowserBilling(logger: Logger): Billing {
         if (!isCancelled) logger.logError('The payment request failed', error);
         return { status: isCancelled ? 'cancelled' : 'refused' };
       }
-      const entitlement = await getEntitlement(logger);
+      const entitlement = await getEntitlement();
       return entitlement.active ? { status: 'completed', entitlement } : { status: 'pending' };
     },
 
-    restore: async () => ({ status: 'completed', entitlement: await getEntitlement(logger) }),
+    restore: async () => ({ status: 'completed', entitlement: await getEntitlement() }),
 
     // The API has no events. The app checks at launch, in the foreground and at an interval.
     subscribeToUpdates: () => () => {},

@@ -57,6 +57,16 @@ export const scenes: Scene[] = [
   createSheetScene('unverified', 'unreachable', 'subscription.headlines.unverified', {
     deviceData: { entitlement: OLD_ENTITLEMENT },
   }),
+  {
+    name: 'retry-failed',
+    async runSteps(context) {
+      const { page, t } = context;
+      await openSheet(context, 'unreachable', { deviceData: { entitlement: OLD_ENTITLEMENT } });
+      await page.getByRole('button', { name: t('common.retry') }).click();
+      await page.getByText(t('subscription.outcomes.unreachable')).waitFor();
+    },
+  },
+  createSheetScene('suspended', 'suspended', 'subscription.headlines.suspended'),
   createPurchaseScene('purchased', 'expired', 'subscription.outcomes.active'),
   createPurchaseScene('refused', 'refused', 'subscription.outcomes.refused'),
   createPurchaseScene('pending', 'pending', 'subscription.outcomes.pending'),

@@ -18,8 +18,8 @@ export type BillingResult =
 /** The storefront's billing API. A call rejects when the storefront is unreachable. */
 export interface Billing {
   /**
-   * Never rejects. `null` means that this device has no storefront: `getEntitlement` then resolves to
-   * `NO_ENTITLEMENT`, and the app does not call `listProducts`, `purchase` or `restore`.
+   * Never rejects. `null` means that no storefront is available on this device: the app then does
+   * not call `listProducts`, `purchase` or `restore`.
    */
   getStorefront(): Promise<Storefront | null>;
   getEntitlement(): Promise<BillingEntitlement>;

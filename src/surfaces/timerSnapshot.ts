@@ -1,7 +1,7 @@
 import { buildReport } from '../domain/counting/report';
-import { getStartMoment } from '../domain/entries/timeEntry';
+import { FORGOTTEN_TIMER_MS, getStartMoment } from '../domain/entries/timeEntry';
 import type { Category } from '../domain/records/records';
-import { isEntitled, OFFLINE_GRACE_MS } from '../domain/subscription/entitlement';
+import { getUnlockedUntilMs } from '../domain/subscription/entitlement';
 import { getDayRange, toEpochDay } from '../domain/time/calendarDate';
 import { type Moment, toLocalTime } from '../domain/time/localTime';
 import type { Locale } from '../locales/locale';
@@ -49,6 +49,8 @@ export interface TimerSnapshot {
   activeCategories: { id: string; name: string }[];
   /** The commands whose effect is stored. A surface removes these from its queue. */
   appliedCommandIds: string[];
+  /** Lets native code schedule the reminder of a start. Absent while the reminder is switched off. */
+  reminder?: { delayMs: number; title: string; bodiesByCategoryId: Record<string, string> };
   languageTag: string;
   texts: {
     stop: string;
@@ -77,8 +79,8 @@ export function countTodayMinutes(state: StoreState, now: Moment): number {
 
 export function buildTimerSnapshot(state: StoreState, now: Moment, locale: Locale): TimerSnapshot {
   const { t } = locale;
-  const { entitlement } = state;
   const { running } = state.entries;
+  const activeCategories = selectActiveCategories(state);
   const todayDate = toLocalTime(now).date;
   const todayMinutes = countTodayMinutes(state, now);
   const unknownName = t('common.unknownCategory');
@@ -101,10 +103,7 @@ export function buildTimerSnapshot(state: StoreState, now: Moment, locale: Local
     createdAtMs: now.timestampMs,
     todayEpochDay: toEpochDay(todayDate),
     todayMinutes,
-    unlockedUntilMs:
-      entitlement && isEntitled(entitlement, now.timestampMs)
-        ? entitlement.lastCheckedAt + OFFLINE_GRACE_MS
-        : 0,
+    unlockedUntilMs: getUnlockedUntilMs(state.entitlement, now.timestampMs),
     ...(running && {
       running: {
         entryId: running.id,
@@ -116,8 +115,17 @@ export function buildTimerSnapshot(state: StoreState, now: Moment, locale: Local
       },
     }),
     quickStartCategories: selectSurfaceCategories(state).map(({ id }) => describeCategory(id)),
-    activeCategories: selectActiveCategories(state).map(({ id, name }) => ({ id, name })),
+    activeCategories: activeCategories.map(({ id, name }) => ({ id, name })),
     appliedCommandIds: state.appliedCommandIds,
+    ...(state.preferences.remindersEnabled && {
+      reminder: {
+        delayMs: FORGOTTEN_TIMER_MS,
+        title: t('reminders.notification.title'),
+        bodiesByCategoryId: Object.fromEntries(
+          activeCategories.map(({ id, name }) => [id, t('reminders.notification.body', { name })]),
+        ),
+      },
+    }),
     languageTag: locale.languageTag,
     texts: {
       stop: t('surfaces.stopTimer'),

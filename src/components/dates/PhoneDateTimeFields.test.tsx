@@ -28,47 +28,48 @@ async function renderField(Field, value) {
   return onChange;
 }
 
-/** Picks `date` in the native picker, and returns the date that the picker showed initially. */
+/** Picks `date` in the native picker, and returns the picker's initial value and time zone. */
 async function pickDate(date) {
   const field = screen.getByLabelText('Start');
   const timestamp = date.getTime();
   if (Platform.OS === 'ios') {
     await fireEvent(field, 'change', { nativeEvent: { timestamp } });
-    return new Date(field.props.date);
+    return { value: new Date(field.props.date), timeZoneName: field.props.timeZoneName };
   }
   mockOpenDialog.mockResolvedValue({ action: 'dateSetAction', timestamp });
   await fireEvent.press(field);
-  return new Date(mockOpenDialog.mock.lastCall[0].value);
+  const [{ value, timeZoneName }] = mockOpenDialog.mock.lastCall;
+  return { value: new Date(value), timeZoneName };
 }
 
-it('opens the date picker on the current value', async () => {
+it('opens the date picker on the current value, in UTC', async () => {
   await renderField(PhoneDateField, '2027-01-14');
 
-  const initialDate = await pickDate(new Date());
+  const picker = await pickDate(new Date());
 
-  expect(initialDate.toDateString()).toBe('Thu Jan 14 2027');
+  expect(picker).toEqual({ value: new Date('2027-01-14T00:00Z'), timeZoneName: 'UTC' });
 });
 
-it('reports the local date of a pick just after midnight', async () => {
+it('reports the UTC date of a pick just before midnight', async () => {
   const onChange = await renderField(PhoneDateField, '2027-01-14');
 
-  await pickDate(new Date(2027, 2, 28, 0, 5));
+  await pickDate(new Date('2027-03-28T23:55Z'));
 
   expect(onChange.mock.calls).toEqual([['2027-03-28']]);
 });
 
-it('opens the time picker on the current value', async () => {
+it('opens the time picker on the current value, in UTC', async () => {
   await renderField(PhoneTimeField, 150);
 
-  const initialDate = await pickDate(new Date());
+  const picker = await pickDate(new Date());
 
-  expect(initialDate.toTimeString()).toMatch(/^02:30/);
+  expect(picker).toEqual({ value: new Date('2024-01-10T02:30Z'), timeZoneName: 'UTC' });
 });
 
 it('reports a picked time as the minute of the day', async () => {
   const onChange = await renderField(PhoneTimeField, 480);
 
-  await pickDate(new Date(2024, 0, 10, 14, 30));
+  await pickDate(new Date('2024-01-10T14:30Z'));
 
   expect(onChange.mock.calls).toEqual([[870]]);
 });

@@ -1,7 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { formatISO } from 'date-fns/formatISO';
-import { parseISO } from 'date-fns/parseISO';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
+import { MS_PER_DAY, MS_PER_MINUTE, toEpochDay } from '../../domain/time/calendarDate';
+import { type LocalTime, toLocalTime } from '../../domain/time/localTime';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { DateFieldProps, TimeFieldProps } from '../../services/dateTimeFields';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -9,6 +9,20 @@ import { radius, spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Touchable } from '../ui/Touchable';
 import { useDateFieldText } from './useDateFieldText';
+
+/** The pickers edit a wall-clock time, so neither travel nor a clock change may shift it. */
+const PICKER_TIME_ZONE = 'UTC';
+
+/** An arbitrary date for the time picker. */
+const TIME_PICKER_DATE = '2024-01-10';
+
+function toPickerValue({ date, minuteOfDay }: LocalTime): Date {
+  return new Date(toEpochDay(date) * MS_PER_DAY + minuteOfDay * MS_PER_MINUTE);
+}
+
+function fromPickerValue(value: Date): LocalTime {
+  return toLocalTime({ timestampMs: value.getTime(), offsetMinutes: 0 });
+}
 
 interface PickerProps {
   mode: 'date' | 'time';
@@ -26,6 +40,7 @@ function IosPicker({ mode, accessibilityLabel, value, onChange }: PickerProps) {
       mode={mode}
       display="compact"
       value={value}
+      timeZoneName={PICKER_TIME_ZONE}
       accentColor={colors.accent}
       themeVariant={scheme}
       onValueChange={(_event, pickedValue) => onChange(pickedValue)}
@@ -42,6 +57,7 @@ function AndroidPicker({ mode, accessibilityLabel, value, valueText, onChange }:
     DateTimePickerAndroid.open({
       mode,
       value,
+      timeZoneName: PICKER_TIME_ZONE,
       is24Hour: uses24HourClock,
       onValueChange: (_event, pickedValue) => onChange(pickedValue),
     });
@@ -69,10 +85,9 @@ export function PhoneDateField({ accessibilityLabel, value, onChange }: DateFiel
     <Picker
       mode="date"
       accessibilityLabel={accessibilityLabel}
-      // The picker works in local time. Some zones skip midnight when the clocks change.
-      value={parseISO(`${value}T12:00`)}
+      value={toPickerValue({ date: value, minuteOfDay: 0 })}
       valueText={valueText}
-      onChange={(date) => onChange(formatISO(date, { representation: 'date' }))}
+      onChange={(pickedValue) => onChange(fromPickerValue(pickedValue).date)}
     />
   );
 }
@@ -83,10 +98,9 @@ export function PhoneTimeField({ accessibilityLabel, value, onChange }: TimeFiel
     <Picker
       mode="time"
       accessibilityLabel={accessibilityLabel}
-      // A date without a clock change, so that every minute of the day exists.
-      value={new Date(2024, 0, 10, 0, value)}
+      value={toPickerValue({ date: TIME_PICKER_DATE, minuteOfDay: value })}
       valueText={formatTime(value)}
-      onChange={(date) => onChange(date.getHours() * 60 + date.getMinutes())}
+      onChange={(pickedValue) => onChange(fromPickerValue(pickedValue).minuteOfDay)}
     />
   );
 }

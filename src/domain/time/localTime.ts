@@ -23,8 +23,14 @@ export interface LocalTime {
 export type TimeZone = (timestampMs: number) => number;
 
 // Subtracting from 0 avoids the -0 that negation returns in UTC.
-export const deviceTimeZone: TimeZone = (timestampMs) =>
-  0 - new Date(timestampMs).getTimezoneOffset();
+let getDeviceOffset: TimeZone = (timestampMs) => 0 - new Date(timestampMs).getTimezoneOffset();
+
+export const deviceTimeZone: TimeZone = (timestampMs) => getDeviceOffset(timestampMs);
+
+/** The phone's entry point passes the system's zone, because Hermes caches that of `Date`. */
+export function setDeviceTimeZone(timeZone: TimeZone): void {
+  getDeviceOffset = timeZone;
+}
 
 export function toMoment(timestampMs: number, timeZone: TimeZone): Moment {
   return { timestampMs, offsetMinutes: timeZone(timestampMs) };

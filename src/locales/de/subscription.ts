@@ -6,10 +6,13 @@ export const subscription: typeof english = {
   headlines: {
     active: 'Du hast Afterbell Plus',
     inactive: 'Jede Stunde zählt',
+    suspended: 'Dein Abo ruht',
     unverified: 'Plus pausiert',
   },
   introductions: {
     inactive: 'Zeig, wo die Mehrarbeit steckt.',
+    suspended:
+      'Du hast es pausiert, oder eine Zahlung ist fehlgeschlagen. Setze es im Store fort, um Plus wieder zu nutzen.',
     unverified:
       'Dein Abo konnte nicht bestätigt werden. Geh online und prüfe, ob das Datum auf diesem Gerät stimmt.',
   },
@@ -41,6 +44,7 @@ export const subscription: typeof english = {
   statuses: {
     active: 'Aktiv',
     inactive: 'Nicht abonniert',
+    suspended: 'Ruht',
     unverified: 'Konnte nicht bestätigt werden',
   },
   paidUntil: 'bezahlt bis %{date}',
@@ -62,6 +66,7 @@ export const subscription: typeof english = {
   outcomes: {
     active: 'Dein Abo ist aktiv.',
     notFound: 'Der Store kennt für dieses Konto kein aktives Abo.',
+    suspended: 'Dein Abo ruht. Setze es unter „Abo verwalten“ fort.',
     pending: 'Dein Kauf wartet auf Zahlung oder Freigabe. Plus startet, sobald er bestätigt ist.',
     cancelled: 'Abgebrochen. Es hat sich nichts geändert.',
     refused: 'Der Store hat das abgelehnt. Prüfe dort dein Konto und deine Zahlungsmethode.',

@@ -4,10 +4,12 @@ export const subscription = {
   headlines: {
     active: 'You have Afterbell Plus',
     inactive: 'Make your hours count',
+    suspended: 'Your subscription is on hold',
     unverified: 'Plus is paused',
   },
   introductions: {
     inactive: 'Show where the extra time goes.',
+    suspended: 'You paused it, or a payment failed. Resume it in the store to get Plus back.',
     unverified:
       'Your subscription could not be confirmed. Go online and check that the date on this device is right.',
   },
@@ -36,6 +38,7 @@ export const subscription = {
   statuses: {
     active: 'Active',
     inactive: 'Not subscribed',
+    suspended: 'On hold',
     unverified: 'Could not be confirmed',
   },
   paidUntil: 'paid until %{date}',
@@ -56,6 +59,7 @@ export const subscription = {
   outcomes: {
     active: 'Your subscription is active.',
     notFound: 'The store has no active subscription for this account.',
+    suspended: 'Your subscription is on hold. Resume it under “Manage subscription”.',
     pending: 'Your purchase is waiting for payment or approval. Plus starts once it is confirmed.',
     cancelled: 'Cancelled. Nothing has changed.',
     refused: 'The store declined this. Check your account and payment method there.',

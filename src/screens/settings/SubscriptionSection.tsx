@@ -52,7 +52,7 @@ export function SubscriptionSection() {
             />
           )}
         </RowGroup>
-        {flow.attempt?.outcome && <BillingFlowNotice outcome={flow.attempt.outcome} />}
+        {flow.result && <BillingFlowNotice outcome={flow.result.outcome} />}
       </Section>
       <SyncSection />
     </>

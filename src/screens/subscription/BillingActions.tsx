@@ -1,51 +1,47 @@
-import { useState } from 'react';
 import { useEntitlementStatus } from '../../components/subscription/useIsEntitled';
 import { Button } from '../../components/ui/Button';
+import { Notice } from '../../components/ui/Notice';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
-import { useServices } from '../../hooks/useServices';
-import { useAppStore } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { Storefront } from '../../services/billing';
-import { checkEntitlement } from '../../store/actions/entitlementActions';
 import { BillingFlowNotice } from './BillingFlowNotice';
 import { PurchaseForm } from './PurchaseForm';
 import { useBillingFlow } from './useBillingFlow';
 
-/** A subscriber is offered no purchase, because Play would charge for both plans. */
-export function BillingActions({ storefront }: { storefront: Storefront }) {
-  const store = useAppStore();
-  const { billing } = useServices();
+/**
+ * A subscriber is offered no purchase, because Play would charge for both plans. A subscriber's
+ * `storefront` is `null` while the desktop app cannot connect to it.
+ */
+export function BillingActions({ storefront }: { storefront: Storefront | null }) {
   const { t } = useLocale();
   const openUrl = useOpenUrl();
   const status = useEntitlementStatus();
   const flow = useBillingFlow();
-  const [isChecking, setIsChecking] = useState(false);
-  const isShownByForm = status === 'inactive' && flow.attempt?.kind === 'purchase';
-  const outcome = isShownByForm ? null : flow.attempt?.outcome;
+  const isShownByForm = status === 'inactive' && flow.result?.kind === 'purchase';
 
-  async function retryEntitlementCheck(): Promise<void> {
-    setIsChecking(true);
-    await checkEntitlement(store, billing);
-    setIsChecking(false);
+  if (!storefront && status === 'inactive') {
+    return <Notice kind="info" message={t('subscription.noStorefront')} />;
   }
-
   return (
     <>
+      {status === 'inactive' && <PurchaseForm flow={flow} />}
+      {flow.result && !isShownByForm && <BillingFlowNotice outcome={flow.result.outcome} />}
       {status === 'unverified' && (
-        <Button label={t('common.retry')} isBusy={isChecking} onPress={retryEntitlementCheck} />
-      )}
-      {status === 'inactive' ? (
-        <PurchaseForm flow={flow} />
-      ) : (
         <Button
-          variant="secondary"
+          label={t('common.retry')}
+          isBusy={flow.runningKind === 'check'}
+          onPress={flow.check}
+        />
+      )}
+      {storefront && status !== 'inactive' && (
+        <Button
+          variant={status === 'suspended' ? 'primary' : 'secondary'}
           icon="external"
           label={t('subscription.manage')}
           onPress={() => openUrl(storefront.managementUrl)}
         />
       )}
-      {outcome && <BillingFlowNotice outcome={outcome} />}
-      {status !== 'active' && (
+      {storefront && status !== 'active' && (
         <Button
           isSmall
           variant="plain"

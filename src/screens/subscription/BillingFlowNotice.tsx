@@ -1,4 +1,3 @@
-import { useIsEntitled } from '../../components/subscription/useIsEntitled';
 import { Notice } from '../../components/ui/Notice';
 import { useAnnouncement } from '../../components/ui/useAnnouncement';
 import { useLocale } from '../../locales/LocaleProvider';
@@ -7,17 +6,15 @@ import type { BillingFlowOutcome } from '../../store/actions/entitlementActions'
 const NOTICE_KINDS = {
   active: 'success',
   notFound: 'info',
+  suspended: 'info',
   pending: 'info',
   cancelled: 'info',
   refused: 'error',
   unreachable: 'error',
 } as const;
 
-export function BillingFlowNotice(props: { outcome: BillingFlowOutcome }) {
+export function BillingFlowNotice({ outcome }: { outcome: BillingFlowOutcome }) {
   const { t } = useLocale();
-  const isEntitled = useIsEntitled();
-  // The storefront can confirm a pending purchase while this notice is shown.
-  const outcome = props.outcome === 'pending' && isEntitled ? 'active' : props.outcome;
   const kind = NOTICE_KINDS[outcome];
   const message = t(`subscription.outcomes.${outcome}`);
   // `Notice` announces an error itself.

@@ -9,7 +9,12 @@ import { BRAND_GRADIENT, ON_BRAND_COLOR } from '../../theme/palette';
 import { radius, spacing } from '../../theme/tokens';
 import { useSubscriptionSummary } from './useSubscriptionSummary';
 
-const STATUS_ICONS = { active: 'checkCircle', inactive: 'sparkles', unverified: 'clock' } as const;
+const STATUS_ICONS = {
+  active: 'checkCircle',
+  inactive: 'sparkles',
+  suspended: 'card',
+  unverified: 'clock',
+} as const;
 
 export function PlusHero() {
   const { t } = useLocale();

@@ -56,9 +56,7 @@ export function PurchaseForm({ flow }: { flow: BillingFlow }) {
         {t('subscription.renewal', { price })}
       </AppText>
       {/* Above the button, because on a small screen the space below it can be out of view. */}
-      {flow.attempt?.kind === 'purchase' && flow.attempt.outcome && (
-        <BillingFlowNotice outcome={flow.attempt.outcome} />
-      )}
+      {flow.result?.kind === 'purchase' && <BillingFlowNotice outcome={flow.result.outcome} />}
       <Button
         label={t('subscription.subscribe')}
         isBusy={flow.runningKind === 'purchase'}

@@ -103,6 +103,28 @@ describe('the sheet', () => {
     expect(screen.getByRole('heading', { name: 'You have Afterbell Plus' })).toBeOnTheScreen();
   });
 
+  it.each([
+    ['unreachable', 0],
+    ['slow', 10_000],
+  ])('displays an error when the retry finds the storefront %s', async (outcome, delayMs) => {
+    const { storage } = await renderApp();
+    await screen.unmount();
+    await openSheet(outcome, { storage, now: '2027-02-01 08:00' });
+
+    await press('Try again');
+    await advanceTime(delayMs);
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/^The store could not be reached/);
+  });
+
+  it('offers the management page and no purchase for a subscription on hold', async () => {
+    await openSheet('suspended');
+
+    expect(screen.getByRole('heading', { name: 'Your subscription is on hold' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Manage subscription' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Subscribe' })).toBeNull();
+  });
+
   it('offers nothing on a device without a storefront', async () => {
     await openSheet('noStorefront');
 
@@ -154,6 +176,33 @@ describe('Settings', () => {
     await press('Restore purchases');
 
     expect(screen.getByText(/^The store has no active subscription/)).toBeOnTheScreen();
+  });
+
+  it('removes that notice when a subscription becomes active', async () => {
+    const { billing } = await openSettings('expired');
+    await press('Restore purchases');
+
+    await act(() => billing.outcome.setState('active'));
+
+    expect(screen.queryByText(/^The store has no active subscription/)).toBeNull();
+  });
+
+  it('removes a restore’s error when Settings loses focus', async () => {
+    await openSettings('unreachable');
+    await press('Restore purchases');
+
+    await press('Today', 'tab');
+    await press('Settings', 'tab');
+
+    expect(screen.queryByText(/^The store could not be reached/)).toBeNull();
+  });
+
+  it('displays that a restored subscription is on hold', async () => {
+    await openSettings('suspended');
+
+    await press('Restore purchases');
+
+    expect(screen.getByText(/^Your subscription is on hold. Resume it/)).toBeOnTheScreen();
   });
 
   it.each([

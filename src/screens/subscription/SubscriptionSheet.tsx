@@ -1,5 +1,4 @@
 import { Sheet } from '../../components/layout/Sheet';
-import { Notice } from '../../components/ui/Notice';
 import { Row } from '../../components/ui/Row';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { useLocale } from '../../locales/LocaleProvider';
@@ -18,8 +17,7 @@ export function SubscriptionSheet() {
     <Sheet title={t('subscription.title')}>
       <PlusHero />
       <Benefits />
-      {storefront === null && <Notice kind="info" message={t('subscription.noStorefront')} />}
-      {storefront && <BillingActions storefront={storefront} />}
+      {storefront !== undefined && <BillingActions storefront={storefront} />}
       <RowGroup>
         <Row
           isEmphasized

@@ -5,6 +5,7 @@ import { createPhoneBilling } from './phoneBilling';
 
 const PAID_PURCHASE = { productId: PRODUCT_IDS.yearly, isPurchased: true };
 const UNPAID_PURCHASE = { ...PAID_PURCHASE, isPurchased: false, unacknowledgedToken: 'token' };
+const SUSPENDED_PURCHASE = { ...PAID_PURCHASE, productId: PRODUCT_IDS.monthly, isSuspended: true };
 
 function createBilling(purchases) {
   const nativeModule = {
@@ -21,6 +22,8 @@ it.each([
   ['a paid plan', true, [PAID_PURCHASE]],
   ['a plan in the grace period', true, [{ ...PAID_PURCHASE, expiresAt: 1 }]],
   ['a plan with a pending payment', false, [UNPAID_PURCHASE]],
+  ['a suspended plan', false, [SUSPENDED_PURCHASE]],
+  ['a suspended and a paid plan', true, [SUSPENDED_PURCHASE, PAID_PURCHASE]],
   ['another product', false, [{ ...PAID_PURCHASE, productId: 'other' }]],
 ])('given %s, is active: %p', async (_name, isExpectedActive, purchases) => {
   const { billing } = createBilling(purchases);
@@ -50,12 +53,25 @@ it('is active also when the acknowledgement fails', async () => {
 });
 
 it('returns the entitlement of a completed purchase', async () => {
-  const { billing } = createBilling([{ ...PAID_PURCHASE, expiresAt: 5000 }]);
+  const { billing, nativeModule } = createBilling([{ ...PAID_PURCHASE, expiresAt: 5000 }]);
+  nativeModule.getPurchases.mockResolvedValueOnce([]);
 
   expect(await billing.purchase(PRODUCT_IDS.yearly)).toEqual({
     status: 'completed',
     entitlement: { active: true, productId: 'afterbell.plus.yearly', expiresAt: 5000 },
   });
+});
+
+it.each([
+  ['suspended', SUSPENDED_PURCHASE, { active: false, isSuspended: true }],
+  ['paid', { ...PAID_PURCHASE, productId: PRODUCT_IDS.monthly }, { active: true }],
+])('sells no second plan beside a %s one', async (_name, purchase, entitlement) => {
+  const { billing, nativeModule } = createBilling([purchase]);
+
+  const result = await billing.purchase(PRODUCT_IDS.yearly);
+
+  expect(result).toMatchObject({ status: 'completed', entitlement });
+  expect(nativeModule.purchase).not.toHaveBeenCalled();
 });
 
 it('reports a completed flow without payment as pending', async () => {

@@ -36,8 +36,9 @@ export function createPhoneBilling(nativeModule: StoreBillingModule, logger: Log
   async function getEntitlement(): Promise<BillingEntitlement> {
     const purchases = (await nativeModule.getPurchases()).filter(isPaidPlan);
     purchases.forEach(acknowledgePurchase);
-    const [purchase] = purchases;
-    if (!purchase) return NO_ENTITLEMENT;
+    if (purchases.length === 0) return NO_ENTITLEMENT;
+    const purchase = purchases.find(({ isSuspended }) => !isSuspended);
+    if (!purchase) return { ...NO_ENTITLEMENT, isSuspended: true };
     return { active: true, productId: purchase.productId, expiresAt: purchase.expiresAt ?? null };
   }
 
@@ -46,6 +47,10 @@ export function createPhoneBilling(nativeModule: StoreBillingModule, logger: Log
     getStorefront: async () => (isAppStore ? APP_STORE : GOOGLE_PLAY),
     listProducts: () => nativeModule.getProducts(Object.values(PRODUCT_IDS)),
     async purchase(productId) {
+      // The saved state can be out of date, and Play would charge for both plans.
+      const current = await getEntitlement();
+      if (current.active || current.isSuspended)
+        return { status: 'completed', entitlement: current };
       const status = await nativeModule.purchase(productId);
       if (status !== 'completed') return { status };
       const entitlement = await getEntitlement();

@@ -7,7 +7,7 @@ import { IosTimerWidget, type IosTimerWidgetProps } from './IosTimerWidget';
 /** The widget's name in `app.config.ts`. */
 const WIDGET_NAME = 'TimerWidget';
 
-/** A press runs in the widget extension, which appends a command to the widget's stored props. */
+/** A press runs without the app's JavaScript, and appends a command to the widget's stored props. */
 export function createIosWidgetSurface(): Surface {
   const widget = createWidget<IosTimerWidgetProps>(WIDGET_NAME, IosTimerWidget);
 
