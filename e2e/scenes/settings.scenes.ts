@@ -60,4 +60,12 @@ export const scenes: Scene[] = [
   },
   { name: 'privacy', runSteps: ({ page, t }) => openPage(page, t, t('settings.privacy.title')) },
   { name: 'licences', runSteps: ({ page, t }) => openPage(page, t, t('settings.licences.title')) },
+  {
+    name: 'licence-text',
+    async runSteps({ page, t }) {
+      await openPage(page, t, t('settings.licences.title'));
+      await page.getByRole('button', { name: /^@expo\/ui/ }).click();
+      await page.getByText(/^Permission is hereby granted/).scrollIntoViewIfNeeded();
+    },
+  },
 ];

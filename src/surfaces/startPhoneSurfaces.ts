@@ -11,7 +11,7 @@ import { createAndroidWidgetSurface } from './android/widgetSurface';
 import { appIconSurface } from './appIconSurface';
 import { enqueueLink } from './linkInbox';
 import type { Surface } from './surface';
-import { startSurfaceUpdates } from './surfaceUpdates';
+import { startSurfaceUpdates, type UpdateSurfaces } from './surfaceUpdates';
 import { subscribeToSystemLinks } from './systemLinks';
 
 function connectSurfaces(
@@ -42,12 +42,11 @@ function connectSurfaces(
 export async function startPhoneSurfaces(
   store: AppStore,
   { billing, notifications }: Pick<Services, 'billing' | 'notifications'>,
-): Promise<void> {
+): Promise<UpdateSurfaces> {
   if (Platform.OS === 'ios') {
     // These modules throw on import where their native code is not linked.
     const { createIosSurfaces } = await import('./ios/iosSurfaces');
-    connectSurfaces(store, notifications, createIosSurfaces());
-    return;
+    return connectSurfaces(store, notifications, createIosSurfaces()).updateSurfaces;
   }
   const widget = createAndroidWidgetSurface(store.createId);
   const androidSurfaces = [widget, createNotificationSurface()];
@@ -58,4 +57,5 @@ export async function startPhoneSurfaces(
     await widget.handleTask(task, updateSurfaces);
   });
   subscribeToStopPresses(openLink);
+  return updateSurfaces;
 }

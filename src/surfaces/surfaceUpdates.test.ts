@@ -7,6 +7,7 @@ import {
   grantEntitlement,
 } from '../../test/timerCommands';
 import { createLocale } from '../locales/locale';
+import { savePreferences } from '../store/actions/settingsActions';
 import { startTimer } from '../store/actions/timerActions';
 import { getCurrentMoment } from '../store/clock';
 import { isCommandPending } from './surface';
@@ -174,6 +175,39 @@ describe('the snapshot', () => {
       'Parent meetings',
       'Outside lessons',
     ]);
+  });
+
+  it('contains the reminder’s texts for a start that native code receives', async () => {
+    const { reminder } = await publishSnapshot();
+
+    expect(reminder).toMatchObject({
+      delayMs: 43_200_000,
+      title: 'Is your timer still running?',
+      bodiesByCategoryId: {
+        [CATEGORY_IDS.marking]: 'Marking has been running for 12 hours. Tap to correct it.',
+      },
+    });
+  });
+
+  it('contains no reminder while it is switched off', async () => {
+    const { store } = await createSeededStore();
+    await savePreferences(store, { remindersEnabled: false });
+    const updateSurfaces = await startUpdates(store);
+
+    expect(await updateSurfaces()).not.toHaveProperty('reminder');
+  });
+
+  it('stays unlocked for the paid period when it is published without a recent check', async () => {
+    const { store } = await createSeededStore();
+    await store.saveDeviceData('entitlement', {
+      active: true,
+      productId: 'afterbell.plus.yearly',
+      expiresAt: parseTimestamp('2027-12-01 08:00'),
+      lastCheckedAt: parseTimestamp('2026-12-01 08:00'),
+    });
+    const updateSurfaces = await startUpdates(store);
+
+    expect((await updateSurfaces()).unlockedUntilMs).toBe(parseTimestamp('2027-12-08 08:00'));
   });
 
   it('is unlocked for 7 days after the last entitlement check', async () => {

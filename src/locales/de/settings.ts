@@ -85,7 +85,7 @@ export const settings: typeof english = {
     },
     purchases: {
       title: 'Käufe',
-      text: 'Afterbell Plus läuft über deinen App-Store. Afterbell fragt dort, ob dein Abo aktiv ist, und sieht deine Zahlungsdaten nie.',
+      text: 'Afterbell Plus läuft über deinen App-Store. Afterbell fragt dort, ob dein Abo aktiv ist, und sieht deine Zahlungsdaten nie. Unter Android kann Googles Bezahlsoftware technische Daten zu diesen Anfragen an Google senden, aber nie deine Stunden.',
     },
     reminders: {
       title: 'Erinnerungen',
@@ -99,7 +99,8 @@ export const settings: typeof english = {
   licences: {
     title: 'Lizenzen',
     introduction:
-      'Afterbell baut auf der Arbeit anderer auf. Tippe auf einen Eintrag, um seine Seite zu öffnen.',
+      'Afterbell baut auf der Arbeit anderer auf. Wähle einen Eintrag, um seine Lizenz zu lesen.',
+    loadFailed: 'Die Bibliotheken konnten nicht geladen werden.',
     fontsAndData: 'Schriften und Daten',
     libraries: 'Bibliotheken',
     holidayData: 'Feiertagsdaten',

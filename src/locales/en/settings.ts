@@ -81,7 +81,7 @@ export const settings = {
     },
     purchases: {
       title: 'Purchases',
-      text: 'Your app store handles Afterbell Plus. Afterbell asks it whether your subscription is active, and never sees your payment details.',
+      text: 'Your app store handles Afterbell Plus. Afterbell asks it whether your subscription is active, and never sees your payment details. On Android, Google’s billing software can send Google technical data about these requests, but never your hours.',
     },
     reminders: {
       title: 'Reminders',
@@ -94,7 +94,8 @@ export const settings = {
   },
   licences: {
     title: 'Licences',
-    introduction: 'Afterbell is built on the work of others. Tap an item to open its page.',
+    introduction: 'Afterbell is built on the work of others. Choose an item to read its licence.',
+    loadFailed: 'The libraries could not be loaded.',
     fontsAndData: 'Fonts and data',
     libraries: 'Libraries',
     holidayData: 'Public holiday data',

@@ -1,15 +1,26 @@
-import { FlatList, StyleSheet, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 import { ScreenFrame, useScreenScrollProps } from '../../components/layout/Screen';
 import { BackHeader } from '../../components/layout/ScreenHeader';
 import { AppText } from '../../components/ui/AppText';
-import { Card } from '../../components/ui/Card';
+import { Notice } from '../../components/ui/Notice';
 import { Row } from '../../components/ui/Row';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { Section } from '../../components/ui/Section';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { useServices } from '../../hooks/useServices';
 import { useLocale } from '../../locales/LocaleProvider';
+import { useTheme } from '../../theme/ThemeProvider';
 import { spacing } from '../../theme/tokens';
-import libraries from './libraries.json';
+import { LibraryCard } from './LibraryCard';
+
+/** `npm run licences` generates the file. It is large, so it stays out of the launch path. */
+async function loadLibraries() {
+  const { libraries, texts } = (await import('./libraries.json')).default;
+  return libraries.map(({ textIndex, ...fields }) => ({ ...fields, text: texts[textIndex] ?? '' }));
+}
+
+type Libraries = Awaited<ReturnType<typeof loadLibraries>>;
 
 function LicenceRow({ title, credit, url }: { title: string; credit: string; url: string }) {
   const openUrl = useOpenUrl();
@@ -61,26 +72,40 @@ function AssetLicences() {
   );
 }
 
-/** `npm run licences` generates libraries.json. */
 export function LicencesScreen() {
   const { t } = useLocale();
+  const { logger } = useServices();
+  const { colors } = useTheme();
   const scrollProps = useScreenScrollProps();
+  const [libraries, setLibraries] = useState<Libraries | 'loading' | 'failed'>('loading');
+
+  useEffect(() => {
+    if (libraries !== 'loading') return;
+    loadLibraries().then(setLibraries, (error: unknown) => {
+      logger.logError('Loading the licences failed', error);
+      setLibraries('failed');
+    });
+  }, [libraries, logger]);
+
   return (
     <ScreenFrame header={<BackHeader title={t('settings.licences.title')} />}>
       <FlatList
         {...scrollProps}
-        data={libraries}
+        data={Array.isArray(libraries) ? libraries : []}
         keyExtractor={({ name }) => name}
         ListHeaderComponent={AssetLicences}
-        renderItem={({ item: { name, licence, copyright } }) => (
-          <Card style={styles.library}>
-            <LicenceRow
-              title={name}
-              credit={copyright ? `${licence} · ${copyright}` : licence}
-              url={`https://www.npmjs.com/package/${name}`}
+        ListEmptyComponent={
+          libraries === 'failed' ? (
+            <Notice
+              kind="error"
+              message={t('settings.licences.loadFailed')}
+              actions={[{ label: t('common.retry'), onPress: () => setLibraries('loading') }]}
             />
-          </Card>
-        )}
+          ) : (
+            <ActivityIndicator aria-hidden color={colors.accent} />
+          )
+        }
+        renderItem={({ item }) => <LibraryCard {...item} />}
       />
     </ScreenFrame>
   );
@@ -89,5 +114,4 @@ export function LicencesScreen() {
 const styles = StyleSheet.create({
   assets: { gap: spacing.md },
   introduction: { paddingHorizontal: spacing.xs },
-  library: { padding: 0 },
 });
