@@ -47,14 +47,17 @@ it.each([
   ['a4', 595, 842],
   ['letter', 612, 792],
 ])(
-  'prints %s at %d by %d points, with margins and unscaled text',
+  'prints %s at %d by %d points, with one set of margins and unscaled text',
   async (paperSize, width, height) => {
     printToFileAsync.mockResolvedValue({ uri: await createCacheFile('5f3a.pdf', '%PDF') });
 
     await phoneFiles.sharePdf({ fileName: 'hours.pdf', html: '<p>7:05</p>', paperSize });
 
     expect(printToFileAsync).toHaveBeenCalledWith({
-      html: '<p>7:05</p>',
+      html: Platform.select({
+        ios: '<p>7:05</p><style>@page { margin: auto }</style>',
+        android: '<p>7:05</p>',
+      }),
       width,
       height,
       margins: { top: 40, right: 40, bottom: 40, left: 40 },

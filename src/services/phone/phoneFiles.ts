@@ -13,6 +13,9 @@ const PAGE_SIZE_POINTS = {
 // Only iOS reads this option. Android takes its margins from the document's `@page` rule.
 const PAGE_MARGIN_POINTS = { top: 40, right: 40, bottom: 40, left: 40 };
 
+// From iOS 18.2, WebKit would add the document's `@page` margin to those margins.
+const IOS_PAGE_STYLE = '<style>@page { margin: auto }</style>';
+
 const UNIFORM_TYPE_IDENTIFIERS = {
   'text/csv': 'public.comma-separated-values-text',
   'application/json': 'public.json',
@@ -54,7 +57,7 @@ export const phoneFiles: Files = {
 
   async sharePdf({ fileName, html, paperSize }) {
     const { uri } = await printToFileAsync({
-      html,
+      html: Platform.OS === 'ios' ? html + IOS_PAGE_STYLE : html,
       ...PAGE_SIZE_POINTS[paperSize],
       margins: PAGE_MARGIN_POINTS,
       // Android's WebView would otherwise apply the system's font scale and break the page layout.

@@ -27,7 +27,11 @@ export async function checkEntitlement(store: AppStore, billing: Billing): Promi
 }
 
 export type BillingFlowOutcome =
-  'active' | 'notFound' | 'unreachable' | Exclude<BillingResult['status'], 'completed'>;
+  | 'active'
+  | 'suspended'
+  | 'notFound'
+  | 'unreachable'
+  | Exclude<BillingResult['status'], 'completed'>;
 
 /** Waits for a purchase or a restore, without a timeout. Only a completed one changes the state. */
 export async function finishBillingFlow(
@@ -40,5 +44,6 @@ export async function finishBillingFlow(
   if (!result) return 'unreachable';
   if (result.status !== 'completed') return result.status;
   await store.saveDeviceData('entitlement', { ...result.entitlement, lastCheckedAt: Date.now() });
+  if (result.entitlement.isSuspended) return 'suspended';
   return result.entitlement.active ? 'active' : 'notFound';
 }
