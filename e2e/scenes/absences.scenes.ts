@@ -41,6 +41,16 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'edit-day',
+    async runSteps({ page, t }) {
+      const week = createAbsence('leave', '2027-01-18', { endDate: '2027-01-22' });
+      await openApp(page, { records: { absences: [week] } });
+      await openAbsences(page, t);
+      await page.getByRole('button', { name: /20\.? Januar/ }).click();
+      await page.getByRole('radio', { name: t('common.absenceTypes.sick') }).click();
+    },
+  },
+  {
     name: 'edit-error',
     async runSteps({ page, t }) {
       await openApp(page, { records: { absences: [LEAVE] } });

@@ -1,4 +1,4 @@
-import { createCalendar, SCHOOL_CALENDAR } from '../../test/calendars';
+import { createCalendar, createEvent, SCHOOL_CALENDAR } from '../../test/calendars';
 import { createAbsence } from '../../test/records';
 import { importCalendar, openPublicHolidays } from '../support/holidays';
 import { openApp } from '../support/openApp';
@@ -14,7 +14,7 @@ export const scenes: Scene[] = [
         .getByRole('dialog')
         .getByRole('button', { name: /^(Add \d|\d+ eintragen)/ })
         .click();
-      await page.getByText(t('holidays.setup.done')).scrollIntoViewIfNeeded();
+      await page.getByText(t('holidays.setup.publicHoliday.title')).scrollIntoViewIfNeeded();
     },
   },
   {
@@ -59,6 +59,34 @@ export const scenes: Scene[] = [
       const name = t('holidays.import.edit', { name: 'Winter break' });
       await page.getByRole('button', { name }).click();
       await page.getByLabel(t('absences.lastDay')).waitFor();
+    },
+  },
+  {
+    name: 'import-mixed',
+    async runSteps({ page, t }) {
+      await openApp(page);
+      const icsText = createCalendar(
+        createEvent('Autumn term', '20260902', '20261024'),
+        ['SUMMARY:Parents’ evening', 'DTSTART:20261007T170000', 'DTEND:20261007T193000'],
+        createEvent('Half term', '20261026', '20261031'),
+        createEvent('Sports day', '20270630', '20270601'),
+      );
+      await importCalendar(page, t, icsText);
+      await page.getByText(t('holidays.import.mixedCalendar')).waitFor();
+    },
+  },
+  {
+    name: 'import-update',
+    async runSteps({ page, t }) {
+      const absences = [
+        createAbsence('holiday', '2026-10-19', { endDate: '2026-10-23', note: 'Autumn break' }),
+        createAbsence('leave', '2026-12-21', { endDate: '2026-12-31', note: 'Winter break' }),
+      ];
+      await openApp(page, { records: { absences } });
+      await importCalendar(page, t, SCHOOL_CALENDAR);
+      const name = t('holidays.import.edit', { name: 'Autumn break' });
+      await page.getByRole('button', { name }).click();
+      await page.getByText(t('holidays.update.keepStored')).waitFor();
     },
   },
   {

@@ -1,4 +1,5 @@
-import { changeStartDate, type Period, toDateRange } from '../../domain/absences/absence';
+import { useState } from 'react';
+import { createPeriod, type Period, toDateRange } from '../../domain/absences/absence';
 import type { AbsenceType } from '../../domain/records/records';
 import { findRangeError } from '../../domain/reports/reportRange';
 import { isInRange, SUPPORTED_DATES } from '../../domain/time/calendarDate';
@@ -37,8 +38,18 @@ export function AbsenceTypePicker(props: {
   );
 }
 
-export function PeriodRows(props: { period: Period; onChange: (period: Period) => void }) {
-  const { period, onChange } = props;
+interface PeriodRowsProps {
+  period: Period;
+  /** The last day of an unsaved single date follows the first day, until the user sets it. */
+  isSaved: boolean;
+  onChange: (period: Period) => void;
+}
+
+export function PeriodRows({ period, isSaved, onChange }: PeriodRowsProps) {
+  // A date field also reports the dates that it passes, which must not move the last day for good.
+  const [chosenEndDate, setChosenEndDate] = useState(
+    isSaved || period.startDate !== period.endDate ? period.endDate : null,
+  );
   const { t } = useLocale();
   const rangeError = findRangeError(toDateRange(period));
   const error = rangeError ? t(PERIOD_ERROR_KEYS[rangeError]) : undefined;
@@ -49,14 +60,17 @@ export function PeriodRows(props: { period: Period; onChange: (period: Period) =
         title={t('absences.firstDay')}
         value={period.startDate}
         error={isStartSupported ? undefined : error}
-        onChange={(startDate) => onChange(changeStartDate(period, startDate))}
+        onChange={(startDate) => onChange(createPeriod(startDate, chosenEndDate))}
       />
       <Separator />
       <DateRow
         title={t('absences.lastDay')}
         value={period.endDate}
         error={isStartSupported ? error : undefined}
-        onChange={(endDate) => onChange({ startDate: period.startDate, endDate })}
+        onChange={(endDate) => {
+          setChosenEndDate(endDate);
+          onChange({ startDate: period.startDate, endDate });
+        }}
       />
     </>
   );

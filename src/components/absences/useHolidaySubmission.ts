@@ -1,40 +1,57 @@
 import { toAbsence, toDateRange } from '../../domain/absences/absence';
-import { type HolidayCandidate, listNewDrafts } from '../../domain/absences/holidayCandidates';
+import { findReplacedAbsence } from '../../domain/absences/holidayCandidates';
+import { markDeleted } from '../../domain/records/records';
 import { findRangeError } from '../../domain/reports/reportRange';
-import { useStoreState, useAppStore } from '../../hooks/useStoreState';
+import { useAppStore } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
-import { deleteAbsences, saveAbsences } from '../../store/actions/absenceActions';
+import { saveAbsences } from '../../store/actions/absenceActions';
 import { useEditorSheet } from '../layout/useEditorSheet';
 import { useToast } from '../ui/useToast';
+import type { HolidayPreview } from './useHolidayPreview';
 
-/**
- * Returns the header action that adds the selected candidates and closes the sheet. Closing with
- * changed `edits` prompts for confirmation.
- */
-export function useHolidaySubmission(candidates: readonly HolidayCandidate[], edits: unknown) {
+function getSubmissionKind(count: number, updateCount: number) {
+  if (updateCount === 0) return 'add';
+  return updateCount === count ? 'update' : 'save';
+}
+
+/** Returns the header action that saves the selected candidates and closes the sheet. */
+export function useHolidaySubmission(preview: HolidayPreview) {
   const store = useAppStore();
   const { t } = useLocale();
   const showToast = useToast();
-  const sheet = useEditorSheet(edits);
-  const absences = useStoreState((state) => state.absences);
-  const drafts = listNewDrafts(candidates, absences);
+  const sheet = useEditorSheet(preview.hasDraftEdits);
+  const selectedCandidates = [
+    ...preview.keptCandidates,
+    ...preview.candidates.filter(({ isSelected }) => isSelected),
+  ];
+  const count = selectedCandidates.length;
+  const kind = getSubmissionKind(count, selectedCandidates.filter(findReplacedAbsence).length);
 
-  async function addDrafts(): Promise<boolean> {
-    const addedAbsences = drafts.map((draft) => toAbsence(draft, store.createId()));
-    const isStored = await saveAbsences(store, addedAbsences);
+  async function saveCandidates(): Promise<boolean> {
+    const changes = selectedCandidates.map((candidate) => {
+      const replaced = findReplacedAbsence(candidate);
+      const next = toAbsence(candidate.draft, replaced?.id ?? store.createId());
+      return { next, previous: replaced ?? markDeleted(next) };
+    });
+    const saveVersion = (version: 'next' | 'previous') =>
+      saveAbsences(
+        store,
+        changes.map((change) => change[version]),
+      );
+    const isStored = await saveVersion('next');
     if (isStored) {
-      const undoAddition = () => deleteAbsences(store, addedAbsences);
       showToast({
-        message: t('holidays.added', { count: addedAbsences.length }),
-        action: { label: t('common.undo'), onPress: undoAddition },
+        message: t(`holidays.submission.${kind}.result`, { count }),
+        action: { label: t('common.undo'), onPress: () => saveVersion('previous') },
       });
     }
     return isStored;
   }
 
   return {
-    label: drafts.length > 0 ? t('holidays.addCount', { count: drafts.length }) : t('holidays.add'),
-    isDisabled: drafts.length === 0 || drafts.some((draft) => findRangeError(toDateRange(draft))),
-    onPress: () => void sheet.submit(addDrafts),
+    label: count > 0 ? t(`holidays.submission.${kind}.action`, { count }) : t('holidays.add'),
+    isDisabled:
+      count === 0 || selectedCandidates.some(({ draft }) => findRangeError(toDateRange(draft))),
+    onPress: () => void sheet.submit(saveCandidates),
   };
 }

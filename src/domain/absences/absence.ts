@@ -8,7 +8,10 @@ import {
   type SyncedRecord,
 } from '../records/records';
 import { listSchedulesFrom } from '../schedules/yearSchedules';
-import type { CalendarDate, DateRange } from '../time/calendarDate';
+import { type CalendarDate, type DateRange, getDayDifference } from '../time/calendarDate';
+
+/** With fewer workdays entered, a school year's holidays are probably incomplete. */
+const MIN_COMPLETE_DAY_COUNTS = { holiday: 20, publicHoliday: 3 };
 
 export type AbsenceDraft = Omit<Absence, keyof SyncedRecord>;
 
@@ -45,10 +48,14 @@ export function toAbsence(draft: AbsenceDraft, id: string): Absence {
   return { ...draft, note: draft.note.trim(), id, updatedAt: 0, deleted: false };
 }
 
-/** Also sets `endDate` to `startDate` if the period is a single date or would end before it. */
-export function changeStartDate(period: Period, startDate: CalendarDate): Period {
-  const movesEnd = period.startDate === period.endDate || startDate > period.endDate;
-  return { startDate, endDate: movesEnd ? startDate : period.endDate };
+export function countPeriodDates({ startDate, endDate }: Period): number {
+  return getDayDifference(startDate, endDate) + 1;
+}
+
+/** The period ends on `chosenEndDate`. It is one date if that is `null` or before `startDate`. */
+export function createPeriod(startDate: CalendarDate, chosenEndDate: CalendarDate | null): Period {
+  const endDate = chosenEndDate !== null && chosenEndDate > startDate ? chosenEndDate : startDate;
+  return { startDate, endDate };
 }
 
 /** Returns the absences that overlap `range`, earliest first. */
@@ -76,11 +83,22 @@ export function countAbsenceDays(input: PlanInput): Record<AbsenceType, number> 
   return dayCounts;
 }
 
-/** Compares the report over `input.range` without and with `absence`, in any stored version. */
-export function getAbsenceEffect(input: ReportInput, absence: Absence): AbsenceEffect {
-  const otherAbsences = input.absences.filter(({ id }) => id !== absence.id);
+export function isYearComplete(type: 'holiday' | 'publicHoliday', dayCount: number): boolean {
+  return dayCount >= MIN_COMPLETE_DAY_COUNTS[type];
+}
+
+/**
+ * Compares the report over `input.range` without and with `savedRecords`. The stored versions of
+ * those records are in neither report.
+ */
+export function getAbsenceEffect(
+  input: ReportInput,
+  savedRecords: readonly Absence[],
+): AbsenceEffect {
+  const savedIds = new Set(savedRecords.map(({ id }) => id));
+  const otherAbsences = input.absences.filter(({ id }) => !savedIds.has(id));
   const previous = buildReport({ ...input, absences: otherAbsences });
-  const next = buildReport({ ...input, absences: [...otherAbsences, absence] });
+  const next = buildReport({ ...input, absences: [...otherAbsences, ...savedRecords] });
   const workdays = next.days.filter(({ plan }) => plan.baseMinutes > 0);
   return {
     workdayCount: workdays.length,

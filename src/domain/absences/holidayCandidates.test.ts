@@ -1,40 +1,83 @@
 import { createAbsence } from '../../../test/records';
-import { createCalendarCandidates, isAlreadyAdded } from './holidayCandidates';
+import { listHolidayCandidates } from './holidayCandidates';
 
-const PERIOD = { startDate: '2026-10-26', endDate: '2026-10-30' };
-const DRAFT = { ...PERIOD, type: 'holiday', halfDay: false, note: 'Autumn break' };
+const SCHOOL_YEAR = { fromDate: '2026-08-01', toDate: '2027-07-31' };
+
+function createSuggestion(startDate, endDate, note = 'Autumn break') {
+  const draft = { type: 'holiday', startDate, endDate, halfDay: false, note };
+  return { key: `${startDate}/${endDate}/${note}`, draft, isSelected: true };
+}
+
+function createStoredAbsence({ draft }, overrides = {}) {
+  return createAbsence(draft.type, draft.startDate, { ...draft, ...overrides });
+}
+
+function listStatuses(suggestions, absences = []) {
+  return listHolidayCandidates(suggestions, absences, SCHOOL_YEAR).map((candidate) => {
+    if (candidate.isAdded) return 'added';
+    const status = candidate.outdatedAbsence ? 'update' : 'new';
+    return candidate.isSelected ? status : `unselected ${status}`;
+  });
+}
+
+const AUTUMN = createSuggestion('2026-10-26', '2026-10-30');
 
 it.each([
-  ['the same dates under another name', { note: 'Half term' }, true],
-  ['a longer period', { note: '', startDate: '2026-10-24', endDate: '2026-11-01' }, true],
-  ['the same name, with another type and end date', { type: 'leave', endDate: '2026-10-28' }, true],
-  ['the same name in another year', { startDate: '2025-10-27', endDate: '2025-10-31' }, false],
-  ['a part of the period', { note: '', endDate: '2026-10-28' }, false],
-  ['half days', { note: '', halfDay: true }, false],
-  ['another type', { note: '', type: 'sick' }, false],
-  ['a deleted copy', { deleted: true }, false],
-])('determines whether %s is a duplicate', (_name, overrides, isExpectedDuplicate) => {
-  const absence = createAbsence('holiday', PERIOD.startDate, { ...DRAFT, ...overrides });
-
-  expect(isAlreadyAdded(DRAFT, [absence])).toBe(isExpectedDuplicate);
+  ['an equal absence', {}, 'added'],
+  ['the same dates under another name', { note: 'Half term' }, 'added'],
+  ['a longer period', { note: '', startDate: '2026-10-24', endDate: '2026-11-01' }, 'added'],
+  ['an earlier last day', { endDate: '2026-10-28' }, 'update'],
+  ['a later last day', { endDate: '2026-11-06' }, 'update'],
+  ['the week before', { startDate: '2026-10-19', endDate: '2026-10-23' }, 'update'],
+  ['a public holiday', { type: 'publicHoliday' }, 'update'],
+  ['leave', { type: 'leave' }, 'unselected update'],
+  ['the same name in February', { startDate: '2027-02-15', endDate: '2027-02-19' }, 'new'],
+  ['a part of the period', { note: '', endDate: '2026-10-28' }, 'new'],
+  ['half days', { note: '', halfDay: true }, 'new'],
+  ['a sick period', { type: 'sick' }, 'new'],
+  ['a deleted copy', { deleted: true }, 'new'],
+])('compares a period with %s', (_name, overrides, expectedStatus) => {
+  expect(listStatuses([AUTUMN], [createStoredAbsence(AUTUMN, overrides)])).toEqual([
+    expectedStatus,
+  ]);
 });
 
-it.each([
-  [20, 20],
-  [21, 0],
-])('preselects %i periods as %i', (periodCount, expectedCount) => {
-  const periods = Array.from({ length: periodCount }, (_, index) => ({
-    ...PERIOD,
-    name: `${index}`,
-  }));
+describe('single dates of one name', () => {
+  const first = createSuggestion('2027-02-08', '2027-02-08', 'Day off');
+  const second = createSuggestion('2027-02-15', '2027-02-15', 'Day off');
 
-  const candidates = createCalendarCandidates(periods, 'holiday');
+  it('matches a stored date with its own event only', () => {
+    expect(listStatuses([first, second], [createStoredAbsence(second)])).toEqual(['new', 'added']);
+  });
 
-  expect(candidates.filter(({ isSelected }) => isSelected)).toHaveLength(expectedCount);
+  it('offers to move a stored date without selecting that', () => {
+    expect(listStatuses([first], [createStoredAbsence(second)])).toEqual(['unselected update']);
+  });
 });
 
-it('truncates a name to the maximum note length', () => {
-  const [{ draft }] = createCalendarCandidates([{ ...PERIOD, name: 'x'.repeat(600) }], 'holiday');
+describe('overlapping periods', () => {
+  const copies = [
+    createSuggestion('2026-10-24', '2026-11-01', 'Autumn holidays'),
+    AUTUMN,
+    createSuggestion('2026-10-27', '2026-11-02'),
+  ];
 
-  expect(draft.note).toHaveLength(500);
+  it('selects the longest of three copies', () => {
+    expect(listStatuses(copies)).toEqual(['new', 'unselected new', 'unselected new']);
+  });
+
+  it('selects no copy of a stored period', () => {
+    expect(listStatuses(copies, [createStoredAbsence(AUTUMN)])).toEqual([
+      'unselected new',
+      'added',
+      'unselected new',
+    ]);
+  });
+
+  it('selects two periods that share one date', () => {
+    expect(listStatuses([AUTUMN, createSuggestion('2026-10-30', '2026-11-06')])).toEqual([
+      'new',
+      'new',
+    ]);
+  });
 });

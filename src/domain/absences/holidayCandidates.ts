@@ -1,36 +1,41 @@
-import { type Absence, type AbsenceType, MAX_NOTE_LENGTH } from '../records/records';
-import { type AbsenceDraft, overlapsRange, toDateRange } from './absence';
-import type { HolidayPeriod } from './calendars/holidayCalendar';
+import { type Absence, omitDeleted } from '../records/records';
+import { type DateRange, getDayDifference } from '../time/calendarDate';
+import { type AbsenceDraft, countPeriodDates, overlapsRange, type Period } from './absence';
+import type { EventClockTimes } from './calendars/eventTimes';
 
-/** A calendar with more periods in one year also lists events that are not holidays. */
-const MAX_PRESELECTED_PERIOD_COUNT = 20;
+/** A stored period of the same name that is further away is another holiday. */
+const MAX_MOVE_DAY_COUNT = 21;
 
-/** An absence that a preview offers to add. `key` is unique in its list. */
-export interface HolidayCandidate {
+/** An absence that a calendar file or the public holiday data proposes. */
+export interface HolidaySuggestion {
+  /** Unique in its list, and equal for a period that is listed in two school years. */
   key: string;
   draft: AbsenceDraft;
   isSelected: boolean;
+  times?: EventClockTimes;
 }
 
-export function isMixedCalendar(periodCount: number): boolean {
-  return periodCount > MAX_PRESELECTED_PERIOD_COUNT;
+/** A suggestion after its comparison with the stored absences. */
+export interface HolidayCandidate extends HolidaySuggestion {
+  isAdded: boolean;
+  /** The stored version of this holiday, if its dates or its type differ. */
+  outdatedAbsence?: Absence;
+  /** Adds the draft as another absence, and leaves `outdatedAbsence` unchanged. */
+  keepsOutdated?: boolean;
 }
 
-export function createCalendarCandidates(
-  periods: readonly HolidayPeriod[],
-  type: AbsenceType,
-): HolidayCandidate[] {
-  return periods.map(({ name, startDate, endDate }) => ({
-    key: `${startDate}/${endDate}/${name}`,
-    draft: {
-      type,
-      startDate,
-      endDate,
-      halfDay: false,
-      note: name.slice(0, MAX_NOTE_LENGTH).trim(),
-    },
-    isSelected: !isMixedCalendar(periods.length),
-  }));
+/** Is 0 for adjacent periods, and negative by the number of dates between them. */
+function countSharedDates(left: Period, right: Period): number {
+  const startDate = left.startDate > right.startDate ? left.startDate : right.startDate;
+  const endDate = left.endDate < right.endDate ? left.endDate : right.endDate;
+  return countPeriodDates({ startDate, endDate });
+}
+
+function getDistance(left: Period, right: Period): number {
+  return (
+    Math.abs(getDayDifference(left.startDate, right.startDate)) +
+    Math.abs(getDayDifference(left.endDate, right.endDate))
+  );
 }
 
 function coversDraft(absence: Absence, draft: AbsenceDraft): boolean {
@@ -42,25 +47,91 @@ function coversDraft(absence: Absence, draft: AbsenceDraft): boolean {
   );
 }
 
-/** The name identifies a period whose type or dates were changed when it was added. */
-function isSamePeriod(absence: Absence, draft: AbsenceDraft): boolean {
+/** Pairs suggestions and absences of the same name one to one, the closest dates first. */
+function matchByName(suggestions: readonly HolidaySuggestion[], absences: readonly Absence[]) {
+  const pairs = absences
+    .filter(({ type, note }) => type !== 'sick' && note !== '')
+    .flatMap((absence) =>
+      suggestions
+        .filter(({ draft }) => draft.note === absence.note)
+        .filter(({ draft }) => countSharedDates(draft, absence) >= -MAX_MOVE_DAY_COUNT)
+        .map(({ key, draft }) => ({ key, absence, distance: getDistance(draft, absence) })),
+    )
+    .sort((left, right) => left.distance - right.distance);
+  const absencesByKey = new Map<string, Absence>();
+  const matchedIds = new Set<string>();
+  for (const { key, absence } of pairs) {
+    if (absencesByKey.has(key) || matchedIds.has(absence.id)) continue;
+    absencesByKey.set(key, absence);
+    matchedIds.add(absence.id);
+  }
+  return absencesByKey;
+}
+
+/** Leave was set by the user, and a single date elsewhere may be a second day of that name. */
+function isLikelyCorrection(draft: AbsenceDraft, absence: Absence): boolean {
   return (
-    draft.note !== '' && absence.note === draft.note && overlapsRange(absence, toDateRange(draft))
+    absence.type !== 'leave' &&
+    (countSharedDates(draft, absence) > 0 || countPeriodDates(draft) > 1)
   );
 }
 
-export function isAlreadyAdded(draft: AbsenceDraft, absences: readonly Absence[]): boolean {
-  return absences.some(
-    (absence) => !absence.deleted && (coversDraft(absence, draft) || isSamePeriod(absence, draft)),
-  );
-}
-
-/** Returns the selected drafts that are not duplicates of `absences`. */
-export function listNewDrafts(
-  candidates: readonly HolidayCandidate[],
+function toCandidate(
+  suggestion: HolidaySuggestion,
+  match: Absence | undefined,
   absences: readonly Absence[],
-): AbsenceDraft[] {
-  return candidates
-    .filter(({ draft, isSelected }) => isSelected && !isAlreadyAdded(draft, absences))
+): HolidayCandidate {
+  const { draft } = suggestion;
+  if (match && (match.type !== draft.type || getDistance(match, draft) > 0)) {
+    return {
+      ...suggestion,
+      draft: { ...draft, halfDay: match.halfDay },
+      isAdded: false,
+      isSelected: isLikelyCorrection(draft, match),
+      outdatedAbsence: match,
+    };
+  }
+  const isAdded = match !== undefined || absences.some((absence) => coversDraft(absence, draft));
+  return { ...suggestion, isAdded, isSelected: suggestion.isSelected && !isAdded };
+}
+
+/** Of periods that mostly overlap, keeps the stored one selected, or else the longest. */
+function deselectCopies(candidates: readonly HolidayCandidate[]): HolidayCandidate[] {
+  const keptDrafts = candidates
+    .filter(({ isAdded, outdatedAbsence }) => isAdded || outdatedAbsence)
     .map(({ draft }) => draft);
+  const newCandidates = candidates
+    .filter(({ isSelected, outdatedAbsence }) => isSelected && !outdatedAbsence)
+    .map(({ key, draft }) => ({ key, draft, dateCount: countPeriodDates(draft) }))
+    .sort((left, right) => right.dateCount - left.dateCount);
+  const copyKeys = new Set<string>();
+  for (const { key, draft, dateCount } of newCandidates) {
+    const isCopy = keptDrafts.some(
+      (kept) =>
+        kept.startDate <= draft.endDate &&
+        kept.endDate >= draft.startDate &&
+        countSharedDates(kept, draft) > dateCount / 2,
+    );
+    if (isCopy) copyKeys.add(key);
+    else keptDrafts.push(draft);
+  }
+  return candidates.map((item) => (copyKeys.has(item.key) ? { ...item, isSelected: false } : item));
+}
+
+/** Compares the suggestions for `range` with the stored absences: new, added or outdated. */
+export function listHolidayCandidates(
+  suggestions: readonly HolidaySuggestion[],
+  storedAbsences: readonly Absence[],
+  range: DateRange,
+): HolidayCandidate[] {
+  const absences = omitDeleted(storedAbsences).filter((absence) => overlapsRange(absence, range));
+  const absencesByKey = matchByName(suggestions, absences);
+  return deselectCopies(
+    suggestions.map((item) => toCandidate(item, absencesByKey.get(item.key), absences)),
+  );
+}
+
+/** Returns the stored absence that saving `candidate` overwrites. */
+export function findReplacedAbsence(candidate: HolidayCandidate): Absence | undefined {
+  return candidate.keepsOutdated ? undefined : candidate.outdatedAbsence;
 }

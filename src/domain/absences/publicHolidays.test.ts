@@ -24,6 +24,27 @@ it('offers a bank holiday that starts in the afternoon as an unselected half day
   });
 });
 
+it.each([
+  ['2027-03-17', 'St. Patrick’s Day'],
+  ['2026-12-26', 'St. Stephen’s Day'],
+])('selects the Irish statutory holiday on %s once', (date, name) => {
+  const holidays = listPublicHolidays(['IE'], { fromDate: date, toDate: date }, 'en');
+
+  expect(holidays).toMatchObject([{ isSelected: true, draft: { note: name } }]);
+});
+
+it('offers the Irish bank holiday on Good Friday unselected', () => {
+  expect(findHoliday(['IE'], '2027-03-26').isSelected).toBe(false);
+});
+
+it('names a country in German, with its English and its own name for search', () => {
+  expect(listAreas([], 'de').find(({ code }) => code === 'ES')).toEqual({
+    code: 'ES',
+    name: 'Spanien',
+    searchNames: ['Spain', 'Spanien', 'España'],
+  });
+});
+
 it('adds the holidays of a district', () => {
   expect(findHoliday(['DE', 'BY', 'A'], '2026-08-08').isSelected).toBe(true);
 });

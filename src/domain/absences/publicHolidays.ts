@@ -1,8 +1,9 @@
 // date-holidays is several megabytes of code and data. Load this module with `import()` only.
 import Holidays, { type HolidaysTypes } from 'date-holidays';
 import { addDays, type DateRange, MS_PER_DAY } from '../time/calendarDate';
-import { overlapsRange } from './absence';
-import type { HolidayCandidate } from './holidayCandidates';
+import { comparePeriods, overlapsRange } from './absence';
+import germanCountryNames from './germanCountryNames.json';
+import type { HolidaySuggestion } from './holidayCandidates';
 
 /** The codes of a country, then optionally of a region in it, then of a district in that. */
 export type AreaPath = readonly string[];
@@ -10,31 +11,49 @@ export type AreaPath = readonly string[];
 export interface Area {
   code: string;
   name: string;
+  /** Its names in the app's languages and in its own. */
+  searchNames: string[];
 }
+
+/** A later query's holiday replaces an earlier one's with the same date and name. */
+const HOLIDAY_TYPE_QUERIES: HolidaysTypes.HolidayType[][] = [['bank', 'optional'], ['public']];
 
 const areaCatalog = new Holidays();
 
-function findAreaNames([country, state, district]: AreaPath, language: string) {
-  if (!country) return areaCatalog.getCountries(language);
-  if (!state) return areaCatalog.getStates(country, language);
-  return district ? undefined : areaCatalog.getRegions(country, state, language);
+/** Without `language`, the names are in the area's own language. */
+function getAreaNames(
+  [country, state, district]: AreaPath,
+  language?: string,
+): Record<string, string> {
+  if (!country) {
+    // date-holidays has a German name for only a few countries.
+    const countries = areaCatalog.getCountries(language);
+    return language === 'de' ? { ...countries, ...germanCountryNames } : countries;
+  }
+  if (!state) return areaCatalog.getStates(country, language) ?? {};
+  return district ? {} : (areaCatalog.getRegions(country, state, language) ?? {});
 }
 
 /** Returns the areas one level below `path`, sorted by name. For `[]`, returns the countries. */
 export function listAreas(path: AreaPath, language: string): Area[] {
   const { compare } = new Intl.Collator(language);
-  return Object.entries(findAreaNames(path, language) ?? {})
-    .map(([code, name]) => ({ code, name }))
+  const translations = ['en', 'de', undefined].map((code) => getAreaNames(path, code));
+  return Object.entries(getAreaNames(path, language))
+    .map(([code, name]) => ({
+      code,
+      name,
+      searchNames: translations.map((names) => names[code] ?? name),
+    }))
     .sort((left, right) => compare(left.name, right.name));
 }
 
-function toCandidate({ date, start, end, name, type }: HolidaysTypes.Holiday): HolidayCandidate {
+function toSuggestion({ date, start, end, name, type }: HolidaysTypes.Holiday): HolidaySuggestion {
   // `date` is the first daytime, also for a holiday that starts at sunset on the day before.
   const startDate = date.slice(0, 10);
   const durationDays = (end.getTime() - start.getTime()) / MS_PER_DAY;
   const endDate = addDays(startDate, Math.ceil(durationDays) - 1);
   return {
-    key: `${date}/${type}/${name}`,
+    key: `${date}/${name}`,
     draft: { type: 'publicHoliday', startDate, endDate, halfDay: durationDays <= 0.5, note: name },
     isSelected: type === 'public',
   };
@@ -45,17 +64,20 @@ export function listPublicHolidays(
   [country, state, region]: AreaPath,
   range: DateRange,
   language: string,
-): HolidayCandidate[] {
+): HolidaySuggestion[] {
   if (!country) return [];
-  // In UTC every day has 24 hours.
-  const holidays = new Holidays(
-    { country, state, region },
-    { timezone: 'UTC', types: ['public', 'bank', 'optional'] },
-  );
-  const years = new Set([range.fromDate.slice(0, 4), range.toDate.slice(0, 4)]);
-  const candidates = [...years]
-    .flatMap((year) => holidays.getHolidays(year, language))
-    .map(toCandidate)
-    .filter(({ draft }) => overlapsRange(draft, range));
-  return [...new Map(candidates.map((candidate) => [candidate.key, candidate])).values()];
+  const years = [...new Set([range.fromDate.slice(0, 4), range.toDate.slice(0, 4)])];
+  const suggestionsByKey = new Map<string, HolidaySuggestion>();
+  // In one query, a bank holiday rule replaces the statutory holiday on its date, as in Ireland.
+  for (const types of HOLIDAY_TYPE_QUERIES) {
+    // In UTC every day has 24 hours.
+    const holidays = new Holidays({ country, state, region }, { timezone: 'UTC', types });
+    for (const holiday of years.flatMap((year) => holidays.getHolidays(year, language))) {
+      const suggestion = toSuggestion(holiday);
+      suggestionsByKey.set(suggestion.key, suggestion);
+    }
+  }
+  return [...suggestionsByKey.values()]
+    .filter(({ draft }) => overlapsRange(draft, range))
+    .sort((left, right) => comparePeriods(left.draft, right.draft));
 }

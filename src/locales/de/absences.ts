@@ -39,9 +39,26 @@ export const absences: typeof english = {
     untracked: 'Das liegt vor dem Beginn deines Solls. Dein Saldo bleibt gleich.',
     noWorkdays: 'Kein Arbeitstag ist betroffen. Dein Soll bleibt gleich.',
   },
-  delete: 'Abwesenheit löschen',
-  deleteTitle: 'Diese Abwesenheit löschen?',
-  deleteMessage: 'Die Tage zählen wieder wie üblich. Erfasste Zeit bleibt erhalten.',
+  scope: {
+    title: 'Was geändert wird',
+    day: 'Dieser Tag',
+    period: 'Ganzer Zeitraum',
+    dayHint: 'Teil von: %{period}. Die anderen Tage bleiben, wie sie sind.',
+    periodHint: 'Ändert alle Tage von: %{period}.',
+  },
+  deletion: {
+    period: {
+      action: 'Abwesenheit löschen',
+      title: 'Diese Abwesenheit löschen?',
+      message: 'Die Tage zählen wieder wie üblich. Erfasste Zeit bleibt erhalten.',
+    },
+    day: {
+      action: 'Diesen Tag entfernen',
+      title: 'Diesen Tag aus der Abwesenheit entfernen?',
+      message: 'Er zählt wieder wie üblich. Die anderen Tage und erfasste Zeit bleiben erhalten.',
+    },
+  },
+  calendarLoadFailed: 'Der Kalender konnte nicht geladen werden.',
   missing: 'Diese Abwesenheit wurde gelöscht.',
   errors: {
     endBeforeStart: 'Der letzte Tag darf nicht vor dem ersten liegen.',

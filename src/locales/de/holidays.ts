@@ -2,14 +2,44 @@ import type { holidays as english } from '../en/holidays';
 
 export const holidays: typeof english = {
   add: 'Eintragen',
-  addCount: '%{count} eintragen',
-  added: { one: '1 Abwesenheit eingetragen', other: '%{count} Abwesenheiten eingetragen' },
+  submission: {
+    add: {
+      action: '%{count} eintragen',
+      result: { one: '1 Abwesenheit eingetragen', other: '%{count} Abwesenheiten eingetragen' },
+    },
+    update: {
+      action: '%{count} ändern',
+      result: { one: '1 Abwesenheit geändert', other: '%{count} Abwesenheiten geändert' },
+    },
+    save: {
+      action: '%{count} speichern',
+      result: '%{count} Abwesenheiten eingetragen oder geändert',
+    },
+  },
+  update: {
+    startDate: 'Ersten Tag von %{previous} auf %{next} ändern',
+    endDate: 'Letzten Tag von %{previous} auf %{next} ändern',
+    dates: 'Zeitraum ändern, bisher %{previous}',
+    type: 'Von %{previous} zu %{next} ändern',
+    keepStored: 'Bisherige Tage auch behalten',
+  },
+  kept: {
+    one: 'Deine Auswahl von 1 Abwesenheit in einem anderen Schuljahr wird auch gespeichert.',
+    other:
+      'Deine Auswahl von %{count} Abwesenheiten in einem anderen Schuljahr wird auch gespeichert.',
+  },
+  keptInvalid:
+    'Der Zeitraum von „%{name}“ in einem anderen Schuljahr ist ungültig. Gehe zurück und korrigiere ihn.',
   alreadyAdded: 'Schon eingetragen',
   setup: {
     title: 'Richte dein Schuljahr ein',
     message: 'Mit Ferien und Feiertagen stimmt dein Saldo das ganze Jahr.',
     dismiss: 'Diese Karte ausblenden',
     done: 'Erledigt',
+    enteredDays: {
+      one: '%{number} Arbeitstag eingetragen',
+      other: '%{number} Arbeitstage eingetragen',
+    },
     publicHoliday: { title: 'Feiertage eintragen', hint: 'Für dein Land und deine Region' },
     holiday: { title: 'Schulferien importieren', hint: 'Aus einer Kalenderdatei' },
     timetable: { title: 'Stundenplan anlegen', hint: 'Einmal tippen, Schultag erfasst' },
@@ -47,18 +77,30 @@ export const holidays: typeof english = {
     selectNone: 'Keine wählen',
     edit: '%{name} ändern',
     closeEditor: 'Ändern von %{name} beenden',
-    mixedCalendar: 'Dieser Kalender hat viele Termine. Wähle nur die schulfreien Tage.',
+    mixedCalendar: 'Nur was nach Ferien aussieht, ist gewählt. Wähle die schulfreien Tage.',
+    reading: 'Kalender wird gelesen …',
+    skipped: {
+      title: 'Übersprungen: %{name}',
+      unnamed: 'ein Termin ohne Namen',
+      more: 'Weitere übersprungen: %{count}',
+      reasons: {
+        unreadable: 'Das Datum ist nicht lesbar.',
+        endBeforeStart: 'Das Ende liegt vor dem Beginn.',
+        unsupportedRecurrence: 'Afterbell kennt die Regel für die Wiederholung nicht.',
+        tooManyRepeats: 'Der Termin wiederholt sich zu oft.',
+      },
+    },
     allAdded: 'Für dieses Schuljahr ist schon alles aus dieser Datei eingetragen.',
     errors: {
       unreadable:
         'Die Datei konnte nicht gelesen werden. Speichere sie auf diesem Gerät und wähle sie erneut.',
       tooLarge: 'Die Datei ist größer als 5 MB. Wähle einen Kalender, der nur die Ferien enthält.',
       notCalendar: 'Das ist keine Kalenderdatei. Wähle eine Datei mit der Endung .ics.',
-      corrupt: 'Die Kalenderdatei ist beschädigt oder unvollständig. Lade sie erneut herunter.',
-      unsupportedRecurrence:
-        'Ein Termin wiederholt sich mehrmals am Tag oder nach einer Regel, die Afterbell nicht kennt. Wähle einen Kalender, der nur die Ferien enthält.',
+      notUtf8:
+        'Diese Datei ist nicht als UTF-8 gespeichert, daher wären Umlaute falsch. Exportiere sie erneut oder speichere sie in einem Texteditor als UTF-8.',
+      truncated: 'Das Ende der Kalenderdatei fehlt. Lade sie erneut herunter.',
       tooManyEvents:
-        'Dieser Kalender hat zu viele Termine oder Wiederholungen. Wähle einen, der nur die Ferien enthält.',
+        'Dieser Kalender hat im Zeitraum %{range} mehr als 5.000 Termine. Wähle einen, der nur die Ferien enthält.',
       noEvents:
         'Dieser Kalender hat im Zeitraum %{range} keine Termine. Wähle ein anderes Schuljahr oder eine andere Datei.',
     },

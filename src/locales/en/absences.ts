@@ -36,9 +36,26 @@ export const absences = {
     untracked: 'This is before your plan starts, so your balance stays the same.',
     noWorkdays: 'No workday is affected, so your plan stays the same.',
   },
-  delete: 'Delete absence',
-  deleteTitle: 'Delete this absence?',
-  deleteMessage: 'Its days count as usual again. Recorded time stays.',
+  scope: {
+    title: 'What to change',
+    day: 'This day',
+    period: 'Whole period',
+    dayHint: 'Part of: %{period}. The other days stay as they are.',
+    periodHint: 'Changes all days of: %{period}.',
+  },
+  deletion: {
+    period: {
+      action: 'Delete absence',
+      title: 'Delete this absence?',
+      message: 'Its days count as usual again. Recorded time stays.',
+    },
+    day: {
+      action: 'Remove this day',
+      title: 'Remove this day from the absence?',
+      message: 'It counts as usual again. The other days and recorded time stay.',
+    },
+  },
+  calendarLoadFailed: 'The calendar could not be loaded.',
   missing: 'This absence has been deleted.',
   errors: {
     endBeforeStart: 'The last day cannot be before the first day.',

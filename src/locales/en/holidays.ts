@@ -1,13 +1,36 @@
 export const holidays = {
   add: 'Add',
-  addCount: 'Add %{count}',
-  added: { one: '1 absence added', other: '%{count} absences added' },
+  submission: {
+    add: {
+      action: 'Add %{count}',
+      result: { one: '1 absence added', other: '%{count} absences added' },
+    },
+    update: {
+      action: 'Update %{count}',
+      result: { one: '1 absence updated', other: '%{count} absences updated' },
+    },
+    save: { action: 'Save %{count}', result: '%{count} absences added or updated' },
+  },
+  update: {
+    startDate: 'Change the first day from %{previous} to %{next}',
+    endDate: 'Change the last day from %{previous} to %{next}',
+    dates: 'Change the dates from %{previous}',
+    type: 'Change from %{previous} to %{next}',
+    keepStored: 'Keep the existing dates too',
+  },
+  kept: {
+    one: 'Your selection of 1 absence in another school year is saved too.',
+    other: 'Your selection of %{count} absences in another school year is saved too.',
+  },
+  keptInvalid:
+    'The dates of “%{name}” in another school year are not valid. Go back and correct them.',
   alreadyAdded: 'Already added',
   setup: {
     title: 'Set up your school year',
     message: 'With your holidays entered, your balance is right all year.',
     dismiss: 'Hide this card',
     done: 'Done',
+    enteredDays: { one: '%{number} workday entered', other: '%{number} workdays entered' },
     publicHoliday: { title: 'Add public holidays', hint: 'For your country and region' },
     holiday: { title: 'Import school holidays', hint: 'From a calendar file' },
     timetable: { title: 'Enter your timetable', hint: 'Record a school day in one tap' },
@@ -43,17 +66,29 @@ export const holidays = {
     selectNone: 'Select none',
     edit: 'Change %{name}',
     closeEditor: 'Finish changing %{name}',
-    mixedCalendar: 'This calendar has many events. Select only the days without school.',
+    mixedCalendar: 'Only likely holidays are selected. Select the days without school.',
+    reading: 'Reading the calendar…',
+    skipped: {
+      title: 'Skipped: %{name}',
+      unnamed: 'an event without a name',
+      more: '%{count} more skipped',
+      reasons: {
+        unreadable: 'Its dates cannot be read.',
+        endBeforeStart: 'It ends before it starts.',
+        unsupportedRecurrence: 'It repeats by a rule that Afterbell cannot follow.',
+        tooManyRepeats: 'It repeats too often.',
+      },
+    },
     allAdded: 'Everything in this file is already in your absences for this school year.',
     errors: {
       unreadable: 'The file could not be read. Save it to this device and choose it again.',
       tooLarge: 'The file is larger than 5 MB. Choose a calendar that has only the holidays.',
       notCalendar: 'This is not a calendar file. Choose a file that ends in .ics.',
-      corrupt: 'The calendar file is damaged or incomplete. Download it again.',
-      unsupportedRecurrence:
-        'An event in this calendar repeats more than once a day, or by a rule that Afterbell cannot follow. Choose a calendar that has only the holidays.',
+      notUtf8:
+        'This file is not saved as UTF-8, so letters such as ü would be wrong. Export it again, or open it in a text editor and save it as UTF-8.',
+      truncated: 'The end of the calendar file is missing. Download it again.',
       tooManyEvents:
-        'This calendar has too many events or repeats. Choose one that has only the holidays.',
+        'This calendar has more than 5,000 events in %{range}. Choose one that has only the holidays.',
       noEvents: 'This calendar has no events in %{range}. Choose another school year or file.',
     },
   },

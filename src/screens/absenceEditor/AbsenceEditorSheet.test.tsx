@@ -4,6 +4,15 @@ import { fillField, press, renderApp, setSwitch } from '../../../test/renderApp'
 
 const LEAVE_ON_WEDNESDAY = { records: { absences: [createAbsence('leave', '2027-01-13')] } };
 
+const WEEK_OF_LEAVE = {
+  records: { absences: [createAbsence('leave', '2027-01-11', { endDate: '2027-01-15' })] },
+};
+
+async function openAbsences() {
+  await press('Week', 'tab');
+  await press('Absences');
+}
+
 async function openWednesday() {
   await press('Week', 'tab');
   await press(/^Wednesday,? 13 January/);
@@ -93,6 +102,62 @@ it('replaces the stored absence on an edit', async () => {
   await press('Save');
 
   expect(store.getState().absences).toMatchObject([{ type: 'holiday', note: 'Snow day' }]);
+});
+
+it.each([[['2027-01-11']], [['2027-01-21', '2027-01-11']]])(
+  'extends a saved day when its first day is set to %j',
+  async (startDates) => {
+    const { store } = await renderApp({
+      records: { absences: [createAbsence('sick', '2027-01-13')] },
+    });
+    await openWednesday();
+    await press(/^Sick, 13 Jan/);
+
+    for (const startDate of startDates) await fillField('First day', startDate);
+    await press('Save');
+
+    expect(store.getState().absences).toMatchObject([
+      { startDate: '2027-01-11', endDate: '2027-01-13' },
+    ]);
+  },
+);
+
+it('marks only the pressed day in a week of leave as sick', async () => {
+  await renderApp(WEEK_OF_LEAVE);
+  await openAbsences();
+  await press(/^Wednesday,? 13 January/);
+
+  await press('Sick', 'radio');
+  await press('Save');
+
+  expect(screen.getByLabelText('Leave, 4 days')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /13 January, Sick/ })).toBeOnTheScreen();
+});
+
+it('removes only the pressed day from a week of leave', async () => {
+  const { services } = await renderApp(WEEK_OF_LEAVE);
+  services.dialogs.requestConfirmation.mockResolvedValue(true);
+  await openAbsences();
+  await press(/^Wednesday,? 13 January/);
+
+  await press('Remove this day');
+
+  expect(screen.getByLabelText('Leave, 4 days')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /13 January$/ })).toBeOnTheScreen();
+});
+
+it('changes the whole period on request', async () => {
+  const { store } = await renderApp(WEEK_OF_LEAVE);
+  await openWednesday();
+  await press(/^Leave, 11 Jan/);
+
+  await press('Whole period', 'radio');
+  await press('Sick', 'radio');
+  await press('Save');
+
+  expect(store.getState().absences).toMatchObject([
+    { type: 'sick', startDate: '2027-01-11', endDate: '2027-01-15' },
+  ]);
 });
 
 it.each([true, false])('deletes according to the confirmation %s', async (isConfirmed) => {

@@ -23,12 +23,19 @@ export function AbsenceEditorSheet({ route }: ScreenProps<'AbsenceEditor'>) {
         ),
   );
 
-  if (initialAbsence && !initialAbsence.deleted) {
-    return <AbsenceForm initialAbsence={initialAbsence} isNew={!absenceId} />;
+  if (!initialAbsence || initialAbsence.deleted) {
+    return (
+      <Sheet title={t('absences.edit')}>
+        <EmptyState icon="trash" message={t('absences.missing')} />
+      </Sheet>
+    );
   }
+  const isSingleDate = initialAbsence.startDate === initialAbsence.endDate;
   return (
-    <Sheet title={t('absences.edit')}>
-      <EmptyState icon="trash" message={t('absences.missing')} />
-    </Sheet>
+    <AbsenceForm
+      initialAbsence={initialAbsence}
+      isNew={!absenceId}
+      pressedDate={isSingleDate ? undefined : route.params.date}
+    />
   );
 }

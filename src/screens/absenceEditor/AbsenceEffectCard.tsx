@@ -3,12 +3,7 @@ import { AppText } from '../../components/ui/AppText';
 import { Card } from '../../components/ui/Card';
 import { Notice } from '../../components/ui/Notice';
 import { Stat, StatRow } from '../../components/ui/Stat';
-import {
-  type AbsenceEffect,
-  getAbsenceEffect,
-  toAbsence,
-  toDateRange,
-} from '../../domain/absences/absence';
+import { type AbsenceEffect, getAbsenceEffect, toDateRange } from '../../domain/absences/absence';
 import type { Absence } from '../../domain/records/records';
 import { formatDuration } from '../../domain/time/duration';
 import { useNow } from '../../hooks/useClock';
@@ -18,14 +13,16 @@ import { selectReportInput } from '../../store/selectors';
 import { ABSENCE_STYLES } from '../../theme/absenceStyles';
 import { useTheme } from '../../theme/ThemeProvider';
 
-function useAbsenceEffect({ id, type, startDate, endDate, halfDay }: Absence): AbsenceEffect {
+function useAbsenceEffect(absence: Absence, savedRecords: readonly Absence[]): AbsenceEffect {
   const state = useStoreState((storeState) => storeState);
   const now = useNow();
-  // The note is omitted, so that typing it builds no reports.
+  const { fromDate, toDate } = toDateRange(absence);
+  // The notes are omitted, so that typing one builds no reports.
+  const recordsJson = JSON.stringify(savedRecords.map((record) => ({ ...record, note: '' })));
   return useMemo(() => {
-    const absence = toAbsence({ type, startDate, endDate, halfDay, note: '' }, id);
-    return getAbsenceEffect(selectReportInput(state, toDateRange(absence), now), absence);
-  }, [state, now, id, type, startDate, endDate, halfDay]);
+    const records: Absence[] = JSON.parse(recordsJson);
+    return getAbsenceEffect(selectReportInput(state, { fromDate, toDate }, now), records);
+  }, [state, now, fromDate, toDate, recordsJson]);
 }
 
 function getExplanationKey(effect: AbsenceEffect) {
@@ -35,11 +32,18 @@ function getExplanationKey(effect: AbsenceEffect) {
   return effect.hasUntrackedDates ? 'untracked' : 'noWorkdays';
 }
 
-export function AbsenceEffectCard(props: { absence: Absence; onUseHalfDay: () => void }) {
-  const { absence } = props;
+interface AbsenceEffectCardProps {
+  absence: Absence;
+  /** Empty if saving changes nothing. */
+  savedRecords: readonly Absence[];
+  onUseHalfDay: () => void;
+}
+
+export function AbsenceEffectCard({ absence, savedRecords, ...props }: AbsenceEffectCardProps) {
   const { t } = useLocale();
   const { getHueColor } = useTheme();
-  const effect = useAbsenceEffect(absence);
+  const effect = useAbsenceEffect(absence, savedRecords);
+  if (savedRecords.length === 0) return null;
   const [dayWithEntries] = effect.daysWithEntries;
   const explanationKey = getExplanationKey(effect);
   const isSingleDate = absence.startDate === absence.endDate;

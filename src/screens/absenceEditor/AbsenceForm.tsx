@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { AbsenceTypePicker, PeriodRows } from '../../components/absences/AbsenceFields';
 import { NoteField } from '../../components/entries/NoteField';
 import { Sheet } from '../../components/layout/Sheet';
@@ -6,37 +5,46 @@ import { useEditorSheet } from '../../components/layout/useEditorSheet';
 import { Button } from '../../components/ui/Button';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { Section } from '../../components/ui/Section';
+import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { SwitchRow } from '../../components/ui/SwitchRow';
-import { type AbsenceDraft, toAbsence, toDateRange } from '../../domain/absences/absence';
+import { toDateRange } from '../../domain/absences/absence';
 import { type Absence, MAX_NOTE_LENGTH } from '../../domain/records/records';
 import { findRangeError } from '../../domain/reports/reportRange';
+import type { CalendarDate } from '../../domain/time/calendarDate';
 import { useAppStore } from '../../hooks/useStoreState';
+import { formatAbsenceDates, formatAbsenceType } from '../../locales/absenceLabels';
 import { useLocale } from '../../locales/LocaleProvider';
-import { deleteAbsences, saveAbsences } from '../../store/actions/absenceActions';
+import { saveAbsences } from '../../store/actions/absenceActions';
 import { AbsenceEffectCard } from './AbsenceEffectCard';
+import { type EditScope, useAbsenceDraft } from './useAbsenceDraft';
 
-export function AbsenceForm({
-  initialAbsence,
-  isNew,
-}: {
+interface AbsenceFormProps {
   initialAbsence: Absence;
   isNew: boolean;
-}) {
-  const store = useAppStore();
-  const { t } = useLocale();
-  const [draft, setDraft] = useState<AbsenceDraft>(initialAbsence);
-  const sheet = useEditorSheet(draft);
-  const absence = toAbsence(draft, initialAbsence.id);
-  const hasValidDates = findRangeError(toDateRange(draft)) === null;
+  /** The date within a period of several dates that opened the editor. */
+  pressedDate: CalendarDate | undefined;
+}
 
-  function changeDraft(changes: Partial<AbsenceDraft>): void {
-    setDraft((current) => ({ ...current, ...changes }));
-  }
+export function AbsenceForm({ initialAbsence, isNew, pressedDate }: AbsenceFormProps) {
+  const store = useAppStore();
+  const locale = useLocale();
+  const { t } = locale;
+  const editor = useAbsenceDraft(initialAbsence, pressedDate);
+  const { scope, draft, absence, changeDraft } = editor;
+  const sheet = useEditorSheet(editor.drafts);
+  const hasValidDates = findRangeError(toDateRange(draft)) === null;
+  const periodSummary = [
+    formatAbsenceType(initialAbsence, locale),
+    formatAbsenceDates(initialAbsence, locale),
+  ].join(', ');
 
   function deleteAbsence(): void {
     void sheet.submitDeletion(
-      { title: t('absences.deleteTitle'), message: t('absences.deleteMessage') },
-      () => deleteAbsences(store, [initialAbsence]),
+      {
+        title: t(`absences.deletion.${scope}.title`),
+        message: t(`absences.deletion.${scope}.message`),
+      },
+      () => saveAbsences(store, editor.listDeletionRecords()),
     );
   }
 
@@ -46,14 +54,27 @@ export function AbsenceForm({
       action={{
         label: t('common.save'),
         isDisabled: !hasValidDates || absence.note.length > MAX_NOTE_LENGTH,
-        onPress: () => void sheet.submit(() => saveAbsences(store, [absence])),
+        onPress: () => void sheet.submit(() => saveAbsences(store, editor.listSavedRecords())),
       }}
     >
+      {pressedDate && (
+        <Section footer={t(`absences.scope.${scope}Hint`, { period: periodSummary })}>
+          <SegmentedControl<EditScope>
+            accessibilityLabel={t('absences.scope.title')}
+            options={[
+              { value: 'day', label: t('absences.scope.day') },
+              { value: 'period', label: t('absences.scope.period') },
+            ]}
+            value={scope}
+            onChange={editor.setScope}
+          />
+        </Section>
+      )}
       <Section title={t('absences.type')}>
         <AbsenceTypePicker type={draft.type} onChange={(type) => changeDraft({ type })} />
       </Section>
       <RowGroup>
-        <PeriodRows period={draft} onChange={changeDraft} />
+        <PeriodRows key={scope} period={draft} isSaved={!isNew} onChange={changeDraft} />
         <SwitchRow
           title={t('absences.halfDay')}
           subtitle={draft.startDate < draft.endDate ? t('absences.halfDayHint') : undefined}
@@ -62,14 +83,18 @@ export function AbsenceForm({
         />
       </RowGroup>
       {hasValidDates && (
-        <AbsenceEffectCard absence={absence} onUseHalfDay={() => changeDraft({ halfDay: true })} />
+        <AbsenceEffectCard
+          absence={absence}
+          savedRecords={editor.listSavedRecords()}
+          onUseHalfDay={() => changeDraft({ halfDay: true })}
+        />
       )}
       <NoteField text={draft.note} onChange={(note) => changeDraft({ note })} />
       {!isNew && (
         <Button
           variant="destructive"
           icon="trash"
-          label={t('absences.delete')}
+          label={t(`absences.deletion.${scope}.action`)}
           onPress={deleteAbsence}
         />
       )}

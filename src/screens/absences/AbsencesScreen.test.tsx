@@ -53,6 +53,7 @@ it('opens the absence of a pressed day', async () => {
   await openAbsences();
 
   await press(/^Monday,? 4 January, Holiday/);
+  await press('Whole period', 'radio');
 
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Winter break');
 });

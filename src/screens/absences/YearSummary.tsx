@@ -1,12 +1,11 @@
 import { StyleSheet, View } from 'react-native';
+import { useAbsenceDayCounts } from '../../components/absences/useAbsenceDayCounts';
 import { PeriodStepper } from '../../components/dates/PeriodStepper';
 import { AppText } from '../../components/ui/AppText';
 import { Card } from '../../components/ui/Card';
 import { IconChip } from '../../components/ui/IconChip';
 import { useLayout } from '../../components/ui/useLayout';
-import { countAbsenceDays } from '../../domain/absences/absence';
 import type { DateRange } from '../../domain/time/calendarDate';
-import { useStoreState } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import { ABSENCE_DISPLAY_ORDER, ABSENCE_STYLES } from '../../theme/absenceStyles';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -18,8 +17,7 @@ export function YearSummary(props: { range: DateRange; onMoveYear: (direction: -
   const { t, formatNumber } = useLocale();
   const { colors, getHueColor } = useTheme();
   const { isLargeText } = useLayout();
-  const records = useStoreState(({ absences, workSchedules }) => ({ absences, workSchedules }));
-  const dayCounts = countAbsenceDays({ ...records, range });
+  const dayCounts = useAbsenceDayCounts(range);
   return (
     <Card tint={colors.accent}>
       <PeriodStepper preset="schoolYear" range={range} onMove={props.onMoveYear} />

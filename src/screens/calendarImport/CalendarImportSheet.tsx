@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { KeptCandidatesNotice } from '../../components/absences/KeptCandidatesNotice';
 import { useHolidaySubmission } from '../../components/absences/useHolidaySubmission';
 import { PeriodStepper } from '../../components/dates/PeriodStepper';
 import { useSchoolYear } from '../../components/dates/useSchoolYear';
@@ -13,16 +14,18 @@ import { useLocale } from '../../locales/LocaleProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { CalendarPeriodRow } from './CalendarPeriodRow';
 import { PreviewControls } from './PreviewControls';
-import { useCalendarCandidates } from './useCalendarCandidates';
-import { useCalendarFile } from './useCalendarFile';
+import { ReadingProgress } from './ReadingProgress';
+import { SkippedEvents } from './SkippedEvents';
+import { useCalendarPreview } from './useCalendarPreview';
 
 export function CalendarImportSheet({ navigation, route }: ScreenProps<'CalendarImport'>) {
   const { t, formatDateRange } = useLocale();
   const scrollProps = useSheetScrollProps();
   const { date, range, moveYear } = useSchoolYear(route.params?.date);
-  const { fileName, periods, errorCode, isPicking, pickFile } = useCalendarFile(range);
-  const preview = useCalendarCandidates(periods);
-  const action = useHolidaySubmission(preview.candidates, preview.editsByKey);
+  const { file, preview, calendarType, setCalendarType, replaceFile } = useCalendarPreview(range);
+  const { fileName, year, isPicking, progress } = file;
+  const errorCode = file.errorCode ?? (year?.suggestions.length === 0 ? 'noEvents' : undefined);
+  const action = useHolidaySubmission(preview);
   const [expandedKey, setExpandedKey] = useState<string | null>(null);
 
   const header = (
@@ -44,7 +47,7 @@ export function CalendarImportSheet({ navigation, route }: ScreenProps<'Calendar
             icon="document"
             label={t('holidays.import.chooseFile')}
             isBusy={isPicking}
-            onPress={pickFile}
+            onPress={replaceFile}
           />
           <Button
             isSmall
@@ -60,11 +63,21 @@ export function CalendarImportSheet({ navigation, route }: ScreenProps<'Calendar
             icon="document"
             title={fileName}
             subtitle={t('holidays.import.chooseAnother')}
-            onPress={pickFile}
+            onPress={replaceFile}
           />
         </RowGroup>
       )}
-      {periods.length > 0 && <PreviewControls preview={preview} />}
+      {progress !== null && <ReadingProgress progress={progress} />}
+      <KeptCandidatesNotice candidates={preview.keptCandidates} />
+      {year && <SkippedEvents events={year.skippedEvents} />}
+      {year && year.suggestions.length > 0 && (
+        <PreviewControls
+          preview={preview}
+          calendarType={calendarType}
+          isMixed={year.suggestions.some(({ isSelected }) => !isSelected)}
+          onChangeType={setCalendarType}
+        />
+      )}
     </>
   );
 
@@ -78,11 +91,15 @@ export function CalendarImportSheet({ navigation, route }: ScreenProps<'Calendar
         renderRow={(candidate) => (
           <CalendarPeriodRow
             candidate={candidate}
-            showsType={candidate.draft.type !== preview.calendarType}
+            showsType={candidate.draft.type !== calendarType}
             isExpanded={candidate.key === expandedKey}
             onExpand={(isExpanded) => setExpandedKey(isExpanded ? candidate.key : null)}
-            onToggle={() => preview.setSelected([candidate.key], !candidate.isSelected)}
-            onEdit={(changes) => preview.editCandidate(candidate.key, changes)}
+            onToggle={() =>
+              preview.editCandidates([candidate.key], { isSelected: !candidate.isSelected })
+            }
+            onEdit={(edit) =>
+              preview.editCandidates([candidate.key], { ...edit, isSelected: true })
+            }
           />
         )}
       />

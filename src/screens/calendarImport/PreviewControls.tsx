@@ -1,27 +1,30 @@
 import { StyleSheet, View } from 'react-native';
+import type { HolidayPreview } from '../../components/absences/useHolidayPreview';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
 import { Section } from '../../components/ui/Section';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { useLayout } from '../../components/ui/useLayout';
-import { isMixedCalendar } from '../../domain/absences/holidayCandidates';
+import type { CalendarType } from '../../domain/absences/calendars/calendarSuggestions';
 import { useLocale } from '../../locales/LocaleProvider';
 import { spacing } from '../../theme/tokens';
-import type { CalendarType, useCalendarCandidates } from './useCalendarCandidates';
 
 const MIN_HINT_WIDTH = 130;
 
+interface PreviewControlsProps {
+  preview: HolidayPreview;
+  calendarType: CalendarType;
+  /** The file has events that are probably not holidays. */
+  isMixed: boolean;
+  onChangeType: (type: CalendarType) => void;
+}
+
 /** The controls that apply to every period of the preview. */
-export function PreviewControls(props: { preview: ReturnType<typeof useCalendarCandidates> }) {
-  const { candidates, calendarType, setCalendarType, setSelected } = props.preview;
+export function PreviewControls({ preview, calendarType, ...props }: PreviewControlsProps) {
   const { t } = useLocale();
   const { fontScale } = useLayout();
-  const newCandidates = candidates.filter(({ isAdded }) => !isAdded);
-  if (newCandidates.length === 0) {
-    return <Notice kind="success" message={t('holidays.import.allAdded')} />;
-  }
-
+  const newCandidates = preview.candidates.filter(({ isAdded }) => !isAdded);
   const newKeys = newCandidates.map(({ key }) => key);
   const isAllSelected = newCandidates.every(({ isSelected }) => isSelected);
   return (
@@ -34,27 +37,28 @@ export function PreviewControls(props: { preview: ReturnType<typeof useCalendarC
             { value: 'publicHoliday', label: t('holidays.public.title') },
           ]}
           value={calendarType}
-          onChange={setCalendarType}
+          onChange={props.onChangeType}
         />
       </Section>
-      {isMixedCalendar(candidates.length) && (
-        <Notice kind="info" message={t('holidays.import.mixedCalendar')} />
+      {newCandidates.length === 0 ? (
+        <Notice kind="success" message={t('holidays.import.allAdded')} />
+      ) : (
+        <View style={styles.selection}>
+          <AppText
+            variant="footnote"
+            tone="secondaryText"
+            style={[styles.hint, { flexBasis: MIN_HINT_WIDTH * fontScale }]}
+          >
+            {t(props.isMixed ? 'holidays.import.mixedCalendar' : 'holidays.import.checkDates')}
+          </AppText>
+          <Button
+            isSmall
+            variant="plain"
+            label={t(isAllSelected ? 'holidays.import.selectNone' : 'holidays.import.selectAll')}
+            onPress={() => preview.editCandidates(newKeys, { isSelected: !isAllSelected })}
+          />
+        </View>
       )}
-      <View style={styles.selection}>
-        <AppText
-          variant="footnote"
-          tone="secondaryText"
-          style={[styles.hint, { flexBasis: MIN_HINT_WIDTH * fontScale }]}
-        >
-          {t('holidays.import.checkDates')}
-        </AppText>
-        <Button
-          isSmall
-          variant="plain"
-          label={t(isAllSelected ? 'holidays.import.selectNone' : 'holidays.import.selectAll')}
-          onPress={() => setSelected(newKeys, !isAllSelected)}
-        />
-      </View>
     </>
   );
 }

@@ -1,55 +1,125 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 import {
   CalendarError,
   type CalendarErrorCode,
-} from '../../domain/absences/calendars/CalendarError';
-import {
-  type HolidayPeriod,
   MAX_CALENDAR_BYTES,
-  parseHolidayCalendar,
-} from '../../domain/absences/calendars/holidayCalendar';
-import type { DateRange } from '../../domain/time/calendarDate';
+  type SkippedEvent,
+} from '../../domain/absences/calendars/CalendarError';
+import type { Calendar } from '../../domain/absences/calendars/calendarEvents';
+import { suggestCalendarHolidays } from '../../domain/absences/calendars/calendarSuggestions';
+import type { Task } from '../../domain/absences/calendars/task';
+import type { HolidaySuggestion } from '../../domain/absences/holidayCandidates';
+import type { CalendarDate, DateRange } from '../../domain/time/calendarDate';
+import { deviceTimeZone } from '../../domain/time/localTime';
 import { useServices } from '../../hooks/useServices';
+import { runTaskInSlices } from './runTaskInSlices';
 
-type FileErrorCode = CalendarErrorCode | 'unreadable';
-type PickedFile = { fileName: string; text: string } | { errorCode: FileErrorCode };
+/** The share of the progress bar for parsing. The rest is for listing the year's periods. */
+const PARSING_PROGRESS_SHARE = 0.9;
 
-interface CalendarContent {
-  fileName?: string;
-  periods: readonly HolidayPeriod[];
+type FileErrorCode = CalendarErrorCode | 'unreadable' | 'notUtf8';
+
+interface CalendarYear {
+  suggestions: readonly HolidaySuggestion[];
+  skippedEvents: readonly SkippedEvent[];
   errorCode?: FileErrorCode;
 }
 
-function readContent(file: PickedFile | null, range: DateRange): CalendarContent {
-  if (!file || 'errorCode' in file) return { periods: [], errorCode: file?.errorCode };
-  try {
-    return { fileName: file.fileName, periods: parseHolidayCalendar(file.text, range) };
-  } catch (error) {
-    if (!(error instanceof CalendarError)) throw error;
-    return { fileName: file.fileName, periods: [], errorCode: error.code };
-  }
+interface CalendarFile {
+  fileName: string;
+  /** The file's text until it is parsed. */
+  content: string | Calendar;
+  /** By the first date of the school year. */
+  years: Readonly<Record<CalendarDate, CalendarYear>>;
 }
 
-/** Keeps the picked file's text, so that another school year needs no second pick. */
+function importParser() {
+  return import('../../domain/absences/calendars/holidayCalendar');
+}
+
+function createFailedYear(errorCode: FileErrorCode): CalendarYear {
+  return { suggestions: [], skippedEvents: [], errorCode };
+}
+
+/** Returns `file` one stage further: parsed, or with the year of `range`. */
+async function advanceFile(
+  file: CalendarFile,
+  range: DateRange,
+  signal: AbortSignal,
+  onProgress: (progress: number) => void,
+): Promise<CalendarFile | null> {
+  const { readCalendar, listCalendarPeriods } = await importParser();
+  const runStage = <Result>(task: Task<Result>, start: number, end: number) =>
+    runTaskInSlices(task, signal, (progress) => onProgress(start + progress * (end - start)));
+  const { content } = file;
+  if (typeof content === 'string') {
+    const task = readCalendar(content, deviceTimeZone);
+    const calendar = await runStage(task, 0, PARSING_PROGRESS_SHARE);
+    return calendar && { ...file, content: calendar };
+  }
+  const result = await runStage(listCalendarPeriods(content, range), PARSING_PROGRESS_SHARE, 1);
+  if (!result) return null;
+  const suggestions = suggestCalendarHolidays(result.periods, content.name);
+  return addYear(file, range, { suggestions, skippedEvents: result.skippedEvents });
+}
+
+function addYear(file: CalendarFile, range: DateRange, year: CalendarYear): CalendarFile {
+  return { ...file, years: { ...file.years, [range.fromDate]: year } };
+}
+
+/** Parses the picked file once and lists each school year once, both outside render. */
 export function useCalendarFile(range: DateRange) {
   const { files, logger } = useServices();
-  const [file, setFile] = useState<PickedFile | null>(null);
+  const [file, setFile] = useState<CalendarFile | null>(null);
+  const [pickErrorCode, setPickErrorCode] = useState<FileErrorCode>();
   const [isPicking, setIsPicking] = useState(false);
-  const content = useMemo(() => readContent(file, range), [file, range]);
+  const [progress, setProgress] = useState(0);
+  const year = file?.years[range.fromDate];
 
-  async function pickFile(): Promise<void> {
-    if (isPicking) return;
+  useEffect(() => {
+    if (!file || year) return;
+    const controller = new AbortController();
+    void advanceFile(file, range, controller.signal, setProgress)
+      .catch((error: unknown) => {
+        if (error instanceof CalendarError)
+          return addYear(file, range, createFailedYear(error.code));
+        logger.logError('Parsing the calendar failed', error);
+        return addYear(file, range, createFailedYear('unreadable'));
+      })
+      .then((nextFile) => {
+        if (!controller.signal.aborted) setFile(nextFile);
+      });
+    return () => controller.abort();
+  }, [file, year, range, logger]);
+
+  /** Resolves to `true` if the file was replaced. A rejected file leaves the previous one. */
+  async function pickFile(): Promise<boolean> {
+    if (isPicking) return false;
     setIsPicking(true);
-    try {
-      const result = await files.pickTextFile({ maxBytes: MAX_CALENDAR_BYTES });
-      if (result.status === 'picked') setFile(result);
-      if (result.status === 'tooLarge') setFile({ errorCode: 'tooLarge' });
-    } catch (error) {
+    const result = await files.pickTextFile({ maxBytes: MAX_CALENDAR_BYTES }).catch((error) => {
       logger.logError('Reading the calendar file failed', error);
-      setFile({ errorCode: 'unreadable' });
-    }
+      return { status: 'unreadable' } as const;
+    });
     setIsPicking(false);
+    if (result.status === 'cancelled') return false;
+    if (result.status !== 'picked') {
+      setPickErrorCode(result.status);
+      return false;
+    }
+    setPickErrorCode(undefined);
+    setProgress(0);
+    setFile({ fileName: result.fileName, content: result.text, years: {} });
+    return true;
   }
 
-  return { ...content, isPicking, pickFile };
+  return {
+    fileName: file?.fileName,
+    years: file?.years,
+    year,
+    errorCode: pickErrorCode ?? year?.errorCode,
+    /** From 0 to 1 while the file or the year is being read, else `null`. */
+    progress: file && !year ? progress : null,
+    isPicking,
+    pickFile,
+  };
 }

@@ -27,7 +27,7 @@ export function DayAbsences({ date }: { date: CalendarDate }) {
           title={t(`common.absenceTypes.${type}`)}
           subtitle={formatDateRange({ fromDate: startDate, toDate: endDate })}
           note={note}
-          onPress={() => navigation.navigate('AbsenceEditor', { absenceId: id })}
+          onPress={() => navigation.navigate('AbsenceEditor', { absenceId: id, date })}
         />
       ))}
       <Row

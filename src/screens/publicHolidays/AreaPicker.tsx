@@ -33,11 +33,12 @@ export function AreaPicker({ level, onSelect, onClose }: AreaPickerProps) {
   const [query, setQuery] = useState('');
   usePreventRemove(true, onClose);
 
-  const noArea = { code: '', name: t('holidays.public.noArea') };
+  const noArea = { code: '', name: t('holidays.public.noArea'), searchNames: [] };
   const searchText = toSearchText(query);
   const areas = (level.index > 0 ? [noArea, ...level.areas] : level.areas).filter(
-    ({ code, name }) =>
-      toSearchText(name).includes(searchText) || toSearchText(code) === searchText,
+    ({ code, name, searchNames }) =>
+      [name, ...searchNames].some((text) => toSearchText(text).includes(searchText)) ||
+      toSearchText(code) === searchText,
   );
 
   return (

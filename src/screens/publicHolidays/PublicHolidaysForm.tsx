@@ -1,5 +1,7 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { HolidayCandidateRow } from '../../components/absences/HolidayCandidateRow';
+import { KeptCandidatesNotice } from '../../components/absences/KeptCandidatesNotice';
+import { useHolidayPreview } from '../../components/absences/useHolidayPreview';
 import { useHolidaySubmission } from '../../components/absences/useHolidaySubmission';
 import { PeriodStepper } from '../../components/dates/PeriodStepper';
 import { useSchoolYear } from '../../components/dates/useSchoolYear';
@@ -9,10 +11,8 @@ import { Notice } from '../../components/ui/Notice';
 import { Row } from '../../components/ui/Row';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { RowList } from '../../components/ui/RowList';
-import { isAlreadyAdded } from '../../domain/absences/holidayCandidates';
 import type * as publicHolidays from '../../domain/absences/publicHolidays';
-import type { CalendarDate } from '../../domain/time/calendarDate';
-import { useStoreState } from '../../hooks/useStoreState';
+import type { CalendarDate, DateRange } from '../../domain/time/calendarDate';
 import { useLocale } from '../../locales/LocaleProvider';
 import { AreaPicker } from './AreaPicker';
 import { HolidayAttribution } from './HolidayAttribution';
@@ -24,21 +24,17 @@ export function PublicHolidaysForm(props: { source: HolidaySource; initialDate?:
   const { source } = props;
   const { t, language } = useLocale();
   const scrollProps = useSheetScrollProps();
-  const absences = useStoreState((state) => state.absences);
   const { range, moveYear } = useSchoolYear(props.initialDate);
   const { path, levels, selectArea } = useAreaSelection(source.listAreas);
   const [pickerIndex, setPickerIndex] = useState<number | null>(null);
-  const [selectionByKey, setSelectionByKey] = useState<Record<string, boolean>>({});
 
-  const holidays = useMemo(
-    () => source.listPublicHolidays(path, range, language),
-    [source, path, range, language],
+  const listSuggestions = useCallback(
+    (year: DateRange) => source.listPublicHolidays(path, year, language),
+    [source, path, language],
   );
-  const candidates = holidays.map((holiday) => ({
-    ...holiday,
-    isSelected: selectionByKey[holiday.key] ?? holiday.isSelected,
-  }));
-  const action = useHolidaySubmission(candidates, null);
+  const preview = useHolidayPreview(range, listSuggestions);
+  const { candidates } = preview;
+  const action = useHolidaySubmission(preview);
   const pickerLevel = levels.find(({ index }) => index === pickerIndex);
 
   if (pickerLevel) {
@@ -67,6 +63,7 @@ export function PublicHolidaysForm(props: { source: HolidaySource; initialDate?:
       {path.length === 1 && levels.length > 1 && (
         <Notice kind="info" message={t('holidays.public.nationwideOnly')} />
       )}
+      <KeptCandidatesNotice candidates={preview.keptCandidates} />
       {candidates.length === 0 && (
         <EmptyState
           icon="globe"
@@ -87,9 +84,8 @@ export function PublicHolidaysForm(props: { source: HolidaySource; initialDate?:
         renderRow={(candidate) => (
           <HolidayCandidateRow
             candidate={candidate}
-            isAdded={isAlreadyAdded(candidate.draft, absences)}
             onToggle={() =>
-              setSelectionByKey({ ...selectionByKey, [candidate.key]: !candidate.isSelected })
+              preview.editCandidates([candidate.key], { isSelected: !candidate.isSelected })
             }
           />
         )}

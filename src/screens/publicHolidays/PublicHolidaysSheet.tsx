@@ -1,8 +1,7 @@
-import { useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Sheet } from '../../components/layout/Sheet';
 import { Notice } from '../../components/ui/Notice';
-import { useServices } from '../../hooks/useServices';
+import { useLazyModule } from '../../hooks/useLazyModule';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -14,25 +13,16 @@ function loadHolidaySource(): Promise<HolidaySource> {
 }
 
 export function PublicHolidaysSheet({ route }: ScreenProps<'PublicHolidays'>) {
-  const { logger } = useServices();
   const { t } = useLocale();
   const { colors } = useTheme();
-  const [source, setSource] = useState<HolidaySource | 'loading' | 'failed'>('loading');
+  const { module: source, hasFailed, retry } = useLazyModule(loadHolidaySource);
 
-  useEffect(() => {
-    if (source !== 'loading') return;
-    loadHolidaySource().then(setSource, (error: unknown) => {
-      logger.logError('Loading the public holiday data failed', error);
-      setSource('failed');
-    });
-  }, [source, logger]);
-
-  if (typeof source === 'object') {
+  if (source) {
     return <PublicHolidaysForm source={source} initialDate={route.params?.date} />;
   }
   return (
     <Sheet title={t('holidays.public.title')}>
-      {source === 'loading' ? (
+      {!hasFailed ? (
         <ActivityIndicator
           // The native indicator ignores `aria-label`.
           accessible
@@ -44,7 +34,7 @@ export function PublicHolidaysSheet({ route }: ScreenProps<'PublicHolidays'>) {
         <Notice
           kind="error"
           message={t('holidays.public.loadFailed')}
-          actions={[{ label: t('common.retry'), onPress: () => setSource('loading') }]}
+          actions={[{ label: t('common.retry'), onPress: retry }]}
         />
       )}
     </Sheet>

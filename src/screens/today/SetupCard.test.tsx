@@ -33,16 +33,23 @@ it('stays hidden after a restart once it is dismissed', async () => {
   expect(screen.queryByText('Set up your school year')).toBeNull();
 });
 
-it('marks a step as done', async () => {
-  await renderApp({ records: { absences: [createAbsence('holiday', '2026-10-26')] } });
+it('displays the number of entered days, and stays while they are few', async () => {
+  const absences = [
+    createAbsence('holiday', '2026-10-26', { endDate: '2026-10-27' }),
+    createAbsence('publicHoliday', '2026-12-25'),
+  ];
 
-  expect(screen.getByRole('button', { name: 'Import school holidays, Done' })).toBeOnTheScreen();
+  await renderApp({ records: { absences, timetableSlots: [createSlot(1, '08:00-08:45')] } });
+
+  expect(
+    screen.getByRole('button', { name: 'Import school holidays, 2 workdays entered' }),
+  ).toBeOnTheScreen();
 });
 
 it('is hidden when every step is done', async () => {
   const absences = [
-    createAbsence('holiday', '2026-10-26'),
-    createAbsence('publicHoliday', '2026-12-25'),
+    createAbsence('holiday', '2027-07-01', { endDate: '2027-07-31' }),
+    createAbsence('publicHoliday', '2026-12-23', { endDate: '2026-12-25' }),
   ];
 
   await renderApp({ records: { absences, timetableSlots: [createSlot(1, '08:00-08:45')] } });

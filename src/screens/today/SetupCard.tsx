@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { HolidaySetupRow } from '../../components/absences/HolidaySetupRow';
+import { useAbsenceDayCounts } from '../../components/absences/useAbsenceDayCounts';
 import { AppText } from '../../components/ui/AppText';
 import { Card } from '../../components/ui/Card';
 import { IconButton } from '../../components/ui/IconButton';
 import { Row } from '../../components/ui/Row';
-import { omitDeleted } from '../../domain/records/records';
-import { getSchoolYearRange, isInRange } from '../../domain/time/calendarDate';
+import { isYearComplete } from '../../domain/absences/absence';
+import { getSchoolYearRange } from '../../domain/time/calendarDate';
 import { useTodayDate } from '../../hooks/useClock';
 import { useStoreState, useAppStore } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
@@ -23,16 +24,13 @@ export function SetupCard() {
   const { colors, getHueColor } = useTheme();
   const todayDate = useTodayDate();
   const isDismissed = useStoreState((state) => state.preferences.isSetupCardDismissed);
-  const { hasPublicHolidays, hasSchoolHolidays, hasTimetable } = useStoreState((state) => {
-    const range = getSchoolYearRange(todayDate, selectSettings(state).schoolYearStart);
-    const absences = omitDeleted(state.absences).filter((item) => isInRange(item.startDate, range));
-    return {
-      hasPublicHolidays: absences.some(({ type }) => type === 'publicHoliday'),
-      hasSchoolHolidays: absences.some(({ type }) => type === 'holiday'),
-      hasTimetable: state.timetableSlots.some((slot) => !slot.deleted),
-    };
-  });
-  if (isDismissed || (hasPublicHolidays && hasSchoolHolidays && hasTimetable)) return null;
+  const schoolYearStart = useStoreState((state) => selectSettings(state).schoolYearStart);
+  const dayCounts = useAbsenceDayCounts(getSchoolYearRange(todayDate, schoolYearStart));
+  const hasTimetable = useStoreState((state) => state.timetableSlots.some((slot) => !slot.deleted));
+  const hasHolidays =
+    isYearComplete('publicHoliday', dayCounts.publicHoliday) &&
+    isYearComplete('holiday', dayCounts.holiday);
+  if (isDismissed || (hasHolidays && hasTimetable)) return null;
 
   return (
     <Card tint={colors.accent} style={styles.card}>
@@ -52,8 +50,8 @@ export function SetupCard() {
           onPress={() => savePreferences(store, { isSetupCardDismissed: true })}
         />
       </View>
-      <HolidaySetupRow type="publicHoliday" date={todayDate} isDone={hasPublicHolidays} />
-      <HolidaySetupRow type="holiday" date={todayDate} isDone={hasSchoolHolidays} />
+      <HolidaySetupRow type="publicHoliday" date={todayDate} dayCount={dayCounts.publicHoliday} />
+      <HolidaySetupRow type="holiday" date={todayDate} dayCount={dayCounts.holiday} />
       <Row
         isEmphasized
         icon={hasTimetable ? 'check' : 'calendar'}

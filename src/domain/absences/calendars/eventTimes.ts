@@ -1,6 +1,7 @@
 import ICAL from 'ical.js';
-import { MS_PER_DAY, MS_PER_MINUTE, MS_PER_SECOND } from '../../time/calendarDate';
+import { MINUTES_PER_DAY, MS_PER_DAY, MS_PER_MINUTE, MS_PER_SECOND } from '../../time/calendarDate';
 import type { TimeZone } from '../../time/localTime';
+import { EventError } from './CalendarError';
 
 const DAY_BOUNDARY_PATTERN = /T(00:00:00|23:59:\d\d)Z$/;
 
@@ -9,6 +10,19 @@ export interface ClockTime {
   writtenMs: number;
   /** Differs from `writtenMs` only for a UTC time. */
   localMs: number;
+}
+
+export interface EventClockTimes {
+  startMinuteOfDay: number;
+  endMinuteOfDay: number;
+}
+
+export interface EventTimes {
+  start: ClockTime;
+  /** The number of dates that the event overlaps. Its end is exclusive. */
+  dayCount: number;
+  /** `null` for an event of whole days. */
+  times: EventClockTimes | null;
 }
 
 export function floorToEpochDay(clockMs: number): number {
@@ -52,14 +66,24 @@ function readDurationMs(event: ICAL.Component, start: ClockTime, timeZone: TimeZ
   return duration ? ICAL.Duration.fromString(duration).toSeconds() * MS_PER_SECOND : 0;
 }
 
-/** `dayCount` is the number of dates that the event overlaps. Its end is exclusive. */
-export function readEventTimes(event: ICAL.Component, timeZone: TimeZone) {
+function getMinuteOfDay(clockMs: number): number {
+  return Math.floor((clockMs - floorToEpochDay(clockMs) * MS_PER_DAY) / MS_PER_MINUTE);
+}
+
+export function readEventTimes(event: ICAL.Component, timeZone: TimeZone): EventTimes {
   const start = parseClockTime(listValues(event, 'dtstart')[0] ?? '', timeZone);
   const durationMs = readDurationMs(event, start, timeZone);
   // A start and an end in different time zones can be out of order by some hours.
   if (durationMs <= -MS_PER_DAY) {
-    throw new RangeError(`the end is ${-durationMs} ms before DTSTART`);
+    throw new EventError('endBeforeStart', `the end is ${-durationMs} ms before DTSTART`);
   }
   const lastMs = start.localMs + Math.max(durationMs - 1, 0);
-  return { start, dayCount: floorToEpochDay(lastMs) - floorToEpochDay(start.localMs) + 1 };
+  const startMinuteOfDay = getMinuteOfDay(start.localMs);
+  const endMinuteOfDay = getMinuteOfDay(start.localMs + Math.max(durationMs, 0));
+  const isWholeDays = startMinuteOfDay === 0 && [0, MINUTES_PER_DAY - 1].includes(endMinuteOfDay);
+  return {
+    start,
+    dayCount: floorToEpochDay(lastMs) - floorToEpochDay(start.localMs) + 1,
+    times: isWholeDays ? null : { startMinuteOfDay, endMinuteOfDay },
+  };
 }

@@ -1,11 +1,12 @@
 import ICAL from 'ical.js';
-import { type CalendarDate, fromEpochDay, toEpochDay } from '../../time/calendarDate';
-import type { TimeZone } from '../../time/localTime';
-import { CalendarError } from './CalendarError';
-import { type ClockTime, parseClockTime, floorToEpochDay } from './eventTimes';
+import { fromEpochDay } from '../../time/calendarDate';
+import { EventError } from './CalendarError';
+import type { CalendarEvent } from './calendarEvents';
+import { floorToEpochDay, parseClockTime } from './eventTimes';
 
-/** For a whole file. One step is about the work for one occurrence of a daily rule. */
-const MAX_STEP_COUNT = 10_000;
+/** One step is about the work for one occurrence of a daily rule. */
+const MAX_RULE_STEP_COUNT = 10_000;
+const MAX_FILE_STEP_COUNT = 50_000;
 /** A monthly rule tests every day of each month. */
 const MONTHLY_STEPS_PER_YEAR = 100;
 /** ical.js searches 28 years before it ends a rule whose BYSETPOS matches nothing. */
@@ -31,32 +32,33 @@ function isSupportedRule({ freq, interval, parts }: ICAL.Recur): boolean {
   return Object.keys(parts).every((part) => limits.parts.includes(part));
 }
 
-/** Returns the local start of each occurrence, as an epoch day. */
-export type ExpandRule = (rule: ICAL.Recur, start: ClockTime, timeZone: TimeZone) => number[];
+/**
+ * The returned generator yields the local start of each occurrence up to `toDay`, as an epoch day.
+ * All its calls share one step limit. It throws an `EventError`.
+ */
+export function createRuleExpander(fromDay: number, toDay: number) {
+  let fileStepCount = 0;
 
-/** The returned function expands up to `toDate`, and all its calls share one step limit. */
-export function createRuleExpander(toDate: CalendarDate): ExpandRule {
-  let stepCount = 0;
-
-  function countSteps(count: number): void {
-    stepCount += count;
-    if (stepCount <= MAX_STEP_COUNT) return;
-    throw new CalendarError(
-      'tooManyEvents',
-      `The recurrence rules need more than ${MAX_STEP_COUNT} steps to reach ${toDate}`,
-    );
-  }
-
-  return (rule, start, timeZone) => {
-    if (!isSupportedRule(rule)) {
-      throw new CalendarError('unsupportedRecurrence', `Unsupported recurrence rule "${rule}"`);
-    }
+  function* expandRule(rule: ICAL.Recur, event: CalendarEvent): Generator<number> {
     // A rule refers to the written date, which for a UTC time can differ from the local one.
-    const startDay = floorToEpochDay(start.writtenMs);
-    const offsetDays = floorToEpochDay(start.localMs) - startDay;
-    const until = rule.until && parseClockTime(rule.until.toString(), timeZone);
-    const lastLocalDay = Math.min(toEpochDay(toDate), floorToEpochDay(until?.localMs ?? Infinity));
-    if (startDay + offsetDays > lastLocalDay) return [];
+    const startDay = floorToEpochDay(event.start.writtenMs);
+    const offsetDays = floorToEpochDay(event.start.localMs) - startDay;
+    const until = rule.until && parseClockTime(rule.until.toString(), event.timeZone);
+    const lastLocalDay = Math.min(toDay, floorToEpochDay(until?.localMs ?? Infinity));
+    if (startDay + offsetDays > lastLocalDay || lastLocalDay + event.dayCount <= fromDay) return;
+    if (!isSupportedRule(rule)) {
+      throw new EventError('unsupportedRecurrence', `Unsupported recurrence rule "${rule}"`);
+    }
+
+    let ruleStepCount = 0;
+    function countSteps(count: number): void {
+      ruleStepCount += count;
+      if (ruleStepCount > MAX_RULE_STEP_COUNT || fileStepCount + count > MAX_FILE_STEP_COUNT) {
+        throw new EventError('tooManyRepeats', `The rule "${rule}" exceeds the step limit`);
+      }
+      fileStepCount += count;
+    }
+
     const firstDate = ICAL.Time.fromDateString(fromEpochDay(startDay));
     const boundedRule = rule.clone();
     boundedRule.until = ICAL.Time.fromDateString(fromEpochDay(lastLocalDay - offsetDays));
@@ -64,12 +66,16 @@ export function createRuleExpander(toDate: CalendarDate): ExpandRule {
     countSteps(rule.freq === 'MONTHLY' ? yearCount * MONTHLY_STEPS_PER_YEAR : yearCount);
 
     const iterator = boundedRule.iterator(firstDate);
-    const epochDays: number[] = [];
+    let occurrenceCount = 0;
     for (let time = iterator.next(); time; time = iterator.next()) {
       countSteps(1);
-      epochDays.push(floorToEpochDay(Date.UTC(time.year, time.month - 1, time.day)) + offsetDays);
+      occurrenceCount += 1;
+      yield floorToEpochDay(Date.UTC(time.year, time.month - 1, time.day)) + offsetDays;
     }
-    if (epochDays.length <= 1 && rule.parts.BYSETPOS) countSteps(UNMATCHED_RULE_STEPS);
-    return epochDays;
+    if (occurrenceCount <= 1 && rule.parts.BYSETPOS) countSteps(UNMATCHED_RULE_STEPS);
+  }
+
+  return function* expandRules(event: CalendarEvent): Generator<number> {
+    for (const rule of event.rules) yield* expandRule(rule, event);
   };
 }
