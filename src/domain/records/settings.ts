@@ -22,6 +22,8 @@ const settingSchemas = {
   schoolName: z.string(),
   /** Category ids in the order of their tiles. */
   categoryOrder: idListSchema,
+  /** The country, region and district codes for public holidays. Empty until one is chosen. */
+  holidayAreaPath: idListSchema,
 };
 
 export type SettingKey = keyof typeof settingSchemas;
@@ -36,6 +38,7 @@ export const DEFAULT_SETTINGS: Settings = {
   teacherName: '',
   schoolName: '',
   categoryOrder: [],
+  holidayAreaPath: [],
 };
 
 const schemasByKey = new Map<string, z.ZodMiniType>(Object.entries(settingSchemas));

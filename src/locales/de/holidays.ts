@@ -94,10 +94,11 @@ export const holidays: typeof english = {
     errors: {
       unreadable:
         'Die Datei konnte nicht gelesen werden. Speichere sie auf diesem Gerät und wähle sie erneut.',
-      tooLarge: 'Die Datei ist größer als 5 MB. Wähle einen Kalender, der nur die Ferien enthält.',
+      tooLarge:
+        '„%{fileName}“ ist größer als 5 MB. Wähle einen Kalender, der nur die Ferien enthält.',
       notCalendar: 'Das ist keine Kalenderdatei. Wähle eine Datei mit der Endung .ics.',
       notUtf8:
-        'Diese Datei ist nicht als UTF-8 gespeichert, daher wären Umlaute falsch. Exportiere sie erneut oder speichere sie in einem Texteditor als UTF-8.',
+        '„%{fileName}“ ist nicht als UTF-8 gespeichert, daher wären Umlaute falsch. Exportiere die Datei erneut oder speichere sie in einem Texteditor als UTF-8.',
       truncated: 'Das Ende der Kalenderdatei fehlt. Lade sie erneut herunter.',
       tooManyEvents:
         'Dieser Kalender hat im Zeitraum %{range} mehr als 5.000 Termine. Wähle einen, der nur die Ferien enthält.',

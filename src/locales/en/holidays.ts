@@ -82,10 +82,10 @@ export const holidays = {
     allAdded: 'Everything in this file is already in your absences for this school year.',
     errors: {
       unreadable: 'The file could not be read. Save it to this device and choose it again.',
-      tooLarge: 'The file is larger than 5 MB. Choose a calendar that has only the holidays.',
+      tooLarge: '“%{fileName}” is larger than 5 MB. Choose a calendar that has only the holidays.',
       notCalendar: 'This is not a calendar file. Choose a file that ends in .ics.',
       notUtf8:
-        'This file is not saved as UTF-8, so letters such as ü would be wrong. Export it again, or open it in a text editor and save it as UTF-8.',
+        '“%{fileName}” is not saved as UTF-8, so letters such as ü would be wrong. Export it again, or open it in a text editor and save it as UTF-8.',
       truncated: 'The end of the calendar file is missing. Download it again.',
       tooManyEvents:
         'This calendar has more than 5,000 events in %{range}. Choose one that has only the holidays.',

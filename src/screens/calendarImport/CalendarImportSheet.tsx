@@ -7,6 +7,7 @@ import { SheetFrame, useSheetScrollProps } from '../../components/layout/Sheet';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Notice } from '../../components/ui/Notice';
+import { ProgressNotice } from '../../components/ui/ProgressNotice';
 import { Row } from '../../components/ui/Row';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { RowList } from '../../components/ui/RowList';
@@ -14,7 +15,6 @@ import { useLocale } from '../../locales/LocaleProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { CalendarPeriodRow } from './CalendarPeriodRow';
 import { PreviewControls } from './PreviewControls';
-import { ReadingProgress } from './ReadingProgress';
 import { SkippedEvents } from './SkippedEvents';
 import { useCalendarPreview } from './useCalendarPreview';
 
@@ -23,8 +23,9 @@ export function CalendarImportSheet({ navigation, route }: ScreenProps<'Calendar
   const scrollProps = useSheetScrollProps();
   const { date, range, moveYear } = useSchoolYear(route.params?.date);
   const { file, preview, calendarType, setCalendarType, replaceFile } = useCalendarPreview(range);
-  const { fileName, year, isPicking, progress } = file;
-  const errorCode = file.errorCode ?? (year?.suggestions.length === 0 ? 'noEvents' : undefined);
+  const { fileName, year, pickError, isPicking, progress } = file;
+  const errorCode =
+    pickError?.code ?? year?.errorCode ?? (year?.suggestions.length === 0 ? 'noEvents' : undefined);
   const action = useHolidaySubmission(preview);
   const [expandedKey, setExpandedKey] = useState<string | null>(null);
 
@@ -34,7 +35,10 @@ export function CalendarImportSheet({ navigation, route }: ScreenProps<'Calendar
       {errorCode && (
         <Notice
           kind="error"
-          message={t(`holidays.import.errors.${errorCode}`, { range: formatDateRange(range) })}
+          message={t(`holidays.import.errors.${errorCode}`, {
+            range: formatDateRange(range),
+            fileName: pickError?.fileName ?? fileName ?? '',
+          })}
         />
       )}
       {fileName === undefined ? (
@@ -67,7 +71,13 @@ export function CalendarImportSheet({ navigation, route }: ScreenProps<'Calendar
           />
         </RowGroup>
       )}
-      {progress !== null && <ReadingProgress progress={progress} />}
+      {progress !== null && (
+        <ProgressNotice
+          message={t('holidays.import.reading')}
+          value={Math.round(progress * 100)}
+          maximum={100}
+        />
+      )}
       <KeptCandidatesNotice candidates={preview.keptCandidates} />
       {year && <SkippedEvents events={year.skippedEvents} />}
       {year && year.suggestions.length > 0 && (

@@ -71,7 +71,7 @@ function addYear(file: CalendarFile, range: DateRange, year: CalendarYear): Cale
 export function useCalendarFile(range: DateRange) {
   const { files, logger } = useServices();
   const [file, setFile] = useState<CalendarFile | null>(null);
-  const [pickErrorCode, setPickErrorCode] = useState<FileErrorCode>();
+  const [pickError, setPickError] = useState<{ code: FileErrorCode; fileName: string }>();
   const [isPicking, setIsPicking] = useState(false);
   const [progress, setProgress] = useState(0);
   const year = file?.years[range.fromDate];
@@ -98,15 +98,15 @@ export function useCalendarFile(range: DateRange) {
     setIsPicking(true);
     const result = await files.pickTextFile({ maxBytes: MAX_CALENDAR_BYTES }).catch((error) => {
       logger.logError('Reading the calendar file failed', error);
-      return { status: 'unreadable' } as const;
+      return { status: 'unreadable', fileName: '' } as const;
     });
     setIsPicking(false);
     if (result.status === 'cancelled') return false;
     if (result.status !== 'picked') {
-      setPickErrorCode(result.status);
+      setPickError({ code: result.status, fileName: result.fileName });
       return false;
     }
-    setPickErrorCode(undefined);
+    setPickError(undefined);
     setProgress(0);
     setFile({ fileName: result.fileName, content: result.text, years: {} });
     return true;
@@ -116,7 +116,7 @@ export function useCalendarFile(range: DateRange) {
     fileName: file?.fileName,
     years: file?.years,
     year,
-    errorCode: pickErrorCode ?? year?.errorCode,
+    pickError,
     /** From 0 to 1 while the file or the year is being read, else `null`. */
     progress: file && !year ? progress : null,
     isPicking,

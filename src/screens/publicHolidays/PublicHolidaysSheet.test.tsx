@@ -31,6 +31,31 @@ it('previews the days of a country that is selected by search', async () => {
   expect(screen.getByRole('checkbox', { name: /^National Holiday, Mon,? 26 Oct/ })).toBeChecked();
 });
 
+it('finds a country by its own name', async () => {
+  await openPublicHolidays();
+  await press(/^Country/);
+
+  await fillField('Search', 'osterreich');
+
+  expect(screen.getByRole('radio', { name: 'Austria' })).toBeOnTheScreen();
+});
+
+it('reopens with the last country and region after a restart', async () => {
+  const { storage } = await openPublicHolidays();
+  await press(/^Country/);
+  await fillField('Search', 'Germany');
+  await press('Germany', 'radio');
+  await press(/^Region/);
+  await press('Hamburg', 'radio');
+  await press(/^Add \d/);
+  await screen.unmount();
+
+  await openPublicHolidays({ storage });
+
+  expect(screen.getByRole('button', { name: 'Region, Hamburg' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Add' })).toBeDisabled();
+});
+
 it('returns to the preview when the list of regions is closed', async () => {
   await openPublicHolidays();
   await press(/^Region/);

@@ -1,6 +1,9 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import type { Area, AreaPath } from '../../domain/absences/publicHolidays';
+import { useAppStore, useStoreState } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
+import { saveSettings } from '../../store/actions/settingsActions';
+import { selectSettings } from '../../store/selectors';
 
 const LEVEL_NAMES = ['country', 'region', 'district'] as const;
 
@@ -12,12 +15,18 @@ export interface AreaLevel {
   selectedArea: Area | undefined;
 }
 
-/** Defaults to the device's country. `levels` omits a level without areas. */
+/** The area is a setting that defaults to the device's country. `levels` omits a level without areas. */
 export function useAreaSelection(listAreas: (path: AreaPath, language: string) => Area[]) {
+  const store = useAppStore();
   const { t, language, regionCode } = useLocale();
   const countries = useMemo(() => listAreas([], language), [listAreas, language]);
-  const [path, setPath] = useState<AreaPath>(() =>
-    countries.filter(({ code }) => code === regionCode).map(({ code }) => code),
+  const savedPath = useStoreState((state) => selectSettings(state).holidayAreaPath);
+  const path = useMemo(
+    () =>
+      savedPath.length > 0
+        ? savedPath
+        : countries.filter(({ code }) => code === regionCode).map(({ code }) => code),
+    [savedPath, countries, regionCode],
   );
 
   const levels = LEVEL_NAMES.slice(0, path.length + 1)
@@ -30,7 +39,7 @@ export function useAreaSelection(listAreas: (path: AreaPath, language: string) =
 
   /** Clears the levels below `index`. An empty `code` clears that level too. */
   function selectArea(index: number, code: string): void {
-    setPath([...path.slice(0, index), code].filter(Boolean));
+    void saveSettings(store, { holidayAreaPath: [...path.slice(0, index), code].filter(Boolean) });
   }
 
   return { path, levels, selectArea };
