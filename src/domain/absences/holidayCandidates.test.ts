@@ -50,6 +50,15 @@ describe('single dates of one name', () => {
     expect(listStatuses([first, second], [createStoredAbsence(second)])).toEqual(['new', 'added']);
   });
 
+  it('offers no move to a date that is stored under another name', () => {
+    const absences = [
+      createStoredAbsence(first),
+      createStoredAbsence(second, { note: 'Substitute day' }),
+    ];
+
+    expect(listStatuses([second], absences)).toEqual(['added']);
+  });
+
   it('offers to move a stored date without selecting that', () => {
     expect(listStatuses([first], [createStoredAbsence(second)])).toEqual(['unselected update']);
   });

@@ -82,7 +82,10 @@ function toCandidate(
   absences: readonly Absence[],
 ): HolidayCandidate {
   const { draft } = suggestion;
-  if (match && (match.type !== draft.type || getDistance(match, draft) > 0)) {
+  const isCovered = absences.some((absence) => coversDraft(absence, draft));
+  const isOutdated = match && (match.type !== draft.type || getDistance(match, draft) > 0);
+  // A substitute day has the name of a nearby holiday, and may be stored under another.
+  if (isOutdated && (!isCovered || countSharedDates(match, draft) > 0)) {
     return {
       ...suggestion,
       draft: { ...draft, halfDay: match.halfDay },
@@ -91,7 +94,7 @@ function toCandidate(
       outdatedAbsence: match,
     };
   }
-  const isAdded = match !== undefined || absences.some((absence) => coversDraft(absence, draft));
+  const isAdded = match !== undefined || isCovered;
   return { ...suggestion, isAdded, isSelected: suggestion.isSelected && !isAdded };
 }
 

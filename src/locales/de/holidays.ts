@@ -12,21 +12,21 @@ export const holidays: typeof english = {
       result: { one: '1 Abwesenheit geändert', other: '%{count} Abwesenheiten geändert' },
     },
     save: {
-      action: '%{count} speichern',
+      action: '%{count} sichern',
       result: '%{count} Abwesenheiten eingetragen oder geändert',
     },
   },
   update: {
-    startDate: 'Ersten Tag von %{previous} auf %{next} ändern',
-    endDate: 'Letzten Tag von %{previous} auf %{next} ändern',
-    dates: 'Zeitraum ändern, bisher %{previous}',
-    type: 'Von %{previous} zu %{next} ändern',
+    startDate: 'Ändert den ersten Tag von %{previous} auf %{next}',
+    endDate: 'Ändert den letzten Tag von %{previous} auf %{next}',
+    dates: 'Ändert den Zeitraum, bisher %{previous}',
+    type: 'Ändert die Art von %{previous} zu %{next}',
     keepStored: 'Bisherige Tage auch behalten',
   },
   kept: {
-    one: 'Deine Auswahl von 1 Abwesenheit in einem anderen Schuljahr wird auch gespeichert.',
+    one: 'Deine Auswahl von 1 Abwesenheit in einem anderen Schuljahr wird auch gesichert.',
     other:
-      'Deine Auswahl von %{count} Abwesenheiten in einem anderen Schuljahr wird auch gespeichert.',
+      'Deine Auswahl von %{count} Abwesenheiten in einem anderen Schuljahr wird auch gesichert.',
   },
   keptInvalid:
     'Der Zeitraum von „%{name}“ in einem anderen Schuljahr ist ungültig. Gehe zurück und korrigiere ihn.',

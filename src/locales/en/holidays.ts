@@ -12,10 +12,10 @@ export const holidays = {
     save: { action: 'Save %{count}', result: '%{count} absences added or updated' },
   },
   update: {
-    startDate: 'Change the first day from %{previous} to %{next}',
-    endDate: 'Change the last day from %{previous} to %{next}',
-    dates: 'Change the dates from %{previous}',
-    type: 'Change from %{previous} to %{next}',
+    startDate: 'Changes the first day from %{previous} to %{next}',
+    endDate: 'Changes the last day from %{previous} to %{next}',
+    dates: 'Changes the dates from %{previous}',
+    type: 'Changes from %{previous} to %{next}',
     keepStored: 'Keep the existing dates too',
   },
   kept: {
