@@ -16,6 +16,8 @@ export const LIMITS = {
   requestBytes: 1024 * 1024,
   /** A record's ciphertext, before base64. */
   recordBytes: 64 * 1024,
+  /** What a record costs of the account's bytes besides its ciphertext. */
+  recordOverheadBytes: 200,
   pushRecordCount: 500,
   pullRecordCount: 1000,
   /** A page ends with the record that reaches this sum of ciphertext bytes. */
@@ -26,11 +28,16 @@ export const LIMITS = {
   subscriptionCount: 32,
 } as const;
 
+/** Room for 200,000 entries of over 1 KB each. */
+export const DEFAULT_ACCOUNT_BYTES = 256 * 1024 * 1024;
+
 /** 32 bytes in base64url without padding, sent as `Authorization: Bearer <token>`. */
-export const TOKEN_PATTERN = /^[A-Za-z0-9_-]{43}$/;
+const TOKEN_PATTERN = /^[A-Za-z0-9_-]{43}$/;
 
 /** 16 to 32 bytes in base64url without padding, or 16 bytes in hexadecimal. */
-export const RECORD_ID_PATTERN = /^[A-Za-z0-9_-]{22,43}$/;
+const RECORD_ID_PATTERN = /^[A-Za-z0-9_-]{22,43}$/;
+
+const BASE64_PATTERN = /^[A-Za-z0-9+/]+={0,2}$/;
 
 export interface EncryptedRecord {
   id: string;
@@ -87,6 +94,8 @@ export interface PullResponse extends ServerResponse {
   hasMore: boolean;
   /** At least the number of records after this page, for a progress indicator. */
   remainingCount: number;
+  /** Changes whenever a subscription record is written or deleted. */
+  subscriptionRevision: number;
 }
 
 export interface SubscriptionsResponse extends ServerResponse {
@@ -147,4 +156,44 @@ export class ProtocolError extends Error {
 export function getCiphertextBytes(ciphertext: string): number {
   const paddingLength = ciphertext.endsWith('==') ? 2 : ciphertext.endsWith('=') ? 1 : 0;
   return (ciphertext.length / 4) * 3 - paddingLength;
+}
+
+// The server and its in-memory stand-in validate with these. No message quotes a rejected value.
+
+export function assertValidToken(token: string): void {
+  if (TOKEN_PATTERN.test(token)) return;
+  throw new ProtocolError('unauthorized', 'The bearer token must be 43 base64url characters');
+}
+
+export function assertValidRecordId(id: string): void {
+  if (RECORD_ID_PATTERN.test(id)) return;
+  throw new ProtocolError('invalidRequest', 'id must be 22 to 43 base64url characters');
+}
+
+export function assertValidRecord({ id, ciphertext }: EncryptedRecord): void {
+  assertValidRecordId(id);
+  if (ciphertext.length % 4 !== 0 || !BASE64_PATTERN.test(ciphertext)) {
+    throw new ProtocolError('invalidRequest', 'ciphertext must be padded base64 and not empty');
+  }
+  if (getCiphertextBytes(ciphertext) > LIMITS.recordBytes) {
+    throw new ProtocolError('recordTooLarge', `ciphertext exceeds ${LIMITS.recordBytes} bytes`);
+  }
+}
+
+function assertIntegerInRange(name: string, value: number, min: number, max: number): void {
+  if (Number.isInteger(value) && value >= min && value <= max) return;
+  throw new ProtocolError('invalidRequest', `${name} must be an integer from ${min} to ${max}`);
+}
+
+export function assertValidPush({ records }: PushRequest): void {
+  assertIntegerInRange('records.length', records.length, 1, LIMITS.pushRecordCount);
+  records.forEach(assertValidRecord);
+  if (new Set(records.map(({ id }) => id)).size < records.length) {
+    throw new ProtocolError('invalidRequest', 'records must have distinct ids');
+  }
+}
+
+export function assertValidPull({ limit = 1, waitMs = 0 }: PullRequest): void {
+  assertIntegerInRange('limit', limit, 1, LIMITS.pullRecordCount);
+  assertIntegerInRange('waitMs', waitMs, 0, LIMITS.waitMs);
 }

@@ -21,9 +21,9 @@ export interface SyncTransport {
   /** Deletes the account's rows. Succeeds if it was already retired for the same reason. */
   retireAccount(token: string, request: RetireRequest): Promise<ServerResponse>;
   push(token: string, request: PushRequest): Promise<PushResponse>;
-  /** A push or a retirement ends the wait. It can also end early with no records. */
+  /** Any change of the account ends the wait, so a response can be early and have no records. */
   pull(token: string, request: PullRequest, signal?: AbortSignal): Promise<PullResponse>;
-  /** Subscription records are outside the cursor and the quota, and wake no waiting pull. */
+  /** Subscription records are outside the cursor and the quota. */
   listSubscriptions(token: string): Promise<SubscriptionsResponse>;
   putSubscription(token: string, record: EncryptedRecord): Promise<ServerResponse>;
   /** Succeeds if there is no such record. */
