@@ -1,0 +1,102 @@
+import { randomUUID } from 'node:crypto';
+import type pg from 'pg';
+import { type Cursor, LIMITS, ProtocolError, type PushRequest } from '../../../src/sync/protocol';
+import { type AccountRow, getActiveAccount } from './accounts';
+import {
+  createUnknownCursorError,
+  formatCursor,
+  IS_CURSOR_KNOWN_SQL,
+  parseCursor,
+  PUSH_RING_SIZE,
+} from './cursor';
+
+interface PushRow extends AccountRow {
+  last_sequence: number;
+  is_cursor_known: boolean;
+  is_within_quota: boolean;
+  is_stored: boolean;
+}
+
+// One statement is one transaction and one round trip. `advanced` is a compare-and-swap on the
+// account's row: of two concurrent pushes, the second waits for the first's commit, finds another
+// `last_push_id` and stores nothing. Sequence numbers therefore become visible in order.
+const PUSH_SQL = `
+  WITH incoming AS (
+    SELECT id, decode(base64, 'base64') AS ciphertext, position
+    FROM unnest($6::text[], $7::text[]) WITH ORDINALITY AS pushed (id, base64, position)
+  ),
+  account AS MATERIALIZED (
+    SELECT id, retire_reason, last_sequence, byte_count, (
+      SELECT sum(octet_length(incoming.ciphertext) - coalesce((
+        SELECT octet_length(ciphertext) FROM records
+        WHERE account_id = accounts.id AND id = incoming.id
+      ), -${LIMITS.recordOverheadBytes}))
+      FROM incoming
+    ) AS added_bytes
+    FROM accounts WHERE token_hash = $1
+  ),
+  quota AS (
+    SELECT added_bytes <= 0 OR byte_count + added_bytes <= $8 AS is_within_quota FROM account
+  ),
+  advanced AS (
+    UPDATE accounts SET
+      last_sequence = $2::bigint + cardinality($6),
+      last_push_number = $3::bigint + 1,
+      last_push_id = $5,
+      byte_count = account.byte_count + added_bytes,
+      last_used_on = current_date
+    FROM account, quota
+    WHERE accounts.id = account.id AND accounts.retire_reason IS NULL AND is_within_quota
+      AND (accounts.last_sequence, last_push_number, last_push_id) = ($2, $3, $4::uuid)
+    RETURNING accounts.id
+  ),
+  stored_records AS (
+    INSERT INTO records (account_id, sequence, id, ciphertext)
+    SELECT advanced.id, $2 + position, incoming.id, ciphertext FROM advanced, incoming
+    ON CONFLICT (account_id, id)
+    DO UPDATE SET sequence = excluded.sequence, ciphertext = excluded.ciphertext
+  ),
+  stored_push AS (
+    INSERT INTO pushes (account_id, ring_index, id)
+    SELECT id, ($3 + 1) % ${PUSH_RING_SIZE}, $5 FROM advanced
+    ON CONFLICT (account_id, ring_index) DO UPDATE SET id = excluded.id
+  )
+  SELECT retire_reason, is_within_quota, last_sequence,
+    ${IS_CURSOR_KNOWN_SQL} AS is_cursor_known,
+    EXISTS (SELECT FROM advanced) AS is_stored
+  FROM account AS accounts, quota`;
+
+/** Resolves with the new cursor once the records are committed. */
+export async function storePush(
+  pool: pg.Pool,
+  tokenHash: Buffer,
+  { baseCursor, records }: PushRequest,
+  maxAccountBytes: number,
+): Promise<Cursor> {
+  const base = parseCursor(baseCursor);
+  const pushId = randomUUID();
+  const { rows } = await pool.query<PushRow>({
+    name: 'push',
+    text: PUSH_SQL,
+    values: [
+      tokenHash,
+      base.sequence,
+      base.pushNumber,
+      base.pushId,
+      pushId,
+      records.map(({ id }) => id),
+      records.map(({ ciphertext }) => ciphertext),
+      maxAccountBytes,
+    ],
+  });
+  const account = getActiveAccount(rows);
+  if (account.is_stored) {
+    const sequence = base.sequence + records.length;
+    return formatCursor({ sequence, pushNumber: base.pushNumber + 1, pushId });
+  }
+  if (!account.is_cursor_known) throw createUnknownCursorError();
+  if (account.last_sequence === base.sequence && !account.is_within_quota) {
+    throw new ProtocolError('quotaExceeded', `The account would exceed ${maxAccountBytes} bytes`);
+  }
+  throw new ProtocolError('staleCursor', 'The account has records after baseCursor');
+}
