@@ -91,6 +91,15 @@ module.exports = defineConfig([
       ),
     ],
   ),
+  restrictImports(
+    ['server/src/**'],
+    [
+      {
+        regex: '^(\\.\\./){2,}(?!\\.\\./|src/sync/protocol$)',
+        message: 'Of the app, the server may import only src/sync/protocol.',
+      },
+    ],
+  ),
   {
     files: ['src/**'],
     ignores: TEST_FILES,
@@ -118,6 +127,10 @@ module.exports = defineConfig([
         message: 'Only the UI may import React, React Native or Expo.',
       },
     ],
+  ),
+  restrictImports(
+    ['src/sync/protocol.ts'],
+    [{ regex: '.', message: "The server imports this module without the app's packages." }],
   ),
   {
     files: ['src/{components,hooks,navigation,screens}/**', 'desktop/**'],

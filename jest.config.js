@@ -4,7 +4,7 @@ process.env.TZ = process.env.TEST_TIME_ZONE ?? 'Europe/Berlin';
 const SOURCE_FILES = '\\.[jt]sx?$';
 
 const sharedOptions = {
-  modulePathIgnorePatterns: ['<rootDir>/(.*/)?dist/', '<rootDir>/(ios|android)/'],
+  modulePathIgnorePatterns: ['<rootDir>/(.*/)?dist/', '<rootDir>/(ios|android|server)/'],
   clearMocks: true,
 };
 
