@@ -1,8 +1,10 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
+import { scripts } from '../package.json';
 
-const SERVER_PATH = join(__dirname, '../dist/main.mjs');
+/** Those of `npm start`. The process is started directly, so that SIGKILL reaches it. */
+const NODE_ARGUMENTS = scripts.start.split(' ').slice(1);
 
 export interface ServerProcess {
   url: string;
@@ -16,7 +18,7 @@ export interface ServerProcess {
 /** Starts the built server on a free loopback port. Rejects with its output if it exits. */
 export function startServer(databaseUrl: string, variables = {}): Promise<ServerProcess> {
   const env = { DATABASE_URL: databaseUrl, HOST: '127.0.0.1', PORT: '0', ...variables };
-  const child = spawn(process.execPath, [SERVER_PATH], { env });
+  const child = spawn(process.execPath, NODE_ARGUMENTS, { env, cwd: join(__dirname, '..') });
   const closed = once(child, 'close');
   let output = '';
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (data) => (output += data));
