@@ -3,6 +3,9 @@ process.env.TZ = process.env.TEST_TIME_ZONE ?? 'Europe/Berlin';
 
 const SOURCE_FILES = '\\.[jt]sx?$';
 
+/** These packages ship ES modules only. */
+const ESM_PACKAGES = '@noble|@scure';
+
 const sharedOptions = {
   modulePathIgnorePatterns: ['<rootDir>/(.*/)?dist/', '<rootDir>/(ios|android|server)/'],
   clearMocks: true,
@@ -23,6 +26,9 @@ function createPhoneProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     transform: createCompilerTransform(platform),
+    transformIgnorePatterns: require(
+      `jest-expo/${platform}/jest-preset`,
+    ).transformIgnorePatterns.map((pattern) => pattern.replace('(?!(', `(?!(${ESM_PACKAGES}|`)),
     testMatch: ['**/*.test.tsx'],
     resolver: 'react-native-reanimated/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
@@ -39,6 +45,7 @@ module.exports = {
       ...sharedOptions,
       displayName: 'unit',
       testEnvironment: 'node',
+      transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES})/)`],
       testMatch: ['**/*.test.ts'],
       setupFilesAfterEnv: ['<rootDir>/test/failOnConsole.ts'],
     },

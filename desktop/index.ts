@@ -1,9 +1,14 @@
 import { registerRootComponent } from 'expo';
 import { randomUUID } from 'expo-crypto';
 import { createElement } from 'react';
+import { expoCipher } from '../src/services/expoCipher';
 import { createAppStore } from '../src/store/appStore';
+import { createHttpTransport } from '../src/sync/httpTransport';
+import { parseServerUrl } from '../src/sync/serverUrl';
+import { createSyncEngine } from '../src/sync/syncEngine';
 import { BrowserApp } from './BrowserApp';
 import { createBrowserBilling } from './services/browserBilling';
+import { createBrowserKeyStore } from './services/browserKeyStore';
 import { createBrowserServices } from './services/browserServices';
 
 const browserServices = createBrowserServices();
@@ -13,9 +18,18 @@ const store = createAppStore({
   logger: services.logger,
   createId: randomUUID,
 });
+const syncUrl = parseServerUrl(process.env.EXPO_PUBLIC_SYNC_URL);
+const syncEngine = syncUrl
+  ? createSyncEngine(store, {
+      transport: createHttpTransport(syncUrl),
+      cipher: expoCipher,
+      keyStore: createBrowserKeyStore(),
+    })
+  : null;
+syncEngine?.start();
 
 function DesktopApp() {
-  return createElement(BrowserApp, { store, services, syncEngine: null });
+  return createElement(BrowserApp, { store, services, syncEngine });
 }
 
 registerRootComponent(DesktopApp);

@@ -1,9 +1,11 @@
 import { randomUUID } from 'expo-crypto';
 import { clear, createStore } from 'idb-keyval';
 import { BrowserApp } from '../desktop/BrowserApp';
+import { createBrowserKeyStore } from '../desktop/services/browserKeyStore';
 import { createBrowserServices } from '../desktop/services/browserServices';
 import { DATABASE_NAME, OBJECT_STORE_NAME } from '../desktop/services/browserStorage';
 import { MIN_WIDE_WIDTH } from '../src/components/ui/useLayout';
+import { expoCipher } from '../src/services/expoCipher';
 import { createAppStore } from '../src/store/appStore';
 import { createSyncEngine } from '../src/sync/syncEngine';
 import { createFakeServices } from './fakeServices';
@@ -23,7 +25,11 @@ const store = createAppStore({
   logger: services.logger,
   createId: randomUUID,
 });
-const syncEngine = services.syncClient && createSyncEngine(store, services.syncClient);
+const transport = services.syncTransport;
+const syncEngine =
+  transport &&
+  createSyncEngine(store, { transport, cipher: expoCipher, keyStore: createBrowserKeyStore() });
+syncEngine?.start();
 
 export default function BrowserDevApp() {
   return (

@@ -3,6 +3,8 @@ import { isRunningInExpoGo } from 'expo';
 import { randomUUID } from 'expo-crypto';
 import { App } from '../src/App';
 import { createPhoneServices } from '../src/phoneServices';
+import { expoCipher } from '../src/services/expoCipher';
+import { phoneKeyStore } from '../src/services/phone/phoneKeyStore';
 import { createAppStore } from '../src/store/appStore';
 import { createSyncEngine } from '../src/sync/syncEngine';
 import { createFakeServices } from './fakeServices';
@@ -16,7 +18,10 @@ const store = createAppStore({
   logger: services.logger,
   createId: randomUUID,
 });
-const syncEngine = services.syncClient && createSyncEngine(store, services.syncClient);
+const transport = services.syncTransport;
+const syncEngine =
+  transport && createSyncEngine(store, { transport, cipher: expoCipher, keyStore: phoneKeyStore });
+syncEngine?.start();
 
 // Expo Go lacks the surfaces' native modules.
 if (!isRunningInExpoGo()) {

@@ -1,4 +1,4 @@
-import { OfflineError } from '../src/services/syncClient';
+import { OfflineError } from '../src/sync/transport';
 import { describeSyncContract } from '../test/syncContract';
 import {
   CONTRACT_ACCOUNT_BYTES,

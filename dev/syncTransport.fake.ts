@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { OfflineError } from '../src/services/syncClient';
+import { OfflineError } from '../src/sync/transport';
 import { ProtocolError } from '../src/sync/protocol';
 import type { SyncTransport } from '../src/sync/transport';
 

@@ -22,9 +22,10 @@ export const BERLIN = createTimeZone('Europe/Berlin');
 
 /** Parses `2027-01-14 08:00` or `2027-01-14 08:00:30`. A repeated time is the earlier one. */
 export function parseMoment(text: string, timeZone = BERLIN) {
-  const [date, time] = text.split(' ');
-  const [hours, minutes, seconds = 0] = time.split(':').map(Number);
+  const [date = '', time = ''] = text.split(' ');
+  const [hours = 0, minutes = 0, seconds = 0] = time.split(':').map(Number);
   const [moment] = findMoments({ date, minuteOfDay: hours * 60 + minutes }, timeZone);
+  if (!moment) throw new RangeError(`The time "${text}" does not exist in the time zone`);
   return { ...moment, timestampMs: moment.timestampMs + seconds * 1000 };
 }
 

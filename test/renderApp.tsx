@@ -2,11 +2,14 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { Dimensions } from 'react-native';
 import { App } from '../src/App';
+import type { KeyStore } from '../src/services/keyStore';
 import type { Services } from '../src/services/services';
-import type { SyncClient } from '../src/services/syncClient';
 import { createAppStore, type RecordChanges } from '../src/store/appStore';
 import { createSyncEngine } from '../src/sync/syncEngine';
+import type { SyncTransport } from '../src/sync/transport';
+import { createMemoryKeyStore } from './memoryKeyStore';
 import type { MemoryStorage } from './memoryStorage';
+import { nodeCipher } from './nodeCipher';
 import { parseTimestamp } from './records';
 import { createSeededStore } from './stores';
 import { createTestServices } from './testServices';
@@ -32,7 +35,11 @@ interface RenderOptions {
   /** Berlin time. */
   now?: string;
   language?: keyof typeof DEVICE_LOCALES;
-  services?: Partial<Services & { syncClient: SyncClient | null }>;
+  services?: Partial<Services>;
+  /** Without it, the build has no sync server. */
+  syncTransport?: SyncTransport;
+  /** Pass a used one with `storage` to restart a linked device. */
+  keyStore?: KeyStore;
 }
 
 /** Renders the whole app at phone size, with the real navigator and store, on a fake clock. */
@@ -43,7 +50,11 @@ export async function renderApp(options: RenderOptions = {}) {
   const storage = options.storage ?? (await createSeededStore(options.records)).storage;
   const services = { ...createTestServices(storage), ...options.services };
   const store = createAppStore({ storage, logger: services.logger, createId: randomUUID });
-  const syncEngine = services.syncClient && createSyncEngine(store, services.syncClient);
+  const { syncTransport: transport, keyStore = createMemoryKeyStore() } = options;
+  const syncEngine = transport
+    ? createSyncEngine(store, { transport, cipher: nodeCipher, keyStore })
+    : null;
+  syncEngine?.start();
   await render(<App store={store} services={services} syncEngine={syncEngine} />);
   await advanceTime(0);
   return { store, storage, services };

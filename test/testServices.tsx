@@ -28,7 +28,6 @@ export function createTestServices(storage: KeyValueStorage) {
     storage,
     backupDirectory: createMemoryBackupDirectory(),
     billing: createFakeBilling(),
-    syncClient: null,
     DateField,
     TimeField,
     FloatingWindowButton: null,

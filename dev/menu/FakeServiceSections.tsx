@@ -1,7 +1,7 @@
 import { useSyncEngine } from '../../src/components/sync/useSync';
 import { BILLING_OUTCOMES } from '../billing.fake';
 import type { FakeServices } from '../fakeServices';
-import { SYNC_CONDITIONS } from '../syncClient.fake';
+import { TRANSPORT_CONDITIONS } from '../syncTransport.fake';
 import { StateSection } from './StateSection';
 
 export function FakeServiceSections({ services }: { services: FakeServices }) {
@@ -13,11 +13,11 @@ export function FakeServiceSections({ services }: { services: FakeServices }) {
         states={BILLING_OUTCOMES}
         stateStore={services.billing.outcome}
       />
-      {services.syncClient && (
+      {services.syncTransport && (
         <StateSection
           title="Sync"
-          states={SYNC_CONDITIONS}
-          stateStore={services.syncClient.condition}
+          states={TRANSPORT_CONDITIONS}
+          stateStore={services.syncTransport.condition}
           onChange={syncEngine?.requestSync}
         />
       )}

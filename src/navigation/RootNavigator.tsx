@@ -3,6 +3,7 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 import { Platform } from 'react-native';
+import { useIsDownloadingAccount } from '../components/sync/useSync';
 import { useStoreState } from '../hooks/useStoreState';
 import { AbsenceEditorSheet } from '../screens/absenceEditor/AbsenceEditorSheet';
 import { AnnualAccountEditorSheet } from '../screens/annualAccountEditor/AnnualAccountEditorSheet';
@@ -17,6 +18,9 @@ import { RestoreSheet } from '../screens/restore/RestoreSheet';
 import { ScheduleEditorSheet } from '../screens/scheduleEditor/ScheduleEditorSheet';
 import { SlotEditorSheet } from '../screens/slotEditor/SlotEditorSheet';
 import { SubscriptionSheet } from '../screens/subscription/SubscriptionSheet';
+import { FirstSyncScreen } from '../screens/sync/FirstSyncScreen';
+import { JoinSheet } from '../screens/sync/JoinSheet';
+import { SyncCodeSheet } from '../screens/sync/SyncCodeSheet';
 import { TimetableFromWeekSheet } from '../screens/timetableFromWeek/TimetableFromWeekSheet';
 import { selectIsOnboarded } from '../store/selectors';
 import type { RootParamList } from './routes';
@@ -31,15 +35,15 @@ const SHEET_OPTIONS: NativeStackNavigationOptions =
 
 export function RootNavigator() {
   const isOnboarded = useStoreState(selectIsOnboarded);
+  const isDownloading = useIsDownloadingAccount();
+  const rootName = isOnboarded ? 'Tabs' : isDownloading ? 'FirstSync' : 'Onboarding';
   return (
     <Root.Navigator screenOptions={{ headerShown: false }}>
-      {isOnboarded ? (
-        <Root.Screen name="Tabs" component={TabNavigator} />
-      ) : (
-        <Root.Screen name="Onboarding" component={OnboardingScreen} />
-      )}
+      {rootName === 'Tabs' && <Root.Screen name="Tabs" component={TabNavigator} />}
+      {rootName === 'FirstSync' && <Root.Screen name="FirstSync" component={FirstSyncScreen} />}
+      {rootName === 'Onboarding' && <Root.Screen name="Onboarding" component={OnboardingScreen} />}
       {/* The key closes a sheet that ends onboarding, as a restore does. */}
-      <Root.Group navigationKey={String(isOnboarded)} screenOptions={SHEET_OPTIONS}>
+      <Root.Group navigationKey={rootName} screenOptions={SHEET_OPTIONS}>
         <Root.Screen
           name="EntryEditor"
           component={EntryEditorSheet}
@@ -57,6 +61,8 @@ export function RootNavigator() {
         <Root.Screen name="Restore" component={RestoreSheet} />
         <Root.Screen name="Export" component={ExportSheet} />
         <Root.Screen name="Subscription" component={SubscriptionSheet} />
+        <Root.Screen name="SyncCode" component={SyncCodeSheet} />
+        <Root.Screen name="JoinSync" component={JoinSheet} />
       </Root.Group>
     </Root.Navigator>
   );

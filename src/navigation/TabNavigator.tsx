@@ -9,6 +9,7 @@ import { PrivacyScreen } from '../screens/privacy/PrivacyScreen';
 import { QuickAccessScreen } from '../screens/quickAccess/QuickAccessScreen';
 import { ReportsScreen } from '../screens/reports/ReportsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { SyncScreen } from '../screens/sync/SyncScreen';
 import { TimetableScreen } from '../screens/timetable/TimetableScreen';
 import { TodayScreen } from '../screens/today/TodayScreen';
 import { WeekScreen } from '../screens/week/WeekScreen';
@@ -33,6 +34,7 @@ function TabStack({ initialRouteName }: { initialRouteName: keyof StackParamList
       <Stack.Screen name="Timetable" component={TimetableScreen} />
       <Stack.Screen name="WorkSchedules" component={WorkSchedulesScreen} />
       <Stack.Screen name="QuickAccess" component={QuickAccessScreen} />
+      <Stack.Screen name="Sync" component={SyncScreen} />
       <Stack.Screen name="Privacy" component={PrivacyScreen} />
       <Stack.Screen name="Licences" component={LicencesScreen} />
     </Stack.Navigator>

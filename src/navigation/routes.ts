@@ -17,6 +17,7 @@ export type StackParamList = {
   Timetable: undefined;
   WorkSchedules: undefined;
   QuickAccess: undefined;
+  Sync: undefined;
   Privacy: undefined;
   Licences: undefined;
 };
@@ -45,10 +46,13 @@ export type SheetParamList = {
   Restore: undefined;
   Export: { range: DateRange };
   Subscription: undefined;
+  SyncCode: { purpose: 'setUp' | 'changeCode' };
+  JoinSync: undefined;
 };
 
 export type RootParamList = SheetParamList & {
   Onboarding: undefined;
+  FirstSync: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 };
 

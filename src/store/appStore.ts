@@ -4,9 +4,11 @@ import { recordChangesSchema } from '../domain/records/recordSchemas';
 import { countRecords, toRecordSet } from '../domain/records/recordSet';
 import type { Logger } from '../services/logger';
 import type { KeyValueStorage } from '../services/storage';
-import { addToOutbox } from '../sync/syncOutbox';
+import { addToOutbox, type SyncOutbox } from '../sync/syncOutbox';
+import { listRecordKeys } from '../sync/typedRecords';
 import type { DeviceData, DeviceDataKey } from './deviceData';
 import { getExpectedValues } from './persistence/expectedValues';
+import { listOutboxWrites } from './persistence/outboxChunks';
 import { quarantineCorruptValues } from './persistence/quarantine';
 import { readStorage } from './persistence/readStorage';
 import { createWriteQueue } from './persistence/writeQueue';
@@ -45,6 +47,7 @@ export interface AppStore extends Pick<
   /** Like `mergeRecords`, for versions that the sync server has and that need no push. */
   mergePulledRecords(pulled: RecordChanges): Promise<boolean>;
   saveDeviceData<Key extends DeviceDataKey>(key: Key, value: DeviceData[Key]): Promise<boolean>;
+  saveSyncOutbox(syncOutbox: SyncOutbox): Promise<boolean>;
   /** Resolves when every change so far is stored, and retries a failed write. */
   flushWrites(): Promise<boolean>;
   /** Whether a change is in memory only, for any reason. */
@@ -71,12 +74,18 @@ export function createAppStore({ storage, createId, logger }: AppStoreOptions): 
   const findStoredRecord: AppStore['findRecord'] = (type, id) =>
     findRecordIn(getState().stored, type, id);
 
+  function enqueueOutboxWrites(syncOutbox: SyncOutbox): void {
+    const writes = listOutboxWrites(getState().syncOutbox, syncOutbox);
+    for (const { name, data } of writes) writeQueue.enqueue(name, data);
+  }
+
   /** Updates the state and enqueues the writes. `unpushedChanges` are those that the server lacks. */
   function applyChanges(changes: RecordSet, unpushedChanges: RecordChanges): void {
     const state = getState();
-    const syncOutbox = addToOutbox(state.syncOutbox, unpushedChanges);
+    const unpushedKeys = state.syncLink ? listRecordKeys(unpushedChanges) : [];
+    const syncOutbox = addToOutbox(state.syncOutbox, unpushedKeys);
     // The outbox is written first, so a crash never leaves a stored change that is not in it.
-    if (syncOutbox !== state.syncOutbox) writeQueue.enqueue('syncOutbox', syncOutbox);
+    enqueueOutboxWrites(syncOutbox);
     const update = applyRecordChanges(state, changes);
     for (const { name, data } of update.writes) writeQueue.enqueue(name, data);
     setState({ ...update.state, syncOutbox });
@@ -121,13 +130,14 @@ export function createAppStore({ storage, createId, logger }: AppStoreOptions): 
       setState({ status: 'unreadable', readErrors, preferences });
       return;
     }
-    const { lists, months, deviceData, hasQuarantinedValues, writes } = result.data;
+    const { lists, months, deviceData, syncOutbox, hasQuarantinedValues, writes } = result.data;
     for (const { name, data } of writes) writeQueue.enqueue(name, data);
     const records = createRecordState(lists, months);
     setState({
       ...INITIAL_STATE,
       ...deviceData,
       ...records,
+      syncOutbox,
       hasQuarantinedValues,
       status: 'ready',
     });
@@ -153,11 +163,19 @@ export function createAppStore({ storage, createId, logger }: AppStoreOptions): 
         .then(readIntoState);
       return pendingLoad;
     },
-    saveRecords: (changes) =>
-      commitDeviceChanges(stampLocalChanges(getState(), parseChanges(changes), Date.now())),
+    saveRecords(changes) {
+      const nowMs = Date.now() + getState().clockOffsetMs;
+      return commitDeviceChanges(stampLocalChanges(getState(), parseChanges(changes), nowMs));
+    },
     mergeRecords: (incoming) =>
       commitDeviceChanges(selectIncomingChanges(getState(), parseChanges(incoming))),
     mergePulledRecords,
+    saveSyncOutbox(syncOutbox) {
+      assertReady();
+      enqueueOutboxWrites(syncOutbox);
+      setState({ syncOutbox });
+      return flushWrites();
+    },
     saveDeviceData(key, value) {
       assertReady();
       writeQueue.enqueue(key, value);

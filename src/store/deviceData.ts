@@ -1,6 +1,16 @@
 import * as z from 'zod/mini';
 import { APPEARANCES } from '../domain/records/appearance';
-import { syncOutboxSchema } from '../sync/syncOutbox';
+import { RETIRE_REASONS } from '../sync/protocol';
+
+const entitlementSchema = z.nullable(
+  z.object({
+    active: z.boolean(),
+    productId: z.nullable(z.string()),
+    expiresAt: z.nullable(z.number()),
+    lastCheckedAt: z.number(),
+    lastFailedAt: z.optional(z.number()),
+  }),
+);
 
 /** The values that stay on this device, one storage key each. */
 export const deviceDataSchemas = {
@@ -15,29 +25,38 @@ export const deviceDataSchemas = {
     isSetupCardDismissed: z.boolean(),
     areShortcutsDisabled: z.optional(z.boolean()),
   }),
-  entitlement: z.nullable(
-    z.object({
-      active: z.boolean(),
-      productId: z.nullable(z.string()),
-      expiresAt: z.nullable(z.number()),
-      lastCheckedAt: z.number(),
-      lastFailedAt: z.optional(z.number()),
-    }),
-  ),
+  /** The storefront's answer on this device. */
+  entitlement: entitlementSchema,
+  /** What the subscription of a linked device grants. */
+  linkedEntitlement: entitlementSchema,
   /** The ids of the latest timer commands, so that a second delivery changes nothing. */
   appliedCommandIds: z.array(z.string()),
   /** Whether an earlier launch ended during a large write, such as a restore or an import. */
   hasInterruptedWrite: z.boolean(),
   /** Names the automatic backup that this storage may replace. An emptied storage gets a new one. */
   backupSeriesId: z.nullable(z.string()),
-  syncOutbox: syncOutboxSchema,
-  /** The account that `syncOutbox` refers to, and the server's cursor after the last pull. */
-  syncPosition: z.nullable(z.object({ accountId: z.string(), cursor: z.nullable(z.string()) })),
+  /** `null` on a device that is not linked to a sync account. */
+  syncLink: z.nullable(
+    z.object({
+      cursor: z.nullable(z.string()),
+      firstSyncStep: z.nullable(z.enum(['download', 'upload'])),
+      /** The rows that failed to decrypt, until the user dismisses the notice. */
+      unreadableRowCount: z.int(),
+    }),
+  ),
+  /** The account that the cursor and the outbox refer to. If it is not the key's, both are reset. */
+  syncAccountId: z.nullable(z.string()),
+  /** Why the device is no longer linked, until the user dismisses the notice. */
+  syncCutOffReason: z.nullable(z.enum([...RETIRE_REASONS, 'keyMissing'])),
+  /** Added to the device's time in `updatedAt`. It is 0 unless the sync server's time differs. */
+  clockOffsetMs: z.number(),
 };
 
 export type DeviceDataKey = keyof typeof deviceDataSchemas;
 export type DeviceData = { [Key in DeviceDataKey]: z.infer<(typeof deviceDataSchemas)[Key]> };
 export type Preferences = DeviceData['preferences'];
+export type SyncLink = NonNullable<DeviceData['syncLink']>;
+export type CutOffReason = NonNullable<DeviceData['syncCutOffReason']>;
 
 export const DEFAULT_DEVICE_DATA: DeviceData = {
   preferences: {
@@ -48,9 +67,12 @@ export const DEFAULT_DEVICE_DATA: DeviceData = {
     isSetupCardDismissed: false,
   },
   entitlement: null,
+  linkedEntitlement: null,
   appliedCommandIds: [],
   hasInterruptedWrite: false,
   backupSeriesId: null,
-  syncOutbox: 'all',
-  syncPosition: null,
+  syncLink: null,
+  syncAccountId: null,
+  syncCutOffReason: null,
+  clockOffsetMs: 0,
 };

@@ -3,6 +3,8 @@ import { getDefaultPlace } from '../domain/records/defaults';
 import type { Category, Place, RecordSet } from '../domain/records/records';
 import { createRecordSet } from '../domain/records/recordSet';
 import { type Settings, toSettings } from '../domain/records/settings';
+import { type Entitlement, isEntitled } from '../domain/subscription/entitlement';
+import { chooseEntitlement } from '../domain/subscription/sharedSubscription';
 import type { DateRange } from '../domain/time/calendarDate';
 import { type Moment, toLocalTime } from '../domain/time/localTime';
 import { findLatestEntry, listAllEntries, listEntriesNear } from './entryIndex';
@@ -52,4 +54,12 @@ export function selectReportInput(
 export function selectAllRecords({ stored }: StoreState): RecordSet {
   const records: RecordSet = { ...stored, entries: listAllEntries(stored.entries) };
   return createRecordSet((type) => records[type]);
+}
+
+export function selectEntitlement(state: StoreState, nowMs: number): Entitlement | null {
+  return chooseEntitlement(state.entitlement, state.linkedEntitlement, nowMs);
+}
+
+export function selectIsEntitled(state: StoreState, nowMs: number): boolean {
+  return isEntitled(selectEntitlement(state, nowMs), nowMs);
 }

@@ -1,3 +1,4 @@
+import type { SyncOutbox } from '../sync/syncOutbox';
 import { DEFAULT_DEVICE_DATA, type DeviceData } from './deviceData';
 import type { ReadError } from './persistence/readStorage';
 import { IDLE_WRITE_STATUS, type WriteStatus } from './persistence/writeQueue';
@@ -8,6 +9,8 @@ export interface StoreState extends RecordState, DeviceData, WriteStatus {
   readErrors: readonly ReadError[];
   /** Whether the storage holds the copy of a corrupt value. */
   hasQuarantinedValues: boolean;
+  /** Empty on a device that is not linked. */
+  syncOutbox: SyncOutbox;
 }
 
 export const INITIAL_STATE: StoreState = {
@@ -16,5 +19,6 @@ export const INITIAL_STATE: StoreState = {
   status: 'loading',
   readErrors: [],
   hasQuarantinedValues: false,
+  syncOutbox: [],
   ...createRecordState(),
 };

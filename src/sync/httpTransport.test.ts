@@ -1,4 +1,4 @@
-import { OfflineError } from '../services/syncClient';
+import { OfflineError } from './transport';
 import { createHttpTransport } from './httpTransport';
 
 const transport = createHttpTransport('https://example.org/sync/');

@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { OfflineError } from '../services/syncClient';
+import { OfflineError } from './transport';
 import { ERROR_STATUSES, type ErrorCode, PATHS, ProtocolError, RETIRE_REASONS } from './protocol';
 import type { SyncTransport } from './transport';
 

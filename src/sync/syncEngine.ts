@@ -1,80 +1,178 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { RECORD_TYPES } from '../domain/records/records';
 import { MS_PER_MINUTE, MS_PER_SECOND } from '../domain/time/calendarDate';
 import { createSerialTask } from '../services/serialTask';
-import type { SyncClient } from '../services/syncClient';
 import type { AppStore } from '../store/appStore';
 import type { StoreState } from '../store/storeState';
-import { isOutboxEmpty } from './syncOutbox';
-import { createSyncRound, type SyncResult } from './syncRound';
+import { type AccountOperations, createAccountOperations } from './accountOperations';
+import { generateSyncCode, type SyncCode } from './encryption/syncCode';
+import { createAccountStore, type SyncServices } from './linkedAccount';
+import type { SyncProgress } from './recordExchange';
+import { getRetryAfterMs, type SyncFailure, toSyncFailure } from './syncErrors';
+import { createSyncRound } from './syncRound';
 
 const FIRST_RETRY_DELAY_MS = 2 * MS_PER_SECOND;
-/** The delay between rounds without a local change, and the longest delay before a retry. */
-const POLL_INTERVAL_MS = 5 * MS_PER_MINUTE;
+const MAX_RETRY_DELAY_MS = 5 * MS_PER_MINUTE;
+/** A request without a connection costs the server nothing. */
+const MAX_OFFLINE_RETRY_DELAY_MS = 30 * MS_PER_SECOND;
+/** While sync is locked or off, rounds only exchange the subscription records. */
+const IDLE_INTERVAL_MS = 30 * MS_PER_SECOND;
+/** Prevents a busy loop if the server ends every wait at once. */
+const REWAIT_DELAY_MS = 250;
+
+/** `idle`: the device is not linked, the switch is off, sync is locked, or no round has ended. */
+export type SyncResult = 'synced' | 'idle' | SyncFailure;
 
 export interface SyncStatus {
   /** Of the last finished round. It is unchanged while the next one runs. */
   result: SyncResult;
-  isSyncing: boolean;
+  /** Of a round that needs several requests. */
+  progress: SyncProgress | null;
+  /** `null` until the first round has read the key store, and on a device that is not linked. */
+  code: SyncCode | null;
+  /** Whether the previous code is still valid, during a change of the code. */
+  isChangingCode: boolean;
 }
 
-export interface SyncEngine {
+export const INITIAL_SYNC_STATUS: SyncStatus = {
+  result: 'idle',
+  progress: null,
+  code: null,
+  isChangingCode: false,
+};
+
+export interface SyncEngine extends AccountOperations {
   status: StoreApi<SyncStatus>;
+  generateCode(): SyncCode;
   /** Runs a round now, or right after the one in progress, and resolves when that has finished. */
   requestSync(): Promise<void>;
-  /** From now on also syncs after each change and on a timer. Returns the function that stops it. */
+  /** From now on runs a round after each local change. Returns the function that stops that. */
   start(): () => void;
+  /** In the foreground, the engine syncs at once, waits for changes and retries failures. */
+  setForeground(isForeground: boolean): void;
 }
 
-function isFailure(result: SyncResult): boolean {
-  return result === 'offline' || result === 'failed' || result === 'invalidData';
+function hasLocalChange(state: StoreState, previous: StoreState): boolean {
+  return state.syncOutbox.length > 0 && state.stored !== previous.stored;
 }
 
-function needsSync(state: StoreState, previous: StoreState, lastResult: SyncResult): boolean {
-  if (state.preferences.syncEnabled !== previous.preferences.syncEnabled) return true;
-  if (state.entitlement !== previous.entitlement) return true;
-  // A full push reads the whole history, so it runs on retry, not on each change.
-  if (state.syncOutbox === 'all' && isFailure(lastResult)) return false;
-  const hasRecordChange = RECORD_TYPES.some((type) => state[type] !== previous[type]);
-  return hasRecordChange && !isOutboxEmpty(state.syncOutbox);
-}
-
-/** `store` must be loaded before the first round. */
-export function createSyncEngine(store: AppStore, client: SyncClient): SyncEngine {
-  const runSyncRound = createSyncRound(store, client);
-  const status = createStore<SyncStatus>(() => ({ result: 'off', isSyncing: false }));
-  const requestSync = createSerialTask(runRound);
-  let isStarted = false;
+export function createSyncEngine(store: AppStore, services: SyncServices): SyncEngine {
+  const status = createStore(() => INITIAL_SYNC_STATUS);
+  const accounts = createAccountStore(store, services);
+  const round = createSyncRound(store, accounts, (progress) => status.setState({ progress }));
+  let isForeground = false;
   let retryDelayMs = FIRST_RETRY_DELAY_MS;
-  let timeoutId: ReturnType<typeof setTimeout> | undefined;
+  let pendingOperationCount = 0;
+  let latestTask: Promise<unknown> = Promise.resolve();
+  let cancelScheduledRound = () => {};
 
-  function scheduleNextRound(result: SyncResult): void {
-    const hasFailed = isFailure(result);
-    if (isStarted && result !== 'off') {
-      timeoutId = setTimeout(requestSync, hasFailed ? retryDelayMs : POLL_INTERVAL_MS);
+  function enqueueTask(task: () => Promise<void>): Promise<void> {
+    const run = latestTask.then(task, task);
+    latestTask = run;
+    return run;
+  }
+
+  const requestSync = createSerialTask(() => enqueueTask(runRound));
+
+  function schedule(callback: () => void, delayMs: number): void {
+    const timeoutId = setTimeout(callback, delayMs);
+    cancelScheduledRound = () => clearTimeout(timeoutId);
+  }
+
+  async function waitForChanges(): Promise<void> {
+    const controller = new AbortController();
+    cancelScheduledRound = () => controller.abort();
+    try {
+      const account = await accounts.loadAccount();
+      if (!account) return;
+      const cursor = store.getState().syncLink?.cursor ?? null;
+      const hasChanges = await account.client.waitForChanges(cursor, controller.signal);
+      if (controller.signal.aborted) return;
+      if (hasChanges || round.areSubscriptionsDue(account)) void requestSync();
+      else schedule(waitForChanges, REWAIT_DELAY_MS);
+    } catch (error) {
+      // The round meets the same error, if it lasts, and reports it.
+      if (controller.signal.aborted) return;
+      schedule(requestSync, Math.max(FIRST_RETRY_DELAY_MS, getRetryAfterMs(error)));
     }
-    retryDelayMs = hasFailed ? Math.min(2 * retryDelayMs, POLL_INTERVAL_MS) : FIRST_RETRY_DELAY_MS;
+  }
+
+  function scheduleNextRound(result: SyncResult, retryAfterMs: number): void {
+    const hasFailed = result !== 'synced' && result !== 'idle';
+    const maxDelayMs = result === 'offline' ? MAX_OFFLINE_RETRY_DELAY_MS : MAX_RETRY_DELAY_MS;
+    const delayMs = Math.max(Math.min(retryDelayMs, maxDelayMs), retryAfterMs);
+    retryDelayMs = hasFailed ? 2 * delayMs : FIRST_RETRY_DELAY_MS;
+    if (!isForeground || !store.getState().syncLink) return;
+    if (result === 'synced') void waitForChanges();
+    else schedule(requestSync, hasFailed ? delayMs : IDLE_INTERVAL_MS);
+  }
+
+  async function publishAccount(): Promise<void> {
+    const account = await accounts.loadAccount();
+    status.setState({ code: account?.code ?? null, isChangingCode: !!account?.retiringCode });
   }
 
   async function runRound(): Promise<void> {
-    clearTimeout(timeoutId);
-    status.setState({ isSyncing: true });
-    const result = await runSyncRound();
-    status.setState({ result, isSyncing: false });
-    scheduleNextRound(result);
+    cancelScheduledRound();
+    if (store.getState().status !== 'ready') return;
+    let result: SyncResult;
+    let retryAfterMs = 0;
+    try {
+      await publishAccount();
+      const isSynced = await round.run({ isInterrupted: () => pendingOperationCount > 0 });
+      await publishAccount();
+      result = isSynced ? 'synced' : 'idle';
+    } catch (error) {
+      result = toSyncFailure(error, store.logger);
+      retryAfterMs = getRetryAfterMs(error);
+    }
+    status.setState({ result, progress: null });
+    scheduleNextRound(result, retryAfterMs);
   }
 
-  function start(): () => void {
-    isStarted = true;
-    const unsubscribe = store.subscribe((state, previous) => {
-      if (needsSync(state, previous, status.getState().result)) void requestSync();
+  function syncWithSubscriptions(): Promise<void> {
+    round.invalidateSubscriptions();
+    return requestSync();
+  }
+
+  function runExclusively(operation: () => Promise<void>): Promise<void> {
+    pendingOperationCount++;
+    return enqueueTask(async () => {
+      cancelScheduledRound();
+      try {
+        await operation();
+        status.setState({ result: 'idle' });
+        await publishAccount();
+      } finally {
+        pendingOperationCount--;
+        void syncWithSubscriptions();
+      }
     });
-    return () => {
-      isStarted = false;
-      clearTimeout(timeoutId);
-      unsubscribe();
-    };
   }
 
-  return { status, requestSync, start };
+  function handleStoreChange(state: StoreState, previous: StoreState): void {
+    if (!state.syncLink || previous.status !== 'ready') return;
+    const { result } = status.getState();
+    // A change cannot resolve these, and each of their rounds transfers a full page.
+    const isBlocked = result === 'needsUpdate' || result === 'overQuota';
+    if (state.entitlement !== previous.entitlement) {
+      void syncWithSubscriptions();
+    } else if (state.preferences.syncEnabled !== previous.preferences.syncEnabled) {
+      void requestSync();
+    } else if (state.preferences.syncEnabled && !isBlocked && hasLocalChange(state, previous)) {
+      void requestSync();
+    }
+  }
+
+  return {
+    ...createAccountOperations({ store, accounts, round, runExclusively }),
+    status,
+    requestSync,
+    generateCode: () => generateSyncCode(services.cipher),
+    start: () => store.subscribe(handleStoreChange),
+    setForeground(value) {
+      isForeground = value;
+      if (isForeground) void syncWithSubscriptions();
+      else cancelScheduledRound();
+    },
+  };
 }

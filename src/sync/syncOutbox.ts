@@ -1,47 +1,46 @@
-import * as z from 'zod/mini';
-import {
-  RECORD_TYPES,
-  type RecordSet,
-  type RecordType,
-  type SyncedRecord,
-} from '../domain/records/records';
+import { sumBy } from '../domain/counting/sum';
+import type { RecordKey } from './typedRecords';
 
-/** Above it the outbox becomes `'all'`, so that its write has a fixed maximum size. */
-const MAX_OUTBOX_LENGTH = 200;
+const CHUNK_LENGTH = 200;
 
-/** The records that the server may lack. It starts as `'all'`, which no change has to rewrite. */
-export const syncOutboxSchema = z.union([
-  z.literal('all'),
-  z.array(z.object({ type: z.enum(RECORD_TYPES), id: z.string() })),
-]);
+/**
+ * The keys of the records that the server may lack, in chunks of one storage value each. A change
+ * reads and writes the last chunk only, so a key can be in several chunks.
+ */
+export type SyncOutbox = readonly (readonly RecordKey[])[];
 
-export type SyncOutbox = z.infer<typeof syncOutboxSchema>;
-
-export interface TypedRecord {
-  type: RecordType;
-  record: SyncedRecord;
+export function countOutboxKeys(outbox: SyncOutbox): number {
+  return sumBy(outbox, (chunk) => chunk.length);
 }
 
-export function flattenRecords(records: Partial<RecordSet>): TypedRecord[] {
-  return RECORD_TYPES.flatMap((type) => (records[type] ?? []).map((record) => ({ type, record })));
+/** Returns `outbox` itself if its last chunk has all of `keys`. */
+export function addToOutbox(outbox: SyncOutbox, keys: readonly RecordKey[]): SyncOutbox {
+  const lastChunk = outbox.at(-1) ?? [];
+  const lastKeys = [...new Set([...lastChunk, ...keys])];
+  if (lastKeys.length === lastChunk.length) return outbox;
+  const chunks = outbox.slice(0, -1);
+  for (let index = 0; index < lastKeys.length; index += CHUNK_LENGTH) {
+    chunks.push(lastKeys.slice(index, index + CHUNK_LENGTH));
+  }
+  return chunks;
 }
 
-export function groupRecords(typedRecords: readonly TypedRecord[]): Partial<RecordSet> {
-  const recordsByType: Partial<Record<RecordType, SyncedRecord[]>> = {};
-  for (const { type, record } of typedRecords) (recordsByType[type] ??= []).push(record);
-  return recordsByType as Partial<RecordSet>;
+/** Every remaining key stays in its chunk, so a crash between two writes loses none. */
+export function removeFromOutbox(outbox: SyncOutbox, keys: ReadonlySet<RecordKey>): SyncOutbox {
+  const chunks = outbox.map((chunk) => {
+    const remainingKeys = chunk.filter((key) => !keys.has(key));
+    return remainingKeys.length === chunk.length ? chunk : remainingKeys;
+  });
+  while (chunks.at(-1)?.length === 0) chunks.pop();
+  return chunks;
 }
 
-export function isOutboxEmpty(outbox: SyncOutbox): boolean {
-  return outbox !== 'all' && outbox.length === 0;
-}
-
-/** Returns `outbox` itself if it covers `changes` already. */
-export function addToOutbox(outbox: SyncOutbox, changes: Partial<RecordSet>): SyncOutbox {
-  if (outbox === 'all') return outbox;
-  const addedItems = flattenRecords(changes)
-    .map(({ type, record }) => ({ type, id: record.id }))
-    .filter(({ type, id }) => !outbox.some((item) => item.id === id && item.type === type));
-  if (addedItems.length === 0) return outbox;
-  return outbox.length + addedItems.length > MAX_OUTBOX_LENGTH ? 'all' : [...outbox, ...addedItems];
+/** Returns up to `keyCount` distinct keys, oldest first. */
+export function listFirstKeys(outbox: SyncOutbox, keyCount: number): RecordKey[] {
+  const keys = new Set<RecordKey>();
+  for (const chunk of outbox) {
+    if (keys.size >= keyCount) break;
+    for (const key of chunk) keys.add(key);
+  }
+  return [...keys].slice(0, keyCount);
 }

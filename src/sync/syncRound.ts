@@ -1,103 +1,105 @@
-import * as z from 'zod/mini';
-import type { SyncedRecord } from '../domain/records/records';
-import { recordChangesSchema } from '../domain/records/recordSchemas';
-import { isEntitled } from '../domain/subscription/entitlement';
-import { OfflineError, type SyncClient } from '../services/syncClient';
-import { withTimeout } from '../services/withTimeout';
+import { MS_PER_MINUTE } from '../domain/time/calendarDate';
 import type { AppStore } from '../store/appStore';
-import { selectAllRecords } from '../store/selectors';
-import {
-  addToOutbox,
-  flattenRecords,
-  groupRecords,
-  isOutboxEmpty,
-  type TypedRecord,
-} from './syncOutbox';
+import { selectIsEntitled } from '../store/selectors';
+import type { AccountStore, LinkedAccount } from './linkedAccount';
+import { exchangeRecords, type SyncProgress } from './recordExchange';
+import { exchangeSubscriptions } from './subscriptionExchange';
+import { hasErrorCode, ignoreMissingAccount } from './syncErrors';
+import { getSyncLink, resetSyncLink } from './syncLink';
 
-const PUSH_BATCH_SIZE = 500;
-const REQUEST_TIMEOUT_MS = 30_000;
+const SUBSCRIPTION_INTERVAL_MS = 15 * MS_PER_MINUTE;
+/** Each repetition follows a refusal that the round has resolved, such as another device's push. */
+const MAX_ATTEMPT_COUNT = 10;
 
-/** `off`: the switch is off or the entitlement is missing. `invalidData`: a page was rejected. */
-export type SyncResult = 'synced' | 'off' | 'noAccount' | 'offline' | 'failed' | 'invalidData';
-
-const pullResponseSchema = z.object({
-  changes: recordChangesSchema,
-  cursor: z.string(),
-  hasMore: z.boolean(),
-});
-
-function listOutboxRecords(store: AppStore): TypedRecord[] {
-  const state = store.getState();
-  if (state.syncOutbox === 'all') return flattenRecords(selectAllRecords(state));
-  // A crash after the outbox's write can leave the id of a record that was never stored.
-  return state.syncOutbox.flatMap(({ type, id }) => {
-    const record = store.findStoredRecord(type, id);
-    return record ? { type, record } : [];
-  });
+interface RoundOptions {
+  /** Ends the round before its next request for records. */
+  isInterrupted?: () => boolean;
+  /** Exchanges records even if the switch is off or sync is locked. */
+  isForced?: boolean;
 }
 
-/** Returns the function that pushes and then pulls once. It never rejects. Calls must not overlap. */
-export function createSyncRound(store: AppStore, client: SyncClient): () => Promise<SyncResult> {
-  // Records are immutable, so identity distinguishes a pushed version from a change made during
-  // the push. It also lets a long push resume at the batch that failed.
-  let pushedVersions = new WeakSet<SyncedRecord>();
+export interface SyncRound {
+  /** Resolves to whether the device is now in sync, and rejects on failure. Calls must not overlap. */
+  run(options: RoundOptions): Promise<boolean>;
+  areSubscriptionsDue(account: LinkedAccount): boolean;
+  /** Makes the next round exchange the subscription records. */
+  invalidateSubscriptions(): void;
+}
+
+export function createSyncRound(
+  store: AppStore,
+  accounts: AccountStore,
+  onProgress: (progress: SyncProgress) => void,
+): SyncRound {
+  let subscriptionsExchangedAtMs = -Infinity;
+
+  function invalidateSubscriptions(): void {
+    subscriptionsExchangedAtMs = -Infinity;
+  }
+
+  function areSubscriptionsDue({ client }: LinkedAccount): boolean {
+    const isStale = Math.abs(Date.now() - subscriptionsExchangedAtMs) > SUBSCRIPTION_INTERVAL_MS;
+    return (
+      isStale || client.hasNewSubscriptions() || !selectIsEntitled(store.getState(), Date.now())
+    );
+  }
 
   function isSyncAllowed(): boolean {
-    const { preferences, entitlement } = store.getState();
-    return preferences.syncEnabled && isEntitled(entitlement, Date.now());
+    const state = store.getState();
+    return state.preferences.syncEnabled && selectIsEntitled(state, Date.now());
   }
 
-  function listUnpushedRecords(): TypedRecord[] {
-    return listOutboxRecords(store).filter(({ record }) => !pushedVersions.has(record));
+  async function exchangeSubscriptionsIfDue(account: LinkedAccount): Promise<void> {
+    if (!areSubscriptionsDue(account)) return;
+    // Set first, so that an invalidation during the exchange applies to the next round.
+    subscriptionsExchangedAtMs = Date.now();
+    await exchangeSubscriptions(store, account).catch((error: unknown) => {
+      invalidateSubscriptions();
+      throw error;
+    });
   }
 
-  /** Another account has none of this device's records, and its cursors differ. */
-  async function switchAccount(accountId: string): Promise<void> {
-    pushedVersions = new WeakSet();
-    await store.saveDeviceData('syncOutbox', 'all');
-    await store.saveDeviceData('syncPosition', { accountId, cursor: null });
-  }
-
-  async function pushChanges(): Promise<void> {
-    if (isOutboxEmpty(store.getState().syncOutbox)) return;
-    const records = listUnpushedRecords();
-    for (let index = 0; index < records.length; index += PUSH_BATCH_SIZE) {
-      if (!isSyncAllowed()) return;
-      const batch = records.slice(index, index + PUSH_BATCH_SIZE);
-      await withTimeout(client.push(groupRecords(batch)), REQUEST_TIMEOUT_MS);
-      for (const { record } of batch) pushedVersions.add(record);
+  async function runAttempt(account: LinkedAccount, options: RoundOptions): Promise<boolean> {
+    const { client, retiringCode } = account;
+    await exchangeSubscriptionsIfDue(account);
+    // A change of the code finishes in any case, because the old code works until then.
+    const isForced = options.isForced || retiringCode !== undefined;
+    const canContinue = () => !options.isInterrupted?.() && (isForced || isSyncAllowed());
+    const isSynced = await exchangeRecords({ store, client, canContinue, onProgress });
+    if (isSynced && retiringCode) {
+      const retiringClient = await accounts.createClient(retiringCode);
+      await ignoreMissingAccount(retiringClient.retireAccount('codeChanged'));
+      await accounts.clearRetiringCode(account);
     }
-    await store.saveDeviceData('syncOutbox', addToOutbox([], groupRecords(listUnpushedRecords())));
+    if (client.hasNewSubscriptions()) await exchangeSubscriptions(store, account);
+    return isSynced;
   }
 
-  async function pullChanges(accountId: string): Promise<SyncResult> {
-    while (isSyncAllowed()) {
-      const since = store.getState().syncPosition?.cursor ?? null;
-      const response = await withTimeout(client.pull(since), REQUEST_TIMEOUT_MS);
-      const page = pullResponseSchema.safeParse(response).data;
-      if (!page || (page.hasMore && page.cursor === since)) return 'invalidData';
-      if (page.cursor !== since) {
-        // Writes keep their order, so the cursor is never stored ahead of its records.
-        await store.mergePulledRecords(page.changes);
-        await store.saveDeviceData('syncPosition', { accountId, cursor: page.cursor });
+  /** Resolves if the round can be repeated after `error`, and rethrows it otherwise. */
+  async function resolveRefusal(error: unknown, account: LinkedAccount): Promise<void> {
+    if (hasErrorCode(error, 'staleCursor')) return;
+    if (hasErrorCode(error, 'accountRetired')) {
+      return accounts.unlinkAccount(error.details.reason ?? 'deleted');
+    }
+    if (hasErrorCode(error, 'unknownAccount')) await account.client.createAccount();
+    else if (hasErrorCode(error, 'unknownCursor'))
+      await resetSyncLink(store, getSyncLink(store).firstSyncStep);
+    else throw error;
+    invalidateSubscriptions();
+  }
+
+  async function run(options: RoundOptions): Promise<boolean> {
+    for (let attemptCount = 0; attemptCount < MAX_ATTEMPT_COUNT; attemptCount++) {
+      const account = await accounts.loadAccount();
+      if (!account) return false;
+      try {
+        return await runAttempt(account, options);
+      } catch (error) {
+        await resolveRefusal(error, account);
       }
-      if (!page.hasMore) return 'synced';
     }
-    return 'off';
+    throw new Error(`The server refused ${MAX_ATTEMPT_COUNT} attempts of one round`);
   }
 
-  return async function runSyncRound() {
-    try {
-      const accountId = await withTimeout(client.getAccountId(), REQUEST_TIMEOUT_MS);
-      if (accountId === null) return 'noAccount';
-      if (!isSyncAllowed()) return 'off';
-      if (accountId !== store.getState().syncPosition?.accountId) await switchAccount(accountId);
-      await pushChanges();
-      return await pullChanges(accountId);
-    } catch (error) {
-      if (error instanceof OfflineError) return 'offline';
-      store.logger.logError('The sync round failed', error);
-      return 'failed';
-    }
-  };
+  return { run, areSubscriptionsDue, invalidateSubscriptions };
 }

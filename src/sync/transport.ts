@@ -29,3 +29,7 @@ export interface SyncTransport {
   /** Succeeds if there is no such record. */
   deleteSubscription(token: string, id: string): Promise<ServerResponse>;
 }
+
+export class OfflineError extends Error {
+  override name = 'OfflineError';
+}

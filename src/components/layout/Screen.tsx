@@ -4,6 +4,8 @@ import { ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../theme/ThemeProvider';
 import { spacing } from '../../theme/tokens';
+import { DownloadNotice } from '../sync/DownloadNotice';
+import { useIsDownloadingAccount } from '../sync/useSync';
 import { KEYBOARD_SCROLL_PROPS, KeyboardSafeView } from '../ui/KeyboardSafeView';
 import { useLayout } from '../ui/useLayout';
 import { WriteStatusNotice } from './WriteStatusNotice';
@@ -40,19 +42,27 @@ interface ScreenProps {
   /** A `BackHeader`, which stays above the scrolling content. */
   header?: ReactNode;
   width?: ContentWidth;
+  /** For a screen that shows the first sync's progress itself. */
+  hidesDownloadNotice?: boolean;
   children: ReactNode;
 }
 
 /** A screen whose child is its own list. It is inset from the status bar and the keyboard. */
-export function ScreenFrame({ header, width = 'single', children }: ScreenProps) {
+export function ScreenFrame({ header, width = 'single', children, ...props }: ScreenProps) {
   const { colors } = useTheme();
   const { top, left, right } = useSafeAreaInsets();
   const headerStyle = useContentStyle(width);
+  const isDownloading = useIsDownloadingAccount();
   return (
     <KeyboardSafeView style={[styles.screen, { backgroundColor: colors.background }]}>
       <View style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
         {header && <View style={[headerStyle, styles.header]}>{header}</View>}
         <WriteStatusNotice />
+        {isDownloading && !props.hidesDownloadNotice && (
+          <View style={[headerStyle, styles.header]}>
+            <DownloadNotice />
+          </View>
+        )}
         {children}
       </View>
     </KeyboardSafeView>

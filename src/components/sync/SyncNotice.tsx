@@ -1,28 +1,61 @@
-import { useStore } from 'zustand';
-import { useStoreState } from '../../hooks/useStoreState';
+import { useNavigation } from '@react-navigation/native';
+import { useAppStore, useStoreState } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
-import type { SyncEngine } from '../../sync/syncEngine';
-import { useIsEntitled } from '../subscription/useIsEntitled';
+import { dismissCutOffReason, dismissUnreadableRows } from '../../store/actions/syncActions';
 import { Notice } from '../ui/Notice';
-import { useSyncEngine } from './useSync';
+import { useSyncEngine, useSyncState } from './useSync';
 
-function SyncErrorNotice({ engine }: { engine: SyncEngine }) {
+/** Reports the rows that could not be decrypted, until the user dismisses it. */
+export function UnreadableRowsNotice() {
+  const store = useAppStore();
   const { t } = useLocale();
-  const result = useStore(engine.status, (status) => status.result);
-  if (result === 'synced' || result === 'off') return null;
+  const count = useStoreState((state) => state.syncLink?.unreadableRowCount ?? 0);
+  if (count === 0) return null;
   return (
     <Notice
-      kind={result === 'offline' ? 'info' : 'error'}
-      message={t(`sync.errors.${result}`)}
-      actions={[{ label: t('common.retry'), onPress: engine.requestSync }]}
+      kind="warning"
+      message={t('sync.unreadableRows', { count })}
+      actions={[{ label: t('sync.dismiss'), onPress: () => dismissUnreadableRows(store) }]}
     />
   );
 }
 
-/** The banner that shows for as long as sync is on and its last round did not succeed. */
+/** The banner that shows for as long as sync is failing, and after the device was cut off. */
 export function SyncNotice() {
+  const store = useAppStore();
+  const navigation = useNavigation();
   const engine = useSyncEngine();
-  const isSyncEnabled = useStoreState((state) => state.preferences.syncEnabled);
-  const isEntitled = useIsEntitled();
-  return engine && isSyncEnabled && isEntitled ? <SyncErrorNotice engine={engine} /> : null;
+  const state = useSyncState();
+  const { t } = useLocale();
+  if (!engine) return null;
+  const message = t(`sync.states.${state}.message`);
+  switch (state) {
+    case 'offline':
+    case 'failed':
+    case 'overQuota':
+      return (
+        <Notice
+          kind={state === 'offline' ? 'info' : 'error'}
+          message={message}
+          actions={[{ label: t('common.retry'), onPress: engine.requestSync }]}
+        />
+      );
+    case 'needsUpdate':
+      return <Notice kind="warning" message={message} />;
+    case 'codeChanged':
+    case 'deleted':
+    case 'keyMissing':
+      return (
+        <Notice
+          kind="warning"
+          message={message}
+          actions={[
+            { label: t('sync.enterCode'), onPress: () => navigation.navigate('JoinSync') },
+            { label: t('sync.dismiss'), onPress: () => dismissCutOffReason(store) },
+          ]}
+        />
+      );
+    default:
+      return <UnreadableRowsNotice />;
+  }
 }

@@ -1,21 +1,163 @@
 export const sync = {
   section: 'Other devices',
   title: 'Sync',
-  unavailable: 'Not available in this version. To move to another device, use a backup.',
-  locked: 'The same entries on all your devices, with Afterbell Plus',
-  statuses: {
-    off: 'Keeps your entries the same on all your devices',
-    noAccount: 'Sign in to your cloud account in the device’s settings to turn this on.',
-    syncing: 'Syncing…',
-    synced: 'Up to date',
-    waiting: 'Waiting to sync',
+  unavailable: 'This version has no sync server. To move to another device, use a backup.',
+  enterCode: 'Enter a code',
+  alreadyUsing: 'I already use Afterbell',
+  startWithoutSync: 'Start without sync',
+  dismiss: 'Dismiss',
+  sharedPlus: 'Shared with your linked devices',
+  stillArriving: 'Your hours are still arriving, so totals are incomplete.',
+  unreadableRows: {
+    one: '1 item on the server was damaged. Your own version was kept, and everything else is synced.',
+    other:
+      '%{count} items on the server were damaged. Your own versions were kept, and everything else is synced.',
   },
-  errors: {
-    offline: 'You are offline. Changes are saved on this device and will sync later.',
-    failed: 'Sync did not work. Your entries are safe on this device, and Afterbell keeps trying.',
-    noAccount:
-      'Sync is paused because this device is not signed in to a cloud account. Your entries are safe here.',
-    invalidData:
-      'Changes from another device could not be read. Your entries are safe here. Check for an update to Afterbell.',
+  states: {
+    notSetUp: {
+      title: 'Not set up',
+      message:
+        'Keep your hours the same on your phone, tablet and computer. They are encrypted before they leave this device, and you need no email address or password.',
+    },
+    locked: {
+      title: 'Needs Afterbell Plus',
+      message:
+        'Sync keeps your hours the same on all your devices. One subscription on any linked device is enough.',
+    },
+    off: {
+      title: 'Switched off',
+      message: 'Changes stay on this device until you switch sync on again.',
+    },
+    downloading: {
+      title: 'Your hours are arriving',
+      message: 'If you close Afterbell, this continues the next time you open it.',
+    },
+    uploading: {
+      title: 'Uploading your hours',
+      message: 'You can keep using Afterbell in the meantime.',
+    },
+    changingCode: {
+      title: 'Changing the code',
+      message: 'The old code stops working as soon as your hours are uploaded under the new one.',
+    },
+    syncing: { title: 'Syncing…', message: 'Checking for changes from your other devices.' },
+    synced: {
+      title: 'Up to date',
+      message: 'Encrypted on this device. The server cannot read your hours.',
+    },
+    offline: {
+      title: 'Offline',
+      message: 'Sync has no connection. Changes are saved on this device and will sync later.',
+    },
+    failed: {
+      title: 'Sync is not working',
+      message: 'Sync did not work. Your hours are safe on this device, and Afterbell keeps trying.',
+    },
+    overQuota: {
+      title: 'Sync storage is full',
+      message:
+        'The server has no room for more of your hours. New ones are safe on this device, but do not reach your others. Keep a backup of them.',
+    },
+    needsUpdate: {
+      title: 'Update Afterbell',
+      message:
+        'Another device uses a newer Afterbell. Update this one to continue syncing. Your changes are kept until then.',
+    },
+    codeChanged: {
+      title: 'The code was changed',
+      message:
+        'The sync code was changed on another device. Enter the new one to sync again. Your hours are still here.',
+    },
+    deleted: {
+      title: 'Synced data was deleted',
+      message:
+        'Your synced data was deleted from the server, so this device no longer syncs. Your hours are still here.',
+    },
+    keyMissing: {
+      title: 'Enter your code again',
+      message:
+        'Your sync code is not part of a device backup. Enter it to sync again. Your hours are still here.',
+    },
+  },
+  progress: { download: '%{done} of %{total} received', upload: '%{done} of %{total} sent' },
+  switch: {
+    title: 'Sync this device',
+    noAccount: 'Set up sync or enter a code first',
+    locked: 'Continues with Afterbell Plus',
+  },
+  addDevice: {
+    title: 'Add a device',
+    instruction:
+      'On the other device, choose “I already use Afterbell”, or “Enter a code” in Settings under Sync, and type this code.',
+  },
+  code: {
+    hidden: 'The code is hidden',
+    show: 'Show code',
+    hide: 'Hide code',
+    copy: 'Copy',
+    copied: 'Copied',
+    copyFailed: 'The code could not be copied. Show it and write it down.',
+    warning: 'Anyone with it can see and change your hours.',
+    keep: 'Write it down or put it in your password manager. Nobody can recover it for you.',
+    confirmKept: 'I have kept the code',
+  },
+  setUp: {
+    title: 'Set up sync',
+    headline: 'Keep this code',
+    message:
+      'It links your devices, and it is the only way back to your hours if you lose all of them.',
+  },
+  changeCode: {
+    title: 'Change the code',
+    subtitle: 'If you have lost a device',
+    headline: 'Keep your new code',
+    message:
+      'The old code will stop working. Your other devices keep the hours they have, and sync again once you enter the new code on them.',
+  },
+  unlinkDevice: {
+    title: 'Unlink this device',
+    subtitle: 'Your other devices keep syncing',
+    prompt: 'Unlink this device?',
+    message:
+      'It keeps its hours, but stops syncing and sharing Afterbell Plus. You need the code to link it again.',
+    confirm: 'Unlink',
+    done: 'This device is unlinked',
+  },
+  deleteSyncedData: {
+    title: 'Delete synced data',
+    subtitle: 'Your devices keep their hours',
+    prompt: 'Delete synced data?',
+    message:
+      'Everything is removed from the server, and the code stops working. Each device keeps the hours it has, but stops syncing and sharing Afterbell Plus.',
+    confirm: 'Delete',
+    done: 'Synced data deleted',
+  },
+  join: {
+    title: 'Link this device',
+    headline: 'Type your code',
+    message: 'You find it on your other device in Settings, under Sync.',
+    field: 'Sync code',
+    continue: 'Continue',
+    errors: {
+      tooShort: 'Some characters are missing: you have typed %{length} of %{expected}.',
+      tooLong: 'That is too long: you have typed %{length} characters instead of %{expected}.',
+      mistyped: 'There is a typing mistake in this code. Compare it with your other device.',
+    },
+    previewHeadline: 'Your hours will be merged',
+    previewMessage: 'Afterwards this device and your others have the same hours.',
+    incoming: 'Comes to this device',
+    outgoing: 'Is uploaded, encrypted',
+    nothing: 'Nothing new',
+    confirm: 'Merge and link',
+  },
+  failures: {
+    offline: 'There is no connection to the sync server. Check your connection and try again.',
+    failed: 'That did not work. Your hours are safe on this device. Try again in a moment.',
+    overQuota: 'The server has no room for more of your hours.',
+    needsUpdate: 'Another device uses a newer Afterbell. Update this one first.',
+    unknownCode:
+      'Nothing is synced under this code yet. Open Afterbell on your other device, wait until Sync says “Up to date”, and try again.',
+    codeChanged: 'This code has been changed. Use the new one from your other device.',
+    deleted: 'The synced data for this code was deleted. Set up sync again on your other device.',
   },
 };

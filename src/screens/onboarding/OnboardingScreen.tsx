@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { AutomaticBackupOffer } from '../../components/backups/AutomaticBackupOffer';
 import { Screen } from '../../components/layout/Screen';
 import { WorkTermsForm } from '../../components/schedules/WorkTermsForm';
+import { useIsLinked, useSyncEngine } from '../../components/sync/useSync';
 import { BrandMark } from '../../components/ui/BrandMark';
 import { Button } from '../../components/ui/Button';
 import { Hero } from '../../components/ui/Hero';
@@ -20,6 +21,8 @@ import { completeOnboarding } from '../../store/actions/settingsActions';
 export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
   const store = useAppStore();
   const todayDate = useTodayDate();
+  const isLinked = useIsLinked();
+  const canJoin = useSyncEngine() !== null && !isLinked;
   const { t, formatNumber } = useLocale();
   const [draft, setDraft] = useState(() => createWorkTermsDraft(DEFAULT_WORK_TERMS, formatNumber));
   const { terms } = parseWorkTermsDraft(draft);
@@ -38,6 +41,13 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
       <AutomaticBackupOffer />
       <WorkTermsForm draft={draft} onChange={setDraft} />
       <Button label={t('onboarding.start')} isDisabled={!terms} onPress={startTracking} />
+      {canJoin && (
+        <Button
+          variant="secondary"
+          label={t('sync.alreadyUsing')}
+          onPress={() => navigation.navigate('JoinSync')}
+        />
+      )}
       <Button
         variant="plain"
         isSmall

@@ -1,8 +1,7 @@
-import { isEntitled } from '../../domain/subscription/entitlement';
 import { findLinkedCategory } from '../../domain/timer/timerLink';
 import type { AppStore } from '../appStore';
 import { getCurrentMoment } from '../clock';
-import { selectCategories } from '../selectors';
+import { selectCategories, selectIsEntitled } from '../selectors';
 import { applyTimerCommand } from './commandActions';
 import type { TimerChange } from './timerActions';
 
@@ -25,7 +24,7 @@ function createCommandFields(store: AppStore) {
 
 export function startLinkedTimer(store: AppStore, categoryIdOrName: string): LinkResult {
   const state = store.getState();
-  if (!isEntitled(state.entitlement, Date.now())) return { reason: 'locked' };
+  if (!selectIsEntitled(state, Date.now())) return { reason: 'locked' };
   const category = findLinkedCategory(selectCategories(state), categoryIdOrName);
   if (!category) return { reason: 'unknownCategory' };
   const { id: categoryId, name: categoryName } = category;

@@ -61,7 +61,7 @@ it('replaces lost categories with the default ones', async () => {
   expect(store.getState().categories).toEqual(CATEGORIES);
 });
 
-it.each(['workSchedules', 'settings', 'preferences', 'entitlement', 'syncOutbox', 'syncPosition'])(
+it.each(['workSchedules', 'settings', 'preferences', 'entitlement', 'syncOutbox/0', 'syncLink'])(
   'loads with a corrupt %s value and keeps its text',
   async (name) => {
     const { store, storage } = await loadWithValues({ [`afterbell/${name}`]: CORRUPT_TEXT });
@@ -76,12 +76,12 @@ it.each(['workSchedules', 'settings', 'preferences', 'entitlement', 'syncOutbox'
 it('resets the sync position, so that the lost records are pulled again', async () => {
   const { store } = await loadWithValues({
     [MONTH_KEY]: CORRUPT_TEXT,
-    'afterbell/syncPosition': encodeValue({ accountId: 'account', cursor: '7' }),
+    'afterbell/syncAccountId': encodeValue('account'),
   });
 
   await store.quarantineAndLoad(CATEGORIES);
 
-  expect(store.getState()).toMatchObject({ status: 'ready', syncPosition: null });
+  expect(store.getState()).toMatchObject({ status: 'ready', syncAccountId: null });
 });
 
 it('makes one copy for two overlapping calls', async () => {

@@ -5,6 +5,7 @@ import type { Logger } from '../../services/logger';
 import type { KeyValueStorage } from '../../services/storage';
 import { DEFAULT_DEVICE_DATA } from '../deviceData';
 import { isValidFormat1Value } from './migration';
+import { parseOutboxChunkName } from './outboxChunks';
 import { type ReadError, readStorage } from './readStorage';
 import {
   decodeValue,
@@ -30,6 +31,7 @@ export function canQuarantine(errors: readonly ReadError[]): errors is readonly 
 
 /** Returns the valid records of a corrupt list in its own format, or a device value's default. */
 function encodeReplacement({ name, text }: CorruptValue, options: QuarantineOptions): string {
+  if (parseOutboxChunkName(name) !== null) return encodeValue([]);
   const type = parsePartitionName(name) ? 'entries' : RECORD_TYPES.find((item) => item === name);
   if (!type) return encodeValue(new Map(Object.entries(DEFAULT_DEVICE_DATA)).get(name) ?? null);
   const decoded = decodeValue(text);
@@ -65,8 +67,8 @@ export async function quarantineCorruptValues(
       throw new Error(`The copy at key "${key}" differs from the value "${name}"`);
     }
   }
-  // Without a position, the next sync pulls every record, including the lost ones.
-  await storage.writeValue(toStorageKey('syncPosition'), encodeValue(null));
+  // Without it, the next sync compares every record, and so pulls the lost ones.
+  await storage.writeValue(toStorageKey('syncAccountId'), encodeValue(null));
   // In a new series, the next automatic backup does not replace the one with the lost records.
   await storage.writeValue(toStorageKey('backupSeriesId'), encodeValue(null));
   for (const corruptValue of errors) {

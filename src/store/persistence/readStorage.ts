@@ -4,6 +4,7 @@ import { LIST_TYPES, type RecordLists } from '../../domain/records/records';
 import { isTimeEntry, recordListSchemas } from '../../domain/records/recordSchemas';
 import type { Logger } from '../../services/logger';
 import type { KeyValueStorage } from '../../services/storage';
+import type { SyncOutbox } from '../../sync/syncOutbox';
 import { type DeviceData, deviceDataSchemas, type Preferences } from '../deviceData';
 import type { ValueWrite } from '../storedRecords';
 import {
@@ -13,6 +14,7 @@ import {
   migrateValues,
   type RecordValues,
 } from './migration';
+import { joinOutboxChunks, outboxChunkSchema, parseOutboxChunkName } from './outboxChunks';
 import {
   type DecodeFailure,
   decodeValue,
@@ -29,6 +31,7 @@ export type ReadError =
 
 export interface StoredData extends RecordValues {
   deviceData: Partial<DeviceData>;
+  syncOutbox: SyncOutbox;
   hasQuarantinedValues: boolean;
   /** The writes that migrate the storage to the current format. */
   writes: ValueWrite[];
@@ -36,6 +39,7 @@ export interface StoredData extends RecordValues {
 
 interface ReadValues extends RecordValues {
   deviceData: Partial<DeviceData>;
+  outboxChunks: Map<number, string[]>;
   format1Values: Map<string, unknown>;
   journal: RecordLists | null;
 }
@@ -73,6 +77,12 @@ function addValue(values: ReadValues, name: string, data: unknown, version: numb
     values.months.set(month, data);
     return true;
   }
+  const chunkIndex = parseOutboxChunkName(name);
+  if (chunkIndex !== null) {
+    const keys = outboxChunkSchema.safeParse(data).data;
+    if (keys) values.outboxChunks.set(chunkIndex, keys);
+    return keys !== undefined;
+  }
   const value = storedValueSchema.safeParse({ [name]: data }).data;
   if (name === JOURNAL_NAME) values.journal = value?.[JOURNAL_NAME] ?? null;
   else if (LIST_TYPES.some((type) => type === name)) Object.assign(values.lists, value);
@@ -96,6 +106,7 @@ export async function readStorage(
     lists: {},
     months: new Map(),
     deviceData: {},
+    outboxChunks: new Map(),
     format1Values: new Map(),
     journal: null,
   };
@@ -115,7 +126,12 @@ export async function readStorage(
   // The recovery screen follows the appearance setting.
   if (errors.length > 0) return { errors, preferences: deviceData.preferences };
   return {
-    data: { ...migrateValues(values, format1Values, journal), deviceData, hasQuarantinedValues },
+    data: {
+      ...migrateValues(values, format1Values, journal),
+      deviceData,
+      syncOutbox: joinOutboxChunks(values.outboxChunks),
+      hasQuarantinedValues,
+    },
   };
 }
 

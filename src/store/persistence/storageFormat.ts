@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 
-const FORMAT_VERSION = 2;
+export const FORMAT_VERSION = 2;
 
 const KEY_PREFIX = 'afterbell/';
 const PARTITION_NAME_PREFIX = 'entries/';
