@@ -1,7 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { OfflineError } from '../src/sync/transport';
 import { ProtocolError } from '../src/sync/protocol';
-import type { SyncTransport } from '../src/sync/transport';
+import { OfflineError, type SyncTransport } from '../src/sync/transport';
 
 export const TRANSPORT_CONDITIONS = ['online', 'offline', 'failing', 'overQuota'] as const;
 

@@ -1,5 +1,5 @@
-import { OfflineError } from './transport';
 import { createHttpTransport } from './httpTransport';
+import { OfflineError } from './transport';
 
 const transport = createHttpTransport('https://example.org/sync/');
 const fetchMock = jest.spyOn(globalThis, 'fetch');

@@ -1,7 +1,6 @@
 import * as z from 'zod/mini';
-import { OfflineError } from './transport';
 import { ERROR_STATUSES, type ErrorCode, PATHS, ProtocolError, RETIRE_REASONS } from './protocol';
-import type { SyncTransport } from './transport';
+import { OfflineError, type SyncTransport } from './transport';
 
 const REQUEST_TIMEOUT_MS = 30_000;
 
