@@ -103,7 +103,10 @@ export function buildTimerSnapshot(state: StoreState, now: Moment, locale: Local
     createdAtMs: now.timestampMs,
     todayEpochDay: toEpochDay(todayDate),
     todayMinutes,
-    unlockedUntilMs: getUnlockedUntilMs(state.entitlement, now.timestampMs),
+    unlockedUntilMs: Math.max(
+      getUnlockedUntilMs(state.entitlement, now.timestampMs),
+      getUnlockedUntilMs(state.linkedEntitlement, now.timestampMs),
+    ),
     ...(running && {
       running: {
         entryId: running.id,

@@ -32,7 +32,7 @@ export const subscription: typeof english = {
     },
     otherWidgets: {
       title: 'Widgets auf dem Smartphone',
-      message: 'Wenn du das Abo dort abschließt',
+      message: 'Wenn es das Abo hat oder verbunden ist',
     },
     sync: { title: 'Sync', message: 'Dieselben Einträge auf all deinen Geräten' },
   },
@@ -63,6 +63,15 @@ export const subscription: typeof english = {
   notSold: 'Der Store bietet Afterbell Plus für dein Konto gerade nicht an.',
   noStorefront:
     'Dieses Gerät hat keinen App-Store, den Afterbell nutzen kann. Plus lässt sich hier deshalb weder kaufen noch wiederherstellen. Ein Abo vom Smartphone gilt hier nicht, aber du kannst dort ein Backup einspielen und Plus mit diesen Stunden nutzen.',
+  link: {
+    explanation:
+      'Auf diesem Gerät lässt sich Plus nicht kaufen. Schließe das Abo auf deinem Smartphone ab, richte dort in den Einstellungen den Sync ein und gib den Code hier ein. Ein Abo gilt auf allen verbundenen Geräten.',
+    action: 'Mit Smartphone verbinden',
+    elsewhere: 'Ich habe Plus auf einem anderen Gerät',
+    waiting:
+      'Plus kommt von deinem verbundenen Smartphone auf dieses Gerät. Öffne Afterbell dort mit aktivem Abo und sei auf beiden Geräten online.',
+    source: 'Von einem verbundenen Gerät',
+  },
   outcomes: {
     active: 'Dein Abo ist aktiv.',
     notFound: 'Der Store kennt für dieses Konto kein aktives Abo.',
@@ -73,7 +82,7 @@ export const subscription: typeof english = {
     unreachable: 'Der Store ist nicht erreichbar. Prüfe deine Verbindung und versuche es erneut.',
   },
   terms:
-    'Die Zahlung wird bei der Bestätigung über dein Konto (%{store}) abgerechnet. Das Abo verlängert sich automatisch um dieselbe Laufzeit, wenn du es nicht spätestens 24 Stunden vor Ablauf in den Kontoeinstellungen kündigst. Es gilt auf all deinen Geräten mit diesem Konto.',
+    'Die Zahlung wird bei der Bestätigung über dein Konto (%{store}) abgerechnet. Das Abo verlängert sich automatisch um dieselbe Laufzeit, wenn du es nicht spätestens 24 Stunden vor Ablauf in den Kontoeinstellungen kündigst. Es gilt auf all deinen Geräten mit diesem Konto und auf den per Sync verbundenen.',
   termsOfUse: 'Bedingungen',
   privacy: 'Datenschutz',
 };

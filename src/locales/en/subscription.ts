@@ -27,7 +27,10 @@ export const subscription = {
       title: 'Widget and shortcuts',
       message: 'Start a timer from your home screen',
     },
-    otherWidgets: { title: 'Widgets on your phone', message: 'When you subscribe on that phone' },
+    otherWidgets: {
+      title: 'Widgets on your phone',
+      message: 'When that phone subscribes or is linked',
+    },
     sync: { title: 'Sync', message: 'The same entries on all your devices' },
   },
   alwaysFree: {
@@ -56,6 +59,15 @@ export const subscription = {
   notSold: 'The store does not offer Afterbell Plus for your account at the moment.',
   noStorefront:
     'This device has no app store that Afterbell can use, so Plus cannot be bought or restored here. A subscription from your phone does not carry over, but you can restore a backup there and use Plus with these hours.',
+  link: {
+    explanation:
+      'Plus cannot be bought on this device. Subscribe on your phone, set up Sync in its Settings, and type its code here. One subscription covers all linked devices.',
+    action: 'Link to my phone',
+    elsewhere: 'I have Plus on another device',
+    waiting:
+      'Plus comes to this device from your linked phone. Open Afterbell there with an active subscription, and be online on both.',
+    source: 'From a linked device',
+  },
   outcomes: {
     active: 'Your subscription is active.',
     notFound: 'The store has no active subscription for this account.',
@@ -66,7 +78,7 @@ export const subscription = {
     unreachable: 'The store could not be reached. Check your connection and try again.',
   },
   terms:
-    'Payment is charged to your %{store} account when you confirm. The subscription renews automatically for the same period unless you cancel in your account settings at least 24 hours before the period ends. It covers all your devices that use this account.',
+    'Payment is charged to your %{store} account when you confirm. The subscription renews automatically for the same period unless you cancel in your account settings at least 24 hours before the period ends. It covers all your devices that use this account or are linked by Sync.',
   termsOfUse: 'Terms of use',
   privacy: 'Privacy policy',
 };

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEntitlementStatus } from '../../components/subscription/useIsEntitled';
+import { useOwnEntitlementStatus } from '../../components/subscription/useIsEntitled';
 import { Row } from '../../components/ui/Row';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { Section } from '../../components/ui/Section';
@@ -17,7 +17,7 @@ export function SubscriptionSection() {
   const { t } = useLocale();
   const openUrl = useOpenUrl();
   const { getHueColor } = useTheme();
-  const status = useEntitlementStatus();
+  const status = useOwnEntitlementStatus();
   const summary = useSubscriptionSummary();
   const storefront = useStorefront();
   const flow = useBillingFlow();

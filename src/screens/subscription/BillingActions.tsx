@@ -1,6 +1,8 @@
-import { useEntitlementStatus } from '../../components/subscription/useIsEntitled';
+import {
+  useIsEntitled,
+  useOwnEntitlementStatus,
+} from '../../components/subscription/useIsEntitled';
 import { Button } from '../../components/ui/Button';
-import { Notice } from '../../components/ui/Notice';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { Storefront } from '../../services/billing';
@@ -15,13 +17,13 @@ import { useBillingFlow } from './useBillingFlow';
 export function BillingActions({ storefront }: { storefront: Storefront | null }) {
   const { t } = useLocale();
   const openUrl = useOpenUrl();
-  const status = useEntitlementStatus();
+  const status = useOwnEntitlementStatus();
+  const isEntitled = useIsEntitled();
   const flow = useBillingFlow();
   const isShownByForm = status === 'inactive' && flow.result?.kind === 'purchase';
 
-  if (!storefront && status === 'inactive') {
-    return <Notice kind="info" message={t('subscription.noStorefront')} />;
-  }
+  // Plus comes from a linked device, or cannot be bought on this one.
+  if (status === 'inactive' && (isEntitled || !storefront)) return null;
   return (
     <>
       {status === 'inactive' && <PurchaseForm flow={flow} />}

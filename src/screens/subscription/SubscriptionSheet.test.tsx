@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 import { createFakeBilling } from '../../../dev/billing.fake';
-import { createFakeSyncClient } from '../../../dev/syncClient.fake';
+import { createFakeSyncBackend } from '../../../dev/syncBackend.fake';
 import { returnToForeground } from '../../../test/appLifecycle';
 import { advanceTime, press, renderApp } from '../../../test/renderApp';
 
@@ -133,10 +133,10 @@ describe('the sheet', () => {
   });
 
   it.each([
-    ['without', null, 0],
-    ['with', createFakeSyncClient(), 1],
-  ])('%s a sync client lists sync accordingly', async (_name, syncClient, expectedCount) => {
-    await openSheet('expired', { services: { syncClient } });
+    ['without', undefined, 0],
+    ['with', createFakeSyncBackend(), 1],
+  ])('%s a sync server lists sync accordingly', async (_name, syncTransport, expectedCount) => {
+    await openSheet('expired', { syncTransport });
 
     expect(screen.queryAllByText('The same entries on all your devices')).toHaveLength(
       expectedCount,

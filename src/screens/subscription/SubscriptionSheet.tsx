@@ -5,6 +5,7 @@ import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
 import { Benefits } from './Benefits';
 import { BillingActions } from './BillingActions';
+import { LinkOffer } from './LinkOffer';
 import { PlusHero } from './PlusHero';
 import { StorefrontTerms } from './StorefrontTerms';
 import { useStorefront } from './useStorefront';
@@ -17,7 +18,12 @@ export function SubscriptionSheet() {
     <Sheet title={t('subscription.title')}>
       <PlusHero />
       <Benefits />
-      {storefront !== undefined && <BillingActions storefront={storefront} />}
+      {storefront !== undefined && (
+        <>
+          <BillingActions storefront={storefront} />
+          <LinkOffer hasStorefront={storefront !== null} />
+        </>
+      )}
       <RowGroup>
         <Row
           isEmphasized

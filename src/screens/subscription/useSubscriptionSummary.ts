@@ -1,4 +1,4 @@
-import { useEntitlementStatus } from '../../components/subscription/useIsEntitled';
+import { useEntitlement, useEntitlementStatus } from '../../components/subscription/useIsEntitled';
 import { findPlan } from '../../domain/subscription/plans';
 import { deviceTimeZone, toLocalTime, toMoment } from '../../domain/time/localTime';
 import { useNow } from '../../hooks/useClock';
@@ -9,10 +9,12 @@ import { useLocale } from '../../locales/LocaleProvider';
 export function useSubscriptionSummary(): string {
   const { t, formatDate } = useLocale();
   const status = useEntitlementStatus();
-  const entitlement = useStoreState((state) => state.entitlement);
+  const entitlement = useEntitlement();
+  const isFromLinkedDevice = useStoreState((state) => state.linkedEntitlement === entitlement);
   const nowMs = useNow().timestampMs;
   const parts = [t(`subscription.statuses.${status}`)];
   if (status === 'active' && entitlement) {
+    if (isFromLinkedDevice) parts.push(t('subscription.link.source'));
     const plan = findPlan(entitlement.productId);
     if (plan) parts.push(t(`subscription.plans.${plan}`));
     // During the billing grace period, `expiresAt` is in the past.
