@@ -1,8 +1,8 @@
 import { toAbsence, toDateRange } from '../../domain/absences/absence';
-import { findReplacedAbsence } from '../../domain/absences/holidayCandidates';
+import { findReplacedAbsence, listCandidatesToSave } from '../../domain/absences/holidayCandidates';
 import { markDeleted } from '../../domain/records/records';
 import { findRangeError } from '../../domain/reports/reportRange';
-import { useAppStore } from '../../hooks/useStoreState';
+import { useAppStore, useStoreState } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import { saveAbsences } from '../../store/actions/absenceActions';
 import { useEditorSheet } from '../layout/useEditorSheet';
@@ -20,10 +20,11 @@ export function useHolidaySubmission(preview: HolidayPreview) {
   const { t } = useLocale();
   const showToast = useToast();
   const sheet = useEditorSheet(preview.hasDraftEdits);
-  const selectedCandidates = [
-    ...preview.keptCandidates,
-    ...preview.candidates.filter(({ isSelected }) => isSelected),
-  ];
+  const absences = useStoreState((state) => state.absences);
+  const selectedCandidates = listCandidatesToSave(
+    [...preview.keptCandidates, ...preview.candidates],
+    absences,
+  );
   const count = selectedCandidates.length;
   const kind = getSubmissionKind(count, selectedCandidates.filter(findReplacedAbsence).length);
 

@@ -40,6 +40,7 @@ function getDistance(left: Period, right: Period): number {
 
 function coversDraft(absence: Absence, draft: AbsenceDraft): boolean {
   return (
+    draft.startDate <= draft.endDate &&
     absence.type === draft.type &&
     absence.startDate <= draft.startDate &&
     absence.endDate >= draft.endDate &&
@@ -131,6 +132,19 @@ export function listHolidayCandidates(
   const absencesByKey = matchByName(suggestions, absences);
   return deselectCopies(
     suggestions.map((item) => toCandidate(item, absencesByKey.get(item.key), absences)),
+  );
+}
+
+/** Omits a new period that the user edited until a stored absence covers it. */
+export function listCandidatesToSave(
+  candidates: readonly HolidayCandidate[],
+  absences: readonly Absence[],
+): HolidayCandidate[] {
+  return candidates.filter(
+    (candidate) =>
+      candidate.isSelected &&
+      (findReplacedAbsence(candidate) !== undefined ||
+        !absences.some((absence) => coversDraft(absence, candidate.draft))),
   );
 }
 

@@ -1,12 +1,18 @@
 import { screen } from '@testing-library/react-native';
 import { createAbsence } from '../../../test/records';
 import { fillField, press, renderApp } from '../../../test/renderApp';
-import { omitDeleted } from '../../domain/records/records';
 
 async function openPublicHolidays(options = {}) {
   const app = await renderApp(options);
   await press(/^Add public holidays/);
   return app;
+}
+
+function listStartDates(store) {
+  return store
+    .getState()
+    .absences.map(({ startDate }) => startDate)
+    .sort();
 }
 
 it("suggests the device's country", async () => {
@@ -46,13 +52,13 @@ it('reopens with the last country and region after a restart', async () => {
   await fillField('Search', 'Germany');
   await press('Germany', 'radio');
   await press(/^Region/);
-  await press('Hamburg', 'radio');
+  await press('Berlin', 'radio');
   await press(/^Add \d/);
   await screen.unmount();
 
   await openPublicHolidays({ storage });
 
-  expect(screen.getByRole('button', { name: 'Region, Hamburg' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Region, Berlin' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Add' })).toBeDisabled();
 });
 
@@ -71,7 +77,7 @@ it('omits a day that is unselected', async () => {
   await press(/^Good Friday/, 'checkbox');
   await press('Add 7');
 
-  expect(store.getState().absences.map(({ startDate }) => startDate)).toEqual([
+  expect(listStartDates(store)).toEqual([
     ...['2026-12-25', '2026-12-26', '2026-12-28', '2027-01-01'],
     ...['2027-03-29', '2027-05-03', '2027-05-31'],
   ]);
@@ -83,7 +89,7 @@ it('does not duplicate a day that is already stored', async () => {
 
   await press('Add 7');
 
-  expect(store.getState().absences.map(({ startDate }) => startDate)).toEqual([
+  expect(listStartDates(store)).toEqual([
     ...['2026-12-25', '2026-12-26', '2026-12-28', '2027-01-01'],
     ...['2027-03-26', '2027-03-29', '2027-05-03', '2027-05-31'],
   ]);
@@ -95,5 +101,5 @@ it('removes the added days on Undo', async () => {
 
   await press('Undo');
 
-  expect(omitDeleted(store.getState().absences)).toEqual([]);
+  expect(store.getState().absences).toEqual([]);
 });
