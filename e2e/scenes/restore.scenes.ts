@@ -1,7 +1,14 @@
 import type { Page } from '@playwright/test';
+import { toSettingRecords } from '../../src/domain/records/settings';
 import type { Translate } from '../../src/locales/locale';
 import { createBackupText, readFixture } from '../../test/backups';
-import { createEntry } from '../../test/records';
+import {
+  CATEGORIES,
+  CATEGORY_IDS,
+  createAbsence,
+  createEntry,
+  createSchedule,
+} from '../../test/records';
 import { openApp } from '../support/openApp';
 import type { Scene } from '../support/scenes';
 import { openSettings, pickBackupFile } from '../support/settingsSteps';
@@ -28,6 +35,31 @@ export const scenes: Scene[] = [
       await openFromOnboarding(page, t);
       await pickBackupFile(page, t, readFixture('backup-v1.json'));
       await page.getByText(t('backup.contents')).waitFor();
+    },
+  },
+  {
+    name: 'preview-working-time-question',
+    async runSteps({ page, t }) {
+      await openApp(page, { records: { entries: [createEntry('2027-01-04 08:00', '13:00')] } });
+      await openSettings(page, t);
+      await page.getByRole('button', { name: t('backup.restore') }).click();
+      const [school, , , tests] = CATEGORIES;
+      const text = createBackupText({
+        categories: [
+          { ...school, name: 'Lessons', updatedAt: 5 },
+          { ...school, id: 'choir', name: 'Choir' },
+          { ...tests, name: '', deleted: true, replacedById: CATEGORY_IDS.marking, updatedAt: 5 },
+        ],
+        workSchedules: [createSchedule({ targetWeeklyMinutes: 1200 })],
+        absences: [createAbsence('leave', '2026-11-02')],
+        settings: toSettingRecords({ schoolYearStart: '09-01', schoolName: 'Hill School' }),
+        entries: [
+          createEntry('2026-09-01 08:00', '13:00'),
+          createEntry('2026-12-18 08:00', '13:00'),
+        ],
+      });
+      await pickBackupFile(page, t, text);
+      await page.getByRole('radiogroup').last().waitFor();
     },
   },
   {

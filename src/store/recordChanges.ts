@@ -1,5 +1,5 @@
 import { replaceDuplicates, toStoredEntry } from '../domain/records/localChanges';
-import { stampChange, upsertRecords } from '../domain/records/merge';
+import { selectNewerVersions, stampChange, upsertRecords } from '../domain/records/merge';
 import { selectMergedVersions } from '../domain/records/mergeRecordSets';
 import { eraseIfDeleted } from '../domain/records/recordRules';
 import { LIST_TYPES, type RecordSet, type SyncedRecord } from '../domain/records/records';
@@ -32,7 +32,10 @@ export function stampLocalChanges(state: RecordState, edits: RecordSet, nowMs: n
 export function selectIncomingChanges({ stored }: RecordState, incoming: RecordSet): RecordSet {
   return selectMergedVersions(incoming, {
     lists: stored,
-    findRecord: (type, id) => findRecordIn(stored, type, id),
+    selectNewer: (records) =>
+      createRecordSet((type) =>
+        selectNewerVersions(records[type], (id) => findRecordIn(stored, type, id)),
+      ),
     listEntryCategoryIds: (changedEntries) => countEntriesAfter(stored, changedEntries).keys(),
   });
 }

@@ -1,5 +1,5 @@
 import { isNewerVersion } from '../records/merge';
-import { type Category, omitDeleted, type RecordLists } from '../records/records';
+import { type Category, markUndeleted, omitDeleted, type RecordLists } from '../records/records';
 import {
   followRedirect,
   getReplacementIds,
@@ -47,11 +47,9 @@ export function returnNeededCategories(
     listReplacementChain(replacementIds, id).every(
       (otherId) => otherId >= id || !namedIds.has(otherId),
     );
-  return lists.categories.map((category) => {
-    if (!isReturning(category.id)) return category;
-    const { replacedById: _replacedById, ...fields } = category;
-    return { ...fields, deleted: false };
-  });
+  return lists.categories.map((category) =>
+    isReturning(category.id) ? markUndeleted(category) : category,
+  );
 }
 
 /**

@@ -1,6 +1,6 @@
 import type { EntrySource, TimeEntry } from '../records/records';
-import { MS_PER_DAY, MS_PER_HOUR, MS_PER_SECOND } from '../time/calendarDate';
-import type { Moment } from '../time/localTime';
+import { type DateRange, MS_PER_DAY, MS_PER_HOUR, MS_PER_SECOND } from '../time/calendarDate';
+import { type Moment, toLocalTime } from '../time/localTime';
 
 /** A longer entry counts as 0 until it is corrected. */
 export const MAX_ENTRY_MS = MS_PER_DAY;
@@ -46,4 +46,15 @@ export function isForgottenTimer(entry: TimeEntry, nowMs: number): boolean {
 export function endEntry(entry: TimeEntry, moment: Moment): TimeEntry {
   const end = moment.timestampMs > entry.start ? moment.timestampMs : entry.start + MS_PER_SECOND;
   return { ...entry, end, endOffsetMinutes: moment.offsetMinutes };
+}
+
+/** Returns the dates on which the first and the last entry start, or `null` without entries. */
+export function findStartDateRange(entries: readonly TimeEntry[]): DateRange | null {
+  if (entries.length === 0) return null;
+  const first = entries.reduce((left, right) => (right.start < left.start ? right : left));
+  const last = entries.reduce((left, right) => (right.start > left.start ? right : left));
+  return {
+    fromDate: toLocalTime(getStartMoment(first)).date,
+    toDate: toLocalTime(getStartMoment(last)).date,
+  };
 }

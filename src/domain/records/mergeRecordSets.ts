@@ -1,27 +1,25 @@
 import { nameNeededCategories } from '../categories/removedCategories';
-import { selectNewerVersions, upsertRecords } from './merge';
+import { upsertRecords } from './merge';
 import { eraseIfDeleted } from './recordRules';
-import type { RecordLists, RecordsByType, RecordSet, RecordType, TimeEntry } from './records';
+import type { RecordLists, RecordSet, TimeEntry } from './records';
 import { createRecordSet } from './recordSet';
 
 /** The stored records of a device. */
 export interface MergeTarget {
   lists: RecordLists;
-  findRecord<Type extends RecordType>(type: Type, id: string): RecordsByType[Type] | undefined;
+  /** Returns the versions that win over the stored ones. */
+  selectNewer(records: RecordSet): RecordSet;
   /** Returns the category ids that the entries use once `changedEntries` are stored. */
   listEntryCategoryIds(changedEntries: readonly TimeEntry[]): Iterable<string>;
 }
 
 /** The merge of restore and sync. Returns the versions to store. */
 export function selectMergedVersions(incoming: RecordSet, target: MergeTarget): RecordSet {
-  const winners = createRecordSet((type) => {
-    // A category's tombstone can have a name: see `nameNeededCategories`.
-    const records =
-      type === 'categories'
-        ? incoming[type]
-        : incoming[type].map((record) => eraseIfDeleted(type, record));
-    return selectNewerVersions(records, (id) => target.findRecord(type, id));
-  });
+  // A category's tombstone can have a name: see `nameNeededCategories`.
+  const erased = createRecordSet((type) =>
+    incoming[type].map((record) => eraseIfDeleted(type, record)),
+  );
+  const winners = target.selectNewer({ ...erased, categories: incoming.categories });
   if (incoming.categories.length === 0) return winners;
 
   const { categories, timetableSlots } = target.lists;

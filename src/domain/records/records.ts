@@ -129,6 +129,13 @@ export function omitDeleted<Item extends SyncedRecord>(records: readonly Item[])
   return records.filter((record) => !record.deleted);
 }
 
+/** Returns a tombstone as the record that it was. */
+export function markUndeleted<Item extends SyncedRecord>(tombstone: Item): Item {
+  const record = { ...tombstone, deleted: false };
+  delete record.replacedById;
+  return record;
+}
+
 export function markDeleted<Item extends SyncedRecord>(record: Item): Item {
   return { ...record, deleted: true };
 }

@@ -29,6 +29,8 @@ const settingSchemas = {
 export type SettingKey = keyof typeof settingSchemas;
 export type Settings = { [Key in SettingKey]: z.infer<(typeof settingSchemas)[Key]> };
 
+export const SETTING_KEYS = Object.keys(settingSchemas) as SettingKey[];
+
 export const DEFAULT_SETTINGS: Settings = {
   schoolYearStart: '08-01',
   annualLeaveDays: 30,

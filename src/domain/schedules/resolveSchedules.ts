@@ -1,5 +1,5 @@
 import { isNewerVersion } from '../records/merge';
-import { omitDeleted, type WorkSchedule } from '../records/records';
+import { markUndeleted, omitDeleted, type WorkSchedule } from '../records/records';
 
 /** Onboarding's schedule is a default, with `updatedAt: 0`, until the user changes it. */
 export function isOnboardingSchedule(schedule: WorkSchedule): boolean {
@@ -16,7 +16,7 @@ export function resolveSchedules(storedSchedules: readonly WorkSchedule[]): Work
     const newestFirst = [...storedSchedules].sort((left, right) =>
       isNewerVersion(left, right) ? -1 : 1,
     );
-    return newestFirst.slice(0, 1).map((schedule) => ({ ...schedule, deleted: false }));
+    return newestFirst.slice(0, 1).map(markUndeleted);
   }
   return schedules.filter(
     (schedule) =>

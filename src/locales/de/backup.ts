@@ -33,11 +33,6 @@ export const backup: typeof english = {
     timetableSlots: 'Stundenplan',
     settings: 'Einstellungen',
   },
-  effects: {
-    added: '%{number} neu',
-    updated: '%{number} zu ändern',
-    deleted: '%{number} zu löschen',
-  },
   mergeHint: 'Gibt es etwas schon auf diesem Gerät, bleibt die neuere Fassung.',
   upToDate: 'Dieses Gerät hat schon alles, was dieses Backup ergänzen würde.',
   recoverDeleted: 'Gelöschtes zurückholen',
@@ -45,8 +40,6 @@ export const backup: typeof english = {
     one: '1 Element wurde seit diesem Backup gelöscht',
     other: '%{count} Elemente wurden seit diesem Backup gelöscht',
   },
-  replaceSchedule: 'Nur die Arbeitszeit des Backups nutzen',
-  replaceScheduleHint: 'Ersetzt deine Arbeitszeit auf diesem Gerät',
   timer: {
     title: 'Wann endete dieser Timer?',
     hint: 'Er lief, als das Backup erstellt wurde.',

@@ -30,11 +30,6 @@ export const backup = {
     timetableSlots: 'Timetable slots',
     settings: 'Settings',
   },
-  effects: {
-    added: '%{number} to add',
-    updated: '%{number} to update',
-    deleted: '%{number} to delete',
-  },
   mergeHint: 'If this device has the same item, the newer version is kept.',
   upToDate: 'This device already has everything that this backup would add.',
   recoverDeleted: 'Bring back deleted items',
@@ -42,8 +37,6 @@ export const backup = {
     one: '1 item was deleted since this backup',
     other: '%{count} items were deleted since this backup',
   },
-  replaceSchedule: 'Use only the backup’s working time',
-  replaceScheduleHint: 'Replaces the one you set up on this device',
   timer: {
     title: 'When did this timer end?',
     hint: 'It was running when the backup was made.',

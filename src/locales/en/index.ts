@@ -7,6 +7,7 @@ import { desktopApp } from './desktopApp';
 import { entryEditor } from './entryEditor';
 import { exports } from './exports';
 import { holidays } from './holidays';
+import { merge } from './merge';
 import { onboarding } from './onboarding';
 import { recovery } from './recovery';
 import { reminders } from './reminders';
@@ -32,6 +33,7 @@ export const en = {
   entryEditor,
   exports,
   holidays,
+  merge,
   onboarding,
   recovery,
   reminders,

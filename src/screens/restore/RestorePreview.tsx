@@ -1,13 +1,19 @@
 import { useState } from 'react';
 import { Sheet } from '../../components/layout/Sheet';
 import { useEditorSheet } from '../../components/layout/useEditorSheet';
+import { MergePreview } from '../../components/merge/MergePreview';
+import { useMergePlan } from '../../components/merge/useMergePlan';
 import { Button } from '../../components/ui/Button';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { useToast } from '../../components/ui/useToast';
 import type { Backup } from '../../domain/backups/backup';
-import { resolveTimerEnd, suggestTimerEnd } from '../../domain/backups/restoredTimer';
-import { includeEndedEntry } from '../../domain/backups/restorePlan';
+import {
+  findRestoredTimer,
+  includeEndedEntry,
+  resolveTimerEnd,
+  suggestTimerEnd,
+} from '../../domain/backups/restoredTimer';
 import { countRecords } from '../../domain/records/recordSet';
 import { deviceTimeZone, type LocalTime } from '../../domain/time/localTime';
 import { useAppStore } from '../../hooks/useStoreState';
@@ -16,7 +22,6 @@ import { restoreRecords } from '../../store/actions/backupActions';
 import { BackupContents } from './BackupContents';
 import { BackupSummary } from './BackupSummary';
 import { TimerEndFields } from './TimerEndFields';
-import { useRestorePlan } from './useRestorePlan';
 
 interface RestorePreviewProps {
   backup: Backup;
@@ -28,21 +33,25 @@ export function RestorePreview({ backup, onPickAnother }: RestorePreviewProps) {
   const showToast = useToast();
   const { t } = useLocale();
   const sheet = useEditorSheet(null);
-  const { comparison, options, setOptions, changes, runningEntry, effectCounts, nowMs } =
-    useRestorePlan(backup);
+  const merge = useMergePlan(backup.records);
+  const { comparison, options, setOptions, plan } = merge;
   const [pickedEnd, setPickedEnd] = useState<LocalTime | null>(null);
   const [isStillRunning, setIsStillRunning] = useState(false);
 
-  const end = runningEntry && (pickedEnd ?? suggestTimerEnd(runningEntry, backup.createdAt));
+  const timer = findRestoredTimer(comparison, plan);
+  const end = timer && (pickedEnd ?? suggestTimerEnd(timer.entry, backup.createdAt));
   const resolution =
-    runningEntry && end && !isStillRunning
-      ? resolveTimerEnd(runningEntry, end, { timeZone: deviceTimeZone, nowMs })
+    timer && end && !isStillRunning
+      ? resolveTimerEnd(timer.entry, end, { timeZone: deviceTimeZone, nowMs: comparison.nowMs })
       : null;
   const recoverableCount = countRecords(comparison.recoverableRecords);
-  const hasEffect = Object.values(effectCounts).some((count) => count > 0);
+  const hasEffect = plan.effects.types.length > 0;
 
   async function restoreBackup(): Promise<boolean> {
-    const records = resolution?.entry ? includeEndedEntry(changes, resolution.entry) : changes;
+    const records =
+      timer && resolution?.entry
+        ? includeEndedEntry(plan.changes, timer.entry, resolution.entry)
+        : plan.changes;
     const isStored = await restoreRecords(store, records);
     if (isStored) showToast({ message: t('backup.restored') });
     return isStored;
@@ -57,32 +66,12 @@ export function RestorePreview({ backup, onPickAnother }: RestorePreviewProps) {
         isDisabled: !hasEffect || !!resolution?.error,
       }}
     >
-      <BackupSummary createdAt={backup.createdAt} effectCounts={effectCounts} />
-      {(comparison.onboardingSchedule || recoverableCount > 0) && (
-        <RowGroup>
-          {comparison.onboardingSchedule && (
-            <SwitchRow
-              title={t('backup.replaceSchedule')}
-              subtitle={t('backup.replaceScheduleHint')}
-              value={options.replacesOnboardingSchedule}
-              onChange={(value) => setOptions({ ...options, replacesOnboardingSchedule: value })}
-            />
-          )}
-          {recoverableCount > 0 && (
-            <SwitchRow
-              title={t('backup.recoverDeleted')}
-              subtitle={t('backup.recoverDeletedHint', { count: recoverableCount })}
-              value={options.recoversDeleted}
-              onChange={(value) => setOptions({ ...options, recoversDeleted: value })}
-            />
-          )}
-        </RowGroup>
-      )}
-      {runningEntry && end && (
+      <BackupSummary createdAt={backup.createdAt} hasEffect={hasEffect} />
+      {timer && end && (
         <TimerEndFields
-          entry={runningEntry}
+          entry={timer.entry}
           categories={backup.records.categories}
-          nowMs={nowMs}
+          canKeepRunning={timer.canKeepRunning}
           end={end}
           error={resolution?.error}
           isStillRunning={isStillRunning}
@@ -90,7 +79,18 @@ export function RestorePreview({ backup, onPickAnother }: RestorePreviewProps) {
           onStillRunningChange={setIsStillRunning}
         />
       )}
-      <BackupContents records={backup.records} />
+      <MergePreview merge={merge} source="backup" />
+      {recoverableCount > 0 && (
+        <RowGroup>
+          <SwitchRow
+            title={t('backup.recoverDeleted')}
+            subtitle={t('backup.recoverDeletedHint', { count: recoverableCount })}
+            value={options.recoversDeleted ?? false}
+            onChange={(recoversDeleted) => setOptions({ ...options, recoversDeleted })}
+          />
+        </RowGroup>
+      )}
+      <BackupContents records={comparison.resolved.incoming} />
       <Button
         variant="plain"
         isSmall

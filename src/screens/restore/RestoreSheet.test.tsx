@@ -1,8 +1,15 @@
 import { screen } from '@testing-library/react-native';
 import { createBackupText, readFixture } from '../../../test/backups';
 import { createMemoryStorage } from '../../../test/memoryStorage';
-import { createEntry, createSchedule, parseTimestamp } from '../../../test/records';
+import {
+  CATEGORIES,
+  CATEGORY_IDS,
+  createEntry,
+  createSchedule,
+  parseTimestamp,
+} from '../../../test/records';
 import { fillField, press, renderApp, setSwitch } from '../../../test/renderApp';
+import { toSettingRecords } from '../../domain/records/settings';
 
 type RenderedApp = Awaited<ReturnType<typeof renderApp>>;
 
@@ -38,7 +45,7 @@ it('previews the contents before it writes anything', async () => {
   await pickFile(app, readFixture('backup-v1.json'));
 
   expect(screen.getByText('Backup from 13 Jan 2027, 18:30')).toBeOnTheScreen();
-  expect(screen.getByText('7 to add')).toBeOnTheScreen();
+  expect(screen.getByText(/^2 new\sNew: /)).toBeOnTheScreen();
   expect(app.storage.writtenKeys).toEqual([]);
 });
 
@@ -57,21 +64,88 @@ it('replaces the schedule from onboarding with the backup’s', async () => {
   expect(screen.getByText('Simple · 20:00 a week')).toBeOnTheScreen();
 });
 
-it('keeps the schedule of a device that has been in use', async () => {
-  const app = await openFromSettings({
-    records: {
-      workSchedules: [createSchedule({ validFromDate: '2026-12-01' })],
-      entries: [createEntry('2026-12-01 08:00', '13:00')],
-    },
+describe('when both sides were in use with different working times', () => {
+  async function openPreview(): Promise<void> {
+    const app = await openFromSettings({
+      records: {
+        workSchedules: [createSchedule({ validFromDate: '2026-11-30', targetWeeklyMinutes: 1680 })],
+        entries: [createEntry('2026-12-01 08:00', '13:00')],
+      },
+    });
+    const workSchedules = [createSchedule({ targetWeeklyMinutes: 1200 })];
+    const entries = [createEntry('2026-09-01 08:00', '13:00')];
+    await pickFile(app, createBackupText({ workSchedules, entries }));
+  }
+
+  it('asks which applies from the later start, and suggests the one that was used then', async () => {
+    await openPreview();
+
+    expect(screen.getByText('Which working time applies from 30 Nov 2026?')).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: /^28:00 a week, On this device/ })).toBeChecked();
+    expect(
+      screen.getByText('20:00 a week from 27 Jul 2026\n28:00 a week from 30 Nov 2026'),
+    ).toBeOnTheScreen();
   });
-  await pickFile(
-    app,
-    createBackupText({ workSchedules: [createSchedule({ targetWeeklyMinutes: 1200 })] }),
-  );
+
+  it('applies the response', async () => {
+    await openPreview();
+
+    await press(/^20:00 a week, In the backup/, 'radio');
+    await press('Restore');
+
+    expect(screen.getByText('Simple · 20:00 a week')).toBeOnTheScreen();
+  });
+});
+
+it('names the categories and settings that will change', async () => {
+  const app = await openFromSettings();
+  const [school, , , tests] = CATEGORIES;
+  const categories = [
+    { ...school, name: 'Lessons', updatedAt: 5 },
+    { ...tests, name: '', deleted: true, replacedById: CATEGORY_IDS.marking, updatedAt: 5 },
+  ];
+  const settings = toSettingRecords({ schoolYearStart: '09-01', annualLeaveDays: 30 });
+
+  await pickFile(app, createBackupText({ categories, settings }));
+
+  expect(screen.getByText(/“School” becomes “Lessons”/)).toBeOnTheScreen();
+  expect(
+    screen.getByText(/“Tests” is deleted, and its entries move to “Marking”/),
+  ).toBeOnTheScreen();
+  expect(screen.getByText('Start of the school year')).toBeOnTheScreen();
+});
+
+describe('choosing another file', () => {
+  async function chooseAnotherFile(result: object): Promise<void> {
+    const app = await openFromSettings();
+    await pickFile(app, readFixture('backup-v1.json'));
+    jest.mocked(app.services.files.pickTextFile).mockResolvedValue(result);
+    await press('Choose another file');
+  }
+
+  it('keeps the preview when it is cancelled', async () => {
+    await chooseAnotherFile({ status: 'cancelled' });
+
+    expect(screen.getByText(/^2 new\sNew: /)).toBeOnTheScreen();
+  });
+
+  it('previews the new file', async () => {
+    const text = createBackupText({ entries: [createEntry('2027-01-12 08:00', '09:00')] });
+
+    await chooseAnotherFile({ status: 'picked', fileName: 'other.json', text });
+
+    expect(screen.getByText(/^1 new/)).toBeOnTheScreen();
+  });
+});
+
+it('suggests a valid end for a timer that ran for over 24 hours before the backup', async () => {
+  const entry = createEntry('2027-01-11 08:00', null);
+  const app = await openFromSettings();
+  await pickFile(app, createBackupText({ entries: [entry] }));
 
   await press('Restore');
 
-  expect(screen.getByText('Simple · 40:00 a week')).toBeOnTheScreen();
+  expect(app.store.findRecord('entries', entry.id)?.end).toBe(parseTimestamp('2027-01-12 07:00'));
 });
 
 describe('with an entry that was deleted since the backup', () => {

@@ -22,9 +22,9 @@ function describeFailure(failure: PickFailure, t: Translate): string {
 export function RestoreSheet() {
   const { t } = useLocale();
   const { colors } = useTheme();
-  const { result, isReading, pickBackup, openAutomaticBackup } = useBackupPicker();
+  const { result, resultCount, isReading, pickBackup, openAutomaticBackup } = useBackupPicker();
   if (result && 'backup' in result) {
-    return <RestorePreview backup={result.backup} onPickAnother={pickBackup} />;
+    return <RestorePreview key={resultCount} backup={result.backup} onPickAnother={pickBackup} />;
   }
   return (
     <Sheet title={t('backup.restore')}>

@@ -15,6 +15,8 @@ type PickResult = { backup: Backup } | { failure: PickFailure };
 interface BackupPicker {
   /** `null` until a file is picked. */
   result: PickResult | null;
+  /** Changes with each result, so that a preview does not keep the previous file's state. */
+  resultCount: number;
   isReading: boolean;
   pickBackup: () => Promise<void>;
   openAutomaticBackup: (fileName: string) => Promise<void>;
@@ -34,13 +36,20 @@ async function readBackupFile(files: Files, logger: Logger): Promise<PickResult 
 
 export function useBackupPicker(): BackupPicker {
   const { backupDirectory, files, logger } = useServices();
-  const [result, setResult] = useState<PickResult | null>(null);
+  const [{ result, resultCount }, setPicked] = useState({
+    result: null as PickResult | null,
+    resultCount: 0,
+  });
   const [isReading, setIsReading] = useState(false);
 
+  function setResult(newResult: PickResult): void {
+    setPicked((previous) => ({ result: newResult, resultCount: previous.resultCount + 1 }));
+  }
+
   async function pickBackup(): Promise<void> {
-    setResult(null);
     setIsReading(true);
-    setResult(await readBackupFile(files, logger));
+    const newResult = await readBackupFile(files, logger);
+    if (newResult) setResult(newResult);
     setIsReading(false);
   }
 
@@ -54,5 +63,5 @@ export function useBackupPicker(): BackupPicker {
     setIsReading(false);
   }
 
-  return { result, isReading, pickBackup, openAutomaticBackup };
+  return { result, resultCount, isReading, pickBackup, openAutomaticBackup };
 }

@@ -1,9 +1,8 @@
 import { BERLIN, parseMoment } from '../../../test/records';
 import { createSeededStore, loadStore } from '../../../test/stores';
 import { createSchoolDay } from '../../../test/timetable';
-import { compareBackup } from '../../domain/backups/backupComparison';
-import { planRestore } from '../../domain/backups/restorePlan';
 import { buildReport } from '../../domain/counting/report';
+import { compareRecordSets, planMerge } from '../../domain/merging/mergePlan';
 import { getDayRange } from '../../domain/time/calendarDate';
 import { isSuggestionOpen, listSuggestions } from '../../domain/timetable/suggestions';
 import { selectAllRecords, selectReportInput } from '../selectors';
@@ -66,9 +65,9 @@ it('keeps a dismissal through a restore that recovers deleted records', async ()
   decideSuggestions(store, getTodayState(store).suggestions, 'dismissed');
   const records = selectAllRecords(store.getState());
 
-  const comparison = compareBackup(records, records, NOW.timestampMs);
-  const options = { recoversDeleted: true, replacesOnboardingSchedule: false };
-  await store.mergeRecords(planRestore(comparison, options, NOW.timestampMs).changes);
+  const comparison = compareRecordSets(records, records, NOW.timestampMs);
+  const options = { recoversDeleted: true };
+  await store.mergeRecords(planMerge(comparison, options).changes);
 
   expect(getTodayState(store)).toEqual({ suggestions: [], entries: [] });
 });

@@ -1,0 +1,75 @@
+import { findStartDateRange } from '../../domain/entries/timeEntry';
+import { EFFECT_KINDS, type TypeEffects } from '../../domain/merging/mergeEffects';
+import type { MergePlan } from '../../domain/merging/mergePlan';
+import type { Category, RecordType, WorkSchedule } from '../../domain/records/records';
+import {
+  getWeeklyTargetMinutes,
+  listEffectiveSchedules,
+} from '../../domain/schedules/workSchedule';
+import { formatDuration } from '../../domain/time/duration';
+import type { Locale } from '../../locales/locale';
+
+export function describeWeeklyHours(schedule: WorkSchedule, { t }: Locale): string {
+  return t('settings.perWeek', { duration: formatDuration(getWeeklyTargetMinutes(schedule)) });
+}
+
+function describeCounts(effects: TypeEffects<unknown>, { t, languageTag }: Locale): string {
+  return EFFECT_KINDS.filter((kind) => effects[kind].length > 0)
+    .map((kind) =>
+      t(`merge.counts.${kind}`, { number: effects[kind].length.toLocaleString(languageTag) }),
+    )
+    .join(' · ');
+}
+
+function describeCategoryChange(previous: Category, next: Category, { t }: Locale): string {
+  const { name } = previous;
+  if (next.name !== name) return t('merge.categories.renamed', { name, newName: next.name });
+  if (next.archived && !previous.archived) return t('merge.categories.archived', { name });
+  return t('merge.categories.changed', { name });
+}
+
+function describeCategories(
+  { added, changed, deleted }: TypeEffects<Category>,
+  locale: Locale,
+): string[] {
+  const { t } = locale;
+  const addedNames = added.map(({ name }) => name).join(', ');
+  return [
+    ...(added.length > 0 ? [t('merge.categories.added', { names: addedNames })] : []),
+    ...changed.map(({ previous, next }) => describeCategoryChange(previous, next, locale)),
+    ...deleted.map(({ previous: { name }, replacement }) =>
+      replacement
+        ? t('merge.categories.moved', { name, target: replacement.name })
+        : t('merge.categories.deleted', { name }),
+    ),
+  ];
+}
+
+/** Returns the lines that describe how the merge changes the records of `type`. */
+export function describeEffects(
+  type: RecordType,
+  { effects, result }: MergePlan,
+  locale: Locale,
+): string[] {
+  const { t, formatDate, formatDateRange } = locale;
+  switch (type) {
+    case 'categories':
+      return describeCategories(effects.byType.categories, locale);
+    case 'settings':
+      return [effects.settingKeys.map((key) => t(`merge.settings.${key}`)).join(', ')];
+    case 'workSchedules':
+      return listEffectiveSchedules(result.workSchedules).map((schedule) =>
+        t('merge.scheduleFrom', {
+          hours: describeWeeklyHours(schedule, locale),
+          date: formatDate(schedule.validFromDate, 'medium'),
+        }),
+      );
+    case 'entries': {
+      const range = findStartDateRange(effects.byType.entries.added);
+      const rangeLines = range ? [t('merge.newEntryDates', { dates: formatDateRange(range) })] : [];
+      return [describeCounts(effects.byType.entries, locale), ...rangeLines];
+    }
+    default:
+      return [describeCounts(effects.byType[type], locale)];
+  }
+}

@@ -1,0 +1,13 @@
+import type { RecordType } from '../../domain/records/records';
+
+/** In the order of display. */
+export const RECORD_TYPE_STYLES = {
+  entries: { icon: 'timer', hue: 'blue' },
+  workSchedules: { icon: 'clock', hue: 'indigo' },
+  categories: { icon: 'grid', hue: 'violet' },
+  absences: { icon: 'sun', hue: 'amber' },
+  timetableSlots: { icon: 'calendar', hue: 'teal' },
+  settings: { icon: 'settings', hue: 'slate' },
+} as const satisfies Record<RecordType, unknown>;
+
+export const DISPLAYED_TYPES = Object.keys(RECORD_TYPE_STYLES) as RecordType[];

@@ -1,0 +1,33 @@
+import type { merge as english } from '../en/merge';
+
+export const merge: typeof english = {
+  title: 'Das ändert sich',
+  counts: { added: '%{number} neu', changed: '%{number} geändert', deleted: '%{number} gelöscht' },
+  newEntryDates: 'Neu: %{dates}',
+  scheduleFrom: '%{hours} ab %{date}',
+  categories: {
+    added: 'Neu: %{names}',
+    renamed: 'Aus „%{name}“ wird „%{newName}“',
+    archived: '„%{name}“ wird archiviert',
+    changed: '„%{name}“ bekommt eine andere Kachel',
+    moved: '„%{name}“ wird gelöscht, die Einträge kommen zu „%{target}“',
+    deleted: '„%{name}“ wird gelöscht',
+  },
+  settings: {
+    schoolYearStart: 'Beginn des Schuljahrs',
+    annualLeaveDays: 'Urlaubstage',
+    annualTargetMinutes: 'Jahresstunden',
+    annualCategoryIds: 'Kategorien im Jahreskonto',
+    weekAStartDate: 'A- und B-Wochen',
+    teacherName: 'Dein Name',
+    schoolName: 'Deine Schule',
+    categoryOrder: 'Reihenfolge der Kacheln',
+  },
+  question: {
+    title: 'Welche Arbeitszeit gilt ab %{date}?',
+    hint: 'Frühere Wochen behalten ihren Plan. Alle Einträge bleiben in jedem Fall.',
+    device: 'Auf diesem Gerät',
+    backup: 'Im Backup',
+    account: 'Auf deinen anderen Geräten',
+  },
+};

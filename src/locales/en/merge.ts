@@ -1,0 +1,31 @@
+export const merge = {
+  title: 'What will change',
+  counts: { added: '%{number} new', changed: '%{number} changed', deleted: '%{number} deleted' },
+  newEntryDates: 'New: %{dates}',
+  scheduleFrom: '%{hours} from %{date}',
+  categories: {
+    added: 'New: %{names}',
+    renamed: '“%{name}” becomes “%{newName}”',
+    archived: '“%{name}” is archived',
+    changed: '“%{name}” gets a different tile',
+    moved: '“%{name}” is deleted, and its entries move to “%{target}”',
+    deleted: '“%{name}” is deleted',
+  },
+  settings: {
+    schoolYearStart: 'Start of the school year',
+    annualLeaveDays: 'Leave days',
+    annualTargetMinutes: 'Yearly hours',
+    annualCategoryIds: 'Categories in the annual account',
+    weekAStartDate: 'A and B weeks',
+    teacherName: 'Your name',
+    schoolName: 'Your school',
+    categoryOrder: 'Order of the tiles',
+  },
+  question: {
+    title: 'Which working time applies from %{date}?',
+    hint: 'Earlier weeks keep their plan. All entries stay, whichever you choose.',
+    device: 'On this device',
+    backup: 'In the backup',
+    account: 'On your other devices',
+  },
+};
