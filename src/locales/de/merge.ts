@@ -22,6 +22,7 @@ export const merge: typeof english = {
     teacherName: 'Dein Name',
     schoolName: 'Deine Schule',
     categoryOrder: 'Reihenfolge der Kacheln',
+    holidayAreaPath: 'Region für Feiertage',
   },
   question: {
     title: 'Welche Arbeitszeit gilt ab %{date}?',

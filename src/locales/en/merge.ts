@@ -20,6 +20,7 @@ export const merge = {
     teacherName: 'Your name',
     schoolName: 'Your school',
     categoryOrder: 'Order of the tiles',
+    holidayAreaPath: 'Region for public holidays',
   },
   question: {
     title: 'Which working time applies from %{date}?',
