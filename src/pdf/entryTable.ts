@@ -8,6 +8,8 @@ import { renderPagedTable, type TableRow } from './table';
 export function renderEntryTable(content: PdfContent): Html[] {
   const { report, entryRows, options, getCategory } = content;
   const { t, formatDate, formatTime } = content.locale;
+  const formatClockTime = (minuteOfDay: number | null) =>
+    minuteOfDay === null ? '' : formatTime(minuteOfDay);
 
   function createRow({ entry, ...row }: EntryRow): TableRow {
     return {
@@ -16,10 +18,8 @@ export function renderEntryTable(content: PdfContent): Html[] {
         getCategory(entry.categoryId).name,
         t(`common.places.${entry.place}`),
         t(isTimed(entry) ? 'exports.pdf.entries.timer' : 'exports.pdf.entries.manual'),
-        formatTime(row.startMinuteOfDay),
-        row.endMinuteOfDay === null
-          ? t('exports.pdf.entries.running')
-          : formatTime(row.endMinuteOfDay),
+        formatClockTime(row.startMinuteOfDay),
+        entry.end === null ? t('exports.pdf.entries.running') : formatClockTime(row.endMinuteOfDay),
         formatDuration(row.countedMinutes),
       ],
       note: options.includesNotes ? entry.note : '',

@@ -87,7 +87,7 @@ export const RECORD_RULES: { [Type in RecordType]: RecordRules<RecordsByType[Typ
     mapCategoryIds: mapCategoryId,
   },
   settings: { erasedFields: {}, mapCategoryIds: mapSettingCategoryIds },
-  entries: { erasedFields: { note: '' }, mapCategoryIds: mapCategoryId },
+  entries: { erasedFields: { note: '', className: undefined }, mapCategoryIds: mapCategoryId },
 };
 
 /** Removes the user's texts from a tombstone. Any other record is returned as it is. */

@@ -4,6 +4,7 @@ import {
   ABSENCE_TYPES,
   ENTRY_SOURCES,
   MAX_CATEGORY_NAME_CODE_UNITS,
+  MAX_CLASS_NAME_LENGTH,
   MAX_NOTE_LENGTH,
   PLACES,
   RECORD_TYPES,
@@ -36,7 +37,7 @@ function isOffset(value: unknown): boolean {
 export function isTimeEntry(value: unknown): value is TimeEntry {
   if (typeof value !== 'object' || value === null) return false;
   const entry: Partial<Record<keyof TimeEntry, unknown>> = value;
-  const { start, end, note } = entry;
+  const { start, end, className, note } = entry;
   return (
     typeof entry.id === 'string' &&
     typeof entry.categoryId === 'string' &&
@@ -55,6 +56,10 @@ export function isTimeEntry(value: unknown): value is TimeEntry {
         end < MAX_TIMESTAMP_MS &&
         isOffset(entry.endOffsetMinutes)) &&
     Number.isFinite(entry.timerStartedAt ?? 0) &&
+    (className === undefined ||
+      (typeof className === 'string' && className.length <= MAX_CLASS_NAME_LENGTH)) &&
+    (entry.hasNoClockTimes === undefined || (entry.hasNoClockTimes === true && end !== null)) &&
+    (entry.importId === undefined || typeof entry.importId === 'string') &&
     VALID_PLACES.has(entry.place) &&
     VALID_SOURCES.has(entry.source)
   );

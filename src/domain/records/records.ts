@@ -1,7 +1,15 @@
 import type { CalendarDate } from '../time/calendarDate';
 
 export const PLACES = ['school', 'home', 'other'] as const;
-export const ENTRY_SOURCES = ['timer', 'manual', 'widget', 'watch', 'voice'] as const;
+export const ENTRY_SOURCES = [
+  'timer',
+  'manual',
+  'widget',
+  'watch',
+  'voice',
+  'timetable',
+  'import',
+] as const;
 export const WORK_MODELS = ['simple', 'weeklyHours', 'teachingLoad'] as const;
 /** In the order in which they fill the halves of a date. */
 export const ABSENCE_TYPES = ['publicHoliday', 'holiday', 'sick', 'leave'] as const;
@@ -11,6 +19,7 @@ export const TIMETABLE_ROTATIONS = ['every', 'a', 'b'] as const;
 export const MAX_CATEGORY_NAME_LENGTH = 40;
 /** One character can take many UTF-16 code units. */
 export const MAX_CATEGORY_NAME_CODE_UNITS = 1000;
+export const MAX_CLASS_NAME_LENGTH = 40;
 export const MAX_NOTE_LENGTH = 500;
 
 export type Place = (typeof PLACES)[number];
@@ -53,6 +62,12 @@ export interface TimeEntry extends SyncedRecord {
   place: Place;
   note: string;
   source: EntrySource;
+  /** Absent or empty without a class. */
+  className?: string;
+  /** The entry is a duration on a date. `start` is that date's midnight, and is never shown. */
+  hasNoClockTimes?: true;
+  /** The import that created the entry. Edits keep it, so that the import can still be undone. */
+  importId?: string;
   /** Set where `getTimerStartMs` cannot be derived from the other fields. `null` after Undo. */
   timerStartedAt?: number | null;
   /** Set by Undo on the tombstone of a timetable suggestion, which otherwise means "dismissed". */

@@ -1,0 +1,84 @@
+import { normalizeCategoryName } from '../../categories/categoryName';
+import { memoize } from '../../counting/memoize';
+import { fromEpochDay, MINUTES_PER_DAY } from '../../time/calendarDate';
+import { type TimeZone, toEpochMinute } from '../../time/localTime';
+import type { ImportRow } from '../importRow';
+import type { Columns, CsvFormat } from './columns';
+import type { DateOrder, DateParser } from './dateCells';
+import { getCell } from './layout';
+import type { CsvRecord } from './records';
+import { createTimeResolver, getElapsedMinutes, type SkipReason } from './rowTimes';
+import { isDecorationRow, isTotalLabel, parsePlaceCell, parseTextCell } from './textCells';
+import { parseBreakCell, parseClockTime } from './timeCells';
+import { createTimeValueReader, type TimeTexts } from './timeValues';
+
+interface RowReaderOptions {
+  format: CsvFormat;
+  columns: Columns;
+  dateOrder: DateOrder;
+  parseDate: DateParser;
+  deductsBreaks: boolean;
+  timeZone: TimeZone;
+}
+
+/** Toggl Track writes this for an empty project, tag or description. */
+const TOGGL_EMPTY_CELL = '-';
+
+/** Returns a function that reads one record. That returns `null` for a title or a total. */
+export function createRowReader(
+  options: RowReaderOptions,
+): (record: CsvRecord, timeTexts: TimeTexts) => ImportRow | SkipReason | null {
+  const { format, columns } = options;
+  const isOwnExport = format === 'afterbell';
+  const readTimeValues = createTimeValueReader(columns, options.dateOrder, options.parseDate);
+  const resolveTimes = createTimeResolver(options.timeZone);
+  const getDate = memoize(fromEpochDay);
+  const parsePlace = memoize(parsePlaceCell);
+  const parseBreak = memoize(parseBreakCell);
+  const parseText = (cell: string) =>
+    format === 'toggl' && cell === TOGGL_EMPTY_CELL ? '' : parseTextCell(cell);
+  const parseName = memoize((cell: string) => normalizeCategoryName(parseText(cell)));
+
+  return ({ lineNumber, cells }, timeTexts) => {
+    const values = readTimeValues(timeTexts, cells);
+    if (values === 'noDate' || values === 'invalidDate') {
+      const hasStartTime = parseClockTime(timeTexts.start) !== null;
+      return isDecorationRow(cells, values === 'invalidDate', hasStartTime) ? null : values;
+    }
+    if (typeof values === 'string') return values;
+    const categoryName = parseName(getCell(cells, columns.category));
+    const note = parseText(getCell(cells, columns.note));
+    if (!values.startTime && !isOwnExport && isTotalLabel(categoryName || note)) return null;
+
+    let times = resolveTimes(values);
+    // Afterbell's minutes exclude overlaps, so a 24-hour entry can state any number above 0.
+    if (times === 'noLength' && isOwnExport && values.durationMinutes) {
+      times = resolveTimes({ ...values, durationMinutes: MINUTES_PER_DAY });
+    }
+    const hasSpan = values.startTime !== null && values.endTime !== null;
+    const breakMinutes =
+      hasSpan && columns.break !== undefined ? (parseBreak(getCell(cells, columns.break)) ?? 0) : 0;
+    if (typeof times !== 'string' && options.deductsBreaks && breakMinutes > 0) {
+      const durationMinutes = getElapsedMinutes(times.start, times.end) - breakMinutes;
+      times = resolveTimes({ ...values, startTime: null, endTime: null, durationMinutes });
+    }
+    if (typeof times === 'string') return times;
+
+    const { start, end } = times;
+    const localMinute = toEpochMinute(start.timestampMs) + start.offsetMinutes;
+    return {
+      lineNumber,
+      date: getDate(Math.floor(localMinute / MINUTES_PER_DAY)),
+      startMinuteOfDay: times.hasNoClockTimes ? null : localMinute % MINUTES_PER_DAY,
+      durationMinutes: getElapsedMinutes(start, end),
+      start,
+      end,
+      categoryName,
+      note,
+      className: parseName(getCell(cells, columns.className)),
+      place: parsePlace(getCell(cells, columns.place)),
+      breakMinutes,
+      isUncounted: isOwnExport && values.durationMinutes === 0,
+    };
+  };
+}
