@@ -2,23 +2,27 @@ import { registerRootComponent } from 'expo';
 import { randomUUID } from 'expo-crypto';
 import { createElement } from 'react';
 import { requireStoreBilling } from './modules/store-billing';
+import { requireSystemTimeZone } from './modules/system-time-zone';
 import { App } from './src/App';
+import { setDeviceTimeZone } from './src/domain/time/localTime';
 import { createPhoneServices } from './src/phoneServices';
 import { expoCipher } from './src/services/expoCipher';
 import { createPhoneBilling } from './src/services/phone/phoneBilling';
 import { phoneKeyStore } from './src/services/phone/phoneKeyStore';
 import { createAppStore } from './src/store/appStore';
+import { deferReminderPresses } from './src/surfaces/reminderPresses';
 import { startPhoneSurfaces } from './src/surfaces/startPhoneSurfaces';
 import { createHttpTransport } from './src/sync/httpTransport';
 import { parseServerUrl } from './src/sync/serverUrl';
 import { createSyncEngine } from './src/sync/syncEngine';
 
+setDeviceTimeZone(requireSystemTimeZone());
+
 const phoneServices = createPhoneServices();
 const billing = createPhoneBilling(requireStoreBilling(), phoneServices.logger);
-const services = { ...phoneServices, billing };
 const store = createAppStore({
-  storage: services.storage,
-  logger: services.logger,
+  storage: phoneServices.storage,
+  logger: phoneServices.logger,
   createId: randomUUID,
 });
 const syncUrl = parseServerUrl(process.env.EXPO_PUBLIC_SYNC_URL);
@@ -30,7 +34,11 @@ const syncEngine = syncUrl
     })
   : null;
 syncEngine?.start();
-void startPhoneSurfaces(store, services);
+const surfacesStarted = startPhoneSurfaces(store, { ...phoneServices, billing });
+const notifications = deferReminderPresses(phoneServices.notifications, () =>
+  surfacesStarted.then((updateSurfaces) => updateSurfaces()),
+);
+const services = { ...phoneServices, billing, notifications };
 
 function PhoneApp() {
   return createElement(App, { store, services, syncEngine });

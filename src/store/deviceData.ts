@@ -7,6 +7,7 @@ const entitlementSchema = z.nullable(
     active: z.boolean(),
     productId: z.nullable(z.string()),
     expiresAt: z.nullable(z.number()),
+    isSuspended: z.optional(z.boolean()),
     lastCheckedAt: z.number(),
     lastFailedAt: z.optional(z.number()),
   }),

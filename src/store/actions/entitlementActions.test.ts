@@ -177,3 +177,11 @@ it('ignores an inactive response to a check that started before the purchase', a
 
   expect(isUnlocked()).toBe(true);
 });
+
+it('keeps a suspended subscription after a restart', async () => {
+  await checkEntitlementAt(0, 'suspended');
+
+  const restartedStore = await loadStore(storage);
+
+  expect(restartedStore.getState().entitlement).toMatchObject({ active: false, isSuspended: true });
+});
