@@ -1,6 +1,7 @@
 import { createDefaultCategories } from '../src/domain/records/defaults';
 import type { RecordSet, WorkSchedule } from '../src/domain/records/records';
 import { DEFAULT_SETTINGS, toSettingRecords } from '../src/domain/records/settings';
+import { NO_ANNUAL_HOURS } from '../src/domain/schedules/workSchedule';
 import {
   addDays,
   type CalendarDate,
@@ -35,6 +36,7 @@ function createSchedule(validFromDate: CalendarDate): WorkSchedule {
     lessonsPerWeek: 25,
     fullLoadLessons: 25,
     fullTimeWeeklyMinutes: 40 * 60,
+    ...NO_ANNUAL_HOURS,
   };
 }
 
@@ -47,6 +49,7 @@ export function createOnboardedRecords({ nowMs, locale }: SampleOptions): Record
   return {
     categories: createDefaultCategories((key) => locale.t(`onboarding.categories.${key}`)),
     workSchedules: [createSchedule(getWeekRange(getTodayDate(nowMs)).fromDate)],
+    balanceAdjustments: [],
     settings: [],
     absences: [],
     timetableSlots: [],

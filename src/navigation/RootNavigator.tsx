@@ -6,7 +6,6 @@ import { Platform } from 'react-native';
 import { useIsDownloadingAccount } from '../components/sync/useSync';
 import { useStoreState } from '../hooks/useStoreState';
 import { AbsenceEditorSheet } from '../screens/absenceEditor/AbsenceEditorSheet';
-import { AnnualAccountEditorSheet } from '../screens/annualAccountEditor/AnnualAccountEditorSheet';
 import { CalendarImportSheet } from '../screens/calendarImport/CalendarImportSheet';
 import { CategoryEditorSheet } from '../screens/categoryEditor/CategoryEditorSheet';
 import { EntryEditorSheet } from '../screens/entryEditor/EntryEditorSheet';
@@ -55,7 +54,6 @@ export function RootNavigator() {
         <Root.Screen name="SlotEditor" component={SlotEditorSheet} />
         <Root.Screen name="TimetableFromWeek" component={TimetableFromWeekSheet} />
         <Root.Screen name="ScheduleEditor" component={ScheduleEditorSheet} />
-        <Root.Screen name="AnnualAccountEditor" component={AnnualAccountEditorSheet} />
         <Root.Screen name="PublicHolidays" component={PublicHolidaysSheet} />
         <Root.Screen name="CalendarImport" component={CalendarImportSheet} />
         <Root.Screen name="Restore" component={RestoreSheet} />

@@ -39,7 +39,6 @@ export type SheetParamList = {
   SlotEditor: { slotId?: string; weekday?: number };
   TimetableFromWeek: undefined;
   ScheduleEditor: { scheduleId?: string };
-  AnnualAccountEditor: undefined;
   /** `date` picks the school year that is offered first. */
   PublicHolidays: { date?: CalendarDate } | undefined;
   CalendarImport: { date?: CalendarDate } | undefined;

@@ -188,15 +188,14 @@ it("escapes every user's text", () => {
         ...DEFAULT_SETTINGS,
         teacherName: text,
         schoolName: text,
-        annualCategoryIds: [CATEGORY_IDS.school],
       },
       options: ALL_PDF_OPTIONS,
     }),
   );
 
   expect(markup).not.toContain('<b id');
-  // Name twice, school, category three times, and two notes.
-  expect(markup.match(/&#60;b id=&#34;x&#34;&#62;&#38;&#39;/g)).toHaveLength(8);
+  // Name twice, school, category twice, and two notes.
+  expect(markup.match(/&#60;b id=&#34;x&#34;&#62;&#38;&#39;/g)).toHaveLength(7);
 });
 
 it('refers to no external resource', () => {

@@ -1,5 +1,4 @@
 import { renderAbsenceTable } from './absenceTable';
-import { renderAnnualAccount } from './annualAccountSection';
 import { renderCategoryChart } from './categoryChart';
 import { renderClosing } from './closing';
 import { renderEntryTable } from './entryTable';
@@ -16,7 +15,7 @@ const CONTENT_SECURITY_POLICY = "default-src 'none'; style-src 'unsafe-inline'";
 /** Returns the report as one self-contained HTML document, for A4 and Letter alike. */
 export function buildPdfHtml(input: PdfInput): string {
   const content = buildPdfContent(input);
-  const { annualAccount, entryRows, options, range } = content;
+  const { entryRows, options, range } = content;
   const { t, language, formatDateRange } = content.locale;
   const title = `${t('exports.pdf.title')} · ${formatDateRange(range)}`;
   return html`<!doctype html>
@@ -34,7 +33,6 @@ export function buildPdfHtml(input: PdfInput): string {
             renderHeader(content),
             renderTotals(content),
             renderPlanExplanation(content),
-            annualAccount !== null && renderAnnualAccount(annualAccount, content),
             renderWeeklyChart(content),
             renderCategoryChart(content),
           ]}

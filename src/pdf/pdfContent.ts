@@ -2,11 +2,6 @@ import { maskSickDays } from '../domain/absences/absenceMasking';
 import { buildReport, type Report, type ReportInput } from '../domain/counting/report';
 import type { Category } from '../domain/records/records';
 import type { Settings } from '../domain/records/settings';
-import {
-  type AnnualAccount,
-  buildAnnualAccount,
-  hasAnnualAccount,
-} from '../domain/reports/annualAccount';
 import { type EntryRow, listEntryRows } from '../domain/reports/entryRows';
 import type { Locale } from '../locales/locale';
 import { type CategoryAppearance, createCategoryLookup } from '../theme/categoryAppearance';
@@ -34,13 +29,11 @@ export interface PdfInput extends ReportInput {
 export interface PdfContent extends PdfInput {
   report: Report;
   entryRows: EntryRow[];
-  /** `null` unless the range is one whole school year with a plan. */
-  annualAccount: AnnualAccount | null;
   getCategory: (categoryId: string) => CategoryAppearance;
 }
 
 export function buildPdfContent(input: PdfInput): PdfContent {
-  const { categories, settings, options, locale } = input;
+  const { categories, options, locale } = input;
   const absences = options.includesAbsenceTypes ? input.absences : maskSickDays(input);
   const report = buildReport({ ...input, absences });
   return {
@@ -48,9 +41,6 @@ export function buildPdfContent(input: PdfInput): PdfContent {
     absences,
     report,
     entryRows: listEntryRows(report, input.nowMs),
-    annualAccount: hasAnnualAccount(report, settings.schoolYearStart)
-      ? buildAnnualAccount({ ...input, absences, report })
-      : null,
     getCategory: createCategoryLookup(categories, 'light', locale.t('common.unknownCategory')),
   };
 }

@@ -9,19 +9,17 @@ import { renderSection } from './table';
 
 const MIN_CHART_HEIGHT = 100;
 const MAX_CHART_HEIGHT = 250;
-/** The pixel height available to the chart, annual account and category rows on iOS. */
+/** The pixel height available to the chart and category rows on iOS. */
 const SHARED_HEIGHTS = { letter: 420, a4: 470 };
-const ANNUAL_ACCOUNT_HEIGHT = 210;
 /** The pie is as high as a table of this many rows. */
 const MIN_CATEGORY_ROW_COUNT = 6;
 const CATEGORY_ROW_HEIGHT = 17;
 const MAX_LABELLED_COLUMN_COUNT = 6;
 
 /** The chart shrinks so that the first page does not overflow. */
-function getChartSize({ report, annualAccount, locale }: PdfContent): ChartSize {
+function getChartSize({ report, locale }: PdfContent): ChartSize {
   const freeHeight =
     SHARED_HEIGHTS[getPaperSize(locale.regionCode)] -
-    (annualAccount ? ANNUAL_ACCOUNT_HEIGHT : 0) -
     Math.max(report.categories.length, MIN_CATEGORY_ROW_COUNT) * CATEGORY_ROW_HEIGHT;
   const height = Math.max(MIN_CHART_HEIGHT, Math.min(freeHeight, MAX_CHART_HEIGHT));
   return { width: 660, height, fontSize: 9 };

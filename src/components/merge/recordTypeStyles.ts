@@ -4,6 +4,7 @@ import type { RecordType } from '../../domain/records/records';
 export const RECORD_TYPE_STYLES = {
   entries: { icon: 'timer', hue: 'blue' },
   workSchedules: { icon: 'clock', hue: 'indigo' },
+  balanceAdjustments: { icon: 'trend', hue: 'green' },
   categories: { icon: 'grid', hue: 'violet' },
   absences: { icon: 'sun', hue: 'amber' },
   timetableSlots: { icon: 'calendar', hue: 'teal' },

@@ -49,18 +49,3 @@ export function removeAnnualCategory(
   if (remainingIds.length > 0) return remainingIds;
   return targetId === null ? null : [targetId];
 }
-
-export type AnnualAccountEffect = 'entriesAdded' | 'entriesRemoved' | 'categoryReplaced';
-
-/** Returns how moving the entries changes an annual account that counts only some categories. */
-export function getAnnualAccountEffect(
-  annualCategoryIds: readonly string[] | null,
-  deletedId: string,
-  targetId: string,
-): AnnualAccountEffect | null {
-  if (annualCategoryIds === null) return null;
-  const isTargetCounted = annualCategoryIds.includes(targetId);
-  if (annualCategoryIds.includes(deletedId) === isTargetCounted) return null;
-  if (isTargetCounted) return 'entriesAdded';
-  return annualCategoryIds.length === 1 ? 'categoryReplaced' : 'entriesRemoved';
-}

@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import { NO_ANNUAL_HOURS } from '../schedules/workSchedule';
 import { toCanonicalJson } from './merge';
 import { eraseIfDeleted } from './recordRules';
 import { type RecordType } from './records';
@@ -49,7 +50,11 @@ function splitSettings(settings: Format1Records['settings'][number]) {
 
 /** A type that is missing in the result is empty. */
 function convertRecords(records: Format1Records): Partial<Record<RecordType, unknown[]>> {
-  return { ...records, settings: records.settings.flatMap(splitSettings) };
+  return {
+    ...records,
+    workSchedules: records.workSchedules.map((schedule) => ({ ...schedule, ...NO_ANNUAL_HOURS })),
+    settings: records.settings.flatMap(splitSettings),
+  };
 }
 
 /**

@@ -1,3 +1,4 @@
+import { getAdjustmentKey } from '../balance/adjustmentDraft';
 import { toCategoryNameKey } from '../categories/categoryName';
 import {
   type Absence,
@@ -60,6 +61,10 @@ export const RECORD_RULES: { [Type in RecordType]: RecordRules<RecordsByType[Typ
     }),
   },
   workSchedules: { erasedFields: {} },
+  balanceAdjustments: {
+    erasedFields: { date: ERASED_DATE, minutes: 0, reason: '' },
+    getEqualityKey: getAdjustmentKey,
+  },
   absences: {
     erasedFields: {
       type: 'holiday',

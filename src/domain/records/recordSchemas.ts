@@ -6,6 +6,7 @@ import {
   MAX_CATEGORY_NAME_CODE_UNITS,
   MAX_CLASS_NAME_LENGTH,
   MAX_NOTE_LENGTH,
+  MAX_REASON_LENGTH,
   PLACES,
   RECORD_TYPES,
   type RecordSet,
@@ -18,6 +19,9 @@ import { isValidSetting } from './settings';
 
 export const MAX_WEEKLY_MINUTES = 7 * MINUTES_PER_DAY;
 export const MAX_LESSON_COUNT = 100;
+export const MAX_DAY_COUNT = 366;
+export const MAX_ANNUAL_MINUTES = MAX_DAY_COUNT * MINUTES_PER_DAY;
+export const MAX_ADJUSTMENT_MINUTES = 99_999 * 60;
 
 const MAX_TIMESTAMP_MS = Date.UTC(9999, 0, 1);
 export const MAX_OFFSET_MINUTES = 18 * 60;
@@ -74,6 +78,7 @@ const dateSchema = z.iso.date();
 const weekdaySchema = createIntegerSchema(1, 7);
 const weeklyMinutesSchema = createIntegerSchema(0, MAX_WEEKLY_MINUTES);
 const lessonCountSchema = z.number().check(z.gte(0), z.lte(MAX_LESSON_COUNT));
+const dayCountSchema = z.number().check(z.gte(0), z.lte(MAX_DAY_COUNT));
 const syncedFields = {
   id: idSchema,
   updatedAt: z.number(),
@@ -104,8 +109,26 @@ const workScheduleSchema = z
     lessonsPerWeek: lessonCountSchema,
     fullLoadLessons: lessonCountSchema,
     fullTimeWeeklyMinutes: weeklyMinutesSchema,
+    annualMinutes: z.nullable(createIntegerSchema(0, MAX_ANNUAL_MINUTES)),
+    schoolDayCount: z.nullable(dayCountSchema.check(z.gte(1), z.multipleOf(0.5))),
+    annualCalculation: z.nullable(
+      z.object({
+        weeklyMinutes: weeklyMinutesSchema,
+        weekdayCount: dayCountSchema,
+        publicHolidayCount: dayCountSchema,
+        leaveDayCount: dayCountSchema,
+      }),
+    ),
   })
+  .check(z.refine((item) => (item.annualMinutes === null) === (item.schoolDayCount === null)))
   .check(z.refine((item) => item.model !== 'teachingLoad' || item.fullLoadLessons >= 0.01));
+
+const balanceAdjustmentSchema = z.object({
+  ...syncedFields,
+  date: dateSchema,
+  minutes: createIntegerSchema(-MAX_ADJUSTMENT_MINUTES, MAX_ADJUSTMENT_MINUTES),
+  reason: z.string().check(z.maxLength(MAX_REASON_LENGTH)),
+});
 
 const absenceSchema = z
   .object({
@@ -139,6 +162,7 @@ const settingSchema = z
 export const recordListSchemas: { [Type in RecordType]: z.ZodMiniType<RecordSet[Type]> } = {
   categories: z.array(categorySchema),
   workSchedules: z.array(workScheduleSchema),
+  balanceAdjustments: z.array(balanceAdjustmentSchema),
   absences: z.array(absenceSchema),
   timetableSlots: z.array(timetableSlotSchema),
   settings: z.array(settingSchema),

@@ -1,6 +1,6 @@
 import type { WorkSchedule } from '../records/records';
 import { addDays, type CalendarDate, isInRange, SUPPORTED_DATES } from '../time/calendarDate';
-import { findScheduleOn } from './workSchedule';
+import { findScheduleOn, listEffectiveSchedules } from './workSchedule';
 
 // Each `schedules` parameter is a result of `listEffectiveSchedules`: one per date, oldest first.
 
@@ -23,6 +23,27 @@ export function listSchedulesEndingBefore(
   date: CalendarDate,
 ): WorkSchedule[] {
   return schedules.filter((schedule) => schedule.validFromDate <= date).slice(0, -1);
+}
+
+/** Returns the schedules with `date` as the first date with a plan. */
+export function moveTrackingStart(
+  schedules: readonly WorkSchedule[],
+  date: CalendarDate,
+): WorkSchedule[] {
+  const first = findCurrentSchedule(schedules, date);
+  const laterSchedules = schedules.filter((item) => item.validFromDate > first.validFromDate);
+  return [{ ...first, validFromDate: date }, ...laterSchedules];
+}
+
+/** Returns the schedules with `schedule` as the only one that has its id or starts on its date. */
+export function upsertSchedule(
+  schedules: readonly WorkSchedule[],
+  schedule: WorkSchedule,
+): WorkSchedule[] {
+  const otherSchedules = schedules.filter(
+    ({ id, validFromDate }) => id !== schedule.id && validFromDate !== schedule.validFromDate,
+  );
+  return listEffectiveSchedules([...otherSchedules, schedule]);
 }
 
 /** Returns the last date of a schedule that starts on `validFromDate`, or `null` if none follows. */

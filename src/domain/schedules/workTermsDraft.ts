@@ -3,7 +3,7 @@ import { MAX_LESSON_COUNT, MAX_WEEKLY_MINUTES } from '../records/recordSchemas';
 import { MONDAY_TO_FRIDAY } from '../time/calendarDate';
 import { formatDuration } from '../time/duration';
 import { parseDecimal, parseHours } from '../time/numberInput';
-import { getWeeklyTargetMinutes, type WorkTerms } from './workSchedule';
+import { getWeeklyTargetMinutes, NO_ANNUAL_HOURS, type WorkTerms } from './workSchedule';
 
 /** The working-time form as the user has typed it. */
 export interface WorkTermsDraft {
@@ -26,6 +26,7 @@ export const DEFAULT_WORK_TERMS: WorkTerms = {
   lessonsPerWeek: 25,
   fullLoadLessons: 25,
   fullTimeWeeklyMinutes: 40 * 60,
+  ...NO_ANNUAL_HOURS,
 };
 
 export function createWorkTermsDraft(
@@ -62,6 +63,7 @@ export function parseWorkTermsDraft(draft: WorkTermsDraft): {
     lessonsPerWeek: lessonCount ?? DEFAULT_WORK_TERMS.lessonsPerWeek,
     fullLoadLessons: fullLoadLessonCount ?? DEFAULT_WORK_TERMS.fullLoadLessons,
     fullTimeWeeklyMinutes: fullTimeMinutes ?? DEFAULT_WORK_TERMS.fullTimeWeeklyMinutes,
+    ...NO_ANNUAL_HOURS,
   };
 
   const errors: WorkTermsErrors = {};

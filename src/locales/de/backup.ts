@@ -30,6 +30,7 @@ export const backup: typeof english = {
     absences: 'Abwesenheiten',
     categories: 'Kategorien',
     workSchedules: 'Arbeitszeiten',
+    balanceAdjustments: 'Saldokorrekturen',
     timetableSlots: 'Stundenplan',
     settings: 'Einstellungen',
   },

@@ -50,11 +50,6 @@ export const categories: typeof english = {
     archiveInstead: 'Stattdessen archivieren',
     target: 'Verschieben nach',
     confirmation: '„%{target}“ übernimmt %{records}. Das lässt sich nicht rückgängig machen.',
-    annualAccount: {
-      entriesAdded: 'Dein Jahreskonto zählt „%{target}“ und damit künftig auch diese Zeit.',
-      entriesRemoved: 'Dein Jahreskonto zählt „%{target}“ nicht und verliert damit diese Zeit.',
-      categoryReplaced: 'Dein Jahreskonto zählt dann „%{target}“ statt „%{name}“.',
-    },
   },
   hues: {
     blue: 'Blau',

@@ -10,8 +10,6 @@ export const exports: typeof english = {
     csv: 'Eine Zeile je Eintrag: Datum, Beginn, Ende, Minuten, Kategorie, Ort und deine Notiz.',
     pdfTitle: 'Nachweis zum Ausdrucken',
     pdf: 'Summen, beide Diagramme, alle Wochen, Abwesenheiten und Zeilen für Unterschriften.',
-    pdfSchoolYear:
-      'Summen, Jahreskonto, beide Diagramme, alle Wochen, Abwesenheiten und Zeilen für Unterschriften.',
     total: {
       one: '1 Eintrag · %{duration} erfasst',
       other: '%{count} Einträge · %{duration} erfasst',
@@ -35,8 +33,6 @@ export const exports: typeof english = {
     absenceTypesHint: 'Zeigt, wann du krank warst',
     masked:
       'Ohne die Art sehen alle Abwesenheiten gleich aus. Krankheitstage werden vom Soll abgezogen, dein Saldo bleibt also gleich.',
-    annualCredit:
-      'Ein niedrigeres Jahressoll würde deine Krankheitstage verraten. Ohne die Art der Abwesenheit ist es im PDF deshalb um %{duration} höher als in den Berichten, und der Jahressaldo ist niedriger.',
   },
   locked: {
     title: 'Ein Nachweis für die Schulleitung',
@@ -79,19 +75,6 @@ export const exports: typeof english = {
       absenceTypes:
         'Ferien, Feiertage und Urlaub nehmen den ganzen oder halben Tag aus dem Soll. Ein Krankheitstag bleibt im Soll und wird gutgeschrieben. Der Saldo ist die erfasste und gutgeschriebene Zeit abzüglich des Solls.',
       none: 'Für diesen Zeitraum gilt kein Soll.',
-    },
-    annual: {
-      derived:
-        'Soll für ein ganzes Jahr: %{base} Stunden an allen Arbeitstagen − %{publicHolidays} an Feiertagen − %{leave} für %{leaveDays} Urlaubstage = %{duration}.',
-      contract: 'Der Vertrag sieht für ein ganzes Jahr %{duration} Stunden vor.',
-      reduced:
-        'Das Soll beginnt später und umfasst %{due} der %{planned} Sollstunden eines ganzen Jahres; das Jahressoll sinkt im selben Verhältnis.',
-      reducedWithCredit:
-        'Ohne Krankheitstage und etwaige Tage vor Beginn des Solls bleiben %{due} der %{planned} Sollstunden eines ganzen Jahres; das Jahressoll sinkt im selben Verhältnis.',
-      noCredit: 'Abwesenheiten werden nicht gutgeschrieben.',
-      soFar: '„Jahressoll bisher“ ist der Teil, der auf die bisherigen Tage entfällt.',
-      noHolidays:
-        'Für dieses Jahr sind keine Ferien eingetragen. Das Jahreskonto lässt sich deshalb nicht berechnen.',
     },
     weeks: { title: 'Wochen', week: 'KW', absentDays: 'Tage abwesend' },
     absences: {

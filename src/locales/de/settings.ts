@@ -12,8 +12,6 @@ export const settings: typeof english = {
   perWeek: '%{duration} pro Woche',
   absences: 'Abwesenheiten',
   absencesHint: 'Ferien, Urlaub und Krankheit',
-  annualAccount: 'Jahreskonto',
-  annualAccountHint: 'Urlaubstage und Jahresstunden',
   categories: 'Kategorien',
   timetable: 'Stundenplan',
   quickAccess: 'Schnellzugriff',

@@ -27,6 +27,7 @@ export const backup = {
     absences: 'Absences',
     categories: 'Categories',
     workSchedules: 'Working times',
+    balanceAdjustments: 'Balance adjustments',
     timetableSlots: 'Timetable slots',
     settings: 'Settings',
   },

@@ -47,11 +47,6 @@ export const categories = {
     archiveInstead: 'Archive it instead',
     target: 'Move to',
     confirmation: '“%{target}” takes over %{records}. This cannot be undone.',
-    annualAccount: {
-      entriesAdded: 'Your annual account counts “%{target}”, so it will count this time too.',
-      entriesRemoved: 'Your annual account does not count “%{target}”, so it will lose this time.',
-      categoryReplaced: 'Your annual account will count “%{target}” in place of “%{name}”.',
-    },
   },
   hues: {
     blue: 'Blue',

@@ -8,8 +8,6 @@ export const exports = {
     csv: 'One row per entry: date, start, end, minutes, category, place and your note.',
     pdfTitle: 'Report to print and sign',
     pdf: 'Totals, both charts, every week, absences and lines for signatures.',
-    pdfSchoolYear:
-      'Totals, the annual account, both charts, every week, absences and lines for signatures.',
     total: {
       one: '1 entry · %{duration} recorded',
       other: '%{count} entries · %{duration} recorded',
@@ -33,8 +31,6 @@ export const exports = {
     absenceTypesHint: 'Shows which days you were sick',
     masked:
       'Without types, all absences look alike. Sick days are taken off planned time, so your balance stays the same.',
-    annualCredit:
-      'A lower annual target would reveal your sick days. Without absence types, the PDF’s target is therefore %{duration} higher than in Reports, and its annual balance is lower.',
   },
   locked: {
     title: 'A report for your head teacher',
@@ -77,19 +73,6 @@ export const exports = {
       absenceTypes:
         'Holidays, public holidays and leave take their day, or half of it, off the plan. A sick day stays in the plan and is credited. The balance is recorded and credited time less planned time.',
       none: 'No plan applies to this period.',
-    },
-    annual: {
-      derived:
-        'Target for a whole year: %{base} hours on all workdays − %{publicHolidays} on public holidays − %{leave} for %{leaveDays} days of leave = %{duration}.',
-      contract: 'The contract sets %{duration} hours for a whole year.',
-      reduced:
-        'The plan starts later and covers %{due} of a whole year’s %{planned} planned hours, so the annual target is the same share.',
-      reducedWithCredit:
-        'Without sick days and any days before the plan starts, %{due} of a whole year’s %{planned} planned hours remain, so the annual target is the same share.',
-      noCredit: 'No absence is credited.',
-      soFar: 'The target so far is the part that falls on the days planned so far.',
-      noHolidays:
-        'No school holidays are entered for this year, so the annual account cannot be calculated.',
     },
     weeks: { title: 'Weeks', week: 'Week', absentDays: 'Days absent' },
     absences: {

@@ -1,5 +1,4 @@
 import { absences } from './absences';
-import { annualAccount } from './annualAccount';
 import { backup } from './backup';
 import { categories } from './categories';
 import { common } from './common';
@@ -25,7 +24,6 @@ import { workTerms } from './workTerms';
 
 export const en = {
   absences,
-  annualAccount,
   backup,
   categories,
   common,

@@ -10,8 +10,6 @@ export const settings = {
   perWeek: '%{duration} a week',
   absences: 'Absences',
   absencesHint: 'Holidays, leave and sick days',
-  annualAccount: 'Annual account',
-  annualAccountHint: 'Leave days and yearly hours',
   categories: 'Categories',
   timetable: 'Timetable',
   quickAccess: 'Quick access',

@@ -19,11 +19,10 @@ import type { ExportFormat } from './createExportFile';
 interface ExportContentsProps {
   format: ExportFormat;
   report: Report;
-  includesAnnualAccount: boolean;
 }
 
 /** Displays the file's contents, and why its rows may show less than end minus start. */
-export function ExportContents({ format, report, includesAnnualAccount }: ExportContentsProps) {
+export function ExportContents({ format, report }: ExportContentsProps) {
   const { colors } = useTheme();
   const { isLargeText } = useLayout();
   const { t, formatDateRange, formatSpokenDuration } = useLocale();
@@ -34,7 +33,6 @@ export function ExportContents({ format, report, includesAnnualAccount }: Export
   );
   const count = report.entries.length;
   const formatTotal = (duration: string) => t('exports.contents.total', { count, duration });
-  const descriptionKey = format === 'pdf' && includesAnnualAccount ? 'pdfSchoolYear' : format;
 
   return (
     <>
@@ -52,7 +50,7 @@ export function ExportContents({ format, report, includesAnnualAccount }: Export
             </AppText>
           </View>
         </View>
-        <AppText variant="callout">{t(`exports.contents.${descriptionKey}`)}</AppText>
+        <AppText variant="callout">{t(`exports.contents.${format}`)}</AppText>
         <AppText
           variant="calloutStrong"
           accessibilityLabel={formatTotal(formatSpokenDuration(report.recordedMinutes))}

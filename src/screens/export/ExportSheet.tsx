@@ -6,13 +6,9 @@ import { useReport } from '../../components/reports/useReport';
 import { LockedFeatureCard } from '../../components/subscription/LockedFeatureCard';
 import { useIsEntitled } from '../../components/subscription/useIsEntitled';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
-import { hasAnnualAccount } from '../../domain/reports/annualAccount';
-import { useStoreState } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { DEFAULT_PDF_OPTIONS } from '../../pdf/pdfContent';
-import { selectSettings } from '../../store/selectors';
-import { AnnualCreditNotice } from './AnnualCreditNotice';
 import { AuthorFields } from './AuthorFields';
 import { EXPORT_FORMATS, type ExportFormat } from './createExportFile';
 import { ExportAction } from './ExportAction';
@@ -22,14 +18,12 @@ import { PdfOptionsFields } from './PdfOptionsFields';
 export function ExportSheet({ route }: ScreenProps<'Export'>) {
   const { t } = useLocale();
   const isEntitled = useIsEntitled();
-  const schoolYearStart = useStoreState((state) => selectSettings(state).schoolYearStart);
   const selection = useRangeSelection(route.params.range);
   const report = useReport(selection.range);
   const [format, setFormat] = useState<ExportFormat>(isEntitled ? 'pdf' : 'csv');
   // Not stored: each export starts without notes and absence types.
   const [options, setOptions] = useState(DEFAULT_PDF_OPTIONS);
   const { range } = report;
-  const includesAnnualAccount = hasAnnualAccount(report, schoolYearStart);
   const isLocked = format === 'pdf' && !isEntitled;
   const exportAction = (
     <ExportAction
@@ -57,16 +51,9 @@ export function ExportSheet({ route }: ScreenProps<'Export'>) {
       ) : (
         <>
           <RangePicker selection={selection} />
-          <ExportContents
-            format={format}
-            report={report}
-            includesAnnualAccount={includesAnnualAccount}
-          />
+          <ExportContents format={format} report={report} />
           {format === 'pdf' && (
             <>
-              {includesAnnualAccount && !options.includesAbsenceTypes && (
-                <AnnualCreditNotice range={range} />
-              )}
               <AuthorFields />
               <PdfOptionsFields options={options} onChange={setOptions} />
             </>

@@ -7,7 +7,6 @@ import { Notice } from '../../components/ui/Notice';
 import { Row } from '../../components/ui/Row';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { Section } from '../../components/ui/Section';
-import { getAnnualAccountEffect } from '../../domain/categories/categoryDraft';
 import { useStoreState, useAppStore } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { ScreenProps } from '../../navigation/routes';
@@ -16,7 +15,7 @@ import {
   selectCategoryUsage,
   setCategoryArchived,
 } from '../../store/actions/categoryActions';
-import { selectCategories, selectSettings } from '../../store/selectors';
+import { selectCategories } from '../../store/selectors';
 
 /** Opens instead of a deletion that the category's entries or timetable slots block. */
 export function MoveEntriesSheet({ route }: ScreenProps<'MoveEntries'>) {
@@ -43,13 +42,12 @@ export function MoveEntriesSheet({ route }: ScreenProps<'MoveEntries'>) {
 
   function requestDeletion(): void {
     if (!target) return;
-    const { annualCategoryIds } = selectSettings(store.getState());
-    const effect = getAnnualAccountEffect(annualCategoryIds, categoryId, target.id);
     const values = { name, records: usageText, target: target.name };
-    const sentences = [t('categories.move.confirmation', values)];
-    if (effect) sentences.push(t(`categories.move.annualAccount.${effect}`, values));
     void sheet.submitDeletion(
-      { title: t('categories.deleteTitle', { name }), message: sentences.join(' ') },
+      {
+        title: t('categories.deleteTitle', { name }),
+        message: t('categories.move.confirmation', values),
+      },
       () => deleteCategory(store, categoryId, target.id),
     );
   }

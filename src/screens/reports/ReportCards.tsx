@@ -5,11 +5,7 @@ import { LockedFeatureCard } from '../../components/subscription/LockedFeatureCa
 import { useIsEntitled } from '../../components/subscription/useIsEntitled';
 import { Columns } from '../../components/ui/Columns';
 import type { Report } from '../../domain/counting/report';
-import { hasAnnualAccount } from '../../domain/reports/annualAccount';
-import { useStoreState } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
-import { selectSettings } from '../../store/selectors';
-import { AnnualAccountCard } from './AnnualAccountCard';
 import { CategoryCard } from './CategoryCard';
 import { LongHoursCard } from './LongHoursCard';
 import { ReportSummary } from './ReportSummary';
@@ -41,13 +37,11 @@ function AdvancedReports({ report }: { report: Report }) {
 
 /** Memoized, because the screen renders each minute even while its report is unchanged. */
 export const ReportCards = memo(function ReportCards({ report }: { report: Report }) {
-  const schoolYearStart = useStoreState((state) => selectSettings(state).schoolYearStart);
   return (
     <>
       <ReportSummary report={report} />
       <LongEntryNotice entries={report.entries} />
       <UntrackedTimeNotice report={report} />
-      {hasAnnualAccount(report, schoolYearStart) && <AnnualAccountCard report={report} />}
       <Columns
         leading={<WeeklyHoursCard report={report} />}
         trailing={<CategoryCard report={report} />}

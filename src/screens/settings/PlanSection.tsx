@@ -38,13 +38,6 @@ export function PlanSection() {
           subtitle={t('settings.absencesHint')}
           onPress={() => navigation.navigate('Absences')}
         />
-        <Row
-          icon="trend"
-          iconColor={getHueColor('green')}
-          title={t('settings.annualAccount')}
-          subtitle={t('settings.annualAccountHint')}
-          onPress={() => navigation.navigate('AnnualAccountEditor')}
-        />
       </RowGroup>
     </Section>
   );
