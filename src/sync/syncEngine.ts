@@ -96,14 +96,23 @@ export function createSyncEngine(store: AppStore, services: SyncServices): SyncE
     }
   }
 
+  function scheduleRetry(failure: SyncFailure, retryAfterMs: number): void {
+    const maxDelayMs = failure === 'offline' ? MAX_OFFLINE_RETRY_DELAY_MS : MAX_RETRY_DELAY_MS;
+    const delayMs = Math.max(Math.min(retryDelayMs, maxDelayMs), retryAfterMs);
+    schedule(() => {
+      // Only an elapsed delay doubles, or a few taps during a short outage would reach the maximum.
+      retryDelayMs = 2 * delayMs;
+      void requestSync();
+    }, delayMs);
+  }
+
   function scheduleNextRound(result: SyncResult, retryAfterMs: number): void {
     const hasFailed = result !== 'synced' && result !== 'idle';
-    const maxDelayMs = result === 'offline' ? MAX_OFFLINE_RETRY_DELAY_MS : MAX_RETRY_DELAY_MS;
-    const delayMs = Math.max(Math.min(retryDelayMs, maxDelayMs), retryAfterMs);
-    retryDelayMs = hasFailed ? 2 * delayMs : FIRST_RETRY_DELAY_MS;
+    if (!hasFailed) retryDelayMs = FIRST_RETRY_DELAY_MS;
     if (!isForeground || !store.getState().syncLink) return;
-    if (result === 'synced') void waitForChanges();
-    else schedule(requestSync, hasFailed ? delayMs : IDLE_INTERVAL_MS);
+    if (hasFailed) scheduleRetry(result, retryAfterMs);
+    else if (result === 'synced') void waitForChanges();
+    else schedule(requestSync, IDLE_INTERVAL_MS);
   }
 
   async function publishAccount(): Promise<void> {
