@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { scripts } from '../package.json';
 
 /** Those of `npm start`. The process is started directly, so that SIGKILL reaches it. */
-const NODE_ARGUMENTS = scripts.start.split(' ').slice(1);
+const NODE_ARGUMENTS = scripts.start.replace('exec node ', '').split(' ');
 
 export interface ServerProcess {
   url: string;
