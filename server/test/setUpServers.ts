@@ -1,4 +1,5 @@
 import { createHttpTransport } from '../../src/sync/httpTransport';
+import { type Cluster, startCluster } from './cluster';
 import { createDatabase, type TestDatabase } from './database';
 import { type ServerProcess, startServer } from './serverProcess';
 
@@ -24,4 +25,17 @@ export function setUpServers(getAdminUrl = () => process.env.DATABASE_URL) {
       return { ...server, transport: createHttpTransport(server.url) };
     },
   };
+}
+
+/** Gives the test file a PostgreSQL cluster of its own. */
+export function setUpCluster() {
+  let cluster: Cluster;
+
+  beforeAll(async () => {
+    cluster = await startCluster();
+  });
+
+  afterAll(() => cluster.remove());
+
+  return { getCluster: () => cluster };
 }
