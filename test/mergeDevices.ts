@@ -2,7 +2,10 @@ import { buildReport } from '../src/domain/counting/report';
 import { compareRecordSets, type MergeOptions, planMerge } from '../src/domain/merging/mergePlan';
 import { createDefaultCategories } from '../src/domain/records/defaults';
 import type { RecordSet } from '../src/domain/records/records';
-import { getWeeklyTargetMinutes, listEffectiveSchedules } from '../src/domain/schedules/workSchedule';
+import {
+  getWeeklyTargetMinutes,
+  listEffectiveSchedules,
+} from '../src/domain/schedules/workSchedule';
 import { DEFAULT_WORK_TERMS } from '../src/domain/schedules/workTermsDraft';
 import { de } from '../src/locales/de';
 import { en } from '../src/locales/en';
@@ -22,7 +25,11 @@ export function setClock(time: string) {
 }
 
 /** Returns a device that has completed its own onboarding on `date`. */
-export async function onboardDevice({ date = '2026-08-03', weeklyHours = 40, language = 'en' } = {}) {
+export async function onboardDevice({
+  date = '2026-08-03',
+  weeklyHours = 40,
+  language = 'en',
+} = {}) {
   setClock(`${date} 07:00`);
   const store = await loadStore();
   const texts = language === 'de' ? de : en;
@@ -86,5 +93,7 @@ export function listCategoryNames(store: AppStore): string[] {
 /** Returns the weekly hours by the date from which they apply. */
 export function getWeeklyHoursByDate(store: AppStore): Record<string, number> {
   const schedules = listEffectiveSchedules(store.getState().workSchedules);
-  return Object.fromEntries(schedules.map((item) => [item.validFromDate, getWeeklyTargetMinutes(item) / 60]));
+  return Object.fromEntries(
+    schedules.map((item) => [item.validFromDate, getWeeklyTargetMinutes(item) / 60]),
+  );
 }

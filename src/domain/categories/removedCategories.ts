@@ -1,4 +1,4 @@
-import { isNewerVersion } from '../records/merge';
+import { compareIds, isNewerVersion } from '../records/merge';
 import { type Category, markUndeleted, omitDeleted, type RecordLists } from '../records/records';
 import {
   followRedirect,
@@ -6,6 +6,9 @@ import {
   listReplacementChain,
   toRedirects,
 } from '../records/redirects';
+
+/** For a category that has to return although no device has its name any more. */
+const LOST_NAME = '?';
 
 type CategoryLists = Pick<RecordLists, 'categories' | 'timetableSlots'>;
 
@@ -31,42 +34,49 @@ function listNeededCategories(
   });
 }
 
-/** Returns `categories` with the needed tombstones undeleted. An erased one cannot return. */
+/** Returns `categories` with the needed tombstones undeleted. */
 export function returnNeededCategories(
   lists: CategoryLists,
   entryCategoryIds: Iterable<string>,
 ): Category[] {
   const replacementIds = getReplacementIds(lists.categories);
-  const namedCategories = listNeededCategories(lists, entryCategoryIds).filter(
-    ({ name }) => name !== '',
+  // One category breaks a cycle, and every device selects the same: named first, then by id.
+  const candidates = listNeededCategories(lists, entryCategoryIds).sort(
+    (left, right) =>
+      Number(left.name === '') - Number(right.name === '') || compareIds(left, right),
   );
-  const namedIds = new Set(namedCategories.map(({ id }) => id));
-  // One category breaks a cycle, and every device selects the one with the smallest id.
-  const isReturning = (id: string) =>
-    namedIds.has(id) &&
-    listReplacementChain(replacementIds, id).every(
-      (otherId) => otherId >= id || !namedIds.has(otherId),
-    );
+  const isReturning = ({ id }: Category) => {
+    const chain = listReplacementChain(replacementIds, id);
+    return candidates.find((candidate) => chain.includes(candidate.id))?.id === id;
+  };
   return lists.categories.map((category) =>
-    isReturning(category.id) ? markUndeleted(category) : category,
+    isReturning(category)
+      ? { ...markUndeleted(category), name: category.name || LOST_NAME }
+      : category,
   );
 }
 
 /**
- * A tombstone has no name, so a category that has to return takes it from `otherVersions`. It
- * stays a tombstone, and is visible only while it is needed. `updatedAt` is incremented by 1 only,
- * so that any later decision wins.
+ * Completes each needed tombstone from `otherVersions`: with the replacement that an earlier
+ * deletion chose, or else with the name. It stays a tombstone, and is visible only while it is
+ * needed. `updatedAt` is incremented by 1 only, so that any later decision wins.
  */
-export function nameNeededCategories(
+export function completeNeededTombstones(
   lists: CategoryLists,
   entryCategoryIds: Iterable<string>,
   otherVersions: readonly Category[],
 ): Category[] {
-  return listNeededCategories(lists, entryCategoryIds).flatMap((tombstone) => {
-    const [namedVersion] = otherVersions
-      .filter(({ id, name }) => id === tombstone.id && name !== '')
+  const erasedTombstones = listNeededCategories(lists, entryCategoryIds).filter(
+    ({ name }) => name === '',
+  );
+  return erasedTombstones.flatMap((tombstone) => {
+    const versions = otherVersions
+      .filter(({ id }) => id === tombstone.id)
       .sort((left, right) => (isNewerVersion(left, right) ? -1 : 1));
-    if (tombstone.name !== '' || !namedVersion) return [];
-    return { ...tombstone, name: namedVersion.name, updatedAt: tombstone.updatedAt + 1 };
+    const updatedAt = tombstone.updatedAt + 1;
+    const replacedById = versions.find((version) => version.replacedById)?.replacedById;
+    if (replacedById && !tombstone.replacedById) return { ...tombstone, replacedById, updatedAt };
+    const name = versions.find((version) => version.name !== '')?.name;
+    return name ? { ...tombstone, name, updatedAt } : [];
   });
 }

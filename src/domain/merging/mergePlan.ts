@@ -1,6 +1,6 @@
 import { selectNewerVersions, upsertRecords } from '../records/merge';
 import { selectMergedVersions } from '../records/mergeRecordSets';
-import type { Category, RecordSet } from '../records/records';
+import { type Category, omitDeleted, type RecordSet } from '../records/records';
 import { createRecordSet, mapRecordSet, toRecordSet, upsertRecordSet } from '../records/recordSet';
 import { listEntryCategoryIds, resolveRecords } from '../records/resolveRecords';
 import { getMergeEffects, type MergeEffects } from './mergeEffects';
@@ -59,8 +59,8 @@ export function compareRecordSets(
 
 /** Unmodified defaults tie on `updatedAt` and differ by language. The leading side's names win. */
 function selectLeadingNames({ stored }: MergeComparison, leadingSide: MergeSide): Category[] {
-  const categories = [...stored.device.categories, ...stored.incoming.categories];
-  return stored[leadingSide].categories
+  const categories = omitDeleted([...stored.device.categories, ...stored.incoming.categories]);
+  return omitDeleted(stored[leadingSide].categories)
     .filter(({ id, updatedAt, name }) =>
       categories.some(
         (other) => other.id === id && other.updatedAt === updatedAt && other.name !== name,

@@ -1,4 +1,4 @@
-import { nameNeededCategories } from '../categories/removedCategories';
+import { completeNeededTombstones } from '../categories/removedCategories';
 import { upsertRecords } from './merge';
 import { eraseIfDeleted } from './recordRules';
 import type { RecordLists, RecordSet, TimeEntry } from './records';
@@ -15,7 +15,7 @@ export interface MergeTarget {
 
 /** The merge of restore and sync. Returns the versions to store. */
 export function selectMergedVersions(incoming: RecordSet, target: MergeTarget): RecordSet {
-  // A category's tombstone can have a name: see `nameNeededCategories`.
+  // A category's tombstone can have a name: see `completeNeededTombstones`.
   const erased = createRecordSet((type) =>
     incoming[type].map((record) => eraseIfDeleted(type, record)),
   );
@@ -23,7 +23,7 @@ export function selectMergedVersions(incoming: RecordSet, target: MergeTarget): 
   if (incoming.categories.length === 0) return winners;
 
   const { categories, timetableSlots } = target.lists;
-  const namedCategories = nameNeededCategories(
+  const completedTombstones = completeNeededTombstones(
     {
       categories: upsertRecords(categories, winners.categories),
       timetableSlots: upsertRecords(timetableSlots, winners.timetableSlots),
@@ -31,5 +31,5 @@ export function selectMergedVersions(incoming: RecordSet, target: MergeTarget): 
     target.listEntryCategoryIds(winners.entries),
     [...categories, ...incoming.categories],
   );
-  return { ...winners, categories: upsertRecords(winners.categories, namedCategories) };
+  return { ...winners, categories: upsertRecords(winners.categories, completedTombstones) };
 }

@@ -91,7 +91,7 @@ export const settings: typeof english = {
     },
     deletion: {
       title: 'Daten löschen',
-      text: 'Gelöschtes wird ausgeblendet, bleibt aber im Speicher der App und in Backups. Um alles von diesem Gerät zu entfernen, lösche die App oder im Browser ihre Websitedaten.',
+      text: 'Beim Löschen werden Notiz oder Name und die Art einer Abwesenheit entfernt. Ein Vermerk bleibt, bei Einträgen mit den Zeiten. Frühere Backups enthalten weiterhin alles. Um alles von diesem Gerät zu entfernen, lösche die App oder im Browser ihre Websitedaten.',
     },
   },
   licences: {

@@ -1,7 +1,22 @@
-import { exchangeBackups, exportRecords, getMinutesByCategory, listCategoryNames, onboardDevice, restoreInto, setClock, syncDevices } from '../../../test/mergeDevices';
+import {
+  exchangeBackups,
+  exportRecords,
+  getMinutesByCategory,
+  listCategoryNames,
+  onboardDevice,
+  restoreInto,
+  setClock,
+  syncDevices,
+} from '../../../test/mergeDevices';
 import { CATEGORY_IDS, createEntry, parseTimestamp } from '../../../test/records';
 import { toCategoryDraft } from '../../domain/categories/categoryDraft';
-import { deleteCategory, moveCategory, saveCategory, setCategoryArchived, setCategoryQuickStart } from '../actions/categoryActions';
+import {
+  deleteCategory,
+  moveCategory,
+  saveCategory,
+  setCategoryArchived,
+  setCategoryQuickStart,
+} from '../actions/categoryActions';
 import { deleteEntry, saveEntry } from '../actions/entryActions';
 import { selectQuickStartCategories } from '../selectors';
 
@@ -26,7 +41,10 @@ describe.each([
   it('has one device’s changes of categories in the other’s order', async () => {
     const [deviceA, deviceB] = await createSyncedDevices();
     const getCategory = (id) => deviceA.findRecord('categories', id);
-    await saveCategory(deviceA, school, { ...toCategoryDraft(getCategory(school)), name: 'Lessons' });
+    await saveCategory(deviceA, school, {
+      ...toCategoryDraft(getCategory(school)),
+      name: 'Lessons',
+    });
     await setCategoryArchived(deviceA, getCategory(lessonPreparation), true);
     await setCategoryQuickStart(deviceA, getCategory(parentMeetings), false);
     await deleteCategory(deviceA, outsideLessons, null);
@@ -36,7 +54,13 @@ describe.each([
     await mergeDevices(deviceA, deviceB);
 
     for (const store of [deviceA, deviceB]) {
-      expect(listCategoryNames(store)).toEqual(['Tests', 'Lessons', 'Lesson preparation', 'Marking', 'Parent meetings']);
+      expect(listCategoryNames(store)).toEqual([
+        'Tests',
+        'Lessons',
+        'Lesson preparation',
+        'Marking',
+        'Parent meetings',
+      ]);
       const tiles = selectQuickStartCategories(store.getState());
       expect(tiles.map(({ name }) => name)).toEqual(['Tests', 'Lessons', 'Marking']);
     }
@@ -51,7 +75,10 @@ describe.each([
 
     await mergeDevices(deviceA, deviceB);
 
-    expect([deviceA, deviceB].map(getMinutesByCategory)).toEqual([{ Marking: 60 }, { Marking: 60 }]);
+    expect([deviceA, deviceB].map(getMinutesByCategory)).toEqual([
+      { Marking: 60 },
+      { Marking: 60 },
+    ]);
   });
 });
 
@@ -66,22 +93,57 @@ it('returns a category that was deleted as unused while the other device used it
 });
 
 it('returns one category when each device deleted the other’s target', async () => {
-  const [deviceA, deviceB] = await createSyncedDevices([twoHours, { ...threeHours, categoryId: marking }]);
+  const [deviceA, deviceB] = await createSyncedDevices([
+    twoHours,
+    { ...threeHours, categoryId: marking },
+  ]);
   await deleteCategory(deviceA, tests, marking);
   await deleteCategory(deviceB, marking, tests);
 
   await syncDevices(deviceA, deviceB);
 
-  expect([deviceA, deviceB].map(getMinutesByCategory)).toEqual([{ Marking: 300 }, { Marking: 300 }]);
+  expect([deviceA, deviceB].map(getMinutesByCategory)).toEqual([
+    { Marking: 300 },
+    { Marking: 300 },
+  ]);
+});
+
+it('keeps the replacement when the other device deletes the category later as unused', async () => {
+  const [deviceA, deviceB] = await createSyncedDevices();
+  await saveEntry(deviceA, twoHours);
+  await deleteCategory(deviceA, tests, marking);
+  setClock('2027-01-14 09:00');
+  await deleteCategory(deviceB, tests, null);
+
+  await syncDevices(deviceA, deviceB);
+
+  expect([deviceA, deviceB].map(getMinutesByCategory)).toEqual([
+    { Marking: 120 },
+    { Marking: 120 },
+  ]);
+});
+
+it('lists a deleted category that an entry uses although its name is lost', async () => {
+  const [store] = await createSyncedDevices();
+  await deleteCategory(store, tests, null);
+
+  await store.mergePulledRecords({ entries: [twoHours] });
+
+  expect(getMinutesByCategory(store)).toEqual({ '?': 120 });
 });
 
 it('follows a replacement that arrives before its target', async () => {
   const [deviceA, deviceB] = await createSyncedDevices([twoHours]);
-  await saveCategory(deviceA, 'exams', { ...toCategoryDraft(deviceA.findRecord('categories', tests)), name: 'Exams' });
+  await saveCategory(deviceA, 'exams', {
+    ...toCategoryDraft(deviceA.findRecord('categories', tests)),
+    name: 'Exams',
+  });
   await deleteCategory(deviceA, tests, 'exams');
 
   await deviceB.mergePulledRecords({ categories: [deviceA.findStoredRecord('categories', tests)] });
-  await deviceB.mergePulledRecords({ categories: [deviceA.findStoredRecord('categories', 'exams')] });
+  await deviceB.mergePulledRecords({
+    categories: [deviceA.findStoredRecord('categories', 'exams')],
+  });
 
   expect(getMinutesByCategory(deviceB)).toEqual({ Exams: 120 });
 });

@@ -1,4 +1,12 @@
-import { compareWithDevice, exchangeBackups, exportRecords, getMinutesByCategory, onboardDevice, setClock, syncDevices } from '../../../test/mergeDevices';
+import {
+  compareWithDevice,
+  exchangeBackups,
+  exportRecords,
+  getMinutesByCategory,
+  onboardDevice,
+  setClock,
+  syncDevices,
+} from '../../../test/mergeDevices';
 import { createAbsence, createEntry } from '../../../test/records';
 import { createSlot } from '../../../test/timetable';
 import { planMerge } from '../../domain/merging/mergePlan';
@@ -22,7 +30,9 @@ async function setUpDevice(prefix, categoryName, entryDate) {
   await saveCategory(store, categoryId, { ...DRAFT, name: categoryName });
   await store.saveRecords({
     absences: Array.from({ length: 8 }, (_, index) =>
-      createAbsence('publicHoliday', addDays('2026-10-03', 20 * index), { id: `${prefix}-holiday-${index}` }),
+      createAbsence('publicHoliday', addDays('2026-10-03', 20 * index), {
+        id: `${prefix}-holiday-${index}`,
+      }),
     ),
     timetableSlots: [1, 2, 3, 4, 5].map((weekday) =>
       createSlot(weekday, '09:30-09:50', { id: `${prefix}-slot-${weekday}`, categoryId }),
@@ -33,7 +43,10 @@ async function setUpDevice(prefix, categoryName, entryDate) {
 }
 
 async function setUpDevices() {
-  return [await setUpDevice('a', 'Break duty', '2027-01-11'), await setUpDevice('b', 'break duty', '2027-01-12')];
+  return [
+    await setUpDevice('a', 'Break duty', '2027-01-11'),
+    await setUpDevice('b', 'break duty', '2027-01-12'),
+  ];
 }
 
 it.each([
@@ -86,8 +99,12 @@ describe('with duplicates from two devices', () => {
   });
 
   it('keeps a suggestion dismissed that was dismissed for the duplicate slot', async () => {
-    const dismissal = markDeleted(createEntry('2027-01-13 09:30', '09:50', { id: 'b-slot-3_2027-01-13' }));
-    const store = await createMergedDevice((deviceB) => deviceB.saveRecords({ entries: [dismissal] }));
+    const dismissal = markDeleted(
+      createEntry('2027-01-13 09:30', '09:50', { id: 'b-slot-3_2027-01-13' }),
+    );
+    const store = await createMergedDevice((deviceB) =>
+      deviceB.saveRecords({ entries: [dismissal] }),
+    );
 
     const slot = store.findRecord('timetableSlots', 'a-slot-3');
 
@@ -95,7 +112,9 @@ describe('with duplicates from two devices', () => {
   });
 
   it('resolves a category id in a setting', async () => {
-    const store = await createMergedDevice((deviceB) => saveSettings(deviceB, { annualCategoryIds: ['b-duty'] }));
+    const store = await createMergedDevice((deviceB) =>
+      saveSettings(deviceB, { annualCategoryIds: ['b-duty'] }),
+    );
 
     expect(selectSettings(store.getState()).annualCategoryIds).toEqual(['a-duty']);
   });
@@ -104,7 +123,9 @@ describe('with duplicates from two devices', () => {
 it('keeps both notes of an equal absence', async () => {
   const [deviceA, deviceB] = [await onboardDevice(), await onboardDevice()];
   await saveAbsences(deviceA, [createAbsence('leave', '2027-01-11', { id: 'a', note: 'Moving' })]);
-  await saveAbsences(deviceB, [createAbsence('leave', '2027-01-11', { id: 'b', note: 'Approved' })]);
+  await saveAbsences(deviceB, [
+    createAbsence('leave', '2027-01-11', { id: 'b', note: 'Approved' }),
+  ]);
 
   await syncDevices(deviceA, deviceB);
 

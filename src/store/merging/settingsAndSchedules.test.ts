@@ -1,10 +1,27 @@
-import { compareWithDevice, exchangeBackups, exportRecords, getWeeklyHoursByDate, listCategoryNames, onboardDevice, restoreInto, setClock, syncDevices } from '../../../test/mergeDevices';
+import {
+  compareWithDevice,
+  exchangeBackups,
+  exportRecords,
+  getWeeklyHoursByDate,
+  listCategoryNames,
+  onboardDevice,
+  restoreInto,
+  setClock,
+  syncDevices,
+} from '../../../test/mergeDevices';
 import { createEntry, createSchedule } from '../../../test/records';
 import { saveEntry } from '../actions/entryActions';
 import { deleteSchedule, saveSchedule, saveSettings } from '../actions/settingsActions';
 import { selectSettings } from '../selectors';
 
-const GERMAN_NAMES = ['Schule', 'Vorbereitung', 'Korrekturen', 'Prüfungen', 'Elternarbeit', 'Weitere Aufgaben'];
+const GERMAN_NAMES = [
+  'Schule',
+  'Vorbereitung',
+  'Korrekturen',
+  'Prüfungen',
+  'Elternarbeit',
+  'Weitere Aufgaben',
+];
 
 beforeEach(() => jest.useFakeTimers());
 
@@ -16,7 +33,8 @@ async function createUsedDevice(options) {
   return store;
 }
 
-const createYearDevice = () => createUsedDevice({ date: '2026-01-12', weeklyHours: 20, language: 'de' });
+const createYearDevice = () =>
+  createUsedDevice({ date: '2026-01-12', weeklyHours: 20, language: 'de' });
 const createWeeksDevice = () => createUsedDevice({ date: '2026-11-30', weeklyHours: 28 });
 
 describe.each([
@@ -27,12 +45,18 @@ describe.each([
     const devices = [await onboardDevice(), await onboardDevice()];
     await saveSettings(devices[0], { schoolYearStart: '09-01' });
     setClock('2027-01-14 08:00');
-    await saveSettings(devices[1], { ...selectSettings(devices[1].getState()), teacherName: 'Teacher 9b' });
+    await saveSettings(devices[1], {
+      ...selectSettings(devices[1].getState()),
+      teacherName: 'Teacher 9b',
+    });
 
     await mergeDevices(...devices);
 
     for (const store of devices) {
-      expect(selectSettings(store.getState())).toMatchObject({ schoolYearStart: '09-01', teacherName: 'Teacher 9b' });
+      expect(selectSettings(store.getState())).toMatchObject({
+        schoolYearStart: '09-01',
+        teacherName: 'Teacher 9b',
+      });
     }
   });
 
@@ -90,7 +114,10 @@ it('asks nothing when both devices have the same working time', async () => {
 });
 
 it('keeps a working time when each device restores the other’s backup twice', async () => {
-  const devices = [await onboardDevice({ weeklyHours: 20 }), await onboardDevice({ weeklyHours: 28 })];
+  const devices = [
+    await onboardDevice({ weeklyHours: 20 }),
+    await onboardDevice({ weeklyHours: 28 }),
+  ];
   setClock('2027-01-14 08:00');
 
   await exchangeBackups(...devices);
@@ -102,10 +129,14 @@ it('keeps a working time when each device restores the other’s backup twice', 
 });
 
 it('keeps the remaining working time in the history when each device deleted another', async () => {
-  const [deviceA, deviceB] = [await createYearDevice(), await onboardDevice({ date: '2027-01-14' })];
+  const [deviceA, deviceB] = [
+    await createYearDevice(),
+    await onboardDevice({ date: '2027-01-14' }),
+  ];
   await saveSchedule(deviceA, createSchedule({ validFromDate: '2026-08-03' }));
   await restoreInto(deviceB, exportRecords(deviceA));
-  const findSchedule = (date) => deviceA.getState().workSchedules.find((item) => item.validFromDate === date);
+  const findSchedule = (date) =>
+    deviceA.getState().workSchedules.find((item) => item.validFromDate === date);
   setClock('2027-01-15 08:00');
   await deleteSchedule(deviceB, findSchedule('2026-08-03'));
   setClock('2027-01-15 09:00');

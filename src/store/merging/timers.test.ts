@@ -1,4 +1,11 @@
-import { exchangeBackups, getMinutesByCategory, onboardDevice, setClock, startTimerAt, syncDevices } from '../../../test/mergeDevices';
+import {
+  exchangeBackups,
+  getMinutesByCategory,
+  onboardDevice,
+  setClock,
+  startTimerAt,
+  syncDevices,
+} from '../../../test/mergeDevices';
 import { CATEGORY_IDS, parseTimestamp } from '../../../test/records';
 import { createSeededStore, loadStore } from '../../../test/stores';
 import { deleteEntry, saveEntry } from '../actions/entryActions';
@@ -75,13 +82,22 @@ describe('after a switch from School to Marking at 09:00', () => {
     const { id } = startTimerAt(store, '2027-01-14 08:00', school).startedEntry;
     startTimerAt(store, '2027-01-14 09:00', marking);
     const { stoppedEntry } = stopTimer(store, setClock('2027-01-14 12:00'));
-    return { store, storage, schoolEntry: store.findRecord('entries', id), markingEntry: stoppedEntry };
+    return {
+      store,
+      storage,
+      schoolEntry: store.findRecord('entries', id),
+      markingEntry: stoppedEntry,
+    };
   }
 
   it('does not lengthen School when Marking is edited to start later', async () => {
     const { store, storage, markingEntry } = await switchTimers();
 
-    await saveEntry(store, { ...markingEntry, start: parseTimestamp('2027-01-14 11:00'), source: 'manual' });
+    await saveEntry(store, {
+      ...markingEntry,
+      start: parseTimestamp('2027-01-14 11:00'),
+      source: 'manual',
+    });
 
     expect(getMinutesByCategory(await loadStore(storage))).toEqual({ School: 60, Marking: 60 });
   });

@@ -23,9 +23,17 @@ function getFigures(store: AppStore) {
   return {
     weeks: report.weeks.map((week) => {
       const { recordedMinutes, creditedMinutes, plannedMinutes, balanceMinutes } = week;
-      return { fromDate: week.range.fromDate, recordedMinutes, creditedMinutes, plannedMinutes, balanceMinutes };
+      return {
+        fromDate: week.range.fromDate,
+        recordedMinutes,
+        creditedMinutes,
+        plannedMinutes,
+        balanceMinutes,
+      };
     }),
-    minutesByCategory: Object.fromEntries(report.categories.map((item) => [getName(item.categoryId), item.recordedMinutes])),
+    minutesByCategory: Object.fromEntries(
+      report.categories.map((item) => [getName(item.categoryId), item.recordedMinutes]),
+    ),
     categoryNames: listCategoryNames(store),
   };
 }
@@ -70,7 +78,10 @@ describe.each([
 
     const ids = ['sample-slot-0-3_2027-01-13', 'sample-slot-2-3_2027-01-13'];
 
-    expect(ids.map((id) => isSuggestionOpen(store.findRecord('entries', id)))).toEqual([false, true]);
+    expect(ids.map((id) => isSuggestionOpen(store.findRecord('entries', id)))).toEqual([
+      false,
+      true,
+    ]);
   });
 });
 
@@ -134,16 +145,19 @@ it('opens on a full storage, and stores the migration with the next change', asy
 it.each([
   ['truncated', (text: string) => text.slice(0, -9), 30],
   ['partly invalid', (text: string) => text.replace('"data":[', '"data":[7,'), 28],
-])('migrates the other values after a quarantine of %s settings', async (_name, corruptText, expectedLeaveDays) => {
-  const storage = createMemoryStorage(STORED_VALUES);
-  storage.values.set('afterbell/settings', corruptText(storage.values.get('afterbell/settings')));
-  const store = await loadStore(storage);
+])(
+  'migrates the other values after a quarantine of %s settings',
+  async (_name, corruptText, expectedLeaveDays) => {
+    const storage = createMemoryStorage(STORED_VALUES);
+    storage.values.set('afterbell/settings', corruptText(storage.values.get('afterbell/settings')));
+    const store = await loadStore(storage);
 
-  await store.quarantineAndLoad(CATEGORIES);
+    await store.quarantineAndLoad(CATEGORIES);
 
-  expect(getFigures(store)).toEqual(EXPECTED_FIGURES);
-  expect(selectSettings(store.getState()).annualLeaveDays).toBe(expectedLeaveDays);
-});
+    expect(getFigures(store)).toEqual(EXPECTED_FIGURES);
+    expect(selectSettings(store.getState()).annualLeaveDays).toBe(expectedLeaveDays);
+  },
+);
 
 it('changes nothing when the old backup is restored after the migration', async () => {
   const storage = createMemoryStorage(STORED_VALUES);
@@ -157,7 +171,9 @@ it('changes nothing when the old backup is restored after the migration', async 
 
 it('does not let a default value of format 1 overwrite an earlier decision', async () => {
   const store = await loadStore();
-  await store.mergeRecords({ settings: [{ id: 'schoolName', value: 'Hill School', updatedAt: 1, deleted: false }] });
+  await store.mergeRecords({
+    settings: [{ id: 'schoolName', value: 'Hill School', updatedAt: 1, deleted: false }],
+  });
 
   await restoreInto(store, parseValidBackup(BACKUP_TEXT).records);
 
@@ -165,7 +181,10 @@ it('does not let a default value of format 1 overwrite an earlier decision', asy
 });
 
 it('produces the same figures from a new backup of the migrated records', async () => {
-  const text = serializeBackup({ createdAt: NOW.timestampMs, records: exportRecords(await openStorage()) });
+  const text = serializeBackup({
+    createdAt: NOW.timestampMs,
+    records: exportRecords(await openStorage()),
+  });
 
   expect(getFigures(await openBackup(text))).toEqual(EXPECTED_FIGURES);
 });
