@@ -1,5 +1,6 @@
 import { test as baseTest, expect } from '@playwright/test';
 import { createLocale, type Locale, type Translate } from '../../src/locales/locale';
+import { addClickInterval } from './clickInterval';
 
 export { expect };
 
@@ -19,6 +20,7 @@ export const test = baseTest.extend<{ t: Translate }>({
   t: ({ locale }, provide) => provide(createTestLocale(locale ?? 'en-GB').t),
 
   page: async ({ page }, provide) => {
+    await page.context().addInitScript(addClickInterval);
     const errors: string[] = [];
     page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
     page.on('console', (message) => {

@@ -28,6 +28,7 @@ export function PeriodStepper({ preset, range, onMove }: PeriodStepperProps) {
   return (
     <View style={styles.stepper}>
       <IconButton
+        isStepper
         icon="back"
         accessibilityLabel={locale.t(`reports.range.previous.${preset}`)}
         onPress={() => onMove(-1)}
@@ -36,6 +37,7 @@ export function PeriodStepper({ preset, range, onMove }: PeriodStepperProps) {
         {formatPeriod(preset, range, locale)}
       </AppText>
       <IconButton
+        isStepper
         icon="forward"
         accessibilityLabel={locale.t(`reports.range.next.${preset}`)}
         onPress={() => onMove(1)}

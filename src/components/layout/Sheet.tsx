@@ -15,6 +15,7 @@ import { SCRIM_COLOR } from '../../theme/palette';
 import { useTheme } from '../../theme/ThemeProvider';
 import { FLOATING_SHADOW, radius, spacing } from '../../theme/tokens';
 import { KEYBOARD_SCROLL_PROPS, KeyboardSafeView } from '../ui/KeyboardSafeView';
+import { acceptPress } from '../ui/pressGuard';
 import { SheetHeader, type SheetHeaderProps } from '../ui/SheetHeader';
 import { useLayout } from '../ui/useLayout';
 import { useToast } from '../ui/useToast';
@@ -77,7 +78,7 @@ export function SheetFrame({ children, ...headerProps }: SheetProps) {
       <Pressable
         aria-hidden
         tabIndex={-1}
-        onPress={navigation.goBack}
+        onPress={(event) => acceptPress(event) && navigation.goBack()}
         style={StyleSheet.absoluteFill}
       />
       <View
@@ -100,15 +101,19 @@ export function SheetFrame({ children, ...headerProps }: SheetProps) {
   );
 }
 
-/** `footer` stays under the scrolling content, for a main action that must always be visible. */
-export function Sheet({ children, footer, ...headerProps }: SheetProps & { footer?: ReactNode }) {
-  const scrollProps = useSheetScrollProps();
+/** Stays under the scrolling content, for a main action that must always be visible. */
+export function SheetFooter({ children }: { children: ReactNode }) {
   const borderColor = useTheme().colors.separator;
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.lg);
+  return <View style={[styles.footer, { borderColor, paddingBottom }]}>{children}</View>;
+}
+
+export function Sheet({ children, footer, ...headerProps }: SheetProps & { footer?: ReactNode }) {
+  const scrollProps = useSheetScrollProps();
   return (
     <SheetFrame {...headerProps}>
       <ScrollView {...scrollProps}>{children}</ScrollView>
-      {footer && <View style={[styles.footer, { borderColor, paddingBottom }]}>{footer}</View>}
+      {footer && <SheetFooter>{footer}</SheetFooter>}
     </SheetFrame>
   );
 }

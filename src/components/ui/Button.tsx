@@ -20,6 +20,7 @@ interface ButtonProps {
   icon?: IconName;
   isSmall?: boolean;
   isDisabled?: boolean;
+  isStepper?: boolean;
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -41,6 +42,7 @@ export function Button({ label, variant = 'primary', icon, isSmall, ...props }: 
     <Touchable
       accessibilityLabel={props.accessibilityLabel ?? label}
       aria-busy={props.isBusy}
+      isStepper={props.isStepper}
       disabled={props.isDisabled}
       onPress={props.isBusy ? undefined : () => props.onPress()}
       style={[styles.button, isSmall && styles.small, { backgroundColor }, props.style]}

@@ -12,6 +12,7 @@ interface IconButtonProps {
   /** Omits the round background, for use inside a card. */
   isPlain?: boolean;
   isDisabled?: boolean;
+  isStepper?: boolean;
 }
 
 export function IconButton({ icon, isPlain, isDisabled, onPress, ...props }: IconButtonProps) {
@@ -19,6 +20,7 @@ export function IconButton({ icon, isPlain, isDisabled, onPress, ...props }: Ico
   return (
     <Touchable
       accessibilityLabel={props.accessibilityLabel}
+      isStepper={props.isStepper}
       disabled={isDisabled}
       onPress={() => onPress()}
       style={[styles.button, !isPlain && { backgroundColor: colors.surface }]}

@@ -1,6 +1,8 @@
-import { Switch } from 'react-native';
+import { useRef } from 'react';
+import { type GestureResponderEvent, Switch, View } from 'react-native';
 import { ON_BRAND_COLOR, BRAND_GRADIENT } from '../../theme/palette';
 import { useTheme } from '../../theme/ThemeProvider';
+import { acceptPress } from './pressGuard';
 import { Row, type RowProps } from './Row';
 
 interface SwitchRowProps extends Pick<RowProps, 'title' | 'subtitle' | 'icon' | 'iconColor'> {
@@ -14,19 +16,32 @@ const thumbColors = { thumbColor: ON_BRAND_COLOR, activeThumbColor: ON_BRAND_COL
 
 export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRowProps) {
   const { colors } = useTheme();
+  const isDoublePressRef = useRef(false);
+
+  // The change event has no position, so the touch that precedes it is checked.
+  function checkTouch(event: GestureResponderEvent): boolean {
+    isDoublePressRef.current = !acceptPress(event);
+    return false;
+  }
+
+  function changeValue(changedValue: boolean): void {
+    if (!isDoublePressRef.current) onChange(changedValue);
+    isDoublePressRef.current = false;
+  }
+
   return (
     <Row {...rowProps}>
-      <Switch
-        // The native switch ignores `aria-label`.
-        accessibilityLabel={rowProps.title}
-        value={value}
-        onValueChange={onChange}
-        disabled={isDisabled}
-        trackColor={{ false: colors.muted, true: BRAND_GRADIENT[0] }}
-        // On iOS it aligns itself to the top of the row by default.
-        style={{ alignSelf: 'auto' }}
-        {...thumbColors}
-      />
+      <View onStartShouldSetResponderCapture={checkTouch}>
+        <Switch
+          // The native switch ignores `aria-label`.
+          accessibilityLabel={rowProps.title}
+          value={value}
+          onValueChange={changeValue}
+          disabled={isDisabled}
+          trackColor={{ false: colors.muted, true: BRAND_GRADIENT[0] }}
+          {...thumbColors}
+        />
+      </View>
     </Row>
   );
 }

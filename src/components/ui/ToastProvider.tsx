@@ -1,29 +1,49 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import Animated, { FadeInDown } from 'react-native-reanimated';
+import Animated, { FadeInDown, FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { THEME_COLORS } from '../../theme/palette';
-import { FLOATING_SHADOW, radius, spacing } from '../../theme/tokens';
+import { FLOATING_SHADOW, MIN_TOUCH_SIZE, radius, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
 import { useLayout } from './useLayout';
-import { type ToastContent, ToastContext } from './useToast';
+import { type ToastContent, ToastContext, ToastPositionContext } from './useToast';
 
 const TOAST_DURATION_MS = 8000;
 const TAB_BAR_CLEARANCE = 76;
+/** Leaves the screen header's trailing button uncovered. */
+const HEADER_BUTTON_CLEARANCE = spacing.lg + MIN_TOUCH_SIZE + spacing.sm;
 // A toast is dark in both schemes.
 const colors = THEME_COLORS.dark;
 
-function Toast({ content, onHide }: { content: ToastContent; onHide: () => void }) {
+interface ToastProps {
+  content: ToastContent;
+  position: 'top' | 'bottom';
+  onHide: () => void;
+}
+
+function Toast({ content, position, onHide }: ToastProps) {
   const { message, action } = content;
   const { isWide } = useLayout();
-  const bottom = useSafeAreaInsets().bottom + (isWide ? spacing.xl : TAB_BAR_CLEARANCE);
+  const insets = useSafeAreaInsets();
+  const isAtTop = position === 'top' && !isWide;
+  const positionStyle = isAtTop
+    ? {
+        top: insets.top + spacing.md,
+        left: insets.left + spacing.md,
+        right: insets.right + HEADER_BUTTON_CLEARANCE,
+      }
+    : { bottom: insets.bottom + (isWide ? spacing.xl : TAB_BAR_CLEARANCE) };
   useAnnouncement(message);
   return (
-    <View style={[styles.container, { bottom }]}>
-      <Animated.View role="status" entering={FadeInDown.duration(180)} style={styles.toast}>
+    <View style={[styles.container, positionStyle]}>
+      <Animated.View
+        role="status"
+        entering={(isAtTop ? FadeInUp : FadeInDown).duration(180)}
+        style={styles.toast}
+      >
         <AppText variant="callout" style={styles.message}>
           {message}
         </AppText>
@@ -58,6 +78,7 @@ function Overlay({ children }: { children: ReactNode }) {
 
 export function ToastProvider({ children }: { children: ReactNode }) {
   const [content, setContent] = useState<ToastContent | null>(null);
+  const [position, setPosition] = useState<ToastProps['position']>('bottom');
   useEffect(() => {
     if (!content) return;
     const timeoutId = setTimeout(() => setContent(null), TOAST_DURATION_MS);
@@ -65,10 +86,10 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   }, [content]);
   return (
     <ToastContext value={setContent}>
-      {children}
+      <ToastPositionContext value={setPosition}>{children}</ToastPositionContext>
       {content && (
         <Overlay key={content.message}>
-          <Toast content={content} onHide={() => setContent(null)} />
+          <Toast content={content} position={position} onHide={() => setContent(null)} />
         </Overlay>
       )}
     </ToastContext>
@@ -98,6 +119,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.fill,
     boxShadow: FLOATING_SHADOW,
   },
-  message: { flexGrow: 1, flexBasis: 160, paddingVertical: spacing.md, color: colors.text },
+  message: { flexGrow: 1, flexBasis: 120, paddingVertical: spacing.md, color: colors.text },
   action: { justifyContent: 'center' },
 });

@@ -1,4 +1,5 @@
-import { createContext, use } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { createContext, use, useCallback } from 'react';
 
 export interface ToastContent {
   message: string;
@@ -14,4 +15,17 @@ export function useToast(): ShowToast {
   const showToast = use(ToastContext);
   if (!showToast) throw new Error('useToast must be called inside ToastProvider');
   return showToast;
+}
+
+export const ToastPositionContext = createContext<(position: 'top' | 'bottom') => void>(() => {});
+
+/** Moves toasts over the title while the screen is focused, where the bottom has its main controls. */
+export function useTopToasts(): void {
+  const setPosition = use(ToastPositionContext);
+  useFocusEffect(
+    useCallback(() => {
+      setPosition('top');
+      return () => setPosition('bottom');
+    }, [setPosition]),
+  );
 }

@@ -46,6 +46,7 @@ export const CategoryRow = memo(function CategoryRow(props: CategoryRowProps) {
     <>
       <IconButton
         isPlain
+        isStepper
         icon="up"
         accessibilityLabel={`${t('categories.moveUp')}: ${name}`}
         isDisabled={isFirst}
@@ -53,6 +54,7 @@ export const CategoryRow = memo(function CategoryRow(props: CategoryRowProps) {
       />
       <IconButton
         isPlain
+        isStepper
         icon="down"
         accessibilityLabel={`${t('categories.moveDown')}: ${name}`}
         isDisabled={isLast}

@@ -15,6 +15,7 @@ export function EarlierStartButtons({ onPress }: { onPress: (minutes: number) =>
             key={count}
             variant="secondary"
             isSmall
+            isStepper
             label={t('entryEditor.earlierBy', { count })}
             accessibilityLabel={t('entryEditor.earlierBySpoken', { count })}
             onPress={() => onPress(count)}

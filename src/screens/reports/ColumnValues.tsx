@@ -29,6 +29,7 @@ export function ColumnValues({ column, previousColumn, nextColumn, ...props }: C
     <View style={[styles.container, { backgroundColor: colors.fill }]}>
       <IconButton
         isPlain
+        isStepper
         icon="back"
         accessibilityLabel={t('reports.chart.previousBar')}
         isDisabled={!previousColumn}
@@ -50,6 +51,7 @@ export function ColumnValues({ column, previousColumn, nextColumn, ...props }: C
       </View>
       <IconButton
         isPlain
+        isStepper
         icon="forward"
         accessibilityLabel={t('reports.chart.nextBar')}
         isDisabled={!nextColumn}

@@ -23,6 +23,7 @@ export function WeekStepper({ week, onChange }: WeekStepperProps) {
   return (
     <View style={styles.stepper}>
       <IconButton
+        isStepper
         icon="back"
         accessibilityLabel={t('week.previous')}
         onPress={() => onChange(addDays(week.fromDate, -7))}
@@ -36,6 +37,7 @@ export function WeekStepper({ week, onChange }: WeekStepperProps) {
         </AppText>
       </View>
       <IconButton
+        isStepper
         icon="forward"
         accessibilityLabel={t('week.next')}
         isDisabled={week.toDate >= todayDate}
