@@ -27,6 +27,9 @@ export interface EntryFilters {
   place?: Place;
 }
 
+/** The range selects the index, and the other filters apply within it. */
+export type ListFilters = EntryFilters & { range?: DateRange };
+
 export interface SearchDay {
   date: CalendarDate;
   items: SearchItem[];

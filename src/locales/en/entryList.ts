@@ -1,0 +1,26 @@
+export const entryList = {
+  title: 'Entries',
+  open: 'Find entries',
+  search: 'Search notes, classes and categories',
+  searchPlaceholder: 'Note, class or category',
+  clearSearch: 'Clear the search',
+  count: { one: '1 entry', other: '%{count} entries' },
+  filters: {
+    range: 'Period',
+    categoryId: 'Category',
+    className: 'Class',
+    place: 'Place',
+    any: 'All',
+  },
+  noMatches: {
+    title: 'Nothing found',
+    message: 'Try another word, or a part of it.',
+    filtered: 'Try another word, or search without the filters.',
+    action: 'Remove filters',
+  },
+  empty: 'No time recorded yet. Entries appear here once you record or import them.',
+  byClass: 'By class',
+  withoutClass: '%{duration} has no class.',
+  csvClassColumn: 'Class column',
+  csvClassColumnHint: 'Adds the class as an eighth column',
+};

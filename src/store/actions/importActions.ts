@@ -1,0 +1,97 @@
+import { findRestoredTrackingStart, listImports } from '../../domain/imports/importHistory';
+import { createImportEntries, type ImportPlan } from '../../domain/imports/importPlan';
+import { type Category, type EntryImport, markDeleted } from '../../domain/records/records';
+import { listEffectiveSchedules } from '../../domain/schedules/workSchedule';
+import type { CalendarDate } from '../../domain/time/calendarDate';
+import type { AppStore } from '../appStore';
+import { listAllEntries } from '../entryIndex';
+import { getNextSortIndex, isCategoryInUse } from './categoryActions';
+import { setTrackingStart } from './settingsActions';
+
+interface ImportRequest {
+  id: string;
+  fileName: string;
+  plan: ImportPlan;
+  /** New categories take these in turn. */
+  colours: readonly string[];
+  /** `null` leaves the tracking start unchanged. */
+  trackingStartDate: CalendarDate | null;
+}
+
+/** Stores the plan's entries, its new categories and the record through which it is undone. */
+export function importEntries(store: AppStore, request: ImportRequest): Promise<boolean> {
+  const { id, fileName, plan, colours, trackingStartDate } = request;
+  const state = store.getState();
+  const createdAt = Date.now();
+  const categories: Category[] = [];
+
+  function createCategory(name: string): string {
+    const colour = colours[categories.length % colours.length];
+    if (colour === undefined) throw new RangeError('colours must not be empty');
+    const category: Category = {
+      id: store.createId(),
+      name,
+      colour,
+      icon: 'tag',
+      sortIndex: getNextSortIndex(state.categories) + categories.length,
+      // Another tracker's projects must not crowd the tiles.
+      quickStart: false,
+      archived: false,
+      createdAt,
+      updatedAt: 0,
+      deleted: false,
+    };
+    categories.push(category);
+    return category.id;
+  }
+
+  const categoryIdsByKey = new Map(plan.groups.map(({ key, name, categoryId }) => [key, categoryId ?? createCategory(name)]));
+  const record: EntryImport = {
+    id,
+    fileName,
+    createdAt,
+    createdCategoryIds: categories.map((category) => category.id),
+    trackingStartDate,
+    previousTrackingStartDate: trackingStartDate && (listEffectiveSchedules(state.workSchedules)[0]?.validFromDate ?? null),
+    updatedAt: 0,
+    deleted: false,
+  };
+  const write = store.saveRecords({ categories, imports: [record], entries: createImportEntries(plan, categoryIdsByKey, id) });
+  return trackingStartDate ? setTrackingStart(store, trackingStartDate) : write;
+}
+
+/** A later import that moved the tracking start further must restore it further, too. */
+function inheritTrackingStart(imports: readonly EntryImport[], undone: EntryImport): EntryImport[] {
+  const { trackingStartDate, previousTrackingStartDate } = undone;
+  return imports
+    .filter((item) => trackingStartDate !== null && item.previousTrackingStartDate === trackingStartDate)
+    .map((item) => ({ ...item, previousTrackingStartDate }));
+}
+
+/**
+ * Deletes the import's entries, then the categories that it created and that nothing else uses,
+ * and restores the tracking start. The record is deleted last, so an interrupted undo can be repeated.
+ */
+export function undoImport(store: AppStore, id: string): Promise<boolean> {
+  const { imports, entries, workSchedules } = store.getState();
+  const record = imports.find((item) => item.id === id);
+  if (!record) return store.flushWrites();
+
+  const trackingStartDate = findRestoredTrackingStart(record, workSchedules);
+  if (trackingStartDate) void setTrackingStart(store, trackingStartDate);
+  const importedEntries = listAllEntries(entries).filter((entry) => entry.importId === id && !entry.deleted);
+  void store.saveRecords({ entries: importedEntries.map(markDeleted) });
+
+  const state = store.getState();
+  // Another device's import of the same file has lost its entries to this one, and ends with it.
+  const remainingImports = listImports(imports, listAllEntries(state.entries)).map((item) => item.record);
+  const endedImports = imports.filter((item) => item.fileName === record.fileName && !remainingImports.includes(item));
+  const createdIds = endedImports.flatMap((item) => item.createdCategoryIds);
+  const unusedCategories = state.categories.filter(
+    (category) => createdIds.includes(category.id) && !isCategoryInUse(state, category.id),
+  );
+  return store.saveRecords({
+    categories: unusedCategories.length < state.categories.length ? unusedCategories.map(markDeleted) : [],
+    imports: [...endedImports.map(markDeleted), ...inheritTrackingStart(remainingImports, record)],
+  });
+}
