@@ -50,6 +50,7 @@ export function createOnboardedRecords({ nowMs, locale }: SampleOptions): Record
     categories: createDefaultCategories((key) => locale.t(`onboarding.categories.${key}`)),
     workSchedules: [createSchedule(getWeekRange(getTodayDate(nowMs)).fromDate)],
     balanceAdjustments: [],
+    imports: [],
     settings: [],
     absences: [],
     timetableSlots: [],

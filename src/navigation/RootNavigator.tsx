@@ -10,6 +10,7 @@ import { CalendarImportSheet } from '../screens/calendarImport/CalendarImportShe
 import { CategoryEditorSheet } from '../screens/categoryEditor/CategoryEditorSheet';
 import { EntryEditorSheet } from '../screens/entryEditor/EntryEditorSheet';
 import { ExportSheet } from '../screens/export/ExportSheet';
+import { ImportHoursSheet } from '../screens/importHours/ImportHoursSheet';
 import { MoveEntriesSheet } from '../screens/moveEntries/MoveEntriesSheet';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { PublicHolidaysSheet } from '../screens/publicHolidays/PublicHolidaysSheet';
@@ -56,6 +57,7 @@ export function RootNavigator() {
         <Root.Screen name="ScheduleEditor" component={ScheduleEditorSheet} />
         <Root.Screen name="PublicHolidays" component={PublicHolidaysSheet} />
         <Root.Screen name="CalendarImport" component={CalendarImportSheet} />
+        <Root.Screen name="ImportHours" component={ImportHoursSheet} />
         <Root.Screen name="Restore" component={RestoreSheet} />
         <Root.Screen name="Export" component={ExportSheet} />
         <Root.Screen name="Subscription" component={SubscriptionSheet} />

@@ -4,6 +4,7 @@ import { useLayout } from '../components/ui/useLayout';
 import { AbsencesScreen } from '../screens/absences/AbsencesScreen';
 import { CategoriesScreen } from '../screens/categories/CategoriesScreen';
 import { DayDetailScreen } from '../screens/dayDetail/DayDetailScreen';
+import { EntryListScreen } from '../screens/entryList/EntryListScreen';
 import { LicencesScreen } from '../screens/licences/LicencesScreen';
 import { PrivacyScreen } from '../screens/privacy/PrivacyScreen';
 import { QuickAccessScreen } from '../screens/quickAccess/QuickAccessScreen';
@@ -30,6 +31,7 @@ function TabStack({ initialRouteName }: { initialRouteName: keyof StackParamList
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="DayDetail" component={DayDetailScreen} />
       <Stack.Screen name="Absences" component={AbsencesScreen} />
+      <Stack.Screen name="EntryList" component={EntryListScreen} />
       <Stack.Screen name="Categories" component={CategoriesScreen} />
       <Stack.Screen name="Timetable" component={TimetableScreen} />
       <Stack.Screen name="WorkSchedules" component={WorkSchedulesScreen} />

@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { EntryDraft } from '../domain/entries/entryDraft';
 import type { AbsenceType } from '../domain/records/records';
+import type { ListFilters } from '../domain/search/entrySearch';
 import type { CalendarDate, DateRange } from '../domain/time/calendarDate';
 
 /** The screens of a tab's stack. Every tab can push every screen, so Back returns to that tab. */
@@ -13,6 +14,8 @@ export type StackParamList = {
   Settings: undefined;
   DayDetail: { date: CalendarDate };
   Absences: { date?: CalendarDate } | undefined;
+  /** `reportRange` is the period that the filter offers. */
+  EntryList: { reportRange: DateRange; filters?: ListFilters };
   Categories: undefined;
   Timetable: undefined;
   WorkSchedules: undefined;
@@ -42,6 +45,7 @@ export type SheetParamList = {
   /** `date` picks the school year that is offered first. */
   PublicHolidays: { date?: CalendarDate } | undefined;
   CalendarImport: { date?: CalendarDate } | undefined;
+  ImportHours: undefined;
   Restore: undefined;
   Export: { range: DateRange };
   Subscription: undefined;

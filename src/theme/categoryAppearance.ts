@@ -8,6 +8,14 @@ export interface CategoryAppearance {
   icon: CategoryIconName;
 }
 
+/** Returns the palette for new categories, unused colors first, so that charts stay distinct. */
+export function listCategoryColours(categories: readonly Category[]): string[] {
+  const usedColours = new Set(categories.map(({ colour }) => colour));
+  return Object.values(HUES)
+    .map(({ light }): string => light)
+    .sort((left, right) => Number(usedColours.has(left)) - Number(usedColours.has(right)));
+}
+
 /** The lookup covers archived, deleted and unknown categories, so that every entry stays visible. */
 export function createCategoryLookup(
   categories: readonly Category[],

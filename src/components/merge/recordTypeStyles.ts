@@ -8,6 +8,7 @@ export const RECORD_TYPE_STYLES = {
   categories: { icon: 'grid', hue: 'violet' },
   absences: { icon: 'sun', hue: 'amber' },
   timetableSlots: { icon: 'calendar', hue: 'teal' },
+  imports: { icon: 'download', hue: 'green' },
   settings: { icon: 'settings', hue: 'slate' },
 } as const satisfies Record<RecordType, unknown>;
 

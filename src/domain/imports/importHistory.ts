@@ -11,7 +11,10 @@ export interface ImportListItem {
  * Returns the imports that have entries, newest first. If two devices imported one file, all its
  * entries belong to the later import, so the file is listed once.
  */
-export function listImports(imports: readonly EntryImport[], entries: readonly TimeEntry[]): ImportListItem[] {
+export function listImports(
+  imports: readonly EntryImport[],
+  entries: readonly TimeEntry[],
+): ImportListItem[] {
   const countsById = new Map<string, number>();
   for (const { importId, deleted } of entries) {
     if (importId && !deleted) countsById.set(importId, (countsById.get(importId) ?? 0) + 1);
@@ -32,5 +35,7 @@ export function findRestoredTrackingStart(
 ): CalendarDate | null {
   const [first, second] = listEffectiveSchedules(workSchedules);
   if (!previousTrackingStartDate || first?.validFromDate !== trackingStartDate) return null;
-  return second && second.validFromDate <= previousTrackingStartDate ? null : previousTrackingStartDate;
+  return second && second.validFromDate <= previousTrackingStartDate
+    ? null
+    : previousTrackingStartDate;
 }

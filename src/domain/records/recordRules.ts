@@ -92,6 +92,8 @@ export const RECORD_RULES: { [Type in RecordType]: RecordRules<RecordsByType[Typ
     mapCategoryIds: mapCategoryId,
   },
   settings: { erasedFields: {}, mapCategoryIds: mapSettingCategoryIds },
+  // Created categories follow no redirect, or an undo would delete the one that replaced them.
+  imports: { erasedFields: { fileName: '' } },
   entries: { erasedFields: { note: '', className: undefined }, mapCategoryIds: mapCategoryId },
 };
 

@@ -154,6 +154,15 @@ const timetableSlotSchema = z
   })
   .check(z.refine((slot) => slot.startMinuteOfDay < slot.endMinuteOfDay));
 
+const entryImportSchema = z.object({
+  ...syncedFields,
+  fileName: z.string(),
+  createdAt: z.number(),
+  createdCategoryIds: z.array(idSchema),
+  trackingStartDate: z.nullable(dateSchema),
+  previousTrackingStartDate: z.nullable(dateSchema),
+});
+
 const settingSchema = z
   .object({ ...syncedFields, value: z.unknown() })
   .check(z.refine(isValidSetting));
@@ -166,6 +175,7 @@ export const recordListSchemas: { [Type in RecordType]: z.ZodMiniType<RecordSet[
   absences: z.array(absenceSchema),
   timetableSlots: z.array(timetableSlotSchema),
   settings: z.array(settingSchema),
+  imports: z.array(entryImportSchema),
   entries: z.array(z.custom<TimeEntry>(isTimeEntry)),
 };
 

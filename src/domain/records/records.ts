@@ -128,6 +128,16 @@ export interface TimetableSlot extends SyncedRecord {
   validFromDate: CalendarDate;
 }
 
+/** One import of a CSV file, with what its undo needs. Its entries refer to it by `importId`. */
+export interface EntryImport extends SyncedRecord {
+  fileName: string;
+  createdAt: number;
+  createdCategoryIds: readonly string[];
+  /** Both are `null` unless the import moved the tracking start. */
+  trackingStartDate: CalendarDate | null;
+  previousTrackingStartDate: CalendarDate | null;
+}
+
 /** One value of `Settings`. `id` is its key. */
 export interface SettingRecord extends SyncedRecord {
   value: unknown;
@@ -140,6 +150,7 @@ export interface RecordsByType {
   absences: Absence;
   timetableSlots: TimetableSlot;
   settings: SettingRecord;
+  imports: EntryImport;
   entries: TimeEntry;
 }
 
@@ -160,6 +171,7 @@ export const RECORD_TYPES = [
   'absences',
   'timetableSlots',
   'settings',
+  'imports',
   'entries',
 ] as const satisfies readonly RecordType[];
 

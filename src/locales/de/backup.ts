@@ -32,6 +32,7 @@ export const backup: typeof english = {
     workSchedules: 'Arbeitszeiten',
     balanceAdjustments: 'Saldokorrekturen',
     timetableSlots: 'Stundenplan',
+    imports: 'Importe',
     settings: 'Einstellungen',
   },
   mergeHint: 'Gibt es etwas schon auf diesem Gerät, bleibt die neuere Fassung.',

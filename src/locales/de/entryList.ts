@@ -20,7 +20,8 @@ export const entryList: typeof english = {
     filtered: 'Versuche ein anderes Wort oder suche ohne Filter.',
     action: 'Filter entfernen',
   },
-  empty: 'Noch keine Zeit erfasst. Einträge erscheinen hier, sobald du sie erfasst oder importierst.',
+  empty:
+    'Noch keine Zeit erfasst. Einträge erscheinen hier, sobald du sie erfasst oder importierst.',
   byClass: 'Nach Klasse',
   withoutClass: '%{duration} ohne Klasse.',
   csvClassColumn: 'Spalte für die Klasse',

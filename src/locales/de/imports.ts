@@ -24,14 +24,18 @@ export const imports: typeof english = {
       'Das ist eine Arbeitsmappe, keine CSV-Datei. Öffne sie in deinem Tabellenprogramm, wähle „Speichern unter“ oder „Exportieren“ und als Typ „CSV UTF-8“.',
     notUtf8:
       'Die Umlaute dieser Datei kämen verstümmelt an. Öffne sie in deinem Tabellenprogramm, wähle „Speichern unter“ oder „Exportieren“ und als Typ „CSV UTF-8“.',
-    tooLarge: 'Die Datei ist größer als 20 MB. Exportiere kürzere Zeiträume und importiere sie nacheinander.',
-    tooManyRows: 'Die Datei hat mehr als 100.000 Zeilen. Exportiere kürzere Zeiträume und importiere sie nacheinander.',
+    tooLarge:
+      'Die Datei ist größer als 20 MB. Exportiere kürzere Zeiträume und importiere sie nacheinander.',
+    tooManyRows:
+      'Die Datei hat mehr als 100.000 Zeilen. Exportiere kürzere Zeiträume und importiere sie nacheinander.',
     empty: 'Die Datei enthält keine Zeilen zum Importieren. Wähle eine andere.',
-    unreadable: 'Die Datei ließ sich nicht lesen. Speichere eine Kopie auf diesem Gerät und wähle diese.',
+    unreadable:
+      'Die Datei ließ sich nicht lesen. Speichere eine Kopie auf diesem Gerät und wähle diese.',
   },
   columns: {
     title: 'Spalten',
-    required: 'Gib an, was in den Spalten steht. Nötig sind ein Datum und entweder Beginn und Ende oder eine Dauer.',
+    required:
+      'Gib an, was in den Spalten steht. Nötig sind ein Datum und entweder Beginn und Ende oder eine Dauer.',
     unnamed: 'Spalte %{number}',
     ignored: 'Auslassen',
     continue: 'Vorschau zeigen',
@@ -51,7 +55,8 @@ export const imports: typeof english = {
   },
   dateOrder: {
     title: 'Welches Datum ist %{cell}?',
-    message: 'Die Daten in dieser Datei lassen sich auf zwei Arten lesen. Deine Antwort gilt für alle.',
+    message:
+      'Die Daten in dieser Datei lassen sich auf zwei Arten lesen. Deine Antwort gilt für alle.',
     row: 'Datum',
     reading: '%{cell} ist der %{date}',
   },
@@ -113,7 +118,8 @@ export const imports: typeof english = {
     confirmTitle: 'Import zurücknehmen?',
     confirmMessage: {
       one: 'Der Eintrag aus %{fileName} wird gelöscht, auch wenn du ihn bearbeitet hast. Du kannst die Datei erneut importieren.',
-      other: 'Die %{count} Einträge aus %{fileName} werden gelöscht, auch bearbeitete. Du kannst die Datei erneut importieren.',
+      other:
+        'Die %{count} Einträge aus %{fileName} werden gelöscht, auch bearbeitete. Du kannst die Datei erneut importieren.',
     },
     restoresStart: 'Dein Saldo zählt wieder ab %{date}.',
     confirm: 'Zurücknehmen',

@@ -4,8 +4,10 @@ import { categories } from './categories';
 import { common } from './common';
 import { desktopApp } from './desktopApp';
 import { entryEditor } from './entryEditor';
+import { entryList } from './entryList';
 import { exports } from './exports';
 import { holidays } from './holidays';
+import { imports } from './imports';
 import { merge } from './merge';
 import { onboarding } from './onboarding';
 import { recovery } from './recovery';
@@ -29,8 +31,10 @@ export const de = {
   common,
   desktopApp,
   entryEditor,
+  entryList,
   exports,
   holidays,
+  imports,
   merge,
   onboarding,
   recovery,

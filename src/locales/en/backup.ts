@@ -29,6 +29,7 @@ export const backup = {
     workSchedules: 'Working times',
     balanceAdjustments: 'Balance adjustments',
     timetableSlots: 'Timetable slots',
+    imports: 'Imports',
     settings: 'Settings',
   },
   mergeHint: 'If this device has the same item, the newer version is kept.',

@@ -22,14 +22,17 @@ export const imports = {
       'This is a workbook, not a CSV file. Open it in your spreadsheet app, choose “Save as” or “Export”, and pick the type “CSV UTF-8”.',
     notUtf8:
       'The letters in this file would arrive garbled. Open it in your spreadsheet app, choose “Save as” or “Export”, and pick the type “CSV UTF-8”.',
-    tooLarge: 'This file is larger than 20 MB. Export a shorter period and import the parts one by one.',
-    tooManyRows: 'This file has more than 100,000 rows. Export a shorter period and import the parts one by one.',
+    tooLarge:
+      'This file is larger than 20 MB. Export a shorter period and import the parts one by one.',
+    tooManyRows:
+      'This file has more than 100,000 rows. Export a shorter period and import the parts one by one.',
     empty: 'This file has no rows to import. Choose another one.',
     unreadable: 'The file could not be read. Save a copy on this device and choose that.',
   },
   columns: {
     title: 'Columns',
-    required: 'Tell Afterbell what the columns hold. It needs a date, and either a start and an end, or a duration.',
+    required:
+      'Tell Afterbell what the columns hold. It needs a date, and either a start and an end, or a duration.',
     unnamed: 'Column %{number}',
     ignored: 'Not imported',
     continue: 'Show preview',
@@ -111,7 +114,8 @@ export const imports = {
     confirmTitle: 'Undo this import?',
     confirmMessage: {
       one: 'This deletes the entry from %{fileName}, even if you have edited it. You can import the file again.',
-      other: 'This deletes the %{count} entries from %{fileName}, including any you have edited. You can import the file again.',
+      other:
+        'This deletes the %{count} entries from %{fileName}, including any you have edited. You can import the file again.',
     },
     restoresStart: 'Your balance counts from %{date} again.',
     confirm: 'Undo import',

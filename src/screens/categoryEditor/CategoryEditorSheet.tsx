@@ -21,17 +21,16 @@ import { useLocale } from '../../locales/LocaleProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { deleteCategory, isCategoryInUse, saveCategory } from '../../store/actions/categoryActions';
 import { selectCategories } from '../../store/selectors';
+import { listCategoryColours } from '../../theme/categoryAppearance';
 import { getCategoryIconName } from '../../theme/icons';
 import { getCategoryColor, HUES } from '../../theme/palette';
 import { useTheme } from '../../theme/ThemeProvider';
 import { spacing } from '../../theme/tokens';
 import { ColorPicker, IconPicker } from './AppearancePickers';
 
-/** A new category gets the first unused color, so that categories are distinct in charts. */
 function createInitialDraft(categories: readonly Category[]): CategoryDraft {
-  const usedColors = new Set(categories.map(({ colour }) => colour));
-  const hue = Object.values(HUES).find(({ light }) => !usedColors.has(light)) ?? HUES.slate;
-  return { name: '', colour: hue.light, icon: 'tag', quickStart: true, archived: false };
+  const [colour = HUES.slate.light] = listCategoryColours(categories);
+  return { name: '', colour, icon: 'tag', quickStart: true, archived: false };
 }
 
 export function CategoryEditorSheet({ navigation, route }: ScreenProps<'CategoryEditor'>) {

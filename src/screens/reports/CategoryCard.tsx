@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { buildPieSlices, getRingPath } from '../../charts/pieChart';
@@ -18,6 +19,8 @@ const SLICE_GAP = 2;
 const MIN_LEGEND_WIDTH = 260;
 
 export function CategoryCard({ report }: { report: Report }) {
+  const navigation = useNavigation();
+  const { range } = report;
   const { colors } = useTheme();
   const { t, formatSpokenDuration } = useLocale();
   const { fontScale } = useLayout();
@@ -70,6 +73,12 @@ export function CategoryCard({ report }: { report: Report }) {
               label={name}
               minutes={recordedMinutes}
               percentage={percentage}
+              onPress={() =>
+                navigation.navigate('EntryList', {
+                  reportRange: range,
+                  filters: { range, categoryId },
+                })
+              }
             />
           ))}
         </View>
@@ -89,5 +98,5 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
   },
   pie: { width: PIE_SIZE, height: PIE_SIZE, alignItems: 'center', justifyContent: 'center' },
-  legend: { flexGrow: 1, flexShrink: 1, gap: spacing.md },
+  legend: { flexGrow: 1, flexShrink: 1 },
 });

@@ -7,6 +7,7 @@ import { Columns } from '../../components/ui/Columns';
 import type { Report } from '../../domain/counting/report';
 import { useLocale } from '../../locales/LocaleProvider';
 import { CategoryCard } from './CategoryCard';
+import { ClassCard } from './ClassCard';
 import { LongHoursCard } from './LongHoursCard';
 import { ReportSummary } from './ReportSummary';
 import { RunningBalanceCard } from './RunningBalanceCard';
@@ -46,6 +47,7 @@ export const ReportCards = memo(function ReportCards({ report }: { report: Repor
         leading={<WeeklyHoursCard report={report} />}
         trailing={<CategoryCard report={report} />}
       />
+      <ClassCard report={report} />
       <AdvancedReports report={report} />
     </>
   );

@@ -26,11 +26,18 @@ export function ReportsScreen({ navigation }: ScreenProps<'Reports'>) {
         title={t('common.tabs.reports')}
         eyebrow={formatDateRange(range)}
         actions={
-          <IconButton
-            icon="share"
-            accessibilityLabel={t('reports.export')}
-            onPress={() => navigation.navigate('Export', { range })}
-          />
+          <>
+            <IconButton
+              icon="search"
+              accessibilityLabel={t('entryList.open')}
+              onPress={() => navigation.navigate('EntryList', { reportRange: range })}
+            />
+            <IconButton
+              icon="share"
+              accessibilityLabel={t('reports.export')}
+              onPress={() => navigation.navigate('Export', { range })}
+            />
+          </>
         }
       />
       <RangePicker selection={selection} hasColumns />

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
 import { DurationText } from '../../components/ui/DurationText';
+import { Touchable } from '../../components/ui/Touchable';
 import { useLayout } from '../../components/ui/useLayout';
 import { useLocale } from '../../locales/LocaleProvider';
 import { spacing } from '../../theme/tokens';
@@ -16,20 +17,18 @@ interface ShareRowProps {
   label: string;
   minutes: number;
   percentage: number;
+  /** Makes the row a button. */
+  onPress?: () => void;
 }
 
 /** A part of the recorded time, which a screen reader reads as one item. */
-export function ShareRow({ marker, label, minutes, percentage }: ShareRowProps) {
+export function ShareRow({ marker, label, minutes, percentage, onPress }: ShareRowProps) {
   const { t, formatSpokenDuration } = useLocale();
   const { fontScale, isLargeText } = useLayout();
   const percentageText = t('reports.percentage', { percentage });
-  return (
-    <View
-      accessible
-      role="group"
-      aria-label={`${label}, ${formatSpokenDuration(minutes)}, ${percentageText}`}
-      style={styles.row}
-    >
+  const spokenText = `${label}, ${formatSpokenDuration(minutes)}, ${percentageText}`;
+  const content = (
+    <>
       <View style={styles.label}>
         {marker}
         <AppText
@@ -51,12 +50,27 @@ export function ShareRow({ marker, label, minutes, percentage }: ShareRowProps) 
           {percentageText}
         </AppText>
       </View>
+    </>
+  );
+  return onPress ? (
+    <Touchable accessibilityLabel={spokenText} onPress={() => onPress()} style={styles.row}>
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible role="group" aria-label={spokenText} style={styles.row}>
+      {content}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: spacing.sm,
+  },
   label: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, maxWidth: '100%' },
   labelText: { flexShrink: 1 },
   metrics: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs, marginLeft: 'auto' },

@@ -94,6 +94,13 @@ export function BackupSection() {
           title={t('backup.restore')}
           onPress={() => navigation.navigate('Restore')}
         />
+        <Row
+          icon="list"
+          iconColor={getHueColor('green')}
+          title={t('imports.title')}
+          subtitle={t('imports.settingsHint')}
+          onPress={() => navigation.navigate('ImportHours')}
+        />
         {hasQuarantinedValues && <RawDataRow />}
       </RowGroup>
     </Section>

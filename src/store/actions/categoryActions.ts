@@ -25,19 +25,19 @@ export function isCategoryInUse(state: StoreState, categoryId: string): boolean 
   return entries.length + timetableSlots.length > 0;
 }
 
+export function getNextSortIndex(categories: readonly Category[]): number {
+  return Math.max(-1, ...categories.map(({ sortIndex }) => sortIndex)) + 1;
+}
+
 /** Updates the category, or appends it to the list if `id` is new. */
 export function saveCategory(
   store: AppStore,
   id: string,
   changes: CategoryDraft,
 ): Promise<boolean> {
-  const lastSortIndex = Math.max(
-    -1,
-    ...store.getState().categories.map(({ sortIndex }) => sortIndex),
-  );
   const original = store.findRecord('categories', id) ?? {
     id,
-    sortIndex: lastSortIndex + 1,
+    sortIndex: getNextSortIndex(store.getState().categories),
     createdAt: Date.now(),
     updatedAt: 0,
   };

@@ -18,14 +18,36 @@ const CSV_TEXT = [
 ].join('\n');
 
 const listEntries = (store) => omitDeleted(listAllEntries(store.getState().entries));
-const listCategoryNames = (store) => store.getState().categories.map(({ name }) => name).slice(6);
-const listStartDates = (store) => store.getState().workSchedules.map((item) => item.validFromDate).sort();
+const listCategoryNames = (store) =>
+  store
+    .getState()
+    .categories.map(({ name }) => name)
+    .slice(6);
+const listStartDates = (store) =>
+  store
+    .getState()
+    .workSchedules.map((item) => item.validFromDate)
+    .sort();
 
-async function importText(store, { text = CSV_TEXT, trackingStartDate = null } = {}): Promise<string> {
+async function importText(
+  store,
+  { text = CSV_TEXT, trackingStartDate = null } = {},
+): Promise<string> {
   const { entries, categories } = store.getState();
-  const plan = planImport({ rows: parseCsv(text).rows, entries: listAllEntries(entries), categories, includesRecordedDates: false });
+  const plan = planImport({
+    rows: parseCsv(text).rows,
+    entries: listAllEntries(entries),
+    categories,
+    includesRecordedDates: false,
+  });
   const id = store.createId();
-  await importEntries(store, { id, fileName: 'summer.csv', plan, colours: ['#C92A2A'], trackingStartDate });
+  await importEntries(store, {
+    id,
+    fileName: 'summer.csv',
+    plan,
+    colours: ['#C92A2A'],
+    trackingStartDate,
+  });
   return id;
 }
 
@@ -61,13 +83,18 @@ it('undoes the entries, the category and the tracking start after a relaunch', a
   expect(listEntries(relaunched)).toEqual([ownEntry]);
   expect(listCategoryNames(relaunched)).toEqual([]);
   expect(listStartDates(relaunched)).toEqual(['2026-07-27']);
-  expect(JSON.stringify(selectAllRecords(relaunched.getState()))).not.toMatch(/Museum|"7a"|summer|trip/);
+  expect(JSON.stringify(selectAllRecords(relaunched.getState()))).not.toMatch(
+    /Museum|"7a"|summer|trip/,
+  );
 });
 
 it('keeps a created category that another entry uses', async () => {
   const { store } = await createSeededStore();
   const id = await importText(store);
-  await saveEntry(store, createEntry('2026-09-01 08:00', '09:00', { categoryId: store.getState().categories[6].id }));
+  await saveEntry(
+    store,
+    createEntry('2026-09-01 08:00', '09:00', { categoryId: store.getState().categories[6].id }),
+  );
 
   await undoImport(store, id);
 
@@ -87,7 +114,10 @@ it('keeps the tracking start if restoring it would delete a later schedule', asy
 it('restores the first tracking start when two imports are undone oldest first', async () => {
   const { store } = await createSeededStore();
   const firstId = await importText(store, { trackingStartDate: '2026-06-16' });
-  const secondId = await importText(store, { text: 'Date,Hours\n2026-05-04,1', trackingStartDate: '2026-05-04' });
+  const secondId = await importText(store, {
+    text: 'Date,Hours\n2026-05-04,1',
+    trackingStartDate: '2026-05-04',
+  });
 
   await undoImport(store, firstId);
   await undoImport(store, secondId);
@@ -106,7 +136,9 @@ it('imports an undone file again', async () => {
 });
 
 describe('on two devices', () => {
-  beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'setTimeout', 'setImmediate', 'queueMicrotask'] }));
+  beforeEach(() =>
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'setTimeout', 'setImmediate', 'queueMicrotask'] }),
+  );
   afterEach(() => jest.useRealTimers());
 
   async function importOnBoth() {

@@ -45,18 +45,25 @@ export function importEntries(store: AppStore, request: ImportRequest): Promise<
     return category.id;
   }
 
-  const categoryIdsByKey = new Map(plan.groups.map(({ key, name, categoryId }) => [key, categoryId ?? createCategory(name)]));
+  const categoryIdsByKey = new Map(
+    plan.groups.map(({ key, name, categoryId }) => [key, categoryId ?? createCategory(name)]),
+  );
   const record: EntryImport = {
     id,
     fileName,
     createdAt,
     createdCategoryIds: categories.map((category) => category.id),
     trackingStartDate,
-    previousTrackingStartDate: trackingStartDate && (listEffectiveSchedules(state.workSchedules)[0]?.validFromDate ?? null),
+    previousTrackingStartDate:
+      trackingStartDate && (listEffectiveSchedules(state.workSchedules)[0]?.validFromDate ?? null),
     updatedAt: 0,
     deleted: false,
   };
-  const write = store.saveRecords({ categories, imports: [record], entries: createImportEntries(plan, categoryIdsByKey, id) });
+  const write = store.saveRecords({
+    categories,
+    imports: [record],
+    entries: createImportEntries(plan, categoryIdsByKey, id),
+  });
   return trackingStartDate ? setTrackingStart(store, trackingStartDate) : write;
 }
 
@@ -64,7 +71,9 @@ export function importEntries(store: AppStore, request: ImportRequest): Promise<
 function inheritTrackingStart(imports: readonly EntryImport[], undone: EntryImport): EntryImport[] {
   const { trackingStartDate, previousTrackingStartDate } = undone;
   return imports
-    .filter((item) => trackingStartDate !== null && item.previousTrackingStartDate === trackingStartDate)
+    .filter(
+      (item) => trackingStartDate !== null && item.previousTrackingStartDate === trackingStartDate,
+    )
     .map((item) => ({ ...item, previousTrackingStartDate }));
 }
 
@@ -79,19 +88,26 @@ export function undoImport(store: AppStore, id: string): Promise<boolean> {
 
   const trackingStartDate = findRestoredTrackingStart(record, workSchedules);
   if (trackingStartDate) void setTrackingStart(store, trackingStartDate);
-  const importedEntries = listAllEntries(entries).filter((entry) => entry.importId === id && !entry.deleted);
+  const importedEntries = listAllEntries(entries).filter(
+    (entry) => entry.importId === id && !entry.deleted,
+  );
   void store.saveRecords({ entries: importedEntries.map(markDeleted) });
 
   const state = store.getState();
   // Another device's import of the same file has lost its entries to this one, and ends with it.
-  const remainingImports = listImports(imports, listAllEntries(state.entries)).map((item) => item.record);
-  const endedImports = imports.filter((item) => item.fileName === record.fileName && !remainingImports.includes(item));
+  const remainingImports = listImports(imports, listAllEntries(state.entries)).map(
+    (item) => item.record,
+  );
+  const endedImports = imports.filter(
+    (item) => item.fileName === record.fileName && !remainingImports.includes(item),
+  );
   const createdIds = endedImports.flatMap((item) => item.createdCategoryIds);
   const unusedCategories = state.categories.filter(
     (category) => createdIds.includes(category.id) && !isCategoryInUse(state, category.id),
   );
   return store.saveRecords({
-    categories: unusedCategories.length < state.categories.length ? unusedCategories.map(markDeleted) : [],
+    categories:
+      unusedCategories.length < state.categories.length ? unusedCategories.map(markDeleted) : [],
     imports: [...endedImports.map(markDeleted), ...inheritTrackingStart(remainingImports, record)],
   });
 }

@@ -1,0 +1,78 @@
+import { useMemo, useRef } from 'react';
+import { Button } from '../../components/ui/Button';
+import { Row } from '../../components/ui/Row';
+import { RowGroup } from '../../components/ui/RowGroup';
+import { Section } from '../../components/ui/Section';
+import { useToast } from '../../components/ui/useToast';
+import {
+  findRestoredTrackingStart,
+  type ImportListItem,
+  listImports,
+} from '../../domain/imports/importHistory';
+import { deviceTimeZone, toLocalTime, toMoment } from '../../domain/time/localTime';
+import { useServices } from '../../hooks/useServices';
+import { useAppStore, useStoreState } from '../../hooks/useStoreState';
+import { useLocale } from '../../locales/LocaleProvider';
+import { undoImport } from '../../store/actions/importActions';
+import { listAllEntries } from '../../store/entryIndex';
+
+export function EarlierImports() {
+  const store = useAppStore();
+  const { dialogs } = useServices();
+  const { t, formatDate } = useLocale();
+  const showToast = useToast();
+  const imports = useStoreState((state) => state.imports);
+  const entries = useStoreState((state) => state.entries);
+  const items = useMemo(() => listImports(imports, listAllEntries(entries)), [imports, entries]);
+  const isDialogOpenRef = useRef(false);
+
+  async function requestUndo({ record, entryCount }: ImportListItem): Promise<void> {
+    if (isDialogOpenRef.current) return;
+    isDialogOpenRef.current = true;
+    const startDate = findRestoredTrackingStart(record, store.getState().workSchedules);
+    const sentences = [
+      t('imports.history.confirmMessage', { count: entryCount, fileName: record.fileName }),
+    ];
+    if (startDate)
+      sentences.push(t('imports.history.restoresStart', { date: formatDate(startDate, 'medium') }));
+    const isConfirmed = await dialogs.requestConfirmation({
+      title: t('imports.history.confirmTitle'),
+      message: sentences.join(' '),
+      confirmLabel: t('imports.history.confirm'),
+      cancelLabel: t('common.cancel'),
+      isDestructive: true,
+    });
+    isDialogOpenRef.current = false;
+    if (isConfirmed && (await undoImport(store, record.id)))
+      showToast({ message: t('imports.history.undone') });
+  }
+
+  if (items.length === 0) return null;
+  return (
+    <Section title={t('imports.history.title')}>
+      <RowGroup>
+        {items.map((item) => {
+          const { id, fileName, createdAt } = item.record;
+          const date = formatDate(toLocalTime(toMoment(createdAt, deviceTimeZone)).date, 'medium');
+          return (
+            <Row
+              key={id}
+              isEmphasized
+              icon="document"
+              title={fileName}
+              subtitle={`${t('imports.history.entries', { count: item.entryCount })} · ${date}`}
+            >
+              <Button
+                isSmall
+                variant="secondary"
+                label={t('common.undo')}
+                accessibilityLabel={t('imports.history.undo', { fileName })}
+                onPress={() => requestUndo(item)}
+              />
+            </Row>
+          );
+        })}
+      </RowGroup>
+    </Section>
+  );
+}
