@@ -85,6 +85,26 @@ export function updateEntryIndex(
   };
 }
 
+/** Replaces entries by versions with the same id and start. `running` is left to the caller. */
+export function replaceEntries(
+  index: EntryIndex,
+  replacements: ReadonlyMap<TimeEntry, TimeEntry>,
+): Omit<EntryIndex, 'running'> {
+  if (replacements.size === 0) return index;
+  const replaceEntry = (entry: TimeEntry) => replacements.get(entry) ?? entry;
+  const newEntries = [...replacements.values()];
+  return {
+    byMonth: new Map(
+      [...index.byMonth].map(([month, entries]) => [month, entries.map(replaceEntry)]),
+    ),
+    idBuckets: updateIdBuckets(index, newEntries),
+    overLimit: [
+      ...index.overLimit.filter((entry) => !replacements.has(entry)),
+      ...newEntries.filter(isEndedOverLimit),
+    ],
+  };
+}
+
 /** Indexes the stored months. For an id duplicated by an interrupted write, keeps the newest. */
 export function indexStoredMonths(
   storedMonths: ReadonlyMap<string, readonly TimeEntry[]>,

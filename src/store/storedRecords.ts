@@ -1,5 +1,7 @@
 import { shallow } from 'zustand/vanilla/shallow';
+import { isRunning } from '../domain/entries/timeEntry';
 import {
+  applyAllImpliedEnds,
   createTimerSequence,
   type TimerSequence,
   updateTimerSequence,
@@ -18,7 +20,7 @@ import { toRecordSet } from '../domain/records/recordSet';
 import { followRedirect } from '../domain/records/redirects';
 import { type ResolvedLists, resolveEntry, resolveLists } from '../domain/records/resolveRecords';
 import { type EntryIndex, findEntry, listAllEntries } from './entryIndex';
-import { indexStoredMonths, updateEntryIndex } from './entryUpdates';
+import { indexStoredMonths, replaceEntries, updateEntryIndex } from './entryUpdates';
 import { getPartitionName } from './persistence/storageFormat';
 
 /** The records as they are stored, backed up and synchronized, with tombstones. */
@@ -90,11 +92,18 @@ export function createRecordState(
   const timers = createTimerSequence(allEntries);
   const stored = { ...toRecordSet(lists), entries, timers, entryCounts };
   const resolved = resolveLists(stored, entryCounts.keys());
-  const resolve = (entry: TimeEntry) => resolveEntry(entry, timers, resolved.redirects.categories);
-  const resolvedMonths = new Map(
-    [...entries.byMonth].map(([month, list]) => [month, list.map(resolve)]),
-  );
-  return { ...resolved, entries: indexStoredMonths(resolvedMonths), stored };
+  const redirects = resolved.redirects.categories;
+
+  const replacements = applyAllImpliedEnds(timers);
+  if ([...entryCounts.keys()].some((id) => redirects.has(id))) {
+    for (const entry of allEntries.filter(({ categoryId }) => redirects.has(categoryId))) {
+      replacements.set(entry, resolveEntry(replacements.get(entry) ?? entry, timers, redirects));
+    }
+  }
+  const lastTimer = timers.at(-1)?.entry;
+  const running =
+    lastTimer && isRunning(lastTimer) ? (replacements.get(lastTimer) ?? lastTimer) : null;
+  return { ...resolved, entries: { ...replaceEntries(entries, replacements), running }, stored };
 }
 
 /** Keeps the identity of each list that is unchanged, so that its subscribers do not render. */

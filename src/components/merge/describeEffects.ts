@@ -56,7 +56,7 @@ export function describeEffects(
     case 'categories':
       return describeCategories(effects.byType.categories, locale);
     case 'settings':
-      return [effects.settingKeys.map((key) => t(`merge.settings.${key}`)).join(', ')];
+      return [effects.settingKeys.map((key) => t(`merge.settings.${key}`)).join(' · ')];
     case 'workSchedules':
       return listEffectiveSchedules(result.workSchedules).map((schedule) =>
         t('merge.scheduleFrom', {
@@ -66,8 +66,8 @@ export function describeEffects(
       );
     case 'entries': {
       const range = findStartDateRange(effects.byType.entries.added);
-      const rangeLines = range ? [t('merge.newEntryDates', { dates: formatDateRange(range) })] : [];
-      return [describeCounts(effects.byType.entries, locale), ...rangeLines];
+      const counts = describeCounts(effects.byType.entries, locale);
+      return range ? [counts, formatDateRange(range)] : [counts];
     }
     default:
       return [describeCounts(effects.byType[type], locale)];

@@ -3,7 +3,6 @@ import type { merge as english } from '../en/merge';
 export const merge: typeof english = {
   title: 'Das ändert sich',
   counts: { added: '%{number} neu', changed: '%{number} geändert', deleted: '%{number} gelöscht' },
-  newEntryDates: 'Neu: %{dates}',
   scheduleFrom: '%{hours} ab %{date}',
   categories: {
     added: 'Neu: %{names}',

@@ -1,7 +1,6 @@
 export const merge = {
   title: 'What will change',
   counts: { added: '%{number} new', changed: '%{number} changed', deleted: '%{number} deleted' },
-  newEntryDates: 'New: %{dates}',
   scheduleFrom: '%{hours} from %{date}',
   categories: {
     added: 'New: %{names}',

@@ -45,7 +45,7 @@ it('previews the contents before it writes anything', async () => {
   await pickFile(app, readFixture('backup-v1.json'));
 
   expect(screen.getByText('Backup from 13 Jan 2027, 18:30')).toBeOnTheScreen();
-  expect(screen.getByText(/^2 new\sNew: /)).toBeOnTheScreen();
+  expect(screen.getByText(/^2 new\s11 Jan/)).toBeOnTheScreen();
   expect(app.storage.writtenKeys).toEqual([]);
 });
 
@@ -126,7 +126,7 @@ describe('choosing another file', () => {
   it('keeps the preview when it is cancelled', async () => {
     await chooseAnotherFile({ status: 'cancelled' });
 
-    expect(screen.getByText(/^2 new\sNew: /)).toBeOnTheScreen();
+    expect(screen.getByText(/^2 new\s11 Jan/)).toBeOnTheScreen();
   });
 
   it('previews the new file', async () => {

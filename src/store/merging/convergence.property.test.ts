@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { createMemoryStorage } from '../../../test/memoryStorage';
 import {
   exportRecords,
   getMinutesByCategory,
@@ -173,11 +174,13 @@ it('displays the same on three devices that were set up apart', async () => {
       for (const [index, store] of [...devices, ...devices, ...devices].entries()) {
         await pullRecords(store, devices[(index + 2) % devices.length], index % 2 === 0);
       }
-      const newDevice = await loadStore();
+      const storage = createMemoryStorage();
+      const newDevice = await loadStore(storage);
       await restoreInto(newDevice, exportRecords(devices[0]));
+      const restartedDevice = await loadStore(storage);
 
-      const [visible, ...others] = [...devices, newDevice].map(getVisibleState);
-      expect(others).toEqual([visible, visible, visible]);
+      const [visible, ...others] = [...devices, newDevice, restartedDevice].map(getVisibleState);
+      expect(others).toEqual([visible, visible, visible, visible]);
       expect(visible.minutesByCategory).not.toHaveProperty('Unknown');
       expect(visible.categoryNames).not.toContain('?');
       expect(visible.weeklyHoursByDate).not.toEqual({});
