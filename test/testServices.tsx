@@ -42,6 +42,8 @@ export function createTestServices(storage: KeyValueStorage) {
       requestPermission: jest.fn().mockResolvedValue('granted'),
       scheduleReminder: jest.fn().mockResolvedValue(undefined),
       cancelReminder: jest.fn().mockResolvedValue(undefined),
+      replaceDailyReminders: jest.fn().mockResolvedValue(undefined),
+      subscribeToDailyReminderPresses: jest.fn().mockReturnValue(() => {}),
       subscribeToReminderPresses: jest.fn().mockReturnValue(() => {}),
     },
   };

@@ -1,4 +1,5 @@
 import type {
+  DailyReminder,
   NotificationPermission,
   Notifications,
   TimerReminder,
@@ -13,20 +14,48 @@ const PERMISSIONS: Record<globalThis.NotificationPermission, NotificationPermiss
   denied: 'denied',
 };
 
-/** A page cannot schedule a notification, so the reminder appears only while the app is open. */
-export function createBrowserNotifications(): Notifications {
-  const pressListeners = new Set<(entryId: string) => void>();
+type Reminder = Pick<TimerReminder, 'dueAtMs' | 'title' | 'body'>;
+
+/** Shows each reminder when it is due, and reports `getValue` of a pressed one to the listeners. */
+function createReminderQueue<Item extends Reminder>(
+  tag: string,
+  getValue: (reminder: Item) => string,
+) {
+  const pressListeners = new Set<(value: string) => void>();
+  let pendingReminders: readonly Item[] = [];
   let pollTimer: ReturnType<typeof setInterval> | undefined;
 
-  function showReminder({ entryId, title, body }: TimerReminder) {
-    const notification = new Notification(title, { body, tag: 'timer-reminder' });
+  function showDueReminder(): void {
+    // After a long sleep, only the latest of several is shown.
+    const reminder = pendingReminders.filter(({ dueAtMs }) => dueAtMs <= Date.now()).at(-1);
+    if (!reminder) return;
+    void replaceReminders(pendingReminders.filter(({ dueAtMs }) => dueAtMs > reminder.dueAtMs));
+    const notification = new Notification(reminder.title, { body: reminder.body, tag });
     notification.addEventListener('click', () => {
       window.focus();
       notification.close();
-      pressListeners.forEach((listener) => listener(entryId));
+      pressListeners.forEach((listener) => listener(getValue(reminder)));
     });
   }
 
+  async function replaceReminders(reminders: readonly Item[]): Promise<void> {
+    pendingReminders = reminders;
+    clearInterval(pollTimer);
+    if (reminders.length > 0) pollTimer = setInterval(showDueReminder, POLL_INTERVAL_MS);
+  }
+
+  function subscribeToPresses(listener: (value: string) => void): () => void {
+    pressListeners.add(listener);
+    return () => pressListeners.delete(listener);
+  }
+
+  return { replaceReminders, subscribeToPresses };
+}
+
+/** A page cannot schedule a notification, so a reminder appears only while the app is open. */
+export function createBrowserNotifications(): Notifications {
+  const timerQueue = createReminderQueue<TimerReminder>('timer-reminder', ({ entryId }) => entryId);
+  const dailyQueue = createReminderQueue<DailyReminder>('daily-reminder', ({ date }) => date);
   return {
     async getPermission() {
       return PERMISSIONS[Notification.permission];
@@ -36,23 +65,10 @@ export function createBrowserNotifications(): Notifications {
       return PERMISSIONS[await Notification.requestPermission()];
     },
 
-    async scheduleReminder(reminder) {
-      clearInterval(pollTimer);
-      pollTimer = setInterval(() => {
-        if (Date.now() >= reminder.dueAtMs) {
-          clearInterval(pollTimer);
-          showReminder(reminder);
-        }
-      }, POLL_INTERVAL_MS);
-    },
-
-    async cancelReminder() {
-      clearInterval(pollTimer);
-    },
-
-    subscribeToReminderPresses(listener) {
-      pressListeners.add(listener);
-      return () => pressListeners.delete(listener);
-    },
+    scheduleReminder: (reminder) => timerQueue.replaceReminders([reminder]),
+    cancelReminder: () => timerQueue.replaceReminders([]),
+    subscribeToReminderPresses: timerQueue.subscribeToPresses,
+    replaceDailyReminders: dailyQueue.replaceReminders,
+    subscribeToDailyReminderPresses: dailyQueue.subscribeToPresses,
   };
 }

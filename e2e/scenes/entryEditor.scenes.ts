@@ -19,6 +19,42 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'future',
+    async runSteps({ page, t }) {
+      await openAddTime(page, t, '18:00', '19:00');
+      await page.getByText(t('entryEditor.future.ended')).waitFor();
+    },
+  },
+  {
+    name: 'long-duration',
+    async runSteps({ page, t }) {
+      await openApp(page);
+      await page.getByRole('button', { name: t('common.addTime') }).click();
+      await page.getByLabel(t('entryEditor.units.hours.label'), { exact: true }).fill('15');
+    },
+  },
+  {
+    name: 'copy',
+    async runSteps({ page, t }) {
+      await openApp(page, { records: { entries: [createEntry('2027-01-14 08:00', '16:00')] } });
+      await page.getByRole('button', { name: /08:00–16:00/ }).click();
+      await page.getByRole('button', { name: t('entryEditor.copy.action') }).click();
+      await page.getByRole('button', { name: t('entryEditor.copy.weekdays') }).click();
+    },
+  },
+  {
+    name: 'no-clock-times',
+    async runSteps({ page, t }) {
+      const entry = createEntry('2027-01-14 00:00', '02:30', {
+        source: 'import',
+        hasNoClockTimes: true,
+      });
+      await openApp(page, { records: { entries: [entry] } });
+      await page.getByRole('button', { name: t('timer.noClockTimes') }).click();
+      await page.getByText(t('entryEditor.duration'), { exact: true }).waitFor();
+    },
+  },
+  {
     name: 'overlap',
     async runSteps({ page, t }) {
       await openAddTime(page, t, '11:00', '14:30');

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { Translate } from '../../src/locales/locale';
-import { CATEGORIES, createAbsence } from '../../test/records';
+import { CATEGORIES, createAbsence, createEntry, createSchedule } from '../../test/records';
+import { createSchoolDay } from '../../test/timetable';
 import { openApp } from '../support/openApp';
 import type { Scene } from '../support/scenes';
 
@@ -24,6 +25,36 @@ export const scenes: Scene[] = [
     name: 'idle',
     async runSteps({ page }) {
       await openApp(page, { data: 'sample' });
+    },
+  },
+  {
+    name: 'slots-and-missed-days',
+    async runSteps({ page }) {
+      const marking = { categoryId: CATEGORIES[2].id, place: 'home' } as const;
+      const records = {
+        workSchedules: [createSchedule({ validFromDate: '2027-01-08' })],
+        timetableSlots: createSchoolDay(4),
+        entries: [
+          createEntry('2027-01-08 08:00', '16:00'),
+          createEntry('2027-01-14 14:30', '15:53'),
+          createEntry('2027-01-14 15:30', '16:20', marking),
+          createEntry('2027-01-14 18:00', '18:45', { ...marking, source: 'manual' }),
+        ],
+      };
+      await openApp(page, { records });
+    },
+  },
+  {
+    name: 'timer-in-future',
+    async runSteps({ page }) {
+      await openApp(page, { records: { entries: [createEntry('2028-01-14 08:00', null)] } });
+    },
+  },
+  {
+    name: 'stopped-after-a-night',
+    async runSteps({ page }) {
+      const entries = [createEntry('2027-01-13 20:30', '2027-01-14 07:30')];
+      await openApp(page, { records: { entries } });
     },
   },
   {

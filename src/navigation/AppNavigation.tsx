@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useDailyBackup } from '../components/backups/useDailyBackup';
+import { useDailyReminders } from '../components/entries/useDailyReminders';
 import { useEntitlementCheck } from '../components/subscription/useEntitlementCheck';
 import { useSync } from '../components/sync/useSync';
 import { useTimerReminder } from '../components/timer/useTimerReminder';
@@ -11,6 +12,7 @@ import { useTimerLinks } from './useTimerLinks';
 
 function BackgroundTasks() {
   useDailyBackup();
+  useDailyReminders();
   useEntitlementCheck();
   useSync();
   useTimerLinks();

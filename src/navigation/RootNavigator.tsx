@@ -7,6 +7,7 @@ import { useIsDownloadingAccount } from '../components/sync/useSync';
 import { useStoreState } from '../hooks/useStoreState';
 import { AbsenceEditorSheet } from '../screens/absenceEditor/AbsenceEditorSheet';
 import { CalendarImportSheet } from '../screens/calendarImport/CalendarImportSheet';
+import { CatchUpSheet } from '../screens/catchUp/CatchUpSheet';
 import { CategoryEditorSheet } from '../screens/categoryEditor/CategoryEditorSheet';
 import { EntryEditorSheet } from '../screens/entryEditor/EntryEditorSheet';
 import { ExportSheet } from '../screens/export/ExportSheet';
@@ -49,6 +50,7 @@ export function RootNavigator() {
           component={EntryEditorSheet}
           getId={({ params }) => params.entryId}
         />
+        <Root.Screen name="CatchUp" component={CatchUpSheet} />
         <Root.Screen name="AbsenceEditor" component={AbsenceEditorSheet} />
         <Root.Screen name="CategoryEditor" component={CategoryEditorSheet} />
         <Root.Screen name="MoveEntries" component={MoveEntriesSheet} />

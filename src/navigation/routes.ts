@@ -36,6 +36,7 @@ export type TabParamList = {
 export type SheetParamList = {
   /** `draft` fills in a new entry, which takes `entryId` as its id if one is given. */
   EntryEditor: { entryId?: string; draft?: Partial<EntryDraft> };
+  CatchUp: undefined;
   AbsenceEditor: { absenceId?: string; date?: CalendarDate; type?: AbsenceType };
   CategoryEditor: { categoryId?: string };
   MoveEntries: { categoryId: string };

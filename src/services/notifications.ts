@@ -1,7 +1,16 @@
+import type { CalendarDate } from '../domain/time/calendarDate';
+
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 
 export interface TimerReminder {
   entryId: string;
+  dueAtMs: number;
+  title: string;
+  body: string;
+}
+
+export interface DailyReminder {
+  date: CalendarDate;
   dueAtMs: number;
   title: string;
   body: string;
@@ -15,4 +24,8 @@ export interface Notifications {
   cancelReminder(): Promise<void>;
   /** Also reports the press that launched the app. Returns the unsubscribe function. */
   subscribeToReminderPresses(listener: (entryId: string) => void): () => void;
+  /** Schedules `reminders` in place of all earlier daily ones. */
+  replaceDailyReminders(reminders: readonly DailyReminder[]): Promise<void>;
+  /** Like `subscribeToReminderPresses`. */
+  subscribeToDailyReminderPresses(listener: (date: CalendarDate) => void): () => void;
 }

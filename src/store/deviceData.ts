@@ -19,6 +19,8 @@ export const deviceDataSchemas = {
     appearance: z.enum(APPEARANCES),
     syncEnabled: z.boolean(),
     remindersEnabled: z.boolean(),
+    /** Set while the daily reminder is on. */
+    dailyReminderMinuteOfDay: z.optional(z.int()),
     /** When a backup last went to the share sheet, which does not report a cancellation. */
     lastBackupAt: z.nullable(z.number()),
     /** When a backup was last written to a directory that the user picked. */

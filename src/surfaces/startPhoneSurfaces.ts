@@ -3,6 +3,7 @@ import { registerWidgetTaskHandler } from 'react-native-android-widget';
 import { getDeviceLocale } from '../locales/deviceLocale';
 import type { Notifications } from '../services/notifications';
 import type { Services } from '../services/services';
+import { updateDailyReminders } from '../store/actions/dailyReminders';
 import { checkEntitlement } from '../store/actions/entitlementActions';
 import { updateTimerReminder } from '../store/actions/timerReminder';
 import type { AppStore } from '../store/appStore';
@@ -19,12 +20,16 @@ function connectSurfaces(
   notifications: Notifications,
   platformSurfaces: readonly Surface[],
 ) {
-  // A timer that starts or stops while no screen is mounted needs its reminder updated too.
+  // A timer that starts or stops while no screen is mounted needs the reminders updated too.
   const reminderSurface: Surface = {
     name: 'reminder',
     publish: () => updateTimerReminder(store, notifications, getDeviceLocale().t),
   };
-  const surfaces = [...platformSurfaces, appIconSurface, reminderSurface];
+  const dailyReminderSurface: Surface = {
+    name: 'dailyReminder',
+    publish: () => updateDailyReminders(store, notifications, getDeviceLocale().t),
+  };
+  const surfaces = [...platformSurfaces, appIconSurface, reminderSurface, dailyReminderSurface];
   const updateSurfaces = startSurfaceUpdates(store, surfaces, getDeviceLocale);
   // Queued commands are older than the link, so they apply first.
   const openLink = (url: string) => void updateSurfaces().then(() => enqueueLink(url));

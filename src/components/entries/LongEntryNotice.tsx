@@ -1,40 +1,62 @@
 import { useNavigation } from '@react-navigation/native';
-import { getStartMoment, isForgottenTimer, isOverLimit } from '../../domain/entries/timeEntry';
+import { isForgottenTimer } from '../../domain/entries/entryChecks';
+import { getDurationMs, getStartMoment, isOverLimit } from '../../domain/entries/timeEntry';
 import type { TimeEntry } from '../../domain/records/records';
+import { MS_PER_MINUTE } from '../../domain/time/calendarDate';
+import { formatDuration } from '../../domain/time/duration';
 import { toLocalTime } from '../../domain/time/localTime';
 import { useNow } from '../../hooks/useClock';
+import { useAppStore } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
+import { confirmTimerLength } from '../../store/actions/entryActions';
 import { useCategoryLookup } from '../categories/useCategoryLookup';
 import { Notice } from '../ui/Notice';
 
-/** Offers to correct the entries that are too long, one at a time, those that count as 0 first. */
+/** Returns the entries that need checking, those that count as 0 first. */
+export function listLongEntries(entries: readonly TimeEntry[], nowMs: number): TimeEntry[] {
+  return [
+    ...new Set([
+      ...entries.filter((entry) => isOverLimit(entry, nowMs)),
+      ...entries.filter((entry) => isForgottenTimer(entry, nowMs)),
+    ]),
+  ];
+}
+
+/** Offers to correct the entries that are too long or ran through the night, one at a time. */
 export function LongEntryNotice({ entries }: { entries: readonly TimeEntry[] }) {
+  const store = useAppStore();
   const navigation = useNavigation();
   const { t, formatDate } = useLocale();
   const getCategory = useCategoryLookup();
   const nowMs = useNow().timestampMs;
-  const [entry, ...otherEntries] = new Set([
-    ...entries.filter((item) => isOverLimit(item, nowMs)),
-    ...entries.filter((item) => isForgottenTimer(item, nowMs)),
-  ]);
+  const [entry, ...otherEntries] = listLongEntries(entries, nowMs);
   if (!entry) return null;
 
+  const isCounted = !isOverLimit(entry, nowMs);
   const forgottenKey = entry.end === null ? 'timer.forgottenRunning' : 'timer.forgottenEnded';
   const sentences = [
-    t(isOverLimit(entry, nowMs) ? 'timer.overLimit' : forgottenKey, {
+    t(isCounted ? forgottenKey : 'timer.overLimit', {
       name: getCategory(entry.categoryId).name,
       date: formatDate(toLocalTime(getStartMoment(entry)).date, 'dayMonth'),
+      duration: formatDuration(Math.round(getDurationMs(entry, nowMs) / MS_PER_MINUTE)),
     }),
   ];
   if (otherEntries.length > 0) {
     sentences.push(t('timer.moreLongEntries', { count: otherEntries.length }));
   }
-  const openEditor = () => navigation.navigate('EntryEditor', { entryId: entry.id });
+  const correctAction = {
+    label: t('timer.correct'),
+    onPress: () => navigation.navigate('EntryEditor', { entryId: entry.id }),
+  };
+  const confirmAction = {
+    label: t('timer.confirmLength'),
+    onPress: () => confirmTimerLength(store, entry, Date.now()),
+  };
   return (
     <Notice
       kind="warning"
       message={sentences.join(' ')}
-      actions={[{ label: t('timer.correct'), onPress: openEditor }]}
+      actions={isCounted ? [correctAction, confirmAction] : [correctAction]}
     />
   );
 }

@@ -7,6 +7,7 @@ export const RECORD_TYPE_STYLES = {
   balanceAdjustments: { icon: 'trend', hue: 'green' },
   categories: { icon: 'grid', hue: 'violet' },
   absences: { icon: 'sun', hue: 'amber' },
+  unworkedDays: { icon: 'moon', hue: 'slate' },
   timetableSlots: { icon: 'calendar', hue: 'teal' },
   imports: { icon: 'download', hue: 'green' },
   settings: { icon: 'settings', hue: 'slate' },

@@ -1,16 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useAppStore, useStoreState } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import { dismissCutOffReason, dismissUnreadableRows } from '../../store/actions/syncActions';
 import { Notice } from '../ui/Notice';
 import { useSyncEngine, useSyncState } from './useSync';
 
+interface SyncNoticeProps {
+  /** Rendered while there is nothing to report. */
+  fallback?: ReactNode;
+}
+
 /** Reports the rows that could not be decrypted, until the user dismisses it. */
-export function UnreadableRowsNotice() {
+export function UnreadableRowsNotice({ fallback }: SyncNoticeProps) {
   const store = useAppStore();
   const { t } = useLocale();
   const count = useStoreState((state) => state.syncLink?.unreadableRowCount ?? 0);
-  if (count === 0) return null;
+  if (count === 0) return fallback;
   return (
     <Notice
       kind="warning"
@@ -21,13 +27,13 @@ export function UnreadableRowsNotice() {
 }
 
 /** The banner that shows for as long as sync is failing, and after the device was cut off. */
-export function SyncNotice() {
+export function SyncNotice({ fallback }: SyncNoticeProps) {
   const store = useAppStore();
   const navigation = useNavigation();
   const engine = useSyncEngine();
   const state = useSyncState();
   const { t } = useLocale();
-  if (!engine) return null;
+  if (!engine) return fallback;
   const message = t(`sync.states.${state}.message`);
   switch (state) {
     case 'offline':
@@ -56,6 +62,6 @@ export function SyncNotice() {
         />
       );
     default:
-      return <UnreadableRowsNotice />;
+      return <UnreadableRowsNotice fallback={fallback} />;
   }
 }

@@ -1,9 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
-import { isForgottenTimer } from '../../domain/entries/timeEntry';
+import { isForgottenTimer, isInFuture } from '../../domain/entries/entryChecks';
+import type { TimeEntry } from '../../domain/records/records';
+import type { Moment } from '../../domain/time/localTime';
 import { useAppStore } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import {
+  startTimer,
   stopTimer,
   type TimerChange,
   toggleTimer,
@@ -42,14 +45,25 @@ export interface Timer {
   /** Starts or switches to the category, or stops it if it is the running one. */
   toggle: (categoryId: string) => void;
   stop: () => void;
+  /** Starts a new timer with the category, place, class and note of `entry`. */
+  startAgain: (entry: TimeEntry) => void;
 }
 
 export function useTimer(): Timer {
   const store = useAppStore();
   const showToast = useToast();
+  const navigation = useNavigation();
   const showFeedback = useTimerFeedback();
 
-  function handleChange(change: TimerChange): void {
+  function changeTimer(applyChange: (moment: Moment) => TimerChange): void {
+    const moment = getCurrentMoment();
+    const { running } = store.getState().entries;
+    // Ending a timer that starts in the future would store one second at its wrong start.
+    if (running && isInFuture(running, moment.timestampMs)) {
+      navigation.navigate('EntryEditor', { entryId: running.id });
+      return;
+    }
+    const change = applyChange(moment);
     void impactAsync(ImpactFeedbackStyle.Light);
     // A plain start needs no Undo: the same tile stops it.
     if (change.stoppedEntry) showFeedback(change);
@@ -58,7 +72,16 @@ export function useTimer(): Timer {
 
   return {
     toggle: (categoryId) =>
-      handleChange(toggleTimer(store, { categoryId, moment: getCurrentMoment(), source: 'timer' })),
-    stop: () => handleChange(stopTimer(store, getCurrentMoment())),
+      changeTimer((moment) => toggleTimer(store, { categoryId, moment, source: 'timer' })),
+    stop: () => changeTimer((moment) => stopTimer(store, moment)),
+    startAgain: ({ categoryId, place, className, note }) =>
+      changeTimer((moment) =>
+        startTimer(store, {
+          categoryId,
+          moment,
+          source: 'timer',
+          details: { place, className, note },
+        }),
+      ),
   };
 }

@@ -28,6 +28,8 @@ async function renderWithNotifications(setup: ReminderSetup = {}) {
     },
     scheduleReminder: async (reminder: TimerReminder) => void (system.reminder = reminder),
     cancelReminder: async () => void (system.reminder = null),
+    replaceDailyReminders: async () => {},
+    subscribeToDailyReminderPresses: () => () => {},
     subscribeToReminderPresses(listener: (entryId: string) => void) {
       system.pressReminder = listener;
       return () => {};

@@ -13,7 +13,7 @@ import { Separator } from '../ui/RowGroup';
 import { SuggestionCard } from './SuggestionCard';
 import { useSuggestedDays, useSuggestionDecision } from './useSuggestions';
 
-function SuggestionRow({ suggestion }: { suggestion: Suggestion }) {
+export function SuggestionRow({ suggestion }: { suggestion: Suggestion }) {
   const navigation = useNavigation();
   const { t, formatTimeRange } = useLocale();
   const decideSuggestions = useSuggestionDecision();

@@ -1,60 +1,30 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
-import { type CalendarDate, type DateRange, listDates } from '../../domain/time/calendarDate';
+import type { DateRange } from '../../domain/time/calendarDate';
 import { formatDuration } from '../../domain/time/duration';
-import { deviceTimeZone } from '../../domain/time/localTime';
-import {
-  getSuggestionId,
-  listSuggestions,
-  type Suggestion,
-  sumSuggestedMinutes,
-} from '../../domain/timetable/suggestions';
-import { isSlotOnDate } from '../../domain/timetable/timetable';
+import { type Suggestion, sumSuggestedMinutes } from '../../domain/timetable/suggestions';
 import { useNow } from '../../hooks/useClock';
-import { useStoreState, useAppStore } from '../../hooks/useStoreState';
+import { useFocusedStoreState } from '../../hooks/useFocusedState';
+import { useAppStore } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import {
   decideSuggestions,
-  isSuggestionDecided,
   reopenSuggestions,
-  selectSlots,
   type SuggestionDecision,
 } from '../../store/actions/timetableActions';
-import { selectSettings } from '../../store/selectors';
+import {
+  selectSuggestedDays,
+  selectSuggestionRecords,
+  type SuggestedDay,
+} from '../../store/suggestedDays';
 import { useReport } from '../reports/useReport';
 import { useToast } from '../ui/useToast';
-
-export interface SuggestedDay {
-  date: CalendarDate;
-  /** The timetable does not determine which slots such an absence cancelled. */
-  hasHalfDayAbsence: boolean;
-  suggestions: Suggestion[];
-}
 
 /** Returns the dates of `range` that have suggestions. Subscribes to the store and the clock. */
 export function useSuggestedDays(range: DateRange): SuggestedDay[] {
   const { days } = useReport(range);
   const now = useNow();
-  const slots = useStoreState(selectSlots);
-  const weekAStartDate = useStoreState((state) => selectSettings(state).weekAStartDate);
-  // Found by id, because an adjusted entry can lie on a date outside `range`.
-  const decidedIds = useStoreState((state) =>
-    listDates(range).flatMap((date) =>
-      slots
-        .filter(
-          (slot) =>
-            isSlotOnDate(slot, date, weekAStartDate) && isSuggestionDecided(state, slot, date),
-        )
-        .map((slot) => getSuggestionId(slot, date)),
-    ),
-  );
-  const context = { slots, weekAStartDate, decidedIds, now, timeZone: deviceTimeZone };
-  return days
-    .map((day) => ({
-      date: day.date,
-      hasHalfDayAbsence: day.plan.absenceHalves.length === 1,
-      suggestions: listSuggestions(day, context),
-    }))
-    .filter((day) => day.suggestions.length > 0);
+  const records = useFocusedStoreState(selectSuggestionRecords);
+  return selectSuggestedDays(records, days, now).filter((day) => day.suggestions.length > 0);
 }
 
 type DecideSuggestions = (suggestions: readonly Suggestion[], decision: SuggestionDecision) => void;

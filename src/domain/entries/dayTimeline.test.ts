@@ -49,3 +49,28 @@ it('measures a gap across a DST transition in elapsed time', () => {
 
   expect(listGaps('2027-03-28', entries)).toMatchObject([{ durationMinutes: 120 }]);
 });
+
+it('lists a gap before both of two equal entries', () => {
+  const entries = [
+    createEntry('2027-01-11 08:00', '09:00'),
+    createEntry('2027-01-11 10:00', '11:00'),
+    createEntry('2027-01-11 10:00', '11:00'),
+  ];
+  const report = buildReport(createReportInput({ entries, range: getDayRange('2027-01-11') }));
+
+  expect(buildDayTimeline(report).map(({ kind }) => kind)).toEqual([
+    'entry',
+    'gap',
+    'entry',
+    'entry',
+  ]);
+});
+
+it('lists no gap after an entry without clock times', () => {
+  const entries = [
+    createEntry('2027-01-11 00:00', '02:00', { hasNoClockTimes: true }),
+    createEntry('2027-01-11 10:00', '11:00'),
+  ];
+
+  expect(listGaps('2027-01-11', entries)).toEqual([]);
+});

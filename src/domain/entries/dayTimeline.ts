@@ -1,6 +1,7 @@
-import { type Segment, sumMinutesByEntry } from '../counting/countedTime';
+import { type Segment, selectClockSegments, sumMinutesByEntry } from '../counting/countedTime';
 import type { Report } from '../counting/report';
 import type { TimeEntry } from '../records/records';
+import { toEpochMinute } from '../time/localTime';
 
 /** A shorter pause is a change of room, not missed time. */
 const MIN_GAP_MINUTES = 5;
@@ -36,17 +37,21 @@ function isFillable({ startMinuteOfDay, endMinuteOfDay, durationMinutes }: Gap):
 /** Lists the entries of a one-day report, oldest first, with the unrecorded gaps between them. */
 export function buildDayTimeline({ entries, segments }: Report): TimelineItem[] {
   const minutesByEntryId = sumMinutesByEntry(segments);
-  const gapsByNextEntryId = new Map<string, Gap>();
-  segments.forEach((segment, index) => {
-    const previous = segments[index - 1];
+  const clockSegments = selectClockSegments(segments);
+  // Of several entries that start together, only the last in order has the segment.
+  const gapsByEndMinute = new Map<number, Gap>();
+  clockSegments.forEach((segment, index) => {
+    const previous = clockSegments[index - 1];
     const gap = previous && measureGap(previous, segment);
-    if (gap && isFillable(gap)) gapsByNextEntryId.set(segment.entry.id, gap);
+    if (gap && isFillable(gap)) gapsByEndMinute.set(toEpochMinute(segment.entry.start), gap);
   });
 
   return entries.flatMap((entry) => {
     const countedMinutes = minutesByEntryId.get(entry.id) ?? 0;
     const item: TimelineItem = { kind: 'entry', entry, countedMinutes };
-    const gap = gapsByNextEntryId.get(entry.id);
+    const startMinute = toEpochMinute(entry.start);
+    const gap = gapsByEndMinute.get(startMinute);
+    gapsByEndMinute.delete(startMinute);
     return gap ? [gap, item] : [item];
   });
 }

@@ -23,18 +23,25 @@ interface DraftTime extends LocalTime {
   preferredOffsetMinutes: number | undefined;
 }
 
+/** An entry without clock times has one offset, so that its end always reads as its duration. */
+export function getEditableEnd(entry: TimeEntry): Moment | null {
+  const end = getEndMoment(entry);
+  return end && entry.hasNoClockTimes ? { ...end, offsetMinutes: entry.startOffsetMinutes } : end;
+}
+
 function getOriginalMoment({ original }: DraftContext, edge: Edge): Moment | null {
   if (!original) return null;
-  return edge === 'start' ? getStartMoment(original) : getEndMoment(original);
+  return edge === 'start' ? getStartMoment(original) : getEditableEnd(original);
 }
 
 /** A time recorded in another time zone is edited in that zone, so travel never moves it. */
 export function getEditingTimeZone(context: DraftContext, edge: Edge): TimeZone {
   const moment = getOriginalMoment(context, edge) ?? getOriginalMoment(context, 'start');
-  if (!moment || context.timeZone(moment.timestampMs) === moment.offsetMinutes) {
-    return context.timeZone;
-  }
-  return () => moment.offsetMinutes;
+  if (!moment) return context.timeZone;
+  const isDeviceZone = context.timeZone(moment.timestampMs) === moment.offsetMinutes;
+  return isDeviceZone && !context.original?.hasNoClockTimes
+    ? context.timeZone
+    : () => moment.offsetMinutes;
 }
 
 function isSameLocalTime(left: LocalTime, right: LocalTime): boolean {

@@ -3,12 +3,12 @@ import { toEpochMinute } from '../time/localTime';
 import { parseHours } from '../time/numberInput';
 import {
   changeDraftDuration,
+  changeDraftEnd,
+  changeDraftStart,
   endDraftNow,
-  changeDraftTimes,
-  resolveEntryDraft,
   moveDraftStart,
-  toEntryDraft,
-} from './entryDraft';
+} from './draftTimes';
+import { resolveEntryDraft, toEntryDraft } from './entryDraft';
 
 const NOW_MS = parseTimestamp('2027-04-02 12:00');
 
@@ -18,12 +18,11 @@ function createContext(overrides = {}) {
 
 function createDraft(date, start, end) {
   const draft = { ...toEntryDraft(createEntry('2027-01-11 08:00', '09:00')), date };
-  const times = { startMinuteOfDay: parseHours(start), endMinuteOfDay: parseHours(end) };
-  return changeDraftTimes(draft, times);
+  return changeDraftEnd({ ...draft, startMinuteOfDay: parseHours(start) }, parseHours(end));
 }
 
 function editEnd(original, end, context = {}) {
-  const draft = changeDraftTimes(toEntryDraft(original), { endMinuteOfDay: parseHours(end) });
+  const draft = changeDraftEnd(toEntryDraft(original), parseHours(end));
   return resolveEntryDraft(draft, createContext({ original, ...context })).entry;
 }
 
@@ -60,7 +59,7 @@ describe('a new entry', () => {
   it('keeps a chosen "Ends next day" when the end changes', () => {
     const draft = { ...createDraft('2027-01-11', '18:00', '08:00'), isOvernightChosen: true };
 
-    expect(changeDraftTimes(draft, { endMinuteOfDay: 540 }).endDayOffset).toBe(1);
+    expect(changeDraftEnd(draft, 540).endDayOffset).toBe(1);
   });
 
   it.each([
@@ -74,10 +73,13 @@ describe('a new entry', () => {
     expect(getDurationMinutes(entry)).toBe(expectedMinutes);
   });
 
-  it('rejects a time in a DST gap', () => {
-    const draft = createDraft('2027-03-28', '02:30', '04:00');
+  it.each([
+    ['02:30', '04:00', 'start'],
+    ['01:00', '02:30', 'end'],
+  ])('rejects %s–%s with its %s in a DST gap', (start, end, field) => {
+    const draft = createDraft('2027-03-28', start, end);
 
-    expect(resolveEntryDraft(draft, createContext()).error).toBe('skippedTime');
+    expect(resolveEntryDraft(draft, createContext())).toEqual({ error: 'skippedTime', field });
   });
 
   it('rejects a year outside the supported range', () => {
@@ -136,7 +138,7 @@ describe('an edit', () => {
 
   it('keeps the end of a long overnight entry when only the start changes', () => {
     const original = createEntry('2027-01-11 18:00', '2027-01-12 08:00');
-    const draft = changeDraftTimes(toEntryDraft(original), { startMinuteOfDay: 19 * 60 });
+    const draft = changeDraftStart(toEntryDraft(original), 19 * 60, createContext({ original }));
 
     expect(resolveEntryDraft(draft, createContext({ original })).entry.end).toBe(original.end);
   });
@@ -184,7 +186,7 @@ describe('a running entry', () => {
   });
 
   it('cannot start in the future', () => {
-    const draft = changeDraftTimes(toEntryDraft(original), { startMinuteOfDay: 13 * 60 });
+    const draft = changeDraftStart(toEntryDraft(original), 13 * 60, createContext({ original }));
 
     expect(resolveEntryDraft(draft, createContext({ original })).error).toBe('startInFuture');
   });

@@ -4,15 +4,11 @@ import {
   type CalendarDate,
   getDayDifference,
   isInRange,
-  MINUTES_PER_DAY,
-  MS_PER_MINUTE,
   SUPPORTED_DATES,
 } from '../time/calendarDate';
-import { type Moment, toLocalTime, toMoment } from '../time/localTime';
-import { type DraftContext, findDraftMoments, getEditingTimeZone } from './draftMoments';
-import { getEndMoment, getStartMoment, MAX_ENTRY_MS } from './timeEntry';
-
-const MAX_AUTOMATIC_OVERNIGHT_MINUTES = 8 * 60;
+import { type Moment, toLocalTime } from '../time/localTime';
+import { type DraftContext, findDraftMoments, getEditableEnd } from './draftMoments';
+import { getStartMoment, MAX_ENTRY_MS } from './timeEntry';
 
 /** The entry editor's fields, in the clock times that the user sees. */
 export interface EntryDraft {
@@ -28,7 +24,16 @@ export interface EntryDraft {
   /** Set where a time was computed from an instant, since an hour repeats when DST ends. */
   preferredStartOffsetMinutes?: number;
   preferredEndOffsetMinutes?: number;
+  /** Whether `date` is only the default of a new entry, which a start before midnight may change. */
+  isDateImplied?: boolean;
+  /** Whether a change of the start moved `date` to the end's. The opposite change moves it back. */
+  isDateAdvanced?: boolean;
+  /** Whether a duration moves the start instead of the end. */
+  isEndFixed?: boolean;
+  /** The entry is a date and a duration. Its times then count from midnight and are not shown. */
+  hasNoClockTimes?: true;
   place: Place;
+  className?: string;
   note: string;
 }
 
@@ -42,7 +47,7 @@ export type EntryDraftError =
 
 export function toEntryDraft(entry: TimeEntry): EntryDraft {
   const start = toLocalTime(getStartMoment(entry));
-  const endMoment = getEndMoment(entry);
+  const endMoment = getEditableEnd(entry);
   const end = endMoment && toLocalTime(endMoment);
   const endDayOffset = end ? getDayDifference(start.date, end.date) : 0;
   return {
@@ -52,26 +57,14 @@ export function toEntryDraft(entry: TimeEntry): EntryDraft {
     endMinuteOfDay: end?.minuteOfDay ?? null,
     endDayOffset,
     isOvernightChosen: endDayOffset === 1,
+    ...(entry.hasNoClockTimes && { hasNoClockTimes: true }),
     place: entry.place,
+    ...(entry.className && { className: entry.className }),
     note: entry.note,
   };
 }
 
-/** Changes the start or end, and turns "Ends next day" on for a night of at most 8 hours. */
-export function changeDraftTimes(
-  draft: EntryDraft,
-  times: Partial<Pick<EntryDraft, 'startMinuteOfDay' | 'endMinuteOfDay'>>,
-): EntryDraft {
-  const changed = { ...draft, ...times };
-  if (changed.endMinuteOfDay === null) return changed;
-  const overnightMinutes = changed.endMinuteOfDay + MINUTES_PER_DAY - changed.startMinuteOfDay;
-  const endsNextDay =
-    overnightMinutes <= MAX_AUTOMATIC_OVERNIGHT_MINUTES ||
-    (draft.isOvernightChosen && overnightMinutes <= MINUTES_PER_DAY);
-  return { ...changed, endDayOffset: endsNextDay ? 1 : 0 };
-}
-
-function findStartMoment(draft: EntryDraft, context: DraftContext): Moment | undefined {
+export function findDraftStart(draft: EntryDraft, context: DraftContext): Moment | undefined {
   const time = {
     date: draft.date,
     minuteOfDay: draft.startMinuteOfDay,
@@ -80,89 +73,50 @@ function findStartMoment(draft: EntryDraft, context: DraftContext): Moment | und
   return findDraftMoments(time, 'start', context)[0];
 }
 
-function setDraftEnd(draft: EntryDraft, endMoment: Moment): EntryDraft {
-  const end = toLocalTime(endMoment);
-  return {
-    ...draft,
-    endMinuteOfDay: end.minuteOfDay,
-    endDayOffset: getDayDifference(draft.date, end.date),
-    preferredEndOffsetMinutes: endMoment.offsetMinutes,
+/** Returns the moments that the draft's end can denote, best first, and none while it runs. */
+export function findDraftEnds(draft: EntryDraft, context: DraftContext): Moment[] {
+  if (draft.endMinuteOfDay === null) return [];
+  const time = {
+    date: addDays(draft.date, draft.endDayOffset),
+    minuteOfDay: draft.endMinuteOfDay,
+    preferredOffsetMinutes: draft.preferredEndOffsetMinutes,
   };
-}
-
-export function endDraftNow(draft: EntryDraft, context: DraftContext): EntryDraft {
-  return setDraftEnd(draft, toMoment(context.nowMs, getEditingTimeZone(context, 'end')));
-}
-
-/** Moves the end to `durationMinutes` of elapsed time after the start. */
-export function changeDraftDuration(
-  draft: EntryDraft,
-  durationMinutes: number,
-  context: DraftContext,
-): EntryDraft {
-  const start = findStartMoment(draft, context);
-  if (!start) return draft;
-  const endMs = start.timestampMs + durationMinutes * MS_PER_MINUTE;
-  return setDraftEnd(draft, toMoment(endMs, getEditingTimeZone(context, 'end')));
-}
-
-/** Moves the start of a running entry by `deltaMinutes` of elapsed time. */
-export function moveDraftStart(
-  draft: EntryDraft,
-  deltaMinutes: number,
-  context: DraftContext,
-): EntryDraft {
-  const start = findStartMoment(draft, context);
-  if (!start) return draft;
-  const startMs = start.timestampMs + deltaMinutes * MS_PER_MINUTE;
-  const movedStart = toMoment(startMs, getEditingTimeZone(context, 'start'));
-  const { date, minuteOfDay: startMinuteOfDay } = toLocalTime(movedStart);
-  return {
-    ...draft,
-    date,
-    startMinuteOfDay,
-    preferredStartOffsetMinutes: movedStart.offsetMinutes,
-  };
-}
-
-/** Copies the end of a timer that was stopped elsewhere while its editor was open. */
-export function copyEntryEnd(draft: EntryDraft, entry: TimeEntry | undefined): EntryDraft {
-  const endMoment = entry && getEndMoment(entry);
-  return draft.endMinuteOfDay === null && endMoment ? setDraftEnd(draft, endMoment) : draft;
+  return findDraftMoments(time, 'end', context);
 }
 
 export type DraftResolution =
-  { entry: TimeEntry; error?: undefined } | { entry?: undefined; error: EntryDraftError };
+  | { entry: TimeEntry; error?: undefined; field?: undefined }
+  | { entry?: undefined; error: EntryDraftError; field: 'date' | 'start' | 'end' | 'note' };
 
 /** Validates the draft and returns the entry that it describes. */
 export function resolveEntryDraft(draft: EntryDraft, context: DraftContext): DraftResolution {
   const { original } = context;
-  if (!isInRange(draft.date, SUPPORTED_DATES)) return { error: 'unsupportedDate' };
+  if (!isInRange(draft.date, SUPPORTED_DATES)) return { error: 'unsupportedDate', field: 'date' };
   const note = draft.note.trim();
-  if (note.length > MAX_NOTE_LENGTH) return { error: 'noteTooLong' };
-  const start = findStartMoment(draft, context);
-  if (!start) return { error: 'skippedTime' };
+  if (note.length > MAX_NOTE_LENGTH) return { error: 'noteTooLong', field: 'note' };
+  const start = findDraftStart(draft, context);
+  if (!start) return { error: 'skippedTime', field: 'start' };
   const isStartUnchanged = start.timestampMs === original?.start;
 
   let end: Moment | undefined;
   if (draft.endMinuteOfDay === null) {
     const elapsedMs = isStartUnchanged ? 0 : context.nowMs - start.timestampMs;
-    if (elapsedMs < 0) return { error: 'startInFuture' };
-    if (elapsedMs > MAX_ENTRY_MS) return { error: 'tooLong' };
+    if (elapsedMs < 0) return { error: 'startInFuture', field: 'start' };
+    if (elapsedMs > MAX_ENTRY_MS) return { error: 'tooLong', field: 'start' };
   } else {
-    const endTime = {
-      date: addDays(draft.date, draft.endDayOffset),
-      minuteOfDay: draft.endMinuteOfDay,
-      preferredOffsetMinutes: draft.preferredEndOffsetMinutes,
-    };
-    const ends = findDraftMoments(endTime, 'end', context);
-    if (ends.length === 0) return { error: 'skippedTime' };
+    const ends = findDraftEnds(draft, context);
+    if (ends.length === 0) return { error: 'skippedTime', field: 'end' };
     end = ends.find((moment) => moment.timestampMs > start.timestampMs);
-    if (!end) return { error: 'endNotAfterStart' };
-    if (end.timestampMs - start.timestampMs > MAX_ENTRY_MS) return { error: 'tooLong' };
+    if (!end) return { error: 'endNotAfterStart', field: 'end' };
+    if (end.timestampMs - start.timestampMs > MAX_ENTRY_MS)
+      return { error: 'tooLong', field: 'end' };
   }
 
   const endMs = end?.timestampMs ?? null;
+  const areTimesUnchanged = isStartUnchanged && endMs === original.end;
+  // Typed times need no "Did you forget?".
+  const isTypedEnd = original && !areTimesUnchanged && endMs !== null;
+  const confirmedUntil = isTypedEnd ? endMs : original?.confirmedUntil;
   return {
     entry: {
       id: context.id,
@@ -172,8 +126,12 @@ export function resolveEntryDraft(draft: EntryDraft, context: DraftContext): Dra
       end: endMs,
       endOffsetMinutes: end?.offsetMinutes ?? null,
       place: draft.place,
+      ...(draft.className && { className: draft.className }),
       note,
-      source: isStartUnchanged && endMs === original.end ? original.source : 'manual',
+      source: areTimesUnchanged ? original.source : 'manual',
+      ...(confirmedUntil !== undefined && { confirmedUntil }),
+      ...(draft.hasNoClockTimes && { hasNoClockTimes: true }),
+      ...(original?.importId && { importId: original.importId }),
       updatedAt: original?.updatedAt ?? 0,
       deleted: false,
     },

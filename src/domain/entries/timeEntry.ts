@@ -36,12 +36,6 @@ export function isOverLimit(entry: TimeEntry, nowMs: number): boolean {
   return getDurationMs(entry, nowMs) > MAX_ENTRY_MS;
 }
 
-/** An entry whose times the user typed is never a forgotten timer once it has ended. */
-export function isForgottenTimer(entry: TimeEntry, nowMs: number): boolean {
-  const isConfirmed = !isTimed(entry) && entry.end !== null;
-  return !isConfirmed && getDurationMs(entry, nowMs) > FORGOTTEN_TIMER_MS;
-}
-
 /** Ends the entry at `moment`, or one second after its start if `moment` is not later. */
 export function endEntry(entry: TimeEntry, moment: Moment): TimeEntry {
   const end = moment.timestampMs > entry.start ? moment.timestampMs : entry.start + MS_PER_SECOND;

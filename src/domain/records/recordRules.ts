@@ -91,6 +91,7 @@ export const RECORD_RULES: { [Type in RecordType]: RecordRules<RecordsByType[Typ
       validFromDate < kept.validFromDate ? { ...kept, validFromDate } : kept,
     mapCategoryIds: mapCategoryId,
   },
+  unworkedDays: { erasedFields: {} },
   settings: { erasedFields: {}, mapCategoryIds: mapSettingCategoryIds },
   // Created categories follow no redirect, or an undo would delete the one that replaced them.
   imports: { erasedFields: { fileName: '' } },

@@ -60,6 +60,7 @@ export function isTimeEntry(value: unknown): value is TimeEntry {
         end < MAX_TIMESTAMP_MS &&
         isOffset(entry.endOffsetMinutes)) &&
     Number.isFinite(entry.timerStartedAt ?? 0) &&
+    Number.isFinite(entry.confirmedUntil ?? 0) &&
     (className === undefined ||
       (typeof className === 'string' && className.length <= MAX_CLASS_NAME_LENGTH)) &&
     (entry.hasNoClockTimes === undefined || (entry.hasNoClockTimes === true && end !== null)) &&
@@ -174,6 +175,7 @@ export const recordListSchemas: { [Type in RecordType]: z.ZodMiniType<RecordSet[
   balanceAdjustments: z.array(balanceAdjustmentSchema),
   absences: z.array(absenceSchema),
   timetableSlots: z.array(timetableSlotSchema),
+  unworkedDays: z.array(z.object({ ...syncedFields, id: dateSchema })),
   settings: z.array(settingSchema),
   imports: z.array(entryImportSchema),
   entries: z.array(z.custom<TimeEntry>(isTimeEntry)),

@@ -71,6 +71,8 @@ export interface TimeEntry extends SyncedRecord {
   importId?: string;
   /** Set where `getTimerStartMs` cannot be derived from the other fields. `null` after Undo. */
   timerStartedAt?: number | null;
+  /** Up to this instant, the user has confirmed that the timer was not forgotten. */
+  confirmedUntil?: number;
   /** Set by Undo on the tombstone of a timetable suggestion, which otherwise means "dismissed". */
   isSuggestionReopened?: true;
 }
@@ -138,6 +140,9 @@ export interface EntryImport extends SyncedRecord {
   previousTrackingStartDate: CalendarDate | null;
 }
 
+/** "I did not work": the day keeps its plan, and Catch up omits it. `id` is its date. */
+export type UnworkedDay = SyncedRecord;
+
 /** One value of `Settings`. `id` is its key. */
 export interface SettingRecord extends SyncedRecord {
   value: unknown;
@@ -149,6 +154,7 @@ export interface RecordsByType {
   balanceAdjustments: BalanceAdjustment;
   absences: Absence;
   timetableSlots: TimetableSlot;
+  unworkedDays: UnworkedDay;
   settings: SettingRecord;
   imports: EntryImport;
   entries: TimeEntry;
@@ -170,6 +176,7 @@ export const RECORD_TYPES = [
   'balanceAdjustments',
   'absences',
   'timetableSlots',
+  'unworkedDays',
   'settings',
   'imports',
   'entries',

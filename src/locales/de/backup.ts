@@ -31,6 +31,7 @@ export const backup: typeof english = {
     categories: 'Kategorien',
     workSchedules: 'Arbeitszeiten',
     balanceAdjustments: 'Saldokorrekturen',
+    unworkedDays: 'Tage ohne Arbeit',
     timetableSlots: 'Stundenplan',
     imports: 'Importe',
     settings: 'Einstellungen',

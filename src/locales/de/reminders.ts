@@ -1,10 +1,20 @@
 import type { reminders as english } from '../en/reminders';
 
 export const reminders: typeof english = {
-  title: 'Erinnerung',
+  title: 'Timer-Erinnerung',
   hint: 'Wenn ein Timer 12 Stunden läuft',
   blocked: 'Mitteilungen sind für Afterbell ausgeschaltet. Erlaube sie, um erinnert zu werden.',
   openSettings: 'Einstellungen öffnen',
+  daily: {
+    title: 'Tägliche Erinnerung',
+    hint: 'An Arbeitstagen ohne erfasste Zeit oder mit offenen Terminen',
+    time: 'Erinnern um',
+    notification: {
+      title: 'Wie war dein Tag?',
+      nothingRecorded: 'Für heute ist noch nichts erfasst. Tippe, um deine Stunden einzutragen.',
+      slotsWaiting: 'Termine aus deinem Stundenplan sind offen. Tippe, um sie zu bestätigen.',
+    },
+  },
   notification: {
     title: 'Läuft dein Timer noch?',
     body: '%{name} läuft seit 12 Stunden. Tippe, um ihn zu korrigieren.',

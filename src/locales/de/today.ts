@@ -9,6 +9,13 @@ export const today: typeof english = {
     message: 'Wähle, welche Kategorien hier eine Kachel bekommen.',
     action: 'Kategorien wählen',
   },
+  openDay: 'Tag öffnen',
+  slots: {
+    title: { one: '1 Termin offen', other: '%{count} Termine offen' },
+    total: '%{duration} laut Stundenplan',
+    confirm: 'Bestätigen',
+    choose: 'Auswählen',
+  },
   earlierDays: {
     message: 'Die bisherigen Tage dieser Woche sind leer und zählen deshalb als Minus.',
     fillIn: 'Nachtragen',

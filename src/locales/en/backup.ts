@@ -28,6 +28,7 @@ export const backup = {
     categories: 'Categories',
     workSchedules: 'Working times',
     balanceAdjustments: 'Balance adjustments',
+    unworkedDays: 'Days not worked',
     timetableSlots: 'Timetable slots',
     imports: 'Imports',
     settings: 'Settings',

@@ -1,5 +1,6 @@
 import { absences } from './absences';
 import { backup } from './backup';
+import { catchUp } from './catchUp';
 import { categories } from './categories';
 import { common } from './common';
 import { desktopApp } from './desktopApp';
@@ -27,6 +28,7 @@ import { workTerms } from './workTerms';
 export const en = {
   absences,
   backup,
+  catchUp,
   categories,
   common,
   desktopApp,

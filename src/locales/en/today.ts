@@ -7,6 +7,13 @@ export const today = {
     message: 'Choose which categories get a tile here.',
     action: 'Choose categories',
   },
+  openDay: 'Open the day',
+  slots: {
+    title: { one: '1 slot to confirm', other: '%{count} slots to confirm' },
+    total: '%{duration} from your timetable',
+    confirm: 'Confirm',
+    choose: 'Choose',
+  },
   earlierDays: {
     message: 'This week’s earlier days are empty, so they count against your balance.',
     fillIn: 'Fill them in',

@@ -18,6 +18,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { DayAbsences } from './DayAbsences';
 import { DaySummary } from './DaySummary';
 import { GapRow } from './GapRow';
+import { UnworkedNotice } from './UnworkedNotice';
 
 export function DayDetailScreen({ navigation, route }: ScreenProps<'DayDetail'>) {
   const { date } = route.params;
@@ -38,6 +39,7 @@ export function DayDetailScreen({ navigation, route }: ScreenProps<'DayDetail'>)
           key={entry.id}
           entry={entry}
           date={date}
+          segments={day.segments}
           countedMinutes={countedMinutes}
           nowMs={nowMs}
         />
@@ -60,6 +62,7 @@ export function DayDetailScreen({ navigation, route }: ScreenProps<'DayDetail'>)
       <DaySummary day={day} totals={report} />
       <LongEntryNotice entries={report.entries} />
       <UntrackedTimeNotice report={report} />
+      <UnworkedNotice day={day} />
       <DaySuggestions date={date} />
       {timeline.length > 0 ? (
         <Section title={t('week.entries')}>

@@ -1,15 +1,18 @@
 import { AbsenceBadges } from '../../components/absences/AbsenceBadges';
-import { DayBar, getDayBarScale } from '../../components/entries/DayBar';
+import { DayStrip } from '../../components/entries/DayStrip';
+import { useSuggestedDays } from '../../components/timetable/useSuggestions';
 import { Card } from '../../components/ui/Card';
 import { getBalanceTone } from '../../components/ui/DurationText';
 import { Stat, StatRow } from '../../components/ui/Stat';
 import type { DayReport, Totals } from '../../domain/counting/report';
+import { getDayRange } from '../../domain/time/calendarDate';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
 
 export function DaySummary({ day, totals }: { day: DayReport; totals: Totals }) {
   const { colors } = useTheme();
   const { t } = useLocale();
+  const [suggestedDay] = useSuggestedDays(getDayRange(day.date));
   return (
     <Card tint={colors.accent}>
       <StatRow>
@@ -23,7 +26,7 @@ export function DaySummary({ day, totals }: { day: DayReport; totals: Totals }) 
           tone={getBalanceTone(totals.balanceMinutes, totals.isInProgress)}
         />
       </StatRow>
-      {day.recordedMinutes > 0 && <DayBar day={day} scaleMinutes={getDayBarScale([day])} />}
+      <DayStrip day={day} suggestions={suggestedDay?.suggestions ?? []} />
       <AbsenceBadges plan={day.plan} />
     </Card>
   );

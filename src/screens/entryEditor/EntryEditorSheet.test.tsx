@@ -92,7 +92,7 @@ it('sets the end from a typed duration', async () => {
   await renderApp();
   await openAddTime('14:00', '15:00');
 
-  await fillField('Duration', '1,75');
+  await fillField('Minutes', '45');
 
   expect(screen.getByLabelText('End')).toHaveDisplayValue('15:45');
 });
@@ -101,9 +101,9 @@ it('blocks Save while the duration is invalid', async () => {
   await renderApp();
   await openAddTime('14:00', '15:00');
 
-  await fillField('Duration', '90');
+  await fillField('Hours', '90');
 
-  expect(screen.getByRole('alert')).toHaveTextContent(/Enter up to 24 hours/);
+  expect(screen.getByRole('alert')).toHaveTextContent(/24 hours at most/);
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 });
 

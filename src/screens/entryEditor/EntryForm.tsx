@@ -4,26 +4,30 @@ import { NoteField } from '../../components/entries/NoteField';
 import { PlacePicker } from '../../components/entries/PlacePicker';
 import { Sheet } from '../../components/layout/Sheet';
 import { useEditorSheet } from '../../components/layout/useEditorSheet';
+import { useTimer } from '../../components/timer/useTimer';
 import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
+import { Row } from '../../components/ui/Row';
+import { RowGroup } from '../../components/ui/RowGroup';
 import type { DraftContext } from '../../domain/entries/draftMoments';
-import {
-  endDraftNow,
-  type EntryDraft,
-  copyEntryEnd,
-  resolveEntryDraft,
-} from '../../domain/entries/entryDraft';
-import { isForgottenTimer } from '../../domain/entries/timeEntry';
+import { copyEntryEnd, endDraftNow } from '../../domain/entries/draftTimes';
+import { isForgottenTimer } from '../../domain/entries/entryChecks';
+import { resolveEntryCopy } from '../../domain/entries/entryCopies';
+import { type EntryDraft, resolveEntryDraft } from '../../domain/entries/entryDraft';
+import { isOverLimit } from '../../domain/entries/timeEntry';
 import type { TimeEntry } from '../../domain/records/records';
+import type { CalendarDate } from '../../domain/time/calendarDate';
 import { deviceTimeZone } from '../../domain/time/localTime';
 import { useNow } from '../../hooks/useClock';
 import { useStoreState, useAppStore } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
-import { deleteEntry, saveEntry } from '../../store/actions/entryActions';
+import { confirmTimerLength, deleteEntry } from '../../store/actions/entryActions';
 import { findEntry } from '../../store/entryIndex';
 import { selectLastPlace } from '../../store/selectors';
+import { CopyDaysPicker } from './CopyDaysPicker';
 import { EntryTimeFields } from './EntryTimeFields';
 import { OverlapNotice } from './OverlapNotice';
+import { useEntrySaving } from './useEntrySaving';
 import { useOverlap } from './useOverlap';
 
 export interface EntryFormProps {
@@ -45,13 +49,24 @@ export function EntryForm({ entryId, isNew, initialDraft }: EntryFormProps) {
   const isForgotten = !!original && isForgottenTimer(original, nowMs);
   // A forgotten timer renders its time fields first. The order is fixed while the sheet is open.
   const [areTimesFirst] = useState(isForgotten);
-  const sheet = useEditorSheet(editedDraft);
+  // `null` until "Copy to days…" is pressed.
+  const [chosenDates, setChosenDates] = useState<CalendarDate[] | null>(null);
+  const sheet = useEditorSheet([editedDraft, chosenDates ?? []]);
+  const saveEntry = useEntrySaving();
+  const timer = useTimer();
 
   const draft = copyEntryEnd(editedDraft, original);
   const context: DraftContext = { id: entryId, original, timeZone: deviceTimeZone, nowMs };
   const resolution = resolveEntryDraft(draft, context);
+  // An error in the note must not hide what the times give.
+  const timeResolution = resolveEntryDraft({ ...draft, note: '' }, context);
   const entry = isDurationValid ? resolution.entry : undefined;
-  const overlap = useOverlap(entry, draft.date, nowMs);
+  const overlap = useOverlap(isDurationValid ? timeResolution.entry : undefined, draft.date, nowMs);
+  const hasEnd = draft.endMinuteOfDay !== null;
+  const copyDates = hasEnd ? (chosenDates ?? []).filter((date) => date !== draft.date) : [];
+  const copies = copyDates.map((date) => entry && resolveEntryCopy(entry, date, context));
+  const invalidCopyDate = copyDates.find((_date, index) => copies[index]?.error);
+  const canSave = !!entry && !invalidCopyDate;
   const setEndAction = {
     label: t('entryEditor.setEnd'),
     onPress: () => setDraft(endDraftNow(draft, context)),
@@ -59,8 +74,30 @@ export function EntryForm({ entryId, isNew, initialDraft }: EntryFormProps) {
   const editTitleKey =
     original?.end === null ? 'entryEditor.runningTitle' : 'entryEditor.editTitle';
 
-  function submitEntry(): void {
-    if (entry) void sheet.submit(() => saveEntry(store, entry));
+  function submitEntry({ startsAgain } = { startsAgain: false }): void {
+    if (!canSave) return;
+    void sheet.submit(() => {
+      const validCopies = copies.flatMap((copy) => copy?.entry ?? []);
+      const isChanged = isNew || validCopies.length > 0 || editedDraft !== initialDraft;
+      // Saving an unchanged entry would overwrite another device's edit.
+      const isStored = isChanged ? saveEntry(entry, validCopies) : store.flushWrites();
+      if (startsAgain) timer.startAgain(entry);
+      return isStored;
+    });
+  }
+
+  function listForgottenActions(storedEntry: TimeEntry) {
+    const confirmAction = {
+      label: t('timer.confirmLength'),
+      onPress: () =>
+        editedDraft === initialDraft
+          ? sheet.submit(() => confirmTimerLength(store, storedEntry, Date.now()))
+          : confirmTimerLength(store, storedEntry, Date.now()),
+    };
+    return [
+      ...(hasEnd ? [] : [setEndAction]),
+      ...(isOverLimit(storedEntry, nowMs) ? [] : [confirmAction]),
+    ];
   }
 
   function submitDeletion(storedEntry: TimeEntry): void {
@@ -80,25 +117,25 @@ export function EntryForm({ entryId, isNew, initialDraft }: EntryFormProps) {
   return (
     <Sheet
       title={t(isNew ? 'common.addTime' : editTitleKey)}
-      action={{ label: t('common.save'), onPress: submitEntry, isDisabled: !entry }}
+      action={{ label: t('common.save'), onPress: () => submitEntry(), isDisabled: !canSave }}
     >
       {isForgotten && (
         <Notice
           kind="warning"
           message={t('entryEditor.forgotten')}
-          actions={draft.endMinuteOfDay === null ? [setEndAction] : []}
+          actions={listForgottenActions(original)}
         />
       )}
       {!areTimesFirst && categoryPicker}
       <EntryTimeFields
         draft={draft}
         context={context}
-        resolution={resolution}
+        resolution={timeResolution}
         hasOverlap={overlap !== null}
         onChange={setDraft}
         onDurationValidityChange={setIsDurationValid}
       />
-      {overlap && <OverlapNotice overlap={overlap} onSave={submitEntry} />}
+      {overlap && <OverlapNotice overlap={overlap} onSave={() => submitEntry()} />}
       {areTimesFirst && categoryPicker}
       <PlacePicker
         place={draft.place}
@@ -108,6 +145,36 @@ export function EntryForm({ entryId, isNew, initialDraft }: EntryFormProps) {
         }}
       />
       <NoteField text={draft.note} onChange={(note) => setDraft({ ...draft, note })} />
+      {hasEnd && chosenDates && (
+        <CopyDaysPicker
+          entryDate={draft.date}
+          dates={copyDates}
+          invalidDate={invalidCopyDate}
+          onChange={setChosenDates}
+        />
+      )}
+      {hasEnd && (original || !chosenDates) && (
+        <RowGroup>
+          {original && (
+            <Row
+              icon="timer"
+              title={t('entryEditor.startAgain')}
+              subtitle={t('entryEditor.startAgainHint')}
+              trailingIcon={null}
+              disabled={!canSave}
+              onPress={() => submitEntry({ startsAgain: true })}
+            />
+          )}
+          {!chosenDates && (
+            <Row
+              icon="calendar"
+              title={t('entryEditor.copy.action')}
+              trailingIcon="down"
+              onPress={() => setChosenDates([])}
+            />
+          )}
+        </RowGroup>
+      )}
       {original && (
         <Button
           variant="destructive"

@@ -1,65 +1,64 @@
 import { useState } from 'react';
 import { DateRow, TimeRow } from '../../components/dates/DateTimeRows';
-import { NumberRow } from '../../components/ui/NumberRow';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import type { DraftContext } from '../../domain/entries/draftMoments';
 import {
+  changeDraftDate,
   changeDraftDuration,
-  changeDraftTimes,
-  type DraftResolution,
+  changeDraftEnd,
+  changeDraftStart,
   endDraftNow,
-  type EntryDraft,
   moveDraftStart,
-} from '../../domain/entries/entryDraft';
-import { addDays, MINUTES_PER_DAY } from '../../domain/time/calendarDate';
-import { formatDuration } from '../../domain/time/duration';
+} from '../../domain/entries/draftTimes';
+import { type DurationInput, parseDurationInput } from '../../domain/entries/durationInput';
+import { isInFuture } from '../../domain/entries/entryChecks';
+import type { DraftResolution, EntryDraft } from '../../domain/entries/entryDraft';
+import { addDays } from '../../domain/time/calendarDate';
 import { toEpochMinute } from '../../domain/time/localTime';
-import { parseHours } from '../../domain/time/numberInput';
 import { useLocale } from '../../locales/LocaleProvider';
+import { DurationRow } from './DurationRow';
 import { EarlierStartButtons } from './EarlierStartButtons';
+import { FutureNotice } from './FutureNotice';
 
 interface EntryTimeFieldsProps {
   draft: EntryDraft;
   context: DraftContext;
+  /** Of the draft without its note. */
   resolution: DraftResolution;
   hasOverlap: boolean;
   onChange: (draft: EntryDraft) => void;
   onDurationValidityChange: (isValid: boolean) => void;
 }
 
-function parseEntryDuration(text: string): number | null {
-  const minutes = parseHours(text);
-  return minutes !== null && minutes > 0 && minutes <= MINUTES_PER_DAY ? minutes : null;
-}
-
 export function EntryTimeFields({ draft, context, resolution, ...props }: EntryTimeFieldsProps) {
   const { t, formatDate } = useLocale();
-  // The raw duration input. It is `null` while the duration is derived from the times.
-  const [durationText, setDurationText] = useState<string | null>(null);
-  const { entry, error } = resolution;
+  const [durationInput, setDurationInput] = useState<DurationInput | null>(null);
+  const { entry, error, field } = resolution;
   const hasEnd = draft.endMinuteOfDay !== null;
-  const isDurationInvalid = durationText !== null && parseEntryDuration(durationText) === null;
-  const entryMinutes = entry?.end ? toEpochMinute(entry.end) - toEpochMinute(entry.start) : null;
+  const hasClockTimes = !draft.hasNoClockTimes;
+  const isFuture = !!entry && isInFuture(entry, context.nowMs);
   const timeError =
     error && error !== 'unsupportedDate' && error !== 'noteTooLong'
       ? t(`entryEditor.errors.${error}`)
       : undefined;
-  // On a small screen the overlap notice is scrolled out of view, while Save is not.
+  // On a small screen the notices are scrolled out of view, while Save is not.
   const timeHint = props.hasOverlap ? t('entryEditor.overlapHint') : undefined;
+  const dateHint = isFuture ? t('timer.inFuture') : undefined;
   const endDate = formatDate(addDays(draft.date, draft.endDayOffset), 'short');
 
   function changeTimes(changedDraft: EntryDraft): void {
-    setDurationText(null);
+    setDurationInput(null);
     props.onDurationValidityChange(true);
     props.onChange(changedDraft);
   }
 
-  function changeDuration(text: string): void {
-    const minutes = parseEntryDuration(text);
-    setDurationText(text);
-    props.onDurationValidityChange(minutes !== null);
-    if (minutes !== null) props.onChange(changeDraftDuration(draft, minutes, context));
+  function changeDurationInput(input: DurationInput | null): void {
+    setDurationInput(input);
+    if (!input) return;
+    const { durationMinutes } = parseDurationInput(input);
+    props.onDurationValidityChange(durationMinutes !== undefined);
+    if (durationMinutes) props.onChange(changeDraftDuration(draft, durationMinutes, context));
   }
 
   return (
@@ -67,19 +66,20 @@ export function EntryTimeFields({ draft, context, resolution, ...props }: EntryT
       <RowGroup>
         <DateRow
           title={t('common.date')}
+          subtitle={dateHint}
           value={draft.date}
-          error={error === 'unsupportedDate' ? t('common.unsupportedDate') : undefined}
-          onChange={(date) => changeTimes({ ...draft, date })}
+          error={field === 'date' ? t('common.unsupportedDate') : undefined}
+          onChange={(date) => changeTimes(changeDraftDate(draft, date))}
         />
-        <TimeRow
-          title={t('common.start')}
-          subtitle={hasEnd ? undefined : timeHint}
-          value={draft.startMinuteOfDay}
-          error={hasEnd ? undefined : timeError}
-          onChange={(startMinuteOfDay) =>
-            changeTimes(changeDraftTimes(draft, { startMinuteOfDay }))
-          }
-        />
+        {hasClockTimes && (
+          <TimeRow
+            title={t('common.start')}
+            subtitle={hasEnd ? undefined : timeHint}
+            value={draft.startMinuteOfDay}
+            error={field === 'start' ? timeError : undefined}
+            onChange={(minuteOfDay) => changeTimes(changeDraftStart(draft, minuteOfDay, context))}
+          />
+        )}
         {context.original?.end === null && (
           <SwitchRow
             title={t('entryEditor.stillRunning')}
@@ -91,26 +91,26 @@ export function EntryTimeFields({ draft, context, resolution, ...props }: EntryT
             }
           />
         )}
-        {draft.endMinuteOfDay !== null && (
+        {hasClockTimes && draft.endMinuteOfDay !== null && (
           <TimeRow
             title={t('common.end')}
             subtitle={timeHint}
             value={draft.endMinuteOfDay}
-            error={timeError}
-            onChange={(endMinuteOfDay) => changeTimes(changeDraftTimes(draft, { endMinuteOfDay }))}
+            error={field === 'end' ? timeError : undefined}
+            onChange={(minuteOfDay) => changeTimes(changeDraftEnd(draft, minuteOfDay))}
           />
         )}
         {hasEnd && (
-          <NumberRow
-            kind="hours"
-            title={t('entryEditor.duration')}
-            text={durationText ?? (entryMinutes === null ? '' : formatDuration(entryMinutes))}
-            error={isDurationInvalid ? t('entryEditor.errors.invalidDuration') : undefined}
-            onChangeText={changeDuration}
-            onBlur={isDurationInvalid ? undefined : () => setDurationText(null)}
+          <DurationRow
+            durationMinutes={
+              entry?.end ? toEpochMinute(entry.end) - toEpochMinute(entry.start) : null
+            }
+            input={durationInput}
+            onChangeInput={changeDurationInput}
+            onSelect={(minutes) => changeTimes(changeDraftDuration(draft, minutes, context))}
           />
         )}
-        {hasEnd && (
+        {hasClockTimes && hasEnd && (
           <SwitchRow
             title={t('entryEditor.endsNextDay')}
             subtitle={
@@ -123,7 +123,8 @@ export function EntryTimeFields({ draft, context, resolution, ...props }: EntryT
           />
         )}
       </RowGroup>
-      {!hasEnd && (
+      {isFuture && <FutureNotice draft={draft} context={context} onChange={changeTimes} />}
+      {!hasEnd && !isFuture && (
         <EarlierStartButtons
           onPress={(minutes) => changeTimes(moveDraftStart(draft, -minutes, context))}
         />

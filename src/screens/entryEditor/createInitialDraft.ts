@@ -1,7 +1,7 @@
 import { buildReport } from '../../domain/counting/report';
 import type { EntryDraft } from '../../domain/entries/entryDraft';
 import { suggestEntryTimes } from '../../domain/entries/freeTime';
-import { getDayRange } from '../../domain/time/calendarDate';
+import { addDays, getDayRange, MINUTES_PER_DAY } from '../../domain/time/calendarDate';
 import { type Moment, toLocalTime } from '../../domain/time/localTime';
 import {
   selectActiveCategories,
@@ -23,14 +23,21 @@ export function createInitialDraft(
   const today = toLocalTime(now);
   const date = values.date ?? today.date;
   const { segments } = buildReport(selectReportInput(state, getDayRange(date), now));
+  const isToday = date === today.date;
+  const times = suggestEntryTimes(segments, isToday ? today.minuteOfDay : null);
+  const hasGivenTimes = values.startMinuteOfDay !== undefined;
+  const endDayOffset = times.startMinuteOfDay < 0 && !hasGivenTimes ? 1 : 0;
   return {
     categoryId,
-    date,
-    ...suggestEntryTimes(segments, date === today.date ? today.minuteOfDay : null),
-    endDayOffset: 0,
+    startMinuteOfDay: times.startMinuteOfDay + endDayOffset * MINUTES_PER_DAY,
+    endMinuteOfDay: times.endMinuteOfDay,
+    endDayOffset,
     isOvernightChosen: false,
+    isDateImplied: values.date === undefined,
+    isEndFixed: isToday && !hasGivenTimes,
     place: selectLastPlace(state, categoryId),
     note: '',
     ...values,
+    date: addDays(date, -endDayOffset),
   };
 }

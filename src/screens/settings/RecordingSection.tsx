@@ -4,6 +4,7 @@ import { RowGroup } from '../../components/ui/RowGroup';
 import { Section } from '../../components/ui/Section';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
+import { DailyReminderRow } from './DailyReminderRow';
 import { ReminderRow } from './ReminderRow';
 
 export function RecordingSection() {
@@ -32,6 +33,7 @@ export function RecordingSection() {
           onPress={() => navigation.navigate('QuickAccess')}
         />
         <ReminderRow />
+        <DailyReminderRow />
       </RowGroup>
     </Section>
   );

@@ -8,15 +8,20 @@ import { savePreferences } from '../../store/actions/settingsActions';
 import { useTheme } from '../../theme/ThemeProvider';
 import { RowNotice } from './RowNotice';
 
+export function BlockedNotificationsNotice() {
+  const { t } = useLocale();
+  // A web page cannot open the browser's settings.
+  const actions =
+    Platform.OS === 'web' ? [] : [{ label: t('reminders.openSettings'), onPress: openSettings }];
+  return <RowNotice kind="info" message={t('reminders.blocked')} actions={actions} />;
+}
+
 export function ReminderRow() {
   const store = useAppStore();
   const { t } = useLocale();
   const { getHueColor } = useTheme();
   const { permission, requestPermission } = useNotificationPermission();
   const isEnabled = useStoreState((state) => state.preferences.remindersEnabled);
-  // A web page cannot open the browser's settings.
-  const actions =
-    Platform.OS === 'web' ? [] : [{ label: t('reminders.openSettings'), onPress: openSettings }];
 
   async function setEnabled(remindersEnabled: boolean): Promise<void> {
     // Saved first, or the switch would move back while the system's prompt is open.
@@ -34,9 +39,7 @@ export function ReminderRow() {
         value={isEnabled}
         onChange={setEnabled}
       />
-      {isEnabled && permission === 'denied' && (
-        <RowNotice kind="info" message={t('reminders.blocked')} actions={actions} />
-      )}
+      {isEnabled && permission === 'denied' && <BlockedNotificationsNotice />}
     </>
   );
 }

@@ -21,6 +21,7 @@ export function TodayEntries({ report, nowMs }: { report: Report; nowMs: number 
             key={entry.id}
             entry={entry}
             date={report.range.fromDate}
+            segments={report.segments}
             countedMinutes={minutesByEntryId.get(entry.id) ?? 0}
             nowMs={nowMs}
           />

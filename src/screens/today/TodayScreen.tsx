@@ -1,5 +1,4 @@
 import { AbsenceBadges } from '../../components/absences/AbsenceBadges';
-import { LongEntryNotice } from '../../components/entries/LongEntryNotice';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { useDayReport, useReport } from '../../components/reports/useReport';
@@ -7,13 +6,14 @@ import { SyncNotice } from '../../components/sync/SyncNotice';
 import { QuickStartGrid } from '../../components/timer/QuickStartGrid';
 import { TimerCard } from '../../components/timer/TimerCard';
 import { useTimer } from '../../components/timer/useTimer';
-import { DaySuggestions } from '../../components/timetable/DaySuggestions';
+import { useSuggestedDays } from '../../components/timetable/useSuggestions';
 import { Button } from '../../components/ui/Button';
 import { ChipGroup } from '../../components/ui/ChoiceChip';
 import { Columns } from '../../components/ui/Columns';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { IconButton } from '../../components/ui/IconButton';
-import { getWeekRange } from '../../domain/time/calendarDate';
+import { useTopToasts } from '../../components/ui/useToast';
+import { getDayRange, getWeekRange } from '../../domain/time/calendarDate';
 import { toLocalTime } from '../../domain/time/localTime';
 import { useNow } from '../../hooks/useClock';
 import { useServices } from '../../hooks/useServices';
@@ -22,9 +22,10 @@ import { useLocale } from '../../locales/LocaleProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { useTabNavigation } from '../../navigation/useTabNavigation';
 import { selectQuickStartCategories } from '../../store/selectors';
-import { EarlierDaysNotice } from './EarlierDaysNotice';
+import { DayCard } from './DayCard';
 import { SetupCard } from './SetupCard';
 import { TodayEntries } from './TodayEntries';
+import { TodayNotice } from './TodayNotice';
 import { TodayTotals } from './TodayTotals';
 
 export function TodayScreen({ navigation }: ScreenProps<'Today'>) {
@@ -37,7 +38,9 @@ export function TodayScreen({ navigation }: ScreenProps<'Today'>) {
   const { report, day } = useDayReport(todayDate);
   const week = useReport(getWeekRange(todayDate));
   const categories = useStoreState(selectQuickStartCategories);
-  const overLimitEntries = useStoreState((state) => state.entries.overLimit);
+  const [suggestedDay] = useSuggestedDays(getDayRange(todayDate));
+  const openDay = () => navigation.navigate('DayDetail', { date: todayDate });
+  useTopToasts();
 
   // Content that a timer tap shows or hides renders after the tiles, to avoid a layout shift.
   const controls = (
@@ -45,13 +48,9 @@ export function TodayScreen({ navigation }: ScreenProps<'Today'>) {
       <TimerCard
         onEdit={(entryId) => navigation.navigate('EntryEditor', { entryId })}
         onStop={timer.stop}
+        idleCard={<DayCard day={day} suggestedDay={suggestedDay} onOpenDay={openDay} />}
       />
-      <TodayTotals
-        day={day}
-        week={week}
-        onOpenDay={() => navigation.navigate('DayDetail', { date: todayDate })}
-        onOpenWeek={() => openWeek()}
-      />
+      <TodayTotals day={day} week={week} onOpenDay={openDay} onOpenWeek={() => openWeek()} />
       {categories.length > 0 ? (
         <QuickStartGrid categories={categories} onToggle={timer.toggle} />
       ) : (
@@ -72,10 +71,16 @@ export function TodayScreen({ navigation }: ScreenProps<'Today'>) {
 
   const details = (
     <>
-      <LongEntryNotice entries={[...overLimitEntries, ...report.entries]} />
-      <SyncNotice />
-      <DaySuggestions date={todayDate} />
-      <EarlierDaysNotice week={week} todayDate={todayDate} />
+      <SyncNotice
+        fallback={
+          <TodayNotice
+            report={report}
+            week={week}
+            suggestedDay={suggestedDay}
+            nowMs={now.timestampMs}
+          />
+        }
+      />
       <TodayEntries report={report} nowMs={now.timestampMs} />
       <SetupCard />
     </>

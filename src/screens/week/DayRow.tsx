@@ -30,7 +30,7 @@ function DayContent({ day, hasForgottenTimer, scaleMinutes }: DayRowProps) {
       {hasBar && <DayBar day={day} scaleMinutes={scaleMinutes} />}
       <AbsenceBadges plan={plan} />
       {hasForgottenTimer && (
-        <Badge icon="warning" label={t('timer.overTwelveHours')} color={colors.warning} />
+        <Badge icon="warning" label={t('timer.forgottenTitle')} color={colors.warning} />
       )}
       {!hasBar && plan.absenceHalves.length === 0 && (
         <AppText variant="footnote" tone="secondaryText">
@@ -51,7 +51,7 @@ export function DayRow(props: DayRowProps) {
     formatSpokenDuration(day.recordedMinutes),
     t('common.ofPlanned', { duration: formatSpokenDuration(day.plan.dueMinutes) }),
     ...describeAbsences(day.plan, t, formatSpokenDuration).map(({ label }) => label),
-    ...(props.hasForgottenTimer ? [t('timer.overTwelveHours')] : []),
+    ...(props.hasForgottenTimer ? [t('timer.forgottenTitle')] : []),
   ];
   return (
     <Touchable

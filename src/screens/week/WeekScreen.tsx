@@ -10,7 +10,7 @@ import { IconButton } from '../../components/ui/IconButton';
 import { Row } from '../../components/ui/Row';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { useLayout } from '../../components/ui/useLayout';
-import { isForgottenTimer } from '../../domain/entries/timeEntry';
+import { isForgottenTimer } from '../../domain/entries/entryChecks';
 import { addDays, getIsoWeek, getWeekRange, isInRange } from '../../domain/time/calendarDate';
 import { toLocalTime } from '../../domain/time/localTime';
 import { useNow } from '../../hooks/useClock';
@@ -97,11 +97,13 @@ export function WeekScreen({ navigation, route }: ScreenProps<'Week'>) {
               />
             )}
             <IconButton
+              isStepper
               icon="back"
               accessibilityLabel={t('week.previous')}
               onPress={() => moveByWeeks(-1)}
             />
             <IconButton
+              isStepper
               icon="forward"
               accessibilityLabel={t('week.next')}
               onPress={() => moveByWeeks(1)}

@@ -4,7 +4,7 @@ import { createPhoneNotifications } from './phoneNotifications';
 
 jest.mock('expo-notifications', () => ({
   SchedulableTriggerInputTypes: { DATE: 'date' },
-  AndroidImportance: { HIGH: 6 },
+  AndroidImportance: { DEFAULT: 5, HIGH: 6 },
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
   getPermissionsAsync: jest.fn(),
@@ -44,11 +44,16 @@ it('schedules the reminder for its due time', async () => {
   });
 });
 
-it('creates the reminder’s channel in the device’s language on Android only', () => {
+it('creates the reminders’ channels in the device’s language on Android only', () => {
   createPhoneNotifications();
 
   expect(ExpoNotifications.setNotificationChannelAsync.mock.calls).toEqual(
-    Platform.OS === 'android' ? [['timer-reminder', { name: 'Erinnerung', importance: 6 }]] : [],
+    Platform.OS === 'android'
+      ? [
+          ['timer-reminder', { name: 'Timer-Erinnerung', importance: 6 }],
+          ['daily-reminder', { name: 'Tägliche Erinnerung', importance: 5 }],
+        ]
+      : [],
   );
 });
 
@@ -82,6 +87,7 @@ it('reports a press while the app runs', () => {
 
 it.each([
   ['timer-reminder', true],
+  ['daily-reminder 1000 Title Body', true],
   ['running-timer', false],
 ])('lists %s while the app is open, with banner and sound: %s', async (identifier, expected) => {
   createPhoneNotifications();
@@ -92,4 +98,14 @@ it.each([
     shouldShowBanner: expected,
     shouldPlaySound: expected,
   });
+});
+
+it('reports the date of the daily reminder that launched the app', () => {
+  const response = { notification: { request: { content: { data: { date: '2027-01-14' } } } } };
+  ExpoNotifications.getLastNotificationResponse.mockReturnValueOnce(response);
+  const listener = jest.fn();
+
+  createPhoneNotifications().subscribeToDailyReminderPresses(listener);
+
+  expect(listener.mock.calls).toEqual([['2027-01-14']]);
 });

@@ -2,6 +2,7 @@ import * as ExpoNotifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { getDeviceLocale } from '../../locales/deviceLocale';
 import type { NotificationPermission, Notifications } from '../notifications';
+import { createDailyReminderScheduler, DAILY_REMINDER_ID } from './phoneDailyReminders';
 
 // Scheduling under an existing identifier replaces that notification. It is also the channel id.
 const REMINDER_IDENTIFIER = 'timer-reminder';
@@ -17,22 +18,48 @@ function toPermission({
   return canAskAgain ? 'undetermined' : 'denied';
 }
 
-/** Without a channel of its own, Android's settings list the reminder as "Miscellaneous". */
-async function createReminderChannel(): Promise<void> {
-  await ExpoNotifications.setNotificationChannelAsync(REMINDER_IDENTIFIER, {
-    name: getDeviceLocale().t('reminders.title'),
+/** Without a channel of its own, Android's settings list a reminder as "Miscellaneous". */
+function createReminderChannels(): void {
+  const { t } = getDeviceLocale();
+  void ExpoNotifications.setNotificationChannelAsync(REMINDER_IDENTIFIER, {
+    name: t('reminders.title'),
     importance: ExpoNotifications.AndroidImportance.HIGH,
   });
+  void ExpoNotifications.setNotificationChannelAsync(DAILY_REMINDER_ID, {
+    name: t('reminders.daily.title'),
+    importance: ExpoNotifications.AndroidImportance.DEFAULT,
+  });
+}
+
+/** Reports the value of `dataKey` for each pressed notification that has one. */
+function subscribeToPresses(
+  dataKey: 'entryId' | 'date',
+  listener: (value: string) => void,
+): () => void {
+  function handleResponse(response: ExpoNotifications.NotificationResponse | null) {
+    const value = response?.notification.request.content.data?.[dataKey];
+    if (typeof value === 'string') {
+      // Otherwise the next subscription would report the same press again.
+      ExpoNotifications.clearLastNotificationResponse();
+      listener(value);
+    }
+  }
+
+  handleResponse(ExpoNotifications.getLastNotificationResponse());
+  const subscription = ExpoNotifications.addNotificationResponseReceivedListener(handleResponse);
+  return () => subscription.remove();
 }
 
 export function createPhoneNotifications(): Notifications {
   // Awaiting it in `scheduleReminder` would let a later cancellation finish before the schedule.
-  if (Platform.OS === 'android') void createReminderChannel();
+  if (Platform.OS === 'android') createReminderChannels();
   // Without a handler, a notification that arrives while the app is open is not shown.
   ExpoNotifications.setNotificationHandler({
     async handleNotification({ request }) {
       // The other notification shows the running timer, and must not interrupt.
-      const isReminder = request.identifier === REMINDER_IDENTIFIER;
+      const isReminder = [REMINDER_IDENTIFIER, DAILY_REMINDER_ID].some((prefix) =>
+        request.identifier.startsWith(prefix),
+      );
       return {
         shouldShowBanner: isReminder,
         shouldShowList: true,
@@ -68,20 +95,8 @@ export function createPhoneNotifications(): Notifications {
       await ExpoNotifications.cancelScheduledNotificationAsync(REMINDER_IDENTIFIER);
     },
 
-    subscribeToReminderPresses(listener) {
-      function handleResponse(response: ExpoNotifications.NotificationResponse | null) {
-        const entryId = response?.notification.request.content.data?.entryId;
-        if (typeof entryId === 'string') {
-          // Otherwise the next subscription would report the same press again.
-          ExpoNotifications.clearLastNotificationResponse();
-          listener(entryId);
-        }
-      }
-
-      handleResponse(ExpoNotifications.getLastNotificationResponse());
-      const subscription =
-        ExpoNotifications.addNotificationResponseReceivedListener(handleResponse);
-      return () => subscription.remove();
-    },
+    subscribeToReminderPresses: (listener) => subscribeToPresses('entryId', listener),
+    replaceDailyReminders: createDailyReminderScheduler(),
+    subscribeToDailyReminderPresses: (listener) => subscribeToPresses('date', listener),
   };
 }

@@ -20,6 +20,8 @@ export interface TimerStart {
   source: EntrySource;
   /** Defaults to a new id. */
   entryId?: string;
+  /** Taken over from an entry that is started again. */
+  details?: Partial<Pick<TimeEntry, 'place' | 'className' | 'note'>>;
 }
 
 /** Whether a timer that starts at `timestampMs` ends `entry` without a change to its record. */
@@ -34,7 +36,7 @@ function isEndImplied(store: AppStore, entry: TimeEntry, timestampMs: number): b
  */
 export function startTimer(
   store: AppStore,
-  { categoryId, moment, source, entryId = store.createId() }: TimerStart,
+  { categoryId, moment, source, details, entryId = store.createId() }: TimerStart,
   { current, next }: AdjacentTimers = { current: store.getState().entries.running, next: null },
 ): TimerChange {
   const entry: TimeEntry = {
@@ -46,6 +48,7 @@ export function startTimer(
     endOffsetMinutes: null,
     place: selectLastPlace(store.getState(), categoryId),
     note: '',
+    ...details,
     source,
     updatedAt: 0,
     deleted: false,

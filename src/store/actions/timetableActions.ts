@@ -48,7 +48,7 @@ export function deleteSlots(store: AppStore, slots: readonly TimetableSlot[]): P
 
 /** A decision about a duplicate of the slot, which another device entered, applies too. */
 export function isSuggestionDecided(
-  state: StoreState,
+  state: Pick<StoreState, 'entries' | 'redirects'>,
   slot: TimetableSlot,
   date: CalendarDate,
 ): boolean {

@@ -1,16 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { Notice } from '../../components/ui/Notice';
 import type { Report } from '../../domain/counting/report';
 import { listEffectiveSchedules } from '../../domain/schedules/workSchedule';
 import type { CalendarDate } from '../../domain/time/calendarDate';
 import { useStoreState, useAppStore } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
-import { useTabNavigation } from '../../navigation/useTabNavigation';
 import { setTrackingStart } from '../../store/actions/settingsActions';
 
-/** In the first tracked week, while the days before today have a plan but no time. */
-export function EarlierDaysNotice({ week, todayDate }: { week: Report; todayDate: CalendarDate }) {
+/** Returns a notice in the first tracked week, while the days before today have a plan but no time. */
+export function useEarlierDaysNotice(week: Report, todayDate: CalendarDate): ReactNode {
   const store = useAppStore();
-  const { openWeek } = useTabNavigation();
+  const navigation = useNavigation();
   const { t } = useLocale();
   const trackingStart = useStoreState(
     (state) => listEffectiveSchedules(state.workSchedules)[0]?.validFromDate,
@@ -26,7 +27,7 @@ export function EarlierDaysNotice({ week, todayDate }: { week: Report; todayDate
       kind="info"
       message={t('today.earlierDays.message')}
       actions={[
-        { label: t('today.earlierDays.fillIn'), onPress: () => openWeek() },
+        { label: t('today.earlierDays.fillIn'), onPress: () => navigation.navigate('CatchUp') },
         {
           label: t('today.earlierDays.countFromToday'),
           onPress: () => setTrackingStart(store, todayDate),

@@ -1,0 +1,28 @@
+export const catchUp = {
+  title: 'Catch up',
+  daysWithoutHours: { one: '1 day without hours', other: '%{count} days without hours' },
+  incompleteDays: { one: '1 day to complete', other: '%{count} days to complete' },
+  noticeHint: { one: 'Catch up on %{date}', other: 'Catch up from %{date}' },
+  missing: 'Missing from your balance',
+  dayCount: { one: '1 day', other: '%{count} days' },
+  allFillable: {
+    one: 'Your timetable can fill it in.',
+    other: 'Your timetable can fill in all of them.',
+  },
+  someFillable: {
+    one: 'Your timetable can fill in one of them.',
+    other: 'Your timetable can fill in %{count} of them.',
+  },
+  noneFillable: 'A workday without hours counts as a minus.',
+  noHours: 'No hours · %{duration} planned',
+  recorded: '%{duration} already recorded',
+  halfDay: 'Half-day absence',
+  change: 'Change',
+  away: 'I was away',
+  didNotWork: 'I did not work',
+  didNotWorkOnDays: 'I did not work on the %{count} days without slots',
+  markedUnworked: { one: 'The day stays a minus', other: '%{count} days stay a minus' },
+  unworked: 'You did not work on this day. Its planned hours stay a minus.',
+  askAgain: 'Ask me again',
+  done: { title: 'All caught up', message: 'No past workday is waiting for an answer.' },
+};

@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
+import { listLongEntries, LongEntryNotice } from '../../components/entries/LongEntryNotice';
+import { useMissedDays } from '../../components/entries/useMissedDays';
+import { Row } from '../../components/ui/Row';
+import { RowGroup } from '../../components/ui/RowGroup';
+import type { Report } from '../../domain/counting/report';
+import type { CalendarDate } from '../../domain/time/calendarDate';
+import { formatDuration } from '../../domain/time/duration';
+import { sumSuggestedMinutes } from '../../domain/timetable/suggestions';
+import { useStoreState } from '../../hooks/useStoreState';
+import { useLocale } from '../../locales/LocaleProvider';
+import type { MissedDay } from '../../store/missedDays';
+import type { SuggestedDay } from '../../store/suggestedDays';
+import { useTheme } from '../../theme/ThemeProvider';
+import { useEarlierDaysNotice } from './useEarlierDaysNotice';
+
+function CatchUpRow({ days, firstDate }: { days: readonly MissedDay[]; firstDate: CalendarDate }) {
+  const navigation = useNavigation();
+  const { getHueColor } = useTheme();
+  const { t, formatDate } = useLocale();
+  const hasNoHours = days.every((day) => day.report.recordedMinutes === 0);
+  return (
+    <RowGroup>
+      <Row
+        isEmphasized
+        icon="calendar"
+        iconColor={getHueColor('amber')}
+        title={t(hasNoHours ? 'catchUp.daysWithoutHours' : 'catchUp.incompleteDays', {
+          count: days.length,
+        })}
+        subtitle={t('catchUp.noticeHint', {
+          count: days.length,
+          date: formatDate(firstDate, 'short'),
+        })}
+        onPress={() => navigation.navigate('CatchUp')}
+      />
+    </RowGroup>
+  );
+}
+
+function WaitingSlotsRow({ day }: { day: SuggestedDay }) {
+  const navigation = useNavigation();
+  const { t } = useLocale();
+  const duration = formatDuration(sumSuggestedMinutes(day.suggestions));
+  return (
+    <RowGroup>
+      <Row
+        isEmphasized
+        icon="checkCircle"
+        title={t('today.slots.title', { count: day.suggestions.length })}
+        subtitle={t('today.slots.total', { duration })}
+        onPress={() => navigation.navigate('DayDetail', { date: day.date })}
+      />
+    </RowGroup>
+  );
+}
+
+interface TodayNoticeProps {
+  /** Covers today alone. */
+  report: Report;
+  week: Report;
+  suggestedDay: SuggestedDay | undefined;
+  nowMs: number;
+}
+
+/** The one notice under the tiles while sync has none: the first that applies, in order of urgency. */
+export function TodayNotice({ report, week, suggestedDay, nowMs }: TodayNoticeProps) {
+  const overLimitEntries = useStoreState((state) => state.entries.overLimit);
+  const isTimerRunning = useStoreState((state) => state.entries.running !== null);
+  const earlierDaysNotice = useEarlierDaysNotice(week, report.range.fromDate);
+  // Deferred, so that a year's report does not delay the first frame.
+  const missedDays = useMissedDays({ isEnabled: useDeferredValue(true, false) });
+  // The top card shows the running entry.
+  const endedEntries = report.entries.filter((entry) => entry.end !== null);
+  const longEntries = listLongEntries([...overLimitEntries, ...endedEntries], nowMs);
+
+  if (longEntries.length > 0) return <LongEntryNotice entries={longEntries} />;
+  if (missedDays[0])
+    return earlierDaysNotice ?? <CatchUpRow days={missedDays} firstDate={missedDays[0].date} />;
+  if (suggestedDay && isTimerRunning) return <WaitingSlotsRow day={suggestedDay} />;
+  return null;
+}
