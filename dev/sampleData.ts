@@ -51,6 +51,7 @@ export function createOnboardedRecords({ nowMs, locale }: SampleOptions): Record
     workSchedules: [createSchedule(getWeekRange(getTodayDate(nowMs)).fromDate)],
     balanceAdjustments: [],
     imports: [],
+    unworkedDays: [],
     settings: [],
     absences: [],
     timetableSlots: [],
