@@ -7,6 +7,9 @@ process.env.TZ = TIME_ZONE;
 
 const DEV_PORT = Number(process.env.E2E_PORT ?? 4173);
 export const DESKTOP_PORT = DEV_PORT + 100;
+/** The desktop build's sync server, which only `sync.spec.ts` starts. */
+export const SYNC_PORT = DEV_PORT + 200;
+export const DEV_URL = `http://127.0.0.1:${DEV_PORT}`;
 
 export function createWebServer(directory: string, port: number, buildCommand?: string) {
   const serveCommand = `serve ${directory} --single --no-clipboard --no-compression --no-port-switching --listen tcp://127.0.0.1:${port}`;
@@ -31,7 +34,7 @@ export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   use: {
-    baseURL: `http://127.0.0.1:${DEV_PORT}`,
+    baseURL: DEV_URL,
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     timezoneId: TIME_ZONE,

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
+import { useSyncEngine } from '../components/sync/useSync';
 import { useTimerFeedback } from '../components/timer/useTimer';
 import { useToast } from '../components/ui/useToast';
 import { getEntitlementStatus } from '../domain/subscription/entitlement';
@@ -10,7 +11,7 @@ import { useLocale } from '../locales/LocaleProvider';
 import { checkEntitlement } from '../store/actions/entitlementActions';
 import { type LinkResult, startLinkedTimer, stopLinkedTimer } from '../store/actions/linkActions';
 import { getCurrentMoment } from '../store/clock';
-import { selectIsOnboarded } from '../store/selectors';
+import { selectEntitlement, selectIsOnboarded } from '../store/selectors';
 import { subscribeToLinks } from '../surfaces/linkInbox';
 import { countTodayMinutes } from '../surfaces/timerSnapshot';
 import { useTabNavigation } from './useTabNavigation';
@@ -22,6 +23,7 @@ export function useTimerLinks(): void {
   const navigation = useNavigation();
   const { openToday } = useTabNavigation();
   const showToast = useToast();
+  const syncEngine = useSyncEngine();
   const showFeedback = useTimerFeedback();
   const { t, formatSpokenDuration } = useLocale();
 
@@ -40,8 +42,11 @@ export function useTimerLinks(): void {
 
   async function startTimer(categoryIdOrName: string): Promise<void> {
     // After 7 days without a launch, the link arrives before the response to the launch's check.
-    const status = getEntitlementStatus(store.getState().entitlement, Date.now());
-    if (status === 'unverified') await checkEntitlement(store, billing);
+    const entitlement = selectEntitlement(store.getState(), Date.now());
+    if (getEntitlementStatus(entitlement, Date.now()) === 'unverified') {
+      const isOwn = entitlement === store.getState().entitlement;
+      await (isOwn ? checkEntitlement(store, billing) : syncEngine?.requestSync());
+    }
     showResult(startLinkedTimer(store, categoryIdOrName));
   }
 

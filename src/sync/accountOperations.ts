@@ -1,3 +1,4 @@
+import type { RecordSet } from '../domain/records/records';
 import { savePreferences } from '../store/actions/settingsActions';
 import type { AppStore } from '../store/appStore';
 import type { SyncCode } from './encryption/syncCode';
@@ -7,6 +8,7 @@ import { applyPage, type SyncProgress } from './recordExchange';
 import { saveLinkedEntitlement } from './subscriptionExchange';
 import type { PulledPage } from './syncClient';
 import { hasErrorCode, ignoreMissingAccount, type SyncFailure, toSyncFailure } from './syncErrors';
+import { requireStored } from './syncLink';
 import type { SyncRound } from './syncRound';
 
 export type AccountFailure = SyncFailure | RetireReason | 'unknownCode';
@@ -16,12 +18,19 @@ export type AccountResult<Value = void> = { value: Value } | { failure: AccountF
 /** All of an account's records, as one page. */
 export type AccountDownload = PulledPage;
 
+/** What the user confirmed in the preview of joining. */
+interface ConfirmedMerge {
+  download: AccountDownload;
+  /** The merge plan's versions, which include the user's decisions. */
+  changes: RecordSet;
+}
+
 interface DownloadOptions {
   signal: AbortSignal;
   onProgress: (progress: SyncProgress) => void;
 }
 
-/** No call rejects, and none changes or removes a record of the device's own. */
+/** No call rejects. Leaving an account, in any way, keeps the device's records. */
 export interface AccountOperations {
   /** Needs no connection: the first round creates the account. */
   setUpAccount(code: SyncCode): Promise<AccountResult>;
@@ -30,8 +39,8 @@ export interface AccountOperations {
     code: SyncCode,
     options: DownloadOptions,
   ): Promise<AccountResult<AccountDownload>>;
-  /** Rounds download the account, unless `download` holds it already. */
-  joinAccount(code: SyncCode, download?: AccountDownload): Promise<AccountResult>;
+  /** Rounds download the account, unless `merge` holds it already. */
+  joinAccount(code: SyncCode, merge?: ConfirmedMerge): Promise<AccountResult>;
   /** Pulls everything and switches to `newCode`. Rounds then upload, and retire the old account. */
   changeCode(newCode: SyncCode): Promise<AccountResult>;
   deleteSyncedData(): Promise<AccountResult>;
@@ -81,14 +90,16 @@ export function createAccountOperations(options: OperationOptions): AccountOpera
     return download;
   }
 
-  async function joinAccount(code: SyncCode, download?: AccountDownload): Promise<void> {
+  async function joinAccount(code: SyncCode, merge?: ConfirmedMerge): Promise<void> {
     const deviceId = store.createId();
     const client = await accounts.createClient(code);
     // This request also rejects a code without an account.
     await saveLinkedEntitlement(store, await client.readSubscriptions(deviceId));
+    // The decisions are stored before a round can push. The entries follow in batches that yield.
+    if (merge) await requireStored(store.mergeRecords({ ...merge.changes, entries: [] }));
     await savePreferences(store, { syncEnabled: true });
-    await accounts.linkAccount({ code, deviceId }, download ? 'upload' : 'download');
-    if (download) await applyPage(store, client, download);
+    await accounts.linkAccount({ code, deviceId }, 'download');
+    if (merge) await applyPage(store, client, merge.download);
   }
 
   async function changeCode(newCode: SyncCode): Promise<void> {
@@ -124,7 +135,7 @@ export function createAccountOperations(options: OperationOptions): AccountOpera
   return {
     setUpAccount: (code) => runOperation(() => setUpAccount(code)),
     downloadAccount: (code, downloadOptions) => toResult(downloadAccount(code, downloadOptions)),
-    joinAccount: (code, download) => runOperation(() => joinAccount(code, download)),
+    joinAccount: (code, merge) => runOperation(() => joinAccount(code, merge)),
     changeCode: (newCode) => runOperation(() => changeCode(newCode)),
     deleteSyncedData: () => runOperation(deleteSyncedData),
     unlinkDevice: () => runOperation(unlinkDevice),

@@ -152,10 +152,33 @@ export const sync: typeof english = {
     },
     previewHeadline: 'Deine Stunden kommen zusammen',
     previewMessage: 'Danach haben dieses Gerät und deine anderen dieselben Stunden.',
-    incoming: 'Kommt auf dieses Gerät',
-    outgoing: 'Wird verschlüsselt gesendet',
-    nothing: 'Nichts Neues',
+    incoming: 'Was sich auf diesem Gerät ändert',
+    outgoing: 'Was an deine anderen Geräte geht',
+    nothing: 'Dieses Gerät und deine anderen haben schon dieselben Stunden.',
     confirm: 'Zusammenführen',
+  },
+  privacy: {
+    title: 'Wenn du den Sync nutzt',
+    hidden: {
+      title: 'Was der Server nicht sieht',
+      text: 'Deine Zeiten, Tage, Kategorien, Notizen, Abwesenheiten und Krankheitstage, Einstellungen, deinen Namen und deine Schule. Jeder Datensatz wird auf deinem Gerät verschlüsselt. Der Server kann nicht einmal einen Eintrag von einer Abwesenheit unterscheiden.',
+    },
+    stored: {
+      title: 'Was der Server speichert',
+      text: 'Verschlüsselte Datensätze unter nichtssagenden Nummern: wie viele es sind, wie groß sie ungefähr sind und in welcher Reihenfolge sie zuletzt geändert wurden. Außerdem, wie viele deiner Geräte ein Abo haben, und das Datum deines letzten Abgleichs. Er kennt weder Namen noch E-Mail-Adresse.',
+    },
+    transient: {
+      title: 'Was er sieht, aber nicht speichert',
+      text: 'Wie jeder Server sieht er deine IP-Adresse und den Moment, in dem sich ein Gerät verbindet oder eine Änderung sendet. Beides wird weder gespeichert noch protokolliert. Beim Einrichten bleibt die Adresse in seinem Arbeitsspeicher, um Missbrauch zu begrenzen.',
+    },
+    code: {
+      title: 'Dein Code ist der einzige Schlüssel',
+      text: 'Er wird nie an den Server gesendet und steht in keinem Backup. Wer ihn hat, kann deine Stunden sehen und ändern. Ohne ihn kann niemand sie vom Server zurückholen, auch wir nicht.',
+    },
+    deletion: {
+      title: 'Sync-Daten löschen',
+      text: '„Sync-Daten löschen“ entfernt deine Datensätze sofort. In den Backups des Servers bleiben sie verschlüsselt, bis diese ablaufen. Zurück bleibt nur ein Vermerk, damit deine anderen Geräte es erfahren. Nach zwei Jahren ohne Nutzung wird ohnehin alles gelöscht.',
+    },
   },
   failures: {
     offline:

@@ -145,10 +145,33 @@ export const sync = {
     },
     previewHeadline: 'Your hours will be merged',
     previewMessage: 'Afterwards this device and your others have the same hours.',
-    incoming: 'Comes to this device',
-    outgoing: 'Is uploaded, encrypted',
-    nothing: 'Nothing new',
+    incoming: 'What changes on this device',
+    outgoing: 'What is uploaded to your other devices',
+    nothing: 'This device and your others already have the same hours.',
     confirm: 'Merge and link',
+  },
+  privacy: {
+    title: 'If you use Sync',
+    hidden: {
+      title: 'What the server cannot see',
+      text: 'Your times, dates, categories, notes, absences and sick days, settings, name and school. Each item is encrypted on your device, and the server cannot even tell an entry from an absence.',
+    },
+    stored: {
+      title: 'What the server stores',
+      text: 'Encrypted items under meaningless numbers: how many there are, roughly how large, and the order in which they last changed. Also how many of your devices have a subscription, and the date on which you last synced. It has no name or email address.',
+    },
+    transient: {
+      title: 'What it sees but does not store',
+      text: 'Like any server, it sees your internet address and the moment a device connects or sends a change. It stores and logs neither. When you set up sync, the address stays in its memory to limit abuse.',
+    },
+    code: {
+      title: 'Your code is the only key',
+      text: 'It is never sent to the server and is in no backup. Anyone who has it can see and change your hours. Without it, nobody can recover them from the server, not even we.',
+    },
+    deletion: {
+      title: 'Deleting synced data',
+      text: '“Delete synced data” removes your items at once, though the server’s backups hold them, encrypted, until those expire. Only a marker stays, so that your other devices can be told. After two years without use, everything is deleted anyway.',
+    },
   },
   failures: {
     offline: 'There is no connection to the sync server. Check your connection and try again.',

@@ -1,41 +1,67 @@
 import { Screen } from '../../components/layout/Screen';
 import { BackHeader } from '../../components/layout/ScreenHeader';
+import { useSyncEngine } from '../../components/sync/useSync';
 import { Hero } from '../../components/ui/Hero';
 import { IconChip } from '../../components/ui/IconChip';
 import { Row } from '../../components/ui/Row';
 import { RowGroup } from '../../components/ui/RowGroup';
+import { Section } from '../../components/ui/Section';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
 
-const TOPICS = [
-  { key: 'device', icon: 'smartphone', hue: 'blue' },
-  { key: 'tracking', icon: 'lock', hue: 'violet' },
-  { key: 'files', icon: 'document', hue: 'teal' },
-  { key: 'purchases', icon: 'card', hue: 'pink' },
-  { key: 'reminders', icon: 'bell', hue: 'amber' },
-  { key: 'deletion', icon: 'trash', hue: 'slate' },
+const DEVICE_TOPICS = [
+  { key: 'settings.privacy.device', icon: 'smartphone', hue: 'blue' },
+  { key: 'settings.privacy.tracking', icon: 'lock', hue: 'violet' },
+  { key: 'settings.privacy.files', icon: 'document', hue: 'teal' },
+  { key: 'settings.privacy.purchases', icon: 'card', hue: 'pink' },
+  { key: 'settings.privacy.reminders', icon: 'bell', hue: 'amber' },
+  { key: 'settings.privacy.deletion', icon: 'trash', hue: 'slate' },
 ] as const;
+
+const SYNC_TOPICS = [
+  { key: 'sync.privacy.hidden', icon: 'lock', hue: 'green' },
+  { key: 'sync.privacy.stored', icon: 'cloud', hue: 'blue' },
+  { key: 'sync.privacy.transient', icon: 'eye', hue: 'amber' },
+  { key: 'sync.privacy.code', icon: 'key', hue: 'violet' },
+  { key: 'sync.privacy.deletion', icon: 'trash', hue: 'slate' },
+] as const;
+
+type Topic = (typeof DEVICE_TOPICS | typeof SYNC_TOPICS)[number];
+
+function TopicRows({ topics }: { topics: readonly Topic[] }) {
+  const { t } = useLocale();
+  const { getHueColor } = useTheme();
+  return (
+    <RowGroup>
+      {topics.map(({ key, icon, hue }) => (
+        <Row
+          key={key}
+          isEmphasized
+          icon={icon}
+          iconColor={getHueColor(hue)}
+          title={t(`${key}.title`)}
+          subtitle={t(`${key}.text`)}
+        />
+      ))}
+    </RowGroup>
+  );
+}
 
 export function PrivacyScreen() {
   const { t } = useLocale();
   const { getHueColor } = useTheme();
+  const hasSync = useSyncEngine() !== null;
   return (
     <Screen header={<BackHeader title={t('settings.privacy.title')} />}>
       <Hero title={t('settings.privacy.headline')} message={t('settings.privacy.summary')}>
         <IconChip icon="shield" color={getHueColor('green')} size={72} />
       </Hero>
-      <RowGroup>
-        {TOPICS.map(({ key, icon, hue }) => (
-          <Row
-            key={key}
-            isEmphasized
-            icon={icon}
-            iconColor={getHueColor(hue)}
-            title={t(`settings.privacy.${key}.title`)}
-            subtitle={t(`settings.privacy.${key}.text`)}
-          />
-        ))}
-      </RowGroup>
+      <TopicRows topics={DEVICE_TOPICS} />
+      {hasSync && (
+        <Section title={t('sync.privacy.title')}>
+          <TopicRows topics={SYNC_TOPICS} />
+        </Section>
+      )}
     </Screen>
   );
 }
