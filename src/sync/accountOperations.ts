@@ -8,7 +8,7 @@ import { applyPage, type SyncProgress } from './recordExchange';
 import { saveLinkedEntitlement } from './subscriptionExchange';
 import type { PulledPage } from './syncClient';
 import { hasErrorCode, ignoreMissingAccount, type SyncFailure, toSyncFailure } from './syncErrors';
-import { requireStored } from './syncLink';
+import { requireStored, updateSyncLink } from './syncLink';
 import type { SyncRound } from './syncRound';
 
 export type AccountFailure = SyncFailure | RetireReason | 'unknownCode';
@@ -99,7 +99,9 @@ export function createAccountOperations(options: OperationOptions): AccountOpera
     if (merge) await requireStored(store.mergeRecords({ ...merge.changes, entries: [] }));
     await savePreferences(store, { syncEnabled: true });
     await accounts.linkAccount({ code, deviceId }, 'download');
-    if (merge) await applyPage(store, client, merge.download);
+    if (!merge) return;
+    await applyPage(store, client, merge.download);
+    await updateSyncLink(store, { firstSyncStep: 'upload' });
   }
 
   async function changeCode(newCode: SyncCode): Promise<void> {

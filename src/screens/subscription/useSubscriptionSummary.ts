@@ -1,8 +1,11 @@
-import { useEntitlement, useEntitlementStatus } from '../../components/subscription/useIsEntitled';
+import {
+  useEntitlement,
+  useEntitlementStatus,
+  useOwnEntitlementStatus,
+} from '../../components/subscription/useIsEntitled';
 import { findPlan } from '../../domain/subscription/plans';
 import { deviceTimeZone, toLocalTime, toMoment } from '../../domain/time/localTime';
 import { useNow } from '../../hooks/useClock';
-import { useStoreState } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 
 /** Returns one line such as "Active · Yearly · paid until 14 Jan 2028". */
@@ -10,7 +13,7 @@ export function useSubscriptionSummary(): string {
   const { t, formatDate } = useLocale();
   const status = useEntitlementStatus();
   const entitlement = useEntitlement();
-  const isFromLinkedDevice = useStoreState((state) => state.linkedEntitlement === entitlement);
+  const isFromLinkedDevice = useOwnEntitlementStatus() !== 'active';
   const nowMs = useNow().timestampMs;
   const parts = [t(`subscription.statuses.${status}`)];
   if (status === 'active' && entitlement) {
