@@ -34,7 +34,11 @@ const syncEngine = syncUrl
     })
   : null;
 syncEngine?.start();
-const surfacesStarted = startPhoneSurfaces(store, { ...phoneServices, billing });
+const surfacesStarted = startPhoneSurfaces(
+  store,
+  { ...phoneServices, billing },
+  syncEngine?.requestSync,
+);
 const notifications = deferReminderPresses(phoneServices.notifications, () =>
   surfacesStarted.then((updateSurfaces) => updateSurfaces()),
 );

@@ -26,7 +26,7 @@ syncEngine?.start();
 // Expo Go lacks the surfaces' native modules.
 if (!isRunningInExpoGo()) {
   void import('../src/surfaces/startPhoneSurfaces').then(({ startPhoneSurfaces }) =>
-    startPhoneSurfaces(store, services),
+    startPhoneSurfaces(store, services, syncEngine?.requestSync),
   );
 }
 

@@ -1,13 +1,21 @@
 import { SAMPLE_SYNC_CODE } from '../../dev/sampleSyncCode';
 import type { TranslationKey } from '../../src/locales/locale';
 import type { SyncState } from '../../src/sync/syncState';
+import { CATEGORIES, createEntry, createSchedule } from '../../test/records';
 import { openApp, type OpenAppOptions } from '../support/openApp';
+import { openSettingsRow } from '../support/openSettingsRow';
 import type { Scene } from '../support/scenes';
 import { openSyncScreen, setUpSync, submitSyncCode } from '../support/syncSteps';
 
 type Steps = Scene['runSteps'];
 
 const LINK = { cursor: null, firstSyncStep: null, unreadableRowCount: 0 };
+
+const OWN_RECORDS = {
+  categories: CATEGORIES,
+  workSchedules: [createSchedule({ validFromDate: '2026-12-07', targetWeeklyMinutes: 1680 })],
+  entries: [createEntry('2026-12-07 18:00', '19:30'), createEntry('2027-01-12 18:00', '19:00')],
+};
 
 function openScreen(options: OpenAppOptions = {}): Steps {
   return async ({ page, t }) => {
@@ -54,6 +62,18 @@ export const scenes: Scene[] = [
     await page.getByRole('tab', { name: t('common.tabs.settings') }).click();
     await page.getByText(t('sync.unavailable')).scrollIntoViewIfNeeded();
   }),
+  createScene('privacy', async ({ page, t }) => {
+    await openApp(page);
+    await openSettingsRow(page, t, 'settings.privacy.title');
+    await page.getByText(t('sync.privacy.deletion.text')).scrollIntoViewIfNeeded();
+  }),
+  createScene(
+    'link-offer',
+    openScreen({ path: '/?billing=noStorefront' }),
+    pressButton('common.locked.action'),
+    ({ page, t }) =>
+      page.getByRole('button', { name: t('subscription.link.action') }).scrollIntoViewIfNeeded(),
+  ),
   createScene('not-set-up', openScreen()),
   createScene('locked', openScreen({ path: '/?billing=expired' })),
   createScene(
@@ -100,7 +120,7 @@ export const scenes: Scene[] = [
   ),
   createScene(
     'join-preview',
-    openScreen({ path: '/?syncAccount=complete' }),
+    openScreen({ data: 'fresh', records: OWN_RECORDS, path: '/?syncAccount=complete' }),
     pressButton('sync.enterCode'),
     submitCode(SAMPLE_SYNC_CODE),
     ({ page, t }) => page.getByRole('button', { name: t('sync.join.confirm') }).waitFor(),

@@ -83,9 +83,10 @@ async function launchSurfaces({ entries = [], isEntitled = true, isStorageFull =
   storage.isFull = isStorageFull;
   const store = createTestStore(storage);
   const services = createTestServices(storage);
-  await startPhoneSurfaces(store, services);
+  const requestSync = jest.fn().mockResolvedValue(undefined);
+  await startPhoneSurfaces(store, services, requestSync);
   await flushPromises();
-  return { store, ...services };
+  return { store, requestSync, ...services };
 }
 
 const listActionTitles = () => setItems.mock.lastCall[0].map(({ title }) => title);
@@ -299,6 +300,14 @@ if (Platform.OS === 'ios') {
       await pressWidget('Stop School');
 
       expect(notifications.cancelReminder).toHaveBeenCalled();
+    });
+
+    it('syncs with its periodic update', async () => {
+      const { requestSync } = await launchSurfaces();
+
+      await runHeadlessTask({ widgetAction: 'WIDGET_UPDATE' });
+
+      expect(requestSync).toHaveBeenCalledTimes(1);
     });
 
     it('stays unlocked through its periodic update while the app is not opened', async () => {

@@ -47,6 +47,7 @@ function connectSurfaces(
 export async function startPhoneSurfaces(
   store: AppStore,
   { billing, notifications }: Pick<Services, 'billing' | 'notifications'>,
+  requestSync?: () => Promise<void>,
 ): Promise<UpdateSurfaces> {
   if (Platform.OS === 'ios') {
     // These modules throw on import where their native code is not linked.
@@ -60,6 +61,8 @@ export async function startPhoneSurfaces(
     // The periodic update keeps the widget unlocked while no screen is opened. A press does not wait.
     if (task.widgetAction === 'WIDGET_UPDATE') await checkEntitlement(store, billing);
     await widget.handleTask(task, updateSurfaces);
+    // The task lasts until a press is pushed, and a linked device's subscription is read.
+    await requestSync?.();
   });
   subscribeToStopPresses(openLink);
   return updateSurfaces;

@@ -27,7 +27,9 @@ export function resetSyncLink(
   store: AppStore,
   firstSyncStep: SyncLink['firstSyncStep'],
 ): Promise<void> {
-  const keys = listRecordKeys(selectAllRecords(store.getState()));
+  const { entries, ...lists } = selectAllRecords(store.getState());
+  // Other devices receive them in this order, and need the lists and the latest entries first.
+  const keys = [...listRecordKeys(lists), ...listRecordKeys({ entries }).reverse()];
   // Both update the state in one tick, so that no change falls between them.
   void store.saveSyncOutbox(addToOutbox([], keys));
   const syncLink = { cursor: null, firstSyncStep, unreadableRowCount: 0 };

@@ -74,7 +74,7 @@ export const settings: typeof english = {
       text: 'Deine Einträge, Abwesenheiten und Einstellungen liegen auf diesem Gerät. Sein System-Backup kann sie enthalten.',
     },
     tracking: {
-      title: 'Kein Konto, kein Tracking',
+      title: 'Keine Anmeldung, kein Tracking',
       text: 'Es gibt keine Werbung, Analysen oder Absturzberichte. Weder wir noch deine Schule sehen deine Stunden.',
     },
     files: {

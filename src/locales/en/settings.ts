@@ -70,7 +70,7 @@ export const settings = {
       text: 'Your entries, absences and settings are saved on this device. Its own system backup may include them.',
     },
     tracking: {
-      title: 'No account, no tracking',
+      title: 'No sign-up, no tracking',
       text: 'There are no ads, analytics or crash reports. Neither we nor your school can see your hours.',
     },
     files: {

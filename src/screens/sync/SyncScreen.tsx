@@ -45,20 +45,18 @@ function LinkButtons() {
   const isEntitled = useIsEntitled();
   const state = useSyncState();
   const needsCode = state === 'codeChanged' || state === 'keyMissing';
+  const joinProps = { label: t('sync.enterCode'), onPress: () => navigation.navigate('JoinSync') };
   return (
     <>
-      <Button
-        variant={needsCode ? 'primary' : 'secondary'}
-        label={t('sync.enterCode')}
-        onPress={() => navigation.navigate('JoinSync')}
-      />
+      {needsCode && <Button {...joinProps} />}
       {isEntitled && (
         <Button
-          variant={needsCode ? 'plain' : 'primary'}
+          variant={needsCode ? 'secondary' : 'primary'}
           label={t('sync.setUp.title')}
           onPress={() => navigation.navigate('SyncCode', { purpose: 'setUp' })}
         />
       )}
+      {!needsCode && <Button variant="secondary" {...joinProps} />}
     </>
   );
 }
