@@ -5,7 +5,10 @@ import { useTheme } from '../../theme/ThemeProvider';
 import { acceptPress } from './pressGuard';
 import { Row, type RowProps } from './Row';
 
-interface SwitchRowProps extends Pick<RowProps, 'title' | 'subtitle' | 'icon' | 'iconColor'> {
+interface SwitchRowProps extends Pick<
+  RowProps,
+  'title' | 'subtitle' | 'icon' | 'iconColor' | 'isEmphasized'
+> {
   value: boolean;
   onChange: (value: boolean) => void;
   isDisabled?: boolean;

@@ -23,7 +23,7 @@ export const entryList: typeof english = {
   empty:
     'Noch keine Zeit erfasst. Einträge erscheinen hier, sobald du sie erfasst oder importierst.',
   byClass: 'Nach Klasse',
-  withoutClass: '%{duration} ohne Klasse.',
+  withoutClass: 'Ohne Klasse: %{duration}',
   csvClassColumn: 'Spalte für die Klasse',
   csvClassColumnHint: 'Fügt die Klasse als achte Spalte hinzu',
 };

@@ -20,7 +20,7 @@ export const entryList = {
   },
   empty: 'No time recorded yet. Entries appear here once you record or import them.',
   byClass: 'By class',
-  withoutClass: '%{duration} has no class.',
+  withoutClass: 'Without a class: %{duration}',
   csvClassColumn: 'Class column',
   csvClassColumnHint: 'Adds the class as an eighth column',
 };

@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useCategoryLookup } from '../../components/categories/useCategoryLookup';
 import { Button } from '../../components/ui/Button';
 import { ChipGroup, ChoiceChip } from '../../components/ui/ChoiceChip';
@@ -58,7 +58,13 @@ export function FilterBar({ index, reportRange, filters, onChange }: FilterBarPr
 
   return (
     <>
-      <ChipGroup>
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        style={styles.bar}
+        contentContainerStyle={styles.buttons}
+      >
         {FILTER_KEYS.filter((key) => options[key].length > 0).map((key) => {
           const name = t(`entryList.filters.${key}`);
           const selected = options[key].find((option) => isSelected(key, option));
@@ -75,7 +81,7 @@ export function FilterBar({ index, reportRange, filters, onChange }: FilterBarPr
             />
           );
         })}
-      </ChipGroup>
+      </ScrollView>
       {openKey && (
         <ChipGroup role="radiogroup" aria-label={t(`entryList.filters.${openKey}`)}>
           {[
@@ -100,4 +106,8 @@ export function FilterBar({ index, reportRange, filters, onChange }: FilterBarPr
   );
 }
 
-const styles = StyleSheet.create({ button: { gap: spacing.xs, paddingHorizontal: spacing.md } });
+const styles = StyleSheet.create({
+  bar: { marginHorizontal: -spacing.lg },
+  buttons: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  button: { gap: spacing.xs, paddingHorizontal: spacing.md },
+});

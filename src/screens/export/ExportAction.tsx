@@ -15,11 +15,18 @@ interface ExportActionProps {
   format: ExportFormat;
   range: DateRange;
   options: PdfOptions;
+  includesClassColumn: boolean;
   isDisabled: boolean;
 }
 
 /** The button that builds and shares the file, with its progress and its error. */
-export function ExportAction({ format, range, options, isDisabled }: ExportActionProps) {
+export function ExportAction({
+  format,
+  range,
+  options,
+  includesClassColumn,
+  isDisabled,
+}: ExportActionProps) {
   const store = useAppStore();
   const { files, logger } = useServices();
   const locale = useLocale();
@@ -34,7 +41,7 @@ export function ExportAction({ format, range, options, isDisabled }: ExportActio
     const input = { ...selectReportInput(state, range, now), categories: state.categories, locale };
     try {
       await (format === 'csv'
-        ? files.shareTextFile(createCsvFile(input))
+        ? files.shareTextFile(createCsvFile(input, includesClassColumn))
         : files.sharePdf(
             createPdfDocument({ ...input, settings: selectSettings(state), options }),
           ));

@@ -35,6 +35,20 @@ async function exportPdfText(files) {
   return extractText(files.sharePdf.mock.lastCall[0].html);
 }
 
+it('adds the class as an eighth column on request', async () => {
+  const entries = [createEntry('2027-01-11 08:00', '09:00', { className: '9b German' })];
+  const { files } = await renderExport({ records: { entries } });
+  await press('CSV', 'radio');
+  await setSwitch('Class column', true);
+
+  const { text } = await exportCsv(files);
+
+  expect(parse(text, { bom: true }).map((cells) => cells.slice(6))).toEqual([
+    ['note', 'class'],
+    ['', '9b German'],
+  ]);
+});
+
 it('acceptance 9: exports five entries as a header row and five rows', async () => {
   const marking = { categoryId: CATEGORY_IDS.marking, place: 'home', note: 'Essays, year 9' };
   const entries = [

@@ -5,7 +5,9 @@ import { Sheet } from '../../components/layout/Sheet';
 import { useReport } from '../../components/reports/useReport';
 import { LockedFeatureCard } from '../../components/subscription/LockedFeatureCard';
 import { useIsEntitled } from '../../components/subscription/useIsEntitled';
+import { RowGroup } from '../../components/ui/RowGroup';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
+import { SwitchRow } from '../../components/ui/SwitchRow';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { DEFAULT_PDF_OPTIONS } from '../../pdf/pdfContent';
@@ -23,6 +25,7 @@ export function ExportSheet({ route }: ScreenProps<'Export'>) {
   const [format, setFormat] = useState<ExportFormat>(isEntitled ? 'pdf' : 'csv');
   // Not stored: each export starts without notes and absence types.
   const [options, setOptions] = useState(DEFAULT_PDF_OPTIONS);
+  const [includesClassColumn, setIncludesClassColumn] = useState(false);
   const { range } = report;
   const isLocked = format === 'pdf' && !isEntitled;
   const exportAction = (
@@ -31,6 +34,7 @@ export function ExportSheet({ route }: ScreenProps<'Export'>) {
       format={format}
       range={range}
       options={options}
+      includesClassColumn={includesClassColumn}
       isDisabled={selection.rangeError !== null}
     />
   );
@@ -52,6 +56,16 @@ export function ExportSheet({ route }: ScreenProps<'Export'>) {
         <>
           <RangePicker selection={selection} />
           <ExportContents format={format} report={report} />
+          {format === 'csv' && (
+            <RowGroup>
+              <SwitchRow
+                title={t('entryList.csvClassColumn')}
+                subtitle={t('entryList.csvClassColumnHint')}
+                value={includesClassColumn}
+                onChange={setIncludesClassColumn}
+              />
+            </RowGroup>
+          )}
           {format === 'pdf' && (
             <>
               <AuthorFields />

@@ -16,7 +16,10 @@ function getExportFileName(format: ExportFormat, range: DateRange, { t }: Locale
   return `${t('exports.fileName', { ...range })}.${format}`;
 }
 
-export function createCsvFile(input: Omit<PdfInput, 'settings' | 'options'>): TextFile {
+export function createCsvFile(
+  input: Omit<PdfInput, 'settings' | 'options'>,
+  includesClass = false,
+): TextFile {
   const { categories, range, nowMs, locale } = input;
   const getCategory = createCategoryLookup(categories, 'light', locale.t('common.unknownCategory'));
   return {
@@ -25,6 +28,7 @@ export function createCsvFile(input: Omit<PdfInput, 'settings' | 'options'>): Te
     text: buildCsv(listEntryRows(buildReport(input), nowMs), {
       getCategoryName: (categoryId) => getCategory(categoryId).name,
       decimalSeparator: locale.decimalSeparator,
+      includesClass,
     }),
   };
 }

@@ -1,6 +1,5 @@
 import { useMemo, useState } from 'react';
-import { View } from 'react-native';
-import { SheetFrame, useSheetScrollProps } from '../../components/layout/Sheet';
+import { SheetFooter, SheetFrame, useSheetScrollProps } from '../../components/layout/Sheet';
 import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
 import { Row } from '../../components/ui/Row';
@@ -111,6 +110,7 @@ export function ImportPreview({ file, csv, choices, onChange, ...props }: Import
           )}
           {recordedDateRows.length > 0 && (
             <SwitchRow
+              isEmphasized
               icon="add"
               iconColor={getHueColor('violet')}
               title={t('imports.recordedDates.title')}
@@ -158,14 +158,14 @@ export function ImportPreview({ file, csv, choices, onChange, ...props }: Import
         )}
       />
       {entries.length > 0 && (
-        <View style={{ padding: 16 }}>
+        <SheetFooter>
           <Button
             label={t('imports.action', { count: entries.length })}
             onPress={() =>
               props.onImport(plan, choices.movesTrackingStart ? earlierStartDate : null)
             }
           />
-        </View>
+        </SheetFooter>
       )}
     </SheetFrame>
   );

@@ -32,7 +32,8 @@ export function ReadingOptions({
 }: ReadingOptionsProps) {
   const { t, formatDate } = useLocale();
   const { getHueColor } = useTheme();
-  const { columns, ambiguousDate, dateOrder } = layout;
+  const { columns, ambiguousDate } = layout;
+  const { dateOrder } = file.options;
   const classCandidates = listClassCandidates(layout);
   const roleNames = COLUMN_ROLES.filter((role) => columns[role] !== undefined).map((role) =>
     t(`imports.columns.roles.${role}`),
@@ -50,6 +51,7 @@ export function ReadingOptions({
     <RowGroup>
       {rows.some((row) => row.breakMinutes > 0) && (
         <SwitchRow
+          isEmphasized
           icon="clock"
           iconColor={getHueColor('brown')}
           title={t('imports.breaks.title')}

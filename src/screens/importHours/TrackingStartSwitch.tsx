@@ -51,6 +51,7 @@ export function TrackingStartSwitch({
   );
   return (
     <SwitchRow
+      isEmphasized
       icon="flag"
       iconColor={getHueColor('teal')}
       title={t('imports.trackingStart.title', { date: formatDate(date, 'medium') })}
