@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page, test } from '@playwright/test';
 import { execSync } from 'node:child_process';
 import { DEV_URL, SYNC_PORT } from '../../playwright.config';
 import { createDatabase, type TestDatabase } from '../../server/test/database';
@@ -6,11 +6,12 @@ import { type ServerProcess, startServer } from '../../server/test/serverProcess
 import { openApp } from '../support/openApp';
 import { openExport } from '../support/openExport';
 import { openSyncScreen, setUpSync, submitSyncCode } from '../support/syncSteps';
-import { createTestLocale, expect, test } from '../support/test';
+import { createTestLocale } from '../support/test';
 import { getButton, getField } from './support';
 
 // The laptop is the released desktop build, which has no storefront. The phone is the dev build in
-// a browser profile of its own, with the fake storefront and the real sync server.
+// a browser profile of its own, with the fake storefront and the real sync server. The shared
+// fixture is not used, because the print frame's sandbox logs an error under Playwright.
 
 const { t } = createTestLocale('en-GB');
 const NOTE = 'Essays of class 9b';

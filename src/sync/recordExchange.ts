@@ -38,8 +38,7 @@ function updateOutbox(store: AppStore, serverVersions: readonly TypedRecord[]): 
   const syncedKeys = new Set<RecordKey>();
   for (const version of serverVersions) {
     const local = store.findStoredRecord(version.type, version.record.id);
-    const isNewer = local && local !== version.record && isNewerVersion(local, version.record);
-    if (isNewer) newerKeys.push(getRecordKey(version));
+    if (local && isNewerVersion(local, version.record)) newerKeys.push(getRecordKey(version));
     else syncedKeys.add(getRecordKey(version));
   }
   const outbox = removeFromOutbox(store.getState().syncOutbox, syncedKeys);

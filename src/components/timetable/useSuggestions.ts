@@ -17,6 +17,7 @@ import {
   type SuggestedDay,
 } from '../../store/suggestedDays';
 import { useReport } from '../reports/useReport';
+import { useIsDownloadingAccount } from '../sync/useSync';
 import { useToast } from '../ui/useToast';
 
 /** Returns the dates of `range` that have suggestions. Subscribes to the store and the clock. */
@@ -24,6 +25,8 @@ export function useSuggestedDays(range: DateRange): SuggestedDay[] {
   const { days } = useReport(range);
   const now = useNow();
   const records = useFocusedStoreState(selectSuggestionRecords);
+  // Confirming a slot whose entry has not arrived yet would overwrite that entry.
+  if (useIsDownloadingAccount()) return [];
   return selectSuggestedDays(records, days, now).filter((day) => day.suggestions.length > 0);
 }
 

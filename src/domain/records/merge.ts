@@ -12,6 +12,15 @@ export function toCanonicalJson(value: unknown): string {
   return JSON.stringify(value, sortKeys);
 }
 
+function hasEqualFields(left: object, right: object): boolean {
+  if (left === right) return true;
+  const keys = Object.keys(left);
+  return (
+    keys.length === Object.keys(right).length &&
+    keys.every((key) => Reflect.get(left, key) === Reflect.get(right, key))
+  );
+}
+
 type RecordVersion = SyncedRecord & { createdAt?: number };
 
 /**
@@ -22,7 +31,10 @@ export function isNewerVersion(candidate: RecordVersion, current: RecordVersion)
   if (candidate.updatedAt !== current.updatedAt) return candidate.updatedAt > current.updatedAt;
   const createdEarlierMs = (current.createdAt ?? 0) - (candidate.createdAt ?? 0);
   if (createdEarlierMs !== 0) return createdEarlierMs > 0;
-  return toCanonicalJson(candidate) > toCanonicalJson(current);
+  // Most ties are copies of one version, which a shallow comparison finds much faster.
+  return (
+    !hasEqualFields(candidate, current) && toCanonicalJson(candidate) > toCanonicalJson(current)
+  );
 }
 
 export function compareIds(left: { id: string }, right: { id: string }): number {
