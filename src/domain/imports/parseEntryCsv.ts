@@ -5,6 +5,7 @@ import { type DateOrder, detectDateOrder, parseDateCell } from './csv/dateCells'
 import { EntryCsvError, MAX_CSV_ROW_COUNT } from './csv/EntryCsvError';
 import { type CsvLayout, detectLayout, findMissingColumn } from './csv/layout';
 import { createTooManyRowsError, readCsvRecords } from './csv/records';
+import { joinSplitHours, splitSecondSpan } from './csv/recordShapes';
 import { createRowReader } from './csv/rowReader';
 import { createTimeTextReader } from './csv/timeValues';
 import type { ImportRow, SkippedRow } from './importRow';
@@ -29,9 +30,11 @@ export interface EntryCsv {
 
 /** Reads a tracker's export or a spreadsheet. Throws an `EntryCsvError` for a fault of the whole file. */
 export function parseEntryCsv(csvText: string, options: EntryCsvOptions = {}): EntryCsv {
-  const { layout: detectedLayout, dataRecords } = detectLayout(
-    readCsvRecords(csvText, options.isStrictlyDecoded ?? false),
-  );
+  const {
+    layout: detectedLayout,
+    dataRecords,
+    headerLength,
+  } = detectLayout(readCsvRecords(csvText, options.isStrictlyDecoded ?? false));
   if (dataRecords.length > MAX_CSV_ROW_COUNT) throw createTooManyRowsError();
   const columns = options.columns ?? detectedLayout.columns;
   const columnLayout = { ...detectedLayout, columns };
@@ -48,11 +51,13 @@ export function parseEntryCsv(csvText: string, options: EntryCsvOptions = {}): E
   const parseDate = memoize(parseDateCell);
   const readTimeTexts = createTimeTextReader(columns, parseDate);
   const dateTexts = new Set<string>();
-  const records = dataRecords.map((record) => {
-    const timeTexts = readTimeTexts(record.cells);
-    dateTexts.add(timeTexts.date).add(timeTexts.endDate);
-    return { record, timeTexts };
-  });
+  const records = dataRecords
+    .flatMap((record) => splitSecondSpan(joinSplitHours(record, columns, headerLength), columns))
+    .map((record) => {
+      const timeTexts = readTimeTexts(record.cells);
+      dateTexts.add(timeTexts.date).add(timeTexts.endDate);
+      return { record, timeTexts };
+    });
   const { dateOrder: detectedOrder, ambiguousDate } = detectDateOrder(dateTexts, parseDate);
   const dateOrder = options.dateOrder ?? detectedOrder;
   const layout = { ...columnLayout, dateOrder, ambiguousDate };

@@ -43,6 +43,8 @@ export const imports: typeof english = {
       date: 'Datum',
       start: 'Beginn',
       end: 'Ende',
+      secondStart: 'Zweiter Beginn',
+      secondEnd: 'Zweites Ende',
       endDate: 'Enddatum',
       hours: 'Stunden',
       minutes: 'Minuten',

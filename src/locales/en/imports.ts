@@ -40,6 +40,8 @@ export const imports = {
       date: 'Date',
       start: 'Start',
       end: 'End',
+      secondStart: 'Second start',
+      secondEnd: 'Second end',
       endDate: 'End date',
       hours: 'Hours',
       minutes: 'Minutes',

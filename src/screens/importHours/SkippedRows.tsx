@@ -21,8 +21,8 @@ export function SkippedRows({ rows, onDone }: { rows: readonly OmittedRow[]; onD
       <RowList
         scrollProps={scrollProps}
         header={<Notice kind="info" message={t('imports.skipped.hint')} />}
-        items={rows}
-        getKey={({ lineNumber }) => String(lineNumber)}
+        items={rows.map((row, index) => ({ ...row, key: String(index) }))}
+        getKey={({ key }) => key}
         renderRow={({ lineNumber, reason }) => (
           <Row
             isEmphasized

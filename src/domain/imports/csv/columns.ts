@@ -4,6 +4,8 @@ export const COLUMN_ROLES = [
   'date',
   'start',
   'end',
+  'secondStart',
+  'secondEnd',
   'endDate',
   'hours',
   'minutes',
@@ -43,6 +45,9 @@ const HEADER_KEYS: Record<ColumnRole, readonly string[]> = {
     'arbeitsbeginn',
     'dienstbeginn',
     'kommen',
+    'time',
+    'uhrzeit',
+    'zeit',
   ],
   end: [
     'endtime',
@@ -66,6 +71,8 @@ const HEADER_KEYS: Record<ColumnRole, readonly string[]> = {
     'dienstende',
     'gehen',
   ],
+  secondStart: [],
+  secondEnd: [],
   endDate: ['enddate', 'stopdate', 'enddatum'],
   hours: [
     'durationh',
@@ -144,10 +151,7 @@ const HEADER_KEYS: Record<ColumnRole, readonly string[]> = {
   className: ['class', 'klasse', 'lerngruppe', 'kurs'],
 };
 
-/** These name a start only beside an end or a duration. Alone, they can also name a duration. */
-const WEAK_START_KEYS = ['time', 'uhrzeit', 'zeit'];
-
-const KNOWN_KEYS = new Set([...Object.values(HEADER_KEYS).flat(), ...WEAK_START_KEYS]);
+const KNOWN_KEYS = new Set(Object.values(HEADER_KEYS).flat());
 
 /** A header has a format if it has all keys of one signature. */
 const SIGNATURES: readonly { format: CsvFormat; keys: string[]; categoryKey: string }[] = [
@@ -188,18 +192,26 @@ export function detectColumns(columnNames: readonly string[]): {
 
   function assignColumn(role: ColumnRole, roleKeys: readonly string[]): void {
     const index = roleKeys
-      .map((key) => keys.indexOf(key))
-      .find((candidate) => candidate >= 0 && !Object.values(columns).includes(candidate));
+      .map((key) =>
+        keys.findIndex(
+          (other, keyIndex) => other === key && !Object.values(columns).includes(keyIndex),
+        ),
+      )
+      .find((candidate) => candidate >= 0);
     if (index !== undefined) columns[role] ??= index;
   }
 
   for (const role of COLUMN_ROLES) assignColumn(role, HEADER_KEYS[role]);
-  if (hasLengthColumn(columns)) assignColumn('start', WEAK_START_KEYS);
+  // A second span repeats the first one's names, as in "Start 1" and "Start 2".
+  assignColumn(
+    'secondStart',
+    keys.filter((_key, index) => index === columns.start),
+  );
+  assignColumn(
+    'secondEnd',
+    keys.filter((_key, index) => index === columns.end),
+  );
   return { format: signature?.format ?? 'spreadsheet', columns };
-}
-
-export function hasLengthColumn({ end, hours, minutes }: Columns): boolean {
-  return (end ?? hours ?? minutes) !== undefined;
 }
 
 /** Whether the name leaves the unit open, as `Duration` does. */

@@ -5,7 +5,6 @@ import {
   type Columns,
   type CsvFormat,
   detectColumns,
-  hasLengthColumn,
   isKnownColumnName,
   isUnitlessDurationName,
 } from './columns';
@@ -61,6 +60,7 @@ function areMinuteValues(values: readonly string[]): boolean {
 export function detectLayout(records: readonly CsvRecord[]): {
   layout: CsvLayout;
   dataRecords: CsvRecord[];
+  headerLength: number;
 } {
   const headerIndex = findHeaderIndex(records);
   const dataRecords = records.slice(headerIndex + 1);
@@ -80,6 +80,7 @@ export function detectLayout(records: readonly CsvRecord[]): {
   return {
     layout: { format, columnNames, sampleRows, columns, dateOrder: null, ambiguousDate: null },
     dataRecords,
+    headerLength: header.length,
   };
 }
 
@@ -90,5 +91,6 @@ export function findMissingColumn({
 }: Pick<CsvLayout, 'columns' | 'sampleRows'>): 'date' | 'length' | null {
   const startCells = sampleRows.map((cells) => getCell(cells, columns.start));
   if (columns.date === undefined && !startCells.some(containsDate)) return 'date';
-  return hasLengthColumn(columns) || startCells.some(splitClockRange) ? null : 'length';
+  const lengthIndex = columns.end ?? columns.endDate ?? columns.hours ?? columns.minutes;
+  return lengthIndex !== undefined || startCells.some(splitClockRange) ? null : 'length';
 }

@@ -1,5 +1,6 @@
 import type { Place } from '../../records/records';
 import { foldText } from '../../search/foldText';
+import { isKnownColumnName } from './columns';
 
 /** The apostrophe with which an export stops a spreadsheet from running a cell as a formula. */
 const FORMULA_GUARD = /^'(?='*[=+\-@\t\r])/;
@@ -35,8 +36,10 @@ export function isDecorationRow(
   if (hasStartTime) return false;
   const values = cells.map((cell) => foldText(cell.trim())).filter(Boolean);
   const labels = values.filter((value) => /[a-z]{2}/.test(value));
-  const isTitle =
-    labels.length === values.length && (values.length === 1 || !/\d/.test(values.join('')));
+  const isTitle = labels.length === 1 && values.length === 1;
+  const isHeader = values.filter(isKnownColumnName).length > values.length / 2;
   const isUnlabelledTotal = !hasDateText && labels.length === 0;
-  return isTitle || isUnlabelledTotal || labels.some((label) => TOTAL_LABEL.test(label));
+  return (
+    isTitle || isHeader || isUnlabelledTotal || labels.some((label) => TOTAL_LABEL.test(label))
+  );
 }
