@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { createEntry } from '../test/records';
 import { createSchoolDay } from '../test/timetable';
 import { openApp } from './support/openApp';
 import { expect, test } from './support/test';
@@ -114,4 +115,13 @@ test('starts and stops on two quick key presses', async ({ page }) => {
   await page.keyboard.press('Enter');
 
   await expect(page.getByText('School stopped')).toBeVisible();
+});
+
+test('answers no dialog on a double tap on Delete entry', async ({ page }) => {
+  await openApp(page, { records: { entries: [createEntry('2027-01-14 08:00', '09:00')] } });
+  await getButton(page, /^School, 08:00–09:00/).click();
+
+  await doubleTap(page, 'Delete entry');
+
+  await expect(page.getByRole('dialog', { name: 'Delete this entry?' })).toBeVisible();
 });

@@ -23,6 +23,16 @@ test('starts and stops a timer on the same store', async ({ page }) => {
   await expect(page.getByRole('button', { name: /^Today, 4[78] minutes/ })).toBeVisible();
 });
 
+test('starts a timer once on a double click', async ({ page }) => {
+  await openApp(page);
+  const floatingPage = await openFloatingWindow(page);
+
+  await getButton(floatingPage, 'Start Marking').dblclick();
+
+  await expect(getButton(page, 'Stop Marking')).toBeVisible();
+  await expect(page.getByText('Marking stopped')).toBeHidden();
+});
+
 test("keeps ticking while the main window's timers are suspended", async ({ page }) => {
   await openApp(page);
   const floatingPage = await openFloatingWindow(page);

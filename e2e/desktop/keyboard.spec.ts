@@ -18,7 +18,8 @@ test('adds time with a typed start and duration, without the mouse', async ({ pa
   await page.keyboard.press('a');
   // A browser with a 24-hour clock ignores the A.
   await getField(page, 'Start').pressSequentially('0915A');
-  await getField(page, 'Duration').fill('1:30');
+  await getField(page, 'Hours').fill('1');
+  await getField(page, 'Minutes').fill('30');
 
   await page.keyboard.press('Control+Enter');
 

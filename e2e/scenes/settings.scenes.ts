@@ -27,6 +27,15 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'daily-reminder',
+    async runSteps({ page, t }) {
+      await openApp(page);
+      await openSettings(page, t);
+      await page.getByRole('switch', { name: t('reminders.daily.title') }).click();
+      await page.getByText(t('reminders.daily.time')).scrollIntoViewIfNeeded();
+    },
+  },
+  {
     name: 'tracking-start-prompt',
     async runSteps({ page, t }) {
       await openApp(page, { data: 'sample', records: { workSchedules } });

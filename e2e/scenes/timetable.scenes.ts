@@ -73,9 +73,10 @@ export const scenes: Scene[] = [
     },
   },
   {
-    name: 'today',
+    name: 'day',
     async runSteps({ page, t }) {
       await openApp(page, { records: RECORDS });
+      await page.getByRole('button', { name: t('today.openDay') }).click();
       await page.getByText(t('timetable.suggestions.dismissDay')).scrollIntoViewIfNeeded();
     },
   },

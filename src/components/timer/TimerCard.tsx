@@ -93,7 +93,7 @@ function WarningCard({ entry, onEdit, onStop }: EntryCardProps) {
   const title = t(isFuture ? 'timer.futureTitle' : 'timer.forgottenTitle');
   const detail = isFuture
     ? formatDate(toLocalTime(getStartMoment(entry)).date, 'medium')
-    : duration;
+    : t('timer.runningFor', { duration });
   const buttonStyle = !isLargeText && styles.button;
   return (
     <TimerCardFrame tint={colors.warning}>

@@ -42,7 +42,7 @@ function Toast({ content, position, onHide }: ToastProps) {
       <Animated.View
         role="status"
         entering={(isAtTop ? FadeInUp : FadeInDown).duration(180)}
-        style={styles.toast}
+        style={[styles.toast, isAtTop && styles.topToast]}
       >
         <AppText variant="callout" style={styles.message}>
           {message}
@@ -108,7 +108,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: spacing.lg,
+    columnGap: spacing.md,
     width: '100%',
     maxWidth: 440,
     paddingHorizontal: spacing.lg,
@@ -119,6 +119,14 @@ const styles = StyleSheet.create({
     backgroundColor: colors.fill,
     boxShadow: FLOATING_SHADOW,
   },
-  message: { flexGrow: 1, flexBasis: 120, paddingVertical: spacing.md, color: colors.text },
+  // Covers the whole title.
+  topToast: { minHeight: 60, alignContent: 'center' },
+  message: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 90,
+    paddingVertical: spacing.md,
+    color: colors.text,
+  },
   action: { justifyContent: 'center' },
 });

@@ -14,6 +14,7 @@ export const timer: typeof english = {
   correct: 'Korrigieren',
   confirmLength: 'Stimmt so',
   forgottenTitle: 'Timer vergessen?',
+  runningFor: '%{duration} Std.',
   futureTitle: 'Der Beginn liegt in der Zukunft',
   inFuture: 'In der Zukunft',
   noClockTimes: 'Ohne Uhrzeit',

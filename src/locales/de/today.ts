@@ -13,6 +13,7 @@ export const today: typeof english = {
   slots: {
     title: { one: '1 Termin offen', other: '%{count} Termine offen' },
     total: '%{duration} laut Stundenplan',
+    shortTotal: '%{duration} insgesamt',
     confirm: 'Bestätigen',
     choose: 'Auswählen',
   },

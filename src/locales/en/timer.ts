@@ -12,6 +12,7 @@ export const timer = {
   correct: 'Correct it',
   confirmLength: 'It is right',
   forgottenTitle: 'Did you forget?',
+  runningFor: '%{duration} h',
   futureTitle: 'This timer starts in the future',
   inFuture: 'In the future',
   noClockTimes: 'No clock times',

@@ -11,6 +11,7 @@ export const today = {
   slots: {
     title: { one: '1 slot to confirm', other: '%{count} slots to confirm' },
     total: '%{duration} from your timetable',
+    shortTotal: '%{duration} in total',
     confirm: 'Confirm',
     choose: 'Choose',
   },

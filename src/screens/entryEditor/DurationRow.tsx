@@ -18,6 +18,8 @@ import { MIN_TOUCH_SIZE, radius, spacing } from '../../theme/tokens';
 const COMMON_MINUTES = [15, 30, 45, 60, 90, 120];
 const LONG_DURATION_MINUTES = 12 * 60;
 const FIELD_WIDTH = 48;
+/** In a narrower window, the common durations stand in two lines. */
+const MIN_SINGLE_LINE_WIDTH = 375;
 const UNITS = ['hours', 'minutes'] as const;
 
 interface DurationRowProps {
@@ -35,6 +37,8 @@ function CommonDurations({
 }: Pick<DurationRowProps, 'durationMinutes' | 'onSelect'>) {
   const { colors } = useTheme();
   const { t, formatSpokenDuration } = useLocale();
+  const { windowWidth, fontScale } = useLayout();
+  const flexBasis = windowWidth / fontScale < MIN_SINGLE_LINE_WIDTH ? '30%' : 0;
   return (
     <View role="radiogroup" aria-label={t('entryEditor.commonDurations')} style={styles.options}>
       {COMMON_MINUTES.map((minutes) => {
@@ -46,7 +50,10 @@ function CommonDurations({
             accessibilityLabel={formatSpokenDuration(minutes)}
             aria-checked={isSelected}
             onPress={() => onSelect(minutes)}
-            style={[styles.option, { backgroundColor: isSelected ? colors.accent : colors.fill }]}
+            style={[
+              styles.option,
+              { flexBasis, backgroundColor: isSelected ? colors.accent : colors.fill },
+            ]}
           >
             <AppText variant="footnoteStrong" tone={isSelected ? 'onSolid' : 'text'} isTabular>
               {formatDuration(minutes)}
@@ -124,7 +131,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
     borderRadius: radius.control,
   },
 });

@@ -17,6 +17,9 @@ import { useLocale } from '../../locales/LocaleProvider';
 import type { SuggestedDay } from '../../store/suggestedDays';
 import { useTheme } from '../../theme/ThemeProvider';
 
+/** In a narrower window, the labels and Confirm fit on a line only in their short form. */
+const MIN_FULL_HEADER_WIDTH = 375;
+
 interface DayCardProps {
   day: DayReport;
   /** `undefined` while no slot waits. */
@@ -28,7 +31,8 @@ interface DayCardProps {
 export function DayCard({ day, suggestedDay, onOpenDay }: DayCardProps) {
   const { colors } = useTheme();
   const { t, formatSpokenDuration } = useLocale();
-  const { isLargeText } = useLayout();
+  const { isLargeText, windowWidth, fontScale } = useLayout();
+  const isNarrow = !isLargeText && windowWidth / fontScale < MIN_FULL_HEADER_WIDTH;
   const decideSuggestions = useSuggestionDecision();
   const suggestions = suggestedDay?.suggestions ?? [];
   const title = suggestedDay
@@ -36,7 +40,9 @@ export function DayCard({ day, suggestedDay, onOpenDay }: DayCardProps) {
     : t('timer.idleTitle');
   const formatSubtitle = (formatMinutes: (minutes: number) => string) =>
     suggestedDay
-      ? t('today.slots.total', { duration: formatMinutes(sumSuggestedMinutes(suggestions)) })
+      ? t(isNarrow ? 'today.slots.shortTotal' : 'today.slots.total', {
+          duration: formatMinutes(sumSuggestedMinutes(suggestions)),
+        })
       : t('timer.idleHint');
 
   // After a half-day absence, only the user knows which slots were worked.
@@ -45,7 +51,7 @@ export function DayCard({ day, suggestedDay, onOpenDay }: DayCardProps) {
   ) : (
     <Button
       isSmall
-      icon="check"
+      icon={isNarrow ? undefined : 'check'}
       label={t('today.slots.confirm')}
       accessibilityLabel={t('timetable.suggestions.confirmDay')}
       onPress={() => decideSuggestions(suggestions, 'confirmed')}

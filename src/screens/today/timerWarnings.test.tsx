@@ -12,7 +12,7 @@ describe('a timer that has run since 20:30, at 07:30', () => {
 
   it('asks in the top card', () => {
     expect(screen.getByRole('button', { name: /^Edit the running timer/ })).toHaveTextContent(
-      'Did you forget?11:00 · School',
+      'Did you forget?11:00 h · School',
     );
   });
 

@@ -82,7 +82,7 @@ it('shows no balance so far for a week that has not begun', async () => {
 it('marks the day of a timer that ran for over 12 hours', async () => {
   await renderWeek({ records: { entries: [createEntry('2027-01-12 07:00', '20:00')] } });
 
-  expect(screen.getByRole('button', { name: /12 January.*Over 12 hours$/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /12 January.*Did you forget\?$/ })).toBeOnTheScreen();
 });
 
 it('counts a week before the plan on request', async () => {
