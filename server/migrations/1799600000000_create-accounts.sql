@@ -15,7 +15,8 @@ CREATE TABLE accounts (
 );
 
 CREATE TABLE records (
-  account_id bigint NOT NULL REFERENCES accounts ON DELETE CASCADE,
+  -- No foreign key: its check per row would be a third of the database's work in a large push.
+  account_id bigint NOT NULL,
   sequence bigint NOT NULL,
   id text COLLATE "C" NOT NULL,
   ciphertext bytea NOT NULL,

@@ -63,10 +63,12 @@ export async function deleteUnusedAccounts(pool: pg.Pool): Promise<void> {
   let deletedCount;
   do {
     ({ rowCount: deletedCount } = await pool.query(
-      `DELETE FROM accounts WHERE id IN (
+      `WITH unused AS (
         SELECT id FROM accounts WHERE last_used_on < current_date - interval '2 years'
         LIMIT $1 FOR UPDATE SKIP LOCKED
-      )`,
+      ),
+      deleted_records AS (DELETE FROM records WHERE account_id = ANY (ARRAY(TABLE unused)))
+      DELETE FROM accounts WHERE id = ANY (ARRAY(TABLE unused))`,
       [EXPIRY_BATCH_SIZE],
     ));
   } while (deletedCount === EXPIRY_BATCH_SIZE && !pool.ending);

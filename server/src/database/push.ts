@@ -23,7 +23,8 @@ interface PushRow extends AccountRow {
 const PUSH_SQL = `
   WITH incoming AS (
     SELECT id, decode(base64, 'base64') AS ciphertext, position
-    FROM unnest($6::text[], $7::text[]) WITH ORDINALITY AS pushed (id, base64, position)
+    FROM unnest($6::text[], string_to_array($7, ','))
+      WITH ORDINALITY AS pushed (id, base64, position)
   ),
   account AS MATERIALIZED (
     SELECT id, retire_reason, last_sequence, byte_count, (
@@ -85,7 +86,8 @@ export async function storePush(
       base.pushId,
       pushId,
       records.map(({ id }) => id),
-      records.map(({ ciphertext }) => ciphertext),
+      // An array parameter would be escaped and parsed character by character.
+      records.map(({ ciphertext }) => ciphertext).join(','),
       maxAccountBytes,
     ],
   });
