@@ -18,7 +18,7 @@ type Mode = 'week' | 'month' | 'schoolYear' | 'custom';
 async function openReports(page: Page, t: Translate, mode: Mode): Promise<void> {
   await page.getByRole('tab', { name: t('common.tabs.reports') }).click();
   await page.getByRole('radio', { name: t(`reports.range.modes.${mode}`) }).click();
-  await page.getByRole('heading', { name: t('reports.chart.title') }).waitFor();
+  await page.getByRole('heading', { name: t('reports.categories.title') }).waitFor();
 }
 
 export const scenes: Scene[] = [

@@ -1,6 +1,9 @@
 import fc from 'fast-check';
+import { createAbsence, createEntry } from '../../test/records';
+import { createReportInput } from '../../test/reportInput';
+import { buildReport } from '../domain/counting/report';
 import { addDays, getWeekRange } from '../domain/time/calendarDate';
-import { buildBarChart } from './barChart';
+import { buildBarChart, listChartPeriods } from './barChart';
 
 const PHONE_SIZE = { width: 256, height: 170, fontSize: 11 };
 
@@ -47,6 +50,24 @@ it.each([
     expect(chart.timeLabels[0].unit).toBe(unit);
   },
 );
+
+it('has a bar per day for a single week', () => {
+  const entries = [createEntry('2027-01-11 08:00', '17:00')];
+  const absences = [createAbsence('sick', '2027-01-12'), createAbsence('leave', '2027-01-13')];
+  const report = buildReport(createReportInput({ entries, absences }));
+
+  const { columns, timeLabels } = buildBarChart(listChartPeriods(report), PHONE_SIZE);
+
+  expect(columns.map((column) => column.actualMinutes)).toEqual([540, 480, 0, 0, 0, 0, 0]);
+  expect(columns.map((column) => column.plannedMinutes)).toEqual([480, 480, 0, 480, 480, 0, 0]);
+  expect(timeLabels.map((label) => label.unit)).toEqual(Array(7).fill('day'));
+});
+
+it('has a bar per week for eight days', () => {
+  const range = { fromDate: '2027-01-11', toDate: '2027-01-18' };
+
+  expect(listChartPeriods(buildReport(createReportInput({ range })))).toHaveLength(2);
+});
 
 it('returns the weekly average of grouped weeks', () => {
   const weeks = createWeeks(100, (index) => (index % 2 === 0 ? 600 : 1200));

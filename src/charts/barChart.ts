@@ -1,12 +1,12 @@
-import type { WeekReport } from '../domain/counting/report';
+import type { Report, WeekReport } from '../domain/counting/report';
 import { sumBy } from '../domain/counting/sum';
-import type { DateRange } from '../domain/time/calendarDate';
+import { type DateRange, getDayRange } from '../domain/time/calendarDate';
 import { buildChartFrame, type ChartFrame, type ChartSize, type Rectangle } from './chartFrame';
 
-type ChartWeek = Pick<WeekReport, 'range' | 'actualMinutes' | 'plannedMinutes'>;
+export type ChartPeriod = Pick<WeekReport, 'range' | 'actualMinutes' | 'plannedMinutes'>;
 
-/** One week, or the weekly average of `weeksPerColumn` consecutive weeks. */
-export interface BarColumn extends ChartWeek {
+/** One day or week, or the weekly average of `weeksPerColumn` consecutive weeks. */
+export interface BarColumn extends ChartPeriod {
   /** The column's share of the plot. */
   bounds: Rectangle;
   /** Draw it first: in a narrow column it is behind `actualBar`. */
@@ -31,7 +31,21 @@ const MAX_PAIR_WIDTH = 96;
 /** Without it, antialiasing draws a seam between two planned bars of the band. */
 const BAND_OVERLAP = 0.5;
 
-function groupWeeks(weeks: readonly ChartWeek[], groupSize: number): ChartWeek[] {
+export function hasDailyBars({ days }: Report): boolean {
+  return days.length <= 7;
+}
+
+/** Returns the report's weeks, or its days if it covers at most one week. */
+export function listChartPeriods(report: Report): ChartPeriod[] {
+  if (!hasDailyBars(report)) return report.weeks;
+  return report.days.map(({ date, recordedMinutes, plan }) => ({
+    range: getDayRange(date),
+    actualMinutes: recordedMinutes + plan.creditedMinutes,
+    plannedMinutes: plan.baseMinutes - plan.excusedMinutes,
+  }));
+}
+
+function groupWeeks(weeks: readonly ChartPeriod[], groupSize: number): ChartPeriod[] {
   return weeks.flatMap((firstWeek, index) => {
     if (index % groupSize !== 0) return [];
     const group = weeks.slice(index, index + groupSize);
@@ -47,12 +61,12 @@ function groupWeeks(weeks: readonly ChartWeek[], groupSize: number): ChartWeek[]
   });
 }
 
-/** Lays out actual against planned hours per week. Screen and PDF both draw the result. */
-export function buildBarChart(weeks: readonly ChartWeek[], size: ChartSize): BarChart {
+/** Lays out actual against planned hours per period. Screen and PDF both draw the result. */
+export function buildBarChart(periods: readonly ChartPeriod[], size: ChartSize): BarChart {
   const columnLimit = Math.max(size.width / MIN_COLUMN_WIDTH, MIN_COLUMN_LIMIT);
   const weeksPerColumn =
-    GROUP_SIZES.find((groupSize) => weeks.length / groupSize <= columnLimit) ?? MAX_GROUP_SIZE;
-  const groups = groupWeeks(weeks, weeksPerColumn);
+    GROUP_SIZES.find((groupSize) => periods.length / groupSize <= columnLimit) ?? MAX_GROUP_SIZE;
+  const groups = groupWeeks(periods, weeksPerColumn);
   const frame = buildChartFrame(
     groups.map((group) => group.range),
     groups.flatMap((group) => [group.actualMinutes, group.plannedMinutes]),

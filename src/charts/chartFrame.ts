@@ -51,6 +51,7 @@ const MAX_DAYS_WITH_MONTH_LABELS = 2 * 366;
 /** Text widths as multiples of the font size. */
 const CHARACTER_WIDTH = 0.62;
 const TIME_LABEL_WIDTH = 3.4;
+const DAY_LABEL_WIDTH = 2.4;
 
 /** Returns round hour values that enclose 0 and every value of `minuteValues`. */
 function listGridHours(minuteValues: readonly number[]): number[] {
@@ -88,7 +89,7 @@ function listTimeLabels(
 ): TimeLabel[] {
   const unit = getLabelUnit(columns);
   const columnWidth = plot.width / columns.length;
-  const labelWidth = fontSize * TIME_LABEL_WIDTH;
+  const labelWidth = fontSize * (unit === 'day' ? DAY_LABEL_WIDTH : TIME_LABEL_WIDTH);
   const labels = columns.flatMap(({ fromDate, toDate }, index) => {
     const date = getUnitStart(unit, toDate);
     // A clipped first week has no column with its Monday, but is as wide as the other weeks.

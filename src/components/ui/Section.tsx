@@ -9,14 +9,18 @@ interface SectionProps {
   children: ReactNode;
 }
 
+export function SectionTitle({ title }: { title: string }) {
+  return (
+    <AppText role="heading" variant="footnoteStrong" tone="secondaryText" style={styles.title}>
+      {title}
+    </AppText>
+  );
+}
+
 export function Section({ title, footer, children }: SectionProps) {
   return (
     <View style={styles.section}>
-      {title && (
-        <AppText role="heading" variant="footnoteStrong" tone="secondaryText" style={styles.title}>
-          {title}
-        </AppText>
-      )}
+      {title && <SectionTitle title={title} />}
       {children}
       {footer && (
         <AppText variant="footnote" tone="secondaryText" style={styles.footer}>

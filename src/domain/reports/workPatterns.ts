@@ -1,7 +1,14 @@
-import type { Segment } from '../counting/countedTime';
+import { type Segment, selectClockSegments } from '../counting/countedTime';
 import type { DayPlan } from '../counting/plannedTime';
 import type { Report } from '../counting/report';
-import { type DateRange, getDayRange, MINUTES_PER_DAY } from '../time/calendarDate';
+import {
+  addDays,
+  type DateRange,
+  getDayRange,
+  getWeekRange,
+  isInRange,
+  MINUTES_PER_DAY,
+} from '../time/calendarDate';
 
 export const EVENING_START_MINUTE = 18 * 60;
 export const LONG_DAY_MINUTES = 10 * 60;
@@ -30,7 +37,7 @@ function isWholeDayOff({ absenceHalves }: DayPlan): boolean {
 
 export function sumOffHours({ days, segments }: Report): OffHours {
   const offHours = { eveningMinutes: 0, weekendMinutes: 0, holidayMinutes: 0 };
-  for (const { startMinuteOfDay, endMinuteOfDay } of segments) {
+  for (const { startMinuteOfDay, endMinuteOfDay } of selectClockSegments(segments)) {
     const eveningStart = Math.max(startMinuteOfDay, EVENING_START_MINUTE);
     offHours.eveningMinutes += Math.max(endMinuteOfDay - eveningStart, 0);
   }
@@ -47,8 +54,18 @@ export function listLongDays({ days }: Report): PeriodDuration[] {
     .map((day) => ({ range: getDayRange(day.date), minutes: day.recordedMinutes }));
 }
 
-export function listLongWeeks({ weeks }: Report): PeriodDuration[] {
+/** Returns `range` with the rest of its first and last week, and with the evening before it. */
+export function getContextRange({ fromDate, toDate }: DateRange): DateRange {
+  return {
+    fromDate: getWeekRange(addDays(fromDate, -1)).fromDate,
+    toDate: getWeekRange(toDate).toDate,
+  };
+}
+
+/** Covers the whole weeks that overlap `range`. The report must cover `getContextRange(range)`. */
+export function listLongWeeks({ weeks }: Report, range: DateRange): PeriodDuration[] {
   return weeks
+    .filter((week) => week.range.toDate >= range.fromDate && week.range.fromDate <= range.toDate)
     .filter((week) => week.recordedMinutes > LONG_WEEK_MINUTES)
     .map((week) => ({ range: week.range, minutes: week.recordedMinutes }));
 }
@@ -74,11 +91,14 @@ function measureNightRests(segments: readonly Segment[], dayCount: number): numb
   return restMinutesByDay;
 }
 
-/** Covers the nights between two dates of the range. */
-export function listShortRests({ days, segments }: Report): PeriodDuration[] {
-  return measureNightRests(segments, days.length).flatMap((minutes, dayIndex) => {
-    const [evening, morning] = [days[dayIndex - 1], days[dayIndex]];
-    if (!evening || !morning || minutes >= MIN_REST_MINUTES) return [];
-    return { range: { fromDate: evening.date, toDate: morning.date }, minutes };
-  });
+/** Covers the nights that end in `range`. The report must cover `getContextRange(range)`. */
+export function listShortRests({ days, segments }: Report, range: DateRange): PeriodDuration[] {
+  return measureNightRests(selectClockSegments(segments), days.length).flatMap(
+    (minutes, dayIndex) => {
+      const [evening, morning] = [days[dayIndex - 1], days[dayIndex]];
+      if (!evening || !morning || minutes >= MIN_REST_MINUTES) return [];
+      if (!isInRange(morning.date, range)) return [];
+      return { range: { fromDate: evening.date, toDate: morning.date }, minutes };
+    },
+  );
 }

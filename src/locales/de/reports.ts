@@ -27,10 +27,13 @@ export const reports: typeof english = {
   },
   chart: {
     title: 'Stunden pro Woche',
+    dailyTitle: 'Stunden pro Tag',
     actual: 'Ist',
     weekLabel: 'KW%{number}',
     averaged: 'Jeder Balken zeigt den Wochenschnitt aus %{count} Wochen.',
     description: 'Balkendiagramm der Stunden pro Woche. Insgesamt %{actual} Ist, %{planned} Soll.',
+    dailyDescription:
+      'Balkendiagramm der Stunden pro Tag. Insgesamt %{actual} Ist, %{planned} Soll.',
     values: '%{actual} von %{planned}',
     averageValues: '%{actual} von %{planned} pro Woche',
     previousBar: 'Vorheriger Balken',
@@ -77,6 +80,7 @@ export const reports: typeof english = {
     weeks: 'Wochen über %{hours} Stunden',
     rests: 'Nächte mit unter %{hours} Stunden Ruhe',
     showMore: 'Mehr anzeigen',
-    footnote: 'Gezählt wird die in diesem Zeitraum erfasste Zeit.',
+    footnote:
+      'Gezählt wird die erfasste Zeit. Eine Woche zählt ganz, auch wenn sie über diesen Zeitraum hinausreicht.',
   },
 };

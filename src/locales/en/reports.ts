@@ -25,10 +25,12 @@ export const reports = {
   },
   chart: {
     title: 'Hours per week',
+    dailyTitle: 'Hours per day',
     actual: 'Actual',
     weekLabel: 'W%{number}',
     averaged: 'Each bar shows the weekly average of %{count} weeks.',
     description: 'Bar chart of hours per week. In total %{actual} actual, %{planned} planned.',
+    dailyDescription: 'Bar chart of hours per day. In total %{actual} actual, %{planned} planned.',
     values: '%{actual} of %{planned}',
     averageValues: '%{actual} of %{planned} a week',
     previousBar: 'Previous bar',
@@ -73,6 +75,7 @@ export const reports = {
     weeks: 'Weeks over %{hours} hours',
     rests: 'Nights with under %{hours} hours’ rest',
     showMore: 'Show more',
-    footnote: 'Counted from the time recorded in this period.',
+    footnote:
+      'Counted from recorded time. A week counts whole, even if part of it is outside this period.',
   },
 };

@@ -18,13 +18,15 @@ interface ColumnValuesProps {
 /** The exact values of the selected bar. Its buttons select bars that are too narrow to tap. */
 export function ColumnValues({ column, previousColumn, nextColumn, ...props }: ColumnValuesProps) {
   const { colors } = useTheme();
-  const { t, formatDateRange, formatSpokenDuration } = useLocale();
+  const { t, formatDate, formatDateRange, formatSpokenDuration } = useLocale();
   const formatValues = (format: (minutes: number) => string) =>
     t(props.isAverage ? 'reports.chart.averageValues' : 'reports.chart.values', {
       actual: format(column.actualMinutes),
       planned: format(column.plannedMinutes),
     });
-  const period = formatDateRange(column.range);
+  const { fromDate, toDate } = column.range;
+  const period =
+    fromDate === toDate ? formatDate(fromDate, 'shortWithYear') : formatDateRange(column.range);
   return (
     <View style={[styles.container, { backgroundColor: colors.fill }]}>
       <IconButton

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { useReport } from '../../components/reports/useReport';
 import { Separator } from '../../components/ui/RowGroup';
 import type { Report } from '../../domain/counting/report';
 import {
+  getContextRange,
   listLongDays,
   listLongWeeks,
   listShortRests,
@@ -21,6 +23,7 @@ export function LongHoursCard({ report }: { report: Report }) {
   const navigation = useNavigation();
   const { openWeek } = useTabNavigation();
   const { t, formatDate, formatDateRange } = useLocale();
+  const contextReport = useReport(getContextRange(report.range));
   const openDay = ({ fromDate }: DateRange) => navigation.navigate('DayDetail', { date: fromDate });
   return (
     <ReportCard title={t('reports.longHours.title')} footnote={t('reports.longHours.footnote')}>
@@ -34,14 +37,14 @@ export function LongHoursCard({ report }: { report: Report }) {
         <Separator />
         <PeriodList
           title={t('reports.longHours.weeks', { hours: LONG_WEEK_MINUTES / 60 })}
-          periods={listLongWeeks(report)}
+          periods={listLongWeeks(contextReport, report.range)}
           formatPeriod={formatDateRange}
           onOpen={({ fromDate }) => openWeek(fromDate)}
         />
         <Separator />
         <PeriodList
           title={t('reports.longHours.rests', { hours: MIN_REST_MINUTES / 60 })}
-          periods={listShortRests(report)}
+          periods={listShortRests(contextReport, report.range)}
           formatPeriod={formatDateRange}
           onOpen={openDay}
         />

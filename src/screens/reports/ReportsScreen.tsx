@@ -1,10 +1,11 @@
-import { FlatList, StyleSheet, View } from 'react-native';
+import { SectionList, StyleSheet, View } from 'react-native';
 import { RangePicker } from '../../components/dates/RangePicker';
 import { useRangeSelection } from '../../components/dates/useRangeSelection';
 import { ScreenFrame, useScreenScrollProps } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { useReport } from '../../components/reports/useReport';
 import { IconButton } from '../../components/ui/IconButton';
+import { SectionTitle } from '../../components/ui/Section';
 import { useTodayDate } from '../../hooks/useClock';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { ScreenProps } from '../../navigation/routes';
@@ -42,17 +43,19 @@ export function ReportsScreen({ navigation }: ScreenProps<'Reports'>) {
       />
       <RangePicker selection={selection} hasColumns />
       <ReportCards report={report} />
-      <WeekTableHeader />
+      <SectionTitle title={t('reports.table.title')} />
     </View>
   );
 
   return (
     <ScreenFrame width="columns">
-      <FlatList
+      <SectionList
         {...scrollProps}
         contentContainerStyle={[scrollProps.contentContainerStyle, styles.table]}
         ListHeaderComponent={header}
-        data={report.weeks}
+        sections={[{ data: report.weeks }]}
+        stickySectionHeadersEnabled
+        renderSectionHeader={() => <WeekTableHeader />}
         keyExtractor={(week) => week.range.fromDate}
         renderItem={({ item, index }) => (
           <WeekTableRow
@@ -67,6 +70,6 @@ export function ReportsScreen({ navigation }: ScreenProps<'Reports'>) {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.md },
+  header: { gap: spacing.md, paddingBottom: spacing.sm },
   table: { gap: 0 },
 });

@@ -4,7 +4,6 @@ import { AppText } from '../../components/ui/AppText';
 import { DurationText, getBalanceTone } from '../../components/ui/DurationText';
 import { Icon } from '../../components/ui/Icon';
 import { Separator } from '../../components/ui/RowGroup';
-import { Section } from '../../components/ui/Section';
 import { Stat, StatRow } from '../../components/ui/Stat';
 import { Touchable } from '../../components/ui/Touchable';
 import { useLayout } from '../../components/ui/useLayout';
@@ -18,13 +17,14 @@ import { radius, spacing } from '../../theme/tokens';
 
 const COLUMN_KEYS = ['reports.chart.actual', 'common.planned', 'common.balance'] as const;
 
-/** The top of the table's card. Each row includes the labels too, so a screen reader skips them. */
+/** The sticky top of the table. Each row includes the labels too, so a screen reader skips them. */
 export function WeekTableHeader() {
   const { colors } = useTheme();
   const { t } = useLocale();
   const { isLargeText } = useLayout();
   return (
-    <Section title={t('reports.table.title')}>
+    // The page's background hides the rows that scroll behind the rounded corners.
+    <View style={{ backgroundColor: colors.background }}>
       <View aria-hidden style={[styles.header, { backgroundColor: colors.surface }]}>
         <View style={styles.weekCell} />
         {!isLargeText &&
@@ -34,7 +34,7 @@ export function WeekTableHeader() {
             </AppText>
           ))}
       </View>
-    </Section>
+    </View>
   );
 }
 
@@ -137,6 +137,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     minHeight: radius.card,
     paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
     paddingHorizontal: spacing.lg,
     borderTopLeftRadius: radius.card,
     borderTopRightRadius: radius.card,

@@ -1,7 +1,12 @@
 import { useMemo, useState } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import { Rect } from 'react-native-svg';
-import { type BarColumn, buildBarChart } from '../../charts/barChart';
+import {
+  type BarColumn,
+  buildBarChart,
+  hasDailyBars,
+  listChartPeriods,
+} from '../../charts/barChart';
 import type { Rectangle } from '../../charts/chartFrame';
 import { AppText } from '../../components/ui/AppText';
 import type { Report } from '../../domain/counting/report';
@@ -39,8 +44,9 @@ export function WeeklyHoursCard({ report }: { report: Report }) {
   const { t, formatSpokenDuration } = useLocale();
   const todayDate = useTodayDate();
   const { size, onLayout } = useChartSize();
-  const chart = useMemo(() => buildBarChart(report.weeks, size), [report, size]);
+  const chart = useMemo(() => buildBarChart(listChartPeriods(report), size), [report, size]);
   const { columns, isPaired, weeksPerColumn } = chart;
+  const isDaily = hasDailyBars(report);
   const plannedColor = mixColors(colors.surface, colors.muted, PLANNED_BAR_ALPHA);
 
   const [selectedDate, setSelectedDate] = useState<CalendarDate>(todayDate);
@@ -60,7 +66,7 @@ export function WeeklyHoursCard({ report }: { report: Report }) {
 
   return (
     <ReportCard
-      title={t('reports.chart.title')}
+      title={t(isDaily ? 'reports.chart.dailyTitle' : 'reports.chart.title')}
       accessory={
         <View style={styles.legend}>
           <LegendItem color={colors.accent} label={t('reports.chart.actual')} />
@@ -74,7 +80,7 @@ export function WeeklyHoursCard({ report }: { report: Report }) {
       <View
         accessible
         role="img"
-        aria-label={t('reports.chart.description', {
+        aria-label={t(isDaily ? 'reports.chart.dailyDescription' : 'reports.chart.description', {
           actual: formatSpokenDuration(report.actualMinutes),
           planned: formatSpokenDuration(report.plannedMinutes),
         })}
