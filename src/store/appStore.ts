@@ -116,9 +116,12 @@ export function createAppStore({ storage, createId, logger }: AppStoreOptions): 
   function mergePulledRecords(pulledChanges: RecordChanges): Promise<boolean> {
     const pulled = parseChanges(pulledChanges);
     const changes = selectIncomingChanges(getState(), pulled);
-    // The only version that a merge creates is a category's tombstone with its name.
-    const categories = changes.categories.filter((item) => !pulled.categories.includes(item));
-    applyChanges(changes, { categories });
+    const pulledVersions = new Set([...pulled.categories, ...pulled.entries]);
+    // The server lacks the versions that the merge itself created.
+    applyChanges(changes, {
+      categories: changes.categories.filter((category) => !pulledVersions.has(category)),
+      entries: changes.entries.filter((entry) => !entry.deleted && !pulledVersions.has(entry)),
+    });
     return flushWrites();
   }
 

@@ -32,6 +32,7 @@ export function stampLocalChanges(state: RecordState, edits: RecordSet, nowMs: n
 export function selectIncomingChanges({ stored }: RecordState, incoming: RecordSet): RecordSet {
   return selectMergedVersions(incoming, {
     lists: stored,
+    findEntry: (id) => findEntry(stored.entries, id),
     selectNewer: (records) =>
       createRecordSet((type) =>
         selectNewerVersions(records[type], (id) => findRecordIn(stored, type, id)),

@@ -92,8 +92,10 @@ export function planMerge(comparison: MergeComparison, options: MergeOptions = {
   const { device, incoming } = comparison.stored;
   const sources = [incoming, ...listDecisions(comparison, options)];
   const versions = createRecordSet((type) => sources.flatMap((records) => records[type]));
+  const entriesById = new Map(device.entries.map((entry) => [entry.id, entry]));
   const changes = selectMergedVersions(versions, {
     lists: device,
+    findEntry: (id) => entriesById.get(id),
     selectNewer: (records) => mapRecordSet(records, device, selectNewerVersions),
     listEntryCategoryIds: (entries) => listEntryCategoryIds(upsertRecords(device.entries, entries)),
   });

@@ -17,6 +17,8 @@ export function toStoredEntry(
     entry.end = stored.end;
     entry.endOffsetMinutes = stored.end === null ? null : edited.endOffsetMinutes;
   }
+  const undoneStopAt = stored.end === null ? stored.undoneStopAt : stored.updatedAt;
+  if (entry.end === null && undoneStopAt !== undefined) entry.undoneStopAt = undoneStopAt;
   const timerStartedAt = getTimerStartMs(stored);
   const isTimerStartLost = timerStartedAt !== null && timerStartedAt !== getTimerStartMs(entry);
   return isTimerStartLost && edited.timerStartedAt === undefined

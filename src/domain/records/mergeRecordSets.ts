@@ -1,4 +1,5 @@
 import { completeNeededTombstones } from '../categories/removedCategories';
+import { combineEditWithStop } from '../entries/keptStop';
 import { upsertRecords } from './merge';
 import { eraseIfDeleted } from './recordRules';
 import type { RecordLists, RecordSet, TimeEntry } from './records';
@@ -7,6 +8,7 @@ import { createRecordSet } from './recordSet';
 /** The stored records of a device. */
 export interface MergeTarget {
   lists: RecordLists;
+  findEntry(id: string): TimeEntry | undefined;
   /** Returns the versions that win over the stored ones. */
   selectNewer(records: RecordSet): RecordSet;
   /** Returns the category ids that the entries use once `changedEntries` are stored. */
@@ -19,7 +21,11 @@ export function selectMergedVersions(incoming: RecordSet, target: MergeTarget): 
   const erased = createRecordSet((type) =>
     incoming[type].map((record) => eraseIfDeleted(type, record)),
   );
-  const winners = target.selectNewer({ ...erased, categories: incoming.categories });
+  const entries = erased.entries.map((entry) => {
+    const stored = target.findEntry(entry.id);
+    return (stored && combineEditWithStop(stored, entry)) ?? entry;
+  });
+  const winners = target.selectNewer({ ...erased, entries, categories: incoming.categories });
   if (incoming.categories.length === 0) return winners;
 
   const { categories, timetableSlots } = target.lists;

@@ -60,6 +60,7 @@ export function isTimeEntry(value: unknown): value is TimeEntry {
         end < MAX_TIMESTAMP_MS &&
         isOffset(entry.endOffsetMinutes)) &&
     Number.isFinite(entry.timerStartedAt ?? 0) &&
+    (entry.undoneStopAt === undefined || Number.isFinite(entry.undoneStopAt)) &&
     Number.isFinite(entry.confirmedUntil ?? 0) &&
     (className === undefined ||
       (typeof className === 'string' && className.length <= MAX_CLASS_NAME_LENGTH)) &&

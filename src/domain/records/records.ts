@@ -71,6 +71,8 @@ export interface TimeEntry extends SyncedRecord {
   importId?: string;
   /** Set where `getTimerStartMs` cannot be derived from the other fields. `null` after Undo. */
   timerStartedAt?: number | null;
+  /** The `updatedAt` of the last stop that Undo took back. */
+  undoneStopAt?: number;
   /** Up to this instant, the user has confirmed that the timer was not forgotten. */
   confirmedUntil?: number;
   /** Set by Undo on the tombstone of a timetable suggestion, which otherwise means "dismissed". */

@@ -37,6 +37,32 @@ describe.each([
     expect([deviceA, deviceB].map((store) => getMinutesByCategory(store).School)).toEqual([60, 60]);
   });
 
+  it('keeps a real stop and a later note from a device that still showed the timer', async () => {
+    const { deviceA, deviceB, schoolEntry } = await createDevicesWithTimer();
+    stopTimer(deviceA, setClock('2027-01-14 09:00'));
+    setClock('2027-01-14 15:00');
+    await saveEntry(deviceB, { ...schoolEntry, note: 'Class 9b' });
+
+    await mergeDevices(deviceA, deviceB);
+
+    for (const store of [deviceA, deviceB]) {
+      const end = parseTimestamp('2027-01-14 09:00');
+      expect(store.findRecord('entries', schoolEntry.id)).toMatchObject({ end, note: 'Class 9b' });
+    }
+  });
+
+  it('keeps a timer running after Undo of a stop that the other device has', async () => {
+    const { deviceA, deviceB, schoolEntry } = await createDevicesWithTimer();
+    const change = stopTimer(deviceA, setClock('2027-01-14 09:00'));
+    await syncDevices(deviceA, deviceB);
+    undoTimerChange(deviceA, change);
+    await saveEntry(deviceA, { ...schoolEntry, note: 'Class 9b' });
+
+    await mergeDevices(deviceA, deviceB);
+
+    expect(deviceB.getState().entries.running).toMatchObject({ note: 'Class 9b' });
+  });
+
   it('keeps the note of a timer that the other device switched from', async () => {
     const { deviceA, deviceB, schoolEntry } = await createDevicesWithTimer();
     setClock('2027-01-14 08:30');
