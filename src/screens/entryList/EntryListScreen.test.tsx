@@ -48,6 +48,12 @@ it('opens from a class', async () => {
   expectMatches('2 entries, 3 hours 30 minutes');
 });
 
+it('does not mark a past entry as being in the future', async () => {
+  await openFromReports('Find entries');
+
+  expect(screen.getByText('15:00–15:45 · Home')).toBeOnTheScreen();
+});
+
 it('filters by place', async () => {
   await openFromReports('Find entries');
 

@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useCategoryLookup } from '../../components/categories/useCategoryLookup';
 import { Button } from '../../components/ui/Button';
 import { ChipGroup, ChoiceChip } from '../../components/ui/ChoiceChip';
@@ -58,13 +58,7 @@ export function FilterBar({ index, reportRange, filters, onChange }: FilterBarPr
 
   return (
     <>
-      <ScrollView
-        horizontal
-        keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
-        style={styles.bar}
-        contentContainerStyle={styles.buttons}
-      >
+      <ChipGroup>
         {FILTER_KEYS.filter((key) => options[key].length > 0).map((key) => {
           const name = t(`entryList.filters.${key}`);
           const selected = options[key].find((option) => isSelected(key, option));
@@ -73,7 +67,6 @@ export function FilterBar({ index, reportRange, filters, onChange }: FilterBarPr
               key={key}
               isSmall
               variant={selected ? 'primary' : 'secondary'}
-              icon={key === openKey ? 'up' : 'down'}
               label={selected?.label ?? name}
               accessibilityLabel={`${name}, ${selected?.label ?? t('entryList.filters.any')}`}
               style={styles.button}
@@ -81,7 +74,7 @@ export function FilterBar({ index, reportRange, filters, onChange }: FilterBarPr
             />
           );
         })}
-      </ScrollView>
+      </ChipGroup>
       {openKey && (
         <ChipGroup role="radiogroup" aria-label={t(`entryList.filters.${openKey}`)}>
           {[
@@ -106,8 +99,4 @@ export function FilterBar({ index, reportRange, filters, onChange }: FilterBarPr
   );
 }
 
-const styles = StyleSheet.create({
-  bar: { marginHorizontal: -spacing.lg },
-  buttons: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-  button: { gap: spacing.xs, paddingHorizontal: spacing.md },
-});
+const styles = StyleSheet.create({ button: { paddingHorizontal: spacing.md } });

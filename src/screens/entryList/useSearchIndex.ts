@@ -23,5 +23,5 @@ export function useSearchIndex(range: DateRange = SUPPORTED_DATES) {
       }),
     [entries, range, nowMs, getCategory],
   );
-  return { index, nowMs };
+  return { index, nowMs: now.timestampMs };
 }
