@@ -12,14 +12,17 @@ import { flattenRecords } from '../src/sync/typedRecords';
 import { createSampleRecords } from './sampleData';
 import { SAMPLE_SYNC_CODE } from './sampleSyncCode';
 
-/** `newerFormat` starts with a row of a newer app. In `stalled` only the first page arrives. */
-export const SAMPLE_ACCOUNT_KINDS = ['complete', 'newerFormat', 'stalled'] as const;
+/**
+ * `newerFormat` has a row of a newer app, and `corrupt` a row that is no record. In `stalled` only
+ * the first page arrives.
+ */
+export const SAMPLE_ACCOUNT_KINDS = ['complete', 'newerFormat', 'corrupt', 'stalled'] as const;
 
 type SampleAccountKind = (typeof SAMPLE_ACCOUNT_KINDS)[number];
 
-async function pushNewerRow(backend: SyncTransport): Promise<Cursor> {
+async function pushEmptyRow(backend: SyncTransport, formatVersion: number): Promise<Cursor> {
   const { accessToken, encryptionKey, getRowId } = deriveAccountKeys(SAMPLE_SYNC_CODE);
-  const content = { formatVersion: FORMAT_VERSION + 1, value: {} };
+  const content = { formatVersion, value: {} };
   const row = await encryptRow(await expoCipher.importKey(encryptionKey), getRowId(''), content);
   return (await backend.push(accessToken, { baseCursor: null, records: [row] })).cursor;
 }
@@ -32,7 +35,9 @@ async function uploadSampleAccount(backend: SyncTransport, kind: SampleAccountKi
   await client.writeSubscription('sample-phone', subscription);
   const sample = createSampleRecords({ nowMs: Date.now(), locale: getDeviceLocale() });
   const records = flattenRecords(sample);
-  let cursor = kind === 'newerFormat' ? await pushNewerRow(backend) : null;
+  let cursor: Cursor | null = null;
+  if (kind === 'newerFormat') cursor = await pushEmptyRow(backend, FORMAT_VERSION + 1);
+  if (kind === 'corrupt') cursor = await pushEmptyRow(backend, FORMAT_VERSION);
   while (records.length > 0) {
     ({ cursor } = await client.push(records.splice(0, LIMITS.pushRecordCount), cursor));
   }

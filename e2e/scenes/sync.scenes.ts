@@ -135,6 +135,12 @@ export const scenes: Scene[] = [
     waitForState('downloading'),
   ),
   createScene(
+    'unreadable-row',
+    ...joinFromFirstScreen('/?syncAccount=corrupt'),
+    ({ page, t }) => openSyncScreen(page, t),
+    waitForState('synced'),
+  ),
+  createScene(
     'needs-update',
     ...joinFromFirstScreen('/?syncAccount=newerFormat'),
     waitForState('needsUpdate'),

@@ -9,6 +9,7 @@ import { IconChip } from '../../components/ui/IconChip';
 import { Notice } from '../../components/ui/Notice';
 import { Section } from '../../components/ui/Section';
 import { TextField } from '../../components/ui/TextField';
+import { useLayout } from '../../components/ui/useLayout';
 import { useStoreState } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import { selectIsOnboarded } from '../../store/selectors';
@@ -32,6 +33,7 @@ export function JoinSheet() {
   const engine = useRequiredSyncEngine();
   const { t } = useLocale();
   const { colors } = useTheme();
+  const { isLargeText } = useLayout();
   const hasOwnRecords = useStoreState(selectIsOnboarded);
   const [text, setText] = useState('');
   const [codeError, setCodeError] = useState<CodeError | null>(null);
@@ -77,8 +79,9 @@ export function JoinSheet() {
           editable={!isRunning}
           placeholder="XXXX XXXX XXXX XXXX XXXX XXXX XXXX"
           multiline
-          numberOfLines={2}
+          numberOfLines={isLargeText ? 4 : 2}
           submitBehavior="blurAndSubmit"
+          // react-native-web does not know `submitBehavior`.
           blurOnSubmit
           returnKeyType="go"
           autoCapitalize="characters"

@@ -6,6 +6,7 @@ import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { FieldError } from '../../components/ui/FieldError';
 import { useAnnouncement } from '../../components/ui/useAnnouncement';
+import { useLayout } from '../../components/ui/useLayout';
 import { useServices } from '../../hooks/useServices';
 import { useLocale } from '../../locales/LocaleProvider';
 import { CODE_LENGTH, splitCodeGroups, type SyncCode } from '../../sync/encryption/syncCode';
@@ -13,10 +14,13 @@ import { useTheme } from '../../theme/ThemeProvider';
 import { radius, spacing } from '../../theme/tokens';
 
 const FIRST_LINE_GROUP_COUNT = 4;
+/** In a narrower window, the first line's groups do not fit and the text wraps by itself. */
+const MIN_TWO_LINE_WIDTH = 375;
 const MASKED_CODE = '•'.repeat(CODE_LENGTH);
 
-function formatCodeLines(code: string): string {
+function formatCodeLines(code: string, isNarrow: boolean): string {
   const groups = splitCodeGroups(code);
+  if (isNarrow) return groups.join(' ');
   const lines = [groups.slice(0, FIRST_LINE_GROUP_COUNT), groups.slice(FIRST_LINE_GROUP_COUNT)];
   return lines.map((line) => line.join(' ')).join('\n');
 }
@@ -33,6 +37,8 @@ export function SyncCodeCard({ code, instruction }: { code: SyncCode; instructio
   const { logger } = useServices();
   const { colors } = useTheme();
   const { t } = useLocale();
+  const { windowWidth, fontScale } = useLayout();
+  const isNarrow = windowWidth / fontScale < MIN_TWO_LINE_WIDTH;
   const [isShown, setIsShown] = useState(false);
   const [copyOutcome, setCopyOutcome] = useState<'copied' | 'failed' | null>(null);
   useAnnouncement(copyOutcome === 'copied' ? t('sync.code.copied') : null);
@@ -63,7 +69,7 @@ export function SyncCodeCard({ code, instruction }: { code: SyncCode; instructio
           isCentered
           style={styles.code}
         >
-          {formatCodeLines(isShown ? code : MASKED_CODE)}
+          {formatCodeLines(isShown ? code : MASKED_CODE, isNarrow)}
         </AppText>
       </View>
       <View style={styles.buttons}>

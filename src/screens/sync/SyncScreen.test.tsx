@@ -163,6 +163,29 @@ describe('with an account', () => {
     expect(screen.getByRole('switch', { name: 'Sync this device' })).toBeChecked();
   });
 
+  it('reports an unreadable row until the notice is dismissed', async () => {
+    const { server } = await renderLinkedApp();
+    const [token] = Object.keys(server.dump());
+    const { cursor, records } = await server.pull(token, { cursor: null });
+    const movedRow = { ...records[0], id: records[1].id };
+
+    await runOnOtherDevice(() => server.push(token, { baseCursor: cursor, records: [movedRow] }));
+
+    expect(screen.getByText(/^1 item on the server was damaged/)).toBeOnTheScreen();
+    await press('Dismiss');
+    expect(screen.queryByText(/^1 item on the server was damaged/)).not.toBeOnTheScreen();
+  });
+
+  it('states on the privacy page what the server can see', async () => {
+    await renderLinkedApp();
+    await press('Settings', 'tab');
+
+    await press(/^Privacy/);
+
+    expect(screen.getByText('What the server cannot see')).toBeOnTheScreen();
+    expect(screen.getByText('What the server stores')).toBeOnTheScreen();
+  });
+
   it('displays on Today that another device changed the code', async () => {
     const { server } = await renderLinkedApp();
 
