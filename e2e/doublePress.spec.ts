@@ -1,12 +1,11 @@
 import type { Page } from '@playwright/test';
 import { createEntry } from '../test/records';
 import { createSchoolDay } from '../test/timetable';
+import { waitForLayout } from './support/appearance';
 import { openApp } from './support/openApp';
 import { expect, test } from './support/test';
 
 const THURSDAY = { records: { timetableSlots: createSchoolDay(4) } };
-/** Long enough for the first press to render what the second one hits. */
-const TAP_INTERVAL_MS = 100;
 
 function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).filter({ visible: true }).last();
@@ -22,7 +21,8 @@ async function doubleTap(page: Page, name: string | RegExp): Promise<void> {
   await getButton(page, name).hover();
   await page.mouse.down();
   await page.mouse.up();
-  await page.waitForTimeout(TAP_INTERVAL_MS);
+  // The second tap hits what the first one rendered.
+  await waitForLayout(page);
   await clickAgain(page);
 }
 

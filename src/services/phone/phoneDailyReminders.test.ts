@@ -55,3 +55,13 @@ it('applies the last of overlapping calls', async () => {
 
   expect(mockRequests.size).toBe(0);
 });
+
+it('schedules again after a failure', async () => {
+  const replaceReminders = createDailyReminderScheduler();
+  ExpoNotifications.scheduleNotificationAsync.mockRejectedValueOnce(new Error('Scheduling failed'));
+  await expect(replaceReminders([THURSDAY])).rejects.toThrow('Scheduling failed');
+
+  await replaceReminders([THURSDAY]);
+
+  expect(mockRequests.size).toBe(1);
+});

@@ -21,10 +21,16 @@ export function createDailyReminderScheduler(): (
   reminders: readonly DailyReminder[],
 ) => Promise<void> {
   let latestReminders: readonly DailyReminder[] = [];
+  let appliedJson: string | null = null;
 
   const applyLatestReminders = createSerialTask(async () => {
+    const reminders = latestReminders;
+    const json = JSON.stringify(reminders);
+    // Most changes of the store leave the reminders as they are, and need no native call.
+    if (json === appliedJson) return;
+    appliedJson = null;
     const obsoleteIdentifiers = await listScheduledIdentifiers();
-    const missingReminders = latestReminders.filter(
+    const missingReminders = reminders.filter(
       (reminder) => !obsoleteIdentifiers.delete(getIdentifier(reminder)),
     );
     for (const identifier of obsoleteIdentifiers) {
@@ -42,6 +48,7 @@ export function createDailyReminderScheduler(): (
         },
       });
     }
+    appliedJson = json;
   });
 
   return (reminders) => {
