@@ -1,3 +1,4 @@
+import { parseValidBackup } from '../../test/backups';
 import {
   CATEGORY_IDS,
   createAbsence,
@@ -7,6 +8,7 @@ import {
 } from '../../test/records';
 import { createSeededStore } from '../../test/stores';
 import { createSlot } from '../../test/timetable';
+import { serializeBackup } from '../domain/backups/backup';
 import { saveEntry } from './actions/entryActions';
 import { startTimer, stopTimer } from './actions/timerActions';
 import { setDaysUnworked } from './actions/unworkedDayActions';
@@ -64,11 +66,15 @@ it('omits a day that was not worked, also with slots', async () => {
   expect(listMissedDates(store)).toEqual(['07', '11', '13']);
 });
 
-it('omits a day that another device marked as not worked', async () => {
+it('omits a day that a restored backup has as not worked', async () => {
   const [store, otherStore] = [await createStore(), await createStore()];
   await setDaysUnworked(otherStore, ['2027-01-08'], true);
+  const text = serializeBackup({
+    createdAt: NOW.timestampMs,
+    records: selectAllRecords(otherStore.getState()),
+  });
 
-  await store.mergeRecords(selectAllRecords(otherStore.getState()));
+  await store.mergeRecords(parseValidBackup(text).records);
 
   expect(listMissedDates(store)).toEqual(['07', '11', '12', '13']);
 });
