@@ -17,6 +17,7 @@ export function joinSplitHours(
 
 /** Returns one record per span of a timesheet that has a morning and an afternoon in each row. */
 export function splitSecondSpan(record: CsvRecord, columns: Columns): CsvRecord[] {
+  if (columns.secondStart === undefined) return [record];
   const { cells } = record;
   const secondStart = getCell(cells, columns.secondStart);
   const secondEnd = getCell(cells, columns.secondEnd);

@@ -51,7 +51,7 @@ export function createTimeResolver(
     const midnightMs = toEpochDay(date) * MS_PER_DAY;
     const offsetMinutes = timeZone(midnightMs - MS_PER_DAY);
     const isOffsetConstant = offsetMinutes === timeZone(midnightMs + 2 * MS_PER_DAY);
-    return { midnightMs, offsetMinutes, isOffsetConstant, nextDate: addDays(date, 1) };
+    return { midnightMs, offsetMinutes, isOffsetConstant };
   });
 
   function listMoments(date: CalendarDate, time: ClockTime): Moment[] {
@@ -112,7 +112,7 @@ export function createTimeResolver(
     if (span && !(isWholeDay && endDate === date)) return span;
     if (endDate < date) return 'invalidDate';
     if (endDate > date || endTime.minuteOfDay > startTime.minuteOfDay) return 'skippedTime';
-    const nextDayEnds = listMoments(getDay(date).nextDate, endTime);
+    const nextDayEnds = listMoments(addDays(date, 1), endTime);
     return findSpan(starts, nextDayEnds, durationMinutes) ?? 'skippedTime';
   }
 
