@@ -1,9 +1,8 @@
 import { buildReport } from '../src/domain/counting/report';
 import { recordChangesSchema } from '../src/domain/records/recordSchemas';
-import { toSettings } from '../src/domain/records/settings';
 import { deviceTimeZone, toMoment } from '../src/domain/time/localTime';
+import { createSlotLookup } from '../src/domain/timetable/slotLookup';
 import { listSuggestions } from '../src/domain/timetable/suggestions';
-import { sortSlots } from '../src/domain/timetable/timetable';
 import { createSampleRecords } from './sampleData';
 
 function createRecordsAt(isoTime) {
@@ -51,15 +50,14 @@ describe('on Thursday 2027-01-14 at 16:42', () => {
   });
 
   it('has a timetable without an open suggestion', () => {
-    const context = {
-      slots: sortSlots(records.timetableSlots),
-      weekAStartDate: toSettings(records.settings).weekAStartDate,
-      decidedIds: [],
-      now: toMoment(nowMs, deviceTimeZone),
-      timeZone: deviceTimeZone,
-    };
+    const listSlots = createSlotLookup(records);
+    const context = { now: toMoment(nowMs, deviceTimeZone), timeZone: deviceTimeZone };
 
-    expect(context.slots).toHaveLength(17);
-    expect(report.days.flatMap((day) => listSuggestions(day, context))).toEqual([]);
+    const suggestions = report.days.flatMap((day) =>
+      listSuggestions(day, { ...context, slots: listSlots(day.date) }),
+    );
+
+    expect(records.timetableSlots).toHaveLength(17);
+    expect(suggestions).toEqual([]);
   });
 });

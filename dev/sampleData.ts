@@ -1,6 +1,6 @@
 import { createDefaultCategories } from '../src/domain/records/defaults';
 import type { RecordSet, WorkSchedule } from '../src/domain/records/records';
-import { DEFAULT_SETTINGS, toSettingRecords } from '../src/domain/records/settings';
+import { DEFAULT_SETTINGS } from '../src/domain/records/settings';
 import { NO_ANNUAL_HOURS } from '../src/domain/schedules/workSchedule';
 import {
   addDays,
@@ -11,6 +11,7 @@ import {
   MONDAY_TO_FRIDAY,
 } from '../src/domain/time/calendarDate';
 import { deviceTimeZone, toLocalTime, toMoment } from '../src/domain/time/localTime';
+import { createWeekChange } from '../src/domain/timetable/rotation';
 import type { Locale } from '../src/locales/locale';
 import { createAbsence, createHolidays, isTermDay } from './sampleAbsences';
 import { createEntries } from './sampleEntries';
@@ -54,6 +55,9 @@ export function createOnboardedRecords({ nowMs, locale }: SampleOptions): Record
     unworkedDays: [],
     settings: [],
     absences: [],
+    classRenames: [],
+    timetables: [],
+    rotationChanges: [],
     timetableSlots: [],
     entries: [],
   };
@@ -77,7 +81,7 @@ export function createSampleRecords(options: SampleOptions): RecordSet {
   return {
     ...createOnboardedRecords(options),
     workSchedules: [createSchedule(fromDate)],
-    settings: toSettingRecords({ weekAStartDate: getWeekRange(fromDate).fromDate }),
+    rotationChanges: [createWeekChange(fromDate, 'a')],
     absences: [...holidays, ...sickDates.map((date) => createAbsence('sick', '', date))],
     timetableSlots: createTimetable(fromDate),
     entries: entries.filter(({ end }) => end !== null && end <= options.nowMs),

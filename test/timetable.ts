@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { TimetableSlot } from '../src/domain/records/records';
+import { formatMinuteOfDay } from '../src/domain/time/duration';
 import { parseHours } from '../src/domain/time/numberInput';
+import { createSlotLookup } from '../src/domain/timetable/slotLookup';
+import type { AppStore } from '../src/store/appStore';
 import { CATEGORY_IDS } from './records';
 
 /** `times` is `08:00-08:45`. Defaults to School in every week, from Monday 2026-07-27. */
@@ -23,6 +26,12 @@ export function createSlot(
     validFromDate: '2026-07-27',
     ...overrides,
   };
+}
+
+export function listSlotTimes(store: AppStore, date: string): string[] {
+  return createSlotLookup(store.getState())(date).map((slot) =>
+    [slot.startMinuteOfDay, slot.endMinuteOfDay].map(formatMinuteOfDay).join('-'),
+  );
 }
 
 /** Five slots that add up to 5:50. */

@@ -9,6 +9,7 @@ import { AbsenceEditorSheet } from '../screens/absenceEditor/AbsenceEditorSheet'
 import { CalendarImportSheet } from '../screens/calendarImport/CalendarImportSheet';
 import { CatchUpSheet } from '../screens/catchUp/CatchUpSheet';
 import { CategoryEditorSheet } from '../screens/categoryEditor/CategoryEditorSheet';
+import { ClassEditorSheet } from '../screens/classes/ClassEditorSheet';
 import { EntryEditorSheet } from '../screens/entryEditor/EntryEditorSheet';
 import { ExportSheet } from '../screens/export/ExportSheet';
 import { ImportHoursSheet } from '../screens/importHours/ImportHoursSheet';
@@ -22,6 +23,7 @@ import { SubscriptionSheet } from '../screens/subscription/SubscriptionSheet';
 import { FirstSyncScreen } from '../screens/sync/FirstSyncScreen';
 import { JoinSheet } from '../screens/sync/JoinSheet';
 import { SyncCodeSheet } from '../screens/sync/SyncCodeSheet';
+import { NewTimetableSheet } from '../screens/timetable/NewTimetableSheet';
 import { TimetableFromWeekSheet } from '../screens/timetableFromWeek/TimetableFromWeekSheet';
 import { selectIsOnboarded } from '../store/selectors';
 import type { RootParamList } from './routes';
@@ -55,6 +57,8 @@ export function RootNavigator() {
         <Root.Screen name="CategoryEditor" component={CategoryEditorSheet} />
         <Root.Screen name="MoveEntries" component={MoveEntriesSheet} />
         <Root.Screen name="SlotEditor" component={SlotEditorSheet} />
+        <Root.Screen name="NewTimetable" component={NewTimetableSheet} />
+        <Root.Screen name="ClassEditor" component={ClassEditorSheet} />
         <Root.Screen name="TimetableFromWeek" component={TimetableFromWeekSheet} />
         <Root.Screen name="ScheduleEditor" component={ScheduleEditorSheet} />
         <Root.Screen name="PublicHolidays" component={PublicHolidaysSheet} />

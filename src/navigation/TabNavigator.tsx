@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useLayout } from '../components/ui/useLayout';
 import { AbsencesScreen } from '../screens/absences/AbsencesScreen';
 import { CategoriesScreen } from '../screens/categories/CategoriesScreen';
+import { ClassesScreen } from '../screens/classes/ClassesScreen';
 import { DayDetailScreen } from '../screens/dayDetail/DayDetailScreen';
 import { EntryListScreen } from '../screens/entryList/EntryListScreen';
 import { LicencesScreen } from '../screens/licences/LicencesScreen';
@@ -33,6 +34,7 @@ function TabStack({ initialRouteName }: { initialRouteName: keyof StackParamList
       <Stack.Screen name="Absences" component={AbsencesScreen} />
       <Stack.Screen name="EntryList" component={EntryListScreen} />
       <Stack.Screen name="Categories" component={CategoriesScreen} />
+      <Stack.Screen name="Classes" component={ClassesScreen} />
       <Stack.Screen name="Timetable" component={TimetableScreen} />
       <Stack.Screen name="WorkSchedules" component={WorkSchedulesScreen} />
       <Stack.Screen name="QuickAccess" component={QuickAccessScreen} />

@@ -4,6 +4,7 @@ import type { EntryDraft } from '../domain/entries/entryDraft';
 import type { AbsenceType } from '../domain/records/records';
 import type { ListFilters } from '../domain/search/entrySearch';
 import type { CalendarDate, DateRange } from '../domain/time/calendarDate';
+import type { SlotFields } from '../domain/timetable/timetable';
 
 /** The screens of a tab's stack. Every tab can push every screen, so Back returns to that tab. */
 export type StackParamList = {
@@ -17,6 +18,7 @@ export type StackParamList = {
   /** `reportRange` is the period that the filter offers. */
   EntryList: { reportRange: DateRange; filters?: ListFilters };
   Categories: undefined;
+  Classes: undefined;
   Timetable: undefined;
   WorkSchedules: undefined;
   QuickAccess: undefined;
@@ -40,8 +42,12 @@ export type SheetParamList = {
   AbsenceEditor: { absenceId?: string; date?: CalendarDate; type?: AbsenceType };
   CategoryEditor: { categoryId?: string };
   MoveEntries: { categoryId: string };
-  SlotEditor: { slotId?: string; weekday?: number };
-  TimetableFromWeek: undefined;
+  /** `fromDate` is the first date to which a change applies. `fields` fills in a new slot. */
+  SlotEditor: { fromDate: CalendarDate; slotId?: string; fields?: Partial<SlotFields> };
+  TimetableFromWeek: { fromDate: CalendarDate };
+  /** With `timetableId`, moves the start of that later timetable. */
+  NewTimetable: { timetableId?: string };
+  ClassEditor: { className: string };
   ScheduleEditor: { scheduleId?: string };
   /** `date` picks the school year that is offered first. */
   PublicHolidays: { date?: CalendarDate } | undefined;

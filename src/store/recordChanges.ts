@@ -1,3 +1,4 @@
+import { stampClassVersion } from '../domain/classes/classRenames';
 import { replaceDuplicates, toStoredEntry } from '../domain/records/localChanges';
 import { selectNewerVersions, stampChange, upsertRecords } from '../domain/records/merge';
 import { selectMergedVersions } from '../domain/records/mergeRecordSets';
@@ -13,14 +14,23 @@ export function stampLocalChanges(state: RecordState, edits: RecordSet, nowMs: n
   const changes = {
     ...edits,
     entries: upsertRecords([], edits.entries).map((entry) =>
-      toStoredEntry(entry, findEntry(stored.entries, entry.id), findEntry(state.entries, entry.id)),
+      toStoredEntry(
+        stampClassVersion(entry, state.classRenames),
+        findEntry(stored.entries, entry.id),
+        findEntry(state.entries, entry.id),
+      ),
     ),
   };
   for (const type of LIST_TYPES) {
     const duplicates = replaceDuplicates<SyncedRecord>(edits[type], stored[type], redirects[type]);
     Object.assign(changes, { [type]: [...duplicates, ...edits[type]] });
   }
-  const records: RecordSet = changes;
+  const records: RecordSet = {
+    ...changes,
+    timetableSlots: changes.timetableSlots.map((slot) =>
+      stampClassVersion(slot, state.classRenames),
+    ),
+  };
   return createRecordSet((type) =>
     records[type].map((record) =>
       stampChange(eraseIfDeleted(type, record), findRecordIn(stored, type, record.id), nowMs),

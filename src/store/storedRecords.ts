@@ -95,9 +95,13 @@ export function createRecordState(
   const redirects = resolved.redirects.categories;
 
   const replacements = applyAllImpliedEnds(timers);
-  if ([...entryCounts.keys()].some((id) => redirects.has(id))) {
-    for (const entry of allEntries.filter(({ categoryId }) => redirects.has(categoryId))) {
-      replacements.set(entry, resolveEntry(replacements.get(entry) ?? entry, timers, redirects));
+  const renamedClasses = new Set<string | undefined>(
+    resolved.classRenames.map(({ fromName }) => fromName),
+  );
+  if (renamedClasses.size > 0 || [...entryCounts.keys()].some((id) => redirects.has(id))) {
+    for (const entry of allEntries) {
+      if (!redirects.has(entry.categoryId) && !renamedClasses.has(entry.className)) continue;
+      replacements.set(entry, resolveEntry(replacements.get(entry) ?? entry, timers, resolved));
     }
   }
   const lastTimer = timers.at(-1)?.entry;
@@ -121,7 +125,7 @@ function updateResolvedLists(state: RecordState, stored: StoredRecords): Resolve
   return lists;
 }
 
-/** Reads every entry only if a category was replaced or has returned. */
+/** Reads every entry only if a category was replaced or has returned, or a class was renamed. */
 function listRedirectedEntries(
   state: RecordState,
   stored: StoredRecords,
@@ -131,8 +135,11 @@ function listRedirectedEntries(
     followRedirect(lists.redirects.categories, id) !==
     followRedirect(state.redirects.categories, id);
   const categoryIds = new Set([...stored.entryCounts.keys()].filter(isRedirected));
-  if (categoryIds.size === 0) return [];
-  return listAllEntries(stored.entries).filter(({ categoryId }) => categoryIds.has(categoryId));
+  const hasRename = lists.classRenames !== state.classRenames;
+  if (categoryIds.size === 0 && !hasRename) return [];
+  return listAllEntries(stored.entries).filter(
+    ({ categoryId, className }) => categoryIds.has(categoryId) || (hasRename && !!className),
+  );
 }
 
 /** Returns the state with the stored versions `changes`, and the writes that store them. */
@@ -169,7 +176,7 @@ export function applyRecordChanges(
   const resolvedEntries = upsertRecords(
     staleEntries,
     listRedirectedEntries(state, stored, lists),
-  ).map((entry) => resolveEntry(entry, stored.timers, lists.redirects.categories));
+  ).map((entry) => resolveEntry(entry, stored.timers, lists));
   const entries =
     resolvedEntries.length > 0
       ? updateEntryIndex(state.entries, resolvedEntries).index

@@ -73,6 +73,26 @@ it('adjusts a slot in the entry editor', async () => {
   expect(countSuggestions()).toBe(4);
 });
 
+it('keeps the place of a suggestion whose category is changed', async () => {
+  await openDay(THURSDAY);
+  await press('Adjust School, 08:00–09:30');
+
+  await press('Marking', 'radio');
+  await press('Save');
+
+  expect(screen.getByText('08:00–09:30 · School')).toBeOnTheScreen();
+});
+
+it('keeps the length of a suggestion whose start is changed', async () => {
+  await openDay(THURSDAY);
+  await press('Adjust School, 08:00–09:30');
+
+  await fillField('Start', '06:10');
+  await press('Save');
+
+  expect(screen.getByText('06:10–07:40 · School')).toBeOnTheScreen();
+});
+
 it('does not suggest a slot whose entry was adjusted to another month', async () => {
   await openDay(THURSDAY);
 
@@ -114,21 +134,21 @@ it('confirms only the parts of a slot that are not recorded', async () => {
 describe('on Week', () => {
   const timetableSlots = [1, 2, 3, 4, 5].flatMap(createSchoolDay);
 
-  it('confirms the past days that have no absence', async () => {
+  it('confirms the ended slots of the days without an absence, including today', async () => {
     const absences = [createAbsence('sick', '2027-01-13')];
     await renderApp({ records: { timetableSlots, absences } });
     await press('Week', 'tab');
 
-    await press('Confirm 2 days');
+    await press('Confirm 3 days');
 
-    expect(screen.getByLabelText('Recorded, 11 hours 40 minutes')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Recorded, 17 hours 30 minutes')).toBeOnTheScreen();
   });
 
   it('defers a half-day absence to Day detail', async () => {
     const absences = [createAbsence('leave', '2027-01-12', { halfDay: true })];
     await renderApp({ records: { timetableSlots, absences } });
     await press('Week', 'tab');
-    await press('Confirm 2 days');
+    await press('Confirm 3 days');
 
     await press('Open Tuesday');
 

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { joinClassName } from '../../domain/classes/classNames';
 import { type CalendarDate, getDayRange } from '../../domain/time/calendarDate';
 import { type Suggestion, toAdjustmentDraft } from '../../domain/timetable/suggestions';
 import { useLocale } from '../../locales/LocaleProvider';
@@ -17,7 +18,8 @@ export function SuggestionRow({ suggestion }: { suggestion: Suggestion }) {
   const navigation = useNavigation();
   const { t, formatTimeRange } = useLocale();
   const decideSuggestions = useSuggestionDecision();
-  const { name, color, icon } = useCategoryLookup()(suggestion.slot.categoryId);
+  const { color, icon, ...category } = useCategoryLookup()(suggestion.slot.categoryId);
+  const name = joinClassName(category.name, suggestion.slot);
   const times = suggestion.intervals
     .map((interval) => formatTimeRange(interval.startMinuteOfDay, interval.endMinuteOfDay))
     .join(', ');

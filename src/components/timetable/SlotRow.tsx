@@ -1,3 +1,4 @@
+import { joinClassName } from '../../domain/classes/classNames';
 import type { SlotFields } from '../../domain/timetable/timetable';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useCategoryLookup } from '../categories/useCategoryLookup';
@@ -12,6 +13,7 @@ interface SlotRowProps extends Omit<RowProps, 'title' | 'subtitle' | 'icon' | 'i
 export function SlotRow({ slot, detail, ...rowProps }: SlotRowProps) {
   const { t, formatTimeRange, formatWeekday } = useLocale();
   const { name, color, icon } = useCategoryLookup()(slot.categoryId);
+  const title = joinClassName(name, slot);
   const details = [
     formatTimeRange(slot.startMinuteOfDay, slot.endMinuteOfDay),
     t(`common.places.${slot.place}`),
@@ -22,9 +24,9 @@ export function SlotRow({ slot, detail, ...rowProps }: SlotRowProps) {
       isEmphasized
       icon={icon}
       iconColor={color}
-      title={name}
+      title={title}
       subtitle={details.join(' · ')}
-      accessibilityLabel={[name, formatWeekday(slot.weekday, 'weekday'), ...details].join(', ')}
+      accessibilityLabel={[title, formatWeekday(slot.weekday, 'weekday'), ...details].join(', ')}
       {...rowProps}
     />
   );

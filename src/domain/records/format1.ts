@@ -1,8 +1,9 @@
 import * as z from 'zod/mini';
 import { NO_ANNUAL_HOURS } from '../schedules/workSchedule';
+import { createInitialWeekChange } from '../timetable/rotation';
 import { toCanonicalJson } from './merge';
 import { eraseIfDeleted } from './recordRules';
-import { type RecordType } from './records';
+import { type RecordSet, type RecordType, type TimeEntry } from './records';
 import { findInvalidType, parseRecordSet, type RecordSetResult } from './recordSchemas';
 import { createRecordSet, toRecordSet } from './recordSet';
 
@@ -22,7 +23,6 @@ const FORMAT_1_DEFAULT_SETTINGS = {
   annualLeaveDays: 30,
   annualTargetMinutes: null,
   annualCategoryIds: null,
-  weekAStartDate: null,
   teacherName: '',
   schoolName: '',
 };
@@ -33,7 +33,9 @@ const format1Schema = z.object({
   workSchedules: z.array(z.looseObject({})),
   absences: z.array(z.looseObject({})),
   timetableSlots: z.array(z.looseObject({})),
-  settings: z.array(z.looseObject({ updatedAt: z.number() })),
+  settings: z.array(
+    z.looseObject({ updatedAt: z.number(), weekAStartDate: z.nullable(z.iso.date()) }),
+  ),
   entries: z.array(z.unknown()),
 });
 
@@ -48,10 +50,23 @@ function splitSettings(settings: Format1Records['settings'][number]) {
   });
 }
 
+/** Format 1 has one reference week for all dates. */
+function convertReferenceWeek({ weekAStartDate, updatedAt }: Format1Records['settings'][number]) {
+  return weekAStartDate === null ? [] : { ...createInitialWeekChange(weekAStartDate), updatedAt };
+}
+
+/** The id of a confirmed suggestion ends in its date, and a later part's in its first minute. */
+const SUGGESTION_ID_PATTERN = /_\d{4}-\d{2}-\d{2}(_\d+)?$/;
+
+function convertEntrySource(entry: TimeEntry): TimeEntry {
+  return SUGGESTION_ID_PATTERN.test(entry.id) ? { ...entry, source: 'timetable' } : entry;
+}
+
 /** A type that is missing in the result is empty. */
 function convertRecords(records: Format1Records): Partial<Record<RecordType, unknown[]>> {
   return {
     ...records,
+    rotationChanges: records.settings.flatMap(convertReferenceWeek),
     workSchedules: records.workSchedules.map((schedule) => ({ ...schedule, ...NO_ANNUAL_HOURS })),
     settings: records.settings.flatMap(splitSettings),
   };
@@ -66,7 +81,10 @@ export function convertFormat1(lists: unknown): RecordSetResult {
   if (!source.success) return { invalidType: findInvalidType(source.error) };
   const result = parseRecordSet({ ...toRecordSet({}), ...convertRecords(source.data) });
   if ('invalidType' in result) return result;
-  const { records } = result;
+  const records: RecordSet = {
+    ...result.records,
+    entries: result.records.entries.map(convertEntrySource),
+  };
   return {
     records: createRecordSet((type) => records[type].map((record) => eraseIfDeleted(type, record))),
   };

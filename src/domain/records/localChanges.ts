@@ -13,6 +13,10 @@ export function toStoredEntry(
   if (!stored || !resolved) return edited;
   const entry = { ...edited };
   if (edited.categoryId === resolved.categoryId) entry.categoryId = stored.categoryId;
+  if (edited.className && edited.className === resolved.className) {
+    entry.className = stored.className;
+    entry.classVersion = stored.classVersion;
+  }
   if (edited.start === resolved.start && edited.end === resolved.end) {
     entry.end = stored.end;
     entry.endOffsetMinutes = stored.end === null ? null : edited.endOffsetMinutes;

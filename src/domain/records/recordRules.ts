@@ -1,11 +1,13 @@
 import { getAdjustmentKey } from '../balance/adjustmentDraft';
 import { toCategoryNameKey } from '../categories/categoryName';
+import { getSlotKey } from '../timetable/timetable';
 import {
   type Absence,
   MAX_NOTE_LENGTH,
   type RecordsByType,
   type RecordType,
   type SettingRecord,
+  type TimetableSlot,
 } from './records';
 import { toSettings } from './settings';
 
@@ -49,6 +51,15 @@ function combineNotes(kept: Absence, { note }: Absence): Absence {
   return { ...kept, note: `${kept.note} · ${note}`.slice(0, MAX_NOTE_LENGTH) };
 }
 
+function combineSlots(kept: TimetableSlot, duplicate: TimetableSlot): TimetableSlot {
+  const { validFromDate, className, classVersion } = duplicate;
+  return {
+    ...kept,
+    ...(validFromDate < kept.validFromDate && { validFromDate }),
+    ...(className && !kept.className && { className, classVersion }),
+  };
+}
+
 export const RECORD_RULES: { [Type in RecordType]: RecordRules<RecordsByType[Type]> } = {
   categories: {
     erasedFields: { name: '' },
@@ -77,18 +88,13 @@ export const RECORD_RULES: { [Type in RecordType]: RecordRules<RecordsByType[Typ
       [type, startDate, endDate, halfDay].join(),
     combineEqual: combineNotes,
   },
+  classRenames: { erasedFields: { fromName: '', toName: '' } },
+  timetables: { erasedFields: {} },
+  rotationChanges: { erasedFields: {} },
   timetableSlots: {
-    erasedFields: {},
-    getEqualityKey: (slot) =>
-      [
-        slot.weekday,
-        slot.startMinuteOfDay,
-        slot.endMinuteOfDay,
-        slot.rotation,
-        slot.categoryId,
-      ].join(),
-    combineEqual: (kept, { validFromDate }) =>
-      validFromDate < kept.validFromDate ? { ...kept, validFromDate } : kept,
+    erasedFields: { className: undefined },
+    getEqualityKey: (slot) => [getSlotKey(slot), slot.timetableId, slot.validToDate].join(),
+    combineEqual: combineSlots,
     mapCategoryIds: mapCategoryId,
   },
   unworkedDays: { erasedFields: {} },

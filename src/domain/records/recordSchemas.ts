@@ -3,6 +3,7 @@ import { MINUTES_PER_DAY } from '../time/calendarDate';
 import {
   ABSENCE_TYPES,
   ENTRY_SOURCES,
+  HOLIDAY_RULES,
   MAX_CATEGORY_NAME_CODE_UNITS,
   MAX_CLASS_NAME_LENGTH,
   MAX_NOTE_LENGTH,
@@ -11,6 +12,7 @@ import {
   RECORD_TYPES,
   type RecordSet,
   type RecordType,
+  ROTATION_WEEKS,
   type TimeEntry,
   TIMETABLE_ROTATIONS,
   WORK_MODELS,
@@ -64,6 +66,7 @@ export function isTimeEntry(value: unknown): value is TimeEntry {
     Number.isFinite(entry.confirmedUntil ?? 0) &&
     (className === undefined ||
       (typeof className === 'string' && className.length <= MAX_CLASS_NAME_LENGTH)) &&
+    Number.isFinite(entry.classVersion ?? 0) &&
     (entry.hasNoClockTimes === undefined || (entry.hasNoClockTimes === true && end !== null)) &&
     (entry.importId === undefined || typeof entry.importId === 'string') &&
     VALID_PLACES.has(entry.place) &&
@@ -143,6 +146,24 @@ const absenceSchema = z
   })
   .check(z.refine((absence) => absence.startDate <= absence.endDate));
 
+const classNameSchema = z.string().check(z.maxLength(MAX_CLASS_NAME_LENGTH));
+
+const classRenameSchema = z.object({
+  ...syncedFields,
+  fromName: classNameSchema,
+  toName: classNameSchema,
+  version: z.int().check(z.gte(1)),
+});
+
+const timetableSchema = z.object({ ...syncedFields, validFromDate: dateSchema });
+
+const rotationChangeSchema = z.object({
+  ...syncedFields,
+  validFromDate: dateSchema,
+  week: z.optional(z.enum(ROTATION_WEEKS)),
+  holidayRule: z.optional(z.enum(HOLIDAY_RULES)),
+});
+
 const timetableSlotSchema = z
   .object({
     ...syncedFields,
@@ -153,6 +174,11 @@ const timetableSlotSchema = z
     place: z.enum(PLACES),
     rotation: z.enum(TIMETABLE_ROTATIONS),
     validFromDate: dateSchema,
+    validToDate: z.optional(dateSchema),
+    timetableId: z.optional(idSchema),
+    seriesId: z.optional(idSchema),
+    className: z.optional(classNameSchema),
+    classVersion: z.optional(z.int()),
   })
   .check(z.refine((slot) => slot.startMinuteOfDay < slot.endMinuteOfDay));
 
@@ -175,6 +201,9 @@ export const recordListSchemas: { [Type in RecordType]: z.ZodMiniType<RecordSet[
   workSchedules: z.array(workScheduleSchema),
   balanceAdjustments: z.array(balanceAdjustmentSchema),
   absences: z.array(absenceSchema),
+  classRenames: z.array(classRenameSchema),
+  timetables: z.array(timetableSchema),
+  rotationChanges: z.array(rotationChangeSchema),
   timetableSlots: z.array(timetableSlotSchema),
   unworkedDays: z.array(z.object({ ...syncedFields, id: dateSchema })),
   settings: z.array(settingSchema),

@@ -1,4 +1,5 @@
 import { returnNeededCategories } from '../categories/removedCategories';
+import { applyClassRenames, sortClassRenames } from '../classes/classRenames';
 import { applyImpliedEnd, createTimerSequence, type TimerSequence } from '../entries/timerSequence';
 import { resolveSchedules } from '../schedules/resolveSchedules';
 import { compareIds } from './merge';
@@ -80,21 +81,24 @@ export function resolveLists(
     resolved.redirects[type] = redirects;
   }
   const { categoryOrder } = toSettings(stored.settings);
+  const classRenames = sortClassRenames(resolved.classRenames);
   return {
     ...resolved,
+    classRenames,
+    timetableSlots: resolved.timetableSlots.map((slot) => applyClassRenames(slot, classRenames)),
     categories: sortCategories(categories.records, categoryOrder, categories.redirects),
   };
 }
 
-/** Returns `entry` itself if its end and category are the stored ones. */
+/** Returns `entry` itself if its end, category and class are the stored ones. */
 export function resolveEntry(
   entry: TimeEntry,
   timers: TimerSequence,
-  categoryRedirects: Redirects,
+  { redirects, classRenames }: Pick<ResolvedLists, 'redirects' | 'classRenames'>,
 ): TimeEntry {
   const endedEntry = entry.end === null ? applyImpliedEnd(entry, timers) : entry;
-  if (!categoryRedirects.has(entry.categoryId)) return endedEntry;
-  return mapCategoryId(endedEntry, (id) => followRedirect(categoryRedirects, id));
+  const renamedEntry = applyClassRenames(endedEntry, classRenames);
+  return mapCategoryId(renamedEntry, (id) => followRedirect(redirects.categories, id));
 }
 
 export function listEntryCategoryIds(entries: readonly TimeEntry[]): Set<string> {
@@ -105,8 +109,6 @@ export function listEntryCategoryIds(entries: readonly TimeEntry[]): Set<string>
 export function resolveRecords(stored: RecordSet): RecordSet & ResolvedLists {
   const lists = resolveLists(stored, listEntryCategoryIds(stored.entries));
   const timers = createTimerSequence(stored.entries);
-  const entries = omitDeleted(stored.entries).map((entry) =>
-    resolveEntry(entry, timers, lists.redirects.categories),
-  );
+  const entries = omitDeleted(stored.entries).map((entry) => resolveEntry(entry, timers, lists));
   return { ...lists, entries };
 }

@@ -16,8 +16,6 @@ const settingSchemas = {
   annualTargetMinutes: z.nullable(z.int().check(z.gte(0), z.lte(366 * MINUTES_PER_DAY))),
   /** The categories that the annual account counts. `null` counts all. */
   annualCategoryIds: z.nullable(idListSchema),
-  /** The Monday of any A week. `null` when the timetable has no A/B weeks. */
-  weekAStartDate: z.nullable(dateSchema),
   teacherName: z.string(),
   schoolName: z.string(),
   /** Category ids in the order of their tiles. */
@@ -36,7 +34,6 @@ export const DEFAULT_SETTINGS: Settings = {
   annualLeaveDays: 30,
   annualTargetMinutes: null,
   annualCategoryIds: null,
-  weekAStartDate: null,
   teacherName: '',
   schoolName: '',
   categoryOrder: [],

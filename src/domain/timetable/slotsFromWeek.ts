@@ -1,5 +1,6 @@
-import type { Segment } from '../counting/countedTime';
+import { type Segment, selectClockSegments } from '../counting/countedTime';
 import type { DayReport, WeekReport } from '../counting/report';
+import { isTimed } from '../entries/timeEntry';
 import {
   addDays,
   type CalendarDate,
@@ -14,14 +15,14 @@ const TIMER_ROUNDING_MINUTES = 5;
 const RECENT_WEEK_COUNT = 8;
 const MIN_TYPICAL_WEEK_SHARE = 0.85;
 
-export type SlotCandidate = Omit<SlotFields, 'rotation' | 'validFromDate'>;
+export type SlotCandidate = Omit<SlotFields, 'rotation'>;
 
 function roundMinute(minuteOfDay: number): number {
   return Math.round(minuteOfDay / TIMER_ROUNDING_MINUTES) * TIMER_ROUNDING_MINUTES;
 }
 
 function isManualSegment(segment: Segment | undefined): segment is Segment {
-  return segment?.entry.source === 'manual';
+  return segment !== undefined && !isTimed(segment.entry);
 }
 
 /** Rounds a timer's times, but never into an adjacent manual entry, whose times are exact. */
@@ -38,7 +39,7 @@ function getSlotTimes(segment: Segment, previous?: Segment, next?: Segment): Day
 
 /** Returns a slot for each recorded interval of the day. No two of them overlap. */
 export function listSlotCandidates(day: DayReport): SlotCandidate[] {
-  const segments = day.segments.filter(
+  const segments = selectClockSegments(day.segments).filter(
     (segment) => segment.entry.end !== null && getIntervalMinutes(segment) >= MIN_INTERVAL_MINUTES,
   );
   return segments
@@ -47,6 +48,7 @@ export function listSlotCandidates(day: DayReport): SlotCandidate[] {
       weekday: day.plan.weekday,
       categoryId: segment.entry.categoryId,
       place: segment.entry.place,
+      ...(segment.entry.className && { className: segment.entry.className }),
     }))
     .filter((candidate) => getIntervalMinutes(candidate) > 0);
 }

@@ -9,15 +9,18 @@ import {
 import { createSlot } from '../../../test/timetable';
 import { buildReport } from '../counting/report';
 import { markDeleted } from '../records/records';
+import { toRecordSet } from '../records/recordSet';
 import { getDayRange } from '../time/calendarDate';
 import { formatMinuteOfDay } from '../time/duration';
+import { createWeekChange } from './rotation';
+import { createSlotLookup } from './slotLookup';
 import {
+  getSuggestionId,
   isSuggestionOpen,
   listSuggestions,
   sumSuggestedMinutes,
   toAdjustmentDraft,
 } from './suggestions';
-import { sortSlots } from './timetable';
 
 const THURSDAY = '2027-01-14';
 const MORNING = createSlot(4, '08:00-13:00');
@@ -28,7 +31,7 @@ function buildDay({
   absences = [],
   date = THURSDAY,
   now = `${date} 23:59`,
-  weekAStartDate = null,
+  rotationChanges = [],
 }) {
   const moment = parseMoment(now);
   const [day] = buildReport({
@@ -39,10 +42,11 @@ function buildDay({
     nowMs: moment.timestampMs,
     todayDate: now.slice(0, 10),
   }).days;
+  const dateSlots = createSlotLookup(toRecordSet({ timetableSlots: slots, rotationChanges }))(date);
   const suggestions = listSuggestions(day, {
-    slots: sortSlots(slots),
-    weekAStartDate,
-    decidedIds: entries.filter((entry) => !isSuggestionOpen(entry)).map(({ id }) => id),
+    slots: dateSlots.filter((slot) =>
+      isSuggestionOpen(entries.find(({ id }) => id === getSuggestionId(slot, date))),
+    ),
     now: moment,
     timeZone: BERLIN,
   });
@@ -98,6 +102,18 @@ it.each([
   expect(listTimes({ absences })).toEqual(expectedTimes);
 });
 
+it('suggests nothing on a date that has an entry without clock times', () => {
+  const entries = [createEntry(`${THURSDAY} 00:00`, '02:00', { hasNoClockTimes: true })];
+
+  expect(listTimes({ entries })).toEqual([]);
+});
+
+it("gives the entry the slot's class and the source timetable", () => {
+  const [{ entries }] = buildDay({ slots: [{ ...MORNING, className: '9b German' }] }).suggestions;
+
+  expect(entries).toMatchObject([{ className: '9b German', source: 'timetable' }]);
+});
+
 it('suggests nothing before validFromDate', () => {
   expect(listTimes({ slots: [{ ...MORNING, validFromDate: '2027-01-15' }] })).toEqual([]);
 });
@@ -114,7 +130,9 @@ it.each([
     createSlot(4, '09:00-10:00', { rotation: 'b' }),
   ];
 
-  expect(listTimes({ slots, date, weekAStartDate: '2026-12-14' })).toEqual([expectedTimes]);
+  expect(
+    listTimes({ slots, date, rotationChanges: [createWeekChange('2026-12-07', 'b')] }),
+  ).toEqual([expectedTimes]);
 });
 
 it('does not suggest the rest of a slot whose entry was shortened', () => {

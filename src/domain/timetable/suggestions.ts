@@ -2,10 +2,10 @@ import type { DayReport } from '../counting/report';
 import { sumBy } from '../counting/sum';
 import { type EntryDraft, resolveEntryDraft } from '../entries/entryDraft';
 import type { TimeEntry, TimetableSlot } from '../records/records';
-import { type CalendarDate, MINUTES_PER_DAY, MS_PER_MINUTE } from '../time/calendarDate';
+import { addDays, type CalendarDate, MINUTES_PER_DAY, MS_PER_MINUTE } from '../time/calendarDate';
 import { type DayInterval, getIntervalMinutes } from '../time/dayInterval';
 import { type Moment, type TimeZone, toLocalTime } from '../time/localTime';
-import { isSlotOnDate, MIN_INTERVAL_MINUTES } from './timetable';
+import { getSeriesId, MIN_INTERVAL_MINUTES } from './timetable';
 
 /** The time of one slot on one date that has ended and is not recorded. */
 export interface Suggestion {
@@ -19,18 +19,41 @@ export interface Suggestion {
 }
 
 export interface SuggestionContext {
-  /** In order of start, without tombstones. */
+  /** The date's slots that are neither confirmed nor dismissed, in order of start. */
   slots: readonly TimetableSlot[];
-  weekAStartDate: CalendarDate | null;
-  /** The ids of the suggestions that were confirmed or dismissed. */
-  decidedIds: readonly string[];
   now: Moment;
   timeZone: TimeZone;
 }
 
-/** The id is derived, so that every device confirms the suggestion as the same entry. */
-export function getSuggestionId(slot: TimetableSlot, date: CalendarDate): string {
-  return `${slot.id}_${date}`;
+/** The id is derived from date and time, so every device confirms a lesson as the same entry. */
+export function getSuggestionId(slot: DayInterval, date: CalendarDate): string {
+  return `timetable_${slot.startMinuteOfDay}_${date}`;
+}
+
+/**
+ * Returns the entry ids under which the decision about `slot` on `date` can be stored.
+ * `storedSlots` includes tombstones, and `dateSlots` are all slots that apply on `date`.
+ */
+export function listDecisionIds(
+  slot: TimetableSlot,
+  date: CalendarDate,
+  { storedSlots, dateSlots }: Record<'storedSlots' | 'dateSlots', readonly TimetableSlot[]>,
+): string[] {
+  const weekdaySlots = storedSlots.filter(({ weekday }) => weekday === slot.weekday);
+  // The slot can have been decided at its old time, and then moved on the same day.
+  const movedVersions = weekdaySlots.filter(
+    (version) =>
+      slot.validFromDate === date &&
+      getSeriesId(version) === getSeriesId(slot) &&
+      version.validToDate === addDays(date, -1) &&
+      !dateSlots.some(({ startMinuteOfDay }) => startMinuteOfDay === version.startMinuteOfDay),
+  );
+  const versions = [slot, ...movedVersions];
+  // An entry that was converted from format 1 has the id of its slot and its date.
+  const convertedIds = weekdaySlots
+    .filter((other) => versions.some((item) => item.startMinuteOfDay === other.startMinuteOfDay))
+    .map(({ id }) => `${id}_${date}`);
+  return [...versions.map((version) => getSuggestionId(version, date)), ...convertedIds];
 }
 
 /** Undo cannot remove the record, because sync and restore would recreate it. */
@@ -72,6 +95,7 @@ function createDraft(slot: TimetableSlot, date: CalendarDate, interval: DayInter
     endDayOffset: Math.floor(interval.endMinuteOfDay / MINUTES_PER_DAY),
     isOvernightChosen: false,
     place: slot.place,
+    className: slot.className,
     note: '',
   };
 }
@@ -90,14 +114,16 @@ export function listSuggestions(day: DayReport, context: SuggestionContext): Sug
   const { now, timeZone } = context;
   const today = toLocalTime(now);
   if (date > today.date || day.plan.absenceHalves.length === 2) return [];
+  // Such an entry may already include the day's slots.
+  if (day.segments.some(({ entry }) => entry.hasNoClockTimes)) return [];
 
   const usedIntervals: DayInterval[] = [...day.segments];
   const suggestions: Suggestion[] = [];
   for (const slot of context.slots) {
     const id = getSuggestionId(slot, date);
     const hasEnded = date < today.date || slot.endMinuteOfDay <= today.minuteOfDay;
-    if (!hasEnded || !isSlotOnDate(slot, date, context.weekAStartDate)) continue;
-    if (context.decidedIds.includes(id)) continue;
+    // A merge can leave two slots with the same start.
+    if (!hasEnded || suggestions.some((other) => other.id === id)) continue;
 
     const suggestion: Suggestion = { id, slot, date, intervals: [], entries: [] };
     for (const interval of listFreeIntervals(slot, usedIntervals)) {
@@ -110,7 +136,7 @@ export function listSuggestions(day: DayReport, context: SuggestionContext): Sug
       // An interval has no entry when its start or end is in a DST gap.
       if (!entry) continue;
       suggestion.intervals.push(interval);
-      suggestion.entries.push(entry);
+      suggestion.entries.push({ ...entry, source: 'timetable' });
       usedIntervals.push(interval);
     }
     if (suggestion.entries.length > 0) suggestions.push(suggestion);

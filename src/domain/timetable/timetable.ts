@@ -1,29 +1,48 @@
-import type { SyncedRecord, TimetableSlot } from '../records/records';
-import {
-  addDays,
-  type CalendarDate,
-  getDayDifference,
-  getWeekday,
-  getWeekRange,
-} from '../time/calendarDate';
+import type { RotationWeek, TimetableSlot } from '../records/records';
+import type { CalendarDate } from '../time/calendarDate';
 
-export const ROTATION_WEEKS = ['a', 'b'] as const;
+/** `fromDate` is the first date to which a change applies. It is past only during a first entry. */
+export interface ChangeDates {
+  fromDate: CalendarDate;
+  todayDate: CalendarDate;
+}
 
-export type RotationWeek = (typeof ROTATION_WEEKS)[number];
-
-export type SlotFields = Omit<TimetableSlot, keyof SyncedRecord>;
+/** What the user enters for a slot. */
+export type SlotFields = Pick<
+  TimetableSlot,
+  | 'weekday'
+  | 'startMinuteOfDay'
+  | 'endMinuteOfDay'
+  | 'categoryId'
+  | 'place'
+  | 'rotation'
+  | 'className'
+>;
 
 /** A shorter interval is a timer's imprecision: it is neither suggested nor made into a slot. */
 export const MIN_INTERVAL_MINUTES = 5;
 
-/** Counts weeks from `weekAStartDate`, since ISO week numbers do not alternate after week 53. */
-export function getRotationWeek(date: CalendarDate, weekAStartDate: CalendarDate): RotationWeek {
-  return Math.floor(getDayDifference(weekAStartDate, date) / 7) % 2 === 0 ? 'a' : 'b';
+export function toSlotFields(slot: SlotFields): SlotFields {
+  const { weekday, startMinuteOfDay, endMinuteOfDay, categoryId, place, rotation, className } =
+    slot;
+  const fields = { weekday, startMinuteOfDay, endMinuteOfDay, categoryId, place, rotation };
+  return className ? { ...fields, className } : fields;
 }
 
-/** Returns the `weekAStartDate` that makes the week of `date` a `week` week. */
-export function getWeekAStartDate(date: CalendarDate, week: RotationWeek): CalendarDate {
-  return addDays(getWeekRange(date).fromDate, week === 'a' ? 0 : -7);
+/** Returns the id that all versions of a slot share. */
+export function getSeriesId(slot: TimetableSlot): string {
+  return slot.seriesId ?? slot.id;
+}
+
+/** Slots with the same key are the same lesson or duty. */
+export function getSlotKey(slot: SlotFields): string {
+  return [
+    slot.weekday,
+    slot.startMinuteOfDay,
+    slot.endMinuteOfDay,
+    slot.rotation,
+    slot.categoryId,
+  ].join();
 }
 
 export function isInRotationWeek(slot: SlotFields, week: RotationWeek | null): boolean {
@@ -34,36 +53,21 @@ export function hasRotatingSlot(slots: readonly SlotFields[]): boolean {
   return slots.some((slot) => slot.rotation !== 'every');
 }
 
-/** Returns the slots without tombstones, by weekday, start and rotation. */
+/** Returns the slots by weekday, start and rotation. */
 export function sortSlots(slots: readonly TimetableSlot[]): TimetableSlot[] {
-  return slots
-    .filter((slot) => !slot.deleted)
-    .sort(
-      (left, right) =>
-        left.weekday - right.weekday ||
-        left.startMinuteOfDay - right.startMinuteOfDay ||
-        (left.rotation + left.id < right.rotation + right.id ? -1 : 1),
-    );
-}
-
-/** Without `weekAStartDate`, only the slots of every week apply. */
-export function isSlotOnDate(
-  slot: SlotFields,
-  date: CalendarDate,
-  weekAStartDate: CalendarDate | null,
-): boolean {
-  return (
-    slot.validFromDate <= date &&
-    slot.weekday === getWeekday(date) &&
-    isInRotationWeek(slot, weekAStartDate === null ? null : getRotationWeek(date, weekAStartDate))
+  return [...slots].sort(
+    (left, right) =>
+      left.weekday - right.weekday ||
+      left.startMinuteOfDay - right.startMinuteOfDay ||
+      (left.rotation + left.id < right.rotation + right.id ? -1 : 1),
   );
 }
 
 /** Returns the first of `otherSlots` that shares a minute with `slot` in some week. */
-export function findConflictingSlot(
+export function findConflictingSlot<Slot extends SlotFields>(
   slot: SlotFields,
-  otherSlots: readonly TimetableSlot[],
-): TimetableSlot | undefined {
+  otherSlots: readonly Slot[],
+): Slot | undefined {
   return otherSlots.find(
     (other) =>
       other.weekday === slot.weekday &&

@@ -17,7 +17,6 @@ export const merge: typeof english = {
     annualLeaveDays: 'Urlaubstage',
     annualTargetMinutes: 'Jahresstunden',
     annualCategoryIds: 'Kategorien im Jahreskonto',
-    weekAStartDate: 'A- und B-Wochen',
     teacherName: 'Dein Name',
     schoolName: 'Deine Schule',
     categoryOrder: 'Reihenfolge der Kacheln',

@@ -2,6 +2,7 @@ import { absences } from './absences';
 import { backup } from './backup';
 import { catchUp } from './catchUp';
 import { categories } from './categories';
+import { classes } from './classes';
 import { common } from './common';
 import { desktopApp } from './desktopApp';
 import { entryEditor } from './entryEditor';
@@ -30,6 +31,7 @@ export const en = {
   backup,
   catchUp,
   categories,
+  classes,
   common,
   desktopApp,
   entryEditor,

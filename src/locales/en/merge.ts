@@ -15,7 +15,6 @@ export const merge = {
     annualLeaveDays: 'Leave days',
     annualTargetMinutes: 'Yearly hours',
     annualCategoryIds: 'Categories in the annual account',
-    weekAStartDate: 'A and B weeks',
     teacherName: 'Your name',
     schoolName: 'Your school',
     categoryOrder: 'Order of the tiles',

@@ -1,93 +1,117 @@
 import { useState } from 'react';
 import { CategoryPicker } from '../../components/categories/CategoryPicker';
+import { ClassField } from '../../components/classes/ClassField';
 import { DateRow } from '../../components/dates/DateTimeRows';
 import { PlacePicker } from '../../components/entries/PlacePicker';
 import { Sheet } from '../../components/layout/Sheet';
 import { useEditorSheet } from '../../components/layout/useEditorSheet';
 import { RotationPicker } from '../../components/timetable/RotationPicker';
+import { useTimetableSnapshot } from '../../components/timetable/useTimetableSnapshot';
+import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { RowGroup } from '../../components/ui/RowGroup';
+import { Section } from '../../components/ui/Section';
 import { DEFAULT_CATEGORY_IDS } from '../../domain/records/defaults';
 import { TIMETABLE_ROTATIONS } from '../../domain/records/records';
-import { type CalendarDate, getWeekRange } from '../../domain/time/calendarDate';
+import { createWeekLookup } from '../../domain/timetable/rotation';
 import {
   findSlotDraftError,
   listDraftSlots,
-  restartMovedSlot,
   type SlotDraft,
   suggestSlotTimes,
   toSlotDraft,
 } from '../../domain/timetable/slotDraft';
-import { getRotationWeek } from '../../domain/timetable/timetable';
+import type { SlotFields } from '../../domain/timetable/timetable';
 import { useTodayDate } from '../../hooks/useClock';
 import { useStoreState, useAppStore } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { ScreenProps } from '../../navigation/routes';
-import {
-  deleteSlots,
-  saveSlots,
-  selectSlots,
-  selectWeekAStartDate,
-} from '../../store/actions/timetableActions';
+import { addSlots, editSlot, removeSlots } from '../../store/actions/timetableActions';
 import { selectActiveCategories, selectCategories } from '../../store/selectors';
 import type { StoreState } from '../../store/storeState';
 import { SlotTimeFields } from './SlotTimeFields';
 
-/** Returns a draft that starts at the end of the last slot on `weekday`. */
-function createInitialDraft(
-  state: StoreState,
-  weekday: number,
-  todayDate: CalendarDate,
-): SlotDraft {
-  const lastSlot = selectSlots(state).findLast((slot) => slot.weekday === weekday);
+/** Returns a slot that starts at the end of the last of `slots` on `weekday`. */
+function createNextSlot(state: StoreState, slots: readonly SlotFields[], weekday = 1): SlotFields {
+  const lastSlot = slots.findLast((slot) => slot.weekday === weekday);
   const firstCategory = selectActiveCategories(state)[0] ?? selectCategories(state)[0];
   return {
     ...suggestSlotTimes(lastSlot),
-    weekdays: [weekday],
+    weekday,
     categoryId: lastSlot?.categoryId ?? firstCategory?.id ?? DEFAULT_CATEGORY_IDS.school,
     place: lastSlot?.place ?? 'school',
     rotation: 'every',
-    validFromDate: getWeekRange(todayDate).fromDate,
   };
 }
 
 export function SlotEditorSheet({ route }: ScreenProps<'SlotEditor'>) {
-  const { slotId, weekday = 1 } = route.params;
+  const { slotId, fields } = route.params;
   const store = useAppStore();
-  const { t } = useLocale();
+  const { t, formatDate } = useLocale();
   const todayDate = useTodayDate();
-  const weekAStartDate = useStoreState((state) => selectWeekAStartDate(state, todayDate));
-  const [original] = useState(() => selectSlots(store.getState()).find(({ id }) => id === slotId));
-  const [draft, setDraft] = useState<SlotDraft>(() =>
-    original ? toSlotDraft(original) : createInitialDraft(store.getState(), weekday, todayDate),
-  );
+  const currentWeek = useStoreState((state) => createWeekLookup(state)(todayDate));
+  const { slots, isFirstEntry, initialFromDate } = useTimetableSnapshot(route.params.fromDate);
+  const original = slots.find(({ id }) => id === slotId);
+  const [initialDraft] = useState(() => {
+    const slot = original ?? {
+      ...createNextSlot(store.getState(), slots, fields?.weekday),
+      ...fields,
+    };
+    return toSlotDraft(slot, initialFromDate);
+  });
+  const [draft, setDraft] = useState(initialDraft);
   // The ids are fixed, so that saving again after a failed write adds no second slot.
   const [idPrefix] = useState(store.createId);
-  const otherSlots = useStoreState((state) =>
-    selectSlots(state).filter(({ id }) => id !== slotId && !id.startsWith(idPrefix)),
-  );
   const sheet = useEditorSheet(draft);
-  const error = findSlotDraftError(draft, otherSlots);
+  const error = findSlotDraftError(
+    draft,
+    slots.filter((slot) => slot !== original),
+  );
+  const { fromDate } = draft;
+  const date = formatDate(fromDate, 'full');
+  const changeDraft = (changes: Partial<SlotDraft>) => setDraft({ ...draft, ...changes });
 
-  function changeDraft(changes: Partial<SlotDraft>): void {
-    const changed = { ...draft, ...changes };
-    setDraft(original ? restartMovedSlot(draft, changed, todayDate) : changed);
-  }
-
-  function saveDraft(): void {
-    const slots = listDraftSlots(draft).map((slot) => ({
-      ...slot,
-      id: original?.id ?? `${idPrefix}_${slot.weekday}`,
-    }));
-    void sheet.submit(() => saveSlots(store, slots, weekAStartDate));
+  function writeDraft(): Promise<boolean> {
+    const draftSlots = listDraftSlots(draft);
+    if (!original) {
+      const newSlots = draftSlots.map((slot) => ({
+        ...slot,
+        seriesId: `${idPrefix}_${slot.weekday}`,
+      }));
+      return addSlots(store, newSlots, { fromDate, todayDate });
+    }
+    const [editedSlot] = draftSlots;
+    // Saving an unchanged slot would overwrite another device's edit.
+    if (!editedSlot || draft === initialDraft) return store.flushWrites();
+    return editSlot(store, original, editedSlot, fromDate);
   }
 
   return (
     <Sheet
       title={t(original ? 'timetable.editor.editTitle' : 'timetable.editor.newTitle')}
-      action={{ label: t('common.save'), isDisabled: error !== null, onPress: saveDraft }}
+      action={{
+        label: t('common.save'),
+        isDisabled: error !== null,
+        onPress: () => sheet.submit(writeDraft),
+      }}
     >
       <SlotTimeFields draft={draft} error={error} isNew={!original} onChange={changeDraft} />
+      {isFirstEntry && (
+        <Section footer={t('timetable.validFromHint')}>
+          <RowGroup>
+            <DateRow
+              title={t('timetable.validFrom')}
+              value={fromDate}
+              error={error?.cause === 'unsupportedDate' ? t('common.unsupportedDate') : undefined}
+              onChange={(value) => changeDraft({ fromDate: value })}
+            />
+          </RowGroup>
+        </Section>
+      )}
+      <ClassField
+        initialName={draft.className}
+        onChange={(className) => changeDraft({ className })}
+      />
       <RotationPicker
         rotations={TIMETABLE_ROTATIONS}
         rotation={draft.rotation}
@@ -95,7 +119,7 @@ export function SlotEditorSheet({ route }: ScreenProps<'SlotEditor'>) {
           draft.rotation === 'every'
             ? undefined
             : t('timetable.editor.currentWeek', {
-                week: t(`timetable.rotations.${getRotationWeek(todayDate, weekAStartDate)}`),
+                week: t(`timetable.rotations.${currentWeek}`),
               })
         }
         onChange={(rotation) => changeDraft({ rotation })}
@@ -105,14 +129,11 @@ export function SlotEditorSheet({ route }: ScreenProps<'SlotEditor'>) {
         onChange={(categoryId) => changeDraft({ categoryId })}
       />
       <PlacePicker place={draft.place} onChange={(place) => changeDraft({ place })} />
-      <RowGroup>
-        <DateRow
-          title={t('timetable.validFrom')}
-          value={draft.validFromDate}
-          error={error?.cause === 'unsupportedDate' ? t('common.unsupportedDate') : undefined}
-          onChange={(validFromDate) => changeDraft({ validFromDate })}
-        />
-      </RowGroup>
+      {!isFirstEntry && (
+        <AppText variant="footnote" tone="secondaryText" isCentered>
+          {t('timetable.editor.appliesFrom', { date })}
+        </AppText>
+      )}
       {original && (
         <Button
           variant="destructive"
@@ -120,8 +141,11 @@ export function SlotEditorSheet({ route }: ScreenProps<'SlotEditor'>) {
           label={t('timetable.editor.delete')}
           onPress={() =>
             sheet.submitDeletion(
-              { title: t('timetable.editor.deleteTitle'), message: t('timetable.entriesStay') },
-              () => deleteSlots(store, [original]),
+              {
+                title: t('timetable.editor.deleteTitle'),
+                message: t('timetable.endsOn', { date }),
+              },
+              () => removeSlots(store, [original], fromDate),
             )
           }
         />

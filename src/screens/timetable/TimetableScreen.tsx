@@ -1,42 +1,31 @@
 import { Screen } from '../../components/layout/Screen';
 import { BackHeader } from '../../components/layout/ScreenHeader';
 import { Button } from '../../components/ui/Button';
+import { ChipGroup, ChoiceChip } from '../../components/ui/ChoiceChip';
 import { Columns } from '../../components/ui/Columns';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { IconButton } from '../../components/ui/IconButton';
+import { Notice } from '../../components/ui/Notice';
 import { ISO_WEEKDAYS, MONDAY_TO_FRIDAY } from '../../domain/time/calendarDate';
 import { hasRotatingSlot } from '../../domain/timetable/timetable';
-import { useServices } from '../../hooks/useServices';
-import { useStoreState, useAppStore } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { ScreenProps } from '../../navigation/routes';
-import { deleteSlots, selectSlots } from '../../store/actions/timetableActions';
-import { CurrentWeekPicker } from './CurrentWeekPicker';
+import { RotationSettings } from './RotationSettings';
+import { TimetableActions } from './TimetableActions';
 import { TimetableOverview } from './TimetableOverview';
+import { useEditedTimetable } from './useEditedTimetable';
 import { WeekdaySlots } from './WeekdaySlots';
 
 export function TimetableScreen({ navigation }: ScreenProps<'Timetable'>) {
-  const store = useAppStore();
-  const { dialogs } = useServices();
-  const { t } = useLocale();
-  const slots = useStoreState(selectSlots);
+  const { t, formatDate } = useLocale();
+  const edited = useEditedTimetable();
+  const { slots, dates, laterTimetable, laterTimetables } = edited;
+  const { fromDate, todayDate } = dates;
   const weekdays = ISO_WEEKDAYS.filter(
     (weekday) =>
       weekday <= MONDAY_TO_FRIDAY.length || slots.some((slot) => slot.weekday === weekday),
   );
-
-  const addSlot = () => navigation.navigate('SlotEditor', {});
-
-  async function clearTimetable(): Promise<void> {
-    const isConfirmed = await dialogs.requestConfirmation({
-      title: t('timetable.clearTitle'),
-      message: t('timetable.entriesStay'),
-      confirmLabel: t('common.delete'),
-      cancelLabel: t('common.cancel'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await deleteSlots(store, slots);
-  }
+  const addSlot = () => navigation.navigate('SlotEditor', { fromDate });
 
   const header = (
     <BackHeader
@@ -45,25 +34,39 @@ export function TimetableScreen({ navigation }: ScreenProps<'Timetable'>) {
       actions={<IconButton icon="add" accessibilityLabel={t('timetable.add')} onPress={addSlot} />}
     />
   );
-  const fromWeekButton = (
-    <Button
-      isSmall
-      variant="secondary"
-      label={t('timetable.copyWeek')}
-      onPress={() => navigation.navigate('TimetableFromWeek')}
-    />
+  const timetablePicker = laterTimetables.length > 0 && (
+    <ChipGroup role="radiogroup" aria-label={t('timetable.title')}>
+      {[undefined, ...laterTimetables].map((timetable) => (
+        <ChoiceChip
+          key={timetable?.id ?? 'current'}
+          label={
+            timetable
+              ? t('timetable.from', { date: formatDate(timetable.validFromDate, 'medium') })
+              : t('timetable.current')
+          }
+          isSelected={timetable === laterTimetable}
+          onPress={() => edited.selectTimetable(timetable?.id)}
+        />
+      ))}
+    </ChipGroup>
   );
 
-  if (slots.length === 0) {
+  if (slots.length === 0 && !laterTimetable) {
     return (
       <Screen header={header}>
+        {timetablePicker}
         <EmptyState
           icon="calendar"
           title={t('timetable.empty.title')}
           message={t('timetable.empty.message')}
         >
           <Button isSmall label={t('timetable.empty.action')} onPress={addSlot} />
-          {fromWeekButton}
+          <Button
+            isSmall
+            variant="secondary"
+            label={t('timetable.copyWeek')}
+            onPress={() => navigation.navigate('TimetableFromWeek', { fromDate })}
+          />
         </EmptyState>
       </Screen>
     );
@@ -71,8 +74,17 @@ export function TimetableScreen({ navigation }: ScreenProps<'Timetable'>) {
 
   const overview = (
     <>
-      <TimetableOverview slots={slots} weekdays={weekdays} />
-      {hasRotatingSlot(slots) && <CurrentWeekPicker />}
+      {timetablePicker}
+      <TimetableOverview slots={slots} weekdays={weekdays} dates={dates} />
+      {fromDate < todayDate && (
+        <Notice
+          kind="info"
+          message={t('timetable.firstEntry', { date: formatDate(fromDate, 'full') })}
+          actions={[{ label: t('timetable.finishEntry'), onPress: edited.finishFirstEntry }]}
+        />
+      )}
+      {hasRotatingSlot(slots) && <RotationSettings {...dates} />}
+      <TimetableActions edited={edited} />
     </>
   );
   const lists = (
@@ -82,10 +94,9 @@ export function TimetableScreen({ navigation }: ScreenProps<'Timetable'>) {
           key={weekday}
           weekday={weekday}
           slots={slots.filter((slot) => slot.weekday === weekday)}
+          fromDate={fromDate}
         />
       ))}
-      {fromWeekButton}
-      <Button isSmall variant="destructive" label={t('timetable.clear')} onPress={clearTimetable} />
     </>
   );
   return (

@@ -4,14 +4,16 @@ import { Button } from '../../components/ui/Button';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { Section } from '../../components/ui/Section';
 import type { TimetableSlot } from '../../domain/records/records';
+import type { CalendarDate } from '../../domain/time/calendarDate';
 import { useLocale } from '../../locales/LocaleProvider';
 
 interface WeekdaySlotsProps {
   weekday: number;
   slots: readonly TimetableSlot[];
+  fromDate: CalendarDate;
 }
 
-export function WeekdaySlots({ weekday, slots }: WeekdaySlotsProps) {
+export function WeekdaySlots({ weekday, slots, fromDate }: WeekdaySlotsProps) {
   const navigation = useNavigation();
   const { t, formatWeekday } = useLocale();
   const weekdayName = formatWeekday(weekday, 'weekday');
@@ -25,7 +27,7 @@ export function WeekdaySlots({ weekday, slots }: WeekdaySlotsProps) {
             detail={
               slot.rotation === 'every' ? undefined : t(`timetable.rotations.${slot.rotation}`)
             }
-            onPress={() => navigation.navigate('SlotEditor', { slotId: slot.id })}
+            onPress={() => navigation.navigate('SlotEditor', { fromDate, slotId: slot.id })}
           />
         ))}
         <Button
@@ -34,7 +36,7 @@ export function WeekdaySlots({ weekday, slots }: WeekdaySlotsProps) {
           icon="add"
           label={t('timetable.add')}
           accessibilityLabel={`${t('timetable.add')}, ${weekdayName}`}
-          onPress={() => navigation.navigate('SlotEditor', { weekday })}
+          onPress={() => navigation.navigate('SlotEditor', { fromDate, fields: { weekday } })}
         />
       </RowGroup>
     </Section>

@@ -5,6 +5,7 @@ import { useEditorSheet } from '../../components/layout/useEditorSheet';
 import { useReport } from '../../components/reports/useReport';
 import { RotationPicker } from '../../components/timetable/RotationPicker';
 import { SlotRow } from '../../components/timetable/SlotRow';
+import { useTimetableSnapshot } from '../../components/timetable/useTimetableSnapshot';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { Section } from '../../components/ui/Section';
@@ -15,49 +16,53 @@ import {
   isInRange,
   SUPPORTED_DATES,
 } from '../../domain/time/calendarDate';
+import { createWeekLookup } from '../../domain/timetable/rotation';
 import {
   findTypicalWeek,
   getRecentWeeksRange,
   listPreselectedCandidates,
   listSlotCandidates,
 } from '../../domain/timetable/slotsFromWeek';
-import { findConflictingSlot, getRotationWeek } from '../../domain/timetable/timetable';
+import { findConflictingSlot } from '../../domain/timetable/timetable';
 import { useTodayDate } from '../../hooks/useClock';
 import { useStoreState, useAppStore } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
-import { saveSlots, selectSlots, selectWeekAStartDate } from '../../store/actions/timetableActions';
+import type { ScreenProps } from '../../navigation/routes';
+import { addSlots } from '../../store/actions/timetableActions';
 import { WeekStepper } from './WeekStepper';
 
-export function TimetableFromWeekSheet() {
+export function TimetableFromWeekSheet({ route }: ScreenProps<'TimetableFromWeek'>) {
   const store = useAppStore();
   const { t, formatWeekday } = useLocale();
   const todayDate = useTodayDate();
   const recentWeeks = useReport(getRecentWeeksRange(todayDate)).weeks;
   const [sourceDate, setSourceDate] = useState(() => findTypicalWeek(recentWeeks) ?? todayDate);
   const [isRotating, setIsRotating] = useState(false);
-  const [validFromDate, setValidFromDate] = useState(getWeekRange(todayDate).fromDate);
+  const {
+    slots: existingSlots,
+    isFirstEntry,
+    initialFromDate,
+  } = useTimetableSnapshot(route.params.fromDate);
+  const [fromDate, setFromDate] = useState(initialFromDate);
   // Holds the rows that the user toggled. The others use their default.
   const [selectionById, setSelectionById] = useState<Record<string, boolean>>({});
-  // A snapshot of the timetable at mount, so that the saved slots do not conflict with themselves.
-  const [existingSlots] = useState(() => selectSlots(store.getState()));
   const [idPrefix] = useState(store.createId);
-  const sheet = useEditorSheet({ selectionById, isRotating, validFromDate });
+  const sheet = useEditorSheet({ selectionById, isRotating, fromDate });
 
   const week = useReport(getWeekRange(sourceDate));
-  const weekAStartDate = useStoreState((state) => selectWeekAStartDate(state, sourceDate));
-  const rotationWeek = getRotationWeek(sourceDate, weekAStartDate);
+  const rotationWeek = useStoreState((state) => createWeekLookup(state)(sourceDate));
   const rotation = isRotating ? rotationWeek : 'every';
   const candidates = week.days.flatMap(listSlotCandidates);
   const preselectedCandidates = listPreselectedCandidates(candidates);
   const rows = candidates.map((candidate) => {
     const id = `${idPrefix}_${candidate.weekday}_${candidate.startMinuteOfDay}`;
-    const slot = { ...candidate, id, rotation, validFromDate } as const;
+    const slot = { ...candidate, id, seriesId: id, rotation } as const;
     const hasConflict = findConflictingSlot(slot, existingSlots) !== undefined;
     const isChecked = selectionById[id] ?? preselectedCandidates.includes(candidate);
     return { slot, hasConflict, isSelected: !hasConflict && isChecked };
   });
   const selectedSlots = rows.filter((row) => row.isSelected).map((row) => row.slot);
-  const isDateSupported = isInRange(validFromDate, SUPPORTED_DATES);
+  const isDateSupported = isInRange(fromDate, SUPPORTED_DATES);
 
   function changeWeek(date: CalendarDate): void {
     setSourceDate(date);
@@ -97,7 +102,7 @@ export function TimetableFromWeekSheet() {
           count: selectedSlots.length,
         }),
         isDisabled: selectedSlots.length === 0 || !isDateSupported,
-        onPress: () => sheet.submit(() => saveSlots(store, selectedSlots, weekAStartDate)),
+        onPress: () => sheet.submit(() => addSlots(store, selectedSlots, { fromDate, todayDate })),
       }}
     >
       <WeekStepper week={week.range} onChange={changeWeek} />
@@ -112,18 +117,21 @@ export function TimetableFromWeekSheet() {
           <RotationPicker
             rotations={['every', rotationWeek]}
             rotation={rotation}
+            footer={t('timetable.fromWeek.hint')}
             onChange={(value) => setIsRotating(value !== 'every')}
           />
-          <Section footer={t('timetable.fromWeek.hint')}>
-            <RowGroup>
-              <DateRow
-                title={t('timetable.validFrom')}
-                value={validFromDate}
-                error={isDateSupported ? undefined : t('common.unsupportedDate')}
-                onChange={setValidFromDate}
-              />
-            </RowGroup>
-          </Section>
+          {isFirstEntry && (
+            <Section footer={t('timetable.validFromHint')}>
+              <RowGroup>
+                <DateRow
+                  title={t('timetable.validFrom')}
+                  value={fromDate}
+                  error={isDateSupported ? undefined : t('common.unsupportedDate')}
+                  onChange={setFromDate}
+                />
+              </RowGroup>
+            </Section>
+          )}
           {ISO_WEEKDAYS.map(renderWeekday)}
         </>
       )}

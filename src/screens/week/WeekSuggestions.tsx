@@ -3,17 +3,15 @@ import { SuggestionCard } from '../../components/timetable/SuggestionCard';
 import { useSuggestedDays } from '../../components/timetable/useSuggestions';
 import { Notice } from '../../components/ui/Notice';
 import type { DateRange } from '../../domain/time/calendarDate';
-import { useTodayDate } from '../../hooks/useClock';
 import { useLocale } from '../../locales/LocaleProvider';
 
-/** Confirms the days before today at once, except those with a half-day absence. */
+/** Confirms the week's ended slots at once, except on days with a half-day absence. */
 export function WeekSuggestions({ range }: { range: DateRange }) {
   const navigation = useNavigation();
   const { t, formatDate } = useLocale();
-  const todayDate = useTodayDate();
-  const pastDays = useSuggestedDays(range).filter((day) => day.date < todayDate);
-  const fullDays = pastDays.filter((day) => !day.hasHalfDayAbsence);
-  const halfDays = pastDays.filter((day) => day.hasHalfDayAbsence);
+  const days = useSuggestedDays(range);
+  const fullDays = days.filter((day) => !day.hasHalfDayAbsence);
+  const halfDays = days.filter((day) => day.hasHalfDayAbsence);
 
   return (
     <>

@@ -1,27 +1,19 @@
-import { BERLIN, parseMoment } from '../../../test/records';
+import { parseMoment } from '../../../test/records';
 import { createSeededStore, loadStore } from '../../../test/stores';
 import { createSchoolDay } from '../../../test/timetable';
 import { buildReport } from '../../domain/counting/report';
 import { compareRecordSets, planMerge } from '../../domain/merging/mergePlan';
 import { getDayRange } from '../../domain/time/calendarDate';
-import { isSuggestionOpen, listSuggestions } from '../../domain/timetable/suggestions';
 import { selectAllRecords, selectReportInput } from '../selectors';
-import { decideSuggestions, reopenSuggestions, selectSlots } from './timetableActions';
+import { selectSuggestedDays } from '../suggestedDays';
+import { decideSuggestions, reopenSuggestions } from './timetableActions';
 
 const NOW = parseMoment('2027-01-14 16:42');
 const RECORDS = { timetableSlots: createSchoolDay(4) };
 
 function getTodayState(store) {
   const report = buildReport(selectReportInput(store.getState(), getDayRange('2027-01-14'), NOW));
-  const suggestions = listSuggestions(report.days[0], {
-    slots: selectSlots(store.getState()),
-    weekAStartDate: null,
-    decidedIds: selectAllRecords(store.getState())
-      .entries.filter((entry) => !isSuggestionOpen(entry))
-      .map(({ id }) => id),
-    now: NOW,
-    timeZone: BERLIN,
-  });
+  const [{ suggestions }] = selectSuggestedDays(store.getState(), report.days, NOW);
   return { suggestions, entries: report.entries };
 }
 

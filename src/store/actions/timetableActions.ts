@@ -1,63 +1,122 @@
-import { markDeleted, type TimeEntry, type TimetableSlot } from '../../domain/records/records';
+import { upsertRecords } from '../../domain/records/merge';
+import {
+  type HolidayRule,
+  markDeleted,
+  type RotationWeek,
+  type TimeEntry,
+  type Timetable,
+  type TimetableSlot,
+} from '../../domain/records/records';
 import type { CalendarDate } from '../../domain/time/calendarDate';
 import {
-  getSuggestionId,
+  createRuleChange,
+  createWeekLookup,
+  planCurrentWeek,
+} from '../../domain/timetable/rotation';
+import { listTimetableSlots } from '../../domain/timetable/slotLookup';
+import {
   isSuggestionOpen,
   markReopened,
   type Suggestion,
 } from '../../domain/timetable/suggestions';
+import type { ChangeDates, SlotFields } from '../../domain/timetable/timetable';
 import {
-  getWeekAStartDate,
-  hasRotatingSlot,
-  type SlotFields,
-  sortSlots,
-} from '../../domain/timetable/timetable';
+  type NewSlot,
+  planNewTimetable,
+  planSlotAddition,
+  planSlotEdit,
+  planSlotRemoval,
+  planTimetableDeletion,
+} from '../../domain/timetable/timetableChanges';
 import type { AppStore } from '../appStore';
 import { findEntry } from '../entryIndex';
-import { selectSettings } from '../selectors';
-import type { StoreState } from '../storeState';
-import { saveSettings } from './settingsActions';
 
-/** Returns the slots by weekday and start, without tombstones. */
-export function selectSlots(state: StoreState): TimetableSlot[] {
-  return sortSlots(state.timetableSlots);
-}
-
-/** Until the timetable has A/B weeks, the week of `date` counts as week A. */
-export function selectWeekAStartDate(state: StoreState, date: CalendarDate): CalendarDate {
-  return selectSettings(state).weekAStartDate ?? getWeekAStartDate(date, 'a');
-}
-
-/** Stores `weekAStartDate` too if these are the first slots of an A or B week. */
-export function saveSlots(
+export function addSlots(
   store: AppStore,
-  slots: readonly (SlotFields & { id: string })[],
-  weekAStartDate: CalendarDate,
+  slots: readonly NewSlot[],
+  dates: ChangeDates,
 ): Promise<boolean> {
-  if (hasRotatingSlot(slots) && selectSettings(store.getState()).weekAStartDate === null) {
-    void saveSettings(store, { weekAStartDate });
-  }
+  return store.saveRecords(planSlotAddition(store.getState(), slots, dates));
+}
+
+export function editSlot(
+  store: AppStore,
+  slot: TimetableSlot,
+  fields: SlotFields,
+  fromDate: CalendarDate,
+): Promise<boolean> {
   return store.saveRecords({
-    timetableSlots: slots.map((slot) => ({ ...slot, updatedAt: 0, deleted: false })),
+    timetableSlots: planSlotEdit(store.getState(), slot, fields, fromDate),
   });
 }
 
-export function deleteSlots(store: AppStore, slots: readonly TimetableSlot[]): Promise<boolean> {
-  return store.saveRecords({ timetableSlots: slots.map(markDeleted) });
+export function removeSlots(
+  store: AppStore,
+  slots: readonly TimetableSlot[],
+  fromDate: CalendarDate,
+): Promise<boolean> {
+  const state = store.getState();
+  return store.saveRecords({
+    timetableSlots: slots.flatMap((slot) => planSlotRemoval(state, slot, fromDate)),
+  });
 }
 
-/** A decision about a duplicate of the slot, which another device entered, applies too. */
-export function isSuggestionDecided(
-  state: Pick<StoreState, 'entries' | 'redirects'>,
-  slot: TimetableSlot,
-  date: CalendarDate,
-): boolean {
-  const duplicateIds = [...state.redirects.timetableSlots].flatMap(([id, keptId]) =>
-    keptId === slot.id ? id : [],
+/** Starts a timetable on `fromDate`, empty or as a copy of the one that it follows. */
+export function addTimetable(
+  store: AppStore,
+  fromDate: CalendarDate,
+  content: 'copy' | 'empty',
+): Promise<boolean> {
+  const state = store.getState();
+  const slots = content === 'copy' ? listTimetableSlots(state, fromDate) : [];
+  return store.saveRecords(planNewTimetable(state, slots, fromDate));
+}
+
+/** Moves the start of a timetable that does not apply yet. */
+export function moveTimetable(
+  store: AppStore,
+  timetable: Timetable,
+  fromDate: CalendarDate,
+): Promise<boolean> {
+  const state = store.getState();
+  const deleted = planTimetableDeletion(state, [timetable]);
+  const added = planNewTimetable(
+    state,
+    listTimetableSlots(state, timetable.validFromDate),
+    fromDate,
   );
-  return [slot.id, ...duplicateIds].some(
-    (id) => !isSuggestionOpen(findEntry(state.entries, getSuggestionId({ ...slot, id }, date))),
-  );
+  return store.saveRecords({
+    timetables: upsertRecords(deleted.timetables, added.timetables),
+    timetableSlots: upsertRecords(deleted.timetableSlots, added.timetableSlots),
+  });
+}
+
+export function deleteTimetable(store: AppStore, timetable: Timetable): Promise<boolean> {
+  return store.saveRecords(planTimetableDeletion(store.getState(), [timetable]));
+}
+
+export function saveCurrentWeek(
+  store: AppStore,
+  week: RotationWeek,
+  dates: ChangeDates,
+): Promise<boolean> {
+  return store.saveRecords({ rotationChanges: planCurrentWeek(store.getState(), week, dates) });
+}
+
+/** The current week keeps its letter, also when the rule applies back to an earlier date. */
+export function saveHolidayRule(
+  store: AppStore,
+  rule: HolidayRule,
+  dates: ChangeDates,
+): Promise<boolean> {
+  const state = store.getState();
+  const ruleChanges = [dates.fromDate, dates.todayDate].map((date) => createRuleChange(date, rule));
+  const records = { ...state, rotationChanges: upsertRecords(state.rotationChanges, ruleChanges) };
+  const weekChanges =
+    dates.fromDate < dates.todayDate
+      ? planCurrentWeek(records, createWeekLookup(state)(dates.todayDate), dates)
+      : [];
+  return store.saveRecords({ rotationChanges: upsertRecords(ruleChanges, weekChanges) });
 }
 
 export type SuggestionDecision = 'confirmed' | 'dismissed';
@@ -72,7 +131,7 @@ export function decideSuggestions(
   decision: SuggestionDecision,
 ): TimeEntry[] {
   const entries = suggestions
-    .filter(({ slot, date }) => !isSuggestionDecided(store.getState(), slot, date))
+    .filter(({ id }) => isSuggestionOpen(findEntry(store.getState().entries, id)))
     .flatMap((suggestion) => suggestion.entries)
     .map((entry) => (decision === 'dismissed' ? markDeleted(entry) : entry));
   void store.saveRecords({ entries });

@@ -5,6 +5,7 @@ import { CATEGORIES, parseMoment } from '../../../test/records';
 import { loadStore } from '../../../test/stores';
 import { serializeBackup } from '../../domain/backups/backup';
 import { buildReport } from '../../domain/counting/report';
+import { createWeekLookup } from '../../domain/timetable/rotation';
 import { isSuggestionOpen } from '../../domain/timetable/suggestions';
 import { saveSettings } from '../actions/settingsActions';
 import type { AppStore } from '../appStore';
@@ -61,7 +62,6 @@ describe.each([
       annualLeaveDays: 28,
       annualTargetMinutes: 106_560,
       annualCategoryIds: { length: 3 },
-      weekAStartDate: '2026-07-27',
       teacherName: 'Lehrkraft 9b',
     });
   });
@@ -71,6 +71,18 @@ describe.each([
 
     expect(entries.running?.start).toBe(parseMoment('2027-01-14 14:00').timestampMs);
     expect(timetableSlots).toHaveLength(17);
+  });
+
+  it('keeps the A and B weeks', async () => {
+    const getWeek = createWeekLookup((await openStore()).getState());
+
+    expect(['2026-07-20', '2026-07-27', '2027-01-11'].map(getWeek)).toEqual(['b', 'a', 'a']);
+  });
+
+  it('gives a confirmed slot the source timetable', async () => {
+    const entry = (await openStore()).findRecord('entries', 'sample-slot-0-1_2027-01-11');
+
+    expect(entry.source).toBe('timetable');
   });
 
   it('keeps a dismissed and a reopened suggestion', async () => {

@@ -1,0 +1,30 @@
+import type { TimeEntry } from '../../domain/records/records';
+import { useAppStore, useStoreState } from '../../hooks/useStoreState';
+import { useLocale } from '../../locales/LocaleProvider';
+import { setTimerClass } from '../../store/actions/classActions';
+import { Section } from '../ui/Section';
+import { ClassChips } from './ClassChips';
+import { useRecentClassNames } from './useRecentClassNames';
+
+function RunningTimerChips({ timer }: { timer: TimeEntry }) {
+  const store = useAppStore();
+  const { t } = useLocale();
+  const { chipNames } = useRecentClassNames();
+  if (chipNames.length === 0) return null;
+  return (
+    <Section title={t('classes.forTimer')}>
+      <ClassChips
+        accessibilityLabel={t('classes.forTimer')}
+        classNames={chipNames}
+        selectedName={timer.className}
+        onChange={(className) => void setTimerClass(store, className)}
+      />
+    </Section>
+  );
+}
+
+/** Belongs under the quick-start grid, which must not move when a timer starts. */
+export function TimerClassChips() {
+  const timer = useStoreState((state) => state.entries.running);
+  return timer && <RunningTimerChips timer={timer} />;
+}

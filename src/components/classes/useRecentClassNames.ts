@@ -1,0 +1,18 @@
+import { sortClassNames } from '../../domain/classes/classNames';
+import { useTodayDate } from '../../hooks/useClock';
+import { useStoreState } from '../../hooks/useStoreState';
+import { useLocale } from '../../locales/LocaleProvider';
+import { selectRecentClassNames } from '../../store/classSelectors';
+
+const MAX_CHIP_COUNT = 10;
+
+/** `chipNames` are the latest of `recentNames`, by name, so that a chip does not move when used. */
+export function useRecentClassNames(): { recentNames: string[]; chipNames: string[] } {
+  const { languageTag } = useLocale();
+  const todayDate = useTodayDate();
+  const recentNames = useStoreState((state) => selectRecentClassNames(state, todayDate));
+  return {
+    recentNames,
+    chipNames: sortClassNames(recentNames.slice(0, MAX_CHIP_COUNT), languageTag),
+  };
+}

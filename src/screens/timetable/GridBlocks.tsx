@@ -1,0 +1,105 @@
+import { StyleSheet, type ViewStyle } from 'react-native';
+import { useCategoryLookup } from '../../components/categories/useCategoryLookup';
+import { AppText } from '../../components/ui/AppText';
+import { Icon } from '../../components/ui/Icon';
+import { Touchable } from '../../components/ui/Touchable';
+import { joinClassName } from '../../domain/classes/classNames';
+import type { SlotFields } from '../../domain/timetable/timetable';
+import { useLocale } from '../../locales/LocaleProvider';
+import { useTheme } from '../../theme/ThemeProvider';
+import { textVariants } from '../../theme/tokens';
+
+const LINE_HEIGHT = textVariants.caption.lineHeight;
+const TEXT_PROPS = {
+  variant: 'captionStrong',
+  isCentered: true,
+  maxFontSizeMultiplier: 1,
+} as const;
+
+/** Week A takes the left half of a day's column and week B the right half. */
+const ROTATION_STYLES = StyleSheet.create({
+  every: { left: 0, right: 0 },
+  a: { left: 0, width: '49%' },
+  b: { right: 0, width: '49%' },
+});
+
+interface BlockProps {
+  slot: SlotFields;
+  position: Pick<ViewStyle, 'top'> & { height: number };
+  onPress: () => void;
+}
+
+function useTimeLabel(slot: SlotFields): string {
+  const { t, formatTimeRange, formatWeekday } = useLocale();
+  const times = formatTimeRange(slot.startMinuteOfDay, slot.endMinuteOfDay);
+  const label = `${formatWeekday(slot.weekday, 'weekday')} ${times}`;
+  return slot.rotation === 'every'
+    ? label
+    : `${label}, ${t(`timetable.rotations.${slot.rotation}`)}`;
+}
+
+export function SlotBlock({ slot, position, onPress }: BlockProps) {
+  const { t } = useLocale();
+  const { colors } = useTheme();
+  const { name, color, icon } = useCategoryLookup()(slot.categoryId);
+  const isRotating = slot.rotation !== 'every';
+  const classLineCount = Math.floor(position.height / LINE_HEIGHT) - (isRotating ? 1 : 0);
+  return (
+    <Touchable
+      accessibilityLabel={t('timetable.grid.edit', {
+        time: useTimeLabel(slot),
+        name: joinClassName(name, slot),
+      })}
+      onPress={onPress}
+      style={[styles.block, ROTATION_STYLES[slot.rotation], position, { backgroundColor: color }]}
+    >
+      {isRotating && (
+        <AppText {...TEXT_PROPS} tone="onSolid">
+          {slot.rotation.toUpperCase()}
+        </AppText>
+      )}
+      {slot.className && classLineCount > 0 ? (
+        <AppText {...TEXT_PROPS} tone="onSolid" numberOfLines={isRotating ? 1 : classLineCount}>
+          {isRotating ? slot.className.split(' ')[0] : slot.className}
+        </AppText>
+      ) : (
+        !isRotating && <Icon name={icon} size={14} color={colors.onSolid} />
+      )}
+    </Touchable>
+  );
+}
+
+export function FreeBlock({ slot, position, onPress }: BlockProps) {
+  const { t } = useLocale();
+  const { colors } = useTheme();
+  return (
+    <Touchable
+      accessibilityLabel={t('timetable.grid.add', { time: useTimeLabel(slot) })}
+      onPress={onPress}
+      style={[
+        styles.block,
+        styles.free,
+        ROTATION_STYLES[slot.rotation],
+        position,
+        { borderColor: colors.separator },
+      ]}
+    >
+      <Icon name="add" size={14} color={colors.muted} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A short slot is smaller than a touch target. Its row in the weekday's list has the full size.
+  block: {
+    position: 'absolute',
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: 0,
+    minHeight: 0,
+    paddingHorizontal: 1,
+    borderRadius: 6,
+    overflow: 'hidden',
+  },
+  free: { borderWidth: 1, borderStyle: 'dashed' },
+});

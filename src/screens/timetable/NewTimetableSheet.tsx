@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { DateRow } from '../../components/dates/DateTimeRows';
+import { Sheet } from '../../components/layout/Sheet';
+import { useEditorSheet } from '../../components/layout/useEditorSheet';
+import { RowGroup } from '../../components/ui/RowGroup';
+import { Section } from '../../components/ui/Section';
+import { SegmentedControl } from '../../components/ui/SegmentedControl';
+import { addDays, getWeekRange, SUPPORTED_DATES } from '../../domain/time/calendarDate';
+import { useTodayDate } from '../../hooks/useClock';
+import { useAppStore } from '../../hooks/useStoreState';
+import { useLocale } from '../../locales/LocaleProvider';
+import type { ScreenProps } from '../../navigation/routes';
+import { addTimetable, moveTimetable } from '../../store/actions/timetableActions';
+
+const CONTENTS = ['copy', 'empty'] as const;
+
+export function NewTimetableSheet({ route }: ScreenProps<'NewTimetable'>) {
+  const store = useAppStore();
+  const { t } = useLocale();
+  const todayDate = useTodayDate();
+  // A snapshot at mount, so that the saved timetable does not conflict with itself.
+  const [{ timetables }] = useState(store.getState);
+  const original = timetables.find(({ id }) => id === route.params.timetableId);
+  const otherDates = timetables
+    .filter((item) => item !== original)
+    .map((item) => item.validFromDate);
+  const [fromDate, setFromDate] = useState(() => {
+    const lastDate = otherDates.reduce((left, right) => (right > left ? right : left), todayDate);
+    return original?.validFromDate ?? addDays(getWeekRange(lastDate).toDate, 1);
+  });
+  const [content, setContent] = useState<(typeof CONTENTS)[number]>('copy');
+  const sheet = useEditorSheet({ fromDate, content });
+
+  function findDateError(): string | undefined {
+    if (fromDate <= todayDate) return t('timetable.new.notLater');
+    if (fromDate > SUPPORTED_DATES.toDate) return t('common.unsupportedDate');
+    return otherDates.includes(fromDate) ? t('timetable.new.dateInUse') : undefined;
+  }
+
+  const error = findDateError();
+  const saveTimetable = () =>
+    original ? moveTimetable(store, original, fromDate) : addTimetable(store, fromDate, content);
+
+  return (
+    <Sheet
+      title={t(original ? 'timetable.new.moveTitle' : 'timetable.new.title')}
+      action={{
+        label: t('common.save'),
+        isDisabled: error !== undefined,
+        onPress: () => sheet.submit(saveTimetable),
+      }}
+    >
+      <Section footer={t('timetable.new.hint')}>
+        <RowGroup>
+          <DateRow
+            title={t('timetable.validFrom')}
+            value={fromDate}
+            error={error}
+            onChange={setFromDate}
+          />
+        </RowGroup>
+      </Section>
+      {!original && (
+        <Section title={t('timetable.new.content')}>
+          <SegmentedControl
+            accessibilityLabel={t('timetable.new.content')}
+            options={CONTENTS.map((value) => ({ value, label: t(`timetable.new.${value}`) }))}
+            value={content}
+            onChange={setContent}
+          />
+        </Section>
+      )}
+    </Sheet>
+  );
+}
