@@ -1,12 +1,8 @@
 import type pg from 'pg';
-import {
-  type EncryptedRecord,
-  LIMITS,
-  type PullRequest,
-  type PullResponse,
-} from '../../../src/sync/protocol';
+import { LIMITS, type PullRequest, type PullResponse } from '../../../src/sync/protocol';
 import { type AccountRow, getActiveAccount, MARK_USED_CTE } from './accounts';
 import { createUnknownCursorError, formatCursor, IS_CURSOR_KNOWN_SQL, parseCursor } from './cursor';
+import { getRecordListSql, parseRecordList } from './recordList';
 
 export type Page = Omit<PullResponse, 'serverTimeMs'>;
 
@@ -16,16 +12,8 @@ interface PullRow extends AccountRow {
   last_push_id: string;
   subscription_revision: number;
   is_cursor_known: boolean;
-  records: EncryptedRecord[];
+  records: string | null;
   end_sequence: number;
-}
-
-/** Aggregates the rows in scope to a JSON array of `EncryptedRecord`. */
-export function getRecordsJsonSql(orderColumn: string): string {
-  // PostgreSQL breaks base64 into lines.
-  const base64 = `replace(encode(ciphertext, 'base64'), E'\\n', '')`;
-  const record = `json_build_object('id', id, 'ciphertext', ${base64})`;
-  return `coalesce(json_agg(${record} ORDER BY ${orderColumn}), '[]')`;
 }
 
 // One statement reads one snapshot, so the page and the cursor's push belong together.
@@ -35,7 +23,7 @@ const PULL_SQL = `
     ${IS_CURSOR_KNOWN_SQL} AS is_cursor_known,
     page.records, coalesce(page.end_sequence, last_sequence) AS end_sequence
   FROM accounts, LATERAL (
-    SELECT ${getRecordsJsonSql('sequence')} AS records, max(sequence) AS end_sequence
+    SELECT ${getRecordListSql('sequence')} AS records, max(sequence) AS end_sequence
     FROM (
       SELECT id, sequence, ciphertext,
         sum(octet_length(ciphertext)) OVER (ORDER BY sequence ROWS UNBOUNDED PRECEDING) AS end_bytes
@@ -61,7 +49,7 @@ export async function readPage(
   if (!account.is_cursor_known) throw createUnknownCursorError();
   const remainingCount = account.last_sequence - account.end_sequence;
   return {
-    records: account.records,
+    records: parseRecordList(account.records),
     cursor: formatCursor({
       sequence: account.end_sequence,
       pushNumber: account.last_push_number,

@@ -2,7 +2,7 @@ import type pg from 'pg';
 import { type EncryptedRecord, LIMITS } from '../../../src/sync/protocol';
 import { type AccountRow, getActiveAccount, MARK_USED_CTE } from './accounts';
 import { runTransaction } from './pool';
-import { getRecordsJsonSql } from './pull';
+import { getRecordListSql, parseRecordList } from './recordList';
 
 interface RevisionRow extends AccountRow {
   id: number;
@@ -21,15 +21,15 @@ async function incrementRevision(client: pg.PoolClient, tokenHash: Buffer): Prom
 }
 
 export async function listSubscriptions(pool: pg.Pool, tokenHash: Buffer) {
-  const { rows } = await pool.query<AccountRow & { records: EncryptedRecord[] }>(
+  const { rows } = await pool.query<AccountRow & { records: string | null }>(
     `WITH ${MARK_USED_CTE}
     SELECT retire_reason, (
-      SELECT ${getRecordsJsonSql('revision')} FROM subscriptions WHERE account_id = accounts.id
+      SELECT ${getRecordListSql('revision')} FROM subscriptions WHERE account_id = accounts.id
     ) AS records
     FROM accounts WHERE token_hash = $1`,
     [tokenHash],
   );
-  return getActiveAccount(rows).records;
+  return parseRecordList(getActiveAccount(rows).records);
 }
 
 export function putSubscription(pool: pg.Pool, tokenHash: Buffer, record: EncryptedRecord) {
