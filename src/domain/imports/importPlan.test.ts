@@ -1,5 +1,6 @@
 import { importCsv, planCsv } from '../../../test/imports';
 import { CATEGORY_IDS, createEntry } from '../../../test/records';
+import { isTimed } from '../entries/timeEntry';
 
 const HEADER = 'Date,Start,End,Hours,Category,Note';
 const createText = (...rows: string[]) => [HEADER, ...rows].join('\n');
@@ -121,6 +122,21 @@ it('maps a name as the previous import of the file did', () => {
   const plan = planCsv(createText(TIMED_ROW, '2026-11-24,8:00,9:30,,Lessons,'), { entries });
 
   expect(plan.groups).toMatchObject([{ name: 'Lessons', categoryId: CATEGORY_IDS.school }]);
+});
+
+it('gives each class one spelling', () => {
+  const entries = [createEntry('2026-11-02 08:00', '09:00', { className: '9b German' })];
+  const text = 'Date,Hours,Class\n2026-11-17,1,9B  german\n2026-11-18,1,7a\n2026-11-19,1,7A';
+
+  expect(planCsv(text, { entries }).entries.map(({ className }) => className)).toEqual([
+    '9b German',
+    '7a',
+    '7a',
+  ]);
+});
+
+it('creates entries that do not count as timed', () => {
+  expect(importCsv(createText(TIMED_ROW, DURATION_ROW)).map(isTimed)).toEqual([false, false]);
 });
 
 it('truncates a name and a note to their limits, and counts the note', () => {

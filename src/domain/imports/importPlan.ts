@@ -1,4 +1,5 @@
 import { countCharacters, toCategoryNameKey } from '../categories/categoryName';
+import { countClassNames } from '../classes/classNames';
 import { countTime } from '../counting/countedTime';
 import { memoize } from '../counting/memoize';
 import { getDefaultPlace } from '../records/defaults';
@@ -52,7 +53,19 @@ interface ImportPlanInput {
   includesRecordedDates: boolean;
 }
 
-function toEntry({ id, row }: MatchedRow, groupKey: string): TimeEntry {
+/** Returns a function that gives each class one spelling: the stored one, or else the file's first. */
+function createClassResolver(entries: readonly TimeEntry[]): (name: string) => string {
+  const storedNames = [...countClassNames(entries).keys()];
+  const namesByKey = new Map(storedNames.map((name) => [toCategoryNameKey(name), name]));
+  return memoize((cellText: string) => {
+    const name = truncateText(cellText, MAX_CLASS_NAME_LENGTH);
+    const key = toCategoryNameKey(name);
+    if (key !== '' && !namesByKey.has(key)) namesByKey.set(key, name);
+    return namesByKey.get(key) ?? '';
+  });
+}
+
+function toEntry({ id, row }: MatchedRow, groupKey: string, className: string): TimeEntry {
   const entry: TimeEntry = {
     id,
     categoryId: groupKey,
@@ -66,7 +79,7 @@ function toEntry({ id, row }: MatchedRow, groupKey: string): TimeEntry {
     updatedAt: 0,
     deleted: false,
   };
-  if (row.className) entry.className = truncateText(row.className, MAX_CLASS_NAME_LENGTH);
+  if (className) entry.className = className;
   if (row.startMinuteOfDay === null) entry.hasNoClockTimes = true;
   return entry;
 }
@@ -79,7 +92,8 @@ function getRowRange(rows: readonly MatchedRow[]): DateRange | null {
 
 export function planImport(input: ImportPlanInput): ImportPlan {
   const { categories } = input;
-  const matches = matchRows(input.rows, omitDeleted(input.entries), categories);
+  const storedEntries = omitDeleted(input.entries);
+  const matches = matchRows(input.rows, storedEntries, categories);
   const fallbackCategory = categories.find((category) => !category.archived) ?? categories[0];
 
   const groupsByKey = new Map<string, NameGroup>();
@@ -123,7 +137,10 @@ export function planImport(input: ImportPlanInput): ImportPlan {
     }
   }
 
-  const entries = newRows.map((match) => toEntry(match, getGroup(match.row.categoryName).key));
+  const resolveClass = createClassResolver(storedEntries);
+  const entries = newRows.map((match) =>
+    toEntry(match, getGroup(match.row.categoryName).key, resolveClass(match.row.className)),
+  );
   const range = getRowRange(newRows);
   // The last entry can end on the next day.
   const segments = range
