@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { openApp } from './support/openApp';
+import { openSyncScreen, setUpSync } from './support/syncSteps';
 import { expect, test } from './support/test';
 
 async function selectFakeState(page: Page, name: string): Promise<void> {
@@ -38,11 +39,11 @@ test('the management page opens in a new tab', async ({ page, context, t }) => {
 test('sync resumes when the connection returns', async ({ page, t }) => {
   await openApp(page, { data: 'sample', showsDevMenu: true });
   await selectFakeState(page, 'offline');
-  await page.getByRole('tab', { name: t('common.tabs.settings') }).click();
-  await page.getByRole('switch', { name: t('sync.title'), exact: true }).click();
-  await expect(page.getByText(t('sync.statuses.waiting'))).toBeVisible();
+  await openSyncScreen(page, t);
+  await setUpSync(page, t);
+  await expect(page.getByRole('heading', { name: t('sync.states.offline.title') })).toBeVisible();
 
   await selectFakeState(page, 'online');
 
-  await expect(page.getByText(t('sync.statuses.synced'))).toBeVisible();
+  await expect(page.getByRole('heading', { name: t('sync.states.synced.title') })).toBeVisible();
 });

@@ -5,6 +5,7 @@ import { useAppStore, useStoreState } from '../../hooks/useStoreState';
 import { writeDailyBackup } from '../../store/actions/storageActions';
 import { getCurrentMoment } from '../../store/clock';
 import { selectIsOnboarded } from '../../store/selectors';
+import { useIsDownloadingAccount } from '../sync/useSync';
 
 /** Keeps the backup out of the launch, and is short enough for a visit that only starts a timer. */
 const START_DELAY_MS = 2000;
@@ -15,12 +16,15 @@ export function useDailyBackup(): void {
   const { backupDirectory, logger } = useServices();
   const isOnboarded = useStoreState(selectIsOnboarded);
   const todayDate = useTodayDate();
+  const isDownloading = useIsDownloadingAccount();
   useEffect(() => {
+    // The day's one backup would hold only a part of the account.
+    if (isDownloading) return;
     const timeoutId = setTimeout(() => {
       writeDailyBackup(store, backupDirectory, getCurrentMoment()).catch((error: unknown) =>
         logger.logError('Writing the automatic backup failed', error),
       );
     }, START_DELAY_MS);
     return () => clearTimeout(timeoutId);
-  }, [store, backupDirectory, logger, isOnboarded, todayDate]);
+  }, [store, backupDirectory, logger, isOnboarded, isDownloading, todayDate]);
 }

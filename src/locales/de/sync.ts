@@ -159,6 +159,7 @@ export const sync: typeof english = {
   },
   privacy: {
     title: 'Wenn du den Sync nutzt',
+    manage: 'Sync verwalten',
     hidden: {
       title: 'Was der Server nicht sieht',
       text: 'Deine Zeiten, Tage, Kategorien, Notizen, Abwesenheiten und Krankheitstage, Einstellungen, deinen Namen und deine Schule. Jeder Datensatz wird auf deinem Gerät verschlüsselt. Der Server kann nicht einmal einen Eintrag von einer Abwesenheit unterscheiden.',

@@ -152,6 +152,7 @@ export const sync = {
   },
   privacy: {
     title: 'If you use Sync',
+    manage: 'Manage sync',
     hidden: {
       title: 'What the server cannot see',
       text: 'Your times, dates, categories, notes, absences and sick days, settings, name and school. Each item is encrypted on your device, and the server cannot even tell an entry from an absence.',

@@ -1,12 +1,14 @@
 import { Screen } from '../../components/layout/Screen';
 import { BackHeader } from '../../components/layout/ScreenHeader';
 import { useSyncEngine } from '../../components/sync/useSync';
+import { Button } from '../../components/ui/Button';
 import { Hero } from '../../components/ui/Hero';
 import { IconChip } from '../../components/ui/IconChip';
 import { Row } from '../../components/ui/Row';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { Section } from '../../components/ui/Section';
 import { useLocale } from '../../locales/LocaleProvider';
+import type { ScreenProps } from '../../navigation/routes';
 import { useTheme } from '../../theme/ThemeProvider';
 
 const DEVICE_TOPICS = [
@@ -47,7 +49,7 @@ function TopicRows({ topics }: { topics: readonly Topic[] }) {
   );
 }
 
-export function PrivacyScreen() {
+export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>) {
   const { t } = useLocale();
   const { getHueColor } = useTheme();
   const hasSync = useSyncEngine() !== null;
@@ -60,6 +62,11 @@ export function PrivacyScreen() {
       {hasSync && (
         <Section title={t('sync.privacy.title')}>
           <TopicRows topics={SYNC_TOPICS} />
+          <Button
+            variant="secondary"
+            label={t('sync.privacy.manage')}
+            onPress={() => navigation.navigate('Sync')}
+          />
         </Section>
       )}
     </Screen>
