@@ -51,6 +51,7 @@ export function createOnboardedRecords({ nowMs, locale }: SampleOptions): Record
     categories: createDefaultCategories((key) => locale.t(`onboarding.categories.${key}`)),
     workSchedules: [createSchedule(getWeekRange(getTodayDate(nowMs)).fromDate)],
     balanceAdjustments: [],
+    budgets: [],
     imports: [],
     unworkedDays: [],
     settings: [],

@@ -17,6 +17,8 @@ const DATE_STYLES = {
   shortWithYear: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
   /** 14 Jan */
   dayMonth: { day: 'numeric', month: 'short' },
+  /** 14 January */
+  dayMonthLong: { day: 'numeric', month: 'long' },
   /** 14 Jan 2027 */
   medium: { day: 'numeric', month: 'short', year: 'numeric' },
   /** 14/01/2027 */

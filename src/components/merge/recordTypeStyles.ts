@@ -5,6 +5,7 @@ export const RECORD_TYPE_STYLES = {
   entries: { icon: 'timer', hue: 'blue' },
   workSchedules: { icon: 'clock', hue: 'indigo' },
   balanceAdjustments: { icon: 'trend', hue: 'green' },
+  budgets: { icon: 'flag', hue: 'pink' },
   categories: { icon: 'grid', hue: 'violet' },
   absences: { icon: 'sun', hue: 'amber' },
   unworkedDays: { icon: 'moon', hue: 'slate' },

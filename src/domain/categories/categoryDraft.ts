@@ -35,17 +35,3 @@ export function findCategoryNameError(
   );
   return isTaken ? 'duplicate' : null;
 }
-
-/**
- * Returns `annualCategoryIds` without the deleted category. A list is never left empty: it then
- * holds `targetId`, which received the entries, or becomes `null` when there is no target.
- */
-export function removeAnnualCategory(
-  annualCategoryIds: readonly string[],
-  deletedId: string,
-  targetId: string | null,
-): string[] | null {
-  const remainingIds = annualCategoryIds.filter((id) => id !== deletedId);
-  if (remainingIds.length > 0) return remainingIds;
-  return targetId === null ? null : [targetId];
-}

@@ -1,13 +1,14 @@
 import * as z from 'zod/mini';
 import { NO_ANNUAL_HOURS } from '../schedules/workSchedule';
 import { createInitialWeekChange } from '../timetable/rotation';
+import { convertContractHours } from './format1Budgets';
 import { toCanonicalJson } from './merge';
 import { eraseIfDeleted } from './recordRules';
 import { type RecordSet, type RecordType, type TimeEntry } from './records';
 import { findInvalidType, parseRecordSet, type RecordSetResult } from './recordSchemas';
 import { createRecordSet, toRecordSet } from './recordSet';
 
-// The only code that knows format 1, in which 1.0.0 stored records and wrote backups.
+// With format1Budgets.ts, the only code that knows format 1, in which 1.0.0 stored records and wrote backups.
 
 export const FORMAT_1_TYPES = [
   'categories',
@@ -22,7 +23,6 @@ const FORMAT_1_DEFAULT_SETTINGS = {
   schoolYearStart: '08-01',
   annualLeaveDays: 30,
   annualTargetMinutes: null,
-  annualCategoryIds: null,
   teacherName: '',
   schoolName: '',
 };
@@ -68,6 +68,7 @@ function convertRecords(records: Format1Records): Partial<Record<RecordType, unk
     ...records,
     rotationChanges: records.settings.flatMap(convertReferenceWeek),
     workSchedules: records.workSchedules.map((schedule) => ({ ...schedule, ...NO_ANNUAL_HOURS })),
+    budgets: convertContractHours(records),
     settings: records.settings.flatMap(splitSettings),
   };
 }

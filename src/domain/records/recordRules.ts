@@ -1,15 +1,15 @@
 import { getAdjustmentKey } from '../balance/adjustmentDraft';
+import { getBudgetKey } from '../budgets/budget';
 import { toCategoryNameKey } from '../categories/categoryName';
 import { getSlotKey } from '../timetable/timetable';
 import {
   type Absence,
+  type Budget,
   MAX_NOTE_LENGTH,
   type RecordsByType,
   type RecordType,
-  type SettingRecord,
   type TimetableSlot,
 } from './records';
-import { toSettings } from './settings';
 
 type IdMapper = (id: string) => string;
 
@@ -36,11 +36,10 @@ export function mapCategoryId<Item extends { categoryId: string }>(
   return categoryId === record.categoryId ? record : { ...record, categoryId };
 }
 
-function mapSettingCategoryIds(setting: SettingRecord, mapId: IdMapper): SettingRecord {
-  const { annualCategoryIds } = toSettings([setting]);
-  return annualCategoryIds
-    ? { ...setting, value: [...new Set(annualCategoryIds.map(mapId))] }
-    : setting;
+function mapBudgetCategoryIds(budget: Budget, mapId: IdMapper): Budget {
+  const { categoryIds } = budget;
+  if (!categoryIds?.some((id) => mapId(id) !== id)) return budget;
+  return { ...budget, categoryIds: [...new Set(categoryIds.map(mapId))] };
 }
 
 /** The note of a public holiday is its name, which differs only by language. */
@@ -76,6 +75,11 @@ export const RECORD_RULES: { [Type in RecordType]: RecordRules<RecordsByType[Typ
     erasedFields: { date: ERASED_DATE, minutes: 0, reason: '' },
     getEqualityKey: getAdjustmentKey,
   },
+  budgets: {
+    erasedFields: { name: '' },
+    getEqualityKey: getBudgetKey,
+    mapCategoryIds: mapBudgetCategoryIds,
+  },
   absences: {
     erasedFields: {
       type: 'holiday',
@@ -98,7 +102,7 @@ export const RECORD_RULES: { [Type in RecordType]: RecordRules<RecordsByType[Typ
     mapCategoryIds: mapCategoryId,
   },
   unworkedDays: { erasedFields: {} },
-  settings: { erasedFields: {}, mapCategoryIds: mapSettingCategoryIds },
+  settings: { erasedFields: {} },
   // Created categories follow no redirect, or an undo would delete the one that replaced them.
   imports: { erasedFields: { fileName: '' } },
   entries: { erasedFields: { note: '', className: undefined }, mapCategoryIds: mapCategoryId },

@@ -2,7 +2,9 @@ import * as z from 'zod/mini';
 import { MINUTES_PER_DAY } from '../time/calendarDate';
 import {
   ABSENCE_TYPES,
+  BUDGET_KINDS,
   ENTRY_SOURCES,
+  MAX_BUDGET_NAME_LENGTH,
   HOLIDAY_RULES,
   MAX_CATEGORY_NAME_CODE_UNITS,
   MAX_CLASS_NAME_LENGTH,
@@ -135,6 +137,18 @@ const balanceAdjustmentSchema = z.object({
   reason: z.string().check(z.maxLength(MAX_REASON_LENGTH)),
 });
 
+const budgetSchema = z
+  .object({
+    ...syncedFields,
+    startYear: createIntegerSchema(1000, 9998),
+    name: z.string().check(z.maxLength(MAX_BUDGET_NAME_LENGTH)),
+    kind: z.enum(BUDGET_KINDS),
+    minutes: z.nullable(createIntegerSchema(0, MAX_ANNUAL_MINUTES)),
+    percentage: z.nullable(z.number().check(z.gt(0), z.lte(100))),
+    categoryIds: z.nullable(z.array(idSchema)),
+  })
+  .check(z.refine((budget) => (budget.minutes === null) !== (budget.percentage === null)));
+
 const absenceSchema = z
   .object({
     ...syncedFields,
@@ -200,6 +214,7 @@ export const recordListSchemas: { [Type in RecordType]: z.ZodMiniType<RecordSet[
   categories: z.array(categorySchema),
   workSchedules: z.array(workScheduleSchema),
   balanceAdjustments: z.array(balanceAdjustmentSchema),
+  budgets: z.array(budgetSchema),
   absences: z.array(absenceSchema),
   classRenames: z.array(classRenameSchema),
   timetables: z.array(timetableSchema),

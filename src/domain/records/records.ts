@@ -14,6 +14,7 @@ export const WORK_MODELS = ['simple', 'weeklyHours', 'teachingLoad'] as const;
 /** In the order in which they fill the halves of a date. */
 export const ABSENCE_TYPES = ['publicHoliday', 'holiday', 'sick', 'leave'] as const;
 export const ROTATION_WEEKS = ['a', 'b'] as const;
+export const BUDGET_KINDS = ['target', 'limit'] as const;
 export const TIMETABLE_ROTATIONS = ['every', ...ROTATION_WEEKS] as const;
 /** What A and B weeks do across whole holiday weeks. */
 export const HOLIDAY_RULES = ['alternate', 'pause', 'restart'] as const;
@@ -22,6 +23,7 @@ export const HOLIDAY_RULES = ['alternate', 'pause', 'restart'] as const;
 export const MAX_CATEGORY_NAME_LENGTH = 40;
 /** One character can take many UTF-16 code units. */
 export const MAX_CATEGORY_NAME_CODE_UNITS = 1000;
+export const MAX_BUDGET_NAME_LENGTH = 40;
 export const MAX_CLASS_NAME_LENGTH = 40;
 export const MAX_NOTE_LENGTH = 500;
 export const MAX_REASON_LENGTH = 80;
@@ -169,6 +171,21 @@ export interface TimetableSlot extends SyncedRecord, ClassReference {
   validToDate?: CalendarDate;
 }
 
+/** Hours for some of one school year's work. It changes neither the plan nor the balance. */
+export interface Budget extends SyncedRecord {
+  /** The calendar year in which its school year starts. */
+  startYear: number;
+  /** Empty for the contract hours of format 1, which are named in the user's language. */
+  name: string;
+  kind: (typeof BUDGET_KINDS)[number];
+  /** Exactly one of `minutes` and `percentage` is `null`. */
+  minutes: number | null;
+  /** Of the user's annual hours. */
+  percentage: number | null;
+  /** `null` counts all. The id of a category deleted without a replacement counts nothing. */
+  categoryIds: readonly string[] | null;
+}
+
 /** One import of a CSV file, with what its undo needs. Its entries refer to it by `importId`. */
 export interface EntryImport extends SyncedRecord {
   fileName: string;
@@ -191,6 +208,7 @@ export interface RecordsByType {
   categories: Category;
   workSchedules: WorkSchedule;
   balanceAdjustments: BalanceAdjustment;
+  budgets: Budget;
   absences: Absence;
   classRenames: ClassRename;
   timetables: Timetable;
@@ -216,6 +234,7 @@ export const RECORD_TYPES = [
   'categories',
   'workSchedules',
   'balanceAdjustments',
+  'budgets',
   'absences',
   'classRenames',
   'timetables',

@@ -35,6 +35,7 @@ export const backup: typeof english = {
     classRenames: 'Umbenannte Klassen',
     timetables: 'Stundenplanwechsel',
     rotationChanges: 'A- und B-Wochen',
+    budgets: 'Budgets',
     timetableSlots: 'Stundenplan',
     imports: 'Importe',
     settings: 'Einstellungen',

@@ -32,6 +32,7 @@ export const backup = {
     classRenames: 'Renamed classes',
     timetables: 'Timetable changes',
     rotationChanges: 'A and B weeks',
+    budgets: 'Budgets',
     timetableSlots: 'Timetable slots',
     imports: 'Imports',
     settings: 'Settings',

@@ -1,5 +1,6 @@
 import { absences } from './absences';
 import { backup } from './backup';
+import { budgets } from './budgets';
 import { catchUp } from './catchUp';
 import { categories } from './categories';
 import { classes } from './classes';
@@ -30,6 +31,7 @@ export const en = {
   absences,
   backup,
   catchUp,
+  budgets,
   categories,
   classes,
   common,

@@ -1,9 +1,9 @@
-import { type CategoryDraft, removeAnnualCategory } from '../../domain/categories/categoryDraft';
+import type { CategoryDraft } from '../../domain/categories/categoryDraft';
 import { normalizeCategoryName } from '../../domain/categories/categoryName';
 import { type Category, markDeleted, type RecordSet } from '../../domain/records/records';
 import type { AppStore } from '../appStore';
 import { listAllEntries } from '../entryIndex';
-import { selectActiveCategories, selectCategories, selectSettings } from '../selectors';
+import { selectActiveCategories, selectCategories } from '../selectors';
 import type { StoreState } from '../storeState';
 import { saveSettings } from './settingsActions';
 
@@ -80,7 +80,7 @@ export function moveCategory(store: AppStore, id: string, toIndex: number): Prom
 }
 
 /**
- * Deletes the category. Its entries and timetable slots resolve to `targetId`. Throws if it
+ * Deletes the category. Its entries, slots and budgets resolve to `targetId`. Throws if it
  * is the last category, or if it is in use and `targetId` is not another category.
  */
 export function deleteCategory(
@@ -96,11 +96,6 @@ export function deleteCategory(
     throw new Error(`targetId must be a category other than ${id}, received ${targetId}`);
   }
 
-  const { annualCategoryIds } = selectSettings(state);
-  if (annualCategoryIds?.includes(id)) {
-    const remainingIds = removeAnnualCategory(annualCategoryIds, id, targetId);
-    void saveSettings(store, { annualCategoryIds: remainingIds });
-  }
   return store.saveRecords({
     categories: categories
       .filter((category) => category.id === id)

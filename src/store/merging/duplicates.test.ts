@@ -1,3 +1,4 @@
+import { createBudget } from '../../../test/budgets';
 import {
   compareWithDevice,
   exchangeBackups,
@@ -15,8 +16,6 @@ import { markDeleted } from '../../domain/records/records';
 import { addDays } from '../../domain/time/calendarDate';
 import { saveAbsences } from '../actions/absenceActions';
 import { saveCategory } from '../actions/categoryActions';
-import { saveSettings } from '../actions/settingsActions';
-import { selectSettings } from '../selectors';
 
 const DRAFT = { colour: '#15803D', icon: 'tag', quickStart: true, archived: false };
 
@@ -112,12 +111,12 @@ describe('with duplicates from two devices', () => {
     expect(listOpenSuggestions(store, '2027-01-14')).toHaveLength(1);
   });
 
-  it('resolves a category id in a setting', async () => {
+  it('resolves a category id in a budget', async () => {
     const store = await createMergedDevice((deviceB) =>
-      saveSettings(deviceB, { annualCategoryIds: ['b-duty'] }),
+      deviceB.saveRecords({ budgets: [createBudget({ categoryIds: ['b-duty'] })] }),
     );
 
-    expect(selectSettings(store.getState()).annualCategoryIds).toEqual(['a-duty']);
+    expect(store.getState().budgets[0].categoryIds).toEqual(['a-duty']);
   });
 });
 

@@ -61,9 +61,14 @@ describe.each([
     expect(selectSettings((await openStore()).getState())).toMatchObject({
       annualLeaveDays: 28,
       annualTargetMinutes: 106_560,
-      annualCategoryIds: { length: 3 },
       teacherName: 'Lehrkraft 9b',
     });
+  });
+
+  it('has its contract hours as a budget', async () => {
+    expect((await openStore()).getState().budgets).toMatchObject([
+      { id: 'contract-hours_2026', startYear: 2026, minutes: 106_560, categoryIds: { length: 3 } },
+    ]);
   });
 
   it('keeps the running timer and the slots', async () => {

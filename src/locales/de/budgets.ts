@@ -1,0 +1,85 @@
+import type { budgets as english } from '../en/budgets';
+
+export const budgets: typeof english = {
+  title: 'Budgets',
+  add: 'Budget hinzufügen',
+  edit: 'Budget bearbeiten',
+  contractHours: 'Vertragsstunden',
+  empty: 'Setze ein Ziel oder eine Grenze für einen Teil deines Jahres, etwa für Fortbildung.',
+  copy: {
+    message: 'Dieses Schuljahr hat noch keine Budgets. Du kannst %{names} übernehmen.',
+    action: 'Aus %{year} kopieren',
+  },
+  kinds: { target: 'Ziel', limit: 'Grenze' },
+  used: 'Genutzt',
+  left: 'Übrig',
+  over: 'Darüber',
+  forecast: 'Prognose',
+  leftDuration: '%{duration} übrig',
+  overDuration: '%{duration} darüber',
+  forecastDuration: 'Prognose %{duration}',
+  reached: { target: 'Ziel erreicht', limit: 'Grenze erreicht' },
+  limitDate: {
+    timetable: 'Laut Stundenplan überschreitest du die Grenze am %{date}',
+    entries: 'Mit der eingetragenen Zeit überschreitest du die Grenze am %{date}',
+    passed: 'Du hast die Grenze am %{date} überschritten',
+  },
+  needsAnnualHours: 'Braucht deine Jahresstunden',
+  noAnnualHours:
+    'Dieses Budget ist ein Anteil deiner Jahresstunden, und für dieses Schuljahr fehlen sie noch.',
+  openWorkingTime: 'Jahresstunden festlegen',
+  noCategories: 'Seine Kategorien wurden gelöscht, daher zählt es nichts',
+  chooseCategories: 'Kategorien wählen',
+  page: {
+    share: '%{percentage}\u00a0% deiner Jahresstunden',
+    forecastHint:
+      'Die Prognose ergänzt künftige Einträge und deinen Stundenplan an den übrigen Schultagen.',
+    chartDescription:
+      'Balkendiagramm der Stunden pro Woche. Insgesamt %{used} genutzt, Prognose %{forecast}.',
+    weekValues: '%{used} genutzt',
+    weekForecastValues: '%{used} genutzt · Prognose %{forecast}',
+    days: { one: 'An 1 Tag genutzt', other: 'An %{count} Tagen genutzt' },
+    unusedTitle: 'Noch nicht genutzt',
+    unused: 'Zeit, die du in seinen Kategorien erfasst, erscheint hier.',
+  },
+  editor: {
+    newTitle: 'Neues Budget',
+    schoolYear: 'Für das Schuljahr %{year}. Ein Budget ändert weder Soll noch Saldo.',
+    preset: 'England: Directed Time',
+    presetSubtitle: 'Eine Grenze von 1265 Stunden. In Teilzeit gilt dein Anteil.',
+    presetName: 'Directed Time',
+    name: 'Name',
+    namePlaceholder: 'Etwa Fortbildung',
+    kind: 'Art',
+    kindHints: {
+      target: 'Stunden, die du erreichen willst.',
+      limit:
+        'Stunden, die du nicht überschreiten solltest. Die Prognose nennt den Tag, an dem es so weit wäre.',
+    },
+    amount: 'Umfang',
+    units: { hours: 'Stunden', percentage: 'Prozent' },
+    hours: 'Stunden im Schuljahr',
+    percentage: 'Prozent der Jahresstunden',
+    percentageResult: '%{duration} von %{annual}',
+    noAnnualHours:
+      'Dieses Schuljahr hat noch keine Jahresstunden. Lege sie unter Arbeitszeit fest, oder gib hier Stunden ein.',
+    categories: 'Kategorien, die zählen',
+    allCategories: 'Alle Kategorien',
+    allCategoriesHint: 'Auch solche, die du später anlegst',
+    errors: {
+      name: 'Gib einen Namen mit höchstens %{limit} Zeichen ein.',
+      hours: 'Gib bis zu %{limit} Stunden ein, etwa 1265 oder 77,5.',
+      percentage: 'Gib eine Zahl über 0 bis 100 ein, etwa 5 oder 12,5.',
+      categories: 'Wähle mindestens eine Kategorie.',
+    },
+    delete: 'Budget löschen',
+    deleteTitle: '„%{name}“ löschen?',
+    deleteMessage: 'Deine Einträge und die Budgets anderer Schuljahre bleiben.',
+  },
+  categoryDeletion: {
+    countsTarget: 'Das Budget „%{name}“ zählt stattdessen „%{target}“, mit allen Stunden darin.',
+    countsMovedTime: 'Das Budget „%{name}“ zählt dann auch die verschobenen Stunden.',
+    losesCategory: 'Das Budget „%{name}“ zählt dann nur noch seine anderen Kategorien.',
+    countsNothing: 'Das Budget „%{name}“ zählt nichts mehr, bis du eine andere Kategorie wählst.',
+  },
+};
