@@ -1,48 +1,36 @@
-import { renderAbsenceTable } from './absenceTable';
-import { renderCategoryChart } from './categoryChart';
-import { renderClosing } from './closing';
-import { renderEntryTable } from './entryTable';
-import { html } from './html';
+import { buildDocument } from './layout/document';
 import { buildPdfContent, type PdfInput } from './pdfContent';
-import { renderPlanExplanation } from './planExplanation';
-import { renderStylesheet } from './stylesheet';
-import { renderHeader, renderTotals } from './summary';
-import { renderWeeklyChart } from './weeklyChart';
-import { renderWeeklyTable } from './weeklyTable';
+import { renderAbsenceTable } from './sections/absenceTable';
+import { renderCategoryChart } from './sections/categoryChart';
+import { renderClassTable } from './sections/classTable';
+import { renderClosing } from './sections/closing';
+import { renderEntryTable } from './sections/entryTable';
+import { renderPlanExplanation } from './sections/planExplanation';
+import { renderBalanceStatement, renderPersonalStatement } from './sections/statements';
+import { renderSummary } from './sections/summary';
+import { renderWeeklyChart } from './sections/weeklyChart';
+import { renderWeeklyTable } from './sections/weeklyTable';
+import { renderLongHours, renderOffHours } from './sections/workPatterns';
 
-const CONTENT_SECURITY_POLICY = "default-src 'none'; style-src 'unsafe-inline'";
-
-/** Returns the report as one self-contained HTML document, for A4 and Letter alike. */
+/** Returns the working time report. It throws if `input.range` starts after `input.todayDate`. */
 export function buildPdfHtml(input: PdfInput): string {
   const content = buildPdfContent(input);
-  const { entryRows, options, range } = content;
-  const { t, language, formatDateRange } = content.locale;
-  const title = `${t('exports.pdf.title')} · ${formatDateRange(range)}`;
-  return html`<!doctype html>
-    <html lang="${language}">
-      <head>
-        <meta charset="utf-8" />
-        <meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}" />
-        <meta name="format-detection" content="telephone=no" />
-        <title>${title}</title>
-        ${renderStylesheet(title)}
-      </head>
-      <body>
-        <div class="first-page">
-          ${[
-            renderHeader(content),
-            renderTotals(content),
-            renderPlanExplanation(content),
-            renderWeeklyChart(content),
-            renderCategoryChart(content),
-          ]}
-        </div>
-        ${[
-          renderWeeklyTable(content),
-          renderAbsenceTable(content),
-          options.includesEntries && entryRows.length > 0 && renderEntryTable(content),
-          renderClosing(content),
-        ]}
-      </body>
-    </html>`.markup;
+  const { options, range, locale } = content;
+  const sections = [
+    renderSummary(content),
+    renderBalanceStatement(content),
+    options.includesPersonalStatement && renderPersonalStatement(content),
+    renderWeeklyChart(content),
+    renderCategoryChart(content),
+    renderPlanExplanation(content),
+    options.includesOffHours && renderOffHours(content),
+    options.includesLongHours && renderLongHours(content),
+    options.includesClasses && renderClassTable(content),
+    renderWeeklyTable(content),
+    renderAbsenceTable(content),
+    options.includesEntries && renderEntryTable(content),
+    renderClosing(content),
+  ];
+  const title = locale.t('exports.pdf.title');
+  return buildDocument({ title, period: locale.formatDateRange(range), sections }, content);
 }

@@ -1,24 +1,47 @@
 import { maskSickDays } from '../domain/absences/absenceMasking';
+import type { Statement } from '../domain/balance/statement';
 import { buildReport, type Report, type ReportInput } from '../domain/counting/report';
 import type { Category } from '../domain/records/records';
 import type { Settings } from '../domain/records/settings';
-import { type EntryRow, listEntryRows } from '../domain/reports/entryRows';
+import { truncateReportInput } from '../domain/reports/elapsedInput';
 import type { Locale } from '../locales/locale';
 import { type CategoryAppearance, createCategoryLookup } from '../theme/categoryAppearance';
 
 export interface PdfOptions {
+  includesPersonalStatement: boolean;
+  includesLongHours: boolean;
+  includesOffHours: boolean;
+  includesClasses: boolean;
+  includesBudgets: boolean;
   includesEntries: boolean;
   includesNotes: boolean;
   includesAbsenceTypes: boolean;
 }
 
 export const DEFAULT_PDF_OPTIONS: PdfOptions = {
+  includesPersonalStatement: true,
+  includesLongHours: true,
+  includesOffHours: true,
+  includesClasses: false,
+  includesBudgets: false,
   includesEntries: false,
   includesNotes: false,
   includesAbsenceTypes: false,
 };
 
+/** Notes are printed in the list of entries, so `includesNotes` requires `includesEntries`. */
+export function changePdfOptions(options: PdfOptions, changes: Partial<PdfOptions>): PdfOptions {
+  return {
+    ...options,
+    ...(changes.includesNotes && { includesEntries: true }),
+    ...(changes.includesEntries === false && { includesNotes: false }),
+    ...changes,
+  };
+}
+
 export interface PdfInput extends ReportInput {
+  /** The statement that Reports displays for `range`. */
+  statement: Statement;
   categories: readonly Category[];
   settings: Settings;
   options: PdfOptions;
@@ -27,20 +50,26 @@ export interface PdfInput extends ReportInput {
 
 /** The input of every section. It contains no sick day unless `includesAbsenceTypes` is set. */
 export interface PdfContent extends PdfInput {
+  /** Covers the elapsed part of `range`. */
   report: Report;
-  entryRows: EntryRow[];
+  /** Covers all of `range`, as Reports does. */
+  wholeReport: Report;
+  /** The time entered for later today that the balance includes and `report` does not. */
+  laterTodayMinutes: number;
   getCategory: (categoryId: string) => CategoryAppearance;
 }
 
 export function buildPdfContent(input: PdfInput): PdfContent {
   const { categories, options, locale } = input;
   const absences = options.includesAbsenceTypes ? input.absences : maskSickDays(input);
-  const report = buildReport({ ...input, absences });
+  const maskedInput = { ...input, absences };
+  const report = buildReport(truncateReportInput(maskedInput));
+  const wholeReport = report.isInProgress ? buildReport(maskedInput) : report;
   return {
-    ...input,
-    absences,
+    ...maskedInput,
     report,
-    entryRows: listEntryRows(report, input.nowMs),
+    wholeReport,
+    laterTodayMinutes: wholeReport.balanceToDateMinutes - report.balanceToDateMinutes,
     getCategory: createCategoryLookup(categories, 'light', locale.t('common.unknownCategory')),
   };
 }

@@ -9,7 +9,9 @@ export const exports: typeof english = {
     csvTitle: 'Tabelle zum Weiterrechnen',
     csv: 'Eine Zeile je Eintrag: Datum, Beginn, Ende, Minuten, Kategorie, Ort und deine Notiz.',
     pdfTitle: 'Nachweis zum Ausdrucken',
-    pdf: 'Summen, beide Diagramme, alle Wochen, Abwesenheiten und Zeilen für Unterschriften.',
+    pdf: 'Dein Saldo, deine mittlere Schulwoche, Diagramme, alle Wochen und Zeilen für Unterschriften.',
+    later: '%{duration} sind für eine Zeit eingetragen, die noch kommt, und bleiben außen vor.',
+    notBegun: 'Dieser Zeitraum hat noch nicht begonnen. Wähle einen mit heute oder früheren Tagen.',
     total: {
       one: '1 Eintrag · %{duration} erfasst',
       other: '%{count} Einträge · %{duration} erfasst',
@@ -22,11 +24,29 @@ export const exports: typeof english = {
     teacherName: 'Dein Name',
     schoolName: 'Schule',
     placeholder: 'Optional',
+    title: 'Name und Stellungnahme',
+    empty: 'Ergänze Name, Schule und ein paar Worte',
+    personalStatement: 'Stellungnahme',
+    statementPlaceholder: 'Was soll die Schulleitung aus diesem Nachweis mitnehmen?',
+    statementHint: 'Steht auf Seite eins und bleibt für den nächsten Nachweis gespeichert.',
+  },
+  sections: {
+    title: 'Abschnitte',
+    includesPersonalStatement: 'Stellungnahme',
+    includesLongHours: 'Lange Tage',
+    includesOffHours: 'Abende, Wochenenden',
+    includesClasses: 'Klassen',
+    includesBudgets: 'Budgets',
+    includesEntries: 'Liste der Einträge',
+  },
+  longList: {
+    title: 'Etwa %{count} Seiten erstellen?',
+    message:
+      'Die Liste der Einträge füllt etwa %{count} Seiten. Das kann Minuten dauern und mehr Speicher brauchen, als dieses Gerät hat. Wähle einen kürzeren Zeitraum oder exportiere die Einträge als CSV.',
+    confirm: 'Trotzdem erstellen',
   },
   options: {
-    title: 'Zusätzlich aufnehmen',
-    entries: 'Liste der Einträge',
-    entriesHint: 'Jeweils mit Beginn und Ende',
+    title: 'Private Angaben',
     notes: 'Notizen',
     notesHint: 'So, wie du sie geschrieben hast',
     absenceTypes: 'Art der Abwesenheit',
@@ -45,18 +65,39 @@ export const exports: typeof english = {
   pdf: {
     title: 'Arbeitszeitnachweis',
     createdOn: 'Erstellt mit Afterbell am %{date}',
-    unit: 'Stunden und Minuten',
+    unit: 'Zeiten in Stunden und Minuten.',
     plannedSoFar: 'Soll bisher',
-    wholePeriod: 'Ganzer Zeitraum: %{duration}',
-    inProgress: 'Der Zeitraum läuft noch',
+    balanceSoFar: 'Saldo bisher',
     untracked:
       '%{duration} der erfassten Zeit liegen vor dem Beginn des Solls und zählen nicht zum Saldo.',
-    future:
-      '%{duration} der erfassten Zeit sind für spätere Tage eingetragen und zählen noch nicht zum Saldo.',
+    laterToday: 'Der Saldo enthält %{duration}, die für später am letzten Tag eingetragen sind.',
     soFar:
-      '„Soll bisher“ ist das Soll der Tage vor dem %{date} und der schon erfüllte Teil des Solls an diesem Tag.',
-    soFarWithCredit:
-      '„Soll bisher“ ist das Soll der Tage vor dem %{date}, der schon erfüllte Teil des Solls an diesem Tag und das Soll aller gutgeschriebenen Krankheitstage.',
+      'Der Zeitraum läuft noch: Gezählt wird bis zum %{date}, dessen Soll nur so weit zählt, wie es erfüllt ist.',
+    toGo: '%{duration} Sollstunden stehen noch aus.',
+    summary: {
+      over: '%{duration} Stunden über dem Soll',
+      under: '%{duration} Stunden unter dem Soll',
+      even: 'Weder über noch unter dem Soll',
+    },
+    schoolWeek: {
+      title: 'Durchschnittliche Schulwoche',
+      comparison: 'bei einem Soll von %{planned} (%{difference})',
+      basis: {
+        one: 'Aus 1 ganzen Woche ohne Ferien oder Abwesenheit.',
+        other: 'Aus %{count} ganzen Wochen ohne Ferien oder Abwesenheit, davon %{overCount} über dem Soll.',
+      },
+    },
+    statement: {
+      title: 'Stundenkonto',
+      item: 'Posten',
+      broughtForward: 'Übertrag',
+      before: 'Vor dem %{date}',
+      period: 'Dieser Zeitraum',
+      periodSoFar: 'Dieser Zeitraum bisher',
+      adjustment: 'Korrektur',
+      overall: 'Gesamt',
+    },
+    personalStatement: 'Stellungnahme',
     recordedAndCredited: 'Erfasst und gutgeschrieben',
     period: 'Zeitraum',
     hours: 'Stunden',
@@ -67,15 +108,38 @@ export const exports: typeof english = {
     plan: {
       title: 'So wird das Soll berechnet',
       from: 'Ab %{date}:',
-      weeklyHours: '%{duration} Stunden pro Woche, gleichmäßig verteilt auf %{workdays}.',
-      teachingLoad:
-        '%{fullTime} Vollzeitstunden × %{lessons} von %{fullLoad} Deputatsstunden = %{duration} Stunden pro Woche, gleichmäßig verteilt auf %{workdays}.',
+      annualCalculation:
+        '%{weekly} Wochenstunden × (%{weekdays} Wochentage − %{publicHolidays} Feiertage − %{leaveDays} Urlaubstage) ÷ 5 = %{annual} Stunden im Jahr.',
+      weekly: {
+        weeklyHours: '%{duration} Stunden pro Woche, gleichmäßig verteilt auf %{workdays}.',
+        teachingLoad:
+          '%{contract} Vollzeitstunden × %{lessons} von %{fullLoad} Deputatsstunden = %{duration} Stunden pro Woche, gleichmäßig verteilt auf %{workdays}.',
+      },
+      annual: {
+        weeklyHours:
+          '%{contract} Stunden im Jahr × 5 ÷ %{schoolDays} Schultage = %{duration} Stunden pro Schulwoche, gleichmäßig verteilt auf %{workdays}.',
+        teachingLoad:
+          '%{contract} Vollzeitstunden im Jahr × 5 ÷ %{schoolDays} Schultage × %{lessons} von %{fullLoad} Deputatsstunden = %{duration} Stunden pro Schulwoche, gleichmäßig verteilt auf %{workdays}.',
+      },
+      paused: 'Es gilt kein Soll.',
       absences:
         'Eine Abwesenheit, etwa in den Ferien oder an einem Feiertag, nimmt den ganzen oder halben Tag aus dem Soll. Der Saldo ist die erfasste Zeit abzüglich des Solls.',
       absenceTypes:
         'Ferien, Feiertage und Urlaub nehmen den ganzen oder halben Tag aus dem Soll. Ein Krankheitstag bleibt im Soll und wird gutgeschrieben. Der Saldo ist die erfasste und gutgeschriebene Zeit abzüglich des Solls.',
       none: 'Für diesen Zeitraum gilt kein Soll.',
     },
+    offHours: {
+      share: '%{percentage} % der erfassten Zeit',
+      maskedFootnote:
+        'Zu den Ferien zählt hier jeder ganze Tag Abwesenheit. Eine Stunde kann in mehreren Spalten zählen.',
+    },
+    longHours: {
+      title: 'Lange Tage, lange Wochen und kurze Ruhezeiten',
+      days: { period: 'Tag', duration: 'Std.', extreme: 'Längster: %{duration}' },
+      weeks: { period: 'Woche', duration: 'Std.', extreme: 'Längste: %{duration}' },
+      rests: { period: 'Nacht', duration: 'Ruhe', extreme: 'Kürzeste: %{duration}' },
+    },
+    classes: { title: 'Stunden nach Klasse', className: 'Klasse', none: 'Ohne Klasse' },
     weeks: { title: 'Wochen', week: 'KW', absentDays: 'Tage abwesend' },
     absences: {
       title: 'Abwesenheiten an Arbeitstagen',
@@ -87,14 +151,15 @@ export const exports: typeof english = {
     entries: {
       title: 'Einträge',
       source: 'Quelle',
-      timer: 'Timer',
-      manual: 'Manuell',
+      methods: { timer: 'Timer', timetable: 'Stundenplan', manual: 'Manuell', import: 'Import' },
       running: 'läuft',
       counted: 'Gezählt',
     },
     method: {
       title: 'So wurde die Zeit erfasst',
       timer: 'Mit dem Timer gemessen',
+      timetable: 'Aus dem Stundenplan bestätigt',
+      import: 'Aus einer Datei importiert',
       manual: 'Von Hand eingetragen oder korrigiert',
       rules:
         'Gezählt wird in ganzen Minuten. Überschneiden sich Einträge, zählt jede Minute einmal. Arbeit nach Mitternacht zählt für den Tag, an dem sie geleistet wurde.',
@@ -105,6 +170,7 @@ export const exports: typeof english = {
     },
     signatures: {
       total: '%{duration} Stunden erfasst',
+      balance: 'Saldo %{balance}',
       teacher: 'Datum und Unterschrift der Lehrkraft',
       management: 'Datum und Unterschrift der Schulleitung',
     },

@@ -7,7 +7,9 @@ export const exports = {
     csvTitle: 'Table for a spreadsheet',
     csv: 'One row per entry: date, start, end, minutes, category, place and your note.',
     pdfTitle: 'Report to print and sign',
-    pdf: 'Totals, both charts, every week, absences and lines for signatures.',
+    pdf: 'Your balance, your average school week, charts, every week and lines for signatures.',
+    later: '%{duration} is entered for a time that has not yet passed, and stays out.',
+    notBegun: 'This period has not begun. Choose one that includes today or earlier days.',
     total: {
       one: '1 entry · %{duration} recorded',
       other: '%{count} entries · %{duration} recorded',
@@ -20,11 +22,29 @@ export const exports = {
     teacherName: 'Your name',
     schoolName: 'School',
     placeholder: 'Optional',
+    title: 'Name and personal statement',
+    empty: 'Add your name, your school and a few words',
+    personalStatement: 'Personal statement',
+    statementPlaceholder: 'What should the reader take from this report?',
+    statementHint: 'Printed on page one, and kept for your next report.',
+  },
+  sections: {
+    title: 'Sections',
+    includesPersonalStatement: 'Personal statement',
+    includesLongHours: 'Long days',
+    includesOffHours: 'Evenings and weekends',
+    includesClasses: 'Classes',
+    includesBudgets: 'Budgets',
+    includesEntries: 'List of entries',
+  },
+  longList: {
+    title: 'Create about %{count} pages?',
+    message:
+      'The list of entries fills about %{count} pages, which can take minutes and more memory than this device has. Choose a shorter period, or export the entries as CSV.',
+    confirm: 'Create anyway',
   },
   options: {
-    title: 'Also include',
-    entries: 'List of entries',
-    entriesHint: 'Each with its start and end',
+    title: 'Private details',
     notes: 'Notes',
     notesHint: 'Your own words, as you wrote them',
     absenceTypes: 'Absence types',
@@ -43,18 +63,39 @@ export const exports = {
   pdf: {
     title: 'Working time report',
     createdOn: 'Created with Afterbell on %{date}',
-    unit: 'Hours and minutes',
+    unit: 'Times are hours and minutes.',
     plannedSoFar: 'Planned so far',
-    wholePeriod: 'Whole period: %{duration}',
-    inProgress: 'The period has not ended',
+    balanceSoFar: 'Balance so far',
     untracked:
       '%{duration} of the recorded time lies before the plan starts and is not in the balance.',
-    future:
-      '%{duration} of the recorded time is entered for later days and is not in the balance yet.',
+    laterToday: 'The balance includes %{duration} entered for later on the last day.',
     soFar:
-      'Planned so far is the plan of the days before %{date}, and as much of that day’s plan as is recorded.',
-    soFarWithCredit:
-      'Planned so far is the plan of the days before %{date}, as much of that day’s plan as is recorded, and that of all credited sick days.',
+      'The period has not ended: it is counted up to %{date}, whose plan counts only as far as it is worked.',
+    toGo: '%{duration} planned hours are still to go.',
+    summary: {
+      over: '%{duration} hours more than planned',
+      under: '%{duration} hours less than planned',
+      even: 'Neither over nor under the plan',
+    },
+    schoolWeek: {
+      title: 'Average school week',
+      comparison: 'against %{planned} planned (%{difference})',
+      basis: {
+        one: 'From 1 whole week without holidays or absence.',
+        other: 'From %{count} whole weeks without holidays or absence, %{overCount} of them over the plan.',
+      },
+    },
+    statement: {
+      title: 'Balance statement',
+      item: 'Item',
+      broughtForward: 'Brought forward',
+      before: 'Before %{date}',
+      period: 'This period',
+      periodSoFar: 'This period so far',
+      adjustment: 'Adjustment',
+      overall: 'Overall',
+    },
+    personalStatement: 'Personal statement',
     recordedAndCredited: 'Recorded and credited',
     period: 'Period',
     hours: 'Hours',
@@ -65,15 +106,38 @@ export const exports = {
     plan: {
       title: 'How the plan is calculated',
       from: 'From %{date}:',
-      weeklyHours: '%{duration} hours a week, spread evenly over %{workdays}.',
-      teachingLoad:
-        '%{fullTime} full-time hours × %{lessons} of %{fullLoad} lessons = %{duration} hours a week, spread evenly over %{workdays}.',
+      annualCalculation:
+        '%{weekly} hours a week × (%{weekdays} weekdays − %{publicHolidays} public holidays − %{leaveDays} leave days) ÷ 5 = %{annual} hours a year.',
+      weekly: {
+        weeklyHours: '%{duration} hours a week, spread evenly over %{workdays}.',
+        teachingLoad:
+          '%{contract} full-time hours × %{lessons} of %{fullLoad} lessons = %{duration} hours a week, spread evenly over %{workdays}.',
+      },
+      annual: {
+        weeklyHours:
+          '%{contract} hours a year × 5 ÷ %{schoolDays} school days = %{duration} hours a school week, spread evenly over %{workdays}.',
+        teachingLoad:
+          '%{contract} full-time hours a year × 5 ÷ %{schoolDays} school days × %{lessons} of %{fullLoad} lessons = %{duration} hours a school week, spread evenly over %{workdays}.',
+      },
+      paused: 'No hours are planned.',
       absences:
         'An absence, such as school holidays or a public holiday, takes its day, or half of it, off the plan. The balance is recorded time less planned time.',
       absenceTypes:
         'Holidays, public holidays and leave take their day, or half of it, off the plan. A sick day stays in the plan and is credited. The balance is recorded and credited time less planned time.',
       none: 'No plan applies to this period.',
     },
+    offHours: {
+      share: '%{percentage}% of the recorded time',
+      maskedFootnote:
+        'Holidays include every whole day of absence. An hour can count under more than one heading.',
+    },
+    longHours: {
+      title: 'Long days, long weeks and short rests',
+      days: { period: 'Day', duration: 'Hours', extreme: 'Longest: %{duration}' },
+      weeks: { period: 'Week', duration: 'Hours', extreme: 'Longest: %{duration}' },
+      rests: { period: 'Night', duration: 'Rest', extreme: 'Shortest: %{duration}' },
+    },
+    classes: { title: 'Hours by class', className: 'Class', none: 'Without a class' },
     weeks: { title: 'Weeks', week: 'Week', absentDays: 'Days absent' },
     absences: {
       title: 'Absences on workdays',
@@ -85,14 +149,15 @@ export const exports = {
     entries: {
       title: 'Entries',
       source: 'Source',
-      timer: 'Timer',
-      manual: 'By hand',
+      methods: { timer: 'Timer', timetable: 'Timetable', manual: 'By hand', import: 'Imported' },
       running: 'running',
       counted: 'Counted',
     },
     method: {
       title: 'How the time was recorded',
       timer: 'Measured with a timer',
+      timetable: 'Confirmed from the timetable',
+      import: 'Imported from a file',
       manual: 'Entered or corrected by hand',
       rules:
         'Time is counted in whole minutes. Where entries overlap, each minute counts once. Work past midnight counts for the date on which it was done.',
@@ -103,6 +168,7 @@ export const exports = {
     },
     signatures: {
       total: '%{duration} hours recorded',
+      balance: 'balance %{balance}',
       teacher: 'Date and signature, teacher',
       management: 'Date and signature, school management',
     },

@@ -2,49 +2,31 @@ import { useState } from 'react';
 import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
 import { useAnnouncement } from '../../components/ui/useAnnouncement';
-import type { DateRange } from '../../domain/time/calendarDate';
-import { useNow } from '../../hooks/useClock';
 import { useServices } from '../../hooks/useServices';
-import { useAppStore } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
-import type { PdfOptions } from '../../pdf/pdfContent';
-import { selectReportInput, selectSettings } from '../../store/selectors';
-import { createCsvFile, createPdfDocument, type ExportFormat } from './createExportFile';
+import type { ConfirmationRequest } from '../../services/dialogs';
+import type { ExportFormat } from './createExportFile';
 
 interface ExportActionProps {
   format: ExportFormat;
-  range: DateRange;
-  options: PdfOptions;
-  includesClassColumn: boolean;
-  isDisabled: boolean;
+  /** Builds and shares the file. */
+  onExport: () => Promise<void>;
+  /** Must be confirmed before `onExport` is called. */
+  confirmation?: ConfirmationRequest;
+  isDisabled?: boolean;
 }
 
-/** The button that builds and shares the file, with its progress and its error. */
-export function ExportAction({
-  format,
-  range,
-  options,
-  includesClassColumn,
-  isDisabled,
-}: ExportActionProps) {
-  const store = useAppStore();
-  const { files, logger } = useServices();
-  const locale = useLocale();
-  const { t } = locale;
-  const now = useNow();
+/** The export button, with its progress and its error. */
+export function ExportAction({ format, onExport, confirmation, isDisabled }: ExportActionProps) {
+  const { dialogs, logger } = useServices();
+  const { t } = useLocale();
   const [status, setStatus] = useState<'idle' | 'busy' | 'failed'>('idle');
   const isBusy = status === 'busy';
   useAnnouncement(isBusy ? t('exports.progress') : null);
 
-  async function shareFile(): Promise<void> {
-    const state = store.getState();
-    const input = { ...selectReportInput(state, range, now), categories: state.categories, locale };
+  async function runExport(): Promise<void> {
     try {
-      await (format === 'csv'
-        ? files.shareTextFile(createCsvFile(input, includesClassColumn))
-        : files.sharePdf(
-            createPdfDocument({ ...input, settings: selectSettings(state), options }),
-          ));
+      await onExport();
       setStatus('idle');
     } catch (error) {
       logger.logError(`The ${format} export failed`, error);
@@ -52,10 +34,11 @@ export function ExportAction({
     }
   }
 
-  function startExport(): void {
+  async function startExport(): Promise<void> {
+    if (confirmation && !(await dialogs.requestConfirmation(confirmation))) return;
     setStatus('busy');
     // Building the file blocks the JavaScript thread, so the progress renders first.
-    setTimeout(shareFile, 0);
+    setTimeout(runExport, 0);
   }
 
   const hasFailed = status === 'failed';
@@ -70,7 +53,7 @@ export function ExportAction({
         label={isBusy ? t('exports.progress') : idleLabel}
         isBusy={isBusy}
         isDisabled={isDisabled}
-        onPress={startExport}
+        onPress={() => void startExport()}
       />
     </>
   );

@@ -6,9 +6,11 @@ import { Card } from '../../components/ui/Card';
 import { IconChip } from '../../components/ui/IconChip';
 import { Notice } from '../../components/ui/Notice';
 import { useLayout } from '../../components/ui/useLayout';
+import { listElapsedSegments } from '../../domain/counting/elapsedTime';
 import type { Report } from '../../domain/counting/report';
 import { sumBy } from '../../domain/counting/sum';
 import { listEntryRows } from '../../domain/reports/entryRows';
+import { sumIntervalMinutes } from '../../domain/time/dayInterval';
 import { formatDuration } from '../../domain/time/duration';
 import { useNow } from '../../hooks/useClock';
 import { useLocale } from '../../locales/LocaleProvider';
@@ -31,7 +33,11 @@ export function ExportContents({ format, report }: ExportContentsProps) {
     () => sumBy(listEntryRows(report, nowMs), (row) => row.overlapMinutes),
     [report, nowMs],
   );
-  const count = report.entries.length;
+  // The PDF ends now, whereas the CSV also lists what is entered for later.
+  const isPdf = format === 'pdf';
+  const count = report.entries.filter(({ start }) => !isPdf || start < nowMs).length;
+  const minutes = sumIntervalMinutes(isPdf ? listElapsedSegments(report, nowMs) : report.segments);
+  const laterMinutes = report.recordedMinutes - minutes;
   const formatTotal = (duration: string) => t('exports.contents.total', { count, duration });
 
   return (
@@ -39,7 +45,7 @@ export function ExportContents({ format, report }: ExportContentsProps) {
       <Card tint={colors.accent}>
         <View style={styles.heading}>
           {!isLargeText && (
-            <IconChip icon={format === 'pdf' ? 'document' : 'grid'} color={colors.accent} />
+            <IconChip icon={isPdf ? 'document' : 'grid'} color={colors.accent} />
           )}
           <View style={styles.texts}>
             <AppText role="heading" variant="headline">
@@ -53,12 +59,15 @@ export function ExportContents({ format, report }: ExportContentsProps) {
         <AppText variant="callout">{t(`exports.contents.${format}`)}</AppText>
         <AppText
           variant="calloutStrong"
-          accessibilityLabel={formatTotal(formatSpokenDuration(report.recordedMinutes))}
+          accessibilityLabel={formatTotal(formatSpokenDuration(minutes))}
         >
-          {formatTotal(formatDuration(report.recordedMinutes))}
+          {formatTotal(formatDuration(minutes))}
         </AppText>
       </Card>
       {count === 0 && <Notice kind="info" message={t('exports.contents.empty')} />}
+      {laterMinutes > 0 && (
+        <Notice kind="info" message={t('exports.contents.later', { duration: formatDuration(laterMinutes) })} />
+      )}
       <LongEntryNotice entries={report.entries} />
       {overlapMinutes > 0 && (
         <Notice

@@ -1,29 +1,13 @@
-import { type BarColumn, buildBarChart } from '../charts/barChart';
-import type { ChartSize, GridLine, Rectangle, TimeLabel } from '../charts/chartFrame';
-import { formatDuration } from '../domain/time/duration';
-import { formatGridLabel, formatTimeLabel } from '../locales/chartLabels';
-import { html, type Html } from './html';
-import { getPaperSize } from './paperSize';
-import type { PdfContent } from './pdfContent';
-import { renderSection } from './table';
+import { type BarColumn, buildBarChart } from '../../charts/barChart';
+import type { ChartSize, GridLine, Rectangle, TimeLabel } from '../../charts/chartFrame';
+import { formatDuration } from '../../domain/time/duration';
+import { formatGridLabel, formatTimeLabel } from '../../locales/chartLabels';
+import { html, type Html } from '../layout/html';
+import type { PdfContent } from '../pdfContent';
+import { renderSection } from '../layout/table';
 
-const MIN_CHART_HEIGHT = 100;
-const MAX_CHART_HEIGHT = 250;
-/** The pixel height available to the chart and category rows on iOS. */
-const SHARED_HEIGHTS = { letter: 420, a4: 470 };
-/** The pie is as high as a table of this many rows. */
-const MIN_CATEGORY_ROW_COUNT = 6;
-const CATEGORY_ROW_HEIGHT = 17;
-const MAX_LABELLED_COLUMN_COUNT = 6;
-
-/** The chart shrinks so that the first page does not overflow. */
-function getChartSize({ report, locale }: PdfContent): ChartSize {
-  const freeHeight =
-    SHARED_HEIGHTS[getPaperSize(locale.regionCode)] -
-    Math.max(report.categories.length, MIN_CATEGORY_ROW_COUNT) * CATEGORY_ROW_HEIGHT;
-  const height = Math.max(MIN_CHART_HEIGHT, Math.min(freeHeight, MAX_CHART_HEIGHT));
-  return { width: 660, height, fontSize: 9 };
-}
+const CHART_SIZE: ChartSize = { width: 660, height: 160, fontSize: 9 };
+const MAX_LABELLED_COLUMN_COUNT = 7;
 
 function renderBar(className: 'actual' | 'planned', { x, y, width, height }: Rectangle): Html {
   return html`<path class="${className}" d="M${x} ${y}h${width}v${height}H${x}Z" />`;
@@ -49,10 +33,9 @@ function renderGridLine(line: GridLine, plot: Rectangle): Html {
 export function renderWeeklyChart(content: PdfContent): Html {
   const { report, locale } = content;
   const { t } = locale;
-  const size = getChartSize(content);
   const { columns, gridLines, timeLabels, plot, weeksPerColumn } = buildBarChart(
     report.weeks,
-    size,
+    CHART_SIZE,
   );
   const renderTimeLabel = (label: TimeLabel) =>
     html`<text x="${label.x}" y="${label.y}">${formatTimeLabel(label, locale)}</text>`;
@@ -68,7 +51,7 @@ export function renderWeeklyChart(content: PdfContent): Html {
   const averageText = t('reports.chart.averaged', { count: weeksPerColumn });
   return renderSection(
     title,
-    html`<svg viewBox="0 0 ${size.width} ${size.height}" font-size="${size.fontSize}">
+    html`<svg viewBox="0 0 ${CHART_SIZE.width} ${CHART_SIZE.height}" font-size="${CHART_SIZE.fontSize}">
         ${[
           gridLines.map((line) => renderGridLine(line, plot)),
           columns.map(({ plannedBar }) => renderBar('planned', plannedBar)),

@@ -2,14 +2,14 @@ import {
   type AbsencePeriod,
   countAbsentWorkdays,
   listAbsencePeriods,
-} from '../domain/absences/absencePeriods';
-import type { DayPlan } from '../domain/counting/plannedTime';
-import { sumBy } from '../domain/counting/sum';
-import { omitDeleted } from '../domain/records/records';
-import { formatDuration } from '../domain/time/duration';
-import { html, type HtmlValue } from './html';
-import type { PdfContent } from './pdfContent';
-import { renderPagedTable, renderSection } from './table';
+} from '../../domain/absences/absencePeriods';
+import type { DayPlan } from '../../domain/counting/plannedTime';
+import { sumBy } from '../../domain/counting/sum';
+import { omitDeleted } from '../../domain/records/records';
+import { formatDuration } from '../../domain/time/duration';
+import { html, type HtmlValue } from '../layout/html';
+import type { PdfContent } from '../pdfContent';
+import { renderPagedTable, renderSection } from '../layout/table';
 
 export function renderAbsenceTable({ report, absences, options, locale }: PdfContent): HtmlValue {
   const { t, formatDateRange, formatNumber } = locale;

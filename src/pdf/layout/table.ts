@@ -1,12 +1,15 @@
-import { html, type Html, type HtmlValue } from './html';
+import { html, type Html, type HtmlValue, renderUserText } from './html';
+
+export const NO_VALUE = '–';
 
 /**
  * WebKit, which prints on iOS, neither repeats a table's header nor avoids row breaks. So a long
  * table is split into unbreakable blocks that fit the smallest page, each with its own header.
  */
 const MAX_BLOCK_LINE_COUNT = 54;
+const INTRODUCTION_LINE_COUNT = 5;
 const NOTE_CHARACTERS_PER_LINE = 105;
-/** A longer cell, such as a category's name, may wrap onto a second line. */
+/** The capacity of the narrowest column that holds a user's text. */
 const CELL_CHARACTERS_PER_LINE = 32;
 
 export interface Column {
@@ -18,6 +21,8 @@ export interface Column {
 
 export interface TableRow {
   cells: readonly HtmlValue[];
+  /** The text of a cell that may wrap, for the estimate of the row's height. */
+  wrappingText?: string;
   /** Printed under the cells, from the second column on. */
   note?: string;
   isMuted?: boolean;
@@ -29,20 +34,18 @@ export interface Table {
   totalCells?: readonly HtmlValue[];
 }
 
-function estimateLineCount({ cells, note }: TableRow): number {
-  const hasLongCell = cells.some(
-    (cell) => typeof cell === 'string' && cell.length > CELL_CHARACTERS_PER_LINE,
-  );
+function estimateLineCount({ wrappingText = '', note }: TableRow): number {
   const paragraphs = note ? note.split('\n') : [];
   return paragraphs.reduce(
     (sum, text) => sum + Math.floor(text.length / NOTE_CHARACTERS_PER_LINE) + 1,
-    hasLongCell ? 2 : 1,
+    Math.max(Math.ceil(wrappingText.length / CELL_CHARACTERS_PER_LINE), 1),
   );
 }
 
-function splitIntoBlocks(rows: readonly TableRow[]): TableRow[][] {
+/** Returns the rows of each page. The first page already holds `usedLineCount` lines. */
+export function splitIntoBlocks(rows: readonly TableRow[], usedLineCount = 0): TableRow[][] {
   let block: TableRow[] = [];
-  let blockLineCount = 0;
+  let blockLineCount = usedLineCount;
   const blocks = [block];
   for (const row of rows) {
     const rowLineCount = estimateLineCount(row);
@@ -69,7 +72,7 @@ export function renderTable({ columns, rows, totalCells }: Table): Html {
   const renderNote = (note: string) =>
     html`<tr>
       <td></td>
-      <td class="note" colspan="${columns.length - 1}">${note}</td>
+      <td class="note" colspan="${columns.length - 1}">${renderUserText(note)}</td>
     </tr>`;
   // One body per row keeps a note on the same page as its cells.
   const renderRow = ({ cells, note, isMuted }: TableRow) =>
@@ -107,12 +110,13 @@ export function renderSection(title: HtmlValue, content: HtmlValue): Html {
 }
 
 /** Renders a table of any length as one section per page. The total follows the last row. */
-export function renderPagedTable(title: string, table: Table): Html[] {
-  return splitIntoBlocks(table.rows).map((rows, index, blocks) => {
+export function renderPagedTable(title: string, table: Table, introduction?: Html): Html[] {
+  const usedLineCount = introduction ? INTRODUCTION_LINE_COUNT : 0;
+  return splitIntoBlocks(table.rows, usedLineCount).map((rows, index, blocks) => {
     const totalCells = index === blocks.length - 1 ? table.totalCells : undefined;
     return renderSection(
       blocks.length > 1 ? `${title} (${index + 1}/${blocks.length})` : title,
-      renderTable({ columns: table.columns, rows, totalCells }),
+      [index === 0 && introduction, renderTable({ columns: table.columns, rows, totalCells })],
     );
   });
 }

@@ -1,10 +1,10 @@
-import { buildPieSlices, getRingPath } from '../charts/pieChart';
-import { addPercentages } from '../domain/reports/percentages';
-import { formatDuration } from '../domain/time/duration';
-import { renderCategoryIcon } from './categoryIcon';
-import { html, type Html } from './html';
-import type { PdfContent } from './pdfContent';
-import { renderSection, renderTable } from './table';
+import { buildPieSlices, getRingPath } from '../../charts/pieChart';
+import { addPercentages } from '../../domain/reports/percentages';
+import { formatDuration } from '../../domain/time/duration';
+import { renderCategoryIcon } from '../layout/categoryIcon';
+import { html, type Html, renderUserText } from '../layout/html';
+import type { PdfContent } from '../pdfContent';
+import { renderSection, renderTable } from '../layout/table';
 
 const PIE_SIZE = 144;
 const CENTER = PIE_SIZE / 2;
@@ -40,7 +40,7 @@ function renderCategoryTable({ report, getCategory, locale: { t } }: PdfContent)
     const number = html`<b class="category-number" style="${style}">${index + 1}</b>`;
     return {
       cells: [
-        [number, renderCategoryIcon(category), category.name],
+        [number, renderCategoryIcon(category), renderUserText(category.name)],
         formatDuration(share.recordedMinutes),
         t('reports.percentage', { percentage: share.percentage }),
       ],

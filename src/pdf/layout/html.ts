@@ -24,3 +24,16 @@ export function html(literals: TemplateStringsArray, ...values: HtmlValue[]): Ht
     ),
   };
 }
+
+/** Embeddings, overrides and isolates. An unmatched one would end the isolation of `<bdi>`. */
+const BIDI_CONTROLS = /[\u202A-\u202E\u2066-\u2069]/g;
+
+/** Isolates a user's text, so that a right-to-left script does not reorder the text beside it. */
+export function renderUserText(text: string): Html {
+  return html`<bdi>${text.replace(BIDI_CONTROLS, '')}</bdi>`;
+}
+
+/** Joins the parts that are present with a middle dot. */
+export function joinParts(parts: readonly HtmlValue[]): HtmlValue {
+  return parts.filter(Boolean).map((part, index) => [index > 0 && ' · ', part]);
+}

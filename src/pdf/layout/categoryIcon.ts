@@ -1,5 +1,5 @@
-import type { CategoryAppearance } from '../theme/categoryAppearance';
-import type { CategoryIconName } from '../theme/icons';
+import type { CategoryAppearance } from '../../theme/categoryAppearance';
+import type { CategoryIconName } from '../../theme/icons';
 import { html, type Html } from './html';
 
 function getCirclePath(x: number, y: number, radius: number): string {

@@ -1,0 +1,88 @@
+import type { Totals } from '../../domain/counting/report';
+import { sumPlannedToDateMinutes } from '../../domain/reports/reportMetrics';
+import { getSchoolWeekAverage, type SchoolWeekAverage } from '../../domain/reports/schoolWeeks';
+import { formatBalance, formatDuration } from '../../domain/time/duration';
+import type { Locale } from '../../locales/locale';
+import { html, type Html } from '../layout/html';
+import { renderBar, renderMetrics } from '../layout/metrics';
+import type { PdfContent } from '../pdfContent';
+
+/** Describes the time by which a period's balance differs from its recorded less planned time. */
+export function listBalanceRemarks(
+  { untrackedMinutes, isInProgress }: Totals,
+  { laterTodayMinutes, locale: { t } }: PdfContent,
+): string[] {
+  const differences = [
+    { key: 'untracked', minutes: untrackedMinutes },
+    { key: 'laterToday', minutes: isInProgress ? laterTodayMinutes : 0 },
+  ] as const;
+  return differences
+    .filter(({ minutes }) => minutes > 0)
+    .map(({ key, minutes }) => t(`exports.pdf.${key}`, { duration: formatDuration(minutes) }));
+}
+
+function describeBalance(minutes: number, { t }: Locale): string {
+  if (minutes === 0) return t('exports.pdf.summary.even');
+  const duration = formatDuration(Math.abs(minutes));
+  return t(minutes > 0 ? 'exports.pdf.summary.over' : 'exports.pdf.summary.under', { duration });
+}
+
+function renderBalance({ report, wholeReport, todayDate, locale }: PdfContent): Html {
+  const { t } = locale;
+  const { isInProgress, creditedMinutes } = report;
+  const { balanceToDateMinutes } = wholeReport;
+  return html`<div class="panel lead">
+    <h2>${t(isInProgress ? 'exports.pdf.balanceSoFar' : 'common.balance')}</h2>
+    <p class="figure">${formatBalance(balanceToDateMinutes)}</p>
+    <p>${describeBalance(balanceToDateMinutes, locale)}</p>
+    ${renderMetrics([
+      { label: t('common.recorded'), value: formatDuration(report.recordedMinutes) },
+      creditedMinutes > 0 && {
+        label: t('common.credited'),
+        value: formatDuration(creditedMinutes),
+      },
+      {
+        label: t(isInProgress ? 'exports.pdf.plannedSoFar' : 'common.planned'),
+        value: formatDuration(sumPlannedToDateMinutes(report.days, todayDate)),
+      },
+    ])}
+  </div>`;
+}
+
+function renderSchoolWeek(average: SchoolWeekAverage, { t }: Locale): Html {
+  const { recordedMinutes, plannedMinutes, weekCount, overPlanWeekCount } = average;
+  const maximum = Math.max(recordedMinutes, plannedMinutes);
+  const comparison = t('exports.pdf.schoolWeek.comparison', {
+    planned: formatDuration(plannedMinutes),
+    difference: formatBalance(recordedMinutes - plannedMinutes),
+  });
+  return html`<div class="panel">
+    <h2>${t('exports.pdf.schoolWeek.title')}</h2>
+    <p class="figure minor">${formatDuration(recordedMinutes)}</p>
+    <p>${comparison}</p>
+    <div class="comparison">
+      ${renderBar(recordedMinutes, maximum)} ${renderBar(plannedMinutes, maximum, 'planned')}
+    </div>
+    <p class="small">
+      ${t('exports.pdf.schoolWeek.basis', { count: weekCount, overCount: overPlanWeekCount })}
+    </p>
+  </div>`;
+}
+
+/** Renders the period's one balance, and the average school week beside it. */
+export function renderSummary(content: PdfContent): Html {
+  const { report, wholeReport, todayDate, locale } = content;
+  const { t, formatDate } = locale;
+  const { remainingMinutes } = wholeReport;
+  const average = getSchoolWeekAverage(report);
+  const remarks = [
+    t('exports.pdf.unit'),
+    report.isInProgress && t('exports.pdf.soFar', { date: formatDate(todayDate, 'medium') }),
+    remainingMinutes > 0 && t('exports.pdf.toGo', { duration: formatDuration(remainingMinutes) }),
+    ...listBalanceRemarks(report, content),
+  ];
+  return html`<section>
+    <div class="panels">${renderBalance(content)} ${!!average && renderSchoolWeek(average, locale)}</div>
+    <p class="small">${remarks.filter(Boolean).join(' ')}</p>
+  </section>`;
+}
