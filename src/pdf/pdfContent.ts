@@ -39,6 +39,7 @@ export function changePdfOptions(options: PdfOptions, changes: Partial<PdfOption
   };
 }
 
+/** `entries` must cover `getContextRange(range)`, because long weeks are judged whole. */
 export interface PdfInput extends ReportInput {
   /** The statement that Reports displays for `range`. */
   statement: Statement;

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { buildPdfText, createPdfInput, SCHOOL_YEAR } from '../../test/pdf';
+import { ALL_PDF_OPTIONS, buildPdfText, createPdfInput, SCHOOL_YEAR } from '../../test/pdf';
 import { createAbsence, createEntry, createSchedule } from '../../test/records';
 import { buildReport } from '../domain/counting/report';
 import { ABSENCE_TYPES } from '../domain/records/records';
@@ -11,6 +11,8 @@ const PROPERTY_OPTIONS = { seed: 20_270_114, numRuns: 40 };
 const HOLIDAY = createAbsence('holiday', '2026-12-23', { endDate: '2027-01-06' });
 const ENTRY = createEntry('2027-01-11 08:00', '09:00', { note: 'Call with a parent' });
 const SICK_DAY = createAbsence('sick', '2027-01-13', { note: 'Migraine' });
+/** 40:00 a school week. */
+const ANNUAL_HOURS = { annualMinutes: 1520 * 60, schoolDayCount: 190 };
 
 const absenceArbitrary = fc
   .tuple(fc.constantFrom(...ABSENCE_TYPES), fc.nat(20), fc.nat(6), fc.boolean())
@@ -28,12 +30,12 @@ function buildText(options) {
 }
 
 it('subtracts the sick credit from planned time while types are hidden', () => {
-  expect(buildText({})).toContain('Planned 32:00 Balance −31:00');
+  expect(buildText({})).toContain('Balance −31:00 31:00 hours less than planned Recorded 1:00 Planned 32:00');
 });
 
 it('displays the sick credit once types are included', () => {
   expect(buildText({ includesAbsenceTypes: true })).toContain(
-    'Sick credit 8:00 Planned 40:00 Balance −31:00',
+    'Balance −31:00 31:00 hours less than planned Recorded 1:00 Sick credit 8:00 Planned 40:00',
   );
 });
 
@@ -61,7 +63,7 @@ it('builds the same school-year document for sick days as for leave', () => {
         now: '2027-01-14 16:00',
         entries: [ENTRY],
         absences: [HOLIDAY, ...absences],
-        options: { includesEntries: true, includesNotes: true, includesAbsenceTypes: false },
+        options: { ...ALL_PDF_OPTIONS, includesAbsenceTypes: false },
       }),
     );
 
@@ -97,8 +99,26 @@ it('keeps the balance of every week while types are hidden', () => {
         workSchedules: [createSchedule({ targetWeeklyMinutes: 1965 })],
       });
 
-      expect(listBalances(buildPdfContent(input).report)).toEqual(listBalances(buildReport(input)));
+      expect(listBalances(buildPdfContent(input).wholeReport)).toEqual(listBalances(buildReport(input)));
     }),
     { ...PROPERTY_OPTIONS, numRuns: 200 },
   );
+});
+
+it('prints one balance for a year with 10.5 sick days, whether types are hidden or not', () => {
+  const buildYearText = (includesAbsenceTypes) =>
+    buildPdfText({
+      range: SCHOOL_YEAR,
+      now: '2027-01-20 07:00',
+      workSchedules: [createSchedule({ validFromDate: '2027-01-04', ...ANNUAL_HOURS })],
+      entries: [createEntry('2027-01-18 08:00', '12:00'), createEntry('2027-01-19 08:00', '18:00')],
+      absences: [
+        createAbsence('sick', '2027-01-04', { endDate: '2027-01-15' }),
+        createAbsence('sick', '2027-01-18', { halfDay: true }),
+      ],
+      options: { ...DEFAULT_PDF_OPTIONS, includesAbsenceTypes },
+    });
+
+  expect(buildYearText(false)).toContain('Balance so far +2:00');
+  expect(buildYearText(true)).toContain('Balance so far +2:00');
 });

@@ -7,7 +7,6 @@ export const NO_VALUE = '–';
  * table is split into unbreakable blocks that fit the smallest page, each with its own header.
  */
 const MAX_BLOCK_LINE_COUNT = 54;
-const INTRODUCTION_LINE_COUNT = 5;
 const NOTE_CHARACTERS_PER_LINE = 105;
 /** The capacity of the narrowest column that holds a user's text. */
 const CELL_CHARACTERS_PER_LINE = 32;
@@ -42,10 +41,10 @@ function estimateLineCount({ wrappingText = '', note }: TableRow): number {
   );
 }
 
-/** Returns the rows of each page. The first page already holds `usedLineCount` lines. */
-export function splitIntoBlocks(rows: readonly TableRow[], usedLineCount = 0): TableRow[][] {
+/** Returns the rows of each page. */
+export function splitIntoBlocks(rows: readonly TableRow[]): TableRow[][] {
   let block: TableRow[] = [];
-  let blockLineCount = usedLineCount;
+  let blockLineCount = 0;
   const blocks = [block];
   for (const row of rows) {
     const rowLineCount = estimateLineCount(row);
@@ -110,13 +109,12 @@ export function renderSection(title: HtmlValue, content: HtmlValue): Html {
 }
 
 /** Renders a table of any length as one section per page. The total follows the last row. */
-export function renderPagedTable(title: string, table: Table, introduction?: Html): Html[] {
-  const usedLineCount = introduction ? INTRODUCTION_LINE_COUNT : 0;
-  return splitIntoBlocks(table.rows, usedLineCount).map((rows, index, blocks) => {
+export function renderPagedTable(title: string, table: Table): Html[] {
+  return splitIntoBlocks(table.rows).map((rows, index, blocks) => {
     const totalCells = index === blocks.length - 1 ? table.totalCells : undefined;
     return renderSection(
       blocks.length > 1 ? `${title} (${index + 1}/${blocks.length})` : title,
-      [index === 0 && introduction, renderTable({ columns: table.columns, rows, totalCells })],
+      renderTable({ columns: table.columns, rows, totalCells }),
     );
   });
 }

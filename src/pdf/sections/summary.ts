@@ -74,7 +74,8 @@ export function renderSummary(content: PdfContent): Html {
   const { report, wholeReport, todayDate, locale } = content;
   const { t, formatDate } = locale;
   const { remainingMinutes } = wholeReport;
-  const average = getSchoolWeekAverage(report);
+  // The average of a single week would repeat the balance.
+  const average = report.weeks.length > 1 ? getSchoolWeekAverage(report) : null;
   const remarks = [
     t('exports.pdf.unit'),
     report.isInProgress && t('exports.pdf.soFar', { date: formatDate(todayDate, 'medium') }),

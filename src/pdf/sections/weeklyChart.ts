@@ -1,8 +1,8 @@
-import { type BarColumn, buildBarChart } from '../../charts/barChart';
+import { type BarColumn, buildBarChart, hasDailyBars, listChartPeriods } from '../../charts/barChart';
 import type { ChartSize, GridLine, Rectangle, TimeLabel } from '../../charts/chartFrame';
 import { formatDuration } from '../../domain/time/duration';
 import { formatGridLabel, formatTimeLabel } from '../../locales/chartLabels';
-import { html, type Html } from '../layout/html';
+import { html, type Html, type HtmlValue } from '../layout/html';
 import type { PdfContent } from '../pdfContent';
 import { renderSection } from '../layout/table';
 
@@ -13,9 +13,9 @@ function renderBar(className: 'actual' | 'planned', { x, y, width, height }: Rec
   return html`<path class="${className}" d="M${x} ${y}h${width}v${height}H${x}Z" />`;
 }
 
-function renderBarValues(column: BarColumn): Html[] {
+function renderBarValues(column: BarColumn): HtmlValue {
   const renderValue = (minutes: number, { x, y, width }: Rectangle) =>
-    html`<text class="bar-value" x="${x + width / 2}" y="${y - 2}"
+    minutes > 0 && html`<text class="bar-value" x="${x + width / 2}" y="${y - 2}"
       >${formatDuration(minutes)}</text
     >`;
   return [
@@ -34,7 +34,7 @@ export function renderWeeklyChart(content: PdfContent): Html {
   const { report, locale } = content;
   const { t } = locale;
   const { columns, gridLines, timeLabels, plot, weeksPerColumn } = buildBarChart(
-    report.weeks,
+    listChartPeriods(report),
     CHART_SIZE,
   );
   const renderTimeLabel = (label: TimeLabel) =>
@@ -43,7 +43,7 @@ export function renderWeeklyChart(content: PdfContent): Html {
   const actualLabel = t(
     report.creditedMinutes > 0 ? 'exports.pdf.recordedAndCredited' : 'common.recorded',
   );
-  const title = html`${t('reports.chart.title')}
+  const title = html`${t(hasDailyBars(report) ? 'reports.chart.dailyTitle' : 'reports.chart.title')}
     <span class="legend">
       <i class="swatch actual"></i>${actualLabel}
       <i class="swatch planned"></i>${t('common.planned')}

@@ -1,5 +1,8 @@
+import { buildReport } from '../../domain/counting/report';
+import { truncateReportInput } from '../../domain/reports/elapsedInput';
 import {
   EVENING_START_MINUTE,
+  getContextRange,
   listLongDays,
   listLongWeeks,
   listShortRests,
@@ -11,14 +14,17 @@ import {
 } from '../../domain/reports/workPatterns';
 import type { DateRange } from '../../domain/time/calendarDate';
 import { formatDuration } from '../../domain/time/duration';
+import type { Locale } from '../../locales/locale';
 import { html, type Html, type HtmlValue } from '../layout/html';
-import { renderMetrics } from '../layout/metrics';
-import { renderPagedTable, renderSection, type Table } from '../layout/table';
+import { type Metric, renderMetrics } from '../layout/metrics';
+import { renderPagedTable, renderSection } from '../layout/table';
 import type { PdfContent } from '../pdfContent';
+
+const LIST_COLUMN_COUNT = 3;
 
 interface PeriodList {
   key: 'days' | 'weeks' | 'rests';
-  thresholdMinutes: number;
+  title: string;
   periods: PeriodDuration[];
   formatPeriod: (range: DateRange) => string;
 }
@@ -46,63 +52,67 @@ export function renderOffHours({ report, options, locale: { t, formatTime } }: P
   ]);
 }
 
-/** Sets the lists side by side, each as a column of periods and a column of durations. */
-function createPeriodTable(lists: readonly PeriodList[], { locale: { t } }: PdfContent): Table {
-  const rowCount = Math.max(...lists.map(({ periods }) => periods.length));
-  const createCells = ({ periods, formatPeriod }: PeriodList, index: number) => {
-    const period = periods[index];
-    return period ? [formatPeriod(period.range), formatDuration(period.minutes)] : ['', ''];
-  };
+function createListMetric({ key, title, periods }: PeriodList, { t }: Locale): Metric {
+  const getExtreme = key === 'rests' ? Math.min : Math.max;
+  const extremeMinutes = getExtreme(...periods.map(({ minutes }) => minutes));
   return {
-    columns: lists.flatMap(({ key }) => [
-      { title: t(`exports.pdf.longHours.${key}.period`) },
-      { title: t(`exports.pdf.longHours.${key}.duration`), widthPercent: 8, isNumeric: true },
-    ]),
-    rows: Array.from({ length: rowCount }, (_, index) => ({
-      cells: lists.flatMap((list) => createCells(list, index)),
-    })),
+    label: title,
+    value: String(periods.length),
+    detail:
+      periods.length > 0 &&
+      t(`exports.pdf.longHours.${key}.extreme`, { duration: formatDuration(extremeMinutes) }),
   };
 }
 
+/** The list runs down one column after the other, so that it takes few lines. */
+function renderList({ key, title, periods, formatPeriod }: PeriodList, { t }: Locale): HtmlValue {
+  if (periods.length === 0) return false;
+  const rowCount = Math.ceil(periods.length / LIST_COLUMN_COUNT);
+  const startIndexes = Array.from({ length: LIST_COLUMN_COUNT }, (_, index) => index * rowCount);
+  const createCells = (period: PeriodDuration | undefined) =>
+    period ? [formatPeriod(period.range), formatDuration(period.minutes)] : ['', ''];
+  return renderPagedTable(title, {
+    columns: startIndexes.flatMap((startIndex) => {
+      const getTitle = (part: 'period' | 'duration') =>
+        startIndex < periods.length ? t(`exports.pdf.longHours.${key}.${part}`) : '';
+      return [
+        { title: getTitle('period') },
+        { title: getTitle('duration'), widthPercent: 7, isNumeric: true },
+      ];
+    }),
+    rows: Array.from({ length: rowCount }, (_, rowIndex) => ({
+      cells: startIndexes.flatMap((startIndex) => createCells(periods[startIndex + rowIndex])),
+    })),
+  });
+}
+
 export function renderLongHours(content: PdfContent): HtmlValue {
-  const { report, locale } = content;
+  const { report, range, locale } = content;
+  const contextReport = buildReport(truncateReportInput({ ...content, range: getContextRange(range) }));
   const { t, formatDate, formatDateRange } = locale;
   const lists: PeriodList[] = [
     {
       key: 'days',
-      thresholdMinutes: LONG_DAY_MINUTES,
+      title: t('reports.longHours.days', { hours: LONG_DAY_MINUTES / 60 }),
       periods: listLongDays(report),
       formatPeriod: ({ fromDate }) => formatDate(fromDate, 'shortWithYear'),
     },
     {
       key: 'weeks',
-      thresholdMinutes: LONG_WEEK_MINUTES,
-      periods: listLongWeeks(report),
+      title: t('reports.longHours.weeks', { hours: LONG_WEEK_MINUTES / 60 }),
+      periods: listLongWeeks(contextReport, range),
       formatPeriod: formatDateRange,
     },
     {
       key: 'rests',
-      thresholdMinutes: MIN_REST_MINUTES,
-      periods: listShortRests(report),
+      title: t('reports.longHours.rests', { hours: MIN_REST_MINUTES / 60 }),
+      periods: listShortRests(contextReport, range),
       formatPeriod: formatDateRange,
     },
   ];
-
-  function createMetric({ key, thresholdMinutes, periods }: PeriodList) {
-    const getExtreme = key === 'rests' ? Math.min : Math.max;
-    const extremeMinutes = getExtreme(...periods.map(({ minutes }) => minutes));
-    return {
-      label: t(`reports.longHours.${key}`, { hours: thresholdMinutes / 60 }),
-      value: String(periods.length),
-      detail:
-        periods.length > 0 &&
-        t(`exports.pdf.longHours.${key}.extreme`, { duration: formatDuration(extremeMinutes) }),
-    };
-  }
-
-  const title = t('exports.pdf.longHours.title');
-  const metrics = renderMetrics(lists.map(createMetric));
-  return lists.some(({ periods }) => periods.length > 0)
-    ? renderPagedTable(title, createPeriodTable(lists, content), metrics)
-    : renderSection(title, metrics);
+  const metrics = renderMetrics(lists.map((list) => createListMetric(list, locale)));
+  return [
+    renderSection(t('exports.pdf.longHours.title'), metrics),
+    lists.map((list) => renderList(list, locale)),
+  ];
 }

@@ -3,9 +3,10 @@ import { parse } from 'csv-parse/sync';
 import fc from 'fast-check';
 import { createFakeBilling } from '../../../dev/billing.fake';
 import { extractText } from '../../../test/pdf';
-import { CATEGORY_IDS, createAbsence, createEntry } from '../../../test/records';
+import { CATEGORY_IDS, createAbsence, createEntry, createSchedule } from '../../../test/records';
 import { fillField, press, renderApp, setSwitch } from '../../../test/renderApp';
 import { markDeleted } from '../../domain/records/records';
+import { toSettingRecords } from '../../domain/records/settings';
 import { selectAllRecords } from '../../store/selectors';
 
 const SICK_DAY = createAbsence('sick', '2027-01-13');
@@ -185,16 +186,18 @@ it('does not report an entry over 24 hours as an overlap', async () => {
   expect(screen.queryByText(/overlap/)).toBeNull();
 });
 
-it('keeps the name and the school for the next PDF', async () => {
+it('keeps the name, the school and the personal statement for the next PDF', async () => {
   const { storage } = await renderExport();
+  await press(/^Name and personal statement/);
   await fillField('Your name', 'Teacher 9b');
   await fillField('School', 'Hill School');
+  await fillField('Personal statement', 'I ask for a meeting.');
   await press('Close');
   await screen.unmount();
 
   const { files } = await renderExport({ storage });
 
-  expect(await exportPdfText(files)).toContain('Teacher 9b Hill School');
+  expect(await exportPdfText(files)).toMatch(/Teacher 9b Hill School.*I ask for a meeting/);
 });
 
 it('omits notes and absence types by default', async () => {
@@ -214,11 +217,87 @@ it('includes notes and absence types when their options are enabled', async () =
   expect(await exportPdfText(files)).toMatch(/13 Jan 2027 Sick.*Private/);
 });
 
-describe('for any entries', () => {
+it('omits a deselected personal statement and keeps its text', async () => {
+  const settings = toSettingRecords({ personalStatement: 'I ask for a meeting.' });
+  const { files } = await renderExport({ records: { settings } });
+
+  await press('Personal statement', 'checkbox');
+
+  expect(await exportPdfText(files)).not.toContain('meeting');
+  expect(screen.getByText('I ask for a meeting.')).toBeOnTheScreen();
+});
+
+it('omits the notes once the list of entries is deselected', async () => {
+  await renderExport();
+  await setSwitch('Notes', true);
+
+  await press('List of entries', 'checkbox');
+
+  expect(screen.getByRole('switch', { name: 'Notes' })).not.toBeChecked();
+});
+
+it('prints the balance brought forward from before the range', async () => {
+  const workSchedules = [createSchedule({ validFromDate: '2027-01-08' })];
+  const entries = [createEntry('2027-01-08 08:00', '18:30')];
+  const { files } = await renderExport({ records: { workSchedules, entries } });
+
+  expect(await exportPdfText(files)).toContain('Brought forward Before 11 Jan 2027 +2:30');
+});
+
+it('displays the time that the PDF omits because it has not passed', async () => {
+  await renderExport({ records: { entries: [createEntry('2027-01-16 08:00', '10:00')] } });
+
+  expect(screen.getByText(/^2:00 is entered for a time that has not yet passed/)).toBeOnTheScreen();
+  expect(screen.getByText('0 entries · 0:00 recorded')).toBeOnTheScreen();
+});
+
+it('disables the PDF for a period that has not begun', async () => {
+  await renderExport();
+
+  await press('Next week');
+
+  expect(screen.getByText(/This period has not begun/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Export PDF' })).toBeDisabled();
+});
+
+describe('with entries and notes that fill 101 pages', () => {
+  async function renderLongExport() {
+    const note = 'Line\n'.repeat(40);
+    const entries = Array.from({ length: 101 }, () =>
+      createEntry('2027-01-11 08:00', '09:00', { note }),
+    );
+    const app = await renderExport({ records: { entries } });
+    await setSwitch('Notes', true);
+    return app;
+  }
+
+  it('displays the page count', async () => {
+    await renderLongExport();
+
+    expect(screen.getByText(/fills about 101 pages/)).toBeOnTheScreen();
+  });
+
+  it('prints nothing if the confirmation is cancelled', async () => {
+    const { files, services } = await renderLongExport();
+    services.dialogs.requestConfirmation.mockResolvedValue(false);
+
+    await press('Export PDF');
+
+    expect(files.sharePdf).not.toHaveBeenCalled();
+  });
+
+  it('prints after the confirmation', async () => {
+    const { files } = await renderLongExport();
+
+    expect(await exportPdfText(files)).toContain('Entries (101/101)');
+  });
+});
+
+describe('for any past entries', () => {
   const firstStartMs = Date.parse('2027-01-09T12:00:00Z');
   const entryArbitrary = fc
     .record({
-      startSeconds: fc.nat(10 * 86_400),
+      startSeconds: fc.nat(3 * 86_400),
       durationSeconds: fc.integer({ min: 1, max: 26 * 3600 }),
       offsetMinutes: fc.constantFrom(-300, 60, 330),
       categoryId: fc.constantFrom(...Object.values(CATEGORY_IDS)),

@@ -1,6 +1,7 @@
 import { buildReport } from '../../domain/counting/report';
 import { buildCsv } from '../../domain/reports/csv';
 import { listEntryRows } from '../../domain/reports/entryRows';
+import { getContextRange } from '../../domain/reports/workPatterns';
 import type { DateRange } from '../../domain/time/calendarDate';
 import type { Moment } from '../../domain/time/localTime';
 import type { Locale } from '../../locales/locale';
@@ -50,6 +51,7 @@ export function createPdfDocument(request: ExportRequest, options: PdfOptions): 
     fileName: getExportFileName('pdf', request),
     html: buildPdfHtml({
       ...reportInput,
+      entries: selectReportInput(state, getContextRange(range), now).entries,
       statement: selectStatement(state, buildReport(reportInput), now),
       categories: state.categories,
       settings: selectSettings(state),
