@@ -16,7 +16,41 @@ export const scenes: Scene[] = [
     async runSteps({ page, t }) {
       await openApp(page, { data: 'sample' });
       await openExport(page, t, { format: 'pdf', mode: 'schoolYear' });
+    },
+  },
+  {
+    name: 'personal-statement',
+    async runSteps({ page, t }) {
+      await openApp(page, { data: 'sample' });
+      await openExport(page, t, { format: 'pdf', mode: 'schoolYear' });
+      await page.getByRole('button', { name: t('exports.author.title') }).click();
       await page.getByLabel(t('exports.author.teacherName')).fill('Class teacher, 9b');
+      await page
+        .getByRole('textbox', { name: t('exports.author.personalStatement') })
+        .fill('The marking for two examination classes does not fit into my week.');
+    },
+  },
+  {
+    name: 'long-list',
+    async runSteps({ page, t }) {
+      const note = 'Line\n'.repeat(40);
+      const entries = Array.from({ length: 120 }, () =>
+        createEntry('2027-01-11 08:00', '09:00', { note }),
+      );
+      await openApp(page, { records: { entries } });
+      await openExport(page, t, { format: 'pdf', mode: 'week' });
+      await page.getByRole('switch', { name: t('exports.options.notes') }).click();
+      await page.getByRole('button', { name: t('exports.action', { format: 'PDF' }) }).click();
+      await page.getByText(t('exports.longList.title', { count: 120 })).waitFor();
+    },
+  },
+  {
+    name: 'not-begun',
+    async runSteps({ page, t }) {
+      await openApp(page);
+      await openExport(page, t, { format: 'pdf', mode: 'month' });
+      await page.getByRole('button', { name: t('reports.range.next.month') }).last().click();
+      await page.getByText(t('exports.contents.notBegun')).waitFor();
     },
   },
   {
