@@ -49,7 +49,10 @@ export const scenes: Scene[] = [
     async runSteps({ page, t }) {
       await openApp(page);
       await openExport(page, t, { format: 'pdf', mode: 'month' });
-      await page.getByRole('button', { name: t('reports.range.next.month') }).last().click();
+      await page
+        .getByRole('button', { name: t('reports.range.next.month') })
+        .last()
+        .click();
       await page.getByText(t('exports.contents.notBegun')).waitFor();
     },
   },

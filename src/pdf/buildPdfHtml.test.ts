@@ -44,7 +44,9 @@ describe('page one', () => {
 
     expect(
       buildPdfText({ entries, absences, options: ALL_PDF_OPTIONS, now: '2027-01-14 16:00' }),
-    ).toContain('Balance so far +2:05 2:05 hours more than planned Recorded 25:17 Sick credit 8:00 Planned so far 31:12');
+    ).toContain(
+      'Balance so far +2:05 2:05 hours more than planned Recorded 25:17 Sick credit 8:00 Planned so far 31:12',
+    );
   });
 
   it('displays a note that time before the first schedule is not in the balance', () => {

@@ -7,13 +7,22 @@ const JANUARY = { fromDate: '2027-01-01', toDate: '2027-01-31' };
 
 /** Returns an entry from 08:00 to `endTime` on each weekday. */
 function createWeek(mondayDate, endTime) {
-  return [0, 1, 2, 3, 4].map((index) => createEntry(`${addDays(mondayDate, index)} 08:00`, endTime));
+  return [0, 1, 2, 3, 4].map((index) =>
+    createEntry(`${addDays(mondayDate, index)} 08:00`, endTime),
+  );
 }
 
 describe('the statement', () => {
   it('runs from brought forward over each adjustment to overall', () => {
     const adjustments = [
-      { id: 'a', date: '2027-01-15', minutes: -600, reason: 'Paid out', updatedAt: 1, deleted: false },
+      {
+        id: 'a',
+        date: '2027-01-15',
+        minutes: -600,
+        reason: 'Paid out',
+        updatedAt: 1,
+        deleted: false,
+      },
     ];
     const entries = createWeek('2027-01-11', '19:42');
 

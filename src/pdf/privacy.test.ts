@@ -30,7 +30,9 @@ function buildText(options) {
 }
 
 it('subtracts the sick credit from planned time while types are hidden', () => {
-  expect(buildText({})).toContain('Balance −31:00 31:00 hours less than planned Recorded 1:00 Planned 32:00');
+  expect(buildText({})).toContain(
+    'Balance −31:00 31:00 hours less than planned Recorded 1:00 Planned 32:00',
+  );
 });
 
 it('displays the sick credit once types are included', () => {
@@ -99,7 +101,9 @@ it('keeps the balance of every week while types are hidden', () => {
         workSchedules: [createSchedule({ targetWeeklyMinutes: 1965 })],
       });
 
-      expect(listBalances(buildPdfContent(input).wholeReport)).toEqual(listBalances(buildReport(input)));
+      expect(listBalances(buildPdfContent(input).wholeReport)).toEqual(
+        listBalances(buildReport(input)),
+      );
     }),
     { ...PROPERTY_OPTIONS, numRuns: 200 },
   );

@@ -16,7 +16,12 @@ function buildMarkup(text) {
       adjustments: [
         { id: 'a', date: '2027-01-11', minutes: 60, reason: text, updatedAt: 1, deleted: false },
       ],
-      settings: { ...DEFAULT_SETTINGS, teacherName: text, schoolName: text, personalStatement: text },
+      settings: {
+        ...DEFAULT_SETTINGS,
+        teacherName: text,
+        schoolName: text,
+        personalStatement: text,
+      },
       options: ALL_PDF_OPTIONS,
     }),
   );

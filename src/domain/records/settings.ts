@@ -18,6 +18,8 @@ const settingSchemas = {
   annualCategoryIds: z.nullable(idListSchema),
   teacherName: z.string(),
   schoolName: z.string(),
+  /** Printed on the first page of the PDF. */
+  personalStatement: z.string(),
   /** Category ids in the order of their tiles. */
   categoryOrder: idListSchema,
   /** The country, region and district codes for public holidays. Empty until one is chosen. */
@@ -36,6 +38,7 @@ export const DEFAULT_SETTINGS: Settings = {
   annualCategoryIds: null,
   teacherName: '',
   schoolName: '',
+  personalStatement: '',
   categoryOrder: [],
   holidayAreaPath: [],
 };

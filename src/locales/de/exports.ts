@@ -84,7 +84,8 @@ export const exports: typeof english = {
       comparison: 'bei einem Soll von %{planned} (%{difference})',
       basis: {
         one: 'Aus 1 ganzen Woche ohne Ferien oder Abwesenheit.',
-        other: 'Aus %{count} ganzen Wochen ohne Ferien oder Abwesenheit, davon %{overCount} über dem Soll.',
+        other:
+          'Aus %{count} ganzen Wochen ohne Ferien oder Abwesenheit, davon %{overCount} über dem Soll.',
       },
     },
     statement: {

@@ -19,6 +19,7 @@ export const merge: typeof english = {
     annualCategoryIds: 'Kategorien im Jahreskonto',
     teacherName: 'Dein Name',
     schoolName: 'Deine Schule',
+    personalStatement: 'Deine Stellungnahme',
     categoryOrder: 'Reihenfolge der Kacheln',
     holidayAreaPath: 'Region für Feiertage',
   },

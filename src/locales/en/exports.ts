@@ -82,7 +82,8 @@ export const exports = {
       comparison: 'against %{planned} planned (%{difference})',
       basis: {
         one: 'From 1 whole week without holidays or absence.',
-        other: 'From %{count} whole weeks without holidays or absence, %{overCount} of them over the plan.',
+        other:
+          'From %{count} whole weeks without holidays or absence, %{overCount} of them over the plan.',
       },
     },
     statement: {

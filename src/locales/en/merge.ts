@@ -17,6 +17,7 @@ export const merge = {
     annualCategoryIds: 'Categories in the annual account',
     teacherName: 'Your name',
     schoolName: 'Your school',
+    personalStatement: 'Your personal statement',
     categoryOrder: 'Order of the tiles',
     holidayAreaPath: 'Region for public holidays',
   },

@@ -8,8 +8,8 @@ import { sumBy } from '../../domain/counting/sum';
 import { omitDeleted } from '../../domain/records/records';
 import { formatDuration } from '../../domain/time/duration';
 import { html, type HtmlValue } from '../layout/html';
-import type { PdfContent } from '../pdfContent';
 import { renderPagedTable, renderSection } from '../layout/table';
+import type { PdfContent } from '../pdfContent';
 
 export function renderAbsenceTable({ report, absences, options, locale }: PdfContent): HtmlValue {
   const { t, formatDateRange, formatNumber } = locale;

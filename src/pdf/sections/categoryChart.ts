@@ -3,8 +3,8 @@ import { addPercentages } from '../../domain/reports/percentages';
 import { formatDuration } from '../../domain/time/duration';
 import { renderCategoryIcon } from '../layout/categoryIcon';
 import { html, type Html, renderUserText } from '../layout/html';
-import type { PdfContent } from '../pdfContent';
 import { renderSection, renderTable } from '../layout/table';
+import type { PdfContent } from '../pdfContent';
 
 const PIE_SIZE = 144;
 const CENTER = PIE_SIZE / 2;

@@ -10,8 +10,8 @@ import type { DateRange } from '../../domain/time/calendarDate';
 import { formatDuration } from '../../domain/time/duration';
 import type { Locale } from '../../locales/locale';
 import { html, type Html } from '../layout/html';
-import type { PdfContent } from '../pdfContent';
 import { renderSection } from '../layout/table';
+import type { PdfContent } from '../pdfContent';
 
 function listSchedulesInRange(schedules: readonly WorkSchedule[], range: DateRange) {
   const fromDate = findScheduleOn(schedules, range.fromDate)?.validFromDate ?? range.fromDate;

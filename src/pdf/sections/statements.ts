@@ -4,7 +4,12 @@ import { renderPagedTable } from '../layout/table';
 import type { PdfContent } from '../pdfContent';
 
 /** Renders nothing where the statement would only repeat the period's balance. */
-export function renderBalanceStatement({ statement, report, range, locale }: PdfContent): HtmlValue {
+export function renderBalanceStatement({
+  statement,
+  report,
+  range,
+  locale,
+}: PdfContent): HtmlValue {
   const { t, formatDate, formatDateRange } = locale;
   const { broughtForwardMinutes, periodMinutes, adjustments, overallMinutes } = statement;
   if (broughtForwardMinutes === 0 && adjustments.length === 0) return false;

@@ -73,7 +73,8 @@ function renderSchoolWeek(average: SchoolWeekAverage, { t }: Locale): Html {
 export function renderSummary(content: PdfContent): Html {
   const { report, wholeReport, todayDate, locale } = content;
   const { t, formatDate } = locale;
-  const { remainingMinutes } = wholeReport;
+  const remainingMinutes =
+    wholeReport.plannedMinutes - sumPlannedToDateMinutes(wholeReport.days, todayDate);
   // The average of a single week would repeat the balance.
   const average = report.weeks.length > 1 ? getSchoolWeekAverage(report) : null;
   const remarks = [
@@ -83,7 +84,9 @@ export function renderSummary(content: PdfContent): Html {
     ...listBalanceRemarks(report, content),
   ];
   return html`<section>
-    <div class="panels">${renderBalance(content)} ${!!average && renderSchoolWeek(average, locale)}</div>
+    <div class="panels">
+      ${renderBalance(content)} ${!!average && renderSchoolWeek(average, locale)}
+    </div>
     <p class="small">${remarks.filter(Boolean).join(' ')}</p>
   </section>`;
 }

@@ -1,10 +1,15 @@
-import { type BarColumn, buildBarChart, hasDailyBars, listChartPeriods } from '../../charts/barChart';
+import {
+  type BarColumn,
+  buildBarChart,
+  hasDailyBars,
+  listChartPeriods,
+} from '../../charts/barChart';
 import type { ChartSize, GridLine, Rectangle, TimeLabel } from '../../charts/chartFrame';
 import { formatDuration } from '../../domain/time/duration';
 import { formatGridLabel, formatTimeLabel } from '../../locales/chartLabels';
 import { html, type Html, type HtmlValue } from '../layout/html';
-import type { PdfContent } from '../pdfContent';
 import { renderSection } from '../layout/table';
+import type { PdfContent } from '../pdfContent';
 
 const CHART_SIZE: ChartSize = { width: 660, height: 160, fontSize: 9 };
 const MAX_LABELLED_COLUMN_COUNT = 7;
@@ -15,7 +20,8 @@ function renderBar(className: 'actual' | 'planned', { x, y, width, height }: Rec
 
 function renderBarValues(column: BarColumn): HtmlValue {
   const renderValue = (minutes: number, { x, y, width }: Rectangle) =>
-    minutes > 0 && html`<text class="bar-value" x="${x + width / 2}" y="${y - 2}"
+    minutes > 0 &&
+    html`<text class="bar-value" x="${x + width / 2}" y="${y - 2}"
       >${formatDuration(minutes)}</text
     >`;
   return [
@@ -51,7 +57,10 @@ export function renderWeeklyChart(content: PdfContent): Html {
   const averageText = t('reports.chart.averaged', { count: weeksPerColumn });
   return renderSection(
     title,
-    html`<svg viewBox="0 0 ${CHART_SIZE.width} ${CHART_SIZE.height}" font-size="${CHART_SIZE.fontSize}">
+    html`<svg
+        viewBox="0 0 ${CHART_SIZE.width} ${CHART_SIZE.height}"
+        font-size="${CHART_SIZE.fontSize}"
+      >
         ${[
           gridLines.map((line) => renderGridLine(line, plot)),
           columns.map(({ plannedBar }) => renderBar('planned', plannedBar)),

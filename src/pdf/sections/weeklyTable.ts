@@ -5,9 +5,9 @@ import { listWeekDays } from '../../domain/reports/schoolWeeks';
 import { getIsoWeek } from '../../domain/time/calendarDate';
 import { formatBalance, formatDuration } from '../../domain/time/duration';
 import type { Html } from '../layout/html';
+import { NO_VALUE, renderPagedTable, type TableRow } from '../layout/table';
 import type { PdfContent } from '../pdfContent';
 import { listBalanceRemarks } from './summary';
-import { NO_VALUE, renderPagedTable, type TableRow } from '../layout/table';
 
 /** One week or the whole range. */
 interface Period extends Totals {
@@ -53,7 +53,7 @@ function listMetricColumns(content: PdfContent): MetricColumn[] {
       title: t(report.isInProgress ? 'exports.pdf.balanceSoFar' : 'common.balance'),
       formatCell: (period) =>
         isTracked(period) &&
- formatBalance(period.balanceToDateMinutes + (period.isInProgress ? laterTodayMinutes : 0)),
+        formatBalance(period.balanceToDateMinutes + (period.isInProgress ? laterTodayMinutes : 0)),
     },
   ];
   return columns.filter((column) => column !== false);

@@ -88,7 +88,9 @@ function renderList({ key, title, periods, formatPeriod }: PeriodList, { t }: Lo
 
 export function renderLongHours(content: PdfContent): HtmlValue {
   const { report, range, locale } = content;
-  const contextReport = buildReport(truncateReportInput({ ...content, range: getContextRange(range) }));
+  const contextReport = buildReport(
+    truncateReportInput({ ...content, range: getContextRange(range) }),
+  );
   const { t, formatDate, formatDateRange } = locale;
   const lists: PeriodList[] = [
     {

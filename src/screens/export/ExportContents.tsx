@@ -44,9 +44,7 @@ export function ExportContents({ format, report }: ExportContentsProps) {
     <>
       <Card tint={colors.accent}>
         <View style={styles.heading}>
-          {!isLargeText && (
-            <IconChip icon={isPdf ? 'document' : 'grid'} color={colors.accent} />
-          )}
+          {!isLargeText && <IconChip icon={isPdf ? 'document' : 'grid'} color={colors.accent} />}
           <View style={styles.texts}>
             <AppText role="heading" variant="headline">
               {t(`exports.contents.${format}Title`)}
@@ -66,7 +64,10 @@ export function ExportContents({ format, report }: ExportContentsProps) {
       </Card>
       {count === 0 && <Notice kind="info" message={t('exports.contents.empty')} />}
       {laterMinutes > 0 && (
-        <Notice kind="info" message={t('exports.contents.later', { duration: formatDuration(laterMinutes) })} />
+        <Notice
+          kind="info"
+          message={t('exports.contents.later', { duration: formatDuration(laterMinutes) })}
+        />
       )}
       <LongEntryNotice entries={report.entries} />
       {overlapMinutes > 0 && (
