@@ -1,11 +1,5 @@
-import { ALL_PDF_OPTIONS, buildPdfText, createPdfInput, SCHOOL_YEAR } from '../../test/pdf';
-import {
-  CATEGORIES,
-  CATEGORY_IDS,
-  createAbsence,
-  createEntry,
-  createSchedule,
-} from '../../test/records';
+import { ALL_PDF_OPTIONS, buildPdfText, createPdfInput } from '../../test/pdf';
+import { CATEGORY_IDS, createAbsence, createEntry, createSchedule } from '../../test/records';
 import { DEFAULT_SETTINGS } from '../domain/records/settings';
 import { buildPdfHtml } from './buildPdfHtml';
 
