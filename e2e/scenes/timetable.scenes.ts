@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { toSettingRecords } from '../../src/domain/records/settings';
+import { createWeekChange } from '../../src/domain/timetable/rotation';
 import type { Translate } from '../../src/locales/locale';
 import { CATEGORY_IDS, createAbsence, createEntry } from '../../test/records';
 import { createSchoolDay, createSlot } from '../../test/timetable';
@@ -7,18 +7,41 @@ import { openApp, type OpenAppOptions } from '../support/openApp';
 import { openSettingsRow } from '../support/openSettingsRow';
 import type { Scene } from '../support/scenes';
 
+const CLASS_NAMES = ['9b German', '7a History', 'Q2 German', '10c Ethics'];
+const SLOTS = [
+  ...createSchoolDay(1).slice(0, 4),
+  ...createSchoolDay(2).slice(1),
+  createSlot(3, '08:00-11:20'),
+  createSlot(3, '11:40-13:10', { rotation: 'a' }),
+  createSlot(3, '12:00-14:30', { rotation: 'b', categoryId: CATEGORY_IDS.parentMeetings }),
+  ...createSchoolDay(4),
+  createSlot(5, '08:45-12:25'),
+];
 const RECORDS = {
-  settings: toSettingRecords({ weekAStartDate: '2027-01-11' }, 2),
-  timetableSlots: [
-    ...createSchoolDay(1).slice(0, 4),
-    ...createSchoolDay(2).slice(1),
-    createSlot(3, '08:00-11:20'),
-    createSlot(3, '11:40-13:10', { rotation: 'a' }),
-    createSlot(3, '12:00-14:30', { rotation: 'b', categoryId: CATEGORY_IDS.parentMeetings }),
-    ...createSchoolDay(4),
-    createSlot(5, '08:45-12:25'),
-  ],
+  rotationChanges: [{ ...createWeekChange('2027-01-11', 'a'), updatedAt: 2 }],
+  timetableSlots: SLOTS.map((slot, index) =>
+    slot.categoryId === CATEGORY_IDS.school
+      ? { ...slot, className: CLASS_NAMES[index % CLASS_NAMES.length] }
+      : slot,
+  ),
 };
+
+async function openNewTimetable(page: Page, t: Translate): Promise<void> {
+  await openTimetable(page, t, { records: RECORDS });
+  await page.getByRole('button', { name: t('timetable.new.action') }).click();
+  await page.getByText(t('timetable.new.hint')).waitFor();
+}
+
+async function openClasses(page: Page, t: Translate, options?: OpenAppOptions): Promise<void> {
+  await openApp(page, options);
+  await openSettingsRow(page, t, 'classes.title');
+}
+
+async function openFirstSlot(page: Page, t: Translate): Promise<void> {
+  await openTimetable(page, t);
+  await page.getByRole('button', { name: t('timetable.empty.action') }).click();
+  await page.getByText(t('timetable.validFromHint')).waitFor();
+}
 
 async function openTimetable(page: Page, t: Translate, options?: OpenAppOptions): Promise<void> {
   await openApp(page, options);
@@ -37,6 +60,62 @@ export const scenes: Scene[] = [
   { name: 'empty', runSteps: ({ page, t }) => openTimetable(page, t) },
   { name: 'filled', runSteps: ({ page, t }) => openTimetable(page, t, { records: RECORDS }) },
   { name: 'sample', runSteps: ({ page, t }) => openTimetable(page, t, { data: 'sample' }) },
+  {
+    name: 'rotation',
+    async runSteps({ page, t }) {
+      await openTimetable(page, t, { records: RECORDS });
+      await page.getByRole('radio', { name: t('timetable.holidayRules.restart.title') }).click();
+      await page.getByRole('button', { name: t('timetable.clear') }).scrollIntoViewIfNeeded();
+    },
+  },
+  { name: 'first-slot', runSteps: ({ page, t }) => openFirstSlot(page, t) },
+  {
+    name: 'first-entry',
+    async runSteps({ page, t }) {
+      await openFirstSlot(page, t);
+      await page.getByRole('button', { name: t('common.save') }).click();
+      await page.getByText(t('timetable.finishEntry')).waitFor();
+    },
+  },
+  { name: 'new', runSteps: ({ page, t }) => openNewTimetable(page, t) },
+  {
+    name: 'later-empty',
+    async runSteps({ page, t }) {
+      await openNewTimetable(page, t);
+      await page.getByRole('radio', { name: t('timetable.new.empty') }).click();
+      await page.getByRole('button', { name: t('common.save') }).click();
+      await page.getByRole('radio', { name: t('timetable.current') }).scrollIntoViewIfNeeded();
+    },
+  },
+  { name: 'classes-empty', runSteps: ({ page, t }) => openClasses(page, t) },
+  { name: 'classes', runSteps: ({ page, t }) => openClasses(page, t, { records: RECORDS }) },
+  {
+    name: 'class-merge',
+    async runSteps({ page, t }) {
+      await openClasses(page, t, { records: RECORDS });
+      await page.getByRole('button', { name: /^7a History/ }).click();
+      await page.getByRole('checkbox', { name: '9b German' }).click();
+    },
+  },
+  {
+    name: 'class-timer',
+    async runSteps({ page }) {
+      const entries = [createEntry('2027-01-14 15:30', null, { categoryId: CATEGORY_IDS.marking })];
+      await openApp(page, { records: { ...RECORDS, entries } });
+      await page.getByRole('checkbox', { name: '9b German' }).click();
+    },
+  },
+  {
+    name: 'class-entry',
+    async runSteps({ page, t }) {
+      await openApp(page, { records: RECORDS });
+      await page
+        .getByRole('button', { name: t('common.addTime') })
+        .first()
+        .click();
+      await page.getByRole('checkbox', { name: '9b German' }).click();
+    },
+  },
   {
     name: 'slot-conflict',
     async runSteps({ page, t }) {

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { joinClassName } from '../../domain/classes/classNames';
 import type { Segment } from '../../domain/counting/countedTime';
 import { isForgottenTimer, isInFuture } from '../../domain/entries/entryChecks';
 import { sumOverlapByCategory } from '../../domain/entries/overlap';
@@ -32,7 +33,8 @@ export function EntryRow({ entry, date, segments = [], countedMinutes, nowMs }: 
   const navigation = useNavigation();
   const { t, formatDate, formatTime, formatSpokenDuration } = useLocale();
   const getCategory = useCategoryLookup();
-  const { name, color, icon } = getCategory(entry.categoryId);
+  const { color, icon, ...category } = getCategory(entry.categoryId);
+  const name = joinClassName(category.name, entry);
 
   function formatMoment(moment: Moment): string {
     const local = toLocalTime(moment);

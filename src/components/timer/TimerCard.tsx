@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { joinClassName } from '../../domain/classes/classNames';
 import { isForgottenTimer, isInFuture } from '../../domain/entries/entryChecks';
 import { getDurationMs, getStartMoment, isOverLimit } from '../../domain/entries/timeEntry';
 import type { TimeEntry } from '../../domain/records/records';
@@ -36,7 +37,10 @@ function useElapsedMinutes(entry: TimeEntry): number {
 function useEditLabel(entry: TimeEntry): string {
   const { t, formatSpokenDuration } = useLocale();
   const { name } = useCategoryLookup()(entry.categoryId);
-  return t('timer.editRunning', { name, duration: formatSpokenDuration(useElapsedMinutes(entry)) });
+  return t('timer.editRunning', {
+    name: joinClassName(name, entry),
+    duration: formatSpokenDuration(useElapsedMinutes(entry)),
+  });
 }
 
 function StopButton({ onPress }: { onPress: () => void }) {
@@ -59,7 +63,10 @@ function RunningCard({ entry, onEdit, onStop }: EntryCardProps) {
         <Pulse>
           <IconChip icon={icon} color={color} />
         </Pulse>
-        <TimerLabels title={name} subtitle={`${since} · ${t(`common.places.${entry.place}`)}`} />
+        <TimerLabels
+          title={joinClassName(name, entry)}
+          subtitle={`${since} · ${t(`common.places.${entry.place}`)}`}
+        />
       </Touchable>
       <View style={timerCardStyles.line}>
         {/* The header is the labelled control; the digits only extend its touch area. */}

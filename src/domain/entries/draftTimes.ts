@@ -46,7 +46,25 @@ export function changeDraftDate(draft: EntryDraft, date: CalendarDate): EntryDra
 }
 
 export function changeDraftEnd(draft: EntryDraft, endMinuteOfDay: number): EntryDraft {
-  return updateEndDayOffset({ ...draft, endMinuteOfDay });
+  return updateEndDayOffset({ ...draft, endMinuteOfDay, isLengthFixed: false });
+}
+
+function moveDraftTimes(
+  draft: EntryDraft,
+  startMinuteOfDay: number,
+  endMinuteOfDay: number,
+): EntryDraft {
+  const endMinute =
+    draft.endDayOffset * MINUTES_PER_DAY +
+    endMinuteOfDay +
+    startMinuteOfDay -
+    draft.startMinuteOfDay;
+  return {
+    ...draft,
+    startMinuteOfDay,
+    endMinuteOfDay: endMinute % MINUTES_PER_DAY,
+    endDayOffset: Math.floor(endMinute / MINUTES_PER_DAY),
+  };
 }
 
 /** Where the start crosses midnight, the date follows it, so that the end stays where it is. */
@@ -55,6 +73,8 @@ export function changeDraftStart(
   startMinuteOfDay: number,
   context: DraftContext,
 ): EntryDraft {
+  if (draft.isLengthFixed && draft.endMinuteOfDay !== null)
+    return moveDraftTimes(draft, startMinuteOfDay, draft.endMinuteOfDay);
   const changed = { ...draft, startMinuteOfDay, isEndFixed: false };
   const end = getLocalEnd(draft, context);
   const isRunning = draft.endMinuteOfDay === null;

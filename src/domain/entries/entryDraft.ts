@@ -30,6 +30,10 @@ export interface EntryDraft {
   isDateAdvanced?: boolean;
   /** Whether a duration moves the start instead of the end. */
   isEndFixed?: boolean;
+  /** Whether the end follows a change of the start. */
+  isLengthFixed?: boolean;
+  /** Whether the draft adjusts a timetable suggestion. */
+  isFromTimetable?: boolean;
   /** The entry is a date and a duration. Its times then count from midnight and are not shown. */
   hasNoClockTimes?: true;
   place: Place;
@@ -117,6 +121,7 @@ export function resolveEntryDraft(draft: EntryDraft, context: DraftContext): Dra
   // Typed times need no "Did you forget?".
   const isTypedEnd = original && !areTimesUnchanged && endMs !== null;
   const confirmedUntil = isTypedEnd ? endMs : original?.confirmedUntil;
+  const typedSource = draft.isFromTimetable ? 'timetable' : 'manual';
   return {
     entry: {
       id: context.id,
@@ -128,7 +133,7 @@ export function resolveEntryDraft(draft: EntryDraft, context: DraftContext): Dra
       place: draft.place,
       ...(draft.className && { className: draft.className }),
       note,
-      source: areTimesUnchanged ? original.source : 'manual',
+      source: areTimesUnchanged ? original.source : typedSource,
       ...(confirmedUntil !== undefined && { confirmedUntil }),
       ...(draft.hasNoClockTimes && { hasNoClockTimes: true }),
       ...(original?.importId && { importId: original.importId }),

@@ -94,6 +94,8 @@ function createDraft(slot: TimetableSlot, date: CalendarDate, interval: DayInter
     endMinuteOfDay: interval.endMinuteOfDay % MINUTES_PER_DAY,
     endDayOffset: Math.floor(interval.endMinuteOfDay / MINUTES_PER_DAY),
     isOvernightChosen: false,
+    isLengthFixed: true,
+    isFromTimetable: true,
     place: slot.place,
     className: slot.className,
     note: '',
@@ -136,7 +138,7 @@ export function listSuggestions(day: DayReport, context: SuggestionContext): Sug
       // An interval has no entry when its start or end is in a DST gap.
       if (!entry) continue;
       suggestion.intervals.push(interval);
-      suggestion.entries.push({ ...entry, source: 'timetable' });
+      suggestion.entries.push(entry);
       usedIntervals.push(interval);
     }
     if (suggestion.entries.length > 0) suggestions.push(suggestion);

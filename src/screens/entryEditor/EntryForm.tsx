@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { CategoryPicker } from '../../components/categories/CategoryPicker';
+import { ClassField } from '../../components/classes/ClassField';
 import { NoteField } from '../../components/entries/NoteField';
 import { PlacePicker } from '../../components/entries/PlacePicker';
 import { Sheet } from '../../components/layout/Sheet';
@@ -9,6 +10,7 @@ import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
 import { Row } from '../../components/ui/Row';
 import { RowGroup } from '../../components/ui/RowGroup';
+import { isClassNameTooLong } from '../../domain/classes/classNames';
 import type { DraftContext } from '../../domain/entries/draftMoments';
 import { copyEntryEnd, endDraftNow } from '../../domain/entries/draftTimes';
 import { isForgottenTimer } from '../../domain/entries/entryChecks';
@@ -44,7 +46,7 @@ export function EntryForm({ entryId, isNew, initialDraft }: EntryFormProps) {
     isNew ? undefined : findEntry(state.entries, entryId),
   );
   const [editedDraft, setDraft] = useState(initialDraft);
-  const [isPlaceChosen, setIsPlaceChosen] = useState(!isNew);
+  const [isPlaceChosen, setIsPlaceChosen] = useState(!isNew || !!initialDraft.isFromTimetable);
   const [isDurationValid, setIsDurationValid] = useState(true);
   const isForgotten = !!original && isForgottenTimer(original, nowMs);
   // A forgotten timer renders its time fields first. The order is fixed while the sheet is open.
@@ -66,7 +68,7 @@ export function EntryForm({ entryId, isNew, initialDraft }: EntryFormProps) {
   const copyDates = hasEnd ? (chosenDates ?? []).filter((date) => date !== draft.date) : [];
   const copies = copyDates.map((date) => entry && resolveEntryCopy(entry, date, context));
   const invalidCopyDate = copyDates.find((_date, index) => copies[index]?.error);
-  const canSave = !!entry && !invalidCopyDate;
+  const canSave = !!entry && !invalidCopyDate && !isClassNameTooLong(draft.className);
   const setEndAction = {
     label: t('entryEditor.setEnd'),
     onPress: () => setDraft(endDraftNow(draft, context)),
@@ -137,6 +139,10 @@ export function EntryForm({ entryId, isNew, initialDraft }: EntryFormProps) {
       />
       {overlap && <OverlapNotice overlap={overlap} onSave={() => submitEntry()} />}
       {areTimesFirst && categoryPicker}
+      <ClassField
+        initialName={draft.className}
+        onChange={(className) => setDraft({ ...draft, className })}
+      />
       <PlacePicker
         place={draft.place}
         onChange={(place) => {

@@ -7,6 +7,7 @@ import { Notice } from '../../components/ui/Notice';
 import { Row } from '../../components/ui/Row';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { Section } from '../../components/ui/Section';
+import { getSeriesId } from '../../domain/timetable/timetable';
 import { useStoreState, useAppStore } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { ScreenProps } from '../../navigation/routes';
@@ -32,10 +33,10 @@ export function MoveEntriesSheet({ route }: ScreenProps<'MoveEntries'>) {
   const targets = categories.filter(({ id }) => id !== categoryId);
   const target = targets.find(({ id }) => id === targetId);
   const { name } = getCategory(categoryId);
+  const slotCount = new Set(usage.timetableSlots.map(getSeriesId)).size;
   const usageText = [
     usage.entries.length > 0 && t('categories.move.entryCount', { count: usage.entries.length }),
-    usage.timetableSlots.length > 0 &&
-      t('categories.move.slotCount', { count: usage.timetableSlots.length }),
+    slotCount > 0 && t('categories.move.slotCount', { count: slotCount }),
   ]
     .filter(Boolean)
     .join(t('categories.move.and'));

@@ -27,6 +27,12 @@ export function RecordingSection() {
           onPress={() => navigation.navigate('Timetable')}
         />
         <Row
+          icon="tag"
+          iconColor={getHueColor('blue')}
+          title={t('classes.title')}
+          onPress={() => navigation.navigate('Classes')}
+        />
+        <Row
           icon="bolt"
           iconColor={getHueColor('pink')}
           title={t('settings.quickAccess')}

@@ -1,4 +1,5 @@
 import { AbsenceBadges } from '../../components/absences/AbsenceBadges';
+import { TimerClassChips } from '../../components/classes/TimerClassChips';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { useDayReport, useReport } from '../../components/reports/useReport';
@@ -66,6 +67,7 @@ export function TodayScreen({ navigation }: ScreenProps<'Today'>) {
           />
         </EmptyState>
       )}
+      <TimerClassChips />
     </>
   );
 
