@@ -1,6 +1,7 @@
+import { createSampleRecords } from '../../dev/sampleData';
 import { SAMPLE_SYNC_CODE } from '../../dev/sampleSyncCode';
 import { createFakeSyncBackend, type FakeSyncBackend } from '../../dev/syncBackend.fake';
-import { createEntry } from '../../test/records';
+import { createEntry, parseTimestamp } from '../../test/records';
 import {
   countPushedRows,
   createDevice,
@@ -11,6 +12,7 @@ import {
   launchDevice,
   type TestDevice,
 } from '../../test/syncDevices';
+import { createLocale } from '../locales/locale';
 import { savePreferences } from '../store/actions/settingsActions';
 import { OfflineError } from './transport';
 
@@ -36,6 +38,21 @@ it('gives a joined device every record', async () => {
 
   expect(getRecordsByKey(laptop)).toEqual(getRecordsByKey(phone));
   expect(laptop.engine.status.getState().result).toBe('synced');
+});
+
+it('carries the sample school year, with each of its record types', async () => {
+  const locale = createLocale({
+    languageCodes: ['en'],
+    regionCode: 'GB',
+    decimalSeparator: '.',
+    uses24hourClock: true,
+  });
+  const sample = createSampleRecords({ nowMs: parseTimestamp('2027-01-14 16:00'), locale });
+  const phone = await createSyncedDevice(server, sample);
+
+  const laptop = await createJoinedDevice(server);
+
+  expect(getRecordsByKey(laptop)).toEqual(getRecordsByKey(phone));
 });
 
 it('stores no note, category, date, type or record id on the server', async () => {
