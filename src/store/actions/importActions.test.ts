@@ -1,3 +1,4 @@
+import { createBudget } from '../../../test/budgets';
 import { parseCsv } from '../../../test/imports';
 import { CATEGORY_IDS, createEntry, createSchedule } from '../../../test/records';
 import { createSeededStore, loadStore } from '../../../test/stores';
@@ -95,6 +96,18 @@ it('keeps a created category that another entry uses', async () => {
     store,
     createEntry('2026-09-01 08:00', '09:00', { categoryId: store.getState().categories[6].id }),
   );
+
+  await undoImport(store, id);
+
+  expect(listCategoryNames(store)).toEqual(['Class trip']);
+});
+
+it('keeps a created category that a budget names', async () => {
+  const { store } = await createSeededStore();
+  const id = await importText(store);
+  await store.saveRecords({
+    budgets: [createBudget({ categoryIds: [store.getState().categories[6].id] })],
+  });
 
   await undoImport(store, id);
 

@@ -102,8 +102,12 @@ export function undoImport(store: AppStore, id: string): Promise<boolean> {
     (item) => item.fileName === record.fileName && !remainingImports.includes(item),
   );
   const createdIds = endedImports.flatMap((item) => item.createdCategoryIds);
+  const budgetedIds = state.budgets.flatMap((budget) => budget.categoryIds ?? []);
   const unusedCategories = state.categories.filter(
-    (category) => createdIds.includes(category.id) && !isCategoryInUse(state, category.id),
+    (category) =>
+      createdIds.includes(category.id) &&
+      !budgetedIds.includes(category.id) &&
+      !isCategoryInUse(state, category.id),
   );
   return store.saveRecords({
     categories:
