@@ -1,6 +1,7 @@
 import { createDefaultCategories } from '../src/domain/records/defaults';
-import type { RecordSet, WorkSchedule } from '../src/domain/records/records';
+import type { Absence, RecordSet, WorkSchedule } from '../src/domain/records/records';
 import { DEFAULT_SETTINGS } from '../src/domain/records/settings';
+import { countCalendarDays } from '../src/domain/schedules/dayCounts';
 import { NO_ANNUAL_HOURS } from '../src/domain/schedules/workSchedule';
 import {
   addDays,
@@ -41,6 +42,18 @@ function createSchedule(validFromDate: CalendarDate): WorkSchedule {
   };
 }
 
+/** Has the annual hours that make a school week of this calendar 40:00. */
+function createAnnualSchedule(yearStart: CalendarDate, holidays: readonly Absence[]): WorkSchedule {
+  const year = getSchoolYearRange(yearStart, DEFAULT_SETTINGS.schoolYearStart);
+  const { schoolDayCount } = countCalendarDays(holidays, year);
+  return {
+    ...createSchedule(yearStart),
+    ...createRecordFields(`schedule-${yearStart}`),
+    annualMinutes: schoolDayCount * 8 * 60,
+    schoolDayCount,
+  };
+}
+
 function getTodayDate(nowMs: number): CalendarDate {
   return toLocalTime(toMoment(nowMs, deviceTimeZone)).date;
 }
@@ -71,7 +84,8 @@ export function createSampleRecords(options: SampleOptions): RecordSet {
   const getYearStart = (date: CalendarDate) =>
     getSchoolYearRange(date, DEFAULT_SETTINGS.schoolYearStart).fromDate;
   const fromDate = getYearStart(addDays(todayDate, -MIN_HISTORY_DAYS));
-  const holidays = [...new Set([fromDate, getYearStart(todayDate)])].flatMap((yearStart) =>
+  const yearStarts = [...new Set([fromDate, getYearStart(todayDate)])];
+  const holidays = yearStarts.flatMap((yearStart) =>
     createHolidays(Number(yearStart.slice(0, 4)), texts.holidays),
   );
   const dates = listDates({ fromDate, toDate: todayDate });
@@ -81,7 +95,21 @@ export function createSampleRecords(options: SampleOptions): RecordSet {
 
   return {
     ...createOnboardedRecords(options),
-    workSchedules: [createSchedule(fromDate)],
+    workSchedules: yearStarts.map((yearStart) => createAnnualSchedule(yearStart, holidays)),
+    balanceAdjustments: [
+      {
+        ...createRecordFields('brought-along'),
+        date: addDays(fromDate, -1),
+        minutes: 62 * 60,
+        reason: options.locale.t('balance.editor.presets.broughtAlong'),
+      },
+      {
+        ...createRecordFields('paid-out'),
+        date: addDays(todayDate, -30),
+        minutes: -10 * 60,
+        reason: options.locale.t('balance.editor.presets.paidOut'),
+      },
+    ],
     rotationChanges: [createWeekChange(fromDate, 'a')],
     absences: [...holidays, ...sickDates.map((date) => createAbsence('sick', '', date))],
     timetableSlots: createTimetable(fromDate),

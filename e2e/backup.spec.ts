@@ -5,7 +5,7 @@ import { openSettings, pickBackupFile } from './support/settingsSteps';
 import { expect, test } from './support/test';
 
 async function readWeekBalance(page: Page): Promise<string> {
-  return page.getByRole('button', { name: /^Week balance/ }).innerText();
+  return page.getByRole('button', { name: /^Week so far/ }).innerText();
 }
 
 test('restores a downloaded backup on a fresh install', async ({ page, t }) => {

@@ -22,7 +22,7 @@ test('records a week with timers, with a restart each day', async ({ page }) => 
   await page.getByRole('tab', { name: 'Week' }).click();
 
   await expect(page.getByRole('group', { name: 'Recorded, 42 hours 30 minutes' })).toBeVisible();
-  await expect(page.getByRole('group', { name: /^Week balance, plus 2 hours 30/ })).toBeVisible();
+  await expect(page.getByRole('group', { name: /^Week so far, plus 2 hours 30/ })).toBeVisible();
 });
 
 test('does not move the tiles when a timer starts', async ({ page }) => {

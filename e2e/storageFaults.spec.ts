@@ -32,7 +32,7 @@ test('writes everything again after the site’s data is cleared', async ({ page
   const { origin } = new URL(page.url());
   await session.send('Storage.clearDataForOrigin', { origin, storageTypes: 'indexeddb' });
   await page.getByRole('button', { name: 'Parent meetings' }).first().click();
-  const balance = page.getByRole('button', { name: /^Week balance/ });
+  const balance = page.getByRole('button', { name: /^Week so far/ });
   const expectedBalance = await balance.innerText();
   // The event is cancelled for as long as a write is pending.
   await page.waitForFunction(() =>
@@ -46,7 +46,7 @@ test('writes everything again after the site’s data is cleared', async ({ page
 
 test('restores the automatic backup after the database is emptied', async ({ page }) => {
   await openApp(page, { data: 'sample' });
-  const balance = page.getByRole('button', { name: /^Week balance/ });
+  const balance = page.getByRole('button', { name: /^Week so far/ });
   const expectedBalance = await balance.innerText();
   await waitForAutomaticBackup(page);
   await openApp(page, { data: 'fresh' });

@@ -17,6 +17,16 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'annual-hours',
+    async runSteps({ page, t }) {
+      await openApp(page, { data: 'fresh' });
+      await page.getByRole('radio', { name: t('workTerms.models.teachingLoad') }).click();
+      await page.getByRole('switch', { name: t('workTerms.hasAnnualHours') }).click();
+      await page.getByLabel(t('workTerms.fullTimeHours'), { exact: true }).fill('41');
+      await page.getByRole('button', { name: t('onboarding.start') }).scrollIntoViewIfNeeded();
+    },
+  },
+  {
     name: 'invalid-hours',
     async runSteps({ page, t }) {
       await openApp(page, { data: 'fresh' });

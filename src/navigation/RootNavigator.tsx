@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 import { useIsDownloadingAccount } from '../components/sync/useSync';
 import { useStoreState } from '../hooks/useStoreState';
 import { AbsenceEditorSheet } from '../screens/absenceEditor/AbsenceEditorSheet';
+import { AdjustmentEditorSheet } from '../screens/balanceAdjustments/AdjustmentEditorSheet';
 import { CalendarImportSheet } from '../screens/calendarImport/CalendarImportSheet';
 import { CatchUpSheet } from '../screens/catchUp/CatchUpSheet';
 import { CategoryEditorSheet } from '../screens/categoryEditor/CategoryEditorSheet';
@@ -18,6 +19,8 @@ import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { PublicHolidaysSheet } from '../screens/publicHolidays/PublicHolidaysSheet';
 import { RestoreSheet } from '../screens/restore/RestoreSheet';
 import { ScheduleEditorSheet } from '../screens/scheduleEditor/ScheduleEditorSheet';
+import { DayCountsSheet } from '../screens/schoolYearPlan/DayCountsSheet';
+import { HolidayPromptSheet } from '../screens/schoolYearPlan/HolidayPromptSheet';
 import { SlotEditorSheet } from '../screens/slotEditor/SlotEditorSheet';
 import { SubscriptionSheet } from '../screens/subscription/SubscriptionSheet';
 import { FirstSyncScreen } from '../screens/sync/FirstSyncScreen';
@@ -61,6 +64,9 @@ export function RootNavigator() {
         <Root.Screen name="ClassEditor" component={ClassEditorSheet} />
         <Root.Screen name="TimetableFromWeek" component={TimetableFromWeekSheet} />
         <Root.Screen name="ScheduleEditor" component={ScheduleEditorSheet} />
+        <Root.Screen name="HolidayPrompt" component={HolidayPromptSheet} />
+        <Root.Screen name="DayCounts" component={DayCountsSheet} />
+        <Root.Screen name="AdjustmentEditor" component={AdjustmentEditorSheet} />
         <Root.Screen name="PublicHolidays" component={PublicHolidaysSheet} />
         <Root.Screen name="CalendarImport" component={CalendarImportSheet} />
         <Root.Screen name="ImportHours" component={ImportHoursSheet} />

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useLayout } from '../components/ui/useLayout';
 import { AbsencesScreen } from '../screens/absences/AbsencesScreen';
+import { BalanceAdjustmentsScreen } from '../screens/balanceAdjustments/BalanceAdjustmentsScreen';
 import { CategoriesScreen } from '../screens/categories/CategoriesScreen';
 import { ClassesScreen } from '../screens/classes/ClassesScreen';
 import { DayDetailScreen } from '../screens/dayDetail/DayDetailScreen';
@@ -37,6 +38,7 @@ function TabStack({ initialRouteName }: { initialRouteName: keyof StackParamList
       <Stack.Screen name="Classes" component={ClassesScreen} />
       <Stack.Screen name="Timetable" component={TimetableScreen} />
       <Stack.Screen name="WorkSchedules" component={WorkSchedulesScreen} />
+      <Stack.Screen name="BalanceAdjustments" component={BalanceAdjustmentsScreen} />
       <Stack.Screen name="QuickAccess" component={QuickAccessScreen} />
       <Stack.Screen name="Sync" component={SyncScreen} />
       <Stack.Screen name="Privacy" component={PrivacyScreen} />

@@ -21,6 +21,7 @@ export type StackParamList = {
   Classes: undefined;
   Timetable: undefined;
   WorkSchedules: undefined;
+  BalanceAdjustments: undefined;
   QuickAccess: undefined;
   Sync: undefined;
   Privacy: undefined;
@@ -49,6 +50,9 @@ export type SheetParamList = {
   NewTimetable: { timetableId?: string };
   ClassEditor: { className: string };
   ScheduleEditor: { scheduleId?: string };
+  HolidayPrompt: { year: DateRange };
+  DayCounts: { year: DateRange };
+  AdjustmentEditor: { adjustmentId?: string };
   /** `date` picks the school year that is offered first. */
   PublicHolidays: { date?: CalendarDate } | undefined;
   CalendarImport: { date?: CalendarDate } | undefined;

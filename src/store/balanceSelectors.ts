@@ -1,6 +1,7 @@
 import { buildStatement, type Statement, type StatementInput } from '../domain/balance/statement';
 import { buildReport } from '../domain/counting/report';
 import type { TimeEntry, WorkSchedule } from '../domain/records/records';
+import { findFirstPlanChange } from '../domain/schedules/scheduleHistory';
 import { listEffectiveSchedules } from '../domain/schedules/workSchedule';
 import {
   addDays,
@@ -104,13 +105,20 @@ export function selectBalanceEffect(
   now: Moment,
 ): BalanceEffect {
   const toDate = toLocalTime(now).date;
-  const startDate = listEffectiveSchedules(workSchedules)[0]?.validFromDate ?? toDate;
-  const range = { fromDate: startDate < toDate ? startDate : toDate, toDate };
+  // The dates before the first change keep their balance, which is cached.
+  const changeDates = [
+    toDate,
+    findFirstPlanChange(state.workSchedules, workSchedules),
+    addedEntries.length > 0 ? listEffectiveSchedules(workSchedules)[0]?.validFromDate : null,
+  ];
+  const [fromDate = toDate] = changeDates.filter((date) => typeof date === 'string').sort();
+  const range = { fromDate, toDate };
+  const earlierBalanceMinutes = selectBalanceBefore(state, fromDate, now);
   const input = selectReportInput({ ...state, workSchedules }, range, now);
   const report = buildReport({ ...input, entries: [...input.entries, ...addedEntries] });
   const adjustments = state.balanceAdjustments;
   return {
     previousMinutes: selectOverallBalance(state, now),
-    nextMinutes: buildStatement({ report, earlierBalanceMinutes: 0, adjustments }).overallMinutes,
+    nextMinutes: buildStatement({ report, earlierBalanceMinutes, adjustments }).overallMinutes,
   };
 }

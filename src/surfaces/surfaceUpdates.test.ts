@@ -160,6 +160,12 @@ describe('the snapshot', () => {
     });
   });
 
+  it('contains the balance of the week so far', async () => {
+    const entries = ['11', '12', '13'].map((day) => createEntry(`2027-01-${day} 08:00`, '16:20'));
+
+    expect((await publishSnapshot({ entries })).texts.weekBalance).toBe('Week so far +1:00');
+  });
+
   it('contains the first four quick-start categories', async () => {
     const categories = CATEGORIES.map((category, index) => ({
       ...category,

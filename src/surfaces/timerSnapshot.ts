@@ -2,7 +2,8 @@ import { buildReport } from '../domain/counting/report';
 import { FORGOTTEN_TIMER_MS, getStartMoment } from '../domain/entries/timeEntry';
 import type { Category } from '../domain/records/records';
 import { getUnlockedUntilMs } from '../domain/subscription/entitlement';
-import { getDayRange, toEpochDay } from '../domain/time/calendarDate';
+import { getDayRange, getWeekRange, toEpochDay } from '../domain/time/calendarDate';
+import { formatBalance } from '../domain/time/duration';
 import { type Moment, toLocalTime } from '../domain/time/localTime';
 import type { Locale } from '../locales/locale';
 import {
@@ -57,6 +58,8 @@ export interface TimerSnapshot {
     todayTotal: string;
     date: string;
     spokenTotal: string;
+    /** Valid on `todayEpochDay`, until a timer starts. */
+    weekBalance: string;
     idle: string;
     locked: string;
     lockedHint: string;
@@ -83,6 +86,7 @@ export function buildTimerSnapshot(state: StoreState, now: Moment, locale: Local
   const activeCategories = selectActiveCategories(state);
   const todayDate = toLocalTime(now).date;
   const todayMinutes = countTodayMinutes(state, now);
+  const week = buildReport(selectReportInput(state, getWeekRange(todayDate), now));
   const unknownName = t('common.unknownCategory');
   const getLightCategory = createCategoryLookup(state.categories, 'light', unknownName);
   const getDarkCategory = createCategoryLookup(state.categories, 'dark', unknownName);
@@ -135,6 +139,7 @@ export function buildTimerSnapshot(state: StoreState, now: Moment, locale: Local
       todayTotal: t('surfaces.todayTotal'),
       date: locale.formatDate(todayDate, 'short'),
       spokenTotal: `${locale.formatDate(todayDate, 'full')}: ${locale.formatSpokenDuration(todayMinutes)}`,
+      weekBalance: `${t('balance.weekSoFar')} ${formatBalance(week.balanceToDateMinutes)}`,
       idle: t('timer.idleTitle'),
       locked: t('common.locked.badge'),
       lockedHint: t('surfaces.lockedHint'),

@@ -1,9 +1,9 @@
 import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
-import { useServices } from '../../hooks/useServices';
+import { useEffect, useState } from 'react';
 import { useStoreState } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { ConfirmationRequest } from '../../services/dialogs';
+import { useConfirmation } from './useConfirmation';
 
 type Write = () => Promise<boolean>;
 type ConfirmationPrompt = Pick<ConfirmationRequest, 'title' | 'message'>;
@@ -19,22 +19,16 @@ export interface EditorSheet {
 export function useEditorSheet(draft: unknown): EditorSheet {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const { dialogs } = useServices();
+  const requestConfirmation = useConfirmation();
   const { t } = useLocale();
   const hasWriteFailed = useStoreState((state) => state.hasWriteFailed);
   const draftJson = JSON.stringify(draft);
   const [savedJson, setSavedJson] = useState(draftJson);
   const [phase, setPhase] = useState<'editing' | 'writing' | 'submitted'>('editing');
-  const isDialogOpenRef = useRef(false);
   const isDirty = draftJson !== savedJson;
 
-  /** A double tap would queue a second dialog, whose response would apply after the sheet closed. */
-  async function confirmOnce(request: Omit<ConfirmationRequest, 'isDestructive'>) {
-    if (isDialogOpenRef.current) return false;
-    isDialogOpenRef.current = true;
-    const isConfirmed = await dialogs.requestConfirmation({ ...request, isDestructive: true });
-    isDialogOpenRef.current = false;
-    return isConfirmed;
+  function confirmOnce(request: Omit<ConfirmationRequest, 'isDestructive'>) {
+    return requestConfirmation({ ...request, isDestructive: true });
   }
 
   usePreventRemove(isDirty, async ({ data }) => {

@@ -1,14 +1,13 @@
 import type { Report } from '../../domain/counting/report';
 import { getWeekRange } from '../../domain/time/calendarDate';
 import { formatDuration } from '../../domain/time/duration';
-import { useAppStore } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
-import { setTrackingStart } from '../../store/actions/settingsActions';
+import { useScheduleChange } from '../balance/useScheduleChange';
 import { Notice } from '../ui/Notice';
 
 /** Displays the time recorded before the first schedule, and offers to count from its week. */
 export function UntrackedTimeNotice({ report }: { report: Report }) {
-  const store = useAppStore();
+  const { requestTrackingStart } = useScheduleChange();
   const { t, formatDate } = useLocale();
   const firstDay = report.days.find((day) => !day.plan.isTracked && day.recordedMinutes > 0);
   if (!firstDay) return null;
@@ -20,7 +19,7 @@ export function UntrackedTimeNotice({ report }: { report: Report }) {
       actions={[
         {
           label: t('common.untracked.action', { date: formatDate(fromDate, 'medium') }),
-          onPress: () => setTrackingStart(store, fromDate),
+          onPress: () => requestTrackingStart(fromDate),
         },
       ]}
     />

@@ -11,11 +11,14 @@ const settingSchemas = {
   schoolYearStart: z
     .string()
     .check(z.refine((monthDay) => dateSchema.safeParse(`2001-${monthDay}`).success)),
+  /** Prefills the leave days of a working time. Only format 1 sets it. */
   annualLeaveDays: z.number().check(z.gte(0), z.lte(366)),
-  /** The contract's annual hours. `null` derives the target from the schedules. */
+  /** Prefills the annual hours of the holiday prompt. Only format 1 sets it. */
   annualTargetMinutes: z.nullable(z.int().check(z.gte(0), z.lte(366 * MINUTES_PER_DAY))),
   /** The categories that the annual account counts. `null` counts all. */
   annualCategoryIds: z.nullable(idListSchema),
+  /** Whether the user has answered if all school holidays are off. */
+  isHolidayPromptAnswered: z.boolean(),
   teacherName: z.string(),
   schoolName: z.string(),
   /** Printed on the first page of the PDF. */
@@ -36,6 +39,7 @@ export const DEFAULT_SETTINGS: Settings = {
   annualLeaveDays: 30,
   annualTargetMinutes: null,
   annualCategoryIds: null,
+  isHolidayPromptAnswered: false,
   teacherName: '',
   schoolName: '',
   personalStatement: '',

@@ -1,6 +1,6 @@
 import type { WorkSchedule } from '../records/records';
 import { addDays, type CalendarDate, isInRange, SUPPORTED_DATES } from '../time/calendarDate';
-import { findScheduleOn, listEffectiveSchedules } from './workSchedule';
+import { findScheduleOn, getBaseMinutesByWeekday, listEffectiveSchedules } from './workSchedule';
 
 // Each `schedules` parameter is a result of `listEffectiveSchedules`: one per date, oldest first.
 
@@ -44,6 +44,29 @@ export function upsertSchedule(
     ({ id, validFromDate }) => id !== schedule.id && validFromDate !== schedule.validFromDate,
   );
   return listEffectiveSchedules([...otherSchedules, schedule]);
+}
+
+/** Returns the schedules without the one that starts on the date of `schedule`. */
+export function omitSchedule(
+  schedules: readonly WorkSchedule[],
+  schedule: WorkSchedule,
+): WorkSchedule[] {
+  return schedules.filter(({ validFromDate }) => validFromDate !== schedule.validFromDate);
+}
+
+/** Returns the first date from which the two lists plan a different week, if there is one. */
+export function findFirstPlanChange(
+  previousSchedules: readonly WorkSchedule[],
+  nextSchedules: readonly WorkSchedule[],
+): CalendarDate | null {
+  function getPlanKey(schedules: readonly WorkSchedule[], date: CalendarDate) {
+    const schedule = findScheduleOn(schedules, date);
+    return schedule && getBaseMinutesByWeekday(schedule).join();
+  }
+  const dates = [...previousSchedules, ...nextSchedules].map((item) => item.validFromDate).sort();
+  const isChanged = (date: CalendarDate) =>
+    getPlanKey(previousSchedules, date) !== getPlanKey(nextSchedules, date);
+  return dates.find(isChanged) ?? null;
 }
 
 /** Returns the last date of a schedule that starts on `validFromDate`, or `null` if none follows. */

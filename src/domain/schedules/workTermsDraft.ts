@@ -1,23 +1,35 @@
 import type { WorkModel } from '../records/records';
-import { MAX_LESSON_COUNT, MAX_WEEKLY_MINUTES } from '../records/recordSchemas';
 import { MONDAY_TO_FRIDAY } from '../time/calendarDate';
 import { formatDuration } from '../time/duration';
-import { parseDecimal, parseHours } from '../time/numberInput';
-import { getWeeklyTargetMinutes, NO_ANNUAL_HOURS, type WorkTerms } from './workSchedule';
+import type { DayCounts } from './dayCounts';
+import {
+  getAnnualTargetMinutes,
+  getWeeklyTargetMinutes,
+  NO_ANNUAL_HOURS,
+  type WorkTerms,
+} from './workSchedule';
+
+export const ANNUAL_SOURCES = ['calculated', 'typed'] as const;
 
 /** The working-time form as the user has typed it. */
 export interface WorkTermsDraft {
   model: WorkModel;
   workdays: readonly number[];
   weeklyHoursText: string;
+  annualHoursText: string;
   lessonsText: string;
   fullLoadText: string;
   fullTimeHoursText: string;
+  fullTimeAnnualHoursText: string;
+  hasAnnualHours: boolean;
+  annualSource: (typeof ANNUAL_SOURCES)[number];
+  weekdayCount: number;
+  publicHolidaysText: string;
+  leaveDaysText: string;
+  schoolDaysText: string;
 }
 
-export type WorkTermsField = Exclude<keyof WorkTermsDraft, 'model'>;
-export type WorkTermsError = 'invalidHours' | 'invalidLessons' | 'noWorkdays' | 'loadTooHigh';
-export type WorkTermsErrors = Partial<Record<WorkTermsField, WorkTermsError>>;
+export type WorkTermsTextField = Extract<keyof WorkTermsDraft, `${string}Text`>;
 
 export const DEFAULT_WORK_TERMS: WorkTerms = {
   model: 'simple',
@@ -29,53 +41,60 @@ export const DEFAULT_WORK_TERMS: WorkTerms = {
   ...NO_ANNUAL_HOURS,
 };
 
+/** Returns the fields that hold the selected model's hours per week and per year. */
+export function getHoursFields({ model }: Pick<WorkTermsDraft, 'model'>) {
+  return model === 'teachingLoad'
+    ? ({ weeklyField: 'fullTimeHoursText', annualField: 'fullTimeAnnualHoursText' } as const)
+    : ({ weeklyField: 'weeklyHoursText', annualField: 'annualHoursText' } as const);
+}
+
+export function hasTypedAnnualHours(draft: WorkTermsDraft): boolean {
+  return draft.hasAnnualHours && draft.annualSource === 'typed';
+}
+
+/** Returns the user's own hours, so that a switch away from a teaching load keeps the plan. */
+export function formatOwnHours(terms: WorkTerms) {
+  const annualMinutes = terms.annualCalculation ? null : getAnnualTargetMinutes(terms);
+  return {
+    weeklyHoursText: formatDuration(getWeeklyTargetMinutes({ ...terms, ...NO_ANNUAL_HOURS })),
+    annualHoursText: annualMinutes === null ? '' : formatDuration(annualMinutes),
+  };
+}
+
 export function createWorkTermsDraft(
   terms: WorkTerms,
+  dayCounts: DayCounts,
   formatNumber: (value: number) => string,
 ): WorkTermsDraft {
+  const typedMinutes = terms.annualCalculation ? null : terms.annualMinutes;
   return {
     model: terms.model,
     workdays: terms.workdays,
-    weeklyHoursText: formatDuration(terms.targetWeeklyMinutes),
+    ...formatOwnHours(terms),
     lessonsText: formatNumber(terms.lessonsPerWeek),
     fullLoadText: formatNumber(terms.fullLoadLessons),
     fullTimeHoursText: formatDuration(terms.fullTimeWeeklyMinutes),
+    fullTimeAnnualHoursText: typedMinutes ? formatDuration(typedMinutes) : '',
+    hasAnnualHours: terms.annualMinutes !== null,
+    annualSource: typedMinutes === null ? 'calculated' : 'typed',
+    weekdayCount: dayCounts.weekdayCount,
+    publicHolidaysText: formatNumber(dayCounts.publicHolidayCount),
+    leaveDaysText: formatNumber(dayCounts.leaveDayCount),
+    schoolDaysText: formatNumber(dayCounts.schoolDayCount),
   };
 }
 
-function validateRange(value: number | null, maximum: number): number | null {
-  return value !== null && value > 0 && value <= maximum ? value : null;
-}
-
-/** Only the selected model's fields can have errors. `terms` is `null` when there is one. */
-export function parseWorkTermsDraft(draft: WorkTermsDraft): {
-  terms: WorkTerms | null;
-  errors: WorkTermsErrors;
-} {
-  const weeklyMinutes = validateRange(parseHours(draft.weeklyHoursText), MAX_WEEKLY_MINUTES);
-  const fullTimeMinutes = validateRange(parseHours(draft.fullTimeHoursText), MAX_WEEKLY_MINUTES);
-  const lessonCount = validateRange(parseDecimal(draft.lessonsText), MAX_LESSON_COUNT);
-  const fullLoadLessonCount = validateRange(parseDecimal(draft.fullLoadText), MAX_LESSON_COUNT);
-  const terms: WorkTerms = {
-    model: draft.model,
-    targetWeeklyMinutes: weeklyMinutes ?? DEFAULT_WORK_TERMS.targetWeeklyMinutes,
-    workdays: draft.workdays.length > 0 ? draft.workdays : DEFAULT_WORK_TERMS.workdays,
-    lessonsPerWeek: lessonCount ?? DEFAULT_WORK_TERMS.lessonsPerWeek,
-    fullLoadLessons: fullLoadLessonCount ?? DEFAULT_WORK_TERMS.fullLoadLessons,
-    fullTimeWeeklyMinutes: fullTimeMinutes ?? DEFAULT_WORK_TERMS.fullTimeWeeklyMinutes,
-    ...NO_ANNUAL_HOURS,
+/** Returns the fields for the user's own `contractMinutes` a year. `terms` plans more than 0. */
+export function createContractHoursFields(
+  terms: WorkTerms,
+  contractMinutes: number,
+): Partial<WorkTermsDraft> {
+  const fullTimeRatio =
+    terms.model === 'teachingLoad' ? terms.fullLoadLessons / terms.lessonsPerWeek : 1;
+  return {
+    annualSource: 'typed',
+    [getHoursFields(terms).annualField]: formatDuration(
+      Math.round(contractMinutes * fullTimeRatio),
+    ),
   };
-
-  const errors: WorkTermsErrors = {};
-  if (draft.model === 'teachingLoad') {
-    if (getWeeklyTargetMinutes(terms) > MAX_WEEKLY_MINUTES) errors.lessonsText = 'loadTooHigh';
-    if (lessonCount === null) errors.lessonsText = 'invalidLessons';
-    if (fullLoadLessonCount === null) errors.fullLoadText = 'invalidLessons';
-    if (fullTimeMinutes === null) errors.fullTimeHoursText = 'invalidHours';
-  } else if (weeklyMinutes === null) {
-    errors.weeklyHoursText = 'invalidHours';
-  }
-  if (draft.model !== 'simple' && draft.workdays.length === 0) errors.workdays = 'noWorkdays';
-
-  return { terms: Object.keys(errors).length === 0 ? terms : null, errors };
 }

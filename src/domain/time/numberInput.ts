@@ -1,5 +1,6 @@
 const DECIMAL_PATTERN = /^(\d+([.,]\d{0,2})?|[.,]\d{1,2})$/;
 const HOURS_AND_MINUTES_PATTERN = /^(\d+):([0-5]\d)$/;
+const THOUSANDS_SEPARATOR_PATTERN = /^(\d)[.,'’\s](?=\d{3}(\D|$))/;
 
 /**
  * Parses a number with a decimal point or comma. Returns `null` for anything else. Three decimals
@@ -17,4 +18,9 @@ export function parseHours(text: string): number | null {
   if (match) return Number(match[1]) * 60 + Number(match[2]);
   const hours = parseDecimal(numberText);
   return hours === null ? null : Math.round(hours * 60);
+}
+
+/** Like `parseHours`. No year has about one working hour, so `1,265` and `1.265` both mean 1265. */
+export function parseAnnualHours(text: string): number | null {
+  return parseHours(text.trim().replace(THOUSANDS_SEPARATOR_PATTERN, '$1'));
 }

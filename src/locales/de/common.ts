@@ -29,7 +29,6 @@ export const common: typeof english = {
   credited: 'Krank-Gutschrift',
   balance: 'Saldo',
   weekBalance: 'Wochensaldo',
-  soFar: '%{balance} bisher',
   ofPlanned: 'von %{duration}',
   weekNumber: 'KW %{number}',
   addTime: 'Zeit nachtragen',

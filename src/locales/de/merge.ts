@@ -17,6 +17,7 @@ export const merge: typeof english = {
     annualLeaveDays: 'Urlaubstage',
     annualTargetMinutes: 'Jahresstunden',
     annualCategoryIds: 'Kategorien im Jahreskonto',
+    isHolidayPromptAnswered: 'Antwort zu den Schulferien',
     teacherName: 'Dein Name',
     schoolName: 'Deine Schule',
     personalStatement: 'Deine Stellungnahme',

@@ -27,7 +27,6 @@ export const common = {
   credited: 'Sick credit',
   balance: 'Balance',
   weekBalance: 'Week balance',
-  soFar: '%{balance} so far',
   ofPlanned: 'of %{duration}',
   weekNumber: 'Week %{number}',
   addTime: 'Add time',

@@ -1,5 +1,6 @@
 import { absences } from './absences';
 import { backup } from './backup';
+import { balance } from './balance';
 import { budgets } from './budgets';
 import { catchUp } from './catchUp';
 import { categories } from './categories';
@@ -30,6 +31,7 @@ import { workTerms } from './workTerms';
 export const en = {
   absences,
   backup,
+  balance,
   catchUp,
   budgets,
   categories,

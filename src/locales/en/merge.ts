@@ -15,6 +15,7 @@ export const merge = {
     annualLeaveDays: 'Leave days',
     annualTargetMinutes: 'Yearly hours',
     annualCategoryIds: 'Categories in the annual account',
+    isHolidayPromptAnswered: 'Answer about school holidays',
     teacherName: 'Your name',
     schoolName: 'Your school',
     personalStatement: 'Your personal statement',

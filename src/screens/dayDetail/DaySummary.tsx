@@ -18,13 +18,17 @@ export function DaySummary({ day, totals }: { day: DayReport; totals: Totals }) 
       <StatRow>
         <Stat variant="title" label={t('common.recorded')} minutes={day.recordedMinutes} />
         <Stat variant="title" label={t('common.planned')} minutes={day.plan.dueMinutes} />
-        <Stat
-          variant="title"
-          label={t('common.balance')}
-          minutes={totals.balanceMinutes}
-          isBalance
-          tone={getBalanceTone(totals.balanceMinutes, totals.isInProgress)}
-        />
+        {totals.remainingMinutes > 0 ? (
+          <Stat variant="title" label={t('balance.toGo')} minutes={totals.remainingMinutes} />
+        ) : (
+          <Stat
+            variant="title"
+            label={t('common.balance')}
+            minutes={totals.balanceMinutes}
+            isBalance
+            tone={getBalanceTone(totals.balanceMinutes, totals.isInProgress)}
+          />
+        )}
       </StatRow>
       <DayStrip day={day} suggestions={suggestedDay?.suggestions ?? []} />
       <AbsenceBadges plan={day.plan} />

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createMemoryStorage } from '../../../test/memoryStorage';
-import { advanceTime, fillField, press, renderApp } from '../../../test/renderApp';
+import { advanceTime, fillField, press, renderApp, setSwitch } from '../../../test/renderApp';
 
 function renderFreshInstall(options = {}) {
   return renderApp({ storage: createMemoryStorage(), ...options });
@@ -38,6 +38,32 @@ it('shows the weekly plan while the user types', async () => {
   expect(screen.getByText('Your plan: 38:30 a week')).toBeOnTheScreen();
 });
 
+it('spreads typed annual hours over the school days', async () => {
+  await renderFreshInstall();
+
+  await setSwitch('My contract counts hours per year', true);
+  await press('Type them in', 'radio');
+  await fillField('Hours per year', '1,265');
+  await fillField('School days', '195');
+  expect(screen.getByText('Your plan: 32:26 a school week')).toBeOnTheScreen();
+  await press('Start tracking');
+
+  await press('Week', 'tab');
+  expect(screen.getByLabelText('Planned, 32 hours 26 minutes')).toBeOnTheScreen();
+});
+
+it('calculates the annual hours from weekly hours and leave', async () => {
+  await renderFreshInstall();
+
+  await setSwitch('My contract counts hours per year', true);
+  await fillField('Hours per week', '41');
+  await fillField('Public holidays', '7');
+  await fillField('School days', '193');
+
+  expect(screen.getByText(/= 1828:36 a year$/)).toBeOnTheScreen();
+  expect(screen.getByText('Your plan: 47:22 a school week')).toBeOnTheScreen();
+});
+
 it('blocks the start while the hours are invalid', async () => {
   await renderFreshInstall();
 
@@ -61,6 +87,8 @@ it('excludes the empty earlier days from the balance on "Count from today"', asy
 
   await press('Count from today');
 
-  expect(screen.getByText('−16:00')).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: 'Week so far, 0 minutes, 16 hours to go' }),
+  ).toBeOnTheScreen();
   expect(screen.queryByText(/earlier days are empty/)).not.toBeOnTheScreen();
 });

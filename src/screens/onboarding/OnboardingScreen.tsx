@@ -1,17 +1,14 @@
-import { useState } from 'react';
 import { AutomaticBackupOffer } from '../../components/backups/AutomaticBackupOffer';
 import { Screen } from '../../components/layout/Screen';
+import { PlanPreview } from '../../components/schedules/PlanPreview';
+import { useWorkTermsForm } from '../../components/schedules/useWorkTermsForm';
 import { WorkTermsForm } from '../../components/schedules/WorkTermsForm';
 import { useIsLinked, useSyncEngine } from '../../components/sync/useSync';
 import { BrandMark } from '../../components/ui/BrandMark';
 import { Button } from '../../components/ui/Button';
 import { Hero } from '../../components/ui/Hero';
 import { createDefaultCategories } from '../../domain/records/defaults';
-import {
-  createWorkTermsDraft,
-  DEFAULT_WORK_TERMS,
-  parseWorkTermsDraft,
-} from '../../domain/schedules/workTermsDraft';
+import { DEFAULT_WORK_TERMS } from '../../domain/schedules/workTermsDraft';
 import { useTodayDate } from '../../hooks/useClock';
 import { useAppStore } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
@@ -23,9 +20,12 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
   const todayDate = useTodayDate();
   const isLinked = useIsLinked();
   const canJoin = useSyncEngine() !== null && !isLinked;
-  const { t, formatNumber } = useLocale();
-  const [draft, setDraft] = useState(() => createWorkTermsDraft(DEFAULT_WORK_TERMS, formatNumber));
-  const { terms } = parseWorkTermsDraft(draft);
+  const { t } = useLocale();
+  const form = useWorkTermsForm({
+    schedule: { ...DEFAULT_WORK_TERMS, validFromDate: todayDate },
+    validFromDate: todayDate,
+  });
+  const { terms } = form;
 
   function startTracking(): void {
     if (!terms) return;
@@ -39,7 +39,8 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
         <BrandMark size={72} />
       </Hero>
       <AutomaticBackupOffer />
-      <WorkTermsForm draft={draft} onChange={setDraft} />
+      <WorkTermsForm form={form} />
+      <PlanPreview terms={terms} />
       <Button label={t('onboarding.start')} isDisabled={!terms} onPress={startTracking} />
       {canJoin && (
         <Button

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createSchedule } from '../../../test/records';
 import { fillField, press, renderApp } from '../../../test/renderApp';
+import { createAnnualSchedule } from '../../../test/schoolYear';
 import type { WorkSchedule } from '../../domain/records/records';
 
 const teachingLoad = createSchedule({
@@ -103,4 +104,51 @@ it('does not offer to delete the only schedule', async () => {
 
   expect(screen.getByText('Edit working time')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Delete working time' })).not.toBeOnTheScreen();
+});
+
+it('displays the effect of a change that reaches earlier dates, and of no other', async () => {
+  await openWorkingTime([laterSchedule]);
+  await press('Change working time');
+  await fillField('Hours per week', '40');
+  expect(screen.queryByText(/overall balance/)).toBeNull();
+
+  await press(/^Correct the current one/, 'radio');
+
+  expect(
+    screen.getByText(
+      /plan from 11 Jan 2027 on. Your overall balance changes from −18:00 to −24:00/,
+    ),
+  ).toBeOnTheScreen();
+});
+
+it('accepts 0 lessons from a later date, for parental leave', async () => {
+  await openWorkingTime([teachingLoad]);
+  await press('Change working time');
+
+  await fillField('Applies from', '2027-02-01');
+  await fillField('Your lessons per week', '0');
+  await press('Save');
+
+  expect(screen.getByRole('button', { name: /^From 1 Feb 2027.*0 of 25/ })).toHaveTextContent(
+    /0:00/,
+  );
+});
+
+it('offers the hours of the teaching load after a switch to weekly hours', async () => {
+  await openWorkingTime([{ ...teachingLoad, lessonsPerWeek: 15 }]);
+  await press('Change working time');
+
+  await press(/^Weekly hours/, 'radio');
+
+  expect(screen.getByLabelText('Hours per week')).toHaveDisplayValue('24:36');
+});
+
+it('replaces the school days when the date moves to the next school year', async () => {
+  await openWorkingTime([createAnnualSchedule()]);
+  await press('Change working time');
+  expect(screen.getByLabelText('School days')).toHaveDisplayValue('193');
+
+  await fillField('Applies from', '2027-08-01');
+
+  expect(screen.getByLabelText('School days')).toHaveDisplayValue('190');
 });

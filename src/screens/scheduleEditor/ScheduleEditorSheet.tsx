@@ -1,15 +1,21 @@
 import { useState } from 'react';
+import { PlanEffectNotice } from '../../components/balance/PlanEffectNotice';
+import { useScheduleChange } from '../../components/balance/useScheduleChange';
 import { Sheet } from '../../components/layout/Sheet';
 import { useEditorSheet } from '../../components/layout/useEditorSheet';
+import { PlanPreview } from '../../components/schedules/PlanPreview';
 import { useSchedules } from '../../components/schedules/useSchedules';
+import { useWorkTermsForm } from '../../components/schedules/useWorkTermsForm';
 import { WorkTermsForm } from '../../components/schedules/WorkTermsForm';
 import { Button } from '../../components/ui/Button';
 import {
   checkValidFromDate,
   findCurrentSchedule,
   getFirstSchedule,
+  omitSchedule,
+  upsertSchedule,
 } from '../../domain/schedules/scheduleHistory';
-import { createWorkTermsDraft, parseWorkTermsDraft } from '../../domain/schedules/workTermsDraft';
+import { getWeeklyTargetMinutes } from '../../domain/schedules/workSchedule';
 import { useTodayDate } from '../../hooks/useClock';
 import { useAppStore } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
@@ -25,24 +31,32 @@ export function ScheduleEditorSheet({ route }: ScreenProps<'ScheduleEditor'>) {
   const store = useAppStore();
   const schedules = useSchedules();
   const todayDate = useTodayDate();
-  const { t, formatNumber } = useLocale();
+  const { t } = useLocale();
   const [original] = useState(
     () =>
       schedules.find(({ id }) => id === scheduleId) ?? findCurrentSchedule(schedules, todayDate),
   );
   const [newId] = useState(store.createId);
-  const [termsDraft, setTermsDraft] = useState(() => createWorkTermsDraft(original, formatNumber));
   const [isCorrection, setIsCorrection] = useState(false);
   const [pickedDate, setPickedDate] = useState(
     isChange && todayDate > original.validFromDate ? todayDate : original.validFromDate,
   );
-  const sheet = useEditorSheet({ termsDraft, pickedDate });
 
   const target = isCorrection
     ? original
     : { ...original, id: isChange ? newId : original.id, validFromDate: pickedDate };
   const dateCheck = checkValidFromDate(schedules, target);
-  const { terms } = parseWorkTermsDraft(termsDraft);
+  const isLaterSchedule = schedules.some(
+    ({ id, validFromDate }) => id !== target.id && validFromDate < target.validFromDate,
+  );
+  const form = useWorkTermsForm({
+    schedule: original,
+    validFromDate: dateCheck.error ? original.validFromDate : target.validFromDate,
+    allowsZero: isLaterSchedule || getWeeklyTargetMinutes(original) === 0,
+  });
+  const sheet = useEditorSheet({ draft: form.draft, pickedDate });
+  const { describeEffect } = useScheduleChange();
+  const { terms } = form;
   const schedule = terms && !dateCheck.error ? { ...target, ...terms } : null;
 
   function submitSchedule(): void {
@@ -51,18 +65,28 @@ export function ScheduleEditorSheet({ route }: ScreenProps<'ScheduleEditor'>) {
 
   function submitDeletion(): void {
     const isFirst = getFirstSchedule(schedules).id === original.id;
-    const message = t(
-      `settings.scheduleEditor.${isFirst ? 'deleteFirstMessage' : 'deleteMessage'}`,
-    );
+    const message = [
+      t(`settings.scheduleEditor.${isFirst ? 'deleteFirstMessage' : 'deleteMessage'}`),
+      describeEffect(omitSchedule(schedules, original)),
+    ].join(' ');
     void sheet.submitDeletion({ title: t('settings.scheduleEditor.deleteTitle'), message }, () =>
       deleteSchedule(store, original),
     );
   }
 
+  // The result is in the footer, so it is visible whenever Save is.
+  const footer = (
+    <>
+      {schedule && <PlanEffectNotice workSchedules={upsertSchedule(schedules, schedule)} />}
+      <PlanPreview terms={terms} />
+    </>
+  );
+
   return (
     <Sheet
       title={t(isChange ? 'settings.schedules.change' : 'settings.scheduleEditor.editTitle')}
       action={{ label: t('common.save'), onPress: submitSchedule, isDisabled: !schedule }}
+      footer={footer}
     >
       {isChange && (
         <ChangeScopePicker
@@ -74,7 +98,7 @@ export function ScheduleEditorSheet({ route }: ScreenProps<'ScheduleEditor'>) {
       {!isCorrection && (
         <ValidFromField date={pickedDate} check={dateCheck} onChange={setPickedDate} />
       )}
-      <WorkTermsForm draft={termsDraft} onChange={setTermsDraft} />
+      <WorkTermsForm form={form} hint={isLaterSchedule ? t('workTerms.zeroHint') : undefined} />
       {!isChange && schedules.length > 1 && (
         <Button
           variant="destructive"

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import { describeWeeklyTarget } from '../../components/schedules/describeTerms';
 import { useSchedules } from '../../components/schedules/useSchedules';
 import { Row } from '../../components/ui/Row';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { Section } from '../../components/ui/Section';
 import { findCurrentSchedule } from '../../domain/schedules/scheduleHistory';
-import { getWeeklyTargetMinutes } from '../../domain/schedules/workSchedule';
 import { formatDuration } from '../../domain/time/duration';
 import { useTodayDate } from '../../hooks/useClock';
 import { useLocale } from '../../locales/LocaleProvider';
@@ -13,12 +13,12 @@ import { useTheme } from '../../theme/ThemeProvider';
 export function PlanSection() {
   const navigation = useNavigation();
   const { getHueColor } = useTheme();
-  const { t, formatSpokenDuration } = useLocale();
+  const locale = useLocale();
+  const { t, formatSpokenDuration } = locale;
   const schedule = findCurrentSchedule(useSchedules(), useTodayDate());
 
   function describeSchedule(format: (minutes: number) => string): string {
-    const duration = format(getWeeklyTargetMinutes(schedule));
-    return `${t(`workTerms.models.${schedule.model}`)} · ${t('settings.perWeek', { duration })}`;
+    return `${t(`workTerms.models.${schedule.model}`)} · ${describeWeeklyTarget(schedule, format, locale)}`;
   }
 
   return (
@@ -37,6 +37,13 @@ export function PlanSection() {
           title={t('settings.absences')}
           subtitle={t('settings.absencesHint')}
           onPress={() => navigation.navigate('Absences')}
+        />
+        <Row
+          icon="trend"
+          iconColor={getHueColor('green')}
+          title={t('balance.adjustments.title')}
+          subtitle={t('balance.adjustments.hint')}
+          onPress={() => navigation.navigate('BalanceAdjustments')}
         />
       </RowGroup>
     </Section>

@@ -25,12 +25,25 @@ function listScheduleDates(store: AppStore): string[] {
 describe('tracking start', () => {
   const workSchedules = [createSchedule(), createSchedule({ validFromDate: '2026-11-02' })];
 
-  it('moves immediately when no schedule ends before the new date', async () => {
+  it('displays the effect, and moves only after confirmation', async () => {
     const { store } = await openSettings({ workSchedules });
 
     await pickDate('Tracking start', '2026-11-01');
+    expect(screen.getByText(/changes from −984:00 to −424:00/)).toBeOnTheScreen();
+    expect(listScheduleDates(store)).toEqual(['2026-07-27', '2026-11-02']);
 
+    await press('Move the start');
     expect(listScheduleDates(store)).toEqual(['2026-11-01', '2026-11-02']);
+  });
+
+  it('restores a deleted schedule on Undo', async () => {
+    const { store } = await openSettings({ workSchedules });
+    await pickDate('Tracking start', '2026-12-01');
+    await press('Delete and move the start');
+
+    await press('Undo');
+
+    expect(listScheduleDates(store)).toEqual(['2026-07-27', '2026-11-02']);
   });
 
   it('prompts before it deletes a schedule', async () => {

@@ -1,53 +1,67 @@
 import { useState } from 'react';
+import { describeBalanceEffect } from '../../components/balance/describeBalance';
+import { useBalanceInput } from '../../components/balance/useBalance';
+import { useScheduleChange } from '../../components/balance/useScheduleChange';
 import { DateRow } from '../../components/dates/DateTimeRows';
 import { useSchedules } from '../../components/schedules/useSchedules';
 import { useAnnouncement } from '../../components/ui/useAnnouncement';
-import type { WorkSchedule } from '../../domain/records/records';
 import {
   getFirstSchedule,
   listSchedulesEndingBefore,
+  moveTrackingStart,
 } from '../../domain/schedules/scheduleHistory';
 import { type CalendarDate, isInRange, SUPPORTED_DATES } from '../../domain/time/calendarDate';
-import { useAppStore } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
-import { setTrackingStart } from '../../store/actions/settingsActions';
+import { selectBalanceEffect } from '../../store/balanceSelectors';
 import { RowNotice } from './RowNotice';
 
-function canSaveWithoutPrompt(schedules: readonly WorkSchedule[], date: CalendarDate): boolean {
+function TrackingStartPrompt({ date, onClose }: { date: CalendarDate; onClose: () => void }) {
+  const schedules = useSchedules();
+  const locale = useLocale();
+  const { t } = locale;
+  const { state, now } = useBalanceInput();
+  const { saveWithUndo } = useScheduleChange();
+  const workSchedules = moveTrackingStart(schedules, date);
+  const values = {
+    count: listSchedulesEndingBefore(schedules, date).length,
+    date: locale.formatDate(date, 'medium'),
+  };
+  const deletesSchedules = values.count > 0;
+  const effect = describeBalanceEffect(selectBalanceEffect(state, { workSchedules }, now), locale);
+  const message = deletesSchedules
+    ? `${t('settings.trackingStart.deletesSchedules', values)} ${effect}`
+    : effect;
+  useAnnouncement(message);
+
+  function saveDate(): void {
+    onClose();
+    saveWithUndo(workSchedules, t('balance.trackingStart.done', values));
+  }
+
   return (
-    isInRange(date, SUPPORTED_DATES) && listSchedulesEndingBefore(schedules, date).length === 0
+    <RowNotice
+      kind="warning"
+      message={message}
+      actions={[
+        {
+          label: t(
+            deletesSchedules ? 'settings.trackingStart.confirm' : 'balance.trackingStart.confirm',
+          ),
+          onPress: saveDate,
+        },
+        { label: t('common.cancel'), onPress: onClose },
+      ]}
+    />
   );
 }
 
 /** Prompts inline, as a date field emits each intermediate date and a dialog would interrupt. */
 export function TrackingStartRow() {
-  const store = useAppStore();
-  const schedules = useSchedules();
-  const { t, formatDate } = useLocale();
+  const { t } = useLocale();
+  const savedDate = getFirstSchedule(useSchedules()).validFromDate;
   const [unsavedDate, setUnsavedDate] = useState<CalendarDate | null>(null);
-  const pendingDate =
-    unsavedDate && !canSaveWithoutPrompt(schedules, unsavedDate) ? unsavedDate : null;
-  const date = pendingDate ?? getFirstSchedule(schedules).validFromDate;
+  const date = unsavedDate ?? savedDate;
   const isSupported = isInRange(date, SUPPORTED_DATES);
-  const prompt =
-    pendingDate && isSupported
-      ? t('settings.trackingStart.deletesSchedules', {
-          count: listSchedulesEndingBefore(schedules, date).length,
-          date: formatDate(date, 'medium'),
-        })
-      : null;
-  useAnnouncement(prompt);
-
-  function saveDate(newDate: CalendarDate): void {
-    setUnsavedDate(null);
-    void setTrackingStart(store, newDate);
-  }
-
-  function changeDate(newDate: CalendarDate): void {
-    if (canSaveWithoutPrompt(schedules, newDate)) saveDate(newDate);
-    else setUnsavedDate(newDate);
-  }
-
   return (
     <>
       <DateRow
@@ -55,17 +69,10 @@ export function TrackingStartRow() {
         subtitle={t('settings.trackingStart.hint')}
         value={date}
         error={isSupported ? undefined : t('common.unsupportedDate')}
-        onChange={changeDate}
+        onChange={setUnsavedDate}
       />
-      {prompt && (
-        <RowNotice
-          kind="warning"
-          message={prompt}
-          actions={[
-            { label: t('settings.trackingStart.confirm'), onPress: () => saveDate(date) },
-            { label: t('common.cancel'), onPress: () => setUnsavedDate(null) },
-          ]}
-        />
+      {isSupported && date !== savedDate && (
+        <TrackingStartPrompt date={date} onClose={() => setUnsavedDate(null)} />
       )}
     </>
   );

@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue } from 'react';
+import { PlanPromptNotice } from '../../components/balance/PlanPromptNotice';
+import { usePlanPrompt } from '../../components/balance/usePlanPrompt';
 import { listLongEntries, LongEntryNotice } from '../../components/entries/LongEntryNotice';
 import { useMissedDays } from '../../components/entries/useMissedDays';
 import { Row } from '../../components/ui/Row';
@@ -69,6 +71,7 @@ export function TodayNotice({ report, week, suggestedDay, nowMs }: TodayNoticePr
   const overLimitEntries = useStoreState((state) => state.entries.overLimit);
   const isTimerRunning = useStoreState((state) => state.entries.running !== null);
   const earlierDaysNotice = useEarlierDaysNotice(week, report.range.fromDate);
+  const planPrompt = usePlanPrompt(report.range.fromDate);
   // Deferred, so that a year's report does not delay the first frame.
   const missedDays = useMissedDays({ isEnabled: useDeferredValue(true, false) });
   // The top card shows the running entry.
@@ -76,6 +79,9 @@ export function TodayNotice({ report, week, suggestedDay, nowMs }: TodayNoticePr
   const longEntries = listLongEntries([...overLimitEntries, ...endedEntries], nowMs);
 
   if (longEntries.length > 0) return <LongEntryNotice entries={longEntries} />;
+  // Only the school-year report displays a difference in school days, as it may be permanent.
+  if (planPrompt && planPrompt.kind !== 'schoolDays')
+    return <PlanPromptNotice prompt={planPrompt} date={report.range.fromDate} />;
   if (missedDays[0])
     return earlierDaysNotice ?? <CatchUpRow days={missedDays} firstDate={missedDays[0].date} />;
   if (suggestedDay && isTimerRunning) return <WaitingSlotsRow day={suggestedDay} />;

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { describeRemainingTime } from '../../components/balance/describeBalance';
 import { AppText } from '../../components/ui/AppText';
 import { Card } from '../../components/ui/Card';
 import { DurationText, getBalanceTone } from '../../components/ui/DurationText';
@@ -7,7 +8,7 @@ import { ProgressBar } from '../../components/ui/ProgressBar';
 import { Touchable } from '../../components/ui/Touchable';
 import { useLayout } from '../../components/ui/useLayout';
 import type { DayReport, Report } from '../../domain/counting/report';
-import { formatBalance, formatDuration } from '../../domain/time/duration';
+import { formatDuration } from '../../domain/time/duration';
 import { useLocale } from '../../locales/LocaleProvider';
 import { spacing } from '../../theme/tokens';
 
@@ -44,7 +45,8 @@ interface TodayTotalsProps {
 }
 
 export function TodayTotals({ day, week, onOpenDay, onOpenWeek }: TodayTotalsProps) {
-  const { t, formatSpokenBalance, formatSpokenDuration } = useLocale();
+  const locale = useLocale();
+  const { t, formatSpokenBalance, formatSpokenDuration } = locale;
   const { isLargeText } = useLayout();
   const { dueMinutes } = day.plan;
   return (
@@ -68,24 +70,21 @@ export function TodayTotals({ day, week, onOpenDay, onOpenWeek }: TodayTotalsPro
         </View>
       </TotalCard>
       <TotalCard
-        title={t('common.weekBalance')}
+        title={t('balance.weekSoFar')}
         spokenValues={[
-          formatSpokenBalance(week.balanceMinutes),
-          t('common.soFar', { balance: formatSpokenBalance(week.balanceToDateMinutes) }),
+          formatSpokenBalance(week.balanceToDateMinutes),
+          describeRemainingTime(week, formatSpokenDuration, locale),
         ]}
         onPress={onOpenWeek}
       >
         <DurationText
           variant="title"
           isBalance
-          minutes={week.balanceMinutes}
-          tone={getBalanceTone(week.balanceMinutes, true)}
+          minutes={week.balanceToDateMinutes}
+          tone={getBalanceTone(week.balanceToDateMinutes, true)}
         />
-        <AppText
-          variant="footnoteStrong"
-          tone={week.balanceToDateMinutes > 0 ? 'positive' : 'secondaryText'}
-        >
-          {t('common.soFar', { balance: formatBalance(week.balanceToDateMinutes) })}
+        <AppText variant="footnote" tone="secondaryText" isTabular>
+          {describeRemainingTime(week, formatDuration, locale)}
         </AppText>
       </TotalCard>
     </View>

@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useScheduleChange } from '../../components/balance/useScheduleChange';
 import { Notice } from '../../components/ui/Notice';
 import type { Report } from '../../domain/counting/report';
 import { listEffectiveSchedules } from '../../domain/schedules/workSchedule';
 import type { CalendarDate } from '../../domain/time/calendarDate';
-import { useStoreState, useAppStore } from '../../hooks/useStoreState';
+import { useStoreState } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
-import { setTrackingStart } from '../../store/actions/settingsActions';
 
 /** Returns a notice in the first tracked week, while the days before today have a plan but no time. */
 export function useEarlierDaysNotice(week: Report, todayDate: CalendarDate): ReactNode {
-  const store = useAppStore();
   const navigation = useNavigation();
+  const { requestTrackingStart } = useScheduleChange();
   const { t } = useLocale();
   const trackingStart = useStoreState(
     (state) => listEffectiveSchedules(state.workSchedules)[0]?.validFromDate,
@@ -30,7 +30,7 @@ export function useEarlierDaysNotice(week: Report, todayDate: CalendarDate): Rea
         { label: t('today.earlierDays.fillIn'), onPress: () => navigation.navigate('CatchUp') },
         {
           label: t('today.earlierDays.countFromToday'),
-          onPress: () => setTrackingStart(store, todayDate),
+          onPress: () => requestTrackingStart(todayDate),
         },
       ]}
     />

@@ -5,8 +5,9 @@ import { createAbsence, createEntry, createSchedule } from '../../../test/record
 import { advanceTime, press, renderApp } from '../../../test/renderApp';
 
 async function renderWeek(options = {}) {
-  await renderApp(options);
+  const app = await renderApp(options);
   await press('Week', 'tab');
+  return app;
 }
 
 async function swipeWeek(translationX) {
@@ -16,7 +17,7 @@ async function swipeWeek(translationX) {
   await advanceTime(20);
 }
 
-it('shows the balance and the balance so far', async () => {
+it('leads with the balance so far, and displays the rest as hours to go', async () => {
   const entries = [
     createEntry('2027-01-11 08:00', '17:20'),
     createEntry('2027-01-12 08:00', '16:45'),
@@ -24,8 +25,8 @@ it('shows the balance and the balance so far', async () => {
   ];
   await renderWeek({ records: { entries, absences: [createAbsence('sick', '2027-01-13')] } });
 
-  expect(screen.getByText('−6:43')).toBeOnTheScreen();
-  expect(screen.getByText('+2:05 so far')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Week so far, plus 2 hours 5 minutes')).toBeOnTheScreen();
+  expect(screen.getByText('6:43 to go')).toBeOnTheScreen();
 });
 
 it('moves to the previous week with its button', async () => {
@@ -64,7 +65,7 @@ it('returns to this week in one tap', async () => {
 
 it('advances to the next week at midnight after it was opened from Today', async () => {
   await renderApp({ now: '2027-01-17 23:59' });
-  await press(/^Week balance/);
+  await press(/^Week so far/);
 
   await advanceTime(60_000);
 
@@ -77,6 +78,7 @@ it('shows no balance so far for a week that has not begun', async () => {
   await press('Next week');
 
   expect(screen.queryByText(/so far/)).not.toBeOnTheScreen();
+  expect(screen.getByLabelText('To go, 40 hours')).toBeOnTheScreen();
 });
 
 it('marks the day of a timer that ran for over 12 hours', async () => {
@@ -85,15 +87,35 @@ it('marks the day of a timer that ran for over 12 hours', async () => {
   expect(screen.getByRole('button', { name: /12 January.*Did you forget\?$/ })).toBeOnTheScreen();
 });
 
-it('counts a week before the plan on request', async () => {
-  const workSchedules = [createSchedule({ validFromDate: '2027-01-11' })];
-  const entries = [createEntry('2027-01-05 08:00', '10:00')];
-  await renderWeek({ records: { workSchedules, entries } });
-  await press('Previous week');
+describe('"Count from" in a week before the plan', () => {
+  async function openUntrackedWeek() {
+    const workSchedules = [createSchedule({ validFromDate: '2027-01-11' })];
+    const entries = [createEntry('2027-01-05 08:00', '10:00')];
+    const app = await renderWeek({ records: { workSchedules, entries } });
+    await press('Previous week');
+    return app;
+  }
 
-  await press('Count from 4 Jan 2027');
+  it('displays the effect first, and changes nothing on Cancel', async () => {
+    const { services, storage } = await openUntrackedWeek();
+    services.dialogs.requestConfirmation.mockResolvedValue(false);
 
-  expect(screen.getByText('−38:00')).toBeOnTheScreen();
+    await press('Count from 4 Jan 2027');
+
+    const [[{ message }]] = services.dialogs.requestConfirmation.mock.calls;
+    expect(message).toContain('changes from −24:00 to −62:00');
+    expect(storage.writtenKeys).toEqual([]);
+  });
+
+  it('counts the week until Undo', async () => {
+    await openUntrackedWeek();
+
+    await press('Count from 4 Jan 2027');
+    expect(screen.getByText('−38:00')).toBeOnTheScreen();
+
+    await press('Undo');
+    expect(screen.getByRole('button', { name: 'Count from 4 Jan 2027' })).toBeOnTheScreen();
+  });
 });
 
 it('opens Add time with the times of a gap in Day detail', async () => {

@@ -1,30 +1,34 @@
 import { StyleSheet, View } from 'react-native';
-import { BalanceToDateBadge } from '../../components/reports/BalanceToDateBadge';
+import { BalanceStat } from '../../components/balance/BalanceStat';
+import { describeRemainingTime } from '../../components/balance/describeBalance';
+import { Badge } from '../../components/ui/Badge';
 import { Card } from '../../components/ui/Card';
-import { getBalanceTone } from '../../components/ui/DurationText';
 import { ProgressBar } from '../../components/ui/ProgressBar';
 import { Stat, StatRow } from '../../components/ui/Stat';
 import type { Report } from '../../domain/counting/report';
+import { formatDuration } from '../../domain/time/duration';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
 import { spacing } from '../../theme/tokens';
 
 export function WeekSummary({ week, isThisWeek }: { week: Report; isThisWeek: boolean }) {
   const { colors } = useTheme();
-  const { t } = useLocale();
+  const locale = useLocale();
+  const { t, formatSpokenDuration } = locale;
   return (
     <Card tint={colors.accent}>
       <View style={styles.balance}>
-        <Stat
-          label={t('common.weekBalance')}
-          minutes={week.balanceMinutes}
-          isBalance
-          variant="display"
-          tone={getBalanceTone(week.balanceMinutes, week.isInProgress)}
+        <BalanceStat
+          report={week}
+          label={t(isThisWeek ? 'balance.weekSoFar' : 'common.weekBalance')}
         />
-        {isThisWeek && (
+        {isThisWeek && week.plannedMinutes > 0 && (
           <View>
-            <BalanceToDateBadge minutes={week.balanceToDateMinutes} />
+            <Badge
+              label={describeRemainingTime(week, formatDuration, locale)}
+              accessibilityLabel={describeRemainingTime(week, formatSpokenDuration, locale)}
+              color={week.remainingMinutes > 0 ? colors.secondaryText : colors.positive}
+            />
           </View>
         )}
       </View>

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { Screen } from '../../components/layout/Screen';
 import { BackHeader } from '../../components/layout/ScreenHeader';
+import { describeWeeklyTarget } from '../../components/schedules/describeTerms';
 import { useSchedules } from '../../components/schedules/useSchedules';
 import { WORK_MODEL_STYLES } from '../../components/schedules/WorkModelPicker';
 import { AppText } from '../../components/ui/AppText';
@@ -35,7 +36,7 @@ export function WorkSchedulesScreen({ navigation }: ScreenProps<'WorkSchedules'>
     const title = describeValidity({ fromDate, toDate }, todayDate, locale);
     const subtitle = describeModel(schedule, locale);
     const minutes = getWeeklyTargetMinutes(schedule);
-    const spokenTarget = t('settings.perWeek', { duration: locale.formatSpokenDuration(minutes) });
+    const spokenTarget = describeWeeklyTarget(schedule, locale.formatSpokenDuration, locale);
     return (
       <Row
         key={schedule.id}
@@ -56,7 +57,9 @@ export function WorkSchedulesScreen({ navigation }: ScreenProps<'WorkSchedules'>
     <Screen header={<BackHeader title={t('settings.workingTime')} />}>
       <Card tint={colors.accent}>
         <Stat
-          label={t('workTerms.weeklyHours')}
+          label={t(
+            current.annualMinutes === null ? 'workTerms.weeklyHours' : 'workTerms.schoolWeekHours',
+          )}
           minutes={getWeeklyTargetMinutes(current)}
           variant="display"
         />

@@ -8,8 +8,9 @@ import {
 import { type Settings, toSettingRecords } from '../../domain/records/settings';
 import { isOnboardingSchedule } from '../../domain/schedules/resolveSchedules';
 import {
-  findCurrentSchedule,
-  listSchedulesEndingBefore,
+  moveTrackingStart,
+  omitSchedule,
+  upsertSchedule,
 } from '../../domain/schedules/scheduleHistory';
 import { listEffectiveSchedules, type WorkTerms } from '../../domain/schedules/workSchedule';
 import { type CalendarDate, getWeekRange } from '../../domain/time/calendarDate';
@@ -47,49 +48,65 @@ export function savePreferences(store: AppStore, changes: Partial<Preferences>):
   return store.saveDeviceData('preferences', { ...store.getState().preferences, ...changes });
 }
 
+function getSchedules(store: AppStore): WorkSchedule[] {
+  return listEffectiveSchedules(store.getState().workSchedules);
+}
+
 /** Makes `date` the first date with a plan. Schedules that end before it are deleted. */
 export function setTrackingStart(store: AppStore, date: CalendarDate): Promise<boolean> {
-  const schedules = listEffectiveSchedules(store.getState().workSchedules);
-  const first = findCurrentSchedule(schedules, date);
-  const endedDates = listSchedulesEndingBefore(schedules, date).map((item) => item.validFromDate);
-  return replaceSchedules(store, [...endedDates, first.validFromDate], {
-    ...first,
-    validFromDate: date,
-  });
+  return replaceAllSchedules(store, moveTrackingStart(getSchedules(store), date));
 }
 
 /** Saves `schedule` as the only one that starts on its date. */
 export function saveSchedule(store: AppStore, schedule: WorkSchedule): Promise<boolean> {
-  const previous = store.findRecord('workSchedules', schedule.id) ?? schedule;
-  return replaceSchedules(store, [previous.validFromDate, schedule.validFromDate], schedule);
+  return replaceAllSchedules(store, upsertSchedule(getSchedules(store), schedule));
 }
 
 export function deleteSchedule(store: AppStore, schedule: WorkSchedule): Promise<boolean> {
-  return replaceSchedules(store, [schedule.validFromDate], markDeleted(schedule));
+  return replaceAllSchedules(store, omitSchedule(getSchedules(store), schedule));
+}
+
+/** Saves the schedules that the answer results in, and ends the prompt on every device. */
+export function answerHolidayPrompt(
+  store: AppStore,
+  schedules: readonly WorkSchedule[],
+): Promise<boolean> {
+  void replaceAllSchedules(store, schedules);
+  return saveSettings(store, { isHolidayPromptAnswered: true });
 }
 
 /**
- * Saves `schedule` and deletes the others that start on `dates`. After a merge, some stored
- * schedules are overridden and a deleted one can apply. This change must not alter which.
+ * Makes `schedules` the effective ones, and stamps only those that differ. After a merge, some
+ * stored schedules are overridden and a deleted one can apply. This change must not alter which.
  */
-function replaceSchedules(
+export function replaceAllSchedules(
   store: AppStore,
-  dates: readonly CalendarDate[],
-  schedule: WorkSchedule,
+  schedules: readonly WorkSchedule[],
 ): Promise<boolean> {
   const { workSchedules, stored } = store.getState();
+  const currentVersions = new Set(getSchedules(store).map(toCanonicalJson));
+  const changedSchedules = schedules.filter((item) => !currentVersions.has(toCanonicalJson(item)));
+  const changedIds = new Set(changedSchedules.map(({ id }) => id));
+  const keptDates = schedules
+    .filter(({ id }) => !changedIds.has(id))
+    .map((item) => item.validFromDate);
   const keptSchedules = workSchedules.filter(
-    (item) => item.id !== schedule.id && !dates.includes(item.validFromDate),
+    ({ id, validFromDate }) => !changedIds.has(id) && keptDates.includes(validFromDate),
   );
   const replacedSchedules = omitDeleted(stored.workSchedules).filter(
-    ({ id }) => id !== schedule.id && !keptSchedules.some((item) => item.id === id),
+    ({ id }) => !changedIds.has(id) && !keptSchedules.some((item) => item.id === id),
   );
   const confirmedSchedules = keptSchedules.filter(
     (item) =>
       store.findStoredRecord('workSchedules', item.id)?.deleted ||
-      (isOnboardingSchedule(item) && schedule.validFromDate < item.validFromDate),
+      (isOnboardingSchedule(item) &&
+        changedSchedules.some(({ validFromDate }) => validFromDate < item.validFromDate)),
   );
   return store.saveRecords({
-    workSchedules: [...replacedSchedules.map(markDeleted), ...confirmedSchedules, schedule],
+    workSchedules: [
+      ...replacedSchedules.map(markDeleted),
+      ...confirmedSchedules,
+      ...changedSchedules,
+    ],
   });
 }

@@ -70,6 +70,9 @@ function Header({ snapshot, scheme }: SnapshotProps) {
       <FlexWidget style={layouts.flexibleColumn}>
         <Label text={title} color={colors.text} size={15} isBold />
         {running && <Label text={running.sinceText} color={colors.secondaryText} size={13} />}
+        {!running && !isLocked && (
+          <Label text={texts.weekBalance} color={colors.secondaryText} size={13} />
+        )}
       </FlexWidget>
       {/* The widget is a bitmap that can outlast midnight, so the total carries its date. */}
       {!isLocked && (

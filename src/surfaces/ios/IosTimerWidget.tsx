@@ -76,11 +76,12 @@ export function IosTimerWidget(
     countUntil(now.getTime());
     return {
       running: timer,
+      hasCurrentBalance: isCurrent && pendingCommands.length === 0,
       totalMinutes: minutes,
       totalOriginMs: (countedMinute - minutes) * MS_PER_MINUTE,
     };
   }
-  const { running, totalMinutes, totalOriginMs } = projectSnapshot();
+  const { running, hasCurrentBalance, totalMinutes, totalOriginMs } = projectSnapshot();
 
   // `target` identifies the command, so a press on a stale rendering cannot trigger another.
   function renderButton(category: SnapshotCategory, content: ReactElement) {
@@ -260,7 +261,9 @@ export function IosTimerWidget(
                 )}
               </HStack>
             )}
-            {!running && !isLocked && renderCaption(texts.idle)}
+            {!running &&
+              !isLocked &&
+              renderCaption(hasCurrentBalance ? texts.weekBalance : texts.idle)}
           </VStack>
           {renderTiles()}
         </HStack>

@@ -1,0 +1,16 @@
+import { useRef } from 'react';
+import { useServices } from '../../hooks/useServices';
+import type { ConfirmationRequest } from '../../services/dialogs';
+
+/** The returned function resolves to `false` while its dialog is open, so a double tap asks once. */
+export function useConfirmation(): (request: ConfirmationRequest) => Promise<boolean> {
+  const { dialogs } = useServices();
+  const isDialogOpenRef = useRef(false);
+  return async (request) => {
+    if (isDialogOpenRef.current) return false;
+    isDialogOpenRef.current = true;
+    const isConfirmed = await dialogs.requestConfirmation(request);
+    isDialogOpenRef.current = false;
+    return isConfirmed;
+  };
+}

@@ -1,0 +1,88 @@
+export const balance = {
+  weekSoFar: 'Week so far',
+  toGo: 'To go',
+  durationToGo: '%{duration} to go',
+  nothingPlanned: 'Nothing planned',
+  planMet: 'Plan met',
+  workedOfPlanned: '%{worked} worked of %{planned} planned',
+  statement: {
+    broughtForward: 'Brought forward',
+    periods: {
+      week: 'This week',
+      month: 'This month',
+      schoolYear: 'This school year',
+      custom: 'This period',
+    },
+    overall: 'Overall',
+  },
+  effect: {
+    changed: 'Your overall balance changes from %{previous} to %{next}.',
+    unchanged: 'Your overall balance stays at %{previous}.',
+    earlierDays: 'This changes your plan from %{date} on.',
+  },
+  trackingStart: {
+    title: 'Count from %{date}?',
+    earlierHint: 'Workdays without entries count against it.',
+    confirm: 'Move the start',
+    done: 'Counting from %{date}',
+  },
+  adjustments: {
+    title: 'Balance adjustments',
+    hint: 'Brought along, paid out or written off',
+    overall: 'Overall balance',
+    add: 'Add adjustment',
+    adjust: 'Adjust',
+    adjustLabel: 'Adjust balance',
+    footer: 'An adjustment changes your overall balance. Your recorded hours stay as they are.',
+    empty: {
+      title: 'No adjustments',
+      message: 'Add overtime from before Afterbell, or hours that were paid out or written off.',
+    },
+  },
+  editor: {
+    editTitle: 'Edit adjustment',
+    reason: 'Reason',
+    presetGroup: 'Common reasons',
+    reasonPlaceholder: 'Choose one or write your own',
+    presets: {
+      broughtAlong: 'From before Afterbell',
+      paidOut: 'Paid out',
+      writtenOff: 'Written off',
+    },
+    direction: 'Effect on the balance',
+    directions: { add: 'Add hours', subtract: 'Take off hours' },
+    hours: 'Hours',
+    delete: 'Delete adjustment',
+    deleteTitle: 'Delete this adjustment?',
+    errors: {
+      invalidHours: 'Enter more than 0 hours, such as 10:30 or 10.5.',
+      noReason: 'Give a reason. It appears in your reports.',
+      reasonTooLong: 'Shorten the reason to %{limit} characters.',
+      duplicate: 'You have this adjustment already. Add the hours to it, or change the reason.',
+    },
+  },
+  holidays: {
+    notice: 'Your calendar has %{days} days of school holidays. Are all of them off?',
+    action: 'Check my plan',
+    title: 'School holidays',
+    question: 'Are all %{days} days off?',
+    explanation:
+      'Many contracts grant only some weeks of leave. The rest of the holidays is then worked in advance, during school weeks.',
+    allOff: 'Yes, all of them are off',
+    leaveOnly: 'No, my hours count per year',
+  },
+  dayCounts: {
+    notice: 'Your plan still uses an earlier year’s school days. Check them for %{year}.',
+    action: 'Check the days',
+    title: 'School year %{year}',
+    explanation:
+      'Each school year has its own number of school days. These figures apply from %{date}; earlier weeks keep their plan.',
+  },
+  schoolDays: {
+    notice: 'Your plan counts %{planned} school days this year, and your calendar has %{calendar}.',
+    addHolidays: 'Add holidays',
+    action: 'Use %{calendar} days',
+    title: 'Plan with %{calendar} school days?',
+    done: 'Planning with %{calendar} school days',
+  },
+};
