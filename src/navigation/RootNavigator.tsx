@@ -7,6 +7,7 @@ import { useIsDownloadingAccount } from '../components/sync/useSync';
 import { useStoreState } from '../hooks/useStoreState';
 import { AbsenceEditorSheet } from '../screens/absenceEditor/AbsenceEditorSheet';
 import { AdjustmentEditorSheet } from '../screens/balanceAdjustments/AdjustmentEditorSheet';
+import { BudgetEditorSheet } from '../screens/budgetEditor/BudgetEditorSheet';
 import { CalendarImportSheet } from '../screens/calendarImport/CalendarImportSheet';
 import { CatchUpSheet } from '../screens/catchUp/CatchUpSheet';
 import { CategoryEditorSheet } from '../screens/categoryEditor/CategoryEditorSheet';
@@ -57,6 +58,7 @@ export function RootNavigator() {
         />
         <Root.Screen name="CatchUp" component={CatchUpSheet} />
         <Root.Screen name="AbsenceEditor" component={AbsenceEditorSheet} />
+        <Root.Screen name="BudgetEditor" component={BudgetEditorSheet} />
         <Root.Screen name="CategoryEditor" component={CategoryEditorSheet} />
         <Root.Screen name="MoveEntries" component={MoveEntriesSheet} />
         <Root.Screen name="SlotEditor" component={SlotEditorSheet} />

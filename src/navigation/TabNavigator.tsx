@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useLayout } from '../components/ui/useLayout';
 import { AbsencesScreen } from '../screens/absences/AbsencesScreen';
 import { BalanceAdjustmentsScreen } from '../screens/balanceAdjustments/BalanceAdjustmentsScreen';
+import { BudgetScreen } from '../screens/budgets/BudgetScreen';
 import { CategoriesScreen } from '../screens/categories/CategoriesScreen';
 import { ClassesScreen } from '../screens/classes/ClassesScreen';
 import { DayDetailScreen } from '../screens/dayDetail/DayDetailScreen';
@@ -34,6 +35,7 @@ function TabStack({ initialRouteName }: { initialRouteName: keyof StackParamList
       <Stack.Screen name="DayDetail" component={DayDetailScreen} />
       <Stack.Screen name="Absences" component={AbsencesScreen} />
       <Stack.Screen name="EntryList" component={EntryListScreen} />
+      <Stack.Screen name="Budget" component={BudgetScreen} />
       <Stack.Screen name="Categories" component={CategoriesScreen} />
       <Stack.Screen name="Classes" component={ClassesScreen} />
       <Stack.Screen name="Timetable" component={TimetableScreen} />

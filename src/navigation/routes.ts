@@ -17,6 +17,7 @@ export type StackParamList = {
   Absences: { date?: CalendarDate } | undefined;
   /** `reportRange` is the period that the filter offers. */
   EntryList: { reportRange: DateRange; filters?: ListFilters };
+  Budget: { budgetId: string };
   Categories: undefined;
   Classes: undefined;
   Timetable: undefined;
@@ -41,6 +42,7 @@ export type SheetParamList = {
   EntryEditor: { entryId?: string; draft?: Partial<EntryDraft> };
   CatchUp: undefined;
   AbsenceEditor: { absenceId?: string; date?: CalendarDate; type?: AbsenceType };
+  BudgetEditor: { startYear: number; budgetId?: string };
   CategoryEditor: { categoryId?: string };
   MoveEntries: { categoryId: string };
   /** `fromDate` is the first date to which a change applies. `fields` fills in a new slot. */

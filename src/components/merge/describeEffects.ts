@@ -7,6 +7,7 @@ import {
   listEffectiveSchedules,
 } from '../../domain/schedules/workSchedule';
 import { formatDuration } from '../../domain/time/duration';
+import { describeDeletionEffects } from '../../locales/budgetTexts';
 import type { Locale } from '../../locales/locale';
 
 export function describeWeeklyHours(schedule: WorkSchedule, { t }: Locale): string {
@@ -45,16 +46,30 @@ function describeCategories(
   ];
 }
 
+/** A budget whose own record the merge changes is listed under its type instead. */
+function describeAffectedBudgets({ effects, previous }: MergePlan, locale: Locale): string[] {
+  const { changed, deleted } = effects.byType.budgets;
+  const changedBudgets = [...changed, ...deleted].map((effect) => effect.previous);
+  const budgets = previous.budgets.filter((budget) => !changedBudgets.includes(budget));
+  return effects.byType.categories.deleted.flatMap(({ previous: { id }, replacement }) =>
+    describeDeletionEffects(
+      budgets,
+      { categoryId: id, target: replacement, categories: previous.categories },
+      locale,
+    ),
+  );
+}
+
 /** Returns the lines that describe how the merge changes the records of `type`. */
-export function describeEffects(
-  type: RecordType,
-  { effects, result }: MergePlan,
-  locale: Locale,
-): string[] {
+export function describeEffects(type: RecordType, plan: MergePlan, locale: Locale): string[] {
+  const { effects, result } = plan;
   const { t, formatDate, formatDateRange } = locale;
   switch (type) {
     case 'categories':
-      return describeCategories(effects.byType.categories, locale);
+      return [
+        ...describeCategories(effects.byType.categories, locale),
+        ...describeAffectedBudgets(plan, locale),
+      ];
     case 'settings':
       return [effects.settingKeys.map((key) => t(`merge.settings.${key}`)).join(' · ')];
     case 'workSchedules':

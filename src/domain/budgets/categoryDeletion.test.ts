@@ -13,7 +13,11 @@ it.each([
 ])(
   'for categoryIds %j, deleting "tests" with targetId %s returns %s',
   (categoryIds, targetId, expectedEffect) => {
-    const deletion = { categoryId: 'tests', targetId, existingIds: ['school', 'marking', 'tests'] };
+    const deletion = {
+      categoryId: 'tests',
+      target: targetId && { id: targetId },
+      categories: [{ id: 'school' }, { id: 'marking' }, { id: 'tests' }],
+    };
 
     expect(findDeletionEffect(createBudget({ categoryIds }), deletion)).toBe(expectedEffect);
   },

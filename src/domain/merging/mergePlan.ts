@@ -32,6 +32,8 @@ export interface MergeOptions {
 export interface MergePlan {
   /** The versions to merge into the store. */
   changes: RecordSet;
+  /** The resolved records before the merge. */
+  previous: RecordSet;
   /** The resolved records after the merge. */
   result: RecordSet;
   effects: MergeEffects;
@@ -101,5 +103,6 @@ export function planMerge(comparison: MergeComparison, options: MergeOptions = {
   });
   const merged = upsertRecordSet(device, changes);
   const result = resolveRecords(merged);
-  return { changes, result, effects: getMergeEffects(comparison.resolved.device, result, merged) };
+  const previous = comparison.resolved.device;
+  return { changes, previous, result, effects: getMergeEffects(previous, result, merged) };
 }

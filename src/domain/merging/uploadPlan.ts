@@ -10,6 +10,7 @@ export function planUpload({ stored, resolved }: MergeComparison, plan: MergePla
   const result = resolveRecords(merged);
   return {
     changes: mapRecordSet(merged, stored.incoming, selectNewerVersions),
+    previous: resolved.incoming,
     result,
     effects: getMergeEffects(resolved.incoming, result, merged),
   };

@@ -15,8 +15,6 @@ const settingSchemas = {
   annualLeaveDays: z.number().check(z.gte(0), z.lte(366)),
   /** Prefills the annual hours of the holiday prompt. Only format 1 sets it. */
   annualTargetMinutes: z.nullable(z.int().check(z.gte(0), z.lte(366 * MINUTES_PER_DAY))),
-  /** The categories that the annual account counts. `null` counts all. */
-  annualCategoryIds: z.nullable(idListSchema),
   /** Whether the user has answered if all school holidays are off. */
   isHolidayPromptAnswered: z.boolean(),
   teacherName: z.string(),
@@ -38,7 +36,6 @@ export const DEFAULT_SETTINGS: Settings = {
   schoolYearStart: '08-01',
   annualLeaveDays: 30,
   annualTargetMinutes: null,
-  annualCategoryIds: null,
   isHolidayPromptAnswered: false,
   teacherName: '',
   schoolName: '',

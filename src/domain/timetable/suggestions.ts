@@ -67,7 +67,7 @@ export function isSuggestionOpen(storedEntry: TimeEntry | undefined): boolean {
 }
 
 /** Subtracts `usedIntervals` from `slot`. Drops remainders under `MIN_INTERVAL_MINUTES`. */
-function listFreeIntervals(
+export function listFreeIntervals(
   slot: DayInterval,
   usedIntervals: readonly DayInterval[],
 ): DayInterval[] {

@@ -16,7 +16,6 @@ export const merge: typeof english = {
     schoolYearStart: 'Beginn des Schuljahrs',
     annualLeaveDays: 'Urlaubstage',
     annualTargetMinutes: 'Jahresstunden',
-    annualCategoryIds: 'Kategorien im Jahreskonto',
     isHolidayPromptAnswered: 'Antwort zu den Schulferien',
     teacherName: 'Dein Name',
     schoolName: 'Deine Schule',

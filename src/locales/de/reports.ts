@@ -35,7 +35,7 @@ export const reports: typeof english = {
     dailyDescription:
       'Balkendiagramm der Stunden pro Tag. Insgesamt %{actual} Ist, %{planned} Soll.',
     values: '%{actual} von %{planned}',
-    averageValues: '%{actual} von %{planned} pro Woche',
+    averageValues: '%{values} pro Woche',
     previousBar: 'Vorheriger Balken',
     nextBar: 'Nächster Balken',
   },

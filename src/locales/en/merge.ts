@@ -14,7 +14,6 @@ export const merge = {
     schoolYearStart: 'Start of the school year',
     annualLeaveDays: 'Leave days',
     annualTargetMinutes: 'Yearly hours',
-    annualCategoryIds: 'Categories in the annual account',
     isHolidayPromptAnswered: 'Answer about school holidays',
     teacherName: 'Your name',
     schoolName: 'Your school',

@@ -32,7 +32,7 @@ export const reports = {
     description: 'Bar chart of hours per week. In total %{actual} actual, %{planned} planned.',
     dailyDescription: 'Bar chart of hours per day. In total %{actual} actual, %{planned} planned.',
     values: '%{actual} of %{planned}',
-    averageValues: '%{actual} of %{planned} a week',
+    averageValues: '%{values} a week',
     previousBar: 'Previous bar',
     nextBar: 'Next bar',
   },

@@ -17,6 +17,7 @@ import {
 import { countCharacters, normalizeCategoryName } from '../../domain/categories/categoryName';
 import { type Category, MAX_CATEGORY_NAME_LENGTH } from '../../domain/records/records';
 import { useStoreState, useAppStore } from '../../hooks/useStoreState';
+import { describeDeletionEffects } from '../../locales/budgetTexts';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { deleteCategory, isCategoryInUse, saveCategory } from '../../store/actions/categoryActions';
@@ -35,7 +36,8 @@ function createInitialDraft(categories: readonly Category[]): CategoryDraft {
 
 export function CategoryEditorSheet({ navigation, route }: ScreenProps<'CategoryEditor'>) {
   const store = useAppStore();
-  const { t } = useLocale();
+  const locale = useLocale();
+  const { t } = locale;
   const { scheme } = useTheme();
   const categories = useStoreState(selectCategories);
   const [id] = useState(() => route.params.categoryId ?? store.createId());
@@ -57,10 +59,12 @@ export function CategoryEditorSheet({ navigation, route }: ScreenProps<'Category
       navigation.replace('MoveEntries', { categoryId: id });
       return;
     }
+    const deletion = { categoryId: id, target: undefined, categories };
+    const budgetEffects = describeDeletionEffects(store.getState().budgets, deletion, locale);
     void sheet.submitDeletion(
       {
         title: t('categories.deleteTitle', { name }),
-        message: t('categories.editor.deleteMessage'),
+        message: [t('categories.editor.deleteMessage'), ...budgetEffects].join(' '),
       },
       () => deleteCategory(store, id, null),
     );

@@ -9,6 +9,7 @@ import { RowGroup } from '../../components/ui/RowGroup';
 import { Section } from '../../components/ui/Section';
 import { getSeriesId } from '../../domain/timetable/timetable';
 import { useStoreState, useAppStore } from '../../hooks/useStoreState';
+import { describeDeletionEffects } from '../../locales/budgetTexts';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import {
@@ -22,9 +23,11 @@ import { selectCategories } from '../../store/selectors';
 export function MoveEntriesSheet({ route }: ScreenProps<'MoveEntries'>) {
   const { categoryId } = route.params;
   const store = useAppStore();
-  const { t } = useLocale();
+  const locale = useLocale();
+  const { t } = locale;
   const getCategory = useCategoryLookup();
   const categories = useStoreState(selectCategories);
+  const budgets = useStoreState((state) => state.budgets);
   const [usage] = useState(() => selectCategoryUsage(store.getState(), categoryId));
   const [targetId, setTargetId] = useState<string | null>(null);
   const sheet = useEditorSheet(null);
@@ -41,13 +44,19 @@ export function MoveEntriesSheet({ route }: ScreenProps<'MoveEntries'>) {
     .filter(Boolean)
     .join(t('categories.move.and'));
 
+  const budgetEffects = describeDeletionEffects(
+    budgets,
+    { categoryId, target, categories },
+    locale,
+  );
+
   function requestDeletion(): void {
     if (!target) return;
     const values = { name, records: usageText, target: target.name };
     void sheet.submitDeletion(
       {
         title: t('categories.deleteTitle', { name }),
-        message: t('categories.move.confirmation', values),
+        message: [t('categories.move.confirmation', values), ...budgetEffects].join(' '),
       },
       () => deleteCategory(store, categoryId, target.id),
     );

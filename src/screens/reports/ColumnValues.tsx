@@ -7,9 +7,10 @@ import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
 import { radius, spacing } from '../../theme/tokens';
 
-interface ColumnValuesProps {
+export interface ColumnValuesProps {
   column: BarColumn;
   isAverage: boolean;
+  formatValues: (column: BarColumn, formatMinutes: (minutes: number) => string) => string;
   previousColumn: BarColumn | undefined;
   nextColumn: BarColumn | undefined;
   onSelect: (column: BarColumn) => void;
@@ -19,11 +20,10 @@ interface ColumnValuesProps {
 export function ColumnValues({ column, previousColumn, nextColumn, ...props }: ColumnValuesProps) {
   const { colors } = useTheme();
   const { t, formatDate, formatDateRange, formatSpokenDuration } = useLocale();
-  const formatValues = (format: (minutes: number) => string) =>
-    t(props.isAverage ? 'reports.chart.averageValues' : 'reports.chart.values', {
-      actual: format(column.actualMinutes),
-      planned: format(column.plannedMinutes),
-    });
+  const formatValues = (format: (minutes: number) => string) => {
+    const values = props.formatValues(column, format);
+    return props.isAverage ? t('reports.chart.averageValues', { values }) : values;
+  };
   const { fromDate, toDate } = column.range;
   const period =
     fromDate === toDate ? formatDate(fromDate, 'shortWithYear') : formatDateRange(column.range);

@@ -6,6 +6,7 @@ import { useIsEntitled } from '../../components/subscription/useIsEntitled';
 import { Columns } from '../../components/ui/Columns';
 import type { Report } from '../../domain/counting/report';
 import { useLocale } from '../../locales/LocaleProvider';
+import { BudgetsCard } from '../budgets/BudgetsCard';
 import { CategoryCard } from './CategoryCard';
 import { ClassCard } from './ClassCard';
 import { LongHoursCard } from './LongHoursCard';
@@ -43,6 +44,7 @@ export const ReportCards = memo(function ReportCards({ report }: { report: Repor
       <ReportSummary report={report} />
       <LongEntryNotice entries={report.entries} />
       <UntrackedTimeNotice report={report} />
+      <BudgetsCard range={report.range} />
       <Columns
         leading={<WeeklyHoursCard report={report} />}
         trailing={<CategoryCard report={report} />}

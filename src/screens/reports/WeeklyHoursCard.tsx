@@ -1,131 +1,29 @@
-import { useMemo, useState } from 'react';
-import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
-import { Rect } from 'react-native-svg';
-import {
-  type BarColumn,
-  buildBarChart,
-  hasDailyBars,
-  listChartPeriods,
-} from '../../charts/barChart';
-import type { Rectangle } from '../../charts/chartFrame';
-import { AppText } from '../../components/ui/AppText';
+import { useMemo } from 'react';
+import { hasDailyBars, listChartPeriods } from '../../charts/barChart';
 import type { Report } from '../../domain/counting/report';
-import { type CalendarDate, isInRange } from '../../domain/time/calendarDate';
-import { useTodayDate } from '../../hooks/useClock';
 import { useLocale } from '../../locales/LocaleProvider';
-import { mixColors, withAlpha } from '../../theme/colors';
-import { useTheme } from '../../theme/ThemeProvider';
-import { spacing, tintAlpha } from '../../theme/tokens';
-import { ChartCanvas } from './ChartCanvas';
-import { ColumnValues } from './ColumnValues';
-import { ColorDot, ReportCard } from './ReportCard';
-import { useChartSize } from './useChartSize';
-
-const MAX_CORNER_RADIUS = 5;
-const PLANNED_BAR_ALPHA = 0.5;
-
-function getCornerRadius({ width }: Rectangle): number {
-  return Math.min(MAX_CORNER_RADIUS, width / 3);
-}
-
-function LegendItem({ color, label }: { color: string; label: string }) {
-  return (
-    <View style={styles.legendItem}>
-      <ColorDot color={color} />
-      <AppText variant="footnote" tone="secondaryText">
-        {label}
-      </AppText>
-    </View>
-  );
-}
+import { BarChartCard } from './BarChartCard';
 
 export function WeeklyHoursCard({ report }: { report: Report }) {
-  const { colors } = useTheme();
   const { t, formatSpokenDuration } = useLocale();
-  const todayDate = useTodayDate();
-  const { size, onLayout } = useChartSize();
-  const chart = useMemo(() => buildBarChart(listChartPeriods(report), size), [report, size]);
-  const { columns, isPaired, weeksPerColumn } = chart;
+  const periods = useMemo(() => listChartPeriods(report), [report]);
   const isDaily = hasDailyBars(report);
-  const plannedColor = mixColors(colors.surface, colors.muted, PLANNED_BAR_ALPHA);
-
-  const [selectedDate, setSelectedDate] = useState<CalendarDate>(todayDate);
-  const findColumn = (date: CalendarDate) => columns.find(({ range }) => isInRange(date, range));
-  const selectedColumn = findColumn(selectedDate) ?? findColumn(todayDate) ?? columns[0];
-  if (!selectedColumn) return null;
-  const selectedIndex = columns.indexOf(selectedColumn);
-
-  function selectColumn(column: BarColumn): void {
-    setSelectedDate(column.range.fromDate);
-  }
-
-  function selectTappedColumn({ nativeEvent: { locationX } }: GestureResponderEvent): void {
-    const column = columns.find(({ bounds }) => locationX <= bounds.x + bounds.width);
-    if (column) selectColumn(column);
-  }
-
   return (
-    <ReportCard
+    <BarChartCard
       title={t(isDaily ? 'reports.chart.dailyTitle' : 'reports.chart.title')}
-      accessory={
-        <View style={styles.legend}>
-          <LegendItem color={colors.accent} label={t('reports.chart.actual')} />
-          <LegendItem color={plannedColor} label={t('common.planned')} />
-        </View>
+      description={t(isDaily ? 'reports.chart.dailyDescription' : 'reports.chart.description', {
+        actual: formatSpokenDuration(report.actualMinutes),
+        planned: formatSpokenDuration(report.plannedMinutes),
+      })}
+      periods={periods}
+      actualLabel={t('reports.chart.actual')}
+      plannedLabel={t('common.planned')}
+      formatValues={({ actualMinutes, plannedMinutes }, format) =>
+        t('reports.chart.values', {
+          actual: format(actualMinutes),
+          planned: format(plannedMinutes),
+        })
       }
-      footnote={
-        weeksPerColumn > 1 ? t('reports.chart.averaged', { count: weeksPerColumn }) : undefined
-      }
-    >
-      <View
-        accessible
-        role="img"
-        aria-label={t(isDaily ? 'reports.chart.dailyDescription' : 'reports.chart.description', {
-          actual: formatSpokenDuration(report.actualMinutes),
-          planned: formatSpokenDuration(report.plannedMinutes),
-        })}
-        onLayout={onLayout}
-        onStartShouldSetResponder={() => true}
-        onResponderRelease={selectTappedColumn}
-      >
-        <ChartCanvas frame={chart} size={size}>
-          {columns.map(({ range, plannedBar }) => (
-            <Rect
-              key={range.fromDate}
-              {...plannedBar}
-              rx={isPaired ? getCornerRadius(plannedBar) : 0}
-              fill={plannedColor}
-            />
-          ))}
-          {columns.length > 1 && (
-            <Rect
-              {...selectedColumn.bounds}
-              rx={getCornerRadius(selectedColumn.bounds)}
-              fill={withAlpha(colors.accent, tintAlpha.label)}
-            />
-          )}
-          {columns.map(({ range, actualBar }, index) => (
-            <Rect
-              key={range.fromDate}
-              {...actualBar}
-              rx={getCornerRadius(actualBar)}
-              fill={!isPaired && index === selectedIndex ? colors.text : colors.accent}
-            />
-          ))}
-        </ChartCanvas>
-      </View>
-      <ColumnValues
-        column={selectedColumn}
-        isAverage={weeksPerColumn > 1}
-        previousColumn={columns[selectedIndex - 1]}
-        nextColumn={columns[selectedIndex + 1]}
-        onSelect={selectColumn}
-      />
-    </ReportCard>
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, maxWidth: '100%' },
-  legendItem: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-});

@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import { useCategoryLookup } from '../../components/categories/useCategoryLookup';
+import { type BudgetStatus, listBudgetWeeks } from '../../domain/budgets/budgetStatus';
+import { addPercentages } from '../../domain/reports/percentages';
+import type { DateRange } from '../../domain/time/calendarDate';
+import { useLocale } from '../../locales/LocaleProvider';
+import { BarChartCard } from '../reports/BarChartCard';
+import { ColorDot, ReportCard } from '../reports/ReportCard';
+import { ShareRow } from '../reports/ShareRow';
+import { useBudgetCategories } from './useBudgets';
+
+export function BudgetWeeksCard({ status }: { status: BudgetStatus }) {
+  const { t, formatSpokenDuration } = useLocale();
+  const { color } = useBudgetCategories(status.budget);
+  const periods = useMemo(
+    () =>
+      listBudgetWeeks(status).map(({ range, usedMinutes, upcomingMinutes }) => ({
+        range,
+        actualMinutes: usedMinutes,
+        plannedMinutes: upcomingMinutes === 0 ? 0 : usedMinutes + upcomingMinutes,
+      })),
+    [status],
+  );
+  return (
+    <BarChartCard
+      title={t('reports.chart.title')}
+      description={t('budgets.page.chartDescription', {
+        used: formatSpokenDuration(status.usedMinutes),
+        forecast: formatSpokenDuration(status.forecastMinutes),
+      })}
+      periods={periods}
+      color={color}
+      actualLabel={t('budgets.used')}
+      plannedLabel={t('budgets.forecast')}
+      footnote={
+        status.forecastMinutes > status.usedMinutes ? t('budgets.page.forecastHint') : undefined
+      }
+      formatValues={({ actualMinutes, plannedMinutes }, format) =>
+        t(plannedMinutes === 0 ? 'budgets.page.weekValues' : 'budgets.page.weekForecastValues', {
+          used: format(actualMinutes),
+          forecast: format(plannedMinutes),
+        })
+      }
+    />
+  );
+}
+
+export function BudgetCategoriesCard({
+  status,
+  range,
+}: {
+  status: BudgetStatus;
+  range: DateRange;
+}) {
+  const navigation = useNavigation();
+  const { t } = useLocale();
+  const getCategory = useCategoryLookup();
+  const shares = addPercentages(
+    status.categories.map(({ categoryId, usedMinutes }) => ({
+      categoryId,
+      recordedMinutes: usedMinutes,
+    })),
+  );
+  return (
+    <ReportCard title={t('reports.categories.title')}>
+      <View>
+        {shares.map(({ categoryId, recordedMinutes, percentage }) => (
+          <ShareRow
+            key={categoryId}
+            marker={<ColorDot color={getCategory(categoryId).color} />}
+            label={getCategory(categoryId).name}
+            minutes={recordedMinutes}
+            percentage={percentage}
+            onPress={() =>
+              navigation.navigate('EntryList', {
+                reportRange: range,
+                filters: { range, categoryId },
+              })
+            }
+          />
+        ))}
+      </View>
+    </ReportCard>
+  );
+}

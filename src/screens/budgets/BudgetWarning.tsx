@@ -1,0 +1,23 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/ui/AppText';
+import { Icon } from '../../components/ui/Icon';
+import { useTheme } from '../../theme/ThemeProvider';
+import { spacing } from '../../theme/tokens';
+
+export function BudgetWarning({ message, isExceeded }: { message: string; isExceeded: boolean }) {
+  const { colors } = useTheme();
+  const tone = isExceeded ? 'negative' : 'warning';
+  return (
+    <View style={styles.line}>
+      <Icon name="warning" color={colors[tone]} size={14} />
+      <AppText variant="footnote" tone={tone} style={styles.message}>
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  message: { flex: 1 },
+});
