@@ -6,7 +6,8 @@ import { openApp } from '../support/openApp';
 import type { Scene } from '../support/scenes';
 import { openSettings } from '../support/settingsSteps';
 
-const validFromDate = '2027-01-11';
+/** Replaces the schedule of the onboarded data. */
+const firstSchedule = { id: 'sample-schedule', updatedAt: 2, validFromDate: '2027-01-11' };
 const entries = ['11', '12', '13'].map((day) => createEntry(`2027-01-${day} 07:30`, '17:10'));
 
 async function pressButton(page: Page, name: string): Promise<void> {
@@ -14,7 +15,7 @@ async function pressButton(page: Page, name: string): Promise<void> {
 }
 
 async function openHolidayPrompt(page: Page, t: Translate): Promise<void> {
-  const workSchedules = [createSchedule({ validFromDate, targetWeeklyMinutes: 41 * 60 })];
+  const workSchedules = [createSchedule({ ...firstSchedule, targetWeeklyMinutes: 41 * 60 })];
   await openApp(page, { records: { workSchedules, entries, absences: HOLIDAYS_2026 } });
   await pressButton(page, t('balance.holidays.action'));
   await page.getByText(t('balance.holidays.explanation')).waitFor();
@@ -45,12 +46,14 @@ export const scenes: Scene[] = [
   {
     name: 'day-counts',
     async runSteps({ page, t }) {
-      const workSchedules = [createAnnualSchedule({ validFromDate: '2026-01-12' })];
+      const workSchedules = [
+        createAnnualSchedule({ ...firstSchedule, validFromDate: '2026-01-12' }),
+      ];
       await openApp(page, { records: { workSchedules, absences: HOLIDAYS_2026 } });
       await page.getByRole('tab', { name: t('common.tabs.reports') }).click();
       await page.getByRole('radio', { name: t('reports.range.modes.schoolYear') }).click();
       await pressButton(page, t('balance.dayCounts.action'));
-      await page.getByLabel(t('workTerms.schoolDays')).fill('188');
+      await page.getByLabel(t('workTerms.schoolDays'), { exact: true }).fill('188');
     },
   },
   {
@@ -60,7 +63,7 @@ export const scenes: Scene[] = [
         createAdjustment('2026-07-31', 62 * 60, t('balance.editor.presets.broughtAlong')),
         createAdjustment('2026-12-15', -10 * 60, t('balance.editor.presets.paidOut')),
       ];
-      const workSchedules = [createAnnualSchedule({ validFromDate, schoolDayCount: 190 })];
+      const workSchedules = [createAnnualSchedule({ ...firstSchedule, schoolDayCount: 190 })];
       await openApp(page, {
         records: { workSchedules, entries, balanceAdjustments, absences: HOLIDAYS_2026 },
       });
@@ -101,7 +104,7 @@ export const scenes: Scene[] = [
       await pressButton(page, t('settings.workingTime'));
       await pressButton(page, t('settings.schedules.change'));
       await page.getByRole('radio', { name: t('settings.scheduleEditor.correction') }).click();
-      await page.getByLabel(t('workTerms.schoolDays')).fill('188');
+      await page.getByLabel(t('workTerms.schoolDays'), { exact: true }).fill('188');
     },
   },
 ];

@@ -3,7 +3,7 @@ import { findFirstPlanChange } from '../../domain/schedules/scheduleHistory';
 import { toLocalTime } from '../../domain/time/localTime';
 import { useLocale } from '../../locales/LocaleProvider';
 import { selectBalanceEffect } from '../../store/balanceSelectors';
-import { Notice } from '../ui/Notice';
+import { AppText } from '../ui/AppText';
 import { describeBalanceEffect } from './describeBalance';
 import { useBalanceInput } from './useBalance';
 
@@ -17,5 +17,16 @@ export function PlanEffectNotice({ workSchedules }: { workSchedules: readonly Wo
     locale.t('balance.effect.earlierDays', { date: locale.formatDate(changeDate, 'medium') }),
     describeBalanceEffect(selectBalanceEffect(state, { workSchedules }, now), locale),
   ];
-  return <Notice kind="warning" message={sentences.join(' ')} />;
+  // It is compact, because a sheet's footer shares the screen with the keyboard.
+  return (
+    <AppText
+      aria-live="polite"
+      variant="footnoteStrong"
+      tone="warning"
+      maxFontSizeMultiplier={1.4}
+      isCentered
+    >
+      {sentences.join(' ')}
+    </AppText>
+  );
 }

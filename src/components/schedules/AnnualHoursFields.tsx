@@ -33,7 +33,13 @@ export function AnnualHoursFields({ form, hasWeeklyHoursField }: AnnualHoursFiel
       />
       <RowGroup>
         {isTyped && <WorkTermsRow form={form} field={annualField} />}
-        {!isTyped && hasWeeklyHoursField && <WorkTermsRow form={form} field={weeklyField} />}
+        {!isTyped && hasWeeklyHoursField && (
+          <WorkTermsRow
+            form={form}
+            field={weeklyField}
+            hint={draft.model === 'teachingLoad' ? t('workTerms.weeklyHint') : undefined}
+          />
+        )}
         {!isTyped && <WorkTermsRow form={form} field="leaveDaysText" hint={fiveDayHint} />}
         {!isTyped && (
           <WorkTermsRow form={form} field="publicHolidaysText" hint={t('workTerms.weekdayHint')} />

@@ -20,6 +20,7 @@ export function PlanPreview({ terms }: { terms: WorkTerms | null }) {
       aria-label={describePlan(locale.formatSpokenDuration)}
       variant={terms ? 'headline' : 'callout'}
       tone={terms ? 'text' : 'secondaryText'}
+      maxFontSizeMultiplier={1.6}
       isCentered
     >
       {describePlan(formatDuration)}

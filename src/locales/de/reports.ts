@@ -41,7 +41,6 @@ export const reports: typeof english = {
   },
   export: 'Exportieren',
   balanceToDate: 'Saldo bisher',
-  periodBalance: 'Ganzer Zeitraum',
   percentage: '%{percentage}\u00a0%',
   categories: {
     title: 'Nach Kategorie',

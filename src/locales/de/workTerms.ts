@@ -26,6 +26,7 @@ export const workTerms: typeof english = {
   leaveDays: 'Urlaubstage',
   publicHolidays: 'Feiertage',
   schoolDays: 'Schultage',
+  weeklyHint: 'Pro Woche',
   fiveDayHint: 'Pro Jahr, bei Fünftagewoche',
   weekdayHint: 'Pro Jahr, Montag bis Freitag',
   calculation:

@@ -8,6 +8,7 @@ export const recovery = {
     storage: 'The device’s storage',
     categories: 'Categories',
     workSchedules: 'Working time',
+    balanceAdjustments: 'Balance adjustments',
     absences: 'Absences',
     timetableSlots: 'Timetable',
     settings: 'Settings',

@@ -38,7 +38,6 @@ export const reports = {
   },
   export: 'Export',
   balanceToDate: 'Balance so far',
-  periodBalance: 'Whole period',
   percentage: '%{percentage}%',
   categories: {
     title: 'By category',

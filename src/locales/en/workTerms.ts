@@ -24,6 +24,7 @@ export const workTerms = {
   leaveDays: 'Leave days',
   publicHolidays: 'Public holidays',
   schoolDays: 'School days',
+  weeklyHint: 'Per week',
   fiveDayHint: 'Per year, in a five-day week',
   weekdayHint: 'Per year, Monday to Friday',
   calculation:

@@ -12,7 +12,13 @@ import { canQuarantine } from '../../store/persistence/quarantine';
 import { parsePartitionName } from '../../store/persistence/storageFormat';
 import { FailureScreen } from './FailureScreen';
 
-const NAMED_SUBJECTS = ['categories', 'workSchedules', 'absences', 'timetableSlots'] as const;
+const NAMED_SUBJECTS = [
+  'categories',
+  'workSchedules',
+  'balanceAdjustments',
+  'absences',
+  'timetableSlots',
+] as const;
 
 function describeSubject(name: string | null, { t, formatDate }: Locale): string {
   if (name === null) return t('recovery.subjects.storage');

@@ -1,9 +1,8 @@
 import { useState } from 'react';
-import { PlanEffectNotice } from '../../components/balance/PlanEffectNotice';
+import { PlanFooter } from '../../components/balance/PlanFooter';
 import { useScheduleChange } from '../../components/balance/useScheduleChange';
 import { Sheet } from '../../components/layout/Sheet';
 import { useEditorSheet } from '../../components/layout/useEditorSheet';
-import { PlanPreview } from '../../components/schedules/PlanPreview';
 import { useSchedules } from '../../components/schedules/useSchedules';
 import { useWorkTermsForm } from '../../components/schedules/useWorkTermsForm';
 import { WorkTermsForm } from '../../components/schedules/WorkTermsForm';
@@ -13,7 +12,6 @@ import {
   findCurrentSchedule,
   getFirstSchedule,
   omitSchedule,
-  upsertSchedule,
 } from '../../domain/schedules/scheduleHistory';
 import { getWeeklyTargetMinutes } from '../../domain/schedules/workSchedule';
 import { useTodayDate } from '../../hooks/useClock';
@@ -74,19 +72,11 @@ export function ScheduleEditorSheet({ route }: ScreenProps<'ScheduleEditor'>) {
     );
   }
 
-  // The result is in the footer, so it is visible whenever Save is.
-  const footer = (
-    <>
-      {schedule && <PlanEffectNotice workSchedules={upsertSchedule(schedules, schedule)} />}
-      <PlanPreview terms={terms} />
-    </>
-  );
-
   return (
     <Sheet
       title={t(isChange ? 'settings.schedules.change' : 'settings.scheduleEditor.editTitle')}
       action={{ label: t('common.save'), onPress: submitSchedule, isDisabled: !schedule }}
-      footer={footer}
+      footer={<PlanFooter schedule={schedule} terms={terms} />}
     >
       {isChange && (
         <ChangeScopePicker

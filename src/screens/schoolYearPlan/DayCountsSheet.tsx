@@ -1,13 +1,12 @@
 import { useState } from 'react';
-import { PlanEffectNotice } from '../../components/balance/PlanEffectNotice';
+import { PlanFooter } from '../../components/balance/PlanFooter';
 import { Sheet } from '../../components/layout/Sheet';
 import { useEditorSheet } from '../../components/layout/useEditorSheet';
 import { AnnualHoursFields } from '../../components/schedules/AnnualHoursFields';
-import { PlanPreview } from '../../components/schedules/PlanPreview';
 import { useSchedules } from '../../components/schedules/useSchedules';
 import { useWorkTermsForm } from '../../components/schedules/useWorkTermsForm';
 import { AppText } from '../../components/ui/AppText';
-import { findCurrentSchedule, upsertSchedule } from '../../domain/schedules/scheduleHistory';
+import { findCurrentSchedule } from '../../domain/schedules/scheduleHistory';
 import { formatSchoolYear } from '../../domain/schedules/schoolYearStart';
 import { useAppStore } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
@@ -35,13 +34,12 @@ export function DayCountsSheet({ route }: ScreenProps<'DayCounts'>) {
     <Sheet
       title={t('balance.dayCounts.title', { year: formatSchoolYear(year) })}
       action={{ label: t('common.save'), onPress: submitSchedule, isDisabled: !schedule }}
+      footer={<PlanFooter schedule={schedule} terms={form.terms} />}
     >
       <AppText variant="callout" tone="secondaryText">
         {t('balance.dayCounts.explanation', { date: formatDate(validFromDate, 'medium') })}
       </AppText>
       <AnnualHoursFields form={form} hasWeeklyHoursField />
-      <PlanPreview terms={form.terms} />
-      {schedule && <PlanEffectNotice workSchedules={upsertSchedule(schedules, schedule)} />}
     </Sheet>
   );
 }

@@ -97,14 +97,14 @@ describe('"Count from" in a week before the plan', () => {
   }
 
   it('displays the effect first, and changes nothing on Cancel', async () => {
-    const { services, storage } = await openUntrackedWeek();
+    const { services, store } = await openUntrackedWeek();
     services.dialogs.requestConfirmation.mockResolvedValue(false);
 
     await press('Count from 4 Jan 2027');
 
     const [[{ message }]] = services.dialogs.requestConfirmation.mock.calls;
     expect(message).toContain('changes from −24:00 to −62:00');
-    expect(storage.writtenKeys).toEqual([]);
+    expect(store.getState().workSchedules).toMatchObject([{ validFromDate: '2027-01-11' }]);
   });
 
   it('counts the week until Undo', async () => {
