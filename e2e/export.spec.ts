@@ -33,7 +33,7 @@ const PAGE_SETUPS = [
 ];
 
 for (const { name, localeTag, format, scale } of PAGE_SETUPS) {
-  test(`prints a running German school year on three pages of ${name}`, async ({ page }) => {
+  test(`prints a running German school year on four pages of ${name}`, async ({ page }) => {
     const locale = createTestLocale(localeTag);
     const { entries, absences, categories } = createSampleRecords({
       nowMs: Date.parse('2027-07-14T18:00:00+02:00'),
@@ -53,6 +53,6 @@ for (const { name, localeTag, format, scale } of PAGE_SETUPS) {
 
     const pdf = await page.pdf({ format, scale });
 
-    expect(pdf.toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(3);
+    expect(pdf.toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(4);
   });
 }

@@ -16,6 +16,7 @@ import { renderLongHours, renderOffHours } from './sections/workPatterns';
 export function buildPdfHtml(input: PdfInput): string {
   const content = buildPdfContent(input);
   const { options, range, locale } = content;
+  const hasRecordedTime = content.report.recordedMinutes > 0;
   const sections = [
     renderSummary(content),
     renderBalanceStatement(content),
@@ -23,8 +24,8 @@ export function buildPdfHtml(input: PdfInput): string {
     renderWeeklyChart(content),
     renderCategoryChart(content),
     renderPlanExplanation(content),
-    options.includesOffHours && renderOffHours(content),
-    options.includesLongHours && renderLongHours(content),
+    options.includesOffHours && hasRecordedTime && renderOffHours(content),
+    options.includesLongHours && hasRecordedTime && renderLongHours(content),
     options.includesClasses && renderClassTable(content),
     renderWeeklyTable(content),
     renderAbsenceTable(content),

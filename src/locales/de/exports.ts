@@ -136,6 +136,7 @@ export const exports: typeof english = {
     },
     longHours: {
       title: 'Lange Tage, lange Wochen und kurze Ruhezeiten',
+      footnote: 'Wochen und Nächte zählen ganz, auch wenn sie über den Zeitraum hinausreichen.',
       days: { period: 'Tag', duration: 'Std.', extreme: 'Längster: %{duration}' },
       weeks: { period: 'Woche', duration: 'Std.', extreme: 'Längste: %{duration}' },
       rests: { period: 'Nacht', duration: 'Ruhe', extreme: 'Kürzeste: %{duration}' },

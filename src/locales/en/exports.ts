@@ -134,6 +134,7 @@ export const exports = {
     },
     longHours: {
       title: 'Long days, long weeks and short rests',
+      footnote: 'Weeks and nights count whole, also where they reach beyond the period.',
       days: { period: 'Day', duration: 'Hours', extreme: 'Longest: %{duration}' },
       weeks: { period: 'Week', duration: 'Hours', extreme: 'Longest: %{duration}' },
       rests: { period: 'Night', duration: 'Rest', extreme: 'Shortest: %{duration}' },

@@ -40,6 +40,8 @@ h1 { font-size: 26px; line-height: 32px; letter-spacing: -0.4px }
 section { break-inside: avoid; margin-bottom: 18px }
 section:last-child { margin-bottom: 0 }
 h2 { break-after: avoid; margin-bottom: 5px; font-size: 13px; line-height: 18px }
+.subsections section { margin-top: -8px }
+.subsections h2 { margin-bottom: 0; font-size: 11px }
 
 dl { display: flex; margin-bottom: 6px }
 dl > div { flex: 1; padding: 0 10px; border-left: 1px solid ${PLANNED_COLOR} }
@@ -48,11 +50,13 @@ dt { color: ${secondaryText} }
 .value { font-size: 15px; line-height: 21px; font-weight: 700 }
 dd.muted { font-size: 9.5px }
 
-.panels { display: flex; gap: 12px }
+.panels { display: flex; gap: 12px; margin-right: 1px }
 .panel { flex: 1; padding: 12px 16px; border: 1px solid ${PLANNED_COLOR}; border-radius: 10px }
 .panel.lead { flex: 1.25; border-color: transparent; background: ${LEAD_COLOR} }
 .panel h2 { margin: 0; color: ${secondaryText}; font-size: 11px; line-height: 15px }
 .panel dl { margin: 10px 0 0 }
+.panels > :only-child { display: flex; align-items: flex-end; gap: 24px }
+.panels > :only-child > * { flex: 1 }
 .figure { color: ${accent}; font-size: 38px; line-height: 44px; font-weight: 700; letter-spacing: -0.8px }
 .figure.minor { padding-top: 8px; color: ${text}; font-size: 26px; line-height: 36px; letter-spacing: -0.4px }
 .comparison { margin: 8px 0 6px }

@@ -29,13 +29,14 @@ export function renderBalanceStatement({
     formatDate(date, 'medium'),
     formatBalance(minutes),
   ]);
+  const earlierRows = broughtForwardMinutes === 0 ? [] : [broughtForwardCells];
   return renderPagedTable(t('exports.pdf.statement.title'), {
     columns: [
       { title: t('exports.pdf.statement.item') },
       { title: t('common.date'), widthPercent: 28 },
       { title: t('exports.pdf.hours'), widthPercent: 14, isNumeric: true },
     ],
-    rows: [broughtForwardCells, periodCells, ...adjustmentCells].map((cells) => ({ cells })),
+    rows: [...earlierRows, periodCells, ...adjustmentCells].map((cells) => ({ cells })),
     totalCells: [t('exports.pdf.statement.overall'), '', formatBalance(overallMinutes)],
   });
 }

@@ -32,9 +32,11 @@ function renderBalance({ report, wholeReport, todayDate, locale }: PdfContent): 
   const { isInProgress, creditedMinutes } = report;
   const { balanceToDateMinutes } = wholeReport;
   return html`<div class="panel lead">
-    <h2>${t(isInProgress ? 'exports.pdf.balanceSoFar' : 'common.balance')}</h2>
-    <p class="figure">${formatBalance(balanceToDateMinutes)}</p>
-    <p>${describeBalance(balanceToDateMinutes, locale)}</p>
+    <div>
+      <h2>${t(isInProgress ? 'exports.pdf.balanceSoFar' : 'common.balance')}</h2>
+      <p class="figure">${formatBalance(balanceToDateMinutes)}</p>
+      <p>${describeBalance(balanceToDateMinutes, locale)}</p>
+    </div>
     ${renderMetrics([
       { label: t('common.recorded'), value: formatDuration(report.recordedMinutes) },
       creditedMinutes > 0 && {

@@ -114,7 +114,10 @@ export function renderLongHours(content: PdfContent): HtmlValue {
   ];
   const metrics = renderMetrics(lists.map((list) => createListMetric(list, locale)));
   return [
-    renderSection(t('exports.pdf.longHours.title'), metrics),
-    lists.map((list) => renderList(list, locale)),
+    renderSection(t('exports.pdf.longHours.title'), [
+      metrics,
+      html`<p class="small">${t('exports.pdf.longHours.footnote')}</p>`,
+    ]),
+    html`<div class="subsections">${lists.map((list) => renderList(list, locale))}</div>`,
   ];
 }
