@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { View } from 'react-native';
+import { useBudgetCategories } from '../../components/budgets/useBudgets';
 import { useCategoryLookup } from '../../components/categories/useCategoryLookup';
+import { BarChartCard } from '../../components/reports/BarChartCard';
+import { ColorDot, ReportCard } from '../../components/reports/ReportCard';
+import { ShareRow } from '../../components/reports/ShareRow';
 import { type BudgetStatus, listBudgetWeeks } from '../../domain/budgets/budgetStatus';
 import { addPercentages } from '../../domain/reports/percentages';
 import type { DateRange } from '../../domain/time/calendarDate';
 import { useLocale } from '../../locales/LocaleProvider';
-import { BarChartCard } from '../reports/BarChartCard';
-import { ColorDot, ReportCard } from '../reports/ReportCard';
-import { ShareRow } from '../reports/ShareRow';
-import { useBudgetCategories } from './useBudgets';
 
 export function BudgetWeeksCard({ status }: { status: BudgetStatus }) {
   const { t, formatSpokenDuration } = useLocale();

@@ -1,5 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { useBudgetStatuses } from '../../components/budgets/useBudgets';
 import { ScreenFrame, useScreenScrollProps } from '../../components/layout/Screen';
 import { BackHeader } from '../../components/layout/ScreenHeader';
 import { DurationText } from '../../components/ui/DurationText';
@@ -20,7 +21,6 @@ import type { ScreenProps } from '../../navigation/routes';
 import { selectSettings } from '../../store/selectors';
 import { BudgetCategoriesCard, BudgetWeeksCard } from './BudgetCharts';
 import { BudgetSummary } from './BudgetSummary';
-import { useBudgetStatuses } from './useBudgets';
 
 function BudgetDayRow({ day: { date, usedMinutes } }: { day: BudgetDay }) {
   const navigation = useNavigation();

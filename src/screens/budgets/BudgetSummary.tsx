@@ -1,4 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { BudgetBar } from '../../components/budgets/BudgetBar';
+import { BudgetWarning } from '../../components/budgets/BudgetWarning';
+import { useBudgetCategories } from '../../components/budgets/useBudgets';
 import { AppText } from '../../components/ui/AppText';
 import { Card } from '../../components/ui/Card';
 import { Notice } from '../../components/ui/Notice';
@@ -6,9 +9,6 @@ import { Stat, StatRow } from '../../components/ui/Stat';
 import type { BudgetStatus } from '../../domain/budgets/budgetStatus';
 import { describeLimitDate, isLimitExceeded } from '../../locales/budgetTexts';
 import { useLocale } from '../../locales/LocaleProvider';
-import { BudgetBar } from './BudgetBar';
-import { BudgetWarning } from './BudgetWarning';
-import { useBudgetCategories } from './useBudgets';
 
 export function BudgetSummary({ status, onEdit }: { status: BudgetStatus; onEdit: () => void }) {
   const navigation = useNavigation();

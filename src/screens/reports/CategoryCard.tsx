@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { buildPieSlices, getRingPath } from '../../charts/pieChart';
 import { useCategoryLookup } from '../../components/categories/useCategoryLookup';
+import { ColorDot, ReportCard } from '../../components/reports/ReportCard';
+import { ShareRow } from '../../components/reports/ShareRow';
 import { AppText } from '../../components/ui/AppText';
 import { DurationText } from '../../components/ui/DurationText';
 import { useLayout } from '../../components/ui/useLayout';
@@ -11,8 +13,6 @@ import { addPercentages } from '../../domain/reports/percentages';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
 import { spacing } from '../../theme/tokens';
-import { ColorDot, ReportCard } from './ReportCard';
-import { ShareRow } from './ShareRow';
 
 const PIE_SIZE = 156;
 const SLICE_GAP = 2;

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { ReportCard } from '../../components/reports/ReportCard';
 import { AppText } from '../../components/ui/AppText';
 import { DurationText } from '../../components/ui/DurationText';
 import { ProgressBar } from '../../components/ui/ProgressBar';
@@ -10,7 +11,6 @@ import { listClassTotals } from '../../domain/reports/classTotals';
 import { formatDuration } from '../../domain/time/duration';
 import { useLocale } from '../../locales/LocaleProvider';
 import { spacing } from '../../theme/tokens';
-import { ReportCard } from './ReportCard';
 
 /** Renders nothing for a period without classes. */
 export function ClassCard({ report: { segments, range, recordedMinutes } }: { report: Report }) {

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { ReportCard } from '../../components/reports/ReportCard';
 import { useReport } from '../../components/reports/useReport';
 import { Separator } from '../../components/ui/RowGroup';
 import type { Report } from '../../domain/counting/report';
@@ -17,7 +18,6 @@ import { useLocale } from '../../locales/LocaleProvider';
 import { useTabNavigation } from '../../navigation/useTabNavigation';
 import { spacing } from '../../theme/tokens';
 import { PeriodList } from './PeriodList';
-import { ReportCard } from './ReportCard';
 
 export function LongHoursCard({ report }: { report: Report }) {
   const navigation = useNavigation();

@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { BudgetsCard } from '../../components/budgets/BudgetsCard';
 import { LongEntryNotice } from '../../components/entries/LongEntryNotice';
 import { UntrackedTimeNotice } from '../../components/reports/UntrackedTimeNotice';
 import { LockedFeatureCard } from '../../components/subscription/LockedFeatureCard';
@@ -6,7 +7,6 @@ import { useIsEntitled } from '../../components/subscription/useIsEntitled';
 import { Columns } from '../../components/ui/Columns';
 import type { Report } from '../../domain/counting/report';
 import { useLocale } from '../../locales/LocaleProvider';
-import { BudgetsCard } from '../budgets/BudgetsCard';
 import { CategoryCard } from './CategoryCard';
 import { ClassCard } from './ClassCard';
 import { LongHoursCard } from './LongHoursCard';

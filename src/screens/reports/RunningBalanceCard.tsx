@@ -2,15 +2,15 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 import { Circle, Path } from 'react-native-svg';
 import { buildBalanceChart, listRunningBalances } from '../../charts/balanceChart';
+import { ChartCanvas } from '../../components/reports/ChartCanvas';
+import { ReportCard } from '../../components/reports/ReportCard';
+import { useChartSize } from '../../components/reports/useChartSize';
 import { DurationText, getBalanceTone } from '../../components/ui/DurationText';
 import type { Report } from '../../domain/counting/report';
 import { useTodayDate } from '../../hooks/useClock';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
 import { tintAlpha } from '../../theme/tokens';
-import { ChartCanvas } from './ChartCanvas';
-import { ReportCard } from './ReportCard';
-import { useChartSize } from './useChartSize';
 
 const END_POINT_RADIUS = 4;
 

@@ -1,4 +1,6 @@
 import { StyleSheet, View } from 'react-native';
+import { ReportCard } from '../../components/reports/ReportCard';
+import { ShareRow } from '../../components/reports/ShareRow';
 import { Icon } from '../../components/ui/Icon';
 import { ProgressBar } from '../../components/ui/ProgressBar';
 import type { Report } from '../../domain/counting/report';
@@ -13,8 +15,6 @@ import { useLocale } from '../../locales/LocaleProvider';
 import type { IconName } from '../../theme/icons';
 import { useTheme } from '../../theme/ThemeProvider';
 import { spacing } from '../../theme/tokens';
-import { ReportCard } from './ReportCard';
-import { ShareRow } from './ShareRow';
 
 const PLACE_ICONS: Record<Place, IconName> = { school: 'school', home: 'home', other: 'globe' };
 

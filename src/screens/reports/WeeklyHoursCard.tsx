@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { hasDailyBars, listChartPeriods } from '../../charts/barChart';
+import { BarChartCard } from '../../components/reports/BarChartCard';
 import type { Report } from '../../domain/counting/report';
 import { useLocale } from '../../locales/LocaleProvider';
-import { BarChartCard } from './BarChartCard';
 
 export function WeeklyHoursCard({ report }: { report: Report }) {
   const { t, formatSpokenDuration } = useLocale();

@@ -1,8 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/ui/AppText';
-import { Button } from '../../components/ui/Button';
-import { IconButton } from '../../components/ui/IconButton';
 import { findLastBudgetYear, getStartYear, listYearBudgets } from '../../domain/budgets/budget';
 import { findRangePreset } from '../../domain/reports/reportRange';
 import type { DateRange } from '../../domain/time/calendarDate';
@@ -13,6 +10,9 @@ import { copyYearBudgets } from '../../store/actions/budgetActions';
 import { selectSettings } from '../../store/selectors';
 import { spacing } from '../../theme/tokens';
 import { ReportCard } from '../reports/ReportCard';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { IconButton } from '../ui/IconButton';
 import { BudgetRow } from './BudgetRow';
 import { useBudgetStatuses } from './useBudgets';
 

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useCategoryLookup } from '../../components/categories/useCategoryLookup';
 import type { BudgetStatus } from '../../domain/budgets/budgetStatus';
 import type { Budget } from '../../domain/records/records';
 import { useNow } from '../../hooks/useClock';
@@ -7,6 +6,7 @@ import { useFocusedStoreState, useLastFocusedValue } from '../../hooks/useFocuse
 import { useStoreState } from '../../hooks/useStoreState';
 import { selectBudgetRecords, selectBudgetStatuses } from '../../store/budgetSelectors';
 import { useTheme } from '../../theme/ThemeProvider';
+import { useCategoryLookup } from '../categories/useCategoryLookup';
 
 /** Like `useReport`, it keeps its result while its screen is not focused. */
 export function useBudgetStatuses(startYear: number): BudgetStatus[] {

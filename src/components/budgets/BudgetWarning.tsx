@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/ui/AppText';
-import { Icon } from '../../components/ui/Icon';
 import { useTheme } from '../../theme/ThemeProvider';
 import { spacing } from '../../theme/tokens';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
 
 export function BudgetWarning({ message, isExceeded }: { message: string; isExceeded: boolean }) {
   const { colors } = useTheme();

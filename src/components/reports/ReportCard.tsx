@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/ui/AppText';
-import { Card } from '../../components/ui/Card';
 import { spacing } from '../../theme/tokens';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
 
 interface ReportCardProps {
   title: string;

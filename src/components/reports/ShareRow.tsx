@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/ui/AppText';
-import { DurationText } from '../../components/ui/DurationText';
-import { Touchable } from '../../components/ui/Touchable';
-import { useLayout } from '../../components/ui/useLayout';
 import { useLocale } from '../../locales/LocaleProvider';
 import { spacing } from '../../theme/tokens';
+import { AppText } from '../ui/AppText';
+import { DurationText } from '../ui/DurationText';
+import { Touchable } from '../ui/Touchable';
+import { useLayout } from '../ui/useLayout';
 
 const PERCENTAGE_WIDTH = 38;
 /** Prevents a line break in a word as long as "Unterrichtsvorbereitung" at 320 pt. */

@@ -1,8 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/ui/AppText';
-import { DurationText } from '../../components/ui/DurationText';
-import { Touchable } from '../../components/ui/Touchable';
 import type { BudgetStatus } from '../../domain/budgets/budgetStatus';
 import { formatDuration } from '../../domain/time/duration';
 import {
@@ -14,6 +11,9 @@ import {
 } from '../../locales/budgetTexts';
 import { useLocale } from '../../locales/LocaleProvider';
 import { spacing } from '../../theme/tokens';
+import { AppText } from '../ui/AppText';
+import { DurationText } from '../ui/DurationText';
+import { Touchable } from '../ui/Touchable';
 import { BudgetBar } from './BudgetBar';
 import { BudgetWarning } from './BudgetWarning';
 import { useBudgetCategories } from './useBudgets';

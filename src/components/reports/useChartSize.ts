@@ -1,8 +1,8 @@
 import { useMemo, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import type { ChartSize } from '../../charts/chartFrame';
-import { useLayout } from '../../components/ui/useLayout';
 import { textVariants } from '../../theme/tokens';
+import { useLayout } from '../ui/useLayout';
 
 /** Used until the first layout: the content width of a card on a common phone. */
 const INITIAL_WIDTH = 326;

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import type { BarColumn } from '../../charts/barChart';
-import { AppText } from '../../components/ui/AppText';
-import { IconButton } from '../../components/ui/IconButton';
 import { formatDuration } from '../../domain/time/duration';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
 import { radius, spacing } from '../../theme/tokens';
+import { AppText } from '../ui/AppText';
+import { IconButton } from '../ui/IconButton';
 
 export interface ColumnValuesProps {
   column: BarColumn;
