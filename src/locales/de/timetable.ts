@@ -13,6 +13,7 @@ export const timetable: typeof english = {
   deleteMessage: 'Der Stundenplan davor gilt dann auch ab %{date} weiter.',
   current: 'Aktuell',
   from: 'Ab %{date}',
+  archived: 'Wird nicht vorgeschlagen: Kategorie archiviert',
   repeats: 'Wiederholung',
   validFrom: 'Gilt ab',
   validFromHint:

@@ -11,6 +11,7 @@ export const timetable = {
   deleteMessage: 'The timetable before it then continues from %{date}.',
   current: 'Current',
   from: 'From %{date}',
+  archived: 'Not suggested: its category is archived',
   repeats: 'Repeats',
   validFrom: 'Applies from',
   validFromHint:

@@ -6,9 +6,11 @@ import { Touchable } from '../../components/ui/Touchable';
 import { joinClassName } from '../../domain/classes/classNames';
 import type { SlotFields } from '../../domain/timetable/timetable';
 import { useLocale } from '../../locales/LocaleProvider';
+import { withAlpha } from '../../theme/colors';
 import { useTheme } from '../../theme/ThemeProvider';
 import { textVariants } from '../../theme/tokens';
 
+const FREE_BORDER_ALPHA = 0.5;
 const LINE_HEIGHT = textVariants.caption.lineHeight;
 const TEXT_PROPS = {
   variant: 'captionStrong',
@@ -81,7 +83,7 @@ export function FreeBlock({ slot, position, onPress }: BlockProps) {
         styles.free,
         ROTATION_STYLES[slot.rotation],
         position,
-        { borderColor: colors.separator },
+        { borderColor: withAlpha(colors.muted, FREE_BORDER_ALPHA) },
       ]}
     >
       <Icon name="add" size={14} color={colors.muted} />
@@ -97,7 +99,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minWidth: 0,
     minHeight: 0,
-    paddingHorizontal: 1,
+    paddingHorizontal: 2,
     borderRadius: 6,
     overflow: 'hidden',
   },

@@ -10,6 +10,34 @@ import type { EditedTimetable } from './useEditedTimetable';
 
 export function TimetableActions({ edited }: { edited: EditedTimetable }) {
   const navigation = useNavigation();
+  const { t, formatDate } = useLocale();
+  const { laterTimetable } = edited;
+  const { fromDate } = edited.dates;
+  return (
+    <RowGroup>
+      <Row
+        icon="calendar"
+        title={t('timetable.new.action')}
+        onPress={() => navigation.navigate('NewTimetable', {})}
+      />
+      {laterTimetable && (
+        <Row
+          icon="flag"
+          title={t('timetable.new.moveTitle')}
+          value={formatDate(laterTimetable.validFromDate, 'medium')}
+          onPress={() => navigation.navigate('NewTimetable', { timetableId: laterTimetable.id })}
+        />
+      )}
+      <Row
+        icon="download"
+        title={t('timetable.copyWeek')}
+        onPress={() => navigation.navigate('TimetableFromWeek', { fromDate })}
+      />
+    </RowGroup>
+  );
+}
+
+export function RemoveTimetableButton({ edited }: { edited: EditedTimetable }) {
   const store = useAppStore();
   const { dialogs } = useServices();
   const { t, formatDate } = useLocale();
@@ -31,33 +59,11 @@ export function TimetableActions({ edited }: { edited: EditedTimetable }) {
   }
 
   return (
-    <>
-      <RowGroup>
-        <Row
-          icon="calendar"
-          title={t('timetable.new.action')}
-          onPress={() => navigation.navigate('NewTimetable', {})}
-        />
-        {laterTimetable && (
-          <Row
-            icon="flag"
-            title={t('timetable.new.moveTitle')}
-            value={formatDate(laterTimetable.validFromDate, 'medium')}
-            onPress={() => navigation.navigate('NewTimetable', { timetableId: laterTimetable.id })}
-          />
-        )}
-        <Row
-          icon="download"
-          title={t('timetable.copyWeek')}
-          onPress={() => navigation.navigate('TimetableFromWeek', { fromDate })}
-        />
-      </RowGroup>
-      <Button
-        isSmall
-        variant="destructive"
-        label={t(laterTimetable ? 'timetable.delete' : 'timetable.clear')}
-        onPress={removeTimetable}
-      />
-    </>
+    <Button
+      isSmall
+      variant="destructive"
+      label={t(laterTimetable ? 'timetable.delete' : 'timetable.clear')}
+      onPress={removeTimetable}
+    />
   );
 }

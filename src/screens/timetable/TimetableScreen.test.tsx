@@ -177,6 +177,15 @@ describe('the first entry', () => {
     expect(listSlotTimes(store, '2026-12-08')).toEqual(['08:00-08:45']);
   });
 
+  it('ends when the user visits another tab', async () => {
+    await enterFirstSlot();
+
+    await press('Today', 'tab');
+    await press('Settings', 'tab');
+
+    expect(screen.getByText(/Changes apply from today/)).toBeOnTheScreen();
+  });
+
   it('applies slots from today once it is finished', async () => {
     const { store } = await enterFirstSlot();
     await press('Done entering');

@@ -11,7 +11,7 @@ import { hasRotatingSlot } from '../../domain/timetable/timetable';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { RotationSettings } from './RotationSettings';
-import { TimetableActions } from './TimetableActions';
+import { RemoveTimetableButton, TimetableActions } from './TimetableActions';
 import { TimetableOverview } from './TimetableOverview';
 import { useEditedTimetable } from './useEditedTimetable';
 import { WeekdaySlots } from './WeekdaySlots';
@@ -97,6 +97,7 @@ export function TimetableScreen({ navigation }: ScreenProps<'Timetable'>) {
           fromDate={fromDate}
         />
       ))}
+      <RemoveTimetableButton edited={edited} />
     </>
   );
   return (

@@ -5,6 +5,7 @@ import { RowGroup } from '../../components/ui/RowGroup';
 import { Section } from '../../components/ui/Section';
 import type { TimetableSlot } from '../../domain/records/records';
 import type { CalendarDate } from '../../domain/time/calendarDate';
+import { useStoreState } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 
 interface WeekdaySlotsProps {
@@ -15,8 +16,22 @@ interface WeekdaySlotsProps {
 
 export function WeekdaySlots({ weekday, slots, fromDate }: WeekdaySlotsProps) {
   const navigation = useNavigation();
-  const { t, formatWeekday } = useLocale();
+  const { t, formatDate, formatWeekday } = useLocale();
   const weekdayName = formatWeekday(weekday, 'weekday');
+  const categories = useStoreState((state) => state.categories);
+
+  function describeSlot({ rotation, validFromDate, categoryId }: TimetableSlot): string {
+    const isArchived = categories.some(({ id, archived }) => id === categoryId && archived);
+    return [
+      rotation !== 'every' && t(`timetable.rotations.${rotation}`),
+      validFromDate > fromDate &&
+        t('timetable.from', { date: formatDate(validFromDate, 'medium') }),
+      isArchived && t('timetable.archived'),
+    ]
+      .filter(Boolean)
+      .join(' · ');
+  }
+
   return (
     <Section title={weekdayName}>
       <RowGroup>
@@ -24,9 +39,7 @@ export function WeekdaySlots({ weekday, slots, fromDate }: WeekdaySlotsProps) {
           <SlotRow
             key={slot.id}
             slot={slot}
-            detail={
-              slot.rotation === 'every' ? undefined : t(`timetable.rotations.${slot.rotation}`)
-            }
+            detail={describeSlot(slot)}
             onPress={() => navigation.navigate('SlotEditor', { fromDate, slotId: slot.id })}
           />
         ))}

@@ -1,7 +1,9 @@
-import type { DayInterval } from '../../domain/time/dayInterval';
+import { type DayInterval, getIntervalMinutes } from '../../domain/time/dayInterval';
 
-/** A block of up to 45 minutes is one point a minute, plus the gap between blocks. */
-const MAX_STEP_HEIGHT = 46;
+/** A touch target, plus the gap between blocks. */
+const LESSON_HEIGHT = 46;
+const MIN_LESSON_MINUTES = 40;
+const MAX_LESSON_MINUTES = 90;
 const MIN_BLOCK_HEIGHT = 26;
 const MAX_BREAK_HEIGHT = 12;
 const MIN_LABEL_DISTANCE = 20;
@@ -19,6 +21,10 @@ export function createGridScale(intervals: readonly DayInterval[]): GridScale {
   const minutes = [
     ...new Set(intervals.flatMap((item) => [item.startMinuteOfDay, item.endMinuteOfDay])),
   ].sort((left, right) => left - right);
+  const lessonLengths = intervals
+    .map(getIntervalMinutes)
+    .filter((length) => length >= MIN_LESSON_MINUTES);
+  const minuteHeight = LESSON_HEIGHT / Math.min(MAX_LESSON_MINUTES, ...lessonLengths);
   const offsets = new Map<number, number>();
   const getOffset = (minuteOfDay: number) => offsets.get(minuteOfDay) ?? 0;
   const labels: GridScale['labels'] = [];
@@ -33,7 +39,7 @@ export function createGridScale(intervals: readonly DayInterval[]): GridScale {
       .map((item) => getOffset(item.startMinuteOfDay) + MIN_BLOCK_HEIGHT);
     const stepHeight =
       openIntervals.length > 0
-        ? Math.min(stepMinutes + 1, MAX_STEP_HEIGHT)
+        ? stepMinutes * minuteHeight
         : Math.min(stepMinutes / 2, MAX_BREAK_HEIGHT);
     height = Math.max(height + stepHeight, ...minOffsets);
     offsets.set(minute, height);

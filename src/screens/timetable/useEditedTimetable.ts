@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import type { Timetable, TimetableSlot } from '../../domain/records/records';
 import type { CalendarDate } from '../../domain/time/calendarDate';
 import { listTimetableSlots } from '../../domain/timetable/slotLookup';
@@ -22,6 +23,7 @@ export interface EditedTimetable {
  * or the day ends. During it, changes apply from the date that was chosen for the first slot.
  */
 export function useEditedTimetable(): EditedTimetable {
+  const navigation = useNavigation();
   const todayDate = useTodayDate();
   const laterTimetables = useStoreState((state) =>
     state.timetables.filter(({ validFromDate }) => validFromDate > todayDate),
@@ -42,6 +44,11 @@ export function useEditedTimetable(): EditedTimetable {
   const [firstEntryDate, setFirstEntryDate] = useState<CalendarDate | null>(null);
   if (!laterTimetable && slots.length === 0 && firstEntryDate !== todayDate)
     setFirstEntryDate(todayDate);
+  // The screen stays mounted on another tab. A sheet does not change the state of the tabs.
+  useEffect(
+    () => navigation.getParent()?.addListener('state', () => setFirstEntryDate(null)),
+    [navigation],
+  );
   const [startDate = shownDate] = slots.map(({ validFromDate }) => validFromDate).sort();
   const appliesFromStart = startDate > todayDate || firstEntryDate === todayDate;
 
