@@ -39,6 +39,8 @@ const SLOT_PATTERNS: SlotPattern[] = [
   { weekdays: [3], startHour: 11.25, endHour: 12, category: 'parentMeetings', rotation: 'b' },
 ];
 
+const SAMPLE_CLASS_NAMES = ['9b', '7a', '6c', '10a'];
+
 export function createTimetable(validFromDate: CalendarDate): TimetableSlot[] {
   return SLOT_PATTERNS.flatMap(({ weekdays, startHour, endHour, category, rotation }, index) =>
     weekdays.map((weekday) => ({
@@ -47,6 +49,9 @@ export function createTimetable(validFromDate: CalendarDate): TimetableSlot[] {
       startMinuteOfDay: startHour * 60,
       endMinuteOfDay: endHour * 60,
       categoryId: DEFAULT_CATEGORY_IDS[category],
+      ...(category === 'school' && {
+        className: SAMPLE_CLASS_NAMES[(index + weekday) % SAMPLE_CLASS_NAMES.length],
+      }),
       place: 'school',
       rotation,
       validFromDate,

@@ -97,7 +97,14 @@ export const RECORD_RULES: { [Type in RecordType]: RecordRules<RecordsByType[Typ
   rotationChanges: { erasedFields: {} },
   timetableSlots: {
     erasedFields: { className: undefined },
-    getEqualityKey: (slot) => [getSlotKey(slot), slot.timetableId, slot.validToDate].join(),
+    // Only a first version may take its duplicate's earlier date: a later one has a predecessor.
+    getEqualityKey: (slot) =>
+      [
+        getSlotKey(slot),
+        slot.timetableId,
+        slot.seriesId && slot.validFromDate,
+        slot.validToDate,
+      ].join(),
     combineEqual: combineSlots,
     mapCategoryIds: mapCategoryId,
   },

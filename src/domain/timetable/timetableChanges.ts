@@ -3,61 +3,78 @@ import { markDeleted, type Timetable, type TimetableSlot } from '../records/reco
 import { addDays, type CalendarDate } from '../time/calendarDate';
 import { findLatestOn } from './rotation';
 import { listTimetableSlots, type SlotRecords } from './slotLookup';
-import { type ChangeDates, getSeriesId, type SlotFields, toSlotFields } from './timetable';
+import {
+  type ChangeDates,
+  getSeriesId,
+  getSlotKey,
+  type SlotFields,
+  toSlotFields,
+} from './timetable';
 
 // Each function returns the records to save for a change that applies from `fromDate`. None of
 // them alters the slots of an earlier date.
 
-export type NewSlot = SlotFields & { seriesId: string };
+export type NewSlot = SlotFields & { id: string };
 
-function createVersion(
-  fields: SlotFields,
-  seriesId: string,
+function createSlot(
+  slot: NewSlot,
   validFromDate: CalendarDate,
   timetableId: string | undefined,
 ): TimetableSlot {
   return {
-    ...toSlotFields(fields),
-    id: `${seriesId}_${validFromDate}`,
+    ...toSlotFields(slot),
+    id: slot.id,
     updatedAt: 0,
     deleted: false,
-    seriesId,
     validFromDate,
     ...(timetableId && { timetableId }),
   };
 }
 
-/** Ends each version of `slot` on the day before `fromDate`, and deletes those that start later. */
+/** The id is derived, so that of two devices' changes from one date the newer wins. */
+function createNextVersion(
+  slot: TimetableSlot,
+  validFromDate: CalendarDate,
+  timetableId: string | undefined,
+): TimetableSlot {
+  const seriesId = getSeriesId(slot);
+  const id = `${seriesId}_${validFromDate}`;
+  return { ...createSlot({ ...slot, id }, validFromDate, timetableId), seriesId };
+}
+
+/**
+ * Ends the versions of `slot`, and the slots that equal it, on the day before `fromDate`. Deletes
+ * those that start later.
+ */
 export function planSlotRemoval(
   records: SlotRecords,
   slot: TimetableSlot,
   fromDate: CalendarDate,
 ): TimetableSlot[] {
   return records.timetableSlots
-    .filter((version) => getSeriesId(version) === getSeriesId(slot))
-    .filter((version) => version.timetableId === slot.timetableId)
+    .filter(
+      (other) => getSeriesId(other) === getSeriesId(slot) || getSlotKey(other) === getSlotKey(slot),
+    )
+    .filter((other) => other.timetableId === slot.timetableId)
     .filter(({ validToDate }) => validToDate === undefined || validToDate >= fromDate)
-    .map((version) =>
-      version.validFromDate >= fromDate
-        ? markDeleted(version)
-        : { ...version, validToDate: addDays(fromDate, -1) },
+    .map((other) =>
+      other.validFromDate >= fromDate
+        ? markDeleted(other)
+        : { ...other, validToDate: addDays(fromDate, -1) },
     );
 }
 
+/** A version that covers no date before `fromDate` is changed in place. */
 export function planSlotEdit(
   records: SlotRecords,
   slot: TimetableSlot,
   fields: SlotFields,
   fromDate: CalendarDate,
 ): TimetableSlot[] {
-  const validFromDate = slot.validFromDate > fromDate ? slot.validFromDate : fromDate;
-  const version = createVersion(fields, getSeriesId(slot), validFromDate, slot.timetableId);
-  const endedVersions = planSlotRemoval(records, slot, fromDate);
-  // A version from `fromDate` that was combined with an older duplicate still covers earlier dates.
-  const isIdInUse = endedVersions.some(({ id, deleted }) => id === version.id && !deleted);
-  return upsertRecords(endedVersions, [
-    isIdInUse ? { ...version, id: `${version.id}_2` } : version,
-  ]);
+  const edited = { ...slot, className: undefined, ...toSlotFields(fields) };
+  const version =
+    slot.validFromDate >= fromDate ? edited : createNextVersion(edited, fromDate, slot.timetableId);
+  return upsertRecords(planSlotRemoval(records, slot, fromDate), [version]);
 }
 
 export function planTimetableDeletion(
@@ -90,9 +107,7 @@ export function planNewTimetable(
       ({ validFromDate }) => validFromDate >= fromDate && validFromDate <= replacedToDate,
     ),
   );
-  const copies = slots.map((slot) =>
-    createVersion(slot, getSeriesId(slot), fromDate, timetable.id),
-  );
+  const copies = slots.map((slot) => createNextVersion(slot, fromDate, timetable.id));
   return {
     timetables: upsertRecords(replaced.timetables, [timetable]),
     timetableSlots: upsertRecords(replaced.timetableSlots, copies),
@@ -118,6 +133,6 @@ export function planSlotAddition(
     ? planNewTimetable(records, [], fromDate, todayDate)
     : { timetables: [], timetableSlots: [] };
   const timetableId = replacesHistory ? fromDate : findLatestOn(records.timetables, fromDate)?.id;
-  const newSlots = slots.map((slot) => createVersion(slot, slot.seriesId, fromDate, timetableId));
+  const newSlots = slots.map((slot) => createSlot(slot, fromDate, timetableId));
   return { ...start, timetableSlots: upsertRecords(start.timetableSlots, newSlots) };
 }

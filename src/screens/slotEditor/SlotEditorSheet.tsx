@@ -76,7 +76,7 @@ export function SlotEditorSheet({ route }: ScreenProps<'SlotEditor'>) {
     if (!original) {
       const newSlots = draftSlots.map((slot) => ({
         ...slot,
-        seriesId: `${idPrefix}_${slot.weekday}`,
+        id: `${idPrefix}_${slot.weekday}`,
       }));
       return addSlots(store, newSlots, { fromDate, todayDate });
     }

@@ -46,7 +46,7 @@ export function TimetableOverview({ slots, weekdays, dates }: TimetableOverviewP
       return;
     }
     void selectionAsync();
-    void addSlots(store, [{ ...fields, seriesId: store.createId() }], dates);
+    void addSlots(store, [{ ...fields, id: store.createId() }], dates);
   }
 
   return (

@@ -56,7 +56,7 @@ export function TimetableFromWeekSheet({ route }: ScreenProps<'TimetableFromWeek
   const preselectedCandidates = listPreselectedCandidates(candidates);
   const rows = candidates.map((candidate) => {
     const id = `${idPrefix}_${candidate.weekday}_${candidate.startMinuteOfDay}`;
-    const slot = { ...candidate, id, seriesId: id, rotation } as const;
+    const slot = { ...candidate, id, rotation } as const;
     const hasConflict = findConflictingSlot(slot, existingSlots) !== undefined;
     const isChecked = selectionById[id] ?? preselectedCandidates.includes(candidate);
     return { slot, hasConflict, isSelected: !hasConflict && isChecked };

@@ -32,7 +32,7 @@ async function createDevice(timetableSlots = [], records = {}) {
 }
 
 function enterSlot(store, slot, dates) {
-  return addSlots(store, [{ ...slot, seriesId: store.createId() }], dates);
+  return addSlots(store, [{ ...slot, id: store.createId() }], dates);
 }
 
 function listSuggested(store, fromDate, toDate) {
@@ -157,6 +157,18 @@ describe('on two devices', () => {
 
     expect(devices[0].getState().timetableSlots).toHaveLength(1);
     expect(devices[0].getState().entries.byMonth.get('2027-01')).toHaveLength(1);
+  });
+
+  it('deletes a slot together with the equal one that the other device edited', async () => {
+    const otherSlot = createSlot(1, '09:00-09:45');
+    const [first, second] = [await createDevice([MONDAY_SLOT]), await createDevice([otherSlot])];
+    await editSlot(second, otherSlot, MONDAY_SLOT, FRIDAY);
+    await syncDevices(first, second);
+    expect(listSlotTimes(first, '2027-01-18')).toEqual(['08:00-08:45']);
+
+    await removeSlots(first, listTimetableSlots(first.getState(), FRIDAY), FRIDAY);
+
+    expect(listSlotTimes(first, '2027-01-18')).toEqual([]);
   });
 
   it('has one later timetable after both prepared it', async () => {
