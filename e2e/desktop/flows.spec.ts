@@ -114,7 +114,7 @@ test('resets the window title when the timer stops', async ({ page }) => {
 
 test('shows no notification before a timer reaches 12 hours', async ({ page }) => {
   const titles = await recordNotificationTitles(page);
-  await openApp(page);
+  await openApp(page, { now: '2027-01-14T07:00:00+01:00' });
   await getButton(page, 'Start Marking').click();
 
   await page.clock.fastForward('11:58:00');
