@@ -30,7 +30,7 @@ export const backup: typeof english = {
     absences: 'Abwesenheiten',
     categories: 'Kategorien',
     workSchedules: 'Arbeitszeiten',
-    balanceAdjustments: 'Saldokorrekturen',
+    balanceAdjustments: 'Saldobuchungen',
     unworkedDays: 'Tage ohne Arbeit',
     classRenames: 'Umbenannte Klassen',
     timetables: 'Stundenplanwechsel',

@@ -11,7 +11,7 @@ export const recovery: typeof english = {
     storage: 'Der Gerätespeicher',
     categories: 'Kategorien',
     workSchedules: 'Arbeitszeit',
-    balanceAdjustments: 'Saldokorrekturen',
+    balanceAdjustments: 'Saldobuchungen',
     absences: 'Abwesenheiten',
     timetableSlots: 'Stundenplan',
     settings: 'Einstellungen',

@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     alignContent: 'center',
     columnGap: spacing.md,
-    paddingVertical: spacing.xs,
+    paddingVertical: 7,
   },
   label: { flexShrink: 1 },
   value: { marginLeft: 'auto' },

@@ -3,6 +3,7 @@ import { createSchedule } from '../../../test/records';
 import { fillField, press, renderApp } from '../../../test/renderApp';
 import { createAnnualSchedule, HOLIDAYS_2026 } from '../../../test/schoolYear';
 import { toSettingRecords } from '../../domain/records/settings';
+import { listEffectiveSchedules } from '../../domain/schedules/workSchedule';
 
 const HOLIDAY_NOTICE = 'Your calendar has 60 days of school holidays. Are all of them off?';
 
@@ -71,7 +72,7 @@ it('asks for the counts of a new school year, and saves them from its first day'
   await fillField('School days', '188');
   await press('Save');
 
-  expect(store.getState().workSchedules).toMatchObject([
+  expect(listEffectiveSchedules(store.getState().workSchedules)).toMatchObject([
     { validFromDate: '2026-08-01', schoolDayCount: 193 },
     { validFromDate: '2027-08-01', schoolDayCount: 188, annualMinutes: 108_000 },
   ]);
