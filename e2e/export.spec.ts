@@ -56,3 +56,12 @@ for (const { name, localeTag, format, scale } of PAGE_SETUPS) {
     expect(pdf.toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(4);
   });
 }
+
+test("prints without the browser's own header and footer", async ({ page }) => {
+  await page.setContent(buildPdfHtml(createPdfInput()));
+
+  const plainPdf = await page.pdf();
+  const pdfWithHeader = await page.pdf({ displayHeaderFooter: true });
+
+  expect(pdfWithHeader).toHaveLength(plainPdf.length);
+});

@@ -41,6 +41,7 @@ export function createPdfInput({
   const report = buildReport(reportInput);
   return {
     statement: buildStatement({ report, earlierBalanceMinutes, adjustments }),
+    budgetStatuses: [],
     categories: CATEGORIES,
     settings: DEFAULT_SETTINGS,
     options: DEFAULT_PDF_OPTIONS,

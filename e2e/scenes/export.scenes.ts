@@ -1,7 +1,19 @@
+import type { Page } from '@playwright/test';
+import type { Translate } from '../../src/locales/locale';
+import { createBudget } from '../../test/budgets';
 import { createEntry } from '../../test/records';
 import { openApp } from '../support/openApp';
 import { openExport } from '../support/openExport';
 import type { Scene } from '../support/scenes';
+
+async function openBudgetExport(page: Page, t: Translate, path: string): Promise<void> {
+  await openApp(page, { records: { budgets: [createBudget()] }, path });
+  await page.getByRole('tab', { name: t('common.tabs.reports') }).click();
+  await page.getByRole('radio', { name: t('reports.range.modes.schoolYear') }).click();
+  await page.getByRole('button', { name: /^Directed time/ }).click();
+  await page.getByRole('button', { name: t('exports.budget.title') }).click();
+  await page.getByText(t('exports.budget.contentsTitle')).waitFor();
+}
 
 export const scenes: Scene[] = [
   {
@@ -14,9 +26,14 @@ export const scenes: Scene[] = [
   {
     name: 'pdf',
     async runSteps({ page, t }) {
-      await openApp(page, { data: 'sample' });
+      await openApp(page, { data: 'sample', records: { budgets: [createBudget()] } });
       await openExport(page, t, { format: 'pdf', mode: 'schoolYear' });
     },
+  },
+  { name: 'budget', runSteps: ({ page, t }) => openBudgetExport(page, t, '/') },
+  {
+    name: 'budget-locked',
+    runSteps: ({ page, t }) => openBudgetExport(page, t, '/?billing=expired'),
   },
   {
     name: 'personal-statement',

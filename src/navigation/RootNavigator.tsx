@@ -13,6 +13,7 @@ import { CatchUpSheet } from '../screens/catchUp/CatchUpSheet';
 import { CategoryEditorSheet } from '../screens/categoryEditor/CategoryEditorSheet';
 import { ClassEditorSheet } from '../screens/classes/ClassEditorSheet';
 import { EntryEditorSheet } from '../screens/entryEditor/EntryEditorSheet';
+import { BudgetExportSheet } from '../screens/export/BudgetExportSheet';
 import { ExportSheet } from '../screens/export/ExportSheet';
 import { ImportHoursSheet } from '../screens/importHours/ImportHoursSheet';
 import { MoveEntriesSheet } from '../screens/moveEntries/MoveEntriesSheet';
@@ -74,6 +75,7 @@ export function RootNavigator() {
         <Root.Screen name="ImportHours" component={ImportHoursSheet} />
         <Root.Screen name="Restore" component={RestoreSheet} />
         <Root.Screen name="Export" component={ExportSheet} />
+        <Root.Screen name="BudgetExport" component={BudgetExportSheet} />
         <Root.Screen name="Subscription" component={SubscriptionSheet} />
         <Root.Screen name="SyncCode" component={SyncCodeSheet} />
         <Root.Screen name="JoinSync" component={JoinSheet} />

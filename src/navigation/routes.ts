@@ -61,6 +61,7 @@ export type SheetParamList = {
   ImportHours: undefined;
   Restore: undefined;
   Export: { range: DateRange };
+  BudgetExport: { budgetId: string };
   Subscription: undefined;
   SyncCode: { purpose: 'setUp' | 'changeCode' };
   JoinSync: undefined;

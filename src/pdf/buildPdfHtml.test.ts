@@ -55,7 +55,7 @@ describe('page one', () => {
   it('displays the rest of a running period as hours to go', () => {
     expect(buildPdfText({ now: '2027-01-14 07:00' })).toContain(
       'it is counted up to 14 Jan 2027, whose plan counts only as far as it is worked. ' +
-        '16:00 planned hours are still to go.',
+        '40:00 hours are still to go to meet the whole period’s plan.',
     );
   });
 

@@ -1,6 +1,7 @@
 import { buildDocument } from './layout/document';
 import { buildPdfContent, type PdfInput } from './pdfContent';
 import { renderAbsenceTable } from './sections/absenceTable';
+import { renderBudgetTable } from './sections/budgetTable';
 import { renderCategoryChart } from './sections/categoryChart';
 import { renderClassTable } from './sections/classTable';
 import { renderClosing } from './sections/closing';
@@ -27,6 +28,7 @@ export function buildPdfHtml(input: PdfInput): string {
     options.includesOffHours && hasRecordedTime && renderOffHours(content),
     options.includesLongHours && hasRecordedTime && renderLongHours(content),
     options.includesClasses && renderClassTable(content),
+    options.includesBudgets && renderBudgetTable(content),
     renderWeeklyTable(content),
     renderAbsenceTable(content),
     options.includesEntries && renderEntryTable(content),

@@ -1,5 +1,6 @@
 import { maskSickDays } from '../domain/absences/absenceMasking';
 import type { Statement } from '../domain/balance/statement';
+import type { BudgetStatus } from '../domain/budgets/budgetStatus';
 import { buildReport, type Report, type ReportInput } from '../domain/counting/report';
 import type { Category } from '../domain/records/records';
 import type { Settings } from '../domain/records/settings';
@@ -43,6 +44,8 @@ export function changePdfOptions(options: PdfOptions, changes: Partial<PdfOption
 export interface PdfInput extends ReportInput {
   /** The statement that Reports displays for `range`. */
   statement: Statement;
+  /** The budgets of the school years that `range` overlaps. */
+  budgetStatuses: readonly BudgetStatus[];
   categories: readonly Category[];
   settings: Settings;
   options: PdfOptions;

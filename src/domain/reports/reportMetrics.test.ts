@@ -2,9 +2,10 @@ import fc from 'fast-check';
 import { createAbsence, createEntry, createSchedule } from '../../../test/records';
 import { createReportInput } from '../../../test/reportInput';
 import { buildReport } from '../counting/report';
+import { sumBy } from '../counting/sum';
 import { ABSENCE_TYPES } from '../records/records';
 import { addDays } from '../time/calendarDate';
-import { sumFutureMinutes, sumPlannedToDateMinutes } from './reportMetrics';
+import { sumPlannedToDateMinutes } from './reportMetrics';
 
 const dateArbitrary = fc.nat(8).map((dayIndex) => addDays('2027-01-10', dayIndex));
 const entryArbitrary = fc
@@ -26,8 +27,11 @@ it('accounts for every minute of balanceToDateMinutes', () => {
       const input = createReportInput(overrides);
       const report = buildReport(input);
 
+      const futureDays = report.days.filter(
+        ({ date, plan }) => date > input.todayDate && plan.isTracked,
+      );
       const omittedMinutes =
-        report.untrackedMinutes + sumFutureMinutes(report.days, input.todayDate);
+        report.untrackedMinutes + sumBy(futureDays, (day) => day.recordedMinutes);
       const plannedMinutes = sumPlannedToDateMinutes(report.days, input.todayDate);
 
       expect(report.actualMinutes - omittedMinutes - plannedMinutes).toBe(

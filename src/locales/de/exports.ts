@@ -59,6 +59,14 @@ export const exports: typeof english = {
     message:
       'Das PDF zeigt deine Summen, Diagramme, Wochen und Abwesenheiten, fertig zum Drucken und Unterschreiben. CSV ist immer kostenlos.',
   },
+  budget: {
+    title: 'Budget exportieren',
+    fileName: 'Budget_%{fromDate}_%{toDate}',
+    contentsTitle: 'Eine Seite zum Unterschreiben',
+    contents:
+      'Genutzte und übrige Stunden, die Prognose und die Stunden nach Monat und Kategorie. Saldo, Abwesenheiten und Notizen stehen nicht darauf.',
+    deleted: 'Dieses Budget wurde gelöscht.',
+  },
   action: '%{format} exportieren',
   progress: 'Datei wird erstellt …',
   failed: 'Die Datei ließ sich nicht erstellen oder teilen. Prüfe, ob genug Speicher frei ist.',
@@ -73,7 +81,7 @@ export const exports: typeof english = {
     laterToday: 'Der Saldo enthält %{duration}, die für später am letzten Tag eingetragen sind.',
     soFar:
       'Der Zeitraum läuft noch: Gezählt wird bis zum %{date}, dessen Soll nur so weit zählt, wie es erfüllt ist.',
-    toGo: '%{duration} Sollstunden stehen noch aus.',
+    toGo: 'Bis zum Soll des ganzen Zeitraums fehlen noch %{duration} Stunden.',
     summary: {
       over: '%{duration} Stunden über dem Soll',
       under: '%{duration} Stunden unter dem Soll',
@@ -91,12 +99,9 @@ export const exports: typeof english = {
     statement: {
       title: 'Stundenkonto',
       item: 'Posten',
-      broughtForward: 'Übertrag',
       before: 'Vor dem %{date}',
-      period: 'Dieser Zeitraum',
       periodSoFar: 'Dieser Zeitraum bisher',
-      adjustment: 'Korrektur',
-      overall: 'Gesamt',
+      adjustment: 'Saldokorrektur',
     },
     personalStatement: 'Stellungnahme',
     recordedAndCredited: 'Erfasst und gutgeschrieben',
@@ -140,6 +145,33 @@ export const exports: typeof english = {
       days: { period: 'Tag', duration: 'Std.', extreme: 'Längster: %{duration}' },
       weeks: { period: 'Woche', duration: 'Std.', extreme: 'Längste: %{duration}' },
       rests: { period: 'Nacht', duration: 'Ruhe', extreme: 'Kürzeste: %{duration}' },
+    },
+    budgets: {
+      title: 'Budgets, Stand %{date}',
+      name: 'Budget',
+      kind: 'Art',
+      standing: 'Stand',
+      passed: 'Die Grenze wurde am %{date} überschritten.',
+      willPass: 'Laut Prognose wird die Grenze am %{date} überschritten.',
+    },
+    budget: {
+      title: 'Budgetnachweis',
+      used: 'Stunden genutzt',
+      usedOf: {
+        target: 'Stunden genutzt, bei einem Ziel von %{amount}',
+        limit: 'Stunden genutzt, bei einer Grenze von %{amount}',
+      },
+      hours: '%{duration}',
+      share: '%{duration} (%{percentage} % der Jahresstunden)',
+      dayCount: 'Tage mit erfasster Zeit',
+      asOf: 'Stand: %{date}.',
+      forecast:
+        'Die Prognose addiert die für später eingetragene Zeit und den Stundenplan der übrigen Schultage.',
+      byMonth: 'Stunden nach Monat',
+      otherCategories: { one: '1 weitere Kategorie', other: '%{count} weitere Kategorien' },
+      methodTitle: 'So wird gezählt',
+      allCategories: 'Das Budget zählt die erfasste Zeit aller Kategorien.',
+      someCategories: 'Das Budget zählt nur die erfasste Zeit seiner eigenen Kategorien.',
     },
     classes: { title: 'Stunden nach Klasse', className: 'Klasse', none: 'Ohne Klasse' },
     weeks: { title: 'Wochen', week: 'KW', absentDays: 'Tage abwesend' },

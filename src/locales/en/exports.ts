@@ -57,6 +57,14 @@ export const exports = {
     message:
       'The PDF sets out your totals, charts, weeks and absences, ready to print and sign. CSV is always free.',
   },
+  budget: {
+    title: 'Export budget',
+    fileName: 'budget_%{fromDate}_%{toDate}',
+    contentsTitle: 'One page to print and sign',
+    contents:
+      'The hours used and left, the forecast, and the hours by month and category. It shows no balance, absences or notes.',
+    deleted: 'This budget was deleted.',
+  },
   action: 'Export %{format}',
   progress: 'Creating the file…',
   failed: 'The file could not be created or shared. Check that there is free storage.',
@@ -71,7 +79,7 @@ export const exports = {
     laterToday: 'The balance includes %{duration} entered for later on the last day.',
     soFar:
       'The period has not ended: it is counted up to %{date}, whose plan counts only as far as it is worked.',
-    toGo: '%{duration} planned hours are still to go.',
+    toGo: '%{duration} hours are still to go to meet the whole period’s plan.',
     summary: {
       over: '%{duration} hours more than planned',
       under: '%{duration} hours less than planned',
@@ -89,12 +97,9 @@ export const exports = {
     statement: {
       title: 'Balance statement',
       item: 'Item',
-      broughtForward: 'Brought forward',
       before: 'Before %{date}',
-      period: 'This period',
       periodSoFar: 'This period so far',
       adjustment: 'Adjustment',
-      overall: 'Overall',
     },
     personalStatement: 'Personal statement',
     recordedAndCredited: 'Recorded and credited',
@@ -138,6 +143,33 @@ export const exports = {
       days: { period: 'Day', duration: 'Hours', extreme: 'Longest: %{duration}' },
       weeks: { period: 'Week', duration: 'Hours', extreme: 'Longest: %{duration}' },
       rests: { period: 'Night', duration: 'Rest', extreme: 'Shortest: %{duration}' },
+    },
+    budgets: {
+      title: 'Budgets as of %{date}',
+      name: 'Budget',
+      kind: 'Type',
+      standing: 'Standing',
+      passed: 'The limit was passed on %{date}.',
+      willPass: 'By the forecast, the limit will be passed on %{date}.',
+    },
+    budget: {
+      title: 'Budget statement',
+      used: 'hours used',
+      usedOf: {
+        target: 'hours used of a target of %{amount}',
+        limit: 'hours used of a limit of %{amount}',
+      },
+      hours: '%{duration}',
+      share: '%{duration} (%{percentage}% of the annual hours)',
+      dayCount: 'Days on which it was used',
+      asOf: 'Counted up to %{date}.',
+      forecast:
+        'The forecast adds the time entered for later and the timetable on the school days left.',
+      byMonth: 'Hours by month',
+      otherCategories: { one: '1 other category', other: '%{count} other categories' },
+      methodTitle: 'How the time is counted',
+      allCategories: 'The budget counts the time recorded in all categories.',
+      someCategories: 'The budget counts only the time recorded in its own categories.',
     },
     classes: { title: 'Hours by class', className: 'Class', none: 'Without a class' },
     weeks: { title: 'Weeks', week: 'Week', absentDays: 'Days absent' },

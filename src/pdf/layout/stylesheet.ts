@@ -61,6 +61,11 @@ dd.muted { font-size: 9.5px }
 .figure.minor { padding-top: 8px; color: ${text}; font-size: 26px; line-height: 36px; letter-spacing: -0.4px }
 .comparison { margin: 8px 0 6px }
 .bar { display: block; height: 7px; margin-top: 4px; border-radius: 2px }
+.track { margin: 8px 0 4px; border-radius: 2px; background: ${PLANNED_COLOR} }
+.finding { margin-top: 8px; font-weight: 700 }
+.columns { display: flex; gap: 24px }
+.columns > section { flex: 1; margin-bottom: 18px }
+.columns table { line-height: 17px }
 
 .personal-statement { break-inside: auto }
 blockquote { padding-left: 12px; border-left: 3px solid ${accent} }

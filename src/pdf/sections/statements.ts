@@ -15,12 +15,16 @@ export function renderBalanceStatement({
   if (broughtForwardMinutes === 0 && adjustments.length === 0) return false;
 
   const broughtForwardCells = [
-    t('exports.pdf.statement.broughtForward'),
+    t('balance.statement.broughtForward'),
     t('exports.pdf.statement.before', { date: formatDate(range.fromDate, 'medium') }),
     formatBalance(broughtForwardMinutes),
   ];
   const periodCells = [
-    t(report.isInProgress ? 'exports.pdf.statement.periodSoFar' : 'exports.pdf.statement.period'),
+    t(
+      report.isInProgress
+        ? 'exports.pdf.statement.periodSoFar'
+        : 'balance.statement.periods.custom',
+    ),
     formatDateRange(report.range),
     formatBalance(periodMinutes),
   ];
@@ -37,7 +41,7 @@ export function renderBalanceStatement({
       { title: t('exports.pdf.hours'), widthPercent: 14, isNumeric: true },
     ],
     rows: [...earlierRows, periodCells, ...adjustmentCells].map((cells) => ({ cells })),
-    totalCells: [t('exports.pdf.statement.overall'), '', formatBalance(overallMinutes)],
+    totalCells: [t('balance.statement.overall'), '', formatBalance(overallMinutes)],
   });
 }
 

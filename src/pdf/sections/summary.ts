@@ -75,8 +75,7 @@ function renderSchoolWeek(average: SchoolWeekAverage, { t }: Locale): Html {
 export function renderSummary(content: PdfContent): Html {
   const { report, wholeReport, todayDate, locale } = content;
   const { t, formatDate } = locale;
-  const remainingMinutes =
-    wholeReport.plannedMinutes - sumPlannedToDateMinutes(wholeReport.days, todayDate);
+  const { remainingMinutes } = wholeReport;
   // The average of a single week would repeat the balance.
   const average = report.weeks.length > 1 ? getSchoolWeekAverage(report) : null;
   const remarks = [

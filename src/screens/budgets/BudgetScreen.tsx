@@ -58,7 +58,14 @@ function BudgetPage({ budget }: { budget: Budget }) {
           title={getBudgetName(budget, locale)}
           eyebrow={formatDateRange(range)}
           actions={
-            <IconButton icon="edit" accessibilityLabel={t('budgets.edit')} onPress={openEditor} />
+            <>
+              <IconButton
+                icon="share"
+                accessibilityLabel={t('exports.budget.title')}
+                onPress={() => navigation.navigate('BudgetExport', { budgetId: id })}
+              />
+              <IconButton icon="edit" accessibilityLabel={t('budgets.edit')} onPress={openEditor} />
+            </>
           }
         />
       }

@@ -1,11 +1,7 @@
 import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { LongEntryNotice } from '../../components/entries/LongEntryNotice';
 import { AppText } from '../../components/ui/AppText';
-import { Card } from '../../components/ui/Card';
-import { IconChip } from '../../components/ui/IconChip';
 import { Notice } from '../../components/ui/Notice';
-import { useLayout } from '../../components/ui/useLayout';
 import { listElapsedSegments } from '../../domain/counting/elapsedTime';
 import type { Report } from '../../domain/counting/report';
 import { sumBy } from '../../domain/counting/sum';
@@ -14,9 +10,8 @@ import { sumIntervalMinutes } from '../../domain/time/dayInterval';
 import { formatDuration } from '../../domain/time/duration';
 import { useNow } from '../../hooks/useClock';
 import { useLocale } from '../../locales/LocaleProvider';
-import { useTheme } from '../../theme/ThemeProvider';
-import { spacing } from '../../theme/tokens';
 import type { ExportFormat } from './createExportFile';
+import { DocumentCard } from './DocumentCard';
 
 interface ExportContentsProps {
   format: ExportFormat;
@@ -25,8 +20,6 @@ interface ExportContentsProps {
 
 /** Displays the file's contents, and why its rows may show less than end minus start. */
 export function ExportContents({ format, report }: ExportContentsProps) {
-  const { colors } = useTheme();
-  const { isLargeText } = useLayout();
   const { t, formatDateRange, formatSpokenDuration } = useLocale();
   const nowMs = useNow().timestampMs;
   const overlapMinutes = useMemo(
@@ -42,26 +35,19 @@ export function ExportContents({ format, report }: ExportContentsProps) {
 
   return (
     <>
-      <Card tint={colors.accent}>
-        <View style={styles.heading}>
-          {!isLargeText && <IconChip icon={isPdf ? 'document' : 'grid'} color={colors.accent} />}
-          <View style={styles.texts}>
-            <AppText role="heading" variant="headline">
-              {t(`exports.contents.${format}Title`)}
-            </AppText>
-            <AppText variant="footnote" tone="secondaryText">
-              {formatDateRange(report.range)}
-            </AppText>
-          </View>
-        </View>
-        <AppText variant="callout">{t(`exports.contents.${format}`)}</AppText>
+      <DocumentCard
+        icon={isPdf ? 'document' : 'grid'}
+        title={t(`exports.contents.${format}Title`)}
+        subtitle={formatDateRange(report.range)}
+        description={t(`exports.contents.${format}`)}
+      >
         <AppText
           variant="calloutStrong"
           accessibilityLabel={formatTotal(formatSpokenDuration(minutes))}
         >
           {formatTotal(formatDuration(minutes))}
         </AppText>
-      </Card>
+      </DocumentCard>
       {count === 0 && <Notice kind="info" message={t('exports.contents.empty')} />}
       {laterMinutes > 0 && (
         <Notice
@@ -79,8 +65,3 @@ export function ExportContents({ format, report }: ExportContentsProps) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  texts: { flex: 1, gap: 1 },
-});

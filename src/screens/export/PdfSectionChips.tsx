@@ -5,6 +5,7 @@ import { useStoreState } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { PdfOptions } from '../../pdf/pdfContent';
 import { selectSettings } from '../../store/selectors';
+import { selectBudgetYears } from './createExportFile';
 
 interface PdfSectionChipsProps {
   report: Report;
@@ -16,11 +17,13 @@ interface PdfSectionChipsProps {
 export function PdfSectionChips({ report, options, onChange }: PdfSectionChipsProps) {
   const { t } = useLocale();
   const { personalStatement } = useStoreState(selectSettings);
+  const hasBudgets = useStoreState((state) => selectBudgetYears(state, report.range).length > 0);
   const keys = [
     personalStatement.trim() !== '' && 'includesPersonalStatement',
     'includesLongHours',
     'includesOffHours',
     report.entries.some(({ className }) => className) && 'includesClasses',
+    hasBudgets && 'includesBudgets',
     'includesEntries',
   ] as const;
   return (
