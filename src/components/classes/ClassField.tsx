@@ -5,6 +5,7 @@ import { useLocale } from '../../locales/LocaleProvider';
 import { FieldError } from '../ui/FieldError';
 import { Section } from '../ui/Section';
 import { TextField } from '../ui/TextField';
+import { useLayout } from '../ui/useLayout';
 import { ClassChips } from './ClassChips';
 import { useRecentClassNames } from './useRecentClassNames';
 
@@ -18,6 +19,7 @@ interface ClassFieldProps {
 /** One text field, with the recent classes as chips if there are any. */
 export function ClassField({ title, initialName, onChange }: ClassFieldProps) {
   const { t } = useLocale();
+  const { isLargeText } = useLayout();
   const { recentNames, chipNames } = useRecentClassNames();
   const [text, setText] = useState(initialName ?? '');
   // Two spellings can both be in use, after an import or a merge.
@@ -42,7 +44,7 @@ export function ClassField({ title, initialName, onChange }: ClassFieldProps) {
       <TextField
         accessibilityLabel={label}
         variant="callout"
-        placeholder={t('classes.placeholder')}
+        placeholder={t(isLargeText ? 'classes.shortPlaceholder' : 'classes.placeholder')}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="done"

@@ -4,6 +4,7 @@ export const classes: typeof english = {
   title: 'Klassen',
   field: 'Klasse',
   placeholder: 'Klasse (optional), etwa 9b Deutsch',
+  shortPlaceholder: 'Klasse (optional)',
   recent: 'Zuletzt verwendete Klassen',
   forTimer: 'Klasse für den laufenden Timer',
   tooLong: 'Verwende höchstens %{limit} Zeichen.',

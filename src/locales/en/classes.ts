@@ -2,6 +2,7 @@ export const classes = {
   title: 'Classes',
   field: 'Class',
   placeholder: 'Class (optional), such as 9b German',
+  shortPlaceholder: 'Class (optional)',
   recent: 'Recent classes',
   forTimer: 'Class for the running timer',
   tooLong: 'Use at most %{limit} characters.',

@@ -14,7 +14,7 @@ const FREE_BORDER_ALPHA = 0.5;
 const LINE_HEIGHT = textVariants.caption.lineHeight;
 const TEXT_PROPS = {
   variant: 'captionStrong',
-  isCentered: true,
+  tone: 'onSolid',
   maxFontSizeMultiplier: 1,
 } as const;
 
@@ -45,7 +45,15 @@ export function SlotBlock({ slot, position, onPress }: BlockProps) {
   const { colors } = useTheme();
   const { name, color, icon } = useCategoryLookup()(slot.categoryId);
   const isRotating = slot.rotation !== 'every';
-  const classLineCount = Math.floor(position.height / LINE_HEIGHT) - (isRotating ? 1 : 0);
+  // One word a line, because a narrow column would break a word in the middle.
+  const [firstWord, ...otherWords] = slot.className?.split(' ') ?? [];
+  const lines = [
+    isRotating && slot.rotation.toUpperCase(),
+    firstWord,
+    !isRotating && otherWords.join(' '),
+  ]
+    .flatMap((line) => line || [])
+    .slice(0, Math.floor(position.height / LINE_HEIGHT));
   return (
     <Touchable
       accessibilityLabel={t('timetable.grid.edit', {
@@ -55,18 +63,12 @@ export function SlotBlock({ slot, position, onPress }: BlockProps) {
       onPress={onPress}
       style={[styles.block, ROTATION_STYLES[slot.rotation], position, { backgroundColor: color }]}
     >
-      {isRotating && (
-        <AppText {...TEXT_PROPS} tone="onSolid">
-          {slot.rotation.toUpperCase()}
+      {lines.map((line, index) => (
+        <AppText key={index} {...TEXT_PROPS} numberOfLines={1} style={styles.line}>
+          {line}
         </AppText>
-      )}
-      {slot.className && classLineCount > 0 ? (
-        <AppText {...TEXT_PROPS} tone="onSolid" numberOfLines={isRotating ? 1 : classLineCount}>
-          {isRotating ? slot.className.split(' ')[0] : slot.className}
-        </AppText>
-      ) : (
-        !isRotating && <Icon name={icon} size={14} color={colors.onSolid} />
-      )}
+      ))}
+      {lines.length === 0 && <Icon name={icon} size={14} color={colors.onSolid} />}
     </Touchable>
   );
 }
@@ -99,9 +101,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minWidth: 0,
     minHeight: 0,
-    paddingHorizontal: 2,
     borderRadius: 6,
     overflow: 'hidden',
   },
+  line: { maxWidth: '100%' },
   free: { borderWidth: 1, borderStyle: 'dashed' },
 });
