@@ -105,7 +105,7 @@ it('suggests a B slot once this week is set to week B', async () => {
   await press('Today', 'tab');
   await press(/^Today, /);
 
-  expect(screen.getByText('1 slot to confirm')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Confirm School, 08:00–09:30' })).toBeOnTheScreen();
 });
 
 it('deletes a slot', async () => {
