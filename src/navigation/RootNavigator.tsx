@@ -41,44 +41,49 @@ const SHEET_OPTIONS: NativeStackNavigationOptions =
     ? { presentation: 'modal' }
     : { presentation: 'transparentModal', animation: 'fade_from_bottom' };
 
+// With inline requires, `getComponent` defers the evaluation of a screen until it opens.
 export function RootNavigator() {
   const isOnboarded = useStoreState(selectIsOnboarded);
   const isDownloading = useIsDownloadingAccount();
   const rootName = isOnboarded ? 'Tabs' : isDownloading ? 'FirstSync' : 'Onboarding';
   return (
     <Root.Navigator screenOptions={{ headerShown: false }}>
-      {rootName === 'Tabs' && <Root.Screen name="Tabs" component={TabNavigator} />}
-      {rootName === 'FirstSync' && <Root.Screen name="FirstSync" component={FirstSyncScreen} />}
-      {rootName === 'Onboarding' && <Root.Screen name="Onboarding" component={OnboardingScreen} />}
+      {rootName === 'Tabs' && <Root.Screen name="Tabs" getComponent={() => TabNavigator} />}
+      {rootName === 'FirstSync' && (
+        <Root.Screen name="FirstSync" getComponent={() => FirstSyncScreen} />
+      )}
+      {rootName === 'Onboarding' && (
+        <Root.Screen name="Onboarding" getComponent={() => OnboardingScreen} />
+      )}
       {/* The key closes a sheet that ends onboarding, as a restore does. */}
       <Root.Group navigationKey={rootName} screenOptions={SHEET_OPTIONS}>
         <Root.Screen
           name="EntryEditor"
-          component={EntryEditorSheet}
+          getComponent={() => EntryEditorSheet}
           getId={({ params }) => params.entryId}
         />
-        <Root.Screen name="CatchUp" component={CatchUpSheet} />
-        <Root.Screen name="AbsenceEditor" component={AbsenceEditorSheet} />
-        <Root.Screen name="BudgetEditor" component={BudgetEditorSheet} />
-        <Root.Screen name="CategoryEditor" component={CategoryEditorSheet} />
-        <Root.Screen name="MoveEntries" component={MoveEntriesSheet} />
-        <Root.Screen name="SlotEditor" component={SlotEditorSheet} />
-        <Root.Screen name="NewTimetable" component={NewTimetableSheet} />
-        <Root.Screen name="ClassEditor" component={ClassEditorSheet} />
-        <Root.Screen name="TimetableFromWeek" component={TimetableFromWeekSheet} />
-        <Root.Screen name="ScheduleEditor" component={ScheduleEditorSheet} />
-        <Root.Screen name="HolidayPrompt" component={HolidayPromptSheet} />
-        <Root.Screen name="DayCounts" component={DayCountsSheet} />
-        <Root.Screen name="AdjustmentEditor" component={AdjustmentEditorSheet} />
-        <Root.Screen name="PublicHolidays" component={PublicHolidaysSheet} />
-        <Root.Screen name="CalendarImport" component={CalendarImportSheet} />
-        <Root.Screen name="ImportHours" component={ImportHoursSheet} />
-        <Root.Screen name="Restore" component={RestoreSheet} />
-        <Root.Screen name="Export" component={ExportSheet} />
-        <Root.Screen name="BudgetExport" component={BudgetExportSheet} />
-        <Root.Screen name="Subscription" component={SubscriptionSheet} />
-        <Root.Screen name="SyncCode" component={SyncCodeSheet} />
-        <Root.Screen name="JoinSync" component={JoinSheet} />
+        <Root.Screen name="CatchUp" getComponent={() => CatchUpSheet} />
+        <Root.Screen name="AbsenceEditor" getComponent={() => AbsenceEditorSheet} />
+        <Root.Screen name="BudgetEditor" getComponent={() => BudgetEditorSheet} />
+        <Root.Screen name="CategoryEditor" getComponent={() => CategoryEditorSheet} />
+        <Root.Screen name="MoveEntries" getComponent={() => MoveEntriesSheet} />
+        <Root.Screen name="SlotEditor" getComponent={() => SlotEditorSheet} />
+        <Root.Screen name="NewTimetable" getComponent={() => NewTimetableSheet} />
+        <Root.Screen name="ClassEditor" getComponent={() => ClassEditorSheet} />
+        <Root.Screen name="TimetableFromWeek" getComponent={() => TimetableFromWeekSheet} />
+        <Root.Screen name="ScheduleEditor" getComponent={() => ScheduleEditorSheet} />
+        <Root.Screen name="HolidayPrompt" getComponent={() => HolidayPromptSheet} />
+        <Root.Screen name="DayCounts" getComponent={() => DayCountsSheet} />
+        <Root.Screen name="AdjustmentEditor" getComponent={() => AdjustmentEditorSheet} />
+        <Root.Screen name="PublicHolidays" getComponent={() => PublicHolidaysSheet} />
+        <Root.Screen name="CalendarImport" getComponent={() => CalendarImportSheet} />
+        <Root.Screen name="ImportHours" getComponent={() => ImportHoursSheet} />
+        <Root.Screen name="Restore" getComponent={() => RestoreSheet} />
+        <Root.Screen name="Export" getComponent={() => ExportSheet} />
+        <Root.Screen name="BudgetExport" getComponent={() => BudgetExportSheet} />
+        <Root.Screen name="Subscription" getComponent={() => SubscriptionSheet} />
+        <Root.Screen name="SyncCode" getComponent={() => SyncCodeSheet} />
+        <Root.Screen name="JoinSync" getComponent={() => JoinSheet} />
       </Root.Group>
     </Root.Navigator>
   );

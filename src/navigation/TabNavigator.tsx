@@ -28,23 +28,23 @@ const Stack = createNativeStackNavigator<StackParamList>();
 function TabStack({ initialRouteName }: { initialRouteName: keyof StackParamList }) {
   return (
     <Stack.Navigator initialRouteName={initialRouteName} screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="Today" component={TodayScreen} />
-      <Stack.Screen name="Week" component={WeekScreen} />
-      <Stack.Screen name="Reports" component={ReportsScreen} />
-      <Stack.Screen name="Settings" component={SettingsScreen} />
-      <Stack.Screen name="DayDetail" component={DayDetailScreen} />
-      <Stack.Screen name="Absences" component={AbsencesScreen} />
-      <Stack.Screen name="EntryList" component={EntryListScreen} />
-      <Stack.Screen name="Budget" component={BudgetScreen} />
-      <Stack.Screen name="Categories" component={CategoriesScreen} />
-      <Stack.Screen name="Classes" component={ClassesScreen} />
-      <Stack.Screen name="Timetable" component={TimetableScreen} />
-      <Stack.Screen name="WorkSchedules" component={WorkSchedulesScreen} />
-      <Stack.Screen name="BalanceAdjustments" component={BalanceAdjustmentsScreen} />
-      <Stack.Screen name="QuickAccess" component={QuickAccessScreen} />
-      <Stack.Screen name="Sync" component={SyncScreen} />
-      <Stack.Screen name="Privacy" component={PrivacyScreen} />
-      <Stack.Screen name="Licences" component={LicencesScreen} />
+      <Stack.Screen name="Today" getComponent={() => TodayScreen} />
+      <Stack.Screen name="Week" getComponent={() => WeekScreen} />
+      <Stack.Screen name="Reports" getComponent={() => ReportsScreen} />
+      <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+      <Stack.Screen name="DayDetail" getComponent={() => DayDetailScreen} />
+      <Stack.Screen name="Absences" getComponent={() => AbsencesScreen} />
+      <Stack.Screen name="EntryList" getComponent={() => EntryListScreen} />
+      <Stack.Screen name="Budget" getComponent={() => BudgetScreen} />
+      <Stack.Screen name="Categories" getComponent={() => CategoriesScreen} />
+      <Stack.Screen name="Classes" getComponent={() => ClassesScreen} />
+      <Stack.Screen name="Timetable" getComponent={() => TimetableScreen} />
+      <Stack.Screen name="WorkSchedules" getComponent={() => WorkSchedulesScreen} />
+      <Stack.Screen name="BalanceAdjustments" getComponent={() => BalanceAdjustmentsScreen} />
+      <Stack.Screen name="QuickAccess" getComponent={() => QuickAccessScreen} />
+      <Stack.Screen name="Sync" getComponent={() => SyncScreen} />
+      <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
+      <Stack.Screen name="Licences" getComponent={() => LicencesScreen} />
     </Stack.Navigator>
   );
 }
