@@ -15,6 +15,7 @@ import { deviceTimeZone, toLocalTime, toMoment } from '../src/domain/time/localT
 import { createWeekChange } from '../src/domain/timetable/rotation';
 import type { Locale } from '../src/locales/locale';
 import { createAbsence, createHolidays, isTermDay } from './sampleAbsences';
+import { createBudgets } from './sampleBudgets';
 import { createEntries } from './sampleEntries';
 import { createRecordFields } from './sampleRecordFields';
 import { SAMPLE_TEXTS } from './sampleTexts';
@@ -110,6 +111,7 @@ export function createSampleRecords(options: SampleOptions): RecordSet {
         reason: options.locale.t('balance.editor.presets.paidOut'),
       },
     ],
+    budgets: createBudgets(Number(getYearStart(todayDate).slice(0, 4)), texts.budgets),
     rotationChanges: [createWeekChange(fromDate, 'a')],
     absences: [...holidays, ...sickDates.map((date) => createAbsence('sick', '', date))],
     timetableSlots: createTimetable(fromDate),

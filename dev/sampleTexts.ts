@@ -8,6 +8,7 @@ const en = {
     newYearsDay: 'New Year’s Day',
     mayDay: 'May Day',
   },
+  budgets: { school: 'Time at school', parents: 'Work with parents' },
   notes: {
     school: ['Covered period 5', 'Playground duty'],
     lessonPreparation: ['Fractions unit, year 6', 'Worksheets for next week', 'Lab set-up'],
@@ -30,6 +31,7 @@ const de: SampleTexts = {
     newYearsDay: 'Neujahr',
     mayDay: 'Tag der Arbeit',
   },
+  budgets: { school: 'Zeit in der Schule', parents: 'Elternarbeit' },
   notes: {
     school: ['Vertretung 5. Stunde', 'Pausenaufsicht'],
     lessonPreparation: [

@@ -13,3 +13,18 @@ test('reports: a click on a bar shows its exact values', async ({ page, t }) => 
   const expectedText = t('reports.chart.values', { actual: '5:30', planned: '40:00' });
   await expect(page.getByText(expectedText)).toBeVisible();
 });
+
+test('reports: the weekly table keeps its headings in view', async ({ page, t }) => {
+  await openApp(page);
+  await page.getByRole('tab', { name: t('common.tabs.reports') }).click();
+  await page.getByRole('radio', { name: t('reports.range.modes.schoolYear') }).click();
+  const getRow = (number: number) =>
+    page.getByText(t('common.weekNumber', { number }), { exact: true });
+
+  for (const weekNumber of [32, 40, 48]) {
+    await getRow(weekNumber).evaluate((element) => element.scrollIntoView());
+  }
+
+  await expect(getRow(32)).not.toBeInViewport();
+  await expect(page.getByTestId('week-table-header')).toBeInViewport({ ratio: 1 });
+});

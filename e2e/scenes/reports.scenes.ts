@@ -54,6 +54,15 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'table-scrolled',
+    async runSteps({ page, t }) {
+      await openApp(page, { data: 'sample' });
+      await openReports(page, t, 'schoolYear');
+      const row = page.getByText(t('common.weekNumber', { number: 35 }), { exact: true });
+      await row.evaluate((element) => element.scrollIntoView());
+    },
+  },
+  {
     name: 'several-years',
     async runSteps({ page, t }) {
       await openApp(page, { data: 'sample', records: createEarlierYears() });

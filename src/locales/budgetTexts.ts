@@ -56,10 +56,3 @@ export function describeDeletionEffects(
   });
   return [...new Set(sentences)];
 }
-
-/** Formats as `2026/27`, or as `2027` for a school year that starts on 1 January. */
-export function formatSchoolYear(startYear: number, schoolYearStart: string): string {
-  return schoolYearStart === '01-01'
-    ? String(startYear)
-    : `${startYear}/${String(startYear + 1).slice(2)}`;
-}

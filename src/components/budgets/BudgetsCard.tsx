@@ -1,10 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { findLastBudgetYear, getStartYear, listYearBudgets } from '../../domain/budgets/budget';
+import {
+  findLastBudgetYear,
+  getStartYear,
+  getYearRange,
+  listYearBudgets,
+} from '../../domain/budgets/budget';
 import { findRangePreset } from '../../domain/reports/reportRange';
+import { formatSchoolYear } from '../../domain/schedules/schoolYearStart';
 import type { DateRange } from '../../domain/time/calendarDate';
 import { useAppStore, useStoreState } from '../../hooks/useStoreState';
-import { formatSchoolYear, getBudgetName } from '../../locales/budgetTexts';
+import { getBudgetName } from '../../locales/budgetTexts';
 import { useLocale } from '../../locales/LocaleProvider';
 import { copyYearBudgets } from '../../store/actions/budgetActions';
 import { selectSettings } from '../../store/selectors';
@@ -43,7 +49,9 @@ function EmptyYear({ startYear, schoolYearStart }: YearProps) {
       <Button
         variant="secondary"
         isSmall
-        label={t('budgets.copy.action', { year: formatSchoolYear(lastYear, schoolYearStart) })}
+        label={t('budgets.copy.action', {
+          year: formatSchoolYear(getYearRange(lastYear, schoolYearStart)),
+        })}
         onPress={() => void copyYearBudgets(store, lastYear, startYear)}
         style={styles.copyButton}
       />

@@ -6,7 +6,7 @@ import {
   toBudgetDraft,
 } from './budgetDraft';
 
-const VALID_DRAFT = { ...EMPTY_BUDGET_DRAFT, name: 'Training', hoursText: '30', categoryIds: null };
+const VALID_DRAFT = { ...EMPTY_BUDGET_DRAFT, name: 'Training', hoursText: '30' };
 
 it.each<[Partial<BudgetDraft>, object]>([
   [{ name: '  In-service   training ' }, { name: 'In-service training' }],

@@ -23,7 +23,7 @@ export const EMPTY_BUDGET_DRAFT: BudgetDraft = {
   unit: 'hours',
   hoursText: '',
   percentageText: '',
-  categoryIds: [],
+  categoryIds: null,
 };
 
 /** Planning and marking in a teacher's own time are not directed. */

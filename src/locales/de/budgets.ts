@@ -33,7 +33,7 @@ export const budgets: typeof english = {
   page: {
     share: '%{percentage}\u00a0% deiner Jahresstunden',
     forecastHint:
-      'Die Prognose ergänzt künftige Einträge und deinen Stundenplan an den übrigen Schultagen.',
+      'Die Prognose ergänzt künftige Einträge und deinen Stundenplan, außer in den Ferien, die du eingetragen hast.',
     chartDescription:
       'Balkendiagramm der Stunden pro Woche. Insgesamt %{used} genutzt, Prognose %{forecast}.',
     weekValues: '%{used} genutzt',

@@ -29,7 +29,8 @@ export const budgets = {
   chooseCategories: 'Choose categories',
   page: {
     share: '%{percentage}% of your annual hours',
-    forecastHint: 'The forecast adds future entries and your timetable on the school days left.',
+    forecastHint:
+      'The forecast adds future entries and your timetable, except in the holidays that you have entered.',
     chartDescription: 'Bar chart of hours per week. In total %{used} used, %{forecast} forecast.',
     weekValues: '%{used} used',
     weekForecastValues: '%{used} used · forecast %{forecast}',

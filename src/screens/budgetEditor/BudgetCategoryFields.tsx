@@ -10,16 +10,11 @@ import { useStoreState } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 
 interface BudgetCategoryFieldsProps extends Pick<Budget, 'categoryIds'> {
-  hasError: boolean;
   onChange: (categoryIds: Budget['categoryIds']) => void;
 }
 
 /** Offers archived categories too, since their entries count. */
-export function BudgetCategoryFields({
-  categoryIds,
-  hasError,
-  onChange,
-}: BudgetCategoryFieldsProps) {
+export function BudgetCategoryFields({ categoryIds, onChange }: BudgetCategoryFieldsProps) {
   const { t } = useLocale();
   const getCategory = useCategoryLookup();
   const categories = useStoreState((state) => state.categories);
@@ -60,7 +55,7 @@ export function BudgetCategoryFields({
           })}
         </ChipGroup>
       )}
-      {hasError && <FieldError message={t('budgets.editor.errors.categories')} />}
+      {categoryIds?.length === 0 && <FieldError message={t('budgets.editor.errors.categories')} />}
     </Section>
   );
 }

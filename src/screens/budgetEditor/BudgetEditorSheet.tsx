@@ -18,8 +18,9 @@ import {
   toBudgetDraft,
 } from '../../domain/budgets/budgetDraft';
 import { type Budget, BUDGET_KINDS, MAX_BUDGET_NAME_LENGTH } from '../../domain/records/records';
+import { formatSchoolYear } from '../../domain/schedules/schoolYearStart';
 import { useAppStore, useStoreState } from '../../hooks/useStoreState';
-import { formatSchoolYear, getBudgetName } from '../../locales/budgetTexts';
+import { getBudgetName } from '../../locales/budgetTexts';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { deleteBudget, saveBudget } from '../../store/actions/budgetActions';
@@ -49,6 +50,7 @@ export function BudgetEditorSheet({ route }: ScreenProps<'BudgetEditor'>) {
   const [isSaveAttempted, setIsSaveAttempted] = useState(false);
   const sheet = useEditorSheet(draft);
 
+  const range = getYearRange(startYear, schoolYearStart);
   const { fields, invalidFields } = resolveBudgetDraft(draft, startYear);
   const hasError = (field: BudgetField) => isSaveAttempted && invalidFields.includes(field);
   const changeDraft = (changes: Partial<BudgetDraft>) => setDraft({ ...draft, ...changes });
@@ -76,9 +78,7 @@ export function BudgetEditorSheet({ route }: ScreenProps<'BudgetEditor'>) {
     >
       <Section
         title={t('budgets.editor.name')}
-        footer={t('budgets.editor.schoolYear', {
-          year: formatSchoolYear(startYear, schoolYearStart),
-        })}
+        footer={t('budgets.editor.schoolYear', { year: formatSchoolYear(range) })}
       >
         <TextField
           accessibilityLabel={t('budgets.editor.name')}
@@ -118,13 +118,12 @@ export function BudgetEditorSheet({ route }: ScreenProps<'BudgetEditor'>) {
       </Section>
       <BudgetAmountFields
         draft={draft}
-        annualMinutes={getAnnualMinutes(workSchedules, getYearRange(startYear, schoolYearStart))}
+        annualMinutes={getAnnualMinutes(workSchedules, range)}
         hasError={hasError(draft.unit)}
         onChange={changeDraft}
       />
       <BudgetCategoryFields
         categoryIds={draft.categoryIds}
-        hasError={hasError('categories')}
         onChange={(categoryIds) => changeDraft({ categoryIds })}
       />
       {original && (

@@ -45,7 +45,6 @@ it('adds a percentage of the annual hours over all categories', async () => {
   await fillField('Name', 'Training');
   await press('Percentage', 'radio');
   await fillField('Percent of annual hours', '5');
-  await setSwitch('All categories', true);
   await press('Save');
 
   expect(screen.getByText('of 77:36')).toBeOnTheScreen();
@@ -56,6 +55,7 @@ it('displays each error of an incomplete budget, and saves nothing', async () =>
   const { store } = await renderSchoolYear();
 
   await press('Add budget');
+  await setSwitch('All categories', false);
   await press('Save');
 
   expect(screen.getByText('Enter a name of up to 40 characters.')).toBeOnTheScreen();
@@ -108,6 +108,17 @@ describe("a budget's page", () => {
     await press('Save');
 
     expect(screen.getByLabelText('Over, 1 hour')).toBeOnTheScreen();
+  });
+
+  it('counts only the selected categories after an edit', async () => {
+    await renderPage();
+
+    await press('Edit budget');
+    await setSwitch('All categories', false);
+    await press('Marking', 'checkbox');
+    await press('Save');
+
+    expect(screen.getByLabelText('Used, 2 hours')).toBeOnTheScreen();
   });
 
   it('closes when the budget is deleted', async () => {

@@ -24,7 +24,7 @@ export function WeekTableHeader() {
   const { isLargeText } = useLayout();
   return (
     // The page's background hides the rows that scroll behind the rounded corners.
-    <View style={{ backgroundColor: colors.background }}>
+    <View testID="week-table-header" style={{ backgroundColor: colors.background }}>
       <View aria-hidden style={[styles.header, { backgroundColor: colors.surface }]}>
         <View style={styles.weekCell} />
         {!isLargeText &&
