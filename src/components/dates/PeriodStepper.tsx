@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import type { RangePreset } from '../../domain/reports/reportRange';
+import { formatSchoolYear } from '../../domain/schedules/schoolYearStart';
 import { type DateRange, getIsoWeek } from '../../domain/time/calendarDate';
 import type { Locale } from '../../locales/locale';
 import { useLocale } from '../../locales/LocaleProvider';
@@ -19,8 +20,7 @@ function formatPeriod(preset: RangePreset, range: DateRange, { t, formatDate }: 
     const { weekNumber, year } = getIsoWeek(range.fromDate);
     return `${t('common.weekNumber', { number: weekNumber })} · ${year}`;
   }
-  const [fromYear, toYear] = [range.fromDate.slice(0, 4), range.toDate.slice(0, 4)];
-  return fromYear === toYear ? fromYear : `${fromYear}/${toYear.slice(2)}`;
+  return formatSchoolYear(range);
 }
 
 export function PeriodStepper({ preset, range, onMove }: PeriodStepperProps) {

@@ -1,8 +1,9 @@
+import { getYearRange } from '../../domain/budgets/budget';
 import type { BudgetStatus } from '../../domain/budgets/budgetStatus';
+import { formatSchoolYear } from '../../domain/schedules/schoolYearStart';
 import { formatDuration } from '../../domain/time/duration';
 import {
   describeLeft,
-  formatSchoolYear,
   getBudgetName,
   isLimitExceeded,
 } from '../../locales/budgetTexts';
@@ -29,7 +30,7 @@ export function renderBudgetTable(content: PdfContent): HtmlValue {
     return {
       cells: [
         html`<b>${renderUserText(name)}</b>`,
-        formatSchoolYear(budget.startYear, settings.schoolYearStart),
+        formatSchoolYear(getYearRange(budget.startYear, settings.schoolYearStart)),
         t(`budgets.kinds.${budget.kind}`),
         budgetMinutes === null ? NO_VALUE : formatDuration(budgetMinutes),
         formatDuration(usedMinutes),
