@@ -31,6 +31,7 @@ export const budgets: typeof english = {
   noCategories: 'Seine Kategorien wurden gelöscht, daher zählt es nichts',
   chooseCategories: 'Kategorien wählen',
   page: {
+    title: 'Budget',
     share: '%{percentage}\u00a0% deiner Jahresstunden',
     forecastHint:
       'Die Prognose ergänzt künftige Einträge und deinen Stundenplan, außer in den Ferien, die du eingetragen hast.',

@@ -28,6 +28,7 @@ export const budgets = {
   noCategories: 'Its categories were deleted, so it counts nothing',
   chooseCategories: 'Choose categories',
   page: {
+    title: 'Budget',
     share: '%{percentage}% of your annual hours',
     forecastHint:
       'The forecast adds future entries and your timetable, except in the holidays that you have entered.',

@@ -2,11 +2,7 @@ import { getYearRange } from '../../domain/budgets/budget';
 import type { BudgetStatus } from '../../domain/budgets/budgetStatus';
 import { formatSchoolYear } from '../../domain/schedules/schoolYearStart';
 import { formatDuration } from '../../domain/time/duration';
-import {
-  describeLeft,
-  getBudgetName,
-  isLimitExceeded,
-} from '../../locales/budgetTexts';
+import { describeLeft, getBudgetName, isLimitExceeded } from '../../locales/budgetTexts';
 import type { Locale } from '../../locales/locale';
 import { html, type HtmlValue, renderUserText } from '../layout/html';
 import { NO_VALUE, renderPagedTable, type TableRow } from '../layout/table';

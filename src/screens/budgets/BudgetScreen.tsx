@@ -13,9 +13,9 @@ import { getYearRange } from '../../domain/budgets/budget';
 import type { BudgetDay } from '../../domain/budgets/budgetStatus';
 import type { Budget } from '../../domain/records/records';
 import { followRedirect } from '../../domain/records/redirects';
+import { formatSchoolYear } from '../../domain/schedules/schoolYearStart';
 import { useFocusedStoreState } from '../../hooks/useFocusedState';
 import { useStoreState } from '../../hooks/useStoreState';
-import { getBudgetName } from '../../locales/budgetTexts';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectSettings } from '../../store/selectors';
@@ -39,8 +39,7 @@ function BudgetDayRow({ day: { date, usedMinutes } }: { day: BudgetDay }) {
 
 function BudgetPage({ budget }: { budget: Budget }) {
   const navigation = useNavigation();
-  const locale = useLocale();
-  const { t, formatDateRange } = locale;
+  const { t } = useLocale();
   const scrollProps = useScreenScrollProps();
   const { id, startYear } = budget;
   const schoolYearStart = useStoreState((state) => selectSettings(state).schoolYearStart);
@@ -55,8 +54,8 @@ function BudgetPage({ budget }: { budget: Budget }) {
     <ScreenFrame
       header={
         <BackHeader
-          title={getBudgetName(budget, locale)}
-          eyebrow={formatDateRange(range)}
+          title={t('budgets.page.title')}
+          eyebrow={formatSchoolYear(range)}
           actions={
             <>
               <IconButton

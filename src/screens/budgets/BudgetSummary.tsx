@@ -7,7 +7,7 @@ import { Card } from '../../components/ui/Card';
 import { Notice } from '../../components/ui/Notice';
 import { Stat, StatRow } from '../../components/ui/Stat';
 import type { BudgetStatus } from '../../domain/budgets/budgetStatus';
-import { describeLimitDate, isLimitExceeded } from '../../locales/budgetTexts';
+import { describeLimitDate, getBudgetName, isLimitExceeded } from '../../locales/budgetTexts';
 import { useLocale } from '../../locales/LocaleProvider';
 
 export function BudgetSummary({ status, onEdit }: { status: BudgetStatus; onEdit: () => void }) {
@@ -26,6 +26,9 @@ export function BudgetSummary({ status, onEdit }: { status: BudgetStatus; onEdit
   return (
     <>
       <Card tint={color}>
+        <AppText role="heading" variant="headline" maxFontSizeMultiplier={1.2}>
+          {getBudgetName(budget, locale)}
+        </AppText>
         <Stat variant="display" label={t('budgets.used')} minutes={usedMinutes} />
         <BudgetBar status={status} color={color} />
         <StatRow>

@@ -25,7 +25,14 @@ export function WeekTableHeader() {
   return (
     // The page's background hides the rows that scroll behind the rounded corners.
     <View testID="week-table-header" style={{ backgroundColor: colors.background }}>
-      <View aria-hidden style={[styles.header, { backgroundColor: colors.surface }]}>
+      <View
+        aria-hidden
+        style={[
+          styles.header,
+          !isLargeText && styles.underlined,
+          { backgroundColor: colors.surface, borderColor: colors.separator },
+        ]}
+      >
         <View style={styles.weekCell} />
         {!isLargeText &&
           COLUMN_KEYS.map((key) => (
@@ -137,11 +144,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     minHeight: radius.card,
     paddingTop: spacing.md,
-    paddingBottom: spacing.xs,
     paddingHorizontal: spacing.lg,
     borderTopLeftRadius: radius.card,
     borderTopRightRadius: radius.card,
   },
+  underlined: { paddingBottom: spacing.sm, borderBottomWidth: StyleSheet.hairlineWidth },
   row: { gap: 2, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   lastRow: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
   line: { flexDirection: 'row', alignItems: 'center' },
