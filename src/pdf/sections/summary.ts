@@ -71,11 +71,18 @@ function renderSchoolWeek(average: SchoolWeekAverage, { t }: Locale): Html {
   </div>`;
 }
 
+/** Unlike `Report.remainingMinutes`, it does not subtract the time that is entered for later. */
+function getRemainingMinutes({ report, wholeReport }: PdfContent): number {
+  if (!report.isInProgress) return 0;
+  const dueMinutes = wholeReport.plannedMinutes - wholeReport.creditedMinutes;
+  return Math.max(dueMinutes - (report.recordedMinutes - report.untrackedMinutes), 0);
+}
+
 /** Renders the period's one balance, and the average school week beside it. */
 export function renderSummary(content: PdfContent): Html {
-  const { report, wholeReport, todayDate, locale } = content;
+  const { report, todayDate, locale } = content;
   const { t, formatDate } = locale;
-  const { remainingMinutes } = wholeReport;
+  const remainingMinutes = getRemainingMinutes(content);
   // The average of a single week would repeat the balance.
   const average = report.weeks.length > 1 ? getSchoolWeekAverage(report) : null;
   const remarks = [

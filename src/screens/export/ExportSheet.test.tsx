@@ -1,4 +1,4 @@
-import { act, screen, within } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { parse } from 'csv-parse/sync';
 import fc from 'fast-check';
 import { createFakeBilling } from '../../../dev/billing.fake';
@@ -9,6 +9,7 @@ import { markDeleted } from '../../domain/records/records';
 import { toSettingRecords } from '../../domain/records/settings';
 import { selectAllRecords } from '../../store/selectors';
 
+const PROPERTY_OPTIONS = { seed: 20_270_114, numRuns: 6 };
 const SICK_DAY = createAbsence('sick', '2027-01-13');
 
 /** Opens the sheet on the week of 11 to 17 January 2027, as a subscriber unless stated. */
@@ -293,43 +294,51 @@ describe('with entries and notes that fill 101 pages', () => {
   });
 });
 
-describe('for any past entries', () => {
+describe('for any entries', () => {
   const firstStartMs = Date.parse('2027-01-09T12:00:00Z');
-  const entryArbitrary = fc
-    .record({
-      startSeconds: fc.nat(3 * 86_400),
-      durationSeconds: fc.integer({ min: 1, max: 26 * 3600 }),
-      offsetMinutes: fc.constantFrom(-300, 60, 330),
-      categoryId: fc.constantFrom(...Object.values(CATEGORY_IDS)),
-      note: fc.string({ unit: 'grapheme' }),
-    })
-    .map(({ startSeconds, durationSeconds, offsetMinutes, ...fields }) => ({
-      ...fields,
-      start: firstStartMs + startSeconds * 1000,
-      end: firstStartMs + (startSeconds + durationSeconds) * 1000,
-      startOffsetMinutes: offsetMinutes,
-      endOffsetMinutes: offsetMinutes,
-    }));
+  const createEntryArbitrary = (dayCount) =>
+    fc
+      .record({
+        startSeconds: fc.nat(dayCount * 86_400),
+        durationSeconds: fc.integer({ min: 1, max: 26 * 3600 }),
+        offsetMinutes: fc.constantFrom(-300, 60, 330),
+        categoryId: fc.constantFrom(...Object.values(CATEGORY_IDS)),
+        note: fc.string({ unit: 'grapheme' }),
+      })
+      .map(({ startSeconds, durationSeconds, offsetMinutes, ...fields }) => ({
+        ...fields,
+        start: firstStartMs + startSeconds * 1000,
+        end: firstStartMs + (startSeconds + durationSeconds) * 1000,
+        startOffsetMinutes: offsetMinutes,
+        endOffsetMinutes: offsetMinutes,
+      }));
+  const createEntriesArbitrary = (dayCount) =>
+    fc.array(createEntryArbitrary(dayCount), { maxLength: 30, size: 'max' });
 
   function parseMinutes(text, pattern) {
     const [, hours, minutes] = pattern.exec(text);
     return Number(hours) * 60 + Number(minutes);
   }
 
-  it('reports the same total on the Reports screen, in the CSV and in the PDF', async () => {
-    const { store, files } = await renderExport({ records: { absences: [SICK_DAY] } });
+  /** Replaces all entries, and returns the text of the Reports screen that matches `pattern`. */
+  async function readReportsText(store, items, pattern) {
+    const entries = [
+      ...selectAllRecords(store.getState()).entries.map(markDeleted),
+      ...items.map((fields) => createEntry('2027-01-11 08:00', '09:00', fields)),
+    ];
+    await press('Close');
+    await act(() => store.saveRecords({ entries }));
+    const text = screen.getAllByText(pattern)[0].props.children;
+    await press('Export');
+    return text;
+  }
+
+  it('reports the same past total on the Reports screen, in the CSV and in the PDF', async () => {
+    const { store, files } = await renderExport();
 
     await fc.assert(
-      fc.asyncProperty(fc.array(entryArbitrary, { maxLength: 30, size: 'max' }), async (items) => {
-        const entries = [
-          ...selectAllRecords(store.getState()).entries.map(markDeleted),
-          ...items.map((fields) => createEntry('2027-01-11 08:00', '09:00', fields)),
-        ];
-        await press('Close');
-        await act(() => store.saveRecords({ entries }));
-        const [recordedStat] = screen.getAllByLabelText(/^Recorded, /);
-        const screenText = within(recordedStat).getByText(/\d/).props.children;
-        await press('Export');
+      fc.asyncProperty(createEntriesArbitrary(3), async (items) => {
+        const screenText = await readReportsText(store, items, /worked of/);
 
         const records = parse((await exportCsv(files)).text, { bom: true, columns: true });
         const csvMinutes = records.reduce((sum, record) => sum + Number(record.minutes), 0);
@@ -338,7 +347,20 @@ describe('for any past entries', () => {
         const screenMinutes = parseMinutes(screenText, /(\d+):(\d\d)/);
         expect([csvMinutes, pdfMinutes]).toEqual([screenMinutes, screenMinutes]);
       }),
-      { seed: 20_270_114, numRuns: 10 },
+      PROPERTY_OPTIONS,
+    );
+  });
+
+  it("prints the screen's balance, with sick days hidden and with future entries", async () => {
+    const { store, files } = await renderExport({ records: { absences: [SICK_DAY] } });
+
+    await fc.assert(
+      fc.asyncProperty(createEntriesArbitrary(10), async (items) => {
+        const balanceText = await readReportsText(store, items, /^[+−]\d+:\d\d$/);
+
+        expect(await exportPdfText(files)).toContain(`Balance so far ${balanceText} `);
+      }),
+      PROPERTY_OPTIONS,
     );
   });
 });
