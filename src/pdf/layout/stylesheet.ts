@@ -38,7 +38,7 @@ h1 { font-size: 26px; line-height: 32px; letter-spacing: -0.4px }
 .name { font-size: 14px; line-height: 20px; font-weight: 700 }
 
 section { break-inside: avoid; margin-bottom: 18px }
-section:last-child { margin-bottom: 0 }
+body > :last-child { margin-bottom: 0 }
 h2 { break-after: avoid; margin-bottom: 5px; font-size: 13px; line-height: 18px }
 .subsections section { margin-top: -8px }
 .subsections h2 { margin-bottom: 0; font-size: 11px }
@@ -64,7 +64,7 @@ dd.muted { font-size: 9.5px }
 .track { margin: 8px 0 4px; border-radius: 2px; background: ${PLANNED_COLOR} }
 .finding { margin-top: 8px; font-weight: 700 }
 .columns { display: flex; gap: 24px }
-.columns > section { flex: 1; margin-bottom: 18px }
+.columns > section { flex: 1 }
 .columns table { line-height: 17px }
 
 .personal-statement { break-inside: auto }
