@@ -46,5 +46,6 @@ test('a week of 25 lessons in 5 classes takes under 60 taps', async ({ page, t }
 
   await expect(page.getByText('25 slots')).toBeVisible();
   await expect(getButton('Edit Tuesday 07:50–08:35, School · 9b German')).toBeVisible();
+  await expect(getButton('Done entering')).toBeVisible();
   expect(tapCount).toBeLessThan(60);
 });

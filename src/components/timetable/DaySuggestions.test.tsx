@@ -144,6 +144,15 @@ describe('on Week', () => {
     expect(screen.getByLabelText('Recorded, 17 hours 30 minutes')).toBeOnTheScreen();
   });
 
+  it("confirms Friday's ended lessons on Friday afternoon", async () => {
+    await renderApp({ records: { timetableSlots }, now: '2027-01-15 14:30' });
+    await press('Week', 'tab');
+
+    await press('Confirm 5 days');
+
+    expect(screen.getByLabelText('Recorded, 28 hours 10 minutes')).toBeOnTheScreen();
+  });
+
   it('defers a half-day absence to Day detail', async () => {
     const absences = [createAbsence('leave', '2027-01-12', { halfDay: true })];
     await renderApp({ records: { timetableSlots, absences } });
