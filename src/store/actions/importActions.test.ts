@@ -7,7 +7,7 @@ import { planImport } from '../../domain/imports/importPlan';
 import { omitDeleted } from '../../domain/records/records';
 import { listAllEntries } from '../entryIndex';
 import { selectAllRecords } from '../selectors';
-import { saveEntry } from './entryActions';
+import { deleteEntry, saveEntry } from './entryActions';
 import { importEntries, undoImport } from './importActions';
 import { saveSchedule } from './settingsActions';
 
@@ -182,4 +182,26 @@ describe('on two devices', () => {
     expect(listEntries(laptop)).toEqual([]);
     expect(listCategoryNames(laptop)).toEqual([]);
   });
+});
+
+it('keeps an edit and a deletion when an unsynced device imports the same file later', async () => {
+  jest.useFakeTimers();
+  const [{ store: first }, { store: second }] = [
+    await createSeededStore(),
+    await createSeededStore(),
+  ];
+  await importText(first);
+  const [trip, marking] = listEntries(first);
+  await saveEntry(first, { ...trip, note: 'Zoo' });
+  await deleteEntry(first, marking);
+  jest.advanceTimersByTime(60_000);
+  await importText(second);
+
+  await exchangeRecords(first, second);
+
+  expect(
+    listEntries(second)
+      .map(({ note }) => note)
+      .sort(),
+  ).toEqual(['', 'Zoo']);
 });

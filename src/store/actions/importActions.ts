@@ -1,6 +1,12 @@
+import { stampClassVersion } from '../../domain/classes/classRenames';
 import { findRestoredTrackingStart, listImports } from '../../domain/imports/importHistory';
 import { createImportEntries, type ImportPlan } from '../../domain/imports/importPlan';
-import { type Category, type EntryImport, markDeleted } from '../../domain/records/records';
+import {
+  type Category,
+  type EntryImport,
+  markDeleted,
+  type TimeEntry,
+} from '../../domain/records/records';
 import { listEffectiveSchedules } from '../../domain/schedules/workSchedule';
 import type { CalendarDate } from '../../domain/time/calendarDate';
 import type { AppStore } from '../appStore';
@@ -16,6 +22,17 @@ interface ImportRequest {
   colours: readonly string[];
   /** `null` leaves the tracking start unchanged. */
   trackingStartDate: CalendarDate | null;
+}
+
+/**
+ * An imported row is no decision about its entry. Its negative `updatedAt` loses to an edit, a
+ * deletion and an earlier import of that row on another device. It wins only over a known version,
+ * such as the tombstone of an undone import.
+ */
+function stampImportedEntry(store: AppStore, entry: TimeEntry, importedAt: number): TimeEntry {
+  const stored = store.findStoredRecord('entries', entry.id);
+  const updatedAt = stored ? stored.updatedAt + 1 : -importedAt;
+  return stampClassVersion({ ...entry, updatedAt }, store.getState().classRenames);
 }
 
 /** Stores the plan's entries, its new categories and the record through which it is undone. */
@@ -38,7 +55,7 @@ export function importEntries(store: AppStore, request: ImportRequest): Promise<
       quickStart: false,
       archived: false,
       createdAt,
-      updatedAt: 0,
+      updatedAt: createdAt,
       deleted: false,
     };
     categories.push(category);
@@ -56,13 +73,15 @@ export function importEntries(store: AppStore, request: ImportRequest): Promise<
     trackingStartDate,
     previousTrackingStartDate:
       trackingStartDate && (listEffectiveSchedules(state.workSchedules)[0]?.validFromDate ?? null),
-    updatedAt: 0,
+    updatedAt: createdAt,
     deleted: false,
   };
-  const write = store.saveRecords({
+  const write = store.mergeRecords({
     categories,
     imports: [record],
-    entries: createImportEntries(plan, categoryIdsByKey, id),
+    entries: createImportEntries(plan, categoryIdsByKey, id).map((entry) =>
+      stampImportedEntry(store, entry, createdAt),
+    ),
   });
   return trackingStartDate ? setTrackingStart(store, trackingStartDate) : write;
 }
