@@ -91,6 +91,11 @@ export const SURFACE_PLUGINS: NonNullable<ExpoConfig['plugins']> = [
   ['./plugins/withKnownRegions', { languages: LANGUAGES }],
 ];
 
+export const SYNC_URL_PLUGIN: [string, object] = [
+  './plugins/withSyncUrlCheck',
+  { url: process.env.EXPO_PUBLIC_SYNC_URL },
+];
+
 const config: ExpoConfig = {
   name: 'Afterbell',
   slug: 'afterbell',
@@ -105,6 +110,7 @@ const config: ExpoConfig = {
     buildNumber: process.env.EAS_BUILD_IOS_BUILD_NUMBER,
     appleTeamId: process.env.APPLE_TEAM_ID,
     supportsTablet: true,
+    // Sync encrypts with the system's CryptoKit. See docs/releasing.md.
     config: { usesNonExemptEncryption: false },
     // `pod install` adds the libraries' reasons. expo-widgets declares none for its App Group.
     privacyManifests: {
@@ -155,6 +161,7 @@ const config: ExpoConfig = {
     ],
     ['./plugins/withAsyncStorageSize', { sizeMegabytes: 200 }],
     './plugins/withAndroidBackupRules',
+    SYNC_URL_PLUGIN,
     ...SURFACE_PLUGINS,
   ],
 };

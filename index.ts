@@ -13,7 +13,6 @@ import { createAppStore } from './src/store/appStore';
 import { deferReminderPresses } from './src/surfaces/reminderPresses';
 import { startPhoneSurfaces } from './src/surfaces/startPhoneSurfaces';
 import { createHttpTransport } from './src/sync/httpTransport';
-import { parseServerUrl } from './src/sync/serverUrl';
 import { createSyncEngine } from './src/sync/syncEngine';
 
 setDeviceTimeZone(requireSystemTimeZone());
@@ -25,7 +24,7 @@ const store = createAppStore({
   logger: phoneServices.logger,
   createId: randomUUID,
 });
-const syncUrl = parseServerUrl(process.env.EXPO_PUBLIC_SYNC_URL);
+const syncUrl = process.env.EXPO_PUBLIC_SYNC_URL;
 const syncEngine = syncUrl
   ? createSyncEngine(store, {
       transport: createHttpTransport(syncUrl),

@@ -11,6 +11,7 @@ const config: ExpoConfig = {
   scheme,
   version,
   experiments: { reactCompiler: rootConfig.experiments?.reactCompiler },
+  plugins: [['../plugins/withSyncUrlCheck', { url: process.env.EXPO_PUBLIC_SYNC_URL }]],
   platforms: ['web'],
   web: { favicon: '../assets/web/favicon.png' },
 };

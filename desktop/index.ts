@@ -4,7 +4,6 @@ import { createElement } from 'react';
 import { expoCipher } from '../src/services/expoCipher';
 import { createAppStore } from '../src/store/appStore';
 import { createHttpTransport } from '../src/sync/httpTransport';
-import { parseServerUrl } from '../src/sync/serverUrl';
 import { createSyncEngine } from '../src/sync/syncEngine';
 import { BrowserApp } from './BrowserApp';
 import { createBrowserBilling } from './services/browserBilling';
@@ -18,7 +17,7 @@ const store = createAppStore({
   logger: services.logger,
   createId: randomUUID,
 });
-const syncUrl = parseServerUrl(process.env.EXPO_PUBLIC_SYNC_URL);
+const syncUrl = process.env.EXPO_PUBLIC_SYNC_URL;
 const syncEngine = syncUrl
   ? createSyncEngine(store, {
       transport: createHttpTransport(syncUrl),
