@@ -38,6 +38,8 @@ export const deviceDataSchemas = {
   hasInterruptedWrite: z.boolean(),
   /** Names the automatic backup that this storage may replace. An emptied storage gets a new one. */
   backupSeriesId: z.nullable(z.string()),
+  /** The date on which `backupSeriesId` was created. */
+  backupSeriesStartDate: z.nullable(z.iso.date()),
   /** `null` on a device that is not linked to a sync account. */
   syncLink: z.nullable(
     z.object({
@@ -74,6 +76,7 @@ export const DEFAULT_DEVICE_DATA: DeviceData = {
   appliedCommandIds: [],
   hasInterruptedWrite: false,
   backupSeriesId: null,
+  backupSeriesStartDate: null,
   syncLink: null,
   syncAccountId: null,
   syncCutOffReason: null,

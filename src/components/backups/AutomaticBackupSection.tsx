@@ -1,3 +1,4 @@
+import { LOST_SERIES_RETENTION_DAYS } from '../../domain/backups/automaticBackup';
 import { useStoreState } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -13,7 +14,10 @@ export function AutomaticBackupSection({ onSelect }: { onSelect: (fileName: stri
   const backups = useAutomaticBackups();
   if (backups.length === 0) return null;
   return (
-    <Section title={t('storage.automatic.title')} footer={t('storage.automatic.footer')}>
+    <Section
+      title={t('storage.automatic.title')}
+      footer={t('storage.automatic.footer', { days: LOST_SERIES_RETENTION_DAYS })}
+    >
       <RowGroup>
         {backups.map(({ fileName, date, seriesId }) => (
           <Row

@@ -6,7 +6,8 @@ export const storage = {
   dismiss: 'Got it',
   automatic: {
     title: 'Automatic backups',
-    footer: 'Afterbell keeps a daily copy on this device. It is lost with the device or the app.',
+    footer:
+      'Afterbell keeps a daily copy on this device. It is lost with the device or the app. A copy from before a data loss is kept for %{days} days.',
     beforeLoss: 'From before this device lost data',
     offer: 'Your data is missing from this device, but Afterbell has a copy from %{date}.',
     offerAction: 'Bring it back',

@@ -1,8 +1,10 @@
 import {
   getAutomaticBackupFileName,
+  LOST_SERIES_RETENTION_DAYS,
   parseAutomaticBackups,
   serializeBackupInParts,
 } from '../../domain/backups/automaticBackup';
+import { type CalendarDate, getDayDifference } from '../../domain/time/calendarDate';
 import { type Moment, toLocalTime } from '../../domain/time/localTime';
 import type { BackupDirectory } from '../../services/backupDirectory';
 import type { AppStore } from '../appStore';
@@ -12,10 +14,22 @@ export function dismissInterruptedWrite(store: AppStore): Promise<boolean> {
   return store.saveDeviceData('hasInterruptedWrite', false);
 }
 
+/** Returns this storage's series, and starts one on `todayDate` if it has none. */
+function ensureBackupSeries(store: AppStore, todayDate: CalendarDate) {
+  const { backupSeriesId, backupSeriesStartDate } = store.getState();
+  if (backupSeriesId && backupSeriesStartDate) {
+    return { seriesId: backupSeriesId, startDate: backupSeriesStartDate };
+  }
+  const seriesId = store.createId();
+  void store.saveDeviceData('backupSeriesStartDate', todayDate);
+  void store.saveDeviceData('backupSeriesId', seriesId);
+  return { seriesId, startDate: todayDate };
+}
+
 /**
  * Writes the backup for the date of `now`, unless it exists, and then deletes the older ones of the
- * same series. An emptied storage has lost its `backupSeriesId`, so it never replaces the file that
- * holds the lost data. Rejects when the directory fails.
+ * same series. An emptied storage starts a new series, so the file that holds the lost data is kept
+ * for `LOST_SERIES_RETENTION_DAYS`. Rejects when the directory fails.
  */
 export async function writeDailyBackup(
   store: AppStore,
@@ -23,19 +37,18 @@ export async function writeDailyBackup(
   now: Moment,
 ): Promise<void> {
   if (!selectIsOnboarded(store.getState())) return;
-  const storedSeriesId = store.getState().backupSeriesId;
-  const seriesId = storedSeriesId ?? store.createId();
-  if (storedSeriesId === null) void store.saveDeviceData('backupSeriesId', seriesId);
-
   const { date } = toLocalTime(now);
-  const backups = parseAutomaticBackups(await directory.listFileNames()).filter(
-    (backup) => backup.seriesId === seriesId,
-  );
-  if (backups.some((backup) => backup.date === date)) return;
+  const { seriesId, startDate } = ensureBackupSeries(store, date);
+  const backups = parseAutomaticBackups(await directory.listFileNames());
+  const seriesBackups = backups.filter((backup) => backup.seriesId === seriesId);
+  if (seriesBackups.some((backup) => backup.date === date)) return;
   const records = selectAllRecords(store.getState());
   await directory.writeFile(
     getAutomaticBackupFileName(date, seriesId),
     serializeBackupInParts({ createdAt: now.timestampMs, records }),
   );
-  for (const { fileName } of backups) await directory.deleteFile(fileName);
+  const hasRetentionEnded = getDayDifference(startDate, date) >= LOST_SERIES_RETENTION_DAYS;
+  for (const { fileName } of hasRetentionEnded ? backups : seriesBackups) {
+    await directory.deleteFile(fileName);
+  }
 }
