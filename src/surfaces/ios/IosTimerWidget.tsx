@@ -25,6 +25,8 @@ export interface IosTimerWidgetProps {
   snapshot: TimerSnapshot;
   /** The presses that the app has not stored yet, oldest first. */
   pendingCommands: TimerCommand[];
+  /** Native code sets it from StoreKit at each press, so a renewal needs no launch of the app. */
+  renewedUntilMs?: number;
   themeColors: typeof THEME_COLORS;
   links: { today: string; locked: string };
 }
@@ -49,7 +51,7 @@ export function IosTimerWidget(
   const scheme = isAccessory ? 'dark' : (environment.colorScheme ?? 'light');
   const colors = themeColors[scheme];
   const now = new Date();
-  const isLocked = now.getTime() > snapshot.unlockedUntilMs;
+  const isLocked = now.getTime() > Math.max(snapshot.unlockedUntilMs, props.renewedUntilMs ?? 0);
 
   /** Advances the snapshot to `now`, applying `pendingCommands`. */
   function projectSnapshot() {

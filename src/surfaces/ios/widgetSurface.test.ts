@@ -104,6 +104,21 @@ function pressWidget(label, time) {
 
 describe('the widget', () => {
   it.each([
+    [0, []],
+    [parseTimestamp('2029-02-01 08:00'), ['Start School']],
+  ])(
+    'is unlocked after the snapshot’s paid period by renewedUntilMs %i',
+    async (renewedUntilMs, expected) => {
+      await launchApp();
+      mockNative.widgetProps = { ...mockNative.widgetProps, renewedUntilMs };
+
+      jest.setSystemTime(parseTimestamp('2029-01-14 08:00'));
+
+      expect(listButtonLabels(renderWidget('accessoryCircular'))).toEqual(expected);
+    },
+  );
+
+  it.each([
     ['systemSmall', ['Start School', 'Start Lesson preparation', 'Start Marking', 'Start Tests']],
     ['systemMedium', ['Start School', 'Start Lesson preparation', 'Start Marking', 'Start Tests']],
     ['accessoryCircular', ['Start School']],
