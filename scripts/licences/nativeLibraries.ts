@@ -27,18 +27,18 @@ const NATIVE_LIBRARIES: NativeLibrary[] = [
   {
     name: 'Brotli',
     licence: 'MIT',
-    copyright: 'Copyright (c) the Brotli Authors.',
+    copyright: 'Copyright (c) 2009, 2010, 2013-2016 by the Brotli Authors.',
     mavenGroups: ['org.brotli'],
   },
   {
     name: 'double-conversion',
     licence: 'BSD-3-Clause',
-    copyright: 'Copyright 2006-2011, the V8 project authors.',
+    copyright: 'Copyright 2006-2011, the V8 project authors. All rights reserved.',
   },
   {
     name: 'Expo for Android',
     licence: 'MIT',
-    copyright: 'Copyright (c) 650 Industries, Inc.',
+    copyright: 'Copyright (c) 2015-present 650 Industries, Inc. (aka Expo)',
     mavenGroups: ['io.github.expo'],
   },
   { name: 'fast_float', licence: APACHE },
@@ -56,7 +56,11 @@ const NATIVE_LIBRARIES: NativeLibrary[] = [
     copyright: META_COPYRIGHT,
     mavenGroups: ['com.facebook.fresco'],
   },
-  { name: 'glog', licence: 'BSD-3-Clause', copyright: 'Copyright (c) 2008, Google Inc.' },
+  {
+    name: 'glog',
+    licence: 'BSD-3-Clause',
+    copyright: 'Copyright (c) 2008, Google Inc. All rights reserved.',
+  },
   {
     name: 'Google Play libraries',
     licence: 'Android SDK License',
@@ -69,7 +73,11 @@ const NATIVE_LIBRARIES: NativeLibrary[] = [
     copyright: META_COPYRIGHT,
     mavenGroups: ['com.facebook.react'],
   },
-  { name: 'Ionicons', licence: 'MIT', copyright: 'Copyright (c) 2015-present Ionic' },
+  {
+    name: 'Ionicons',
+    licence: 'MIT',
+    copyright: 'Copyright (c) 2015-present Ionic (http://ionic.io/)',
+  },
   { name: 'javax.inject, JSR 305', licence: APACHE },
   { name: 'Kotlin', licence: APACHE, mavenGroups: ['org.jetbrains'] },
   {
@@ -79,13 +87,23 @@ const NATIVE_LIBRARIES: NativeLibrary[] = [
   },
   { name: 'Material Components', licence: APACHE, mavenGroups: ['com.google.android.material'] },
   { name: 'OkHttp, Okio, zstd-kmp', licence: APACHE, mavenGroups: ['com.squareup'] },
-  { name: 'ShortcutBadger', licence: APACHE, mavenGroups: ['me.leolin'] },
+  { name: 'Pika', licence: 'MIT', copyright: 'Copyright (c) 2026 Lukasz Kosmaty' },
+  {
+    name: 'ShortcutBadger',
+    licence: APACHE,
+    copyright: 'Copyright 2014 Leo Lin',
+    mavenGroups: ['me.leolin'],
+  },
   {
     name: 'SocketRocket',
     licence: 'BSD-3-Clause',
-    copyright: 'Copyright (c) 2016-present, Facebook, Inc.',
+    copyright: 'Copyright (c) 2016-present, Facebook, Inc. All rights reserved.',
   },
-  { name: 'Zstandard', licence: 'BSD-3-Clause', copyright: META_COPYRIGHT },
+  {
+    name: 'Zstandard',
+    licence: 'BSD-3-Clause',
+    copyright: `${META_COPYRIGHT} All rights reserved.`,
+  },
 ];
 
 function listMavenGroups(directory: string): string[] {
