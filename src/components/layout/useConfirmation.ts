@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 import { useServices } from '../../hooks/useServices';
+import { useLocale } from '../../locales/LocaleProvider';
 import type { ConfirmationRequest } from '../../services/dialogs';
 
 /** The returned function resolves to `false` while its dialog is open, so a double tap asks once. */
@@ -13,4 +14,18 @@ export function useConfirmation(): (request: ConfirmationRequest) => Promise<boo
     isDialogOpenRef.current = false;
     return isConfirmed;
   };
+}
+
+/** The returned function asks whether unsaved changes may be discarded. */
+export function useDiscardConfirmation(): () => Promise<boolean> {
+  const requestConfirmation = useConfirmation();
+  const { t } = useLocale();
+  return () =>
+    requestConfirmation({
+      title: t('common.discard.title'),
+      message: t('common.discard.message'),
+      confirmLabel: t('common.discard.confirm'),
+      cancelLabel: t('common.discard.cancel'),
+      isDestructive: true,
+    });
 }

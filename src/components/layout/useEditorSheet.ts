@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useStoreState } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { ConfirmationRequest } from '../../services/dialogs';
-import { useConfirmation } from './useConfirmation';
+import { useConfirmation, useDiscardConfirmation } from './useConfirmation';
 
 type Write = () => Promise<boolean>;
 type ConfirmationPrompt = Pick<ConfirmationRequest, 'title' | 'message'>;
@@ -20,6 +20,7 @@ export function useEditorSheet(draft: unknown): EditorSheet {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const requestConfirmation = useConfirmation();
+  const confirmDiscard = useDiscardConfirmation();
   const { t } = useLocale();
   const hasWriteFailed = useStoreState((state) => state.hasWriteFailed);
   const draftJson = JSON.stringify(draft);
@@ -27,18 +28,8 @@ export function useEditorSheet(draft: unknown): EditorSheet {
   const [phase, setPhase] = useState<'editing' | 'writing' | 'submitted'>('editing');
   const isDirty = draftJson !== savedJson;
 
-  function confirmOnce(request: Omit<ConfirmationRequest, 'isDestructive'>) {
-    return requestConfirmation({ ...request, isDestructive: true });
-  }
-
   usePreventRemove(isDirty, async ({ data }) => {
-    const isConfirmed = await confirmOnce({
-      title: t('common.discard.title'),
-      message: t('common.discard.message'),
-      confirmLabel: t('common.discard.confirm'),
-      cancelLabel: t('common.discard.cancel'),
-    });
-    if (isConfirmed) navigation.dispatch(data.action);
+    if (await confirmDiscard()) navigation.dispatch(data.action);
   });
 
   const isFinished = phase === 'submitted' && !hasWriteFailed && !isDirty;
@@ -57,7 +48,8 @@ export function useEditorSheet(draft: unknown): EditorSheet {
 
   async function submitDeletion(prompt: ConfirmationPrompt, write: Write): Promise<void> {
     const labels = { confirmLabel: t('common.delete'), cancelLabel: t('common.cancel') };
-    if (await confirmOnce({ ...prompt, ...labels })) await submit(write);
+    if (await requestConfirmation({ ...prompt, ...labels, isDestructive: true }))
+      await submit(write);
   }
 
   return { submit, submitDeletion };

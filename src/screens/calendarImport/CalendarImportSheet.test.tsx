@@ -51,6 +51,24 @@ it('adds the selected periods with their changed type and dates', async () => {
   ]);
 });
 
+it.each([
+  [false, '2026-10-26/2026-10-30 leave'],
+  [true, '2026-10-26/2026-10-30 holiday'],
+])(
+  'asks before another file replaces an edit, with the response %p',
+  async (isConfirmed, expectedAbsence) => {
+    const { store, services } = await openPreview();
+    services.dialogs.requestConfirmation.mockResolvedValue(isConfirmed);
+    await press('Change Autumn break');
+    await press('Leave', 'radio');
+
+    await press(/^holidays\.ics/);
+    await press('Add 3');
+
+    expect(listAbsences(store)[0]).toBe(expectedAbsence);
+  },
+);
+
 it('lists no new period on a second import', async () => {
   await previewEasterAgain('20270322', '20270404');
 

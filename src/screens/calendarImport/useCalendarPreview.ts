@@ -1,5 +1,6 @@
 import { useCallback, useState } from 'react';
 import { useHolidayPreview } from '../../components/absences/useHolidayPreview';
+import { useDiscardConfirmation } from '../../components/layout/useConfirmation';
 import {
   type CalendarType,
   setSuggestionType,
@@ -10,6 +11,7 @@ import { useCalendarFile } from './useCalendarFile';
 /** Joins the picked file, the type for all its periods and the user's edits. */
 export function useCalendarPreview(range: DateRange) {
   const { years, pickFile, ...file } = useCalendarFile(range);
+  const confirmDiscard = useDiscardConfirmation();
   const [chosenType, setCalendarType] = useState<CalendarType | null>(null);
   const listSuggestions = useCallback(
     ({ fromDate }: DateRange) => {
@@ -23,6 +25,7 @@ export function useCalendarPreview(range: DateRange) {
   const calendarType: CalendarType = chosenType ?? (isPublicCalendar ? 'publicHoliday' : 'holiday');
 
   async function replaceFile(): Promise<void> {
+    if (preview.hasDraftEdits && !(await confirmDiscard())) return;
     if (!(await pickFile())) return;
     preview.clearEdits();
     setCalendarType(null);
