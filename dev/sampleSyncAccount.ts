@@ -14,9 +14,15 @@ import { SAMPLE_SYNC_CODE } from './sampleSyncCode';
 
 /**
  * `newerFormat` has a row of a newer app, and `corrupt` a row that is no record. In `stalled` only
- * the first page arrives.
+ * the first page arrives. With `stalledUpload`, no push gets a response.
  */
-export const SAMPLE_ACCOUNT_KINDS = ['complete', 'newerFormat', 'corrupt', 'stalled'] as const;
+export const SAMPLE_ACCOUNT_KINDS = [
+  'complete',
+  'newerFormat',
+  'corrupt',
+  'stalled',
+  'stalledUpload',
+] as const;
 
 type SampleAccountKind = (typeof SAMPLE_ACCOUNT_KINDS)[number];
 
@@ -49,6 +55,7 @@ export function addSampleAccount(backend: SyncTransport, kind: SampleAccountKind
   return {
     ...backend,
     listSubscriptions: (token) => upload.then(() => backend.listSubscriptions(token)),
+    push: kind === 'stalledUpload' ? () => new Promise(() => {}) : backend.push,
     async pull(token, request, signal) {
       await upload;
       if (kind !== 'stalled') return backend.pull(token, request, signal);

@@ -135,6 +135,22 @@ export const scenes: Scene[] = [
     waitForState('downloading'),
   ),
   createScene(
+    'uploading',
+    openScreen({ path: '/?syncAccount=stalledUpload' }),
+    setUp,
+    waitForState('uploading'),
+  ),
+  createScene(
+    'changing-code',
+    ...joinFromFirstScreen('/?syncAccount=stalledUpload'),
+    ({ page, t }) => openSyncScreen(page, t),
+    waitForState('synced'),
+    pressButton('sync.changeCode.title'),
+    pressButton('sync.code.confirmKept'),
+    ({ page }) => page.getByRole('dialog').waitFor({ state: 'hidden' }),
+    waitForState('changingCode'),
+  ),
+  createScene(
     'unreadable-row',
     ...joinFromFirstScreen('/?syncAccount=corrupt'),
     ({ page, t }) => openSyncScreen(page, t),
