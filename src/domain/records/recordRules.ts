@@ -111,7 +111,7 @@ export const RECORD_RULES: { [Type in RecordType]: RecordRules<RecordsByType[Typ
   unworkedDays: { erasedFields: {} },
   settings: { erasedFields: {} },
   // Created categories follow no redirect, or an undo would delete the one that replaced them.
-  imports: { erasedFields: { fileName: '' } },
+  imports: { erasedFields: { fileName: '', createdCategoryIds: [] } },
   entries: { erasedFields: { note: '', className: undefined }, mapCategoryIds: mapCategoryId },
 };
 

@@ -11,6 +11,8 @@ import { selectSettings } from '../../store/selectors';
 import { radius, spacing } from '../../theme/tokens';
 
 const MAX_NAME_LENGTH = 120;
+/** A setting is one record, and sync refuses a record over 64 KiB. */
+const MAX_STATEMENT_LENGTH = 10_000;
 const NAME_FIELDS = [
   { key: 'teacherName', textContentType: 'name' },
   { key: 'schoolName', textContentType: 'organizationName' },
@@ -75,6 +77,7 @@ export function AuthorFields() {
           placeholder={t('exports.author.statementPlaceholder')}
           value={personalStatement}
           onChangeText={(text) => void saveSettings(store, { personalStatement: text })}
+          maxLength={MAX_STATEMENT_LENGTH}
           multiline
           style={styles.statement}
         />
