@@ -7,6 +7,7 @@ import {
   listEffectiveSchedules,
 } from '../src/domain/schedules/workSchedule';
 import { DEFAULT_WORK_TERMS } from '../src/domain/schedules/workTermsDraft';
+import { runTask } from '../src/domain/tasks/task';
 import { de } from '../src/locales/de';
 import { en } from '../src/locales/en';
 import { completeOnboarding } from '../src/store/actions/settingsActions';
@@ -55,7 +56,7 @@ export function compareWithDevice(store: AppStore, records: RecordSet) {
 }
 
 export async function restoreInto(store: AppStore, records: RecordSet, options?: MergeOptions) {
-  await store.mergeRecords(planMerge(compareWithDevice(store, records), options).changes);
+  await store.mergeRecords(runTask(planMerge(compareWithDevice(store, records), options)).changes);
 }
 
 /** Each device receives what the other had, without a preview, until both have the same. */

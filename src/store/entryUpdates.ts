@@ -40,14 +40,14 @@ function updateIdBuckets(
 }
 
 /**
- * Returns the new index and the writes that store it. An entry that changes month is written to
+ * Returns the new months and the writes that store them. An entry that changes month is written to
  * its new month before it is removed from the old one, so an interruption leaves a duplicate,
  * which loading resolves, and never a loss.
  */
-export function updateEntryIndex(
+export function updateMonths(
   index: EntryIndex,
   changedEntries: readonly TimeEntry[],
-): { index: EntryIndex; writes: MonthWrite[] } {
+): { byMonth: EntryIndex['byMonth']; writes: MonthWrite[] } {
   const byMonth = new Map(index.byMonth);
   const writes: MonthWrite[] = [];
   function writeMonth(month: string, entries: readonly TimeEntry[]): void {
@@ -67,7 +67,15 @@ export function updateEntryIndex(
     const remainingEntries = (byMonth.get(month) ?? []).filter((entry) => !staleEntries.has(entry));
     writeMonth(month, remainingEntries);
   });
+  return { byMonth, writes };
+}
 
+/** Returns the new index and the writes of `updateMonths`. */
+export function updateEntryIndex(
+  index: EntryIndex,
+  changedEntries: readonly TimeEntry[],
+): { index: EntryIndex; writes: MonthWrite[] } {
+  const { byMonth, writes } = updateMonths(index, changedEntries);
   const changedIds = new Set(changedEntries.map((entry) => entry.id));
   const unchangedRunning =
     index.running && !changedIds.has(index.running.id) ? index.running : null;

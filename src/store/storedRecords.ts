@@ -20,8 +20,17 @@ import { toRecordSet } from '../domain/records/recordSet';
 import { followRedirect } from '../domain/records/redirects';
 import { type ResolvedLists, resolveEntry, resolveLists } from '../domain/records/resolveRecords';
 import { type EntryIndex, findEntry, listAllEntries } from './entryIndex';
-import { indexStoredMonths, replaceEntries, updateEntryIndex } from './entryUpdates';
+import {
+  indexStoredMonths,
+  type MonthWrite,
+  replaceEntries,
+  updateEntryIndex,
+  updateMonths,
+} from './entryUpdates';
 import { getPartitionName } from './persistence/storageFormat';
+
+/** From this many changed entries, building the state anew is faster than updating it. */
+const MIN_REBUILD_ENTRY_COUNT = 2000;
 
 /** The records as they are stored, backed up and synchronized, with tombstones. */
 export interface StoredRecords extends RecordLists {
@@ -142,6 +151,10 @@ function listRedirectedEntries(
   );
 }
 
+function toValueWrite({ month, entries }: MonthWrite): ValueWrite {
+  return { name: getPartitionName(month), data: entries };
+}
+
 /** Returns the state with the stored versions `changes`, and the writes that store them. */
 export function applyRecordChanges(
   state: RecordState,
@@ -155,6 +168,13 @@ export function applyRecordChanges(
     writes.push({ name: type, data });
   }
 
+  if (changes.entries.length >= MIN_REBUILD_ENTRY_COUNT) {
+    const update = updateMonths(stored.entries, changes.entries);
+    writes.push(...update.writes.map(toValueWrite));
+    const { entries: _entries, ...lists } = stored;
+    return { state: createRecordState(lists, update.byMonth), writes };
+  }
+
   let staleEntries: readonly TimeEntry[] = [];
   if (changes.entries.length > 0) {
     const timers = updateTimerSequence(
@@ -166,8 +186,7 @@ export function applyRecordChanges(
     stored.entryCounts = countEntriesAfter(stored, changes.entries);
     stored.timers = timers.sequence;
     stored.entries = update.index;
-    for (const { month, entries } of update.writes)
-      writes.push({ name: getPartitionName(month), data: entries });
+    writes.push(...update.writes.map(toValueWrite));
     const previousTimers = timers.affectedIds.flatMap((id) => findEntry(update.index, id) ?? []);
     staleEntries = [...previousTimers.filter(({ end }) => end === null), ...changes.entries];
   }

@@ -1,4 +1,4 @@
-import type { MergePlan } from '../../domain/merging/mergePlan';
+import type { MergeOutcome } from '../../domain/merging/mergePlan';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
 import { Row } from '../ui/Row';
@@ -8,7 +8,7 @@ import { describeEffects } from './describeEffects';
 import { DISPLAYED_TYPES, RECORD_TYPE_STYLES } from './recordTypeStyles';
 
 /** Lists the effects of `plan` by record type. It renders nothing if there are none. */
-export function MergeEffectsSection({ title, plan }: { title: string; plan: MergePlan }) {
+export function MergeEffectsSection({ title, plan }: { title: string; plan: MergeOutcome }) {
   const locale = useLocale();
   const { getHueColor } = useTheme();
   const types = DISPLAYED_TYPES.filter((type) => plan.effects.types.includes(type));

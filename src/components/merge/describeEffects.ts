@@ -1,6 +1,6 @@
 import { findStartDateRange } from '../../domain/entries/timeEntry';
 import { EFFECT_KINDS, type TypeEffects } from '../../domain/merging/mergeEffects';
-import type { MergePlan } from '../../domain/merging/mergePlan';
+import type { MergeOutcome } from '../../domain/merging/mergePlan';
 import type { Category, RecordType, WorkSchedule } from '../../domain/records/records';
 import {
   getWeeklyTargetMinutes,
@@ -47,7 +47,7 @@ function describeCategories(
 }
 
 /** A budget whose own record the merge changes is listed under its type instead. */
-function describeAffectedBudgets({ effects, previous }: MergePlan, locale: Locale): string[] {
+function describeAffectedBudgets({ effects, previous }: MergeOutcome, locale: Locale): string[] {
   const { changed, deleted } = effects.byType.budgets;
   const changedBudgets = [...changed, ...deleted].map((effect) => effect.previous);
   const budgets = previous.budgets.filter((budget) => !changedBudgets.includes(budget));
@@ -61,7 +61,7 @@ function describeAffectedBudgets({ effects, previous }: MergePlan, locale: Local
 }
 
 /** Returns the lines that describe how the merge changes the records of `type`. */
-export function describeEffects(type: RecordType, plan: MergePlan, locale: Locale): string[] {
+export function describeEffects(type: RecordType, plan: MergeOutcome, locale: Locale): string[] {
   const { effects, result } = plan;
   const { t, formatDate, formatDateRange } = locale;
   switch (type) {

@@ -1,4 +1,4 @@
-import { toCanonicalJson } from '../records/merge';
+import { hasEqualFields, toCanonicalJson } from '../records/merge';
 import { RECORD_RULES } from '../records/recordRules';
 import {
   RECORD_TYPES,
@@ -35,6 +35,7 @@ function isSameValue(left: unknown, right: unknown): boolean {
 }
 
 function looksEqual(left: object, right: object): boolean {
+  if (hasEqualFields(left, right)) return true;
   return Object.keys({ ...left, ...right }).every(
     (key) =>
       INVISIBLE_FIELDS.has(key) || isSameValue(Reflect.get(left, key), Reflect.get(right, key)),
@@ -64,7 +65,7 @@ export function getMergeEffects(
       }
       keptIds.add(successor.id);
       const redirected = RECORD_RULES[type].mapCategoryIds?.(record, mapCategoryId) ?? record;
-      if (redirected !== successor && !looksEqual(redirected, successor)) {
+      if (!looksEqual(redirected, successor)) {
         effects.changed.push({ previous: record, next: successor });
       }
     }

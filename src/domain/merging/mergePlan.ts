@@ -2,7 +2,12 @@ import { selectNewerVersions, upsertRecords } from '../records/merge';
 import { selectMergedVersions } from '../records/mergeRecordSets';
 import { type Category, omitDeleted, type RecordSet } from '../records/records';
 import { createRecordSet, mapRecordSet, toRecordSet, upsertRecordSet } from '../records/recordSet';
-import { listEntryCategoryIds, resolveRecords } from '../records/resolveRecords';
+import {
+  listEntryCategoryIds,
+  type ResolvedLists,
+  resolveRecords,
+} from '../records/resolveRecords';
+import type { Task } from '../tasks/task';
 import { getMergeEffects, type MergeEffects } from './mergeEffects';
 import { selectMovedRecords, selectRecoverableRecords } from './recoverableRecords';
 import {
@@ -29,14 +34,20 @@ export interface MergeOptions {
   scheduleSide?: MergeSide;
 }
 
-export interface MergePlan {
-  /** The versions to merge into the store. */
-  changes: RecordSet;
+/** What a merge changes for the user of one side. */
+export interface MergeOutcome {
   /** The resolved records before the merge. */
   previous: RecordSet;
   /** The resolved records after the merge. */
-  result: RecordSet;
+  result: RecordSet & ResolvedLists;
   effects: MergeEffects;
+}
+
+export interface MergePlan extends MergeOutcome {
+  /** The versions to merge into the store. */
+  changes: RecordSet;
+  /** The stored records after the merge. */
+  merged: RecordSet;
 }
 
 export function compareRecordSets(
@@ -90,19 +101,27 @@ function listDecisions(comparison: MergeComparison, options: MergeOptions): Reco
   return decisions.map(toRecordSet);
 }
 
-export function planMerge(comparison: MergeComparison, options: MergeOptions = {}): MergePlan {
+/** Yields before each pass over the entries, so that a long history does not block input. */
+export function* planMerge(
+  comparison: MergeComparison,
+  options: MergeOptions = {},
+): Task<MergePlan> {
   const { device, incoming } = comparison.stored;
   const sources = [incoming, ...listDecisions(comparison, options)];
   const versions = createRecordSet((type) => sources.flatMap((records) => records[type]));
   const entriesById = new Map(device.entries.map((entry) => [entry.id, entry]));
+  yield 0.2;
   const changes = selectMergedVersions(versions, {
     lists: device,
     findEntry: (id) => entriesById.get(id),
     selectNewer: (records) => mapRecordSet(records, device, selectNewerVersions),
     listEntryCategoryIds: (entries) => listEntryCategoryIds(upsertRecords(device.entries, entries)),
   });
+  yield 0.4;
   const merged = upsertRecordSet(device, changes);
+  yield 0.6;
   const result = resolveRecords(merged);
+  yield 0.8;
   const previous = comparison.resolved.device;
-  return { changes, previous, result, effects: getMergeEffects(previous, result, merged) };
+  return { changes, merged, previous, result, effects: getMergeEffects(previous, result, merged) };
 }

@@ -12,13 +12,14 @@ export function toCanonicalJson(value: unknown): string {
   return JSON.stringify(value, sortKeys);
 }
 
-function hasEqualFields(left: object, right: object): boolean {
+type Fields = Record<string, unknown>;
+
+/** A shallow comparison. */
+export function hasEqualFields(left: object, right: object): boolean {
   if (left === right) return true;
-  const keys = Object.keys(left);
-  return (
-    keys.length === Object.keys(right).length &&
-    keys.every((key) => Reflect.get(left, key) === Reflect.get(right, key))
-  );
+  const [leftFields, rightFields] = [left, right] as [Fields, Fields];
+  for (const key in leftFields) if (leftFields[key] !== rightFields[key]) return false;
+  return Object.keys(left).length === Object.keys(right).length;
 }
 
 type RecordVersion = SyncedRecord & { createdAt?: number };

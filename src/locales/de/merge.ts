@@ -2,6 +2,7 @@ import type { merge as english } from '../en/merge';
 
 export const merge: typeof english = {
   title: 'Das ändert sich',
+  comparing: 'Wird mit diesem Gerät verglichen …',
   counts: { added: '%{number} neu', changed: '%{number} geändert', deleted: '%{number} gelöscht' },
   scheduleFrom: '%{hours} ab %{date}',
   categories: {

@@ -1,5 +1,6 @@
 export const merge = {
   title: 'What will change',
+  comparing: 'Comparing with this device…',
   counts: { added: '%{number} new', changed: '%{number} changed', deleted: '%{number} deleted' },
   scheduleFrom: '%{hours} from %{date}',
   categories: {

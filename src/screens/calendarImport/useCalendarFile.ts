@@ -7,12 +7,12 @@ import {
 } from '../../domain/absences/calendars/CalendarError';
 import type { Calendar } from '../../domain/absences/calendars/calendarEvents';
 import { suggestCalendarHolidays } from '../../domain/absences/calendars/calendarSuggestions';
-import type { Task } from '../../domain/absences/calendars/task';
 import type { HolidaySuggestion } from '../../domain/absences/holidayCandidates';
+import type { Task } from '../../domain/tasks/task';
 import type { CalendarDate, DateRange } from '../../domain/time/calendarDate';
 import { deviceTimeZone } from '../../domain/time/localTime';
 import { useServices } from '../../hooks/useServices';
-import { runTaskInSlices } from './runTaskInSlices';
+import { runTaskInSlices } from '../../services/runTaskInSlices';
 
 /** The share of the progress bar for parsing. The rest is for listing the year's periods. */
 const PARSING_PROGRESS_SHARE = 0.9;

@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { Sheet } from '../../components/layout/Sheet';
 import { useEditorSheet } from '../../components/layout/useEditorSheet';
 import { MergePreview } from '../../components/merge/MergePreview';
-import { useMergePlan } from '../../components/merge/useMergePlan';
+import { MergeProgressSheet } from '../../components/merge/MergeProgressSheet';
+import { type MergeState, useMergePlan } from '../../components/merge/useMergePlan';
 import { Button } from '../../components/ui/Button';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { SwitchRow } from '../../components/ui/SwitchRow';
@@ -14,6 +15,7 @@ import {
   resolveTimerEnd,
   suggestTimerEnd,
 } from '../../domain/backups/restoredTimer';
+import { planMerge } from '../../domain/merging/mergePlan';
 import { countRecords } from '../../domain/records/recordSet';
 import { deviceTimeZone, type LocalTime } from '../../domain/time/localTime';
 import { useAppStore } from '../../hooks/useStoreState';
@@ -28,13 +30,23 @@ interface RestorePreviewProps {
   onPickAnother: () => void;
 }
 
-export function RestorePreview({ backup, onPickAnother }: RestorePreviewProps) {
+export function RestorePreview(props: RestorePreviewProps) {
+  const { t } = useLocale();
+  const { merge, progress } = useMergePlan(props.backup.records, planMerge);
+  if (!merge) return <MergeProgressSheet title={t('backup.restore')} progress={progress} />;
+  return <PlannedRestore {...props} merge={merge} />;
+}
+
+function PlannedRestore({
+  backup,
+  onPickAnother,
+  merge,
+}: RestorePreviewProps & { merge: MergeState }) {
   const store = useAppStore();
   const showToast = useToast();
   const { t } = useLocale();
   const sheet = useEditorSheet(null);
-  const merge = useMergePlan(backup.records);
-  const { comparison, options, setOptions, plan } = merge;
+  const { comparison, options, setOptions, plan, isPlanStale } = merge;
   const [pickedEnd, setPickedEnd] = useState<LocalTime | null>(null);
   const [isStillRunning, setIsStillRunning] = useState(false);
 
@@ -63,7 +75,7 @@ export function RestorePreview({ backup, onPickAnother }: RestorePreviewProps) {
       action={{
         label: t('backup.restoreAction'),
         onPress: () => sheet.submit(restoreBackup),
-        isDisabled: !hasEffect || !!resolution?.error,
+        isDisabled: isPlanStale || !hasEffect || !!resolution?.error,
       }}
     >
       <BackupSummary createdAt={backup.createdAt} hasEffect={hasEffect} />

@@ -2,13 +2,14 @@ import { useState } from 'react';
 import { Sheet } from '../../components/layout/Sheet';
 import { MergeEffectsSection } from '../../components/merge/MergeEffectsSection';
 import { MergePreview } from '../../components/merge/MergePreview';
+import { MergeProgressSheet } from '../../components/merge/MergeProgressSheet';
 import { useMergePlan } from '../../components/merge/useMergePlan';
 import { useRequiredSyncEngine } from '../../components/sync/useSync';
 import { Button } from '../../components/ui/Button';
 import { Hero } from '../../components/ui/Hero';
 import { IconChip } from '../../components/ui/IconChip';
 import { Notice } from '../../components/ui/Notice';
-import { planUpload } from '../../domain/merging/uploadPlan';
+import { planJoin } from '../../domain/merging/joinPlan';
 import { toRecordSet } from '../../domain/records/recordSet';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { AccountDownload } from '../../sync/accountOperations';
@@ -24,12 +25,14 @@ export function JoinPreview({ code, download }: { code: SyncCode; download: Acco
   const { t } = useLocale();
   const { colors } = useTheme();
   const [accountRecords] = useState(() => toRecordSet(groupRecords(download.records)));
-  const merge = useMergePlan(accountRecords);
-  const uploadPlan = planUpload(merge.comparison, merge.plan);
+  const { merge, progress } = useMergePlan(accountRecords, planJoin);
   const { runOperation, isRunning, failure } = useAccountOperation();
   const closeSheet = useSheetCompletion();
-  const hasEffect = merge.plan.effects.types.length + uploadPlan.effects.types.length > 0;
-  const joinAccount = () => engine.joinAccount(code, { download, changes: merge.plan.changes });
+  if (!merge) return <MergeProgressSheet title={t('sync.join.title')} progress={progress} />;
+
+  const { effects, upload, changes } = merge.plan;
+  const hasEffect = effects.types.length + upload.effects.types.length > 0;
+  const joinAccount = () => engine.joinAccount(code, { download, changes });
   return (
     <Sheet
       title={t('sync.join.title')}
@@ -38,7 +41,7 @@ export function JoinPreview({ code, download }: { code: SyncCode; download: Acco
           {failure && <Notice kind="error" message={t(`sync.failures.${failure}`)} />}
           <Button
             label={t('sync.join.confirm')}
-            isBusy={isRunning}
+            isBusy={isRunning || merge.isPlanStale}
             onPress={() => runOperation(joinAccount, closeSheet)}
           />
         </>
@@ -51,7 +54,7 @@ export function JoinPreview({ code, download }: { code: SyncCode; download: Acco
         <IconChip icon="sync" color={colors.accent} size={56} />
       </Hero>
       <MergePreview merge={merge} source="account" />
-      <MergeEffectsSection title={t('sync.join.outgoing')} plan={uploadPlan} />
+      <MergeEffectsSection title={t('sync.join.outgoing')} plan={upload} />
     </Sheet>
   );
 }

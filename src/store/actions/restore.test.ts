@@ -12,6 +12,7 @@ import { serializeBackup } from '../../domain/backups/backup';
 import { buildReport } from '../../domain/counting/report';
 import { compareRecordSets, type MergeOptions, planMerge } from '../../domain/merging/mergePlan';
 import { markDeleted } from '../../domain/records/records';
+import { runTask } from '../../domain/tasks/task';
 import { MS_PER_HOUR, MS_PER_MINUTE } from '../../domain/time/calendarDate';
 import type { AppStore } from '../appStore';
 import { selectAllRecords, selectCategories, selectReportInput } from '../selectors';
@@ -21,9 +22,8 @@ const entry = createEntry('2027-01-11 08:00', '13:00', { updatedAt: 10 });
 
 async function restoreBackup(store: AppStore, text: string, options: MergeOptions = {}) {
   const { records } = parseValidBackup(text);
-  const plan = planMerge(
-    compareRecordSets(records, selectAllRecords(store.getState()), NOW_MS),
-    options,
+  const plan = runTask(
+    planMerge(compareRecordSets(records, selectAllRecords(store.getState()), NOW_MS), options),
   );
   await store.mergeRecords(plan.changes);
   return plan.effects;

@@ -3,6 +3,7 @@ import { createSeededStore, loadStore } from '../../../test/stores';
 import { createSchoolDay } from '../../../test/timetable';
 import { buildReport } from '../../domain/counting/report';
 import { compareRecordSets, planMerge } from '../../domain/merging/mergePlan';
+import { runTask } from '../../domain/tasks/task';
 import { getDayRange } from '../../domain/time/calendarDate';
 import { selectAllRecords, selectReportInput } from '../selectors';
 import { selectSuggestedDays } from '../suggestedDays';
@@ -59,7 +60,7 @@ it('keeps a dismissal through a restore that recovers deleted records', async ()
 
   const comparison = compareRecordSets(records, records, NOW.timestampMs);
   const options = { recoversDeleted: true };
-  await store.mergeRecords(planMerge(comparison, options).changes);
+  await store.mergeRecords(runTask(planMerge(comparison, options)).changes);
 
   expect(getTodayState(store)).toEqual({ suggestions: [], entries: [] });
 });

@@ -4,6 +4,7 @@ import { CATEGORY_IDS, createEntry, parseMoment } from '../../../test/records';
 import { createSeededStore } from '../../../test/stores';
 import { describeEffects } from '../../components/merge/describeEffects';
 import { planMerge } from '../../domain/merging/mergePlan';
+import { runTask } from '../../domain/tasks/task';
 import { createLocale } from '../../locales/locale';
 import { copyYearBudgets, deleteBudget, saveBudget } from '../actions/budgetActions';
 import { deleteCategory } from '../actions/categoryActions';
@@ -58,7 +59,7 @@ it('names the budget in the preview of a merge that deletes its category', async
     uses24hourClock: true,
   });
 
-  const plan = planMerge(compareWithDevice(store, exportRecords(otherStore)));
+  const plan = runTask(planMerge(compareWithDevice(store, exportRecords(otherStore))));
 
   expect(describeEffects('categories', plan, locale)).toContain(
     'The budget “Exams” will count “Marking” instead, with all of its hours.',

@@ -13,6 +13,7 @@ import { listOpenSuggestions } from '../../../test/suggestions';
 import { createSlot } from '../../../test/timetable';
 import { planMerge } from '../../domain/merging/mergePlan';
 import { markDeleted } from '../../domain/records/records';
+import { runTask } from '../../domain/tasks/task';
 import { addDays } from '../../domain/time/calendarDate';
 import { saveAbsences } from '../actions/absenceActions';
 import { saveCategory } from '../actions/categoryActions';
@@ -66,7 +67,7 @@ it.each([
 it('previews no change for equal holidays and slots', async () => {
   const [deviceA, deviceB] = await setUpDevices();
 
-  const { effects } = planMerge(compareWithDevice(deviceA, exportRecords(deviceB)));
+  const { effects } = runTask(planMerge(compareWithDevice(deviceA, exportRecords(deviceB))));
 
   expect(effects.types).not.toContain('absences');
   expect(effects.types).not.toContain('timetableSlots');

@@ -1,4 +1,5 @@
 import ICAL from 'ical.js';
+import type { Task } from '../../tasks/task';
 import type { TimeZone } from '../../time/localTime';
 import {
   CalendarError,
@@ -14,7 +15,6 @@ import {
   parseClockTime,
   readEventTimes,
 } from './eventTimes';
-import type { Task } from './task';
 
 /** Other lines are not parsed, so a malformed DESCRIPTION does not affect its event. */
 const USED_LINE_PATTERN =

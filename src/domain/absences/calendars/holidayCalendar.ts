@@ -1,4 +1,5 @@
 // This module evaluates ical.js. The app loads it with `import()` only.
+import { runTask, type Task } from '../../tasks/task';
 import { type DateRange, fromEpochDay, SUPPORTED_DATES, toEpochDay } from '../../time/calendarDate';
 import { deviceTimeZone, type TimeZone } from '../../time/localTime';
 import { comparePeriods, type Period } from '../absence';
@@ -6,7 +7,6 @@ import { CalendarError, type SkippedEvent, toSkippedEvent } from './CalendarErro
 import { type Calendar, type CalendarEvent, readCalendar } from './calendarEvents';
 import { type EventClockTimes, floorToEpochDay } from './eventTimes';
 import { createRuleExpander } from './recurrence';
-import { runTask, type Task } from './task';
 
 export { readCalendar };
 

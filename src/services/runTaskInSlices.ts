@@ -1,4 +1,4 @@
-import type { Task } from '../../domain/absences/calendars/task';
+import type { Task } from '../domain/tasks/task';
 
 const SLICE_DURATION_MS = 30;
 
