@@ -1,11 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { useBudgetCategories } from '../../components/budgets/useBudgets';
-import { useCategoryLookup } from '../../components/categories/useCategoryLookup';
 import { BarChartCard } from '../../components/reports/BarChartCard';
-import { ColorDot, ReportCard } from '../../components/reports/ReportCard';
-import { ShareRow } from '../../components/reports/ShareRow';
+import { CategoryShareRow } from '../../components/reports/CategoryShareRow';
+import { ReportCard } from '../../components/reports/ReportCard';
 import { type BudgetStatus, listBudgetWeeks } from '../../domain/budgets/budgetStatus';
 import { addPercentages } from '../../domain/reports/percentages';
 import type { DateRange } from '../../domain/time/calendarDate';
@@ -54,9 +52,7 @@ export function BudgetCategoriesCard({
   status: BudgetStatus;
   range: DateRange;
 }) {
-  const navigation = useNavigation();
   const { t } = useLocale();
-  const getCategory = useCategoryLookup();
   const shares = addPercentages(
     status.categories.map(({ categoryId, usedMinutes }) => ({
       categoryId,
@@ -66,20 +62,8 @@ export function BudgetCategoriesCard({
   return (
     <ReportCard title={t('reports.categories.title')}>
       <View>
-        {shares.map(({ categoryId, recordedMinutes, percentage }) => (
-          <ShareRow
-            key={categoryId}
-            marker={<ColorDot color={getCategory(categoryId).color} />}
-            label={getCategory(categoryId).name}
-            minutes={recordedMinutes}
-            percentage={percentage}
-            onPress={() =>
-              navigation.navigate('EntryList', {
-                reportRange: range,
-                filters: { range, categoryId },
-              })
-            }
-          />
+        {shares.map((share) => (
+          <CategoryShareRow key={share.categoryId} share={share} range={range} />
         ))}
       </View>
     </ReportCard>

@@ -1,10 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { buildPieSlices, getRingPath } from '../../charts/pieChart';
 import { useCategoryLookup } from '../../components/categories/useCategoryLookup';
-import { ColorDot, ReportCard } from '../../components/reports/ReportCard';
-import { ShareRow } from '../../components/reports/ShareRow';
+import { CategoryShareRow } from '../../components/reports/CategoryShareRow';
+import { ReportCard } from '../../components/reports/ReportCard';
 import { AppText } from '../../components/ui/AppText';
 import { DurationText } from '../../components/ui/DurationText';
 import { useLayout } from '../../components/ui/useLayout';
@@ -19,7 +18,6 @@ const SLICE_GAP = 2;
 const MIN_LEGEND_WIDTH = 260;
 
 export function CategoryCard({ report }: { report: Report }) {
-  const navigation = useNavigation();
   const { range } = report;
   const { colors } = useTheme();
   const { t, formatSpokenDuration } = useLocale();
@@ -66,20 +64,8 @@ export function CategoryCard({ report }: { report: Report }) {
               {t('reports.categories.empty')}
             </AppText>
           )}
-          {slices.map(({ categoryId, name, color, recordedMinutes, percentage }) => (
-            <ShareRow
-              key={categoryId}
-              marker={<ColorDot color={color} />}
-              label={name}
-              minutes={recordedMinutes}
-              percentage={percentage}
-              onPress={() =>
-                navigation.navigate('EntryList', {
-                  reportRange: range,
-                  filters: { range, categoryId },
-                })
-              }
-            />
+          {slices.map((share) => (
+            <CategoryShareRow key={share.categoryId} share={share} range={range} />
           ))}
         </View>
       </View>
