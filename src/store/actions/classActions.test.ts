@@ -146,14 +146,17 @@ describe('on two devices', () => {
       });
     });
 
-    it('does not restart a timer that the other device has stopped', async () => {
+    it('keeps the class and the end of a timer that the other device has stopped', async () => {
       await stopTimer(tablet, setClock('2027-01-14 09:00'));
       setClock('2027-01-14 10:00');
       await setTimerClass(phone, '9b');
 
       await syncDevices(phone, tablet);
 
-      expect(phone.getState().entries.running).toBeNull();
+      expect(tablet.findRecord('entries', timerId)).toMatchObject({
+        className: '9b',
+        end: Date.UTC(2027, 0, 14, 8),
+      });
     });
   });
 });

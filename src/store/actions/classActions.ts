@@ -1,4 +1,3 @@
-import { stampClassVersion } from '../../domain/classes/classRenames';
 import { type ClassRename, markDeleted } from '../../domain/records/records';
 import type { AppStore } from '../appStore';
 
@@ -19,20 +18,7 @@ export function undoClassRename(store: AppStore, id: string): Promise<boolean> {
   return store.saveRecords({ classRenames: renames.map(markDeleted) });
 }
 
-/**
- * Sets the class of the running timer. `updatedAt` is incremented by 1 only, so that a stop, an
- * edit or a deletion on another device wins, whenever it was made.
- */
-export async function setTimerClass(
-  store: AppStore,
-  className: string | undefined,
-): Promise<boolean> {
-  const { entries, classRenames } = store.getState();
-  const timer = entries.running && store.findStoredRecord('entries', entries.running.id);
-  if (!timer) return false;
-  const entry = stampClassVersion(
-    { ...timer, className, updatedAt: timer.updatedAt + 1 },
-    classRenames,
-  );
-  return store.mergeRecords({ entries: [entry] });
+export function setTimerClass(store: AppStore, className: string | undefined): Promise<boolean> {
+  const { running } = store.getState().entries;
+  return store.saveRecords({ entries: running ? [{ ...running, className }] : [] });
 }
