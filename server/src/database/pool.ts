@@ -26,7 +26,11 @@ export function getConnectionOptions(databaseUrl: string): pg.ClientConfig {
 }
 
 export function createPool(databaseUrl: string, size: number): pg.Pool {
-  const pool = new pg.Pool({ ...getConnectionOptions(databaseUrl), max: size, options: PLANNER_OPTIONS });
+  const pool = new pg.Pool({
+    ...getConnectionOptions(databaseUrl),
+    max: size,
+    options: PLANNER_OPTIONS,
+  });
   // An `error` event without a listener ends the process. The pool replaces a broken connection.
   pool.on('connect', (client) => {
     client.on('error', (error) => logError('A database connection failed', error));
