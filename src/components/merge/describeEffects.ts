@@ -7,6 +7,7 @@ import {
   listEffectiveSchedules,
 } from '../../domain/schedules/workSchedule';
 import { formatDuration } from '../../domain/time/duration';
+import { listSeriesIds } from '../../domain/timetable/timetable';
 import { describeDeletionEffects } from '../../locales/budgetTexts';
 import type { Locale } from '../../locales/locale';
 
@@ -14,12 +15,33 @@ export function describeWeeklyHours(schedule: WorkSchedule, { t }: Locale): stri
   return t('settings.perWeek', { duration: formatDuration(getWeeklyTargetMinutes(schedule)) });
 }
 
-function describeCounts(effects: TypeEffects<unknown>, { t, languageTag }: Locale): string {
+type EffectLists = Record<(typeof EFFECT_KINDS)[number], readonly unknown[]>;
+
+function describeCounts(effects: EffectLists, { t, languageTag }: Locale): string {
   return EFFECT_KINDS.filter((kind) => effects[kind].length > 0)
     .map((kind) =>
       t(`merge.counts.${kind}`, { number: effects[kind].length.toLocaleString(languageTag) }),
     )
     .join(' · ');
+}
+
+/** An edit of a slot ends one version and adds another, which is one change to the user. */
+function listSeriesEffects({ effects, previous, result }: MergeOutcome): EffectLists {
+  const { added, changed, deleted } = effects.byType.timetableSlots;
+  const ids = listSeriesIds([
+    ...added,
+    ...[...changed, ...deleted].map((effect) => effect.previous),
+  ]);
+  const previousIds = listSeriesIds(previous.timetableSlots);
+  const nextIds = listSeriesIds([
+    ...result.timetableSlots,
+    ...changed.map((effect) => effect.previous),
+  ]);
+  return {
+    added: ids.filter((id) => !previousIds.includes(id)),
+    changed: ids.filter((id) => previousIds.includes(id) && nextIds.includes(id)),
+    deleted: ids.filter((id) => !nextIds.includes(id)),
+  };
 }
 
 function describeCategoryChange(previous: Category, next: Category, { t }: Locale): string {
@@ -79,6 +101,8 @@ export function describeEffects(type: RecordType, plan: MergeOutcome, locale: Lo
           date: formatDate(schedule.validFromDate, 'medium'),
         }),
       );
+    case 'timetableSlots':
+      return [describeCounts(listSeriesEffects(plan), locale)];
     case 'entries': {
       const range = findStartDateRange(effects.byType.entries.added);
       const counts = describeCounts(effects.byType.entries, locale);

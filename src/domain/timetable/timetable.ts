@@ -34,6 +34,11 @@ export function getSeriesId(slot: TimetableSlot): string {
   return slot.seriesId ?? slot.id;
 }
 
+/** The user sees all versions of a series as one slot. */
+export function listSeriesIds(slots: readonly TimetableSlot[]): string[] {
+  return [...new Set(slots.map(getSeriesId))];
+}
+
 /** Slots with the same key are the same lesson or duty. */
 export function getSlotKey(slot: SlotFields): string {
   return [

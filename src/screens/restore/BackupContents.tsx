@@ -3,7 +3,8 @@ import { Row } from '../../components/ui/Row';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { Section } from '../../components/ui/Section';
 import { findStartDateRange } from '../../domain/entries/timeEntry';
-import type { RecordSet } from '../../domain/records/records';
+import type { RecordSet, RecordType } from '../../domain/records/records';
+import { listSeriesIds } from '../../domain/timetable/timetable';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
 
@@ -13,6 +14,8 @@ export function BackupContents({ records }: { records: RecordSet }) {
   const { t, formatDateRange, languageTag } = useLocale();
   const entryRange = findStartDateRange(records.entries);
   const types = DISPLAYED_TYPES.filter((type) => type !== 'settings' && records[type].length > 0);
+  const countRecords = (type: RecordType) =>
+    (type === 'timetableSlots' ? listSeriesIds(records.timetableSlots) : records[type]).length;
   return (
     <Section title={t('backup.contents')}>
       <RowGroup>
@@ -23,7 +26,7 @@ export function BackupContents({ records }: { records: RecordSet }) {
             iconColor={getHueColor(RECORD_TYPE_STYLES[type].hue)}
             title={t(`backup.recordTypes.${type}`)}
             subtitle={type === 'entries' && entryRange ? formatDateRange(entryRange) : undefined}
-            value={records[type].length.toLocaleString(languageTag)}
+            value={countRecords(type).toLocaleString(languageTag)}
           />
         ))}
       </RowGroup>
