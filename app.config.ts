@@ -100,7 +100,7 @@ const config: ExpoConfig = {
   name: 'Afterbell',
   slug: 'afterbell',
   scheme: 'afterbell',
-  version: '1.0.0',
+  version: '1.1.0',
   icon: './assets/icon.png',
   primaryColor: ACCENT_COLOR,
   userInterfaceStyle: 'automatic',
