@@ -1,20 +1,34 @@
-import { type ReactNode, useEffect } from 'react';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+import { type ReactNode, useEffect, useState } from 'react';
+import { AccessibilityInfo, Animated, Easing, Platform } from 'react-native';
 
-const PULSE_SCALE = 1.14;
-const PULSE_DURATION_MS = 1400;
+const PULSE_PERIOD_MS = 2800;
+const SCALE_KEYFRAMES = {
+  inputRange: [0, 0.125, 0.25, 0.375, 0.5, 0.625, 0.75, 0.875, 1],
+  outputRange: [1, 1.02, 1.07, 1.12, 1.14, 1.12, 1.07, 1.02, 1],
+};
 
-/** A slow pulse. Reanimated does not repeat it under Reduce Motion. */
+/** A slow pulse, except under Reduce Motion. Reanimated would add 330 kB to the launch path. */
 export function Pulse({ children }: { children: ReactNode }) {
-  const scale = useSharedValue(1);
+  const [phase] = useState(() => new Animated.Value(0));
   useEffect(() => {
-    scale.set(withRepeat(withTiming(PULSE_SCALE, { duration: PULSE_DURATION_MS }), -1, true));
-  }, [scale]);
-  const style = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+    const animation = Animated.loop(
+      Animated.timing(phase, {
+        toValue: 1,
+        duration: PULSE_PERIOD_MS,
+        easing: Easing.linear,
+        useNativeDriver: Platform.OS !== 'web',
+        isInteraction: false,
+      }),
+    );
+    let isMounted = true;
+    void AccessibilityInfo.isReduceMotionEnabled().then((isMotionReduced) => {
+      if (isMounted && !isMotionReduced) animation.start();
+    });
+    return () => {
+      isMounted = false;
+      animation.stop();
+    };
+  }, [phase]);
+  const style = { transform: [{ scale: phase.interpolate(SCALE_KEYFRAMES) }] };
   return <Animated.View style={style}>{children}</Animated.View>;
 }
