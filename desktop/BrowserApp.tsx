@@ -10,6 +10,7 @@ import type { SyncEngine } from '../src/sync/syncEngine';
 import { ThemeProvider, useTheme } from '../src/theme/ThemeProvider';
 import { FloatingWindow } from './floatingWindow/FloatingWindow';
 import { handleControlKey } from './keyboard/controlKeys';
+import { useFocusRecovery } from './keyboard/focusRecovery';
 import { KeyboardShortcuts } from './keyboard/KeyboardShortcuts';
 import { useKeyDown } from './keyboard/useKeyDown';
 import { PageStyle } from './PageStyle';
@@ -17,6 +18,7 @@ import { DialogHost } from './services/DialogHost';
 import { suppressNextClick } from './suppressNextClick';
 import { getTextScale } from './textScale';
 import { useUnloadWarning } from './unsavedWork';
+import { UpdateAnnouncement } from './UpdateAnnouncement';
 import { WindowTitle } from './WindowTitle';
 import { AlreadyOpenScreen } from './writerLock/AlreadyOpenScreen';
 import { createWriterLock } from './writerLock/writerLock';
@@ -46,6 +48,7 @@ export function BrowserApp({ store, services, syncEngine, children }: BrowserApp
   const appearance = useStore(store, (state) => state.preferences.appearance);
   useUnloadWarning(store);
   useKeyDown(window, handleControlKey);
+  useFocusRecovery();
 
   if (lockStatus === 'requesting') return null;
   // These providers serve what must also work without loaded data, as on the recovery screen.
@@ -59,6 +62,7 @@ export function BrowserApp({ store, services, syncEngine, children }: BrowserApp
           <MouseDragContext value={suppressNextClick}>
             <App store={store} services={services} syncEngine={syncEngine} textScale={textScale}>
               <WindowTitle />
+              <UpdateAnnouncement />
               <KeyboardShortcuts targetWindow={window} />
               <FloatingWindow />
               {children}

@@ -12,11 +12,13 @@ const APP_TITLE = 'Afterbell';
 function RunningTitle({ entry }: { entry: TimeEntry }) {
   const { name } = useCategoryLookup()(entry.categoryId);
   const elapsedMs = Math.max(0, useClock(MS_PER_MINUTE, entry.start) - entry.start);
-  const title = `${formatDuration(elapsedMs / MS_PER_MINUTE)} ${name} – ${APP_TITLE}`;
+  const timerText = `${formatDuration(elapsedMs / MS_PER_MINUTE)} ${name}`;
   useEffect(() => {
-    document.title = title;
+    // The browser adds the app's name to the title of an installed window.
+    const isInstalled = matchMedia('(display-mode: standalone)').matches;
+    document.title = isInstalled ? timerText : `${timerText} – ${APP_TITLE}`;
     return () => void (document.title = APP_TITLE);
-  }, [title]);
+  }, [timerText]);
   return null;
 }
 

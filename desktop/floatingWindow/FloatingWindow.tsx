@@ -13,24 +13,18 @@ import { selectQuickStartCategories } from '../../src/store/selectors';
 import { spacing } from '../../src/theme/tokens';
 import { KeyboardShortcuts } from '../keyboard/KeyboardShortcuts';
 import { PageStyle } from '../PageStyle';
+import { FloatingFeedback } from './FloatingFeedback';
 import { floatingWindowStore } from './floatingWindowStore';
 
 const ROOT_STYLE: CSSProperties = { height: '100vh', overflowY: 'auto' };
 
-function FloatingTimer() {
-  const navigation = useNavigation();
+function FloatingTimer({ onEditEntry }: { onEditEntry: (entryId: string) => void }) {
   const timer = useTimer();
   const categories = useStoreState(selectQuickStartCategories);
-
-  function editEntry(entryId: string): void {
-    window.focus();
-    navigation.navigate('EntryEditor', { entryId });
-  }
-
   return (
     <View style={styles.content}>
       <WriteStatusNotice />
-      <TimerCard onEdit={editEntry} onStop={timer.stop} />
+      <TimerCard onEdit={onEditEntry} onStop={timer.stop} />
       <QuickStartGrid categories={categories} onToggle={timer.toggle} isCompact />
     </View>
   );
@@ -43,16 +37,25 @@ function stopKeyPropagation(event: KeyboardEvent): void {
 
 /** Renders the timer into the floating window through a portal, so both windows share one store. */
 export function FloatingWindow() {
+  const navigation = useNavigation();
   const { floatingWindow } = useStore(floatingWindowStore);
   // Without this, the error screen would leave an empty window on top of everything.
   useEffect(() => () => floatingWindow?.close(), [floatingWindow]);
   if (!floatingWindow) return null;
+
+  function editEntry(entryId: string): void {
+    window.focus();
+    navigation.navigate('EntryEditor', { entryId });
+  }
+
   return createPortal(
     <ClockTimersContext value={floatingWindow}>
       <PageStyle />
-      <KeyboardShortcuts targetWindow={floatingWindow} />
       <main style={ROOT_STYLE} onKeyDownCapture={stopKeyPropagation}>
-        <FloatingTimer />
+        <FloatingFeedback floatingWindow={floatingWindow} onEditEntry={editEntry}>
+          <KeyboardShortcuts targetWindow={floatingWindow} />
+          <FloatingTimer onEditEntry={editEntry} />
+        </FloatingFeedback>
       </main>
     </ClockTimersContext>,
     floatingWindow.document.body,

@@ -1,6 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
+import {
+  NavigationContainerRefContext,
+  type NavigationState,
+  useNavigation,
+} from '@react-navigation/native';
+import { use } from 'react';
 import { useTimerFeedback } from '../../src/components/timer/useTimer';
 import { useAppStore } from '../../src/hooks/useStoreState';
+import { useLocale } from '../../src/locales/LocaleProvider';
+import type { StackParamList } from '../../src/navigation/routes';
 import { useOpenShortcuts } from '../../src/navigation/useOpenShortcuts';
 import { stopTimer, toggleTimer } from '../../src/store/actions/timerActions';
 import { getCurrentMoment } from '../../src/store/clock';
@@ -9,18 +16,29 @@ import { useFloatingWindowToggle } from '../floatingWindow/FloatingWindowButton'
 import { type Command, findShortcut } from './shortcuts';
 import { useKeyDown } from './useKeyDown';
 
+const FOCUSED_FIELD = ':is(input:not([type=checkbox]), textarea):focus';
+
 function isKeyboardInUse({ document }: Window): boolean {
-  return (
-    document.querySelector(
-      'dialog, [role=dialog], :is(input:not([type=checkbox]), textarea):focus',
-    ) !== null
-  );
+  return document.querySelector(`dialog, [role=dialog], ${FOCUSED_FIELD}`) !== null;
+}
+
+/** Returns the pages of the selected tab. */
+function listPages(state: NavigationState | undefined) {
+  const tabs = state?.routes[0]?.state;
+  return tabs?.routes[tabs.index ?? 0]?.state?.routes ?? [];
+}
+
+function isUndoKey({ key, ctrlKey, metaKey, shiftKey, altKey, repeat }: KeyboardEvent): boolean {
+  return key.toUpperCase() === 'Z' && (ctrlKey || metaKey) && !shiftKey && !altKey && !repeat;
 }
 
 /** Runs the shortcuts that are pressed in `targetWindow`: the main window or the floating one. */
 export function KeyboardShortcuts({ targetWindow }: { targetWindow: Window }) {
   const store = useAppStore();
   const navigation = useNavigation();
+  const container = use(NavigationContainerRefContext);
+  const { t } = useLocale();
+  const isMainWindow = targetWindow === window;
   // The timer is not on every screen, so each change shows a toast, a plain start included.
   const showFeedback = useTimerFeedback();
   const openShortcuts = useOpenShortcuts();
@@ -36,7 +54,10 @@ export function KeyboardShortcuts({ targetWindow }: { targetWindow: Window }) {
     stop: () => showFeedback(stopTimer(store, getCurrentMoment())),
     addTime: () => {
       window.focus();
-      navigation.navigate('EntryEditor', {});
+      const page = listPages(container?.getRootState()).at(-1);
+      const isDayPage = isMainWindow && page?.name === 'DayDetail';
+      const draft = isDayPage ? (page.params as StackParamList['DayDetail']) : undefined;
+      navigation.navigate('EntryEditor', { draft });
     },
     floatingWindow: toggleFloatingWindow,
     help: () => {
@@ -56,6 +77,21 @@ export function KeyboardShortcuts({ targetWindow }: { targetWindow: Window }) {
     event.preventDefault();
     if (shortcut.command === 'toggleCategory') toggleCategory(shortcut.categoryIndex);
     else commands[shortcut.command]();
+  });
+
+  // A field has its own undo.
+  useKeyDown(targetWindow, (event) => {
+    const { document } = targetWindow;
+    if (!isUndoKey(event) || document.querySelector(`dialog, ${FOCUSED_FIELD}`)) return;
+    event.preventDefault();
+    const toastButtons = document.querySelectorAll<HTMLElement>('[role=status] button');
+    [...toastButtons].find(({ ariaLabel }) => ariaLabel === t('common.undo'))?.click();
+  });
+
+  useKeyDown(targetWindow, ({ key, repeat, defaultPrevented }) => {
+    if (key !== 'Escape' || repeat || defaultPrevented) return;
+    const isInnerPage = listPages(container?.getRootState()).length > 1;
+    if (isMainWindow && isInnerPage && !isKeyboardInUse(window)) navigation.goBack();
   });
   return null;
 }

@@ -92,6 +92,7 @@ function CommandShortcuts() {
           icon="check"
           keys={[modifierKey, 'Enter']}
         />
+        <ShortcutRow title={t('common.undo')} icon="refresh" keys={[modifierKey, 'Z']} />
         <ShortcutRow title={t('desktopApp.shortcuts.closeDialog')} icon="close" keys={['Esc']} />
       </RowGroup>
       <RowGroup>

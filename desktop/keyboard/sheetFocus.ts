@@ -8,12 +8,6 @@ function listCoveredScreens(element: HTMLElement): HTMLElement[] {
   return [...screens, ...listCoveredScreens(parent)];
 }
 
-/** Excludes date and time inputs, in which the browser moves between segments on Tab. */
-function isForwardTab({ key, shiftKey, target }: KeyboardEvent): boolean {
-  const hasSegments = target instanceof Element && target.matches('[type=date], [type=time]');
-  return key === 'Tab' && !shiftKey && !hasSegments;
-}
-
 /**
  * Traps the focus in `boundary`, and returns the function that releases it to `opener`. A modal
  * `<dialog>` is not used, because it would make toasts inert.
@@ -25,7 +19,6 @@ export function trapSheetFocus(boundary: HTMLElement, opener: Element | null): (
     initialFocus: () => !boundary.contains(document.activeElement) && dialog,
     fallbackFocus: dialog,
     delayInitialFocus: false,
-    isKeyForward: isForwardTab,
     allowOutsideClick: true,
     escapeDeactivates: false,
     returnFocusOnDeactivate: false,

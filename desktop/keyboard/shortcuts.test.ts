@@ -1,6 +1,12 @@
 import { findShortcut } from './shortcuts';
 
-const NO_MODIFIERS = { altKey: false, ctrlKey: false, metaKey: false, repeat: false };
+const NO_MODIFIERS = {
+  altKey: false,
+  ctrlKey: false,
+  metaKey: false,
+  shiftKey: false,
+  repeat: false,
+};
 
 it.each([
   ['a digit', '1', 'Digit1', { command: 'toggleCategory', categoryIndex: 0 }],
@@ -12,6 +18,13 @@ it.each([
   ['the number pad without Num Lock', 'End', 'Numpad1', null],
 ])('maps %s', (_name, key, code, expected) => {
   expect(findShortcut({ ...NO_MODIFIERS, key, code })).toEqual(expected);
+});
+
+it.each([
+  ['!', null],
+  ['1', { command: 'toggleCategory', categoryIndex: 0 }],
+])('maps Shift with the digit row by its character, "%s"', (key, expected) => {
+  expect(findShortcut({ ...NO_MODIFIERS, shiftKey: true, key, code: 'Digit1' })).toEqual(expected);
 });
 
 it.each(['altKey', 'ctrlKey', 'metaKey', 'repeat'])('ignores a key with %s', (flag) => {

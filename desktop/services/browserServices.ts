@@ -1,10 +1,11 @@
 import { consoleLogger } from '../../src/services/logger';
 import type { PlatformServices } from '../../src/services/services';
+import { BrowserDateField, BrowserTimeField } from '../fields/BrowserDateTimeFields';
 import { FloatingWindowButton } from '../floatingWindow/FloatingWindowButton';
+import { browserLinking } from '../history/browserLinking';
 import { SheetBoundary } from '../keyboard/SheetBoundary';
 import { ShortcutSection } from '../keyboard/ShortcutSection';
 import { createBrowserBackupDirectory } from './browserBackupDirectory';
-import { BrowserDateField, BrowserTimeField } from './BrowserDateTimeFields';
 import { browserDialogs } from './browserDialogs';
 import { browserFiles } from './browserFiles';
 import { createBrowserNotifications } from './browserNotifications';
@@ -24,5 +25,6 @@ export function createBrowserServices(): PlatformServices {
     FloatingWindowButton,
     SheetBoundary,
     ShortcutSection,
+    linking: browserLinking,
   };
 }

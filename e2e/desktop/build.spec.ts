@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { listBundleSources } from '../../scripts/bundleSources';
@@ -42,10 +43,8 @@ test('reloads offline with its data, fonts and icons', async ({ page, context })
   expect(await page.evaluate(async () => (await fetch('/icons/icon-512.png')).ok)).toBe(true);
 });
 
-test('installs an update without reloading the page', async ({ page }) => {
-  await openApp(page);
+async function publishUpdate(page: Page): Promise<void> {
   await waitForServiceWorker(page);
-  await page.keyboard.press('a');
   const workerPath = path.join(EXPORT_DIRECTORY, 'service-worker.js');
   const workerText = await readFile(workerPath, 'utf8');
 
@@ -53,6 +52,25 @@ test('installs an update without reloading the page', async ({ page }) => {
   await page
     .evaluate(async () => void (await (await navigator.serviceWorker.ready).update()))
     .finally(() => writeFile(workerPath, workerText));
+}
+
+test('announces a waiting update, and restarts with it', async ({ page }) => {
+  await openApp(page);
+  await publishUpdate(page);
+  await expect(page.getByText('A new version of Afterbell is ready.')).toBeVisible();
+
+  const loadEvent = page.waitForEvent('load');
+  await getButton(page, 'Restart').click();
+  await loadEvent;
+
+  expect(await page.evaluate(async () => (await navigator.serviceWorker.ready).waiting)).toBeNull();
+});
+
+test('installs an update without reloading the page', async ({ page }) => {
+  await openApp(page);
+  await page.keyboard.press('a');
+
+  await publishUpdate(page);
 
   await expect
     .poll(() => page.evaluate(async () => (await navigator.serviceWorker.ready).waiting?.state))

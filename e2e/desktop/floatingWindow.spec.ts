@@ -23,6 +23,32 @@ test('starts and stops a timer on the same store', async ({ page }) => {
   await expect(page.getByRole('button', { name: /^Today, 4[78] minutes/ })).toBeVisible();
 });
 
+test('prompts about a 14-hour timer, and undoes its stop', async ({ page }) => {
+  await openApp(page);
+  const floatingPage = await openFloatingWindow(page);
+  await getButton(floatingPage, 'Start Marking').click();
+  await page.clock.fastForward('14:00:00');
+
+  await getButton(floatingPage, 'Stop').click();
+  await expect(floatingPage.getByText(/ran for 14:00\. Did you forget/)).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await getButton(floatingPage, 'Undo').click();
+  await expect(getButton(floatingPage, 'Stop Marking')).toBeVisible();
+});
+
+test('undoes a stop with Ctrl+Z', async ({ page }) => {
+  await openApp(page);
+  const floatingPage = await openFloatingWindow(page);
+  await floatingPage.keyboard.press('1');
+  await floatingPage.keyboard.press('s');
+  await floatingPage.getByText('School stopped').waitFor();
+
+  await floatingPage.keyboard.press('Control+z');
+
+  await expect(getButton(floatingPage, 'Stop School')).toBeVisible();
+});
+
 test('starts a timer once on a double click', async ({ page }) => {
   await openApp(page);
   const floatingPage = await openFloatingWindow(page);

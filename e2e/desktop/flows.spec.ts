@@ -102,6 +102,31 @@ test('shows the running timer in the window title', async ({ page }) => {
   await expect(page).toHaveTitle('0:47 Marking – Afterbell');
 });
 
+test("omits the app's name from the title of an installed window", async ({ page }) => {
+  // Chromium cannot emulate a display mode.
+  await page.addInitScript(`const matchQuery = matchMedia;
+    matchMedia = (query) => matchQuery(query === '(display-mode: standalone)' ? 'all' : query);`);
+  await openApp(page);
+
+  await getButton(page, 'Start Marking').click();
+
+  await expect(page).toHaveTitle('0:00 Marking');
+});
+
+test('keeps the reminder on when the permission prompt closes undecided', async ({ page }) => {
+  await page.addInitScript(`window.Notification = class {
+    static permission = 'default';
+    static async requestPermission() { window.wasPrompted = true; return 'default'; }
+  }`);
+  await openApp(page);
+
+  await getButton(page, 'Start Marking').click();
+  await page.waitForFunction('window.wasPrompted');
+
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await expect(page.getByRole('switch', { name: /timer/i })).toBeChecked();
+});
+
 test('resets the window title when the timer stops', async ({ page }) => {
   await openApp(page);
   await getButton(page, 'Start Marking').click();

@@ -45,3 +45,12 @@ export async function failWrites(page: Page): Promise<void> {
     };
   });
 }
+
+export async function openMonday(page: Page): Promise<void> {
+  await page.getByRole('tab', { name: 'Week' }).click();
+  await page
+    .getByRole('button', { name: /^Monday/ })
+    .first()
+    .click();
+  await page.getByRole('heading', { name: 'Monday' }).waitFor();
+}

@@ -34,8 +34,8 @@ export async function openScene(scene: Scene, { page, t }: SceneContext): Promis
   await scene.runSteps({ page, t });
   // Ends the hover state of the last control that the steps pressed.
   await page.mouse.move(0, 0);
-  // A focused date or time input uses the browser's own language, not the project's.
+  // A focused date or time input shows digits instead of the formatted value.
   await page
-    .locator('input:is([type=date], [type=time]):focus')
+    .locator('input[data-uncommitted]:focus')
     .evaluateAll((inputs) => inputs.forEach((input) => input.blur()));
 }

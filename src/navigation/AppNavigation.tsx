@@ -6,6 +6,7 @@ import { useEntitlementCheck } from '../components/subscription/useEntitlementCh
 import { useSync } from '../components/sync/useSync';
 import { useTimerReminder } from '../components/timer/useTimerReminder';
 import { ToastProvider } from '../components/ui/ToastProvider';
+import { useServices } from '../hooks/useServices';
 import { useTheme } from '../theme/ThemeProvider';
 import { RootNavigator } from './RootNavigator';
 import { useTimerLinks } from './useTimerLinks';
@@ -23,6 +24,7 @@ function BackgroundTasks() {
 /** The app once its data is loaded. `children` mount when the navigator accepts actions. */
 export function AppNavigation({ children }: { children: ReactNode }) {
   const { scheme, colors } = useTheme();
+  const { linking } = useServices();
   const [isReady, setIsReady] = useState(false);
   const navigationTheme = useMemo(() => {
     const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
@@ -31,6 +33,7 @@ export function AppNavigation({ children }: { children: ReactNode }) {
   return (
     <NavigationContainer
       theme={navigationTheme}
+      linking={linking}
       documentTitle={{ enabled: false }}
       onReady={() => setIsReady(true)}
     >

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Platform } from 'react-native';
 import { useLayout } from '../components/ui/useLayout';
 import { AbsencesScreen } from '../screens/absences/AbsencesScreen';
 import { BalanceAdjustmentsScreen } from '../screens/balanceAdjustments/BalanceAdjustmentsScreen';
@@ -53,6 +54,8 @@ export function TabNavigator() {
   const { isWide } = useLayout();
   return (
     <Tabs.Navigator
+      // A browser's Back button leads to the previous page, and Android's to the first tab.
+      backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
       tabBar={(props) => (isWide ? <Sidebar {...props} /> : <TabBar {...props} />)}
       screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
     >

@@ -7,6 +7,7 @@ import { formatDuration } from '../../domain/time/duration';
 import { toLocalTime } from '../../domain/time/localTime';
 import { useNow } from '../../hooks/useClock';
 import { useAppStore } from '../../hooks/useStoreState';
+import type { Locale } from '../../locales/locale';
 import { useLocale } from '../../locales/LocaleProvider';
 import { confirmTimerLength } from '../../store/actions/entryActions';
 import { useCategoryLookup } from '../categories/useCategoryLookup';
@@ -22,25 +23,33 @@ export function listLongEntries(entries: readonly TimeEntry[], nowMs: number): T
   ];
 }
 
+export function describeLongEntry(
+  entry: TimeEntry,
+  categoryName: string,
+  nowMs: number,
+  { t, formatDate }: Locale,
+): string {
+  const forgottenKey = entry.end === null ? 'timer.forgottenRunning' : 'timer.forgottenEnded';
+  return t(isOverLimit(entry, nowMs) ? 'timer.overLimit' : forgottenKey, {
+    name: categoryName,
+    date: formatDate(toLocalTime(getStartMoment(entry)).date, 'dayMonth'),
+    duration: formatDuration(Math.round(getDurationMs(entry, nowMs) / MS_PER_MINUTE)),
+  });
+}
+
 /** Offers to correct the entries that are too long or ran through the night, one at a time. */
 export function LongEntryNotice({ entries }: { entries: readonly TimeEntry[] }) {
   const store = useAppStore();
   const navigation = useNavigation();
-  const { t, formatDate } = useLocale();
+  const locale = useLocale();
+  const { t } = locale;
   const getCategory = useCategoryLookup();
   const nowMs = useNow().timestampMs;
   const [entry, ...otherEntries] = listLongEntries(entries, nowMs);
   if (!entry) return null;
 
   const isCounted = !isOverLimit(entry, nowMs);
-  const forgottenKey = entry.end === null ? 'timer.forgottenRunning' : 'timer.forgottenEnded';
-  const sentences = [
-    t(isCounted ? forgottenKey : 'timer.overLimit', {
-      name: getCategory(entry.categoryId).name,
-      date: formatDate(toLocalTime(getStartMoment(entry)).date, 'dayMonth'),
-      duration: formatDuration(Math.round(getDurationMs(entry, nowMs) / MS_PER_MINUTE)),
-    }),
-  ];
+  const sentences = [describeLongEntry(entry, getCategory(entry.categoryId).name, nowMs, locale)];
   if (otherEntries.length > 0) {
     sentences.push(t('timer.moreLongEntries', { count: otherEntries.length }));
   }

@@ -55,7 +55,10 @@ export function ScreenFrame({ header, width = 'single', children, ...props }: Sc
   const isDownloading = useIsDownloadingAccount();
   return (
     <KeyboardSafeView style={[styles.screen, { backgroundColor: colors.background }]}>
-      <View style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+      <View
+        role="main"
+        style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
+      >
         {header && <View style={[headerStyle, styles.header]}>{header}</View>}
         <WriteStatusNotice />
         {isDownloading && !props.hidesDownloadNotice && (

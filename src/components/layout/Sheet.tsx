@@ -16,7 +16,7 @@ import { useTheme } from '../../theme/ThemeProvider';
 import { FLOATING_SHADOW, radius, spacing } from '../../theme/tokens';
 import { KEYBOARD_SCROLL_PROPS, KeyboardSafeView } from '../ui/KeyboardSafeView';
 import { acceptPress } from '../ui/pressGuard';
-import { SheetHeader, type SheetHeaderProps } from '../ui/SheetHeader';
+import { SHEET_ACTION_PROPS, SheetHeader, type SheetHeaderProps } from '../ui/SheetHeader';
 import { useLayout } from '../ui/useLayout';
 import { useToast } from '../ui/useToast';
 import { WriteStatusNotice } from './WriteStatusNotice';
@@ -92,20 +92,18 @@ export function SheetFrame({ children, ...headerProps }: SheetProps) {
       </View>
     </KeyboardSafeView>
   );
-  if (!SheetBoundary) return sheet;
-  const { action } = headerProps;
-  return (
-    <SheetBoundary onConfirm={action?.isDisabled ? undefined : action?.onPress}>
-      {sheet}
-    </SheetBoundary>
-  );
+  return SheetBoundary ? <SheetBoundary>{sheet}</SheetBoundary> : sheet;
 }
 
 /** Stays under the scrolling content, for a main action that must always be visible. */
 export function SheetFooter({ children }: { children: ReactNode }) {
   const borderColor = useTheme().colors.separator;
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.lg);
-  return <View style={[styles.footer, { borderColor, paddingBottom }]}>{children}</View>;
+  return (
+    <View {...SHEET_ACTION_PROPS} style={[styles.footer, { borderColor, paddingBottom }]}>
+      {children}
+    </View>
+  );
 }
 
 export function Sheet({ children, footer, ...headerProps }: SheetProps & { footer?: ReactNode }) {

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { createContext, use } from 'react';
 import { isForgottenTimer, isInFuture } from '../../domain/entries/entryChecks';
 import type { TimeEntry } from '../../domain/records/records';
 import type { Moment } from '../../domain/time/localTime';
@@ -16,11 +17,17 @@ import { getCurrentMoment } from '../../store/clock';
 import { useCategoryLookup } from '../categories/useCategoryLookup';
 import { useToast } from '../ui/useToast';
 
+/** Prompts about a stopped timer that was probably forgotten, in a window without the editor. */
+export const ForgottenStopContext = createContext<
+  ((entry: TimeEntry, change: TimerChange) => void) | null
+>(null);
+
 /** Returns the function that displays the result of a timer change and offers Undo. */
 export function useTimerFeedback(): (change: TimerChange) => void {
   const store = useAppStore();
   const navigation = useNavigation();
   const showToast = useToast();
+  const showForgottenPrompt = use(ForgottenStopContext);
   const getCategory = useCategoryLookup();
   const { t } = useLocale();
 
@@ -29,7 +36,8 @@ export function useTimerFeedback(): (change: TimerChange) => void {
     const subject = startedEntry ?? stoppedEntry;
     if (!subject) return;
     if (stoppedEntry && isForgottenTimer(stoppedEntry, Date.now())) {
-      navigation.navigate('EntryEditor', { entryId: stoppedEntry.id });
+      if (showForgottenPrompt) showForgottenPrompt(stoppedEntry, change);
+      else navigation.navigate('EntryEditor', { entryId: stoppedEntry.id });
       return;
     }
     const startKey = stoppedEntry ? 'timer.switched' : 'timer.started';

@@ -31,8 +31,8 @@ export function useTimerReminder(): void {
     return store.subscribe(async ({ entries }, previousState) => {
       const isNewTimer = entries.running?.id !== previousState.entries.running?.id;
       if (!isNewTimer || entries.running?.source !== 'timer') return;
-      // Android and browsers allow a second request, so a denial is stored to prompt only once.
-      if ((await requestPermission()) !== 'granted') {
+      // Android allows a second request, so a denial is stored to prompt only once.
+      if ((await requestPermission()) === 'denied') {
         await savePreferences(store, { remindersEnabled: false });
       }
     });

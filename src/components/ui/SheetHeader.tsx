@@ -9,6 +9,9 @@ import { useLayout } from './useLayout';
 const MIN_INLINE_TITLE_WIDTH = 360;
 const MAX_HEADER_TEXT_SCALE = 1.4;
 
+/** Marks the parent of a sheet's confirming button, by which a browser's `SheetBoundary` finds it. */
+export const SHEET_ACTION_PROPS = { dataSet: { sheetAction: true } };
+
 interface SheetAction {
   label: string;
   onPress: () => void;
@@ -66,7 +69,7 @@ export function SheetHeader({ title, action }: SheetHeaderProps) {
           />
         </View>
         {isTitleInline && heading}
-        <View style={[styles.side, styles.trailingSide]}>
+        <View {...SHEET_ACTION_PROPS} style={[styles.side, styles.trailingSide]}>
           {action && <HeaderButton {...action} isConfirming />}
         </View>
       </View>

@@ -11,7 +11,7 @@ import { useAnnouncement } from './useAnnouncement';
 import { useLayout } from './useLayout';
 import { type ToastContent, ToastContext, ToastPositionContext } from './useToast';
 
-const TOAST_DURATION_MS = 8000;
+export const TOAST_DURATION_MS = 8000;
 const TAB_BAR_CLEARANCE = 76;
 /** Leaves the screen header's trailing button uncovered. */
 const HEADER_BUTTON_CLEARANCE = spacing.lg + MIN_TOUCH_SIZE + spacing.sm;

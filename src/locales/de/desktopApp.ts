@@ -17,6 +17,12 @@ export const desktopApp: typeof english = {
     unavailable:
       'Dieser Browser kann das schwebende Fenster nicht öffnen. Aktuelle Versionen von Chrome, Edge und Firefox am Computer können es.',
   },
+  fields: {
+    openCalendar: 'Im Kalender wählen: %{name}',
+    invalidDate: 'Gib ein gültiges Datum ein, etwa %{example}.',
+    invalidTime: 'Gib eine Uhrzeit ein, etwa %{example}.',
+  },
+  update: { message: 'Eine neue Version von Afterbell ist bereit.', action: 'Neu starten' },
   shortcuts: {
     title: 'Tastenkürzel',
     timerTitle: 'Tasten für den Timer',
@@ -26,7 +32,7 @@ export const desktopApp: typeof english = {
     commandTitle: 'Weitere Tasten',
     help: 'Diese Tastenkürzel zeigen',
     saveDialog: 'Im Dialog speichern',
-    closeDialog: 'Dialog schließen',
+    closeDialog: 'Dialog schließen oder zurück',
     controlKey: 'Strg',
     singleKeys: 'Kürzel mit einer Taste',
     singleKeysHint: 'Sie pausieren, während du tippst oder ein Dialog offen ist.',

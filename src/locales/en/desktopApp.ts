@@ -15,6 +15,12 @@ export const desktopApp = {
     unavailable:
       'This browser cannot open the floating window. Current versions of Chrome, Edge and Firefox on a computer can.',
   },
+  fields: {
+    openCalendar: 'Choose from the calendar: %{name}',
+    invalidDate: 'Enter a real date, like %{example}.',
+    invalidTime: 'Enter a time, like %{example}.',
+  },
+  update: { message: 'A new version of Afterbell is ready.', action: 'Restart' },
   shortcuts: {
     title: 'Shortcuts',
     timerTitle: 'Keys for the timer',
@@ -24,7 +30,7 @@ export const desktopApp = {
     commandTitle: 'More keys',
     help: 'Show these shortcuts',
     saveDialog: 'Save in a dialog',
-    closeDialog: 'Close a dialog',
+    closeDialog: 'Close a dialog, or go back',
     controlKey: 'Ctrl',
     singleKeys: 'Single-key shortcuts',
     singleKeysHint: 'They pause while you type or a dialog is open.',
