@@ -16,7 +16,8 @@ test('starts, switches and stops timers with keys', async ({ page }) => {
 
 test('adds time with a typed start and duration, without the mouse', async ({ page }) => {
   await page.keyboard.press('a');
-  await getField(page, 'Start').pressSequentially('915');
+  await getField(page, 'Start').focus();
+  await page.keyboard.type('915');
   await getField(page, 'Hours').fill('1');
   await getField(page, 'Minutes').fill('30');
 

@@ -190,7 +190,7 @@ describe('the snapshot', () => {
       delayMs: 43_200_000,
       title: 'Is your timer still running?',
       bodiesByCategoryId: {
-        [CATEGORY_IDS.marking]: 'Marking has been running for 12 hours. Tap to correct it.',
+        [CATEGORY_IDS.marking]: 'Marking has been running for 12 hours. Did you forget to stop it?',
       },
     });
   });

@@ -23,7 +23,7 @@ interface EntryRowProps {
   nowMs: number;
 }
 
-function findMarkKey(entry: TimeEntry, nowMs: number) {
+export function findMarkKey(entry: TimeEntry, nowMs: number) {
   if (isOverLimit(entry, nowMs)) return 'timer.notCounted';
   if (isInFuture(entry, nowMs)) return 'timer.inFuture';
   return isForgottenTimer(entry, nowMs) ? 'timer.forgottenTitle' : null;

@@ -9,7 +9,7 @@ export const classes: typeof english = {
   forTimer: 'Klasse für den laufenden Timer',
   tooLong: 'Verwende höchstens %{limit} Zeichen.',
   entryCount: { one: '1 Eintrag', other: '%{count} Einträge' },
-  hint: 'Tippe auf eine Klasse, um sie umzubenennen oder mit einer anderen zusammenzuführen.',
+  hint: 'Wähle eine Klasse, um sie umzubenennen oder mit einer anderen zusammenzuführen.',
   editor: {
     title: 'Klasse ändern',
     name: 'Name',

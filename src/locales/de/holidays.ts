@@ -42,7 +42,7 @@ export const holidays: typeof english = {
     },
     publicHoliday: { title: 'Feiertage eintragen', hint: 'Für dein Land und deine Region' },
     holiday: { title: 'Schulferien importieren', hint: 'Aus einer Kalenderdatei' },
-    timetable: { title: 'Stundenplan anlegen', hint: 'Einmal tippen, Schultag erfasst' },
+    timetable: { title: 'Stundenplan anlegen', hint: 'Ein Schultag in einem Schritt' },
   },
   public: {
     title: 'Feiertage',

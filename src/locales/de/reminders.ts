@@ -11,12 +11,12 @@ export const reminders: typeof english = {
     time: 'Erinnern um',
     notification: {
       title: 'Wie war dein Tag?',
-      nothingRecorded: 'Für heute ist noch nichts erfasst. Tippe, um deine Stunden einzutragen.',
-      slotsWaiting: 'Termine aus deinem Stundenplan sind offen. Tippe, um sie zu bestätigen.',
+      nothingRecorded: 'Für heute ist noch nichts erfasst. Trage jetzt deine Stunden ein.',
+      slotsWaiting: 'Termine aus deinem Stundenplan sind offen. Bestätige sie jetzt.',
     },
   },
   notification: {
     title: 'Läuft dein Timer noch?',
-    body: '%{name} läuft seit 12 Stunden. Tippe, um ihn zu korrigieren.',
+    body: '%{name} läuft seit 12 Stunden. Hast du das Stoppen vergessen?',
   },
 };

@@ -10,7 +10,7 @@ export const timer: typeof english = {
   since: 'Seit %{time}',
   editRunning: 'Laufenden Timer bearbeiten: %{name}, %{duration}',
   idleTitle: 'Kein Timer läuft',
-  idleHint: 'Tippe auf eine Kategorie',
+  idleHint: 'Wähle eine Kategorie',
   correct: 'Korrigieren',
   confirmLength: 'Stimmt so',
   forgottenTitle: 'Timer vergessen?',

@@ -29,9 +29,9 @@ export const timetable: typeof english = {
     restart: { title: 'Neu mit A beginnen', hint: 'Die erste Woche nach den Ferien ist A' },
   },
   grid: {
-    hint: 'Tippe auf + für einen neuen Termin oder auf einen Termin, um ihn zu ändern.',
+    hint: 'Lege mit + einen Termin an oder wähle einen, um ihn zu ändern.',
     hintFromToday:
-      'Tippe auf + für einen neuen Termin oder auf einen Termin, um ihn zu ändern. Änderungen gelten ab heute.',
+      'Lege mit + einen Termin an oder wähle einen, um ihn zu ändern. Änderungen gelten ab heute.',
     add: '%{time} hinzufügen',
     edit: '%{time}, %{name} bearbeiten',
     className: 'Klasse für neue Termine',
@@ -54,7 +54,7 @@ export const timetable: typeof english = {
     b: 'B-Woche',
   },
   empty: {
-    title: 'Ein Schultag, einmal tippen',
+    title: 'Ein Schultag in einem Schritt',
     message:
       'Trage Unterricht und Aufsichten einmal ein. Afterbell schlägt sie dir täglich vor, und nichts zählt, bevor du es bestätigst.',
     action: 'Ersten Termin anlegen',

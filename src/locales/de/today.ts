@@ -4,6 +4,7 @@ export const today: typeof english = {
   quickStart: 'Schnellstart',
   entries: 'Heute erfasst',
   empty: 'Noch keine Zeit erfasst – tippe zum Starten auf eine Kategorie.',
+  emptyOnDesktop: 'Noch keine Zeit erfasst – wähle zum Starten eine Kategorie.',
   noQuickStart: {
     title: 'Keine Schnellstart-Kategorien',
     message: 'Wähle, welche Kategorien hier eine Kachel bekommen.',

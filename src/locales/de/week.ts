@@ -12,6 +12,11 @@ export const week: typeof english = {
   entries: 'Einträge',
   gap: 'Lücke %{times}',
   fillGap: 'Zeit für die Lücke %{times} nachtragen',
+  calendar: {
+    addTime: 'Zeit am %{weekday} nachtragen, %{times}',
+    until: 'Bis %{time}',
+    unconfirmed: 'Zu bestätigen',
+  },
   emptyDay: {
     title: 'An diesem Tag ist nichts erfasst',
     message: 'Trage nach, was du in der Schule oder zu Hause gearbeitet hast.',

@@ -7,7 +7,7 @@ export const classes = {
   forTimer: 'Class for the running timer',
   tooLong: 'Use at most %{limit} characters.',
   entryCount: { one: '1 entry', other: '%{count} entries' },
-  hint: 'Tap a class to rename it, or to merge it with another.',
+  hint: 'Choose a class to rename it, or to merge it with another.',
   editor: {
     title: 'Rename class',
     name: 'Name',

@@ -33,7 +33,7 @@ export const holidays = {
     enteredDays: { one: '%{number} workday entered', other: '%{number} workdays entered' },
     publicHoliday: { title: 'Add public holidays', hint: 'For your country and region' },
     holiday: { title: 'Import school holidays', hint: 'From a calendar file' },
-    timetable: { title: 'Enter your timetable', hint: 'Record a school day in one tap' },
+    timetable: { title: 'Enter your timetable', hint: 'Record a school day in one step' },
   },
   public: {
     title: 'Public holidays',

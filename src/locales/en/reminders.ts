@@ -9,12 +9,12 @@ export const reminders = {
     time: 'Remind me at',
     notification: {
       title: 'How was your day?',
-      nothingRecorded: 'Nothing is recorded for today yet. Tap to add your hours.',
-      slotsWaiting: 'Slots from your timetable are waiting. Tap to confirm them.',
+      nothingRecorded: 'Nothing is recorded for today yet. Add your hours now.',
+      slotsWaiting: 'Slots from your timetable are waiting. Confirm them now.',
     },
   },
   notification: {
     title: 'Is your timer still running?',
-    body: '%{name} has been running for 12 hours. Tap to correct it.',
+    body: '%{name} has been running for 12 hours. Did you forget to stop it?',
   },
 };

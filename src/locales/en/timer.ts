@@ -8,7 +8,7 @@ export const timer = {
   since: 'Since %{time}',
   editRunning: 'Edit the running timer: %{name}, %{duration}',
   idleTitle: 'No timer running',
-  idleHint: 'Tap a category to start',
+  idleHint: 'Choose a category to start',
   correct: 'Correct it',
   confirmLength: 'It is right',
   forgottenTitle: 'Did you forget?',

@@ -27,8 +27,8 @@ export const timetable = {
     restart: { title: 'Restart at A', hint: 'The first week after the holidays is A' },
   },
   grid: {
-    hint: 'Tap + to add a slot, or a slot to edit it.',
-    hintFromToday: 'Tap + to add a slot, or a slot to edit it. Changes apply from today.',
+    hint: 'Add a slot with +, or choose one to edit it.',
+    hintFromToday: 'Add a slot with +, or choose one to edit it. Changes apply from today.',
     add: 'Add %{time}',
     edit: 'Edit %{time}, %{name}',
     className: 'Class for the slots you add',
@@ -50,7 +50,7 @@ export const timetable = {
     b: 'Week B',
   },
   empty: {
-    title: 'Record a school day in one tap',
+    title: 'Record a school day in one step',
     message:
       'Enter your lessons and duties once. Afterbell then suggests them each day, and nothing counts until you confirm.',
     action: 'Add your first slot',

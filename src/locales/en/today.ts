@@ -2,6 +2,7 @@ export const today = {
   quickStart: 'Quick start',
   entries: 'Recorded today',
   empty: 'No time recorded yet — tap a category to start.',
+  emptyOnDesktop: 'No time recorded yet — choose a category to start.',
   noQuickStart: {
     title: 'No quick-start categories',
     message: 'Choose which categories get a tile here.',

@@ -10,6 +10,11 @@ export const week = {
   entries: 'Entries',
   gap: 'Gap %{times}',
   fillGap: 'Add time for the gap %{times}',
+  calendar: {
+    addTime: 'Add time on %{weekday}, %{times}',
+    until: 'Until %{time}',
+    unconfirmed: 'To confirm',
+  },
   emptyDay: {
     title: 'Nothing recorded on this day',
     message: 'Add the time you worked, at school or at home.',

@@ -114,7 +114,7 @@ it('deletes a slot', async () => {
   await press(/^School, Monday/);
   await press('Delete slot');
 
-  expect(screen.getByText('Record a school day in one tap')).toBeOnTheScreen();
+  expect(screen.getByText('Record a school day in one step')).toBeOnTheScreen();
 });
 
 it('keeps confirmed time when the timetable is cleared', async () => {

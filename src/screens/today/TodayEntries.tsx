@@ -4,12 +4,14 @@ import { RowGroup } from '../../components/ui/RowGroup';
 import { Section } from '../../components/ui/Section';
 import { sumMinutesByEntry } from '../../domain/counting/countedTime';
 import type { Report } from '../../domain/counting/report';
+import { useServices } from '../../hooks/useServices';
 import { useLocale } from '../../locales/LocaleProvider';
 
 /** `report` covers today alone. The running entry is on the timer card instead. */
 export function TodayEntries({ report, nowMs }: { report: Report; nowMs: number }) {
   const { t } = useLocale();
-  if (report.entries.length === 0) return <EmptyState icon="clock" message={t('today.empty')} />;
+  const emptyKey = useServices().ShortcutSection ? 'today.emptyOnDesktop' : 'today.empty';
+  if (report.entries.length === 0) return <EmptyState icon="clock" message={t(emptyKey)} />;
   const newestFirst = report.entries.filter((entry) => entry.end !== null).reverse();
   if (newestFirst.length === 0) return null;
   const minutesByEntryId = sumMinutesByEntry(report.segments);

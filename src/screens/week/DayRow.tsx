@@ -8,6 +8,7 @@ import { Touchable } from '../../components/ui/Touchable';
 import { useLayout } from '../../components/ui/useLayout';
 import type { DayReport } from '../../domain/counting/report';
 import { formatDuration } from '../../domain/time/duration';
+import type { Locale } from '../../locales/locale';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
 import { radius, spacing } from '../../theme/tokens';
@@ -18,6 +19,19 @@ interface DayRowProps {
   hasForgottenTimer: boolean;
   scaleMinutes: number;
   onPress: () => void;
+}
+
+/** Returns the parts of a day's accessibility label. */
+export function describeDay(
+  day: DayReport,
+  { t, formatDate, formatSpokenDuration }: Locale,
+): string[] {
+  return [
+    formatDate(day.date, 'full'),
+    formatSpokenDuration(day.recordedMinutes),
+    t('common.ofPlanned', { duration: formatSpokenDuration(day.plan.dueMinutes) }),
+    ...describeAbsences(day.plan, t, formatSpokenDuration).map(({ label }) => label),
+  ];
 }
 
 function DayContent({ day, hasForgottenTimer, scaleMinutes }: DayRowProps) {
@@ -45,12 +59,10 @@ export function DayRow(props: DayRowProps) {
   const { day, isToday } = props;
   const { colors } = useTheme();
   const { isLargeText } = useLayout();
-  const { t, formatDate, formatSpokenDuration } = useLocale();
+  const locale = useLocale();
+  const { t, formatDate } = locale;
   const spokenParts = [
-    formatDate(day.date, 'full'),
-    formatSpokenDuration(day.recordedMinutes),
-    t('common.ofPlanned', { duration: formatSpokenDuration(day.plan.dueMinutes) }),
-    ...describeAbsences(day.plan, t, formatSpokenDuration).map(({ label }) => label),
+    ...describeDay(day, locale),
     ...(props.hasForgottenTimer ? [t('timer.forgottenTitle')] : []),
   ];
   return (
