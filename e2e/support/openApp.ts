@@ -83,14 +83,17 @@ function hideDevMenuHandle(): void {
   document.adoptedStyleSheets.push(styleSheet);
 }
 
-/** Seeds the storage, sets the clock, and waits for the first screen. The data survives a reload. */
-export async function openApp(page: Page, options: OpenAppOptions = {}): Promise<void> {
+export async function seedStorage(page: Page, options: OpenAppOptions): Promise<void> {
   // IndexedDB is reachable only from a page of the app's origin.
   await page.route('/seed', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
   await page.goto('/seed');
   const languageTag = await page.evaluate(() => navigator.language);
   await writeIndexedDb(page, await buildStoredValues(languageTag, options));
+}
 
+/** Seeds the storage, sets the clock, and waits for the first screen. The data survives a reload. */
+export async function openApp(page: Page, options: OpenAppOptions = {}): Promise<void> {
+  await seedStorage(page, options);
   if (!options.showsDevMenu) await page.addInitScript(hideDevMenuHandle);
   await page.clock.install({ time: options.now ?? DEFAULT_NOW });
   await page.goto(options.path ?? '/');
