@@ -7,8 +7,15 @@ import type { StoreState } from './storeState';
 /** Longer than the summer holidays. */
 const RECENT_DAY_COUNT = 56;
 
+/** Returns the part of the state that class names come from, for a subscription. */
+export function selectClassRecords({ entries, timetables, timetableSlots }: StoreState) {
+  return { entries, timetables, timetableSlots };
+}
+
+type ClassRecords = ReturnType<typeof selectClassRecords>;
+
 /** Returns the slots of the current timetable and of the later ones. */
-export function selectCurrentSlots(state: StoreState, todayDate: CalendarDate) {
+export function selectCurrentSlots(state: ClassRecords, todayDate: CalendarDate) {
   const laterDates = state.timetables
     .map(({ validFromDate }) => validFromDate)
     .filter((date) => date > todayDate);
@@ -16,7 +23,7 @@ export function selectCurrentSlots(state: StoreState, todayDate: CalendarDate) {
 }
 
 /** Returns the classes of the current and later timetables and of recent entries, latest first. */
-export function selectRecentClassNames(state: StoreState, todayDate: CalendarDate): string[] {
+export function selectRecentClassNames(state: ClassRecords, todayDate: CalendarDate): string[] {
   const range = { fromDate: addDays(todayDate, -RECENT_DAY_COUNT), toDate: todayDate };
   const entries = listEntriesNear(state.entries, range).filter(({ className }) => className);
   const records = [...entries, ...selectCurrentSlots(state, todayDate)];

@@ -1,8 +1,8 @@
 import { sortClassNames } from '../../domain/classes/classNames';
 import { useTodayDate } from '../../hooks/useClock';
-import { useStoreState } from '../../hooks/useStoreState';
+import { useFocusedStoreState } from '../../hooks/useFocusedState';
 import { useLocale } from '../../locales/LocaleProvider';
-import { selectRecentClassNames } from '../../store/classSelectors';
+import { selectClassRecords, selectRecentClassNames } from '../../store/classSelectors';
 
 const MAX_CHIP_COUNT = 10;
 
@@ -10,7 +10,7 @@ const MAX_CHIP_COUNT = 10;
 export function useRecentClassNames(): { recentNames: string[]; chipNames: string[] } {
   const { languageTag } = useLocale();
   const todayDate = useTodayDate();
-  const recentNames = useStoreState((state) => selectRecentClassNames(state, todayDate));
+  const recentNames = selectRecentClassNames(useFocusedStoreState(selectClassRecords), todayDate);
   return {
     recentNames,
     chipNames: sortClassNames(recentNames.slice(0, MAX_CHIP_COUNT), languageTag),

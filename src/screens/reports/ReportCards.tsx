@@ -10,7 +10,6 @@ import { useLocale } from '../../locales/LocaleProvider';
 import { CategoryCard } from './CategoryCard';
 import { ClassCard } from './ClassCard';
 import { LongHoursCard } from './LongHoursCard';
-import { ReportSummary } from './ReportSummary';
 import { RunningBalanceCard } from './RunningBalanceCard';
 import { OffHoursCard, PlaceCard } from './ShareCards';
 import { WeeklyHoursCard } from './WeeklyHoursCard';
@@ -41,7 +40,6 @@ function AdvancedReports({ report }: { report: Report }) {
 export const ReportCards = memo(function ReportCards({ report }: { report: Report }) {
   return (
     <>
-      <ReportSummary report={report} />
       <LongEntryNotice entries={report.entries} />
       <UntrackedTimeNotice report={report} />
       <BudgetsCard range={report.range} />

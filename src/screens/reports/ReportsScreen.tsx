@@ -7,10 +7,12 @@ import { useReport } from '../../components/reports/useReport';
 import { IconButton } from '../../components/ui/IconButton';
 import { SectionTitle } from '../../components/ui/Section';
 import { useTodayDate } from '../../hooks/useClock';
+import { useIsAfterFirstRender } from '../../hooks/useIsAfterFirstRender';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme/tokens';
 import { ReportCards } from './ReportCards';
+import { ReportSummary } from './ReportSummary';
 import { WeekTableHeader, WeekTableRow } from './WeekTable';
 
 export function ReportsScreen({ navigation }: ScreenProps<'Reports'>) {
@@ -20,6 +22,7 @@ export function ReportsScreen({ navigation }: ScreenProps<'Reports'>) {
   const { range } = selection;
   const todayDate = useTodayDate();
   const report = useReport(range);
+  const showsDetails = useIsAfterFirstRender();
 
   const header = (
     <View style={styles.header}>
@@ -42,8 +45,9 @@ export function ReportsScreen({ navigation }: ScreenProps<'Reports'>) {
         }
       />
       <RangePicker selection={selection} hasColumns />
-      <ReportCards report={report} />
-      <SectionTitle title={t('reports.table.title')} />
+      <ReportSummary report={report} />
+      {showsDetails && <ReportCards report={report} />}
+      {showsDetails && <SectionTitle title={t('reports.table.title')} />}
     </View>
   );
 
@@ -53,7 +57,7 @@ export function ReportsScreen({ navigation }: ScreenProps<'Reports'>) {
         {...scrollProps}
         contentContainerStyle={[scrollProps.contentContainerStyle, styles.table]}
         ListHeaderComponent={header}
-        sections={[{ data: report.weeks }]}
+        sections={showsDetails ? [{ data: report.weeks }] : []}
         stickySectionHeadersEnabled
         renderSectionHeader={() => <WeekTableHeader />}
         keyExtractor={(week) => week.range.fromDate}

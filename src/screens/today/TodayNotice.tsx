@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue } from 'react';
 import { PlanPromptNotice } from '../../components/balance/PlanPromptNotice';
 import { usePlanPrompt } from '../../components/balance/usePlanPrompt';
 import { listLongEntries, LongEntryNotice } from '../../components/entries/LongEntryNotice';
@@ -10,6 +9,7 @@ import type { Report } from '../../domain/counting/report';
 import type { CalendarDate } from '../../domain/time/calendarDate';
 import { formatDuration } from '../../domain/time/duration';
 import { sumSuggestedMinutes } from '../../domain/timetable/suggestions';
+import { useIsAfterFirstRender } from '../../hooks/useIsAfterFirstRender';
 import { useStoreState } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { MissedDay } from '../../store/missedDays';
@@ -73,7 +73,7 @@ export function TodayNotice({ report, week, suggestedDay, nowMs }: TodayNoticePr
   const earlierDaysNotice = useEarlierDaysNotice(week, report.range.fromDate);
   const planPrompt = usePlanPrompt(report.range.fromDate);
   // Deferred, so that a year's report does not delay the first frame.
-  const missedDays = useMissedDays({ isEnabled: useDeferredValue(true, false) });
+  const missedDays = useMissedDays({ isEnabled: useIsAfterFirstRender() });
   // The top card shows the running entry.
   const endedEntries = report.entries.filter((entry) => entry.end !== null);
   const longEntries = listLongEntries([...overLimitEntries, ...endedEntries], nowMs);
