@@ -3,6 +3,7 @@ import type { Statement } from '../../domain/balance/statement';
 import type { Report } from '../../domain/counting/report';
 import { useNow } from '../../hooks/useClock';
 import { useFocusedStoreState, useLastFocusedValue } from '../../hooks/useFocusedState';
+import { useIsAfterFirstRender } from '../../hooks/useIsAfterFirstRender';
 import {
   type BalanceState,
   selectOverallBalance,
@@ -22,9 +23,14 @@ export function useBalanceInput() {
   return { state, now: useLastFocusedValue(useNow()) };
 }
 
-export function useStatement(report: Report): Statement {
+/** Returns `null` in the first render, because the first statement counts the whole history. */
+export function useStatement(report: Report): Statement | null {
   const { state, now } = useBalanceInput();
-  return useMemo(() => selectStatement(state, report, now), [state, report, now]);
+  const isEnabled = useIsAfterFirstRender();
+  return useMemo(
+    () => (isEnabled ? selectStatement(state, report, now) : null),
+    [isEnabled, state, report, now],
+  );
 }
 
 export function useOverallBalance(): number {

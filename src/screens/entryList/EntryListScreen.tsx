@@ -10,6 +10,7 @@ import { RowGroup } from '../../components/ui/RowGroup';
 import { Section } from '../../components/ui/Section';
 import { Stat } from '../../components/ui/Stat';
 import { type ListFilters, type SearchDay, searchEntries } from '../../domain/search/entrySearch';
+import { useIsAfterFirstRender } from '../../hooks/useIsAfterFirstRender';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -41,7 +42,7 @@ function DayEntries({ day, nowMs }: { day: SearchDay; nowMs: number }) {
   );
 }
 
-export function EntryListScreen({ route }: ScreenProps<'EntryList'>) {
+function SearchableList({ route }: Pick<ScreenProps<'EntryList'>, 'route'>) {
   const { t } = useLocale();
   const { colors } = useTheme();
   const scrollProps = useScreenScrollProps();
@@ -96,17 +97,26 @@ export function EntryListScreen({ route }: ScreenProps<'EntryList'>) {
     );
 
   return (
+    <FlatList
+      {...scrollProps}
+      data={result.days}
+      keyExtractor={(day) => day.date}
+      initialNumToRender={INITIAL_DAY_COUNT}
+      windowSize={WINDOW_SIZE}
+      ListHeaderComponent={header}
+      ListEmptyComponent={emptyState}
+      renderItem={({ item }) => <DayEntries day={item} nowMs={nowMs} />}
+    />
+  );
+}
+
+export function EntryListScreen({ route }: ScreenProps<'EntryList'>) {
+  const { t } = useLocale();
+  // The list indexes the whole history, which must not delay the screen's transition.
+  const showsList = useIsAfterFirstRender();
+  return (
     <ScreenFrame header={<BackHeader title={t('entryList.title')} />}>
-      <FlatList
-        {...scrollProps}
-        data={result.days}
-        keyExtractor={(day) => day.date}
-        initialNumToRender={INITIAL_DAY_COUNT}
-        windowSize={WINDOW_SIZE}
-        ListHeaderComponent={header}
-        ListEmptyComponent={emptyState}
-        renderItem={({ item }) => <DayEntries day={item} nowMs={nowMs} />}
-      />
+      {showsList && <SearchableList route={route} />}
     </ScreenFrame>
   );
 }
