@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 import { openApp } from './support/openApp';
-import { openSettings, pickBackupFile } from './support/settingsSteps';
+import { openSettingsRow } from './support/openSettingsRow';
+import { pickBackupFile } from './support/settingsSteps';
 import { expect, test } from './support/test';
 
 async function readWeekBalance(page: Page): Promise<string> {
@@ -11,7 +12,7 @@ async function readWeekBalance(page: Page): Promise<string> {
 test('restores a downloaded backup on a fresh install', async ({ page, t }) => {
   await openApp(page, { data: 'sample' });
   const expectedBalance = await readWeekBalance(page);
-  await openSettings(page, t);
+  await openSettingsRow(page, t, 'settings.backupAndImport');
   const downloadEvent = page.waitForEvent('download');
   await page.getByRole('button', { name: 'Back up now' }).click();
   const backupText = await readFile(await (await downloadEvent).path(), 'utf8');

@@ -4,7 +4,7 @@ import { createEntry, createSchedule } from '../../test/records';
 import { createAdjustment, createAnnualSchedule, HOLIDAYS_2026 } from '../../test/schoolYear';
 import { openApp } from '../support/openApp';
 import type { Scene } from '../support/scenes';
-import { openSettings } from '../support/settingsSteps';
+import { openSettingsRow } from '../support/openSettingsRow';
 
 /** Replaces the schedule of the onboarded data. */
 const firstSchedule = { id: 'sample-schedule', updatedAt: 2, validFromDate: '2027-01-11' };
@@ -22,8 +22,7 @@ async function openHolidayPrompt(page: Page, t: Translate): Promise<void> {
 }
 
 async function openAdjustments(page: Page, t: Translate): Promise<void> {
-  await openSettings(page, t);
-  await pressButton(page, t('balance.adjustments.title'));
+  await openSettingsRow(page, t, 'settings.workingTime', 'balance.adjustments.title');
   await page.getByText(t('balance.adjustments.overall'), { exact: true }).waitFor();
 }
 
@@ -100,8 +99,7 @@ export const scenes: Scene[] = [
     name: 'correction',
     async runSteps({ page, t }) {
       await openApp(page, { data: 'sample' });
-      await openSettings(page, t);
-      await pressButton(page, t('settings.workingTime'));
+      await openSettingsRow(page, t, 'settings.workingTime');
       await pressButton(page, t('settings.schedules.change'));
       await page.getByRole('radio', { name: t('settings.scheduleEditor.correction') }).click();
       await page.getByLabel(t('workTerms.schoolDays'), { exact: true }).fill('188');

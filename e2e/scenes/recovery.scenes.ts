@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import type { Translate } from '../../src/locales/locale';
 import { openApp } from '../support/openApp';
 import type { Scene } from '../support/scenes';
-import { openSettings } from '../support/settingsSteps';
+import { openSettingsRow } from '../support/openSettingsRow';
 
 const CORRUPT_MONTH = { data: 'sample', rawValues: { 'afterbell/entries/2026-11': '{' } } as const;
 
@@ -41,7 +41,7 @@ export const scenes: Scene[] = [
     async runSteps({ page, t }) {
       const dialog = await openQuarantineDialog(page, t);
       await dialog.getByRole('button', { name: t('recovery.quarantine.confirm') }).click();
-      await openSettings(page, t);
+      await openSettingsRow(page, t, 'settings.backupAndImport');
       await page.getByRole('button', { name: t('recovery.export') }).scrollIntoViewIfNeeded();
     },
   },

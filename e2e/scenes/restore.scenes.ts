@@ -11,7 +11,8 @@ import {
 } from '../../test/records';
 import { openApp } from '../support/openApp';
 import type { Scene } from '../support/scenes';
-import { openSettings, pickBackupFile } from '../support/settingsSteps';
+import { openSettingsRow } from '../support/openSettingsRow';
+import { pickBackupFile } from '../support/settingsSteps';
 
 async function openFromOnboarding(page: Page, t: Translate): Promise<void> {
   await openApp(page, { data: 'fresh' });
@@ -41,7 +42,7 @@ export const scenes: Scene[] = [
     name: 'preview-working-time-question',
     async runSteps({ page, t }) {
       await openApp(page, { records: { entries: [createEntry('2027-01-04 08:00', '13:00')] } });
-      await openSettings(page, t);
+      await openSettingsRow(page, t, 'settings.backupAndImport');
       await page.getByRole('button', { name: t('backup.restore') }).click();
       const [school, , , tests] = CATEGORIES;
       const text = createBackupText({
@@ -67,7 +68,7 @@ export const scenes: Scene[] = [
     async runSteps({ page, t }) {
       const entry = createEntry('2027-01-11 08:00', '13:00');
       await openApp(page, { records: { entries: [{ ...entry, deleted: true, updatedAt: 2 }] } });
-      await openSettings(page, t);
+      await openSettingsRow(page, t, 'settings.backupAndImport');
       await page.getByRole('button', { name: t('backup.restore') }).click();
       const entries = [entry, createEntry('2027-01-13 17:00', null)];
       await pickBackupFile(page, t, createBackupText({ entries }));

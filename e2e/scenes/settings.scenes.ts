@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
-import type { Translate } from '../../src/locales/locale';
+import type { Translate, TranslationKey } from '../../src/locales/locale';
 import { createSchedule } from '../../test/records';
 import { openApp } from '../support/openApp';
 import type { Scene } from '../support/scenes';
-import { openSettings } from '../support/settingsSteps';
+import { openSettingsRow } from '../support/openSettingsRow';
 
 const workSchedules = [
   createSchedule({ validFromDate: '2025-08-01' }),
@@ -11,11 +11,9 @@ const workSchedules = [
   createSchedule({ validFromDate: '2027-02-01', model: 'teachingLoad', lessonsPerWeek: 18.5 }),
 ];
 
-async function openPage(page: Page, t: Translate, title: string): Promise<void> {
+async function openPage(page: Page, t: Translate, ...titleKeys: TranslationKey[]): Promise<void> {
   await openApp(page, { data: 'sample', records: { workSchedules } });
-  await openSettings(page, t);
-  await page.getByRole('button', { name: title }).click();
-  await page.getByRole('heading', { name: title }).waitFor();
+  await openSettingsRow(page, t, ...titleKeys);
 }
 
 export const scenes: Scene[] = [
@@ -23,14 +21,14 @@ export const scenes: Scene[] = [
     name: 'overview',
     async runSteps({ page, t }) {
       await openApp(page, { data: 'sample' });
-      await openSettings(page, t);
+      await openSettingsRow(page, t);
     },
   },
   {
     name: 'daily-reminder',
     async runSteps({ page, t }) {
       await openApp(page);
-      await openSettings(page, t);
+      await openSettingsRow(page, t, 'settings.reminders');
       await page.getByRole('switch', { name: t('reminders.daily.title') }).click();
       await page.getByText(t('reminders.daily.time')).scrollIntoViewIfNeeded();
     },
@@ -38,19 +36,18 @@ export const scenes: Scene[] = [
   {
     name: 'tracking-start-prompt',
     async runSteps({ page, t }) {
-      await openApp(page, { data: 'sample', records: { workSchedules } });
-      await openSettings(page, t);
+      await openPage(page, t, 'settings.workingTime');
       await page.getByLabel(t('settings.trackingStart.title')).fill('2026-11-02');
       await page
         .getByRole('button', { name: t('settings.trackingStart.confirm') })
         .scrollIntoViewIfNeeded();
     },
   },
-  { name: 'working-time', runSteps: ({ page, t }) => openPage(page, t, t('settings.workingTime')) },
+  { name: 'working-time', runSteps: ({ page, t }) => openPage(page, t, 'settings.workingTime') },
   {
     name: 'change-working-time',
     async runSteps({ page, t }) {
-      await openPage(page, t, t('settings.workingTime'));
+      await openPage(page, t, 'settings.workingTime');
       await page.getByRole('button', { name: t('settings.schedules.change') }).click();
       await page.getByLabel(t('settings.scheduleEditor.validFrom')).waitFor();
     },
@@ -58,7 +55,7 @@ export const scenes: Scene[] = [
   {
     name: 'edit-working-time-error',
     async runSteps({ page, t }) {
-      await openPage(page, t, t('settings.workingTime'));
+      await openPage(page, t, 'settings.workingTime');
       await page
         .getByRole('button', { name: t('workTerms.models.weeklyHours') })
         .first()
@@ -67,12 +64,14 @@ export const scenes: Scene[] = [
       await page.getByRole('alert').waitFor();
     },
   },
-  { name: 'privacy', runSteps: ({ page, t }) => openPage(page, t, t('settings.privacy.title')) },
-  { name: 'licences', runSteps: ({ page, t }) => openPage(page, t, t('settings.licences.title')) },
+  { name: 'backup', runSteps: ({ page, t }) => openPage(page, t, 'settings.backupAndImport') },
+  { name: 'general', runSteps: ({ page, t }) => openPage(page, t, 'settings.general') },
+  { name: 'privacy', runSteps: ({ page, t }) => openPage(page, t, 'settings.general', 'settings.privacy.title') },
+  { name: 'licences', runSteps: ({ page, t }) => openPage(page, t, 'settings.general', 'settings.licences.title') },
   {
     name: 'licence-text',
     async runSteps({ page, t }) {
-      await openPage(page, t, t('settings.licences.title'));
+      await openPage(page, t, 'settings.general', 'settings.licences.title');
       await page.getByRole('button', { name: /^@expo\/ui/ }).click();
       await page.getByText(/^Permission is hereby granted/).scrollIntoViewIfNeeded();
     },

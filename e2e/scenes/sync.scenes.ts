@@ -64,7 +64,7 @@ export const scenes: Scene[] = [
   }),
   createScene('privacy', async ({ page, t }) => {
     await openApp(page);
-    await openSettingsRow(page, t, 'settings.privacy.title');
+    await openSettingsRow(page, t, 'settings.general', 'settings.privacy.title');
     await page.getByText(t('sync.privacy.deletion.text')).scrollIntoViewIfNeeded();
   }),
   createScene(

@@ -3,7 +3,7 @@ import { addDays } from '../../src/domain/time/calendarDate';
 import type { Translate } from '../../src/locales/locale';
 import { createEntry, createSchedule } from '../../test/records';
 import { openApp } from './openApp';
-import { openSettings } from './settingsSteps';
+import { openSettingsRow } from './openSettingsRow';
 
 /** Returns 60 new rows of 158:20 in all, one row that is stored already, and two faulty rows. */
 export function createTogglCsv(): string {
@@ -31,7 +31,7 @@ export async function openImportSheet(page: Page, t: Translate): Promise<void> {
       entries: [createEntry('2027-01-12 08:00', '13:00')],
     },
   });
-  await openSettings(page, t);
+  await openSettingsRow(page, t, 'settings.backupAndImport');
   await page.getByRole('button', { name: t('imports.title') }).click();
   await page.getByText(t('imports.intro.title')).waitFor();
 }

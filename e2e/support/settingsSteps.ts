@@ -1,11 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { Translate } from '../../src/locales/locale';
 
-export async function openSettings(page: Page, t: Translate): Promise<void> {
-  await page.getByRole('tab', { name: t('common.tabs.settings') }).click();
-  await page.getByRole('heading', { name: t('backup.title') }).waitFor();
-}
-
 /** The Restore sheet must be open. */
 export async function pickBackupFile(page: Page, t: Translate, text: string): Promise<void> {
   const chooserEvent = page.waitForEvent('filechooser');

@@ -23,8 +23,11 @@ export type StackParamList = {
   Timetable: undefined;
   WorkSchedules: undefined;
   BalanceAdjustments: undefined;
+  Reminders: undefined;
   QuickAccess: undefined;
+  Backup: undefined;
   Sync: undefined;
+  General: undefined;
   Privacy: undefined;
   Licences: undefined;
 };

@@ -1,7 +1,6 @@
 import type { backup as english } from '../en/backup';
 
 export const backup: typeof english = {
-  title: 'Backup',
   footer: 'Eine Datei enthält alle deine Daten. Bewahre sie nicht nur auf diesem Gerät auf.',
   create: 'Backup erstellen',
   lastShared:

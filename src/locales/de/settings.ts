@@ -2,8 +2,6 @@ import type { settings as english } from '../en/settings';
 
 export const settings: typeof english = {
   sections: {
-    plan: 'Dein Soll',
-    recording: 'Erfassung',
     calendar: 'Kalender',
     appearance: 'Darstellung',
     about: 'Über Afterbell',
@@ -15,6 +13,10 @@ export const settings: typeof english = {
   categories: 'Kategorien',
   timetable: 'Stundenplan',
   quickAccess: 'Schnellzugriff',
+  reminders: 'Erinnerungen',
+  backupAndImport: 'Backup und Import',
+  general: 'Allgemein',
+  generalHint: 'Darstellung, Datenschutz und Lizenzen',
   trackingStart: {
     title: 'Erfassung ab',
     hint: 'Erster Tag mit Soll',
@@ -30,8 +32,7 @@ export const settings: typeof english = {
     hint: 'Gilt für jedes Jahr',
     leapDay: 'Den 29. Februar gibt es nicht in jedem Jahr. Wähle einen anderen Tag.',
   },
-  weekStart: 'Wochenbeginn',
-  weekStartHint: 'Fest, wie bei Kalenderwochen',
+  weekStart: 'Wochen laufen immer von Montag bis Sonntag.',
   appearances: {
     system: 'System',
     light: 'Hell',

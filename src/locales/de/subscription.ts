@@ -2,7 +2,6 @@ import type { subscription as english } from '../en/subscription';
 
 export const subscription: typeof english = {
   title: 'Afterbell Plus',
-  section: 'Abo',
   headlines: {
     active: 'Du hast Afterbell Plus',
     inactive: 'Jede Stunde zählt',

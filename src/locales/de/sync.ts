@@ -1,7 +1,6 @@
 import type { sync as english } from '../en/sync';
 
 export const sync: typeof english = {
-  section: 'Andere Geräte',
   title: 'Sync',
   unavailable: 'Diese Version hat keinen Sync-Server. Nutze für einen Gerätewechsel ein Backup.',
   enterCode: 'Code eingeben',

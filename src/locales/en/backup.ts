@@ -1,5 +1,4 @@
 export const backup = {
-  title: 'Backup',
   footer: 'One file holds all your records. Keep it somewhere other than this device.',
   create: 'Back up now',
   lastShared: 'Last started on %{date}. It counts only if you saved or sent the file.',

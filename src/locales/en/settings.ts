@@ -1,7 +1,5 @@
 export const settings = {
   sections: {
-    plan: 'Your plan',
-    recording: 'Recording',
     calendar: 'Calendar',
     appearance: 'Appearance',
     about: 'About',
@@ -13,6 +11,10 @@ export const settings = {
   categories: 'Categories',
   timetable: 'Timetable',
   quickAccess: 'Quick access',
+  reminders: 'Reminders',
+  backupAndImport: 'Backup and import',
+  general: 'General',
+  generalHint: 'Appearance, privacy and licences',
   trackingStart: {
     title: 'Tracking start',
     hint: 'First day with a plan',
@@ -28,8 +30,7 @@ export const settings = {
     hint: 'Same day every year',
     leapDay: '29 February is not in every year. Choose another day.',
   },
-  weekStart: 'Week starts',
-  weekStartHint: 'Fixed, as in calendar weeks',
+  weekStart: 'Weeks always run from Monday to Sunday.',
   appearances: {
     system: 'System',
     light: 'Light',

@@ -1,6 +1,5 @@
 export const subscription = {
   title: 'Afterbell Plus',
-  section: 'Subscription',
   headlines: {
     active: 'You have Afterbell Plus',
     inactive: 'Make your hours count',

@@ -1,5 +1,4 @@
 export const sync = {
-  section: 'Other devices',
   title: 'Sync',
   unavailable: 'This version has no sync server. To move to another device, use a backup.',
   enterCode: 'Enter a code',

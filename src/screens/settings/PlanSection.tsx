@@ -3,7 +3,6 @@ import { describeWeeklyTarget } from '../../components/schedules/describeTerms';
 import { useSchedules } from '../../components/schedules/useSchedules';
 import { Row } from '../../components/ui/Row';
 import { RowGroup } from '../../components/ui/RowGroup';
-import { Section } from '../../components/ui/Section';
 import { findCurrentSchedule } from '../../domain/schedules/scheduleHistory';
 import { formatDuration } from '../../domain/time/duration';
 import { useTodayDate } from '../../hooks/useClock';
@@ -22,8 +21,9 @@ export function PlanSection() {
   }
 
   return (
-    <Section title={t('settings.sections.plan')}>
-      <RowGroup>
+    <RowGroup>
+<Row icon="calendar" iconColor={getHueColor('teal')} title={t('settings.timetable')} onPress={() => navigation.navigate('Timetable')} />
+<Row icon="sun" iconColor={getHueColor('amber')} title={t('settings.absences')} subtitle={t('settings.absencesHint')} onPress={() => navigation.navigate('Absences')} />
         <Row
           icon="clock"
           title={t('settings.workingTime')}
@@ -31,21 +31,7 @@ export function PlanSection() {
           accessibilityLabel={`${t('settings.workingTime')}, ${describeSchedule(formatSpokenDuration)}`}
           onPress={() => navigation.navigate('WorkSchedules')}
         />
-        <Row
-          icon="sun"
-          iconColor={getHueColor('amber')}
-          title={t('settings.absences')}
-          subtitle={t('settings.absencesHint')}
-          onPress={() => navigation.navigate('Absences')}
-        />
-        <Row
-          icon="trend"
-          iconColor={getHueColor('green')}
-          title={t('balance.adjustments.title')}
-          subtitle={t('balance.adjustments.hint')}
-          onPress={() => navigation.navigate('BalanceAdjustments')}
-        />
-      </RowGroup>
-    </Section>
+        </RowGroup>
+    
   );
 }

@@ -6,7 +6,7 @@ import { useStoreState, useAppStore } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import { savePreferences } from '../../store/actions/settingsActions';
 import { useTheme } from '../../theme/ThemeProvider';
-import { RowNotice } from './RowNotice';
+import { RowNotice } from '../../components/ui/RowNotice';
 
 export function BlockedNotificationsNotice() {
   const { t } = useLocale();

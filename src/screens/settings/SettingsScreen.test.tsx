@@ -6,9 +6,10 @@ import { listEffectiveSchedules } from '../../domain/schedules/workSchedule';
 import type { AppStore, RecordChanges } from '../../store/appStore';
 import { selectSettings } from '../../store/selectors';
 
-async function openSettings(records?: RecordChanges) {
+async function openPage(rowName: string | RegExp, records?: RecordChanges) {
   const app = await renderApp({ records });
   await press('Settings', 'tab');
+await press(rowName);
   app.storage.writtenKeys.length = 0;
   return app;
 }
@@ -26,7 +27,7 @@ describe('tracking start', () => {
   const workSchedules = [createSchedule(), createSchedule({ validFromDate: '2026-11-02' })];
 
   it('displays the effect, and moves only after confirmation', async () => {
-    const { store } = await openSettings({ workSchedules });
+    const { store } = await openPage(/^Working time/, { workSchedules });
 
     await pickDate('Tracking start', '2026-11-01');
     expect(screen.getByText(/changes from −984:00 to −424:00/)).toBeOnTheScreen();
@@ -37,7 +38,7 @@ describe('tracking start', () => {
   });
 
   it('restores a deleted schedule on Undo', async () => {
-    const { store } = await openSettings({ workSchedules });
+    const { store } = await openPage(/^Working time/, { workSchedules });
     await pickDate('Tracking start', '2026-12-01');
     await press('Delete and move the start');
 
@@ -47,7 +48,7 @@ describe('tracking start', () => {
   });
 
   it('prompts before it deletes a schedule', async () => {
-    const { storage } = await openSettings({ workSchedules });
+    const { storage } = await openPage(/^Working time/, { workSchedules });
 
     await pickDate('Tracking start', '2026-11-02');
 
@@ -56,7 +57,7 @@ describe('tracking start', () => {
   });
 
   it('deletes the ended schedule after confirmation', async () => {
-    const { store } = await openSettings({ workSchedules });
+    const { store } = await openPage(/^Working time/, { workSchedules });
     await pickDate('Tracking start', '2026-12-01');
 
     await press('Delete and move the start');
@@ -65,7 +66,7 @@ describe('tracking start', () => {
   });
 
   it('shows the stored date again after Cancel', async () => {
-    await openSettings({ workSchedules });
+    await openPage(/^Working time/, { workSchedules });
     await pickDate('Tracking start', '2026-12-01');
 
     await press('Cancel');
@@ -75,7 +76,7 @@ describe('tracking start', () => {
 });
 
 it('saves the school year’s first day', async () => {
-  const { store } = await openSettings();
+  const { store } = await openPage(/^Working time/);
 
   await pickDate('School year starts', '2026-09-01');
 
@@ -83,7 +84,7 @@ it('saves the school year’s first day', async () => {
 });
 
 it('rejects 29 February as the school year’s first day', async () => {
-  const { storage } = await openSettings();
+  const { storage } = await openPage(/^Working time/);
 
   await pickDate('School year starts', '2028-02-29');
 
@@ -92,16 +93,16 @@ it('rejects 29 February as the school year’s first day', async () => {
 });
 
 it('switches to the dark appearance', async () => {
-  await openSettings();
+  await openPage(/^General/);
 
   await press('Dark', 'radio');
 
-  expect(screen.getByRole('heading', { name: 'Settings' })).toHaveStyle({ color: '#FFFFFF' });
+  expect(screen.getByRole('heading', { name: 'General' })).toHaveStyle({ color: '#FFFFFF' });
 });
 
 it('shares a backup with the records and without the entitlement', async () => {
   const entry = createEntry('2027-01-11 08:00', '13:00');
-  const { services } = await openSettings({ entries: [entry] });
+  const { services } = await openPage('Backup and import', { entries: [entry] });
 
   await press(/^Back up now/);
 
@@ -112,7 +113,7 @@ it('shares a backup with the records and without the entitlement', async () => {
 });
 
 it('does not claim that a backup exists after the share sheet, which may have been cancelled', async () => {
-  await openSettings();
+  await openPage('Backup and import');
 
   await press('Back up now, No backup yet');
 
@@ -122,7 +123,7 @@ it('does not claim that a backup exists after the share sheet, which may have be
 });
 
 it('does not count a failed backup', async () => {
-  const { services } = await openSettings();
+  const { services } = await openPage('Backup and import');
   jest.mocked(services.files.shareTextFile).mockRejectedValue(new Error('No space left'));
 
   await press(/^Back up now/);
@@ -133,7 +134,7 @@ it('does not count a failed backup', async () => {
 
 it('displays an error when a backup would be too large to restore', async () => {
   const entry = createEntry('2020-01-13 08:00', '09:00', { note: '課'.repeat(500) });
-  await openSettings({
+  await openPage('Backup and import', {
     entries: Array.from({ length: 31_000 }, (_, index) => ({ ...entry, id: `id-${index}` })),
   });
 
@@ -143,7 +144,7 @@ it('displays an error when a backup would be too large to restore', async () => 
 });
 
 it('credits the source of the public holiday data', async () => {
-  await openSettings();
+  await openPage(/^General/);
 
   await press('Licences');
 

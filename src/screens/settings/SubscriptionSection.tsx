@@ -10,7 +10,6 @@ import { BillingFlowNotice } from '../subscription/BillingFlowNotice';
 import { useBillingFlow } from '../subscription/useBillingFlow';
 import { useStorefront } from '../subscription/useStorefront';
 import { useSubscriptionSummary } from '../subscription/useSubscriptionSummary';
-import { SyncSection } from './SyncSection';
 
 export function SubscriptionSection() {
   const navigation = useNavigation();
@@ -22,8 +21,7 @@ export function SubscriptionSection() {
   const storefront = useStorefront();
   const flow = useBillingFlow();
   return (
-    <>
-      <Section title={t('subscription.section')}>
+      <Section>
         <RowGroup>
           <Row
             icon="sparkles"
@@ -41,7 +39,7 @@ export function SubscriptionSection() {
               onPress={() => openUrl(storefront.managementUrl)}
             />
           )}
-          {storefront && (
+          {storefront && status !== 'active' && (
             <Row
               icon="refresh"
               iconColor={getHueColor('green')}
@@ -54,7 +52,5 @@ export function SubscriptionSection() {
         </RowGroup>
         {flow.result && <BillingFlowNotice outcome={flow.result.outcome} />}
       </Section>
-      <SyncSection />
-    </>
   );
 }

@@ -19,6 +19,7 @@ import { useTodayDate } from '../../hooks/useClock';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { useTheme } from '../../theme/ThemeProvider';
+import { CalendarSection } from './CalendarSection';
 import { describeModel, describeValidity, describeWorkdays } from './describeSchedule';
 
 export function WorkSchedulesScreen({ navigation }: ScreenProps<'WorkSchedules'>) {
@@ -74,9 +75,11 @@ export function WorkSchedulesScreen({ navigation }: ScreenProps<'WorkSchedules'>
           onPress={() => navigation.navigate('ScheduleEditor', {})}
         />
       </Card>
+<RowGroup><Row icon="trend" iconColor={getHueColor('green')} title={t('balance.adjustments.title')} subtitle={t('balance.adjustments.hint')} onPress={() => navigation.navigate('BalanceAdjustments')} /></RowGroup>
       <Section title={t('settings.schedules.history')} footer={t('settings.schedules.historyHint')}>
         <RowGroup>{[...schedules].reverse().map(renderScheduleRow)}</RowGroup>
       </Section>
+<CalendarSection />
     </Screen>
   );
 }

@@ -13,7 +13,7 @@ import {
 import { type CalendarDate, isInRange, SUPPORTED_DATES } from '../../domain/time/calendarDate';
 import { useLocale } from '../../locales/LocaleProvider';
 import { selectBalanceEffect } from '../../store/balanceSelectors';
-import { RowNotice } from './RowNotice';
+import { RowNotice } from '../../components/ui/RowNotice';
 
 function TrackingStartPrompt({ date, onClose }: { date: CalendarDate; onClose: () => void }) {
   const schedules = useSchedules();

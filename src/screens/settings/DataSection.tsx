@@ -8,16 +8,17 @@ import { SwitchRow } from '../../components/ui/SwitchRow';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
 
-export function SyncSection() {
+export function DataSection() {
   const navigation = useNavigation();
   const { t } = useLocale();
   const engine = useSyncEngine();
   const state = useSyncState();
-  const iconColor = useTheme().getHueColor('blue');
-  const rowProps = { icon: 'cloud', iconColor, title: t('sync.title') } as const;
+  const { getHueColor } = useTheme();
+  const rowProps = { icon: 'cloud', iconColor: getHueColor('blue'), title: t('sync.title') } as const;
   return (
-    <Section title={t('sync.section')}>
+    <Section>
       <RowGroup>
+<Row icon="archive" iconColor={getHueColor('teal')} title={t('settings.backupAndImport')} onPress={() => navigation.navigate('Backup')} />
         {engine ? (
           <Row
             {...rowProps}

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useBackupExport } from '../../components/backups/useBackupExport';
 import { useRawDataExport } from '../../components/backups/useRawDataExport';
+import { Screen } from '../../components/layout/Screen';
+import { BackHeader } from '../../components/layout/ScreenHeader';
 import { Row } from '../../components/ui/Row';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { Section } from '../../components/ui/Section';
@@ -77,32 +79,25 @@ function SaveBackupRow() {
   );
 }
 
-export function BackupSection() {
+export function BackupScreen() {
   const navigation = useNavigation();
   const { files } = useServices();
   const { getHueColor } = useTheme();
   const { t } = useLocale();
   const hasQuarantinedValues = useStoreState((state) => state.hasQuarantinedValues);
   return (
-    <Section title={t('backup.title')} footer={t('backup.footer')}>
-      <RowGroup>
-        <ShareBackupRow />
-        {files.saveTextFile && <SaveBackupRow />}
-        <Row
-          icon="download"
-          iconColor={getHueColor('teal')}
-          title={t('backup.restore')}
-          onPress={() => navigation.navigate('Restore')}
-        />
-        <Row
-          icon="list"
-          iconColor={getHueColor('green')}
-          title={t('imports.title')}
-          subtitle={t('imports.settingsHint')}
-          onPress={() => navigation.navigate('ImportHours')}
-        />
-        {hasQuarantinedValues && <RawDataRow />}
-      </RowGroup>
-    </Section>
+<Screen header={<BackHeader title={t('settings.backupAndImport')} />}>
+<Section footer={t('backup.footer')}>
+<RowGroup>
+<ShareBackupRow />
+{files.saveTextFile && <SaveBackupRow />}
+{hasQuarantinedValues && <RawDataRow />}
+</RowGroup>
+</Section>
+<RowGroup>
+<Row icon="download" iconColor={getHueColor('teal')} title={t('backup.restore')} onPress={() => navigation.navigate('Restore')} />
+<Row icon="list" iconColor={getHueColor('green')} title={t('imports.title')} subtitle={t('imports.settingsHint')} onPress={() => navigation.navigate('ImportHours')} />
+</RowGroup>
+</Screen>
   );
 }

@@ -1,6 +1,6 @@
 import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Notice } from '../../components/ui/Notice';
+import { Notice } from './Notice';
 import { spacing } from '../../theme/tokens';
 
 /** A notice under a row, inside its `RowGroup`. */
