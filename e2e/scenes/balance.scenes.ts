@@ -3,8 +3,8 @@ import type { Translate } from '../../src/locales/locale';
 import { createEntry, createSchedule } from '../../test/records';
 import { createAdjustment, createAnnualSchedule, HOLIDAYS_2026 } from '../../test/schoolYear';
 import { openApp } from '../support/openApp';
-import type { Scene } from '../support/scenes';
 import { openSettingsRow } from '../support/openSettingsRow';
+import type { Scene } from '../support/scenes';
 
 /** Replaces the schedule of the onboarded data. */
 const firstSchedule = { id: 'sample-schedule', updatedAt: 2, validFromDate: '2027-01-11' };

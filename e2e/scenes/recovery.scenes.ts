@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import type { Translate } from '../../src/locales/locale';
 import { openApp } from '../support/openApp';
-import type { Scene } from '../support/scenes';
 import { openSettingsRow } from '../support/openSettingsRow';
+import type { Scene } from '../support/scenes';
 
 const CORRUPT_MONTH = { data: 'sample', rawValues: { 'afterbell/entries/2026-11': '{' } } as const;
 

@@ -10,8 +10,8 @@ import {
   createSchedule,
 } from '../../test/records';
 import { openApp } from '../support/openApp';
-import type { Scene } from '../support/scenes';
 import { openSettingsRow } from '../support/openSettingsRow';
+import type { Scene } from '../support/scenes';
 import { pickBackupFile } from '../support/settingsSteps';
 
 async function openFromOnboarding(page: Page, t: Translate): Promise<void> {

@@ -2,8 +2,8 @@ import type { Page } from '@playwright/test';
 import type { Translate, TranslationKey } from '../../src/locales/locale';
 import { createSchedule } from '../../test/records';
 import { openApp } from '../support/openApp';
-import type { Scene } from '../support/scenes';
 import { openSettingsRow } from '../support/openSettingsRow';
+import type { Scene } from '../support/scenes';
 
 const workSchedules = [
   createSchedule({ validFromDate: '2025-08-01' }),
@@ -66,8 +66,14 @@ export const scenes: Scene[] = [
   },
   { name: 'backup', runSteps: ({ page, t }) => openPage(page, t, 'settings.backupAndImport') },
   { name: 'general', runSteps: ({ page, t }) => openPage(page, t, 'settings.general') },
-  { name: 'privacy', runSteps: ({ page, t }) => openPage(page, t, 'settings.general', 'settings.privacy.title') },
-  { name: 'licences', runSteps: ({ page, t }) => openPage(page, t, 'settings.general', 'settings.licences.title') },
+  {
+    name: 'privacy',
+    runSteps: ({ page, t }) => openPage(page, t, 'settings.general', 'settings.privacy.title'),
+  },
+  {
+    name: 'licences',
+    runSteps: ({ page, t }) => openPage(page, t, 'settings.general', 'settings.licences.title'),
+  },
   {
     name: 'licence-text',
     async runSteps({ page, t }) {

@@ -5,7 +5,7 @@ import { advanceTime, fillField, press, renderApp, setSwitch } from '../../../te
 async function renderWithReminder() {
   const { notifications } = (await renderApp()).services;
   await press('Settings', 'tab');
-await press('Reminders');
+  await press('Reminders');
   await setSwitch('Daily reminder', true);
   return {
     notifications,

@@ -7,7 +7,7 @@ import { DurationText } from '../ui/DurationText';
 import { Touchable } from '../ui/Touchable';
 import { useLayout } from '../ui/useLayout';
 
-const PERCENTAGE_WIDTH = 38;
+const PERCENTAGE_WIDTH = 42;
 /** Prevents a line break in a word as long as "Unterrichtsvorbereitung" at 320 pt. */
 const MAX_LABEL_SCALE = 1.5;
 

@@ -72,7 +72,7 @@ it('cancels it when the timer stops', async () => {
 it('cancels it when reminders are switched off', async () => {
   const system = await renderWithNotifications({ entries: [runningEntry] });
   await press('Settings', 'tab');
-await press('Reminders');
+  await press('Reminders');
 
   await setSwitch('Timer reminder', false);
 
@@ -131,7 +131,7 @@ it('displays in Settings that notifications are turned off', async () => {
   await renderWithNotifications({ permission: 'denied' });
 
   await press('Settings', 'tab');
-await press('Reminders');
+  await press('Reminders');
 
   expect(screen.getByRole('button', { name: 'Open system settings' })).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Notice } from './Notice';
 import { spacing } from '../../theme/tokens';
+import { Notice } from './Notice';
 
 /** A notice under a row, inside its `RowGroup`. */
 export function RowNotice(props: ComponentProps<typeof Notice>) {

@@ -16,7 +16,7 @@ export const catchUp: typeof english = {
     other: 'Dein Stundenplan kann %{count} davon füllen.',
   },
   noneFillable: 'Ein Arbeitstag ohne Stunden zählt als Minus.',
-  noHours: 'Keine Stunden · %{duration} geplant',
+  noHours: 'Keine Stunden · Soll %{duration}',
   recorded: '%{duration} schon erfasst',
   halfDay: 'Halber Tag abwesend',
   change: 'Ändern',
@@ -24,7 +24,7 @@ export const catchUp: typeof english = {
   didNotWork: 'Nicht gearbeitet',
   didNotWorkOnDays: 'An den %{count} Tagen ohne Stundenplan nicht gearbeitet',
   markedUnworked: { one: 'Der Tag bleibt ein Minus', other: '%{count} Tage bleiben ein Minus' },
-  unworked: 'Du hast an diesem Tag nicht gearbeitet. Seine geplanten Stunden bleiben ein Minus.',
+  unworked: 'Du hast an diesem Tag nicht gearbeitet. Sein Soll bleibt ein Minus.',
   askAgain: 'Wieder nachfragen',
   done: { title: 'Alles nachgetragen', message: 'Kein vergangener Arbeitstag ist mehr offen.' },
 };

@@ -101,7 +101,7 @@ export const exports: typeof english = {
       item: 'Posten',
       before: 'Vor dem %{date}',
       periodSoFar: 'Dieser Zeitraum bisher',
-      adjustment: 'Saldokorrektur',
+      adjustment: 'Saldobuchung',
     },
     personalStatement: 'Stellungnahme',
     recordedAndCredited: 'Erfasst und gutgeschrieben',

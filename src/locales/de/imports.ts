@@ -58,7 +58,7 @@ export const imports: typeof english = {
   dateOrder: {
     title: 'Welches Datum ist %{cell}?',
     message:
-      'Die Daten in dieser Datei lassen sich auf zwei Arten lesen. Deine Antwort gilt für alle.',
+      'Die Datumsangaben dieser Datei lassen sich auf zwei Arten lesen. Deine Antwort gilt für alle.',
     row: 'Datum',
     reading: '%{cell} ist der %{date}',
   },

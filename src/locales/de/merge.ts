@@ -26,7 +26,7 @@ export const merge: typeof english = {
   },
   question: {
     title: 'Welche Arbeitszeit gilt ab %{date}?',
-    hint: 'Frühere Wochen behalten ihren Plan. Alle Einträge bleiben in jedem Fall.',
+    hint: 'Frühere Wochen behalten ihr Soll. Alle Einträge bleiben in jedem Fall.',
     device: 'Auf diesem Gerät',
     backup: 'Im Backup',
     account: 'Auf deinen anderen Geräten',

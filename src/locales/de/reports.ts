@@ -64,6 +64,7 @@ export const reports: typeof english = {
     description:
       'Liniendiagramm des Saldos. Tiefster Stand %{lowest}, höchster %{highest}, letzter %{last}.',
   },
+  noHours: 'Keine Stunden in diesem Zeitraum.',
   byPlace: 'Nach Ort',
   offHours: {
     title: 'Abende, Wochenenden und Ferien',

@@ -18,7 +18,7 @@ export const sync: typeof english = {
     notSetUp: {
       title: 'Nicht eingerichtet',
       message:
-        'Dieselben Stunden auf Handy, Tablet und Computer. Sie werden verschlüsselt, bevor sie dieses Gerät verlassen, und du brauchst weder E-Mail-Adresse noch Passwort.',
+        'Dieselben Stunden auf Smartphone, Tablet und Computer. Sie werden verschlüsselt, bevor sie dieses Gerät verlassen, und du brauchst weder E-Mail-Adresse noch Passwort.',
     },
     locked: {
       title: 'Nur mit Afterbell Plus',

@@ -28,7 +28,7 @@ export const balance = {
   },
   adjustments: {
     title: 'Balance adjustments',
-    hint: 'Brought along, paid out or written off',
+    hint: 'Earlier overtime, paid out or written off',
     overall: 'Overall balance',
     add: 'Add adjustment',
     adjust: 'Adjust',

@@ -14,7 +14,7 @@ export const merge = {
   settings: {
     schoolYearStart: 'Start of the school year',
     annualLeaveDays: 'Leave days',
-    annualTargetMinutes: 'Yearly hours',
+    annualTargetMinutes: 'Annual hours',
     isHolidayPromptAnswered: 'Answer about school holidays',
     teacherName: 'Your name',
     schoolName: 'Your school',

@@ -59,6 +59,7 @@ export const reports = {
     title: 'Running balance',
     description: 'Line chart of the balance. Lowest %{lowest}, highest %{highest}, last %{last}.',
   },
+  noHours: 'No hours in this period.',
   byPlace: 'By place',
   offHours: {
     title: 'Evenings, weekends and holidays',

@@ -52,7 +52,7 @@ it('adds a payout from the report, after displaying its effect', async () => {
 it('dates overtime from before the app before the tracking start', async () => {
   await renderApp({ records: RECORDS });
   await press('Settings', 'tab');
-await press(/^Working time/);
+  await press(/^Working time/);
   await press(/^Balance adjustments/);
   await press('Add adjustment');
 

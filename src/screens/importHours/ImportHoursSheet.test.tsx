@@ -23,7 +23,7 @@ async function chooseFile(pickResult = toPickedFile(TOGGL_TEXT)) {
   });
   app.services.files.pickTextFile.mockResolvedValue(pickResult);
   await press('Settings', 'tab');
-await press('Backup and import');
+  await press('Backup and import');
   await press(/^Import hours/);
   await press('Choose a file');
   const listImported = () =>
@@ -83,7 +83,7 @@ it('undoes an earlier import, including an entry that was edited since', async (
   await press('Marking', 'radio');
   await press('Save');
   await press('Settings', 'tab');
-await press('Backup and import');
+  await press('Backup and import');
   await press(/^Import hours/);
   services.dialogs.requestConfirmation.mockResolvedValue(true);
 

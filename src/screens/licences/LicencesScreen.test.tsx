@@ -5,7 +5,7 @@ import { libraries, texts } from './libraries.json';
 it('displays a library’s licence text when its row is pressed', async () => {
   await renderApp();
   await press('Settings', 'tab');
-await press(/^General/);
+  await press(/^General/);
   await press('Licences');
 
   await press(/^@expo\/ui, MIT/);

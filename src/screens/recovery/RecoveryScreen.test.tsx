@@ -55,7 +55,7 @@ describe('Open the rest', () => {
 
     await press('Open the rest');
     await press('Settings', 'tab');
-await press('Backup and import');
+    await press('Backup and import');
     await press(/^Export raw data/);
 
     const [{ text }] = services.files.shareTextFile.mock.lastCall;

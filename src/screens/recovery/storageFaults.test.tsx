@@ -96,7 +96,7 @@ it.each([
   const files = { saveTextFile: jest.fn().mockResolvedValue(result) };
   await renderApp({ services: { files } });
   await press('Settings', 'tab');
-await press('Backup and import');
+  await press('Backup and import');
 
   await press('Save backup to a folder');
 

@@ -182,6 +182,14 @@ describe('the charts and the table', () => {
     expect(screen.getByRole('button', { name })).toBeOnTheScreen();
   });
 
+  it('displays no zeros for a week with neither plan nor hours', async () => {
+    await renderReports();
+
+    await chooseCustomRange('2026-07-13', '2026-07-19');
+
+    expect(screen.getByRole('button', { name: /^Week 29,/ })).toHaveTextContent(/Nothing planned/);
+  });
+
   it('renders only the first rows of ten years', async () => {
     await renderReports();
 
@@ -238,6 +246,12 @@ describe('the advanced reports', () => {
     expect(screen.getByLabelText('Home, 2 hours, 15%')).toBeOnTheScreen();
     expect(screen.getByLabelText('Evenings from 18:00, 2 hours, 15%')).toBeOnTheScreen();
     expect(screen.getByLabelText('Weekends, 2 hours, 15%')).toBeOnTheScreen();
+  });
+
+  it('omit a place without hours', async () => {
+    await renderAdvancedReports(entries);
+
+    expect(screen.queryByLabelText(/^Other, /)).toBeNull();
   });
 
   it('describe the running balance in text', async () => {

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { ReportCard } from '../../components/reports/ReportCard';
 import { ShareRow } from '../../components/reports/ShareRow';
+import { AppText } from '../../components/ui/AppText';
 import { Icon } from '../../components/ui/Icon';
 import { ProgressBar } from '../../components/ui/ProgressBar';
 import type { Report } from '../../domain/counting/report';
@@ -41,19 +42,31 @@ function ShareBar({ icon, ...rowProps }: ShareBarProps) {
   );
 }
 
+/** Omits the shares of 0 minutes. */
+function ShareBars({ shares }: { shares: ShareBarProps[] }) {
+  const { t } = useLocale();
+  const usedShares = shares.filter(({ minutes }) => minutes > 0);
+  if (usedShares.length === 0) {
+    return (
+      <AppText variant="callout" tone="secondaryText">
+        {t('reports.noHours')}
+      </AppText>
+    );
+  }
+  return usedShares.map((share) => <ShareBar key={share.label} {...share} />);
+}
+
 export function PlaceCard({ report }: { report: Report }) {
   const { t } = useLocale();
+  const shares = addPercentages(report.places).map(({ place, recordedMinutes, percentage }) => ({
+    icon: PLACE_ICONS[place],
+    label: t(`common.places.${place}`),
+    minutes: recordedMinutes,
+    percentage,
+  }));
   return (
     <ReportCard title={t('reports.byPlace')}>
-      {addPercentages(report.places).map(({ place, recordedMinutes, percentage }) => (
-        <ShareBar
-          key={place}
-          icon={PLACE_ICONS[place]}
-          label={t(`common.places.${place}`)}
-          minutes={recordedMinutes}
-          percentage={percentage}
-        />
-      ))}
+      <ShareBars shares={shares} />
     </ReportCard>
   );
 }
@@ -61,17 +74,18 @@ export function PlaceCard({ report }: { report: Report }) {
 export function OffHoursCard({ report }: { report: Report }) {
   const { t, formatTime } = useLocale();
   const offHours = sumOffHours(report);
+  const shares = OFF_HOURS_ROWS.map(({ key, icon }) => ({
+    icon,
+    label: t(`reports.offHours.${key}`, { time: formatTime(EVENING_START_MINUTE) }),
+    minutes: offHours[key],
+    percentage: Math.round((offHours[key] * 100) / Math.max(report.recordedMinutes, 1)),
+  }));
+  const footnote = shares.some(({ minutes }) => minutes > 0)
+    ? t('reports.offHours.footnote')
+    : undefined;
   return (
-    <ReportCard title={t('reports.offHours.title')} footnote={t('reports.offHours.footnote')}>
-      {OFF_HOURS_ROWS.map(({ key, icon }) => (
-        <ShareBar
-          key={key}
-          icon={icon}
-          label={t(`reports.offHours.${key}`, { time: formatTime(EVENING_START_MINUTE) })}
-          minutes={offHours[key]}
-          percentage={Math.round((offHours[key] * 100) / Math.max(report.recordedMinutes, 1))}
-        />
-      ))}
+    <ReportCard title={t('reports.offHours.title')} footnote={footnote}>
+      <ShareBars shares={shares} />
     </ReportCard>
   );
 }

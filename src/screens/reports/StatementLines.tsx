@@ -7,7 +7,7 @@ import type { Statement } from '../../domain/balance/statement';
 import type { RangePreset } from '../../domain/reports/reportRange';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
-import { spacing } from '../../theme/tokens';
+import { MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
 
 interface StatementLineProps {
   label: string;
@@ -82,13 +82,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     alignContent: 'center',
     columnGap: spacing.md,
-    paddingVertical: 7,
+    // Equal for the lines that are buttons and those that are not.
+    minHeight: MIN_TOUCH_SIZE,
   },
   label: { flexShrink: 1 },
   value: { marginLeft: 'auto' },
-  total: {
-    borderTopWidth: StyleSheet.hairlineWidth,
-    marginTop: spacing.xs,
-    paddingTop: spacing.xs,
-  },
+  total: { borderTopWidth: StyleSheet.hairlineWidth, marginBottom: -spacing.sm },
 });

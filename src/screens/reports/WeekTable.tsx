@@ -60,6 +60,7 @@ export const WeekTableRow = memo(function WeekTableRow(props: WeekTableRowProps)
   const { t, formatDateRange, formatSpokenBalance, formatSpokenDuration } = useLocale();
   const title = t('common.weekNumber', { number: getIsoWeek(week.range.fromDate).weekNumber });
   const isFuture = week.range.fromDate > todayDate;
+  const isEmpty = week.actualMinutes === 0 && week.plannedMinutes === 0;
   const balanceLabel = t(week.isInProgress ? 'reports.balanceToDate' : 'common.balance');
   const balanceProps = {
     isBalance: true,
@@ -98,7 +99,12 @@ export const WeekTableRow = memo(function WeekTableRow(props: WeekTableRowProps)
           <AppText variant="calloutStrong" style={styles.weekCell}>
             {title}
           </AppText>
-          {!isLargeText && (
+          {isEmpty && (
+            <AppText variant="callout" tone="secondaryText" style={styles.emptyCell}>
+              {t('balance.nothingPlanned')}
+            </AppText>
+          )}
+          {!isEmpty && !isLargeText && (
             <>
               <DurationText
                 variant="callout"
@@ -126,7 +132,7 @@ export const WeekTableRow = memo(function WeekTableRow(props: WeekTableRowProps)
           </AppText>
           <Icon name="forward" color={colors.muted} size={16} />
         </View>
-        {isLargeText && (
+        {!isEmpty && isLargeText && (
           <StatRow>
             <Stat label={t('reports.chart.actual')} minutes={week.actualMinutes} />
             <Stat label={t('common.planned')} minutes={week.plannedMinutes} />
@@ -154,5 +160,6 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center' },
   details: { flex: 1 },
   weekCell: { flex: 1.15 },
+  emptyCell: { flex: 1.5, textAlign: 'right' },
   metricCell: { flex: 1, textAlign: 'right' },
 });

@@ -23,7 +23,7 @@ async function pickFile({ services }: RenderedApp, text: string): Promise<void> 
 async function openFromSettings(options: Parameters<typeof renderApp>[0] = {}) {
   const app = await renderApp(options);
   await press('Settings', 'tab');
-await press('Backup and import');
+  await press('Backup and import');
   await press('Restore from a backup');
   app.storage.writtenKeys.length = 0;
   return app;
@@ -54,7 +54,7 @@ it('replaces the schedule from onboarding with the backup’s', async () => {
   const app = await renderApp({ storage: createMemoryStorage() });
   await press('Start tracking');
   await press('Settings', 'tab');
-await press('Backup and import');
+  await press('Backup and import');
   await press('Restore from a backup');
   await pickFile(
     app,

@@ -86,18 +86,29 @@ export function BackupScreen() {
   const { t } = useLocale();
   const hasQuarantinedValues = useStoreState((state) => state.hasQuarantinedValues);
   return (
-<Screen header={<BackHeader title={t('settings.backupAndImport')} />}>
-<Section footer={t('backup.footer')}>
-<RowGroup>
-<ShareBackupRow />
-{files.saveTextFile && <SaveBackupRow />}
-{hasQuarantinedValues && <RawDataRow />}
-</RowGroup>
-</Section>
-<RowGroup>
-<Row icon="download" iconColor={getHueColor('teal')} title={t('backup.restore')} onPress={() => navigation.navigate('Restore')} />
-<Row icon="list" iconColor={getHueColor('green')} title={t('imports.title')} subtitle={t('imports.settingsHint')} onPress={() => navigation.navigate('ImportHours')} />
-</RowGroup>
-</Screen>
+    <Screen header={<BackHeader title={t('settings.backupAndImport')} />}>
+      <Section footer={t('backup.footer')}>
+        <RowGroup>
+          <ShareBackupRow />
+          {files.saveTextFile && <SaveBackupRow />}
+          {hasQuarantinedValues && <RawDataRow />}
+        </RowGroup>
+      </Section>
+      <RowGroup>
+        <Row
+          icon="download"
+          iconColor={getHueColor('teal')}
+          title={t('backup.restore')}
+          onPress={() => navigation.navigate('Restore')}
+        />
+        <Row
+          icon="list"
+          iconColor={getHueColor('green')}
+          title={t('imports.title')}
+          subtitle={t('imports.settingsHint')}
+          onPress={() => navigation.navigate('ImportHours')}
+        />
+      </RowGroup>
+    </Screen>
   );
 }

@@ -14,11 +14,20 @@ export function DataSection() {
   const engine = useSyncEngine();
   const state = useSyncState();
   const { getHueColor } = useTheme();
-  const rowProps = { icon: 'cloud', iconColor: getHueColor('blue'), title: t('sync.title') } as const;
+  const rowProps = {
+    icon: 'cloud',
+    iconColor: getHueColor('blue'),
+    title: t('sync.title'),
+  } as const;
   return (
     <Section>
       <RowGroup>
-<Row icon="archive" iconColor={getHueColor('teal')} title={t('settings.backupAndImport')} onPress={() => navigation.navigate('Backup')} />
+        <Row
+          icon="archive"
+          iconColor={getHueColor('teal')}
+          title={t('settings.backupAndImport')}
+          onPress={() => navigation.navigate('Backup')}
+        />
         {engine ? (
           <Row
             {...rowProps}

@@ -22,16 +22,26 @@ export function PlanSection() {
 
   return (
     <RowGroup>
-<Row icon="calendar" iconColor={getHueColor('teal')} title={t('settings.timetable')} onPress={() => navigation.navigate('Timetable')} />
-<Row icon="sun" iconColor={getHueColor('amber')} title={t('settings.absences')} subtitle={t('settings.absencesHint')} onPress={() => navigation.navigate('Absences')} />
-        <Row
-          icon="clock"
-          title={t('settings.workingTime')}
-          subtitle={describeSchedule(formatDuration)}
-          accessibilityLabel={`${t('settings.workingTime')}, ${describeSchedule(formatSpokenDuration)}`}
-          onPress={() => navigation.navigate('WorkSchedules')}
-        />
-        </RowGroup>
-    
+      <Row
+        icon="calendar"
+        iconColor={getHueColor('teal')}
+        title={t('settings.timetable')}
+        onPress={() => navigation.navigate('Timetable')}
+      />
+      <Row
+        icon="sun"
+        iconColor={getHueColor('amber')}
+        title={t('settings.absences')}
+        subtitle={t('settings.absencesHint')}
+        onPress={() => navigation.navigate('Absences')}
+      />
+      <Row
+        icon="clock"
+        title={t('settings.workingTime')}
+        subtitle={describeSchedule(formatDuration)}
+        accessibilityLabel={`${t('settings.workingTime')}, ${describeSchedule(formatSpokenDuration)}`}
+        onPress={() => navigation.navigate('WorkSchedules')}
+      />
+    </RowGroup>
   );
 }

@@ -9,28 +9,31 @@ export function RecordingSection() {
   const { getHueColor } = useTheme();
   const { t } = useLocale();
   return (
-    
-      <RowGroup>
-        <Row
-          icon="grid"
-          iconColor={getHueColor('violet')}
-          title={t('settings.categories')}
-          onPress={() => navigation.navigate('Categories')}
-        />
-                <Row
-          icon="tag"
-          iconColor={getHueColor('blue')}
-          title={t('classes.title')}
-          onPress={() => navigation.navigate('Classes')}
-        />
-        <Row icon="bell" iconColor={getHueColor('red')} title={t('settings.reminders')} onPress={() => navigation.navigate('Reminders')} />
-<Row
-          icon="bolt"
-          iconColor={getHueColor('pink')}
-          title={t('settings.quickAccess')}
-          onPress={() => navigation.navigate('QuickAccess')}
-        />
-      </RowGroup>
-    
+    <RowGroup>
+      <Row
+        icon="grid"
+        iconColor={getHueColor('violet')}
+        title={t('settings.categories')}
+        onPress={() => navigation.navigate('Categories')}
+      />
+      <Row
+        icon="tag"
+        iconColor={getHueColor('blue')}
+        title={t('classes.title')}
+        onPress={() => navigation.navigate('Classes')}
+      />
+      <Row
+        icon="bell"
+        iconColor={getHueColor('red')}
+        title={t('settings.reminders')}
+        onPress={() => navigation.navigate('Reminders')}
+      />
+      <Row
+        icon="bolt"
+        iconColor={getHueColor('pink')}
+        title={t('settings.quickAccess')}
+        onPress={() => navigation.navigate('QuickAccess')}
+      />
+    </RowGroup>
   );
 }

@@ -1,12 +1,12 @@
 import { openSettings } from 'expo-linking';
 import { Platform } from 'react-native';
+import { RowNotice } from '../../components/ui/RowNotice';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { useStoreState, useAppStore } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import { savePreferences } from '../../store/actions/settingsActions';
 import { useTheme } from '../../theme/ThemeProvider';
-import { RowNotice } from '../../components/ui/RowNotice';
 
 export function BlockedNotificationsNotice() {
   const { t } = useLocale();

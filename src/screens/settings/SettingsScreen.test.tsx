@@ -9,7 +9,7 @@ import { selectSettings } from '../../store/selectors';
 async function openPage(rowName: string | RegExp, records?: RecordChanges) {
   const app = await renderApp({ records });
   await press('Settings', 'tab');
-await press(rowName);
+  await press(rowName);
   app.storage.writtenKeys.length = 0;
   return app;
 }

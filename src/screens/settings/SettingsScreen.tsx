@@ -29,7 +29,15 @@ export function SettingsScreen() {
           <>
             <DataSection />
             <SubscriptionSection />
-            <RowGroup><Row icon="settings" iconColor={getHueColor('slate')} title={t('settings.general')} subtitle={t('settings.generalHint')} onPress={() => navigation.navigate('General')} /></RowGroup>
+            <RowGroup>
+              <Row
+                icon="settings"
+                iconColor={getHueColor('slate')}
+                title={t('settings.general')}
+                subtitle={t('settings.generalHint')}
+                onPress={() => navigation.navigate('General')}
+              />
+            </RowGroup>
           </>
         }
       />

@@ -21,36 +21,36 @@ export function SubscriptionSection() {
   const storefront = useStorefront();
   const flow = useBillingFlow();
   return (
-      <Section>
-        <RowGroup>
+    <Section>
+      <RowGroup>
+        <Row
+          icon="sparkles"
+          iconColor={getHueColor('violet')}
+          title={t('subscription.title')}
+          subtitle={summary}
+          onPress={() => navigation.navigate('Subscription')}
+        />
+        {storefront && status !== 'inactive' && (
           <Row
-            icon="sparkles"
-            iconColor={getHueColor('violet')}
-            title={t('subscription.title')}
-            subtitle={summary}
-            onPress={() => navigation.navigate('Subscription')}
+            icon="card"
+            iconColor={getHueColor('teal')}
+            title={t('subscription.manage')}
+            trailingIcon="external"
+            onPress={() => openUrl(storefront.managementUrl)}
           />
-          {storefront && status !== 'inactive' && (
-            <Row
-              icon="card"
-              iconColor={getHueColor('teal')}
-              title={t('subscription.manage')}
-              trailingIcon="external"
-              onPress={() => openUrl(storefront.managementUrl)}
-            />
-          )}
-          {storefront && status !== 'active' && (
-            <Row
-              icon="refresh"
-              iconColor={getHueColor('green')}
-              title={t('subscription.restore')}
-              subtitle={flow.runningKind ? t('subscription.restoring') : undefined}
-              trailingIcon={null}
-              onPress={flow.restore}
-            />
-          )}
-        </RowGroup>
-        {flow.result && <BillingFlowNotice outcome={flow.result.outcome} />}
-      </Section>
+        )}
+        {storefront && status !== 'active' && (
+          <Row
+            icon="refresh"
+            iconColor={getHueColor('green')}
+            title={t('subscription.restore')}
+            subtitle={flow.runningKind ? t('subscription.restoring') : undefined}
+            trailingIcon={null}
+            onPress={flow.restore}
+          />
+        )}
+      </RowGroup>
+      {flow.result && <BillingFlowNotice outcome={flow.result.outcome} />}
+    </Section>
   );
 }

@@ -100,7 +100,7 @@ describe('without an entitlement', () => {
   it('backs up, and restores on another device', async () => {
     const oldDevice = await renderUnsubscribed(MORNING_AT_SCHOOL);
     await press('Settings', 'tab');
-await press('Backup and import');
+    await press('Backup and import');
     await press(/^Back up now/);
     const [{ fileName, text }] = oldDevice.services.files.shareTextFile.mock.lastCall;
     await screen.unmount();
@@ -108,7 +108,7 @@ await press('Backup and import');
     newDevice.services.files.pickTextFile.mockResolvedValue({ status: 'picked', fileName, text });
 
     await press('Settings', 'tab');
-await press('Backup and import');
+    await press('Backup and import');
     await press('Restore from a backup');
     await press('Choose backup file');
     await press('Restore');

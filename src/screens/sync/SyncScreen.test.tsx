@@ -179,7 +179,7 @@ describe('with an account', () => {
   it('states on the privacy page what the server can see', async () => {
     await renderLinkedApp();
     await press('Settings', 'tab');
-await press(/^General/);
+    await press(/^General/);
 
     await press(/^Privacy/);
 

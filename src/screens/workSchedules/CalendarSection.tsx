@@ -4,7 +4,6 @@ import { useLocale } from '../../locales/LocaleProvider';
 import { SchoolYearRow } from './SchoolYearRow';
 import { TrackingStartRow } from './TrackingStartRow';
 
-
 export function CalendarSection() {
   const { t } = useLocale();
   return (
@@ -12,7 +11,7 @@ export function CalendarSection() {
       <RowGroup>
         <TrackingStartRow />
         <SchoolYearRow />
-              </RowGroup>
+      </RowGroup>
     </Section>
   );
 }

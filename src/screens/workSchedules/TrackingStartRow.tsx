@@ -4,6 +4,7 @@ import { useBalanceInput } from '../../components/balance/useBalance';
 import { useScheduleChange } from '../../components/balance/useScheduleChange';
 import { DateRow } from '../../components/dates/DateTimeRows';
 import { useSchedules } from '../../components/schedules/useSchedules';
+import { RowNotice } from '../../components/ui/RowNotice';
 import { useAnnouncement } from '../../components/ui/useAnnouncement';
 import {
   getFirstSchedule,
@@ -13,7 +14,6 @@ import {
 import { type CalendarDate, isInRange, SUPPORTED_DATES } from '../../domain/time/calendarDate';
 import { useLocale } from '../../locales/LocaleProvider';
 import { selectBalanceEffect } from '../../store/balanceSelectors';
-import { RowNotice } from '../../components/ui/RowNotice';
 
 function TrackingStartPrompt({ date, onClose }: { date: CalendarDate; onClose: () => void }) {
   const schedules = useSchedules();

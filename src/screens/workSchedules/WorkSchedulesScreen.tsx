@@ -75,11 +75,19 @@ export function WorkSchedulesScreen({ navigation }: ScreenProps<'WorkSchedules'>
           onPress={() => navigation.navigate('ScheduleEditor', {})}
         />
       </Card>
-<RowGroup><Row icon="trend" iconColor={getHueColor('green')} title={t('balance.adjustments.title')} subtitle={t('balance.adjustments.hint')} onPress={() => navigation.navigate('BalanceAdjustments')} /></RowGroup>
+      <RowGroup>
+        <Row
+          icon="trend"
+          iconColor={getHueColor('green')}
+          title={t('balance.adjustments.title')}
+          subtitle={t('balance.adjustments.hint')}
+          onPress={() => navigation.navigate('BalanceAdjustments')}
+        />
+      </RowGroup>
       <Section title={t('settings.schedules.history')} footer={t('settings.schedules.historyHint')}>
         <RowGroup>{[...schedules].reverse().map(renderScheduleRow)}</RowGroup>
       </Section>
-<CalendarSection />
+      <CalendarSection />
     </Screen>
   );
 }
