@@ -32,8 +32,11 @@ const PARAM_SCHEMAS: { [Name in PageName]: z.ZodType<StackParamList[Name]> } = {
   Timetable: noParams,
   WorkSchedules: noParams,
   BalanceAdjustments: noParams,
+  Reminders: noParams,
   QuickAccess: noParams,
+  Backup: noParams,
   Sync: noParams,
+  General: noParams,
   Privacy: noParams,
   Licences: noParams,
 };

@@ -13,6 +13,9 @@ import { LicencesScreen } from '../screens/licences/LicencesScreen';
 import { PrivacyScreen } from '../screens/privacy/PrivacyScreen';
 import { QuickAccessScreen } from '../screens/quickAccess/QuickAccessScreen';
 import { ReportsScreen } from '../screens/reports/ReportsScreen';
+import { BackupScreen } from '../screens/settings/BackupScreen';
+import { GeneralScreen } from '../screens/settings/GeneralScreen';
+import { RemindersScreen } from '../screens/settings/RemindersScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SyncScreen } from '../screens/sync/SyncScreen';
 import { TimetableScreen } from '../screens/timetable/TimetableScreen';
@@ -42,8 +45,11 @@ function TabStack({ initialRouteName }: { initialRouteName: keyof StackParamList
       <Stack.Screen name="Timetable" getComponent={() => TimetableScreen} />
       <Stack.Screen name="WorkSchedules" getComponent={() => WorkSchedulesScreen} />
       <Stack.Screen name="BalanceAdjustments" getComponent={() => BalanceAdjustmentsScreen} />
+      <Stack.Screen name="Reminders" getComponent={() => RemindersScreen} />
       <Stack.Screen name="QuickAccess" getComponent={() => QuickAccessScreen} />
+      <Stack.Screen name="Backup" getComponent={() => BackupScreen} />
       <Stack.Screen name="Sync" getComponent={() => SyncScreen} />
+      <Stack.Screen name="General" getComponent={() => GeneralScreen} />
       <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
       <Stack.Screen name="Licences" getComponent={() => LicencesScreen} />
     </Stack.Navigator>
