@@ -8,7 +8,7 @@ import { isRunning } from './timeEntry';
  * any other two versions. `updatedAt` is incremented by 1 only, so that any later decision wins.
  */
 export function combineEditWithStop(left: TimeEntry, right: TimeEntry): TimeEntry | null {
-  if (left.end !== null && right.end !== null) return null;
+  if ((left.end === null) === (right.end === null)) return null;
   const [edit, stop] = isNewerVersion(left, right) ? [left, right] : [right, left];
   if (!isRunning(edit) || stop.deleted || stop.end === null || stop.end <= edit.start) return null;
   if (stop.updatedAt <= (edit.undoneStopAt ?? 0)) return null;

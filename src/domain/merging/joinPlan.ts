@@ -18,6 +18,6 @@ export function* planJoin(comparison: MergeComparison, options: MergeOptions): T
   yield 1;
   const { result, merged } = plan;
   const previous = comparison.resolved.incoming;
-  const effects = getMergeEffects(previous, result, merged);
+  const effects = yield* getMergeEffects(previous, result, merged, 1);
   return { ...plan, upload: { previous, result, effects } };
 }

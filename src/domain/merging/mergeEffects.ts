@@ -9,6 +9,9 @@ import {
 import { followRedirect, type Redirects } from '../records/redirects';
 import type { ResolvedLists } from '../records/resolveRecords';
 import { SETTING_KEYS, type SettingKey, toSettings } from '../records/settings';
+import type { Task } from '../tasks/task';
+
+const RECORDS_PER_STEP = 2000;
 
 export const EFFECT_KINDS = ['added', 'changed', 'deleted'] as const;
 
@@ -42,22 +45,28 @@ function looksEqual(left: object, right: object): boolean {
   );
 }
 
-/** `previous` and `next` are resolved, and `merged` holds the stored records of `next`. */
-export function getMergeEffects(
+/**
+ * `previous` and `next` are resolved, and `merged` holds the stored records of `next`. Each step
+ * yields `progress`.
+ */
+export function* getMergeEffects(
   previous: RecordSet,
   next: RecordSet & ResolvedLists,
   merged: RecordSet,
-): MergeEffects {
+  progress: number,
+): Task<MergeEffects> {
   const redirectsByType: Partial<Record<RecordType, Redirects>> = next.redirects;
   const mapCategoryId = (id: string) => followRedirect(next.redirects.categories, id);
 
-  function compareType<Type extends RecordType>(type: Type) {
+  function* compareType<Type extends RecordType>(type: Type) {
     const nextRecords: RecordSet = next;
     const nextById = new Map(nextRecords[type].map((record) => [record.id, record]));
     const deletedIds = new Set(merged[type].filter(({ deleted }) => deleted).map(({ id }) => id));
     const effects: TypeEffects<RecordsByType[Type]> = { added: [], changed: [], deleted: [] };
     const keptIds = new Set<string>();
+    let comparedCount = 0;
     for (const record of previous[type]) {
+      if (comparedCount++ % RECORDS_PER_STEP === 0) yield progress;
       const successor = nextById.get(redirectsByType[type]?.get(record.id) ?? record.id);
       if (!successor || (successor.id !== record.id && deletedIds.has(record.id))) {
         effects.deleted.push({ previous: record, replacement: successor });
@@ -73,9 +82,8 @@ export function getMergeEffects(
     return effects;
   }
 
-  const byType = Object.fromEntries(
-    RECORD_TYPES.map((type) => [type, compareType(type)]),
-  ) as MergeEffects['byType'];
+  const byType = {} as MergeEffects['byType'];
+  for (const type of RECORD_TYPES) Object.assign(byType, { [type]: yield* compareType(type) });
   const [previousSettings, nextSettings] = [
     toSettings(previous.settings),
     toSettings(next.settings),

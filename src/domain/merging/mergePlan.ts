@@ -123,5 +123,6 @@ export function* planMerge(
   const result = resolveRecords(merged);
   yield 0.8;
   const previous = comparison.resolved.device;
-  return { changes, merged, previous, result, effects: getMergeEffects(previous, result, merged) };
+  const effects = yield* getMergeEffects(previous, result, merged, 0.9);
+  return { changes, merged, previous, result, effects };
 }

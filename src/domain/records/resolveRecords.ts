@@ -1,6 +1,11 @@
 import { returnNeededCategories } from '../categories/removedCategories';
 import { applyClassRenames, sortClassRenames } from '../classes/classRenames';
-import { applyImpliedEnd, createTimerSequence, type TimerSequence } from '../entries/timerSequence';
+import {
+  applyAllImpliedEnds,
+  applyImpliedEnd,
+  createTimerSequence,
+  type TimerSequence,
+} from '../entries/timerSequence';
 import { resolveSchedules } from '../schedules/resolveSchedules';
 import { compareIds } from './merge';
 import { mapCategoryId, RECORD_RULES, type RecordRules } from './recordRules';
@@ -109,6 +114,9 @@ export function listEntryCategoryIds(entries: readonly TimeEntry[]): Set<string>
 export function resolveRecords(stored: RecordSet): RecordSet & ResolvedLists {
   const lists = resolveLists(stored, listEntryCategoryIds(stored.entries));
   const timers = createTimerSequence(stored.entries);
-  const entries = omitDeleted(stored.entries).map((entry) => resolveEntry(entry, timers, lists));
+  const endedEntries = applyAllImpliedEnds(timers);
+  const entries = omitDeleted(stored.entries).map((entry) =>
+    resolveEntry(endedEntries.get(entry) ?? entry, timers, lists),
+  );
   return { ...lists, entries };
 }
