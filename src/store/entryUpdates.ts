@@ -1,4 +1,4 @@
-import { isRunning, MAX_ENTRY_MS } from '../domain/entries/timeEntry';
+import { isRunning } from '../domain/entries/timeEntry';
 import { isNewerVersion, upsertRecords } from '../domain/records/merge';
 import type { TimeEntry } from '../domain/records/records';
 import {
@@ -29,7 +29,7 @@ function updateIdBuckets(
   index: EntryIndex,
   changedEntries: readonly TimeEntry[],
 ): EntryIndex['idBuckets'] {
-  const idBuckets = [...index.idBuckets];
+  const idBuckets = index.idBuckets.slice();
   const copiedBuckets: Map<string, TimeEntry>[] = [];
   for (const entry of changedEntries) {
     const bucketIndex = getIdBucketIndex(entry.id);
@@ -119,7 +119,7 @@ export function indexStoredMonths(
 ): EntryIndex {
   const idBuckets: Map<string, TimeEntry>[] = [];
   const staleEntries = new Set<TimeEntry>();
-  const unboundedEntries: TimeEntry[] = [];
+  const overLimitEntries: TimeEntry[] = [];
   for (const entries of storedMonths.values()) {
     for (const entry of entries) {
       const bucket = (idBuckets[getIdBucketIndex(entry.id)] ??= new Map());
@@ -130,7 +130,7 @@ export function indexStoredMonths(
       }
       if (otherVersion) staleEntries.add(otherVersion);
       bucket.set(entry.id, entry);
-      if ((entry.end ?? Infinity) - entry.start > MAX_ENTRY_MS) unboundedEntries.push(entry);
+      if (isEndedOverLimit(entry)) overLimitEntries.push(entry);
     }
   }
 
@@ -139,11 +139,5 @@ export function indexStoredMonths(
   if (staleEntries.size > 0) {
     storedMonths.forEach((entries, month) => byMonth.set(month, entries.filter(isCurrent)));
   }
-  const currentEntries = unboundedEntries.filter(isCurrent);
-  return {
-    byMonth,
-    idBuckets,
-    running: currentEntries.find(isRunning) ?? null,
-    overLimit: currentEntries.filter(isEndedOverLimit),
-  };
+  return { byMonth, idBuckets, running: null, overLimit: overLimitEntries.filter(isCurrent) };
 }

@@ -3,6 +3,7 @@ import { isRunning } from '../domain/entries/timeEntry';
 import {
   applyAllImpliedEnds,
   createTimerSequence,
+  findLastEvent,
   type TimerSequence,
   updateTimerSequence,
 } from '../domain/entries/timerSequence';
@@ -113,7 +114,7 @@ export function createRecordState(
       replacements.set(entry, resolveEntry(replacements.get(entry) ?? entry, timers, resolved));
     }
   }
-  const lastTimer = timers.at(-1)?.entry;
+  const lastTimer = findLastEvent(timers)?.entry;
   const running =
     lastTimer && isRunning(lastTimer) ? (replacements.get(lastTimer) ?? lastTimer) : null;
   return { ...resolved, entries: { ...replaceEntries(entries, replacements), running }, stored };

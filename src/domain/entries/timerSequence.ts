@@ -1,5 +1,6 @@
 import { compareIds } from '../records/merge';
 import type { TimeEntry } from '../records/records';
+import { MS_PER_DAY } from '../time/calendarDate';
 import { endEntry, isRunning, isTimed } from './timeEntry';
 
 // A switch stores only the new timer. The previous one keeps `end: null` and ends where the next
@@ -19,8 +20,17 @@ export interface TimerStartEvent {
   timestampMs: number;
 }
 
-/** The start of every timer, oldest first. */
-export type TimerSequence = readonly TimerStartEvent[];
+/**
+ * The start of every timer, in chunks by `getChunkKey`, so that a change copies one chunk. A chunk
+ * is sorted oldest first, and never empty.
+ */
+export type TimerSequence = ReadonlyMap<number, readonly TimerStartEvent[]>;
+
+const CHUNK_LENGTH_MS = 30 * MS_PER_DAY;
+
+function getChunkKey({ timestampMs }: TimerStartEvent): number {
+  return Math.floor(timestampMs / CHUNK_LENGTH_MS);
+}
 
 function toStartEvent(entry: TimeEntry): TimerStartEvent | null {
   const timestampMs = getTimerStartMs(entry);
@@ -33,22 +43,52 @@ function compareEvents(left: TimerStartEvent, right: TimerStartEvent): number {
 }
 
 /** Returns the index of `event`, or the index at which it would be inserted. */
-function findEventIndex(sequence: TimerSequence, event: TimerStartEvent): number {
-  let [low, high] = [0, sequence.length];
+function findEventIndex(chunk: readonly TimerStartEvent[], event: TimerStartEvent): number {
+  let [low, high] = [0, chunk.length];
   while (low < high) {
     const middle = (low + high) >> 1;
-    const middleEvent = sequence[middle];
+    const middleEvent = chunk[middle];
     if (middleEvent && compareEvents(middleEvent, event) < 0) low = middle + 1;
     else high = middle;
   }
   return low;
 }
 
+function findPreviousEvent(sequence: TimerSequence, event: TimerStartEvent) {
+  const key = getChunkKey(event);
+  const chunk = sequence.get(key) ?? [];
+  const eventInChunk = chunk[findEventIndex(chunk, event) - 1];
+  if (eventInChunk) return eventInChunk;
+  const earlierKeys = [...sequence.keys()].filter((otherKey) => otherKey < key);
+  return sequence.get(Math.max(...earlierKeys))?.at(-1);
+}
+
+/** `event` must be in `sequence`. */
+function findNextEvent(sequence: TimerSequence, event: TimerStartEvent) {
+  const key = getChunkKey(event);
+  const chunk = sequence.get(key) ?? [];
+  const eventInChunk = chunk[findEventIndex(chunk, event) + 1];
+  if (eventInChunk) return eventInChunk;
+  const laterKeys = [...sequence.keys()].filter((otherKey) => otherKey > key);
+  return sequence.get(Math.min(...laterKeys))?.[0];
+}
+
+export function findLastEvent(sequence: TimerSequence): TimerStartEvent | undefined {
+  return sequence.get(Math.max(...sequence.keys()))?.at(-1);
+}
+
 export function createTimerSequence(entries: readonly TimeEntry[]): TimerSequence {
-  return entries
-    .map(toStartEvent)
-    .filter((event) => event !== null)
-    .sort(compareEvents);
+  const chunks = new Map<number, TimerStartEvent[]>();
+  for (const entry of entries) {
+    const event = toStartEvent(entry);
+    if (!event) continue;
+    const key = getChunkKey(event);
+    const chunk = chunks.get(key);
+    if (chunk) chunk.push(event);
+    else chunks.set(key, [event]);
+  }
+  chunks.forEach((chunk) => chunk.sort(compareEvents));
+  return chunks;
 }
 
 /** Also returns the ids of the entries whose next timer may have changed. */
@@ -57,15 +97,20 @@ export function updateTimerSequence(
   previousVersions: readonly TimeEntry[],
   changedEntries: readonly TimeEntry[],
 ): { sequence: TimerSequence; affectedIds: string[] } {
-  const removedEvents = createTimerSequence(previousVersions);
-  const addedEvents = createTimerSequence(changedEntries);
-  const events = sequence.slice();
-  for (const event of removedEvents) events.splice(findEventIndex(events, event), 1);
-  for (const event of addedEvents) events.splice(findEventIndex(events, event), 0, event);
-  const affectedIds = [...removedEvents, ...addedEvents].flatMap(
-    (event) => events[findEventIndex(events, event) - 1]?.entry.id ?? [],
-  );
-  return { sequence: events, affectedIds };
+  const removed = createTimerSequence(previousVersions);
+  const added = createTimerSequence(changedEntries);
+  const chunks = new Map(sequence);
+  for (const key of new Set([...removed.keys(), ...added.keys()])) {
+    const chunk = [...(sequence.get(key) ?? [])];
+    for (const event of removed.get(key) ?? []) chunk.splice(findEventIndex(chunk, event), 1);
+    for (const event of added.get(key) ?? []) chunk.splice(findEventIndex(chunk, event), 0, event);
+    if (chunk.length > 0) chunks.set(key, chunk);
+    else chunks.delete(key);
+  }
+  const affectedIds = [...removed.values(), ...added.values()]
+    .flat()
+    .flatMap((event) => findPreviousEvent(chunks, event)?.entry.id ?? []);
+  return { sequence: chunks, affectedIds };
 }
 
 function endAtEvent(
@@ -78,7 +123,7 @@ function endAtEvent(
 /** Ends an entry that was never stopped where the next timer starts. */
 export function applyImpliedEnd(entry: TimeEntry, sequence: TimerSequence): TimeEntry {
   const event = isRunning(entry) && toStartEvent(entry);
-  const nextEvent = event && sequence[findEventIndex(sequence, event) + 1];
+  const nextEvent = event && findNextEvent(sequence, event);
   return nextEvent ? endAtEvent(entry, nextEvent) : entry;
 }
 
@@ -86,9 +131,12 @@ export function applyImpliedEnd(entry: TimeEntry, sequence: TimerSequence): Time
 export function applyAllImpliedEnds(sequence: TimerSequence): Map<TimeEntry, TimeEntry> {
   const endedEntries = new Map<TimeEntry, TimeEntry>();
   let openEntry: TimeEntry | null = null;
-  for (const event of sequence) {
-    if (openEntry) endedEntries.set(openEntry, endAtEvent(openEntry, event));
-    openEntry = event.entry.end === null && !event.entry.deleted ? event.entry : null;
+  const chunks = [...sequence].sort(([leftKey], [rightKey]) => leftKey - rightKey);
+  for (const [, chunk] of chunks) {
+    for (const event of chunk) {
+      if (openEntry) endedEntries.set(openEntry, endAtEvent(openEntry, event));
+      openEntry = event.entry.end === null && !event.entry.deleted ? event.entry : null;
+    }
   }
   return endedEntries;
 }

@@ -7,7 +7,7 @@ import { getSeriesId, getSlotKey, isInRotationWeek, sortSlots } from './timetabl
 export type SlotRecords = Pick<RecordLists, 'timetables' | 'timetableSlots'>;
 export type TimetableRecords = SlotRecords & RotationRecords & Pick<RecordLists, 'categories'>;
 
-/** Returns one version of each slot, sorted, and equal slots once. */
+/** Returns one version of each slot. */
 function selectLatestVersions(versions: readonly TimetableSlot[]): TimetableSlot[] {
   // Two devices that edit one slot on different days leave two open versions. The later one wins.
   const latestBySeries = new Map<string, TimetableSlot>();
@@ -16,8 +16,13 @@ function selectLatestVersions(versions: readonly TimetableSlot[]): TimetableSlot
     if (!latest || slot.validFromDate > latest.validFromDate)
       latestBySeries.set(getSeriesId(slot), slot);
   }
+  return [...latestBySeries.values()];
+}
+
+/** Returns the slots sorted, and equal slots once. */
+function sortDistinctSlots(slots: readonly TimetableSlot[]): TimetableSlot[] {
   const keys = new Set<string>();
-  return sortSlots([...latestBySeries.values()]).filter((slot) => {
+  return sortSlots(slots).filter((slot) => {
     const isDuplicate = keys.has(getSlotKey(slot));
     keys.add(getSlotKey(slot));
     return !isDuplicate;
@@ -34,7 +39,7 @@ function listOpenVersions(records: SlotRecords, date: CalendarDate): TimetableSl
 
 /** Returns the timetable of `date` as the user edits it, with the slots that start later. */
 export function listTimetableSlots(records: SlotRecords, date: CalendarDate): TimetableSlot[] {
-  return selectLatestVersions(listOpenVersions(records, date));
+  return sortDistinctSlots(selectLatestVersions(listOpenVersions(records, date)));
 }
 
 /**
@@ -52,11 +57,12 @@ export function createSlotLookup(
     const weekday = getWeekday(date);
     const week = getWeek(date);
     const versions = listOpenVersions(records, date).filter((slot) => slot.validFromDate <= date);
-    return selectLatestVersions(versions).filter(
+    const dateSlots = selectLatestVersions(versions).filter(
       (slot) =>
         slot.weekday === weekday &&
         isInRotationWeek(slot, week) &&
         !archivedIds.has(slot.categoryId),
     );
+    return sortDistinctSlots(dateSlots);
   };
 }

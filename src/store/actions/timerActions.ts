@@ -1,5 +1,5 @@
 import { endEntry, getStartMoment } from '../../domain/entries/timeEntry';
-import { getTimerStartMs } from '../../domain/entries/timerSequence';
+import { findLastEvent, getTimerStartMs } from '../../domain/entries/timerSequence';
 import { type EntrySource, markDeleted, type TimeEntry } from '../../domain/records/records';
 import { MS_PER_SECOND } from '../../domain/time/calendarDate';
 import type { Moment } from '../../domain/time/localTime';
@@ -54,7 +54,7 @@ export function startTimer(
     deleted: false,
   };
   // A clock that is behind the latest timer's start must not put the new timer before it.
-  const latestStartMs = store.getState().stored.timers.at(-1)?.timestampMs ?? -Infinity;
+  const latestStartMs = findLastEvent(store.getState().stored.timers)?.timestampMs ?? -Infinity;
   const isClockBehind = !next && entry.start <= latestStartMs;
   if (isClockBehind) entry.timerStartedAt = latestStartMs + MS_PER_SECOND;
 
