@@ -18,9 +18,11 @@ export interface TabItem {
 
 export function useTabItems({ state, navigation }: BottomTabBarProps): TabItem[] {
   const { t } = useLocale();
-  const selectedRoute = state.routes[state.index];
+  // The route object changes with every navigation inside its tab, unlike its name and key.
+  const selectedName = state.routes[state.index]?.name;
+  const selectedKey = state.routes[state.index]?.key;
   return TABS.map(({ name, labelKey, icon, selectedIcon }) => {
-    const isSelected = selectedRoute?.name === name;
+    const isSelected = selectedName === name;
     return {
       label: t(`common.tabs.${labelKey}`),
       icon: isSelected ? selectedIcon : icon,
@@ -28,7 +30,7 @@ export function useTabItems({ state, navigation }: BottomTabBarProps): TabItem[]
       onPress: () => {
         // On this event the selected tab's stack returns to its first screen.
         if (isSelected) {
-          navigation.emit({ type: 'tabPress', target: selectedRoute.key, canPreventDefault: true });
+          navigation.emit({ type: 'tabPress', target: selectedKey, canPreventDefault: true });
         } else {
           navigation.navigate(name);
         }

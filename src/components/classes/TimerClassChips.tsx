@@ -1,4 +1,3 @@
-import type { TimeEntry } from '../../domain/records/records';
 import { useAppStore, useStoreState } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import { setTimerClass } from '../../store/actions/classActions';
@@ -6,7 +5,7 @@ import { Section } from '../ui/Section';
 import { ClassChips } from './ClassChips';
 import { useRecentClassNames } from './useRecentClassNames';
 
-function RunningTimerChips({ timer }: { timer: TimeEntry }) {
+function RunningTimerChips({ selectedName }: { selectedName: string | undefined }) {
   const store = useAppStore();
   const { t } = useLocale();
   const { chipNames } = useRecentClassNames();
@@ -16,7 +15,7 @@ function RunningTimerChips({ timer }: { timer: TimeEntry }) {
       <ClassChips
         accessibilityLabel={t('classes.forTimer')}
         classNames={chipNames}
-        selectedName={timer.className}
+        selectedName={selectedName}
         onChange={(className) => void setTimerClass(store, className)}
       />
     </Section>
@@ -26,5 +25,5 @@ function RunningTimerChips({ timer }: { timer: TimeEntry }) {
 /** Belongs under the quick-start grid, which must not move when a timer starts. */
 export function TimerClassChips() {
   const timer = useStoreState((state) => state.entries.running);
-  return timer && <RunningTimerChips timer={timer} />;
+  return timer && <RunningTimerChips selectedName={timer.className} />;
 }

@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { sortClassNames } from '../../domain/classes/classNames';
 import { useTodayDate } from '../../hooks/useClock';
 import { useFocusedStoreState } from '../../hooks/useFocusedState';
@@ -10,9 +11,10 @@ const MAX_CHIP_COUNT = 10;
 export function useRecentClassNames(): { recentNames: string[]; chipNames: string[] } {
   const { languageTag } = useLocale();
   const todayDate = useTodayDate();
-  const recentNames = selectRecentClassNames(useFocusedStoreState(selectClassRecords), todayDate);
-  return {
-    recentNames,
-    chipNames: sortClassNames(recentNames.slice(0, MAX_CHIP_COUNT), languageTag),
-  };
+  const records = useFocusedStoreState(selectClassRecords);
+  return useMemo(() => {
+    const recentNames = selectRecentClassNames(records, todayDate);
+    const chipNames = sortClassNames(recentNames.slice(0, MAX_CHIP_COUNT), languageTag);
+    return { recentNames, chipNames };
+  }, [records, todayDate, languageTag]);
 }

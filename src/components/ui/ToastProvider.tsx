@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useDeferredValue, useEffect, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown, FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -77,13 +77,15 @@ function Overlay({ children }: { children: ReactNode }) {
 }
 
 export function ToastProvider({ children }: { children: ReactNode }) {
-  const [content, setContent] = useState<ToastContent | null>(null);
+  const [latestContent, setContent] = useState<ToastContent | null>(null);
+  // The control that caused a toast responds first.
+  const content = useDeferredValue(latestContent);
   const [position, setPosition] = useState<ToastProps['position']>('bottom');
   useEffect(() => {
-    if (!content) return;
+    if (!latestContent) return;
     const timeoutId = setTimeout(() => setContent(null), TOAST_DURATION_MS);
     return () => clearTimeout(timeoutId);
-  }, [content]);
+  }, [latestContent]);
   return (
     <ToastContext value={setContent}>
       <ToastPositionContext value={setPosition}>{children}</ToastPositionContext>
