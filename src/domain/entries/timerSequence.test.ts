@@ -1,5 +1,4 @@
 import { parseTimestamp, createEntry } from '../../../test/records';
-import type { TimeEntry } from '../records/records';
 import {
   applyAllImpliedEnds,
   applyImpliedEnd,
@@ -8,20 +7,10 @@ import {
   updateTimerSequence,
 } from './timerSequence';
 
-function createOpenTimer(startText: string): TimeEntry {
-  return {
-    ...createEntry('08:00', '09:00'),
-    start: parseTimestamp(startText),
-    end: null,
-    endOffsetMinutes: null,
-    source: 'timer',
-  };
-}
-
 describe('timers that are months apart', () => {
-  const january = createOpenTimer('2027-01-14 08:00');
-  const april = createOpenTimer('2027-04-14 08:00');
-  const july = createOpenTimer('2027-07-14 08:00');
+  const january = createEntry('2027-01-14 08:00', null);
+  const april = createEntry('2027-04-14 08:00', null);
+  const july = createEntry('2027-07-14 08:00', null);
   const sequence = createTimerSequence([july, january, april]);
 
   it('ends each at the start of the next', () => {
