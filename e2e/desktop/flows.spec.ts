@@ -124,6 +124,7 @@ test('keeps the reminder on when the permission prompt closes undecided', async 
   await page.waitForFunction('window.wasPrompted');
 
   await page.getByRole('tab', { name: 'Settings' }).click();
+  await getButton(page, 'Reminders').click();
   await expect(page.getByRole('switch', { name: /timer/i })).toBeChecked();
 });
 

@@ -60,6 +60,7 @@ test('steps a date with the arrow keys', async ({ page }) => {
 
 test('stores the typed start of the school year', async ({ page }) => {
   await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: /^Working time/ }).click();
 
   await typeInto(page, 'School year starts', '01.10.2026');
   await page.keyboard.press('Enter');

@@ -9,6 +9,7 @@ export const FLOATING_SHADOW = '0 8px 32px rgba(0, 0, 0, 0.24)';
 
 /** The alpha of a color behind an icon, a notice, text in that color, and at a card's two ends. */
 export const tintAlpha = {
+  block: 0.2,
   chip: 0.14,
   notice: 0.1,
   label: 0.06,

@@ -21,7 +21,7 @@ export function PlanEffectNotice({ workSchedules }: { workSchedules: readonly Wo
   return (
     <AppText
       aria-live="polite"
-      variant="footnoteStrong"
+      variant="footnote"
       tone="warning"
       maxFontSizeMultiplier={1.4}
       isCentered

@@ -21,7 +21,7 @@ it('schedules the reminder at the chosen time', async () => {
 
   expect(listReminders()[0]).toMatchObject({
     dueAtMs: parseTimestamp('2027-01-14 19:30'),
-    body: 'Nothing is recorded for today yet. Tap to add your hours.',
+    body: 'Nothing is recorded for today yet. Add your hours now.',
   });
 });
 

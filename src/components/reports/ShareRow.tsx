@@ -9,7 +9,7 @@ import { useLayout } from '../ui/useLayout';
 
 const PERCENTAGE_WIDTH = 42;
 /** Prevents a line break in a word as long as "Unterrichtsvorbereitung" at 320 pt. */
-const MAX_LABEL_SCALE = 1.5;
+const MAX_TEXT_SCALE = 1.5;
 
 interface ShareRowProps {
   /** A dot or an icon before the label. */
@@ -33,19 +33,27 @@ export function ShareRow({ marker, label, minutes, percentage, onPress }: ShareR
         {marker}
         <AppText
           variant={isLargeText ? 'footnote' : 'callout'}
-          maxFontSizeMultiplier={MAX_LABEL_SCALE}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
           style={styles.labelText}
         >
           {label}
         </AppText>
       </View>
       <View style={styles.metrics}>
-        <DurationText variant="calloutStrong" minutes={minutes} />
+        <DurationText
+          variant="calloutStrong"
+          minutes={minutes}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        />
         <AppText
           variant="footnote"
           tone="secondaryText"
           isTabular
-          style={[styles.percentage, { minWidth: PERCENTAGE_WIDTH * fontScale }]}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          style={[
+            styles.percentage,
+            { minWidth: PERCENTAGE_WIDTH * Math.min(fontScale, MAX_TEXT_SCALE) },
+          ]}
         >
           {percentageText}
         </AppText>

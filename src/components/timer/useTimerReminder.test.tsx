@@ -46,7 +46,7 @@ it('schedules the reminder for 12 hours after the start', async () => {
 
   expect(system.reminder).toMatchObject({
     dueAtMs: parseTimestamp('2027-01-15 04:42'),
-    body: 'Marking has been running for 12 hours. Tap to correct it.',
+    body: 'Marking has been running for 12 hours. Did you forget to stop it?',
   });
 });
 

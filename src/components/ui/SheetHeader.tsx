@@ -2,11 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../../locales/LocaleProvider';
 import { spacing } from '../../theme/tokens';
+import { estimateTextWidth } from '../../theme/wordWidth';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 import { useLayout } from './useLayout';
 
+/** In a narrower window, a title that needs two lines moves under the buttons. */
 const MIN_INLINE_TITLE_WIDTH = 360;
+const MIN_SIDE_WIDTH = 88;
 const MAX_HEADER_TEXT_SCALE = 1.4;
 
 /** Marks the parent of a sheet's confirming button, by which a browser's `SheetBoundary` finds it. */
@@ -47,7 +50,8 @@ export function SheetHeader({ title, action }: SheetHeaderProps) {
   const navigation = useNavigation();
   const { t } = useLocale();
   const { windowWidth, fontScale } = useLayout();
-  const isTitleInline = windowWidth / fontScale >= MIN_INLINE_TITLE_WIDTH;
+  const inlineWidth = estimateTextWidth(title, 'headline') + 2 * (MIN_SIDE_WIDTH + spacing.lg);
+  const isTitleInline = windowWidth / fontScale >= Math.min(inlineWidth, MIN_INLINE_TITLE_WIDTH);
   const heading = (
     <AppText
       role="heading"
@@ -81,7 +85,7 @@ export function SheetHeader({ title, action }: SheetHeaderProps) {
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   bar: { flexDirection: 'row', alignItems: 'center' },
-  side: { flex: 1, flexDirection: 'row', minWidth: 88 },
+  side: { flex: 1, flexDirection: 'row', minWidth: MIN_SIDE_WIDTH },
   trailingSide: { justifyContent: 'flex-end' },
   title: { flexShrink: 1 },
   button: { justifyContent: 'center', paddingHorizontal: spacing.xs },

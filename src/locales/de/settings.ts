@@ -43,7 +43,7 @@ export const settings: typeof english = {
     change: 'Arbeitszeit ändern',
     history: 'Verlauf',
     historyHint:
-      'Für jeden Tag zählt die Arbeitszeit, die damals galt. Tippe auf eine, um sie zu bearbeiten.',
+      'Für jeden Tag zählt die Arbeitszeit, die damals galt. Wähle eine, um sie zu bearbeiten.',
     since: 'Seit %{date}',
     from: 'Ab %{date}',
     load: '%{lessons} von %{fullLoad} Stunden',

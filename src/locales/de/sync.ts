@@ -88,7 +88,7 @@ export const sync: typeof english = {
   progress: { download: '%{done} von %{total} empfangen', upload: '%{done} von %{total} gesendet' },
   switch: {
     title: 'Dieses Gerät abgleichen',
-    noAccount: 'Richte zuerst den Sync ein oder gib einen Code ein',
+    noAccount: 'Erst nach dem Einrichten',
     locked: 'Geht mit Afterbell Plus weiter',
   },
   addDevice: {
@@ -115,7 +115,7 @@ export const sync: typeof english = {
   },
   changeCode: {
     title: 'Code ändern',
-    subtitle: 'Wenn du ein Gerät verloren hast',
+    subtitle: 'Nach Verlust eines Geräts',
     headline: 'Bewahre den neuen Code auf',
     message:
       'Der alte Code wird ungültig. Deine anderen Geräte behalten ihre Stunden und gleichen wieder ab, sobald du dort den neuen Code eingibst.',

@@ -40,7 +40,8 @@ export const settings = {
   schedules: {
     change: 'Change working time',
     history: 'History',
-    historyHint: 'Each day is planned with the working time that applied then. Tap one to edit it.',
+    historyHint:
+      'Each day is planned with the working time that applied then. Choose one to edit it.',
     since: 'Since %{date}',
     from: 'From %{date}',
     load: '%{lessons} of %{fullLoad} lessons',

@@ -58,7 +58,7 @@ export function FilterBar({ index, reportRange, filters, onChange }: FilterBarPr
 
   return (
     <>
-      <ChipGroup>
+      <ChipGroup style={styles.buttons}>
         {FILTER_KEYS.filter((key) => options[key].length > 0).map((key) => {
           const name = t(`entryList.filters.${key}`);
           const selected = options[key].find((option) => isSelected(key, option));
@@ -99,4 +99,7 @@ export function FilterBar({ index, reportRange, filters, onChange }: FilterBarPr
   );
 }
 
-const styles = StyleSheet.create({ button: { paddingHorizontal: spacing.md } });
+const styles = StyleSheet.create({
+  buttons: { columnGap: spacing.xs },
+  button: { flexGrow: 1, paddingHorizontal: spacing.sm },
+});

@@ -5,7 +5,7 @@ import { useEditorSheet } from '../../components/layout/useEditorSheet';
 import { AnnualHoursFields } from '../../components/schedules/AnnualHoursFields';
 import { useSchedules } from '../../components/schedules/useSchedules';
 import { useWorkTermsForm } from '../../components/schedules/useWorkTermsForm';
-import { AppText } from '../../components/ui/AppText';
+import { Notice } from '../../components/ui/Notice';
 import { findCurrentSchedule } from '../../domain/schedules/scheduleHistory';
 import { formatSchoolYear } from '../../domain/schedules/schoolYearStart';
 import { useAppStore } from '../../hooks/useStoreState';
@@ -36,9 +36,10 @@ export function DayCountsSheet({ route }: ScreenProps<'DayCounts'>) {
       action={{ label: t('common.save'), onPress: submitSchedule, isDisabled: !schedule }}
       footer={<PlanFooter schedule={schedule} terms={form.terms} />}
     >
-      <AppText variant="callout" tone="secondaryText">
-        {t('balance.dayCounts.explanation', { date: formatDate(validFromDate, 'medium') })}
-      </AppText>
+      <Notice
+        kind="info"
+        message={t('balance.dayCounts.explanation', { date: formatDate(validFromDate, 'medium') })}
+      />
       <AnnualHoursFields form={form} hasWeeklyHoursField />
     </Sheet>
   );

@@ -14,13 +14,13 @@ import { useTheme } from '../../theme/ThemeProvider';
 import { radius, spacing } from '../../theme/tokens';
 
 const FIRST_LINE_GROUP_COUNT = 4;
-/** In a narrower window, the first line's groups do not fit and the text wraps by itself. */
-const MIN_TWO_LINE_WIDTH = 375;
+/** In a narrower window, the first line's groups fit only in a smaller font. */
+const MIN_LARGE_CODE_WIDTH = 375;
 const MASKED_CODE = '•'.repeat(CODE_LENGTH);
 
-function formatCodeLines(code: string, isNarrow: boolean): string {
+function formatCodeLines(code: string, isLargeText: boolean): string {
   const groups = splitCodeGroups(code);
-  if (isNarrow) return groups.join(' ');
+  if (isLargeText) return groups.join(' ');
   const lines = [groups.slice(0, FIRST_LINE_GROUP_COUNT), groups.slice(FIRST_LINE_GROUP_COUNT)];
   return lines.map((line) => line.join(' ')).join('\n');
 }
@@ -37,8 +37,8 @@ export function SyncCodeCard({ code, instruction }: { code: SyncCode; instructio
   const { logger } = useServices();
   const { colors } = useTheme();
   const { t } = useLocale();
-  const { windowWidth, fontScale } = useLayout();
-  const isNarrow = windowWidth / fontScale < MIN_TWO_LINE_WIDTH;
+  const { windowWidth, fontScale, isLargeText } = useLayout();
+  const isNarrow = windowWidth / fontScale < MIN_LARGE_CODE_WIDTH;
   const [isShown, setIsShown] = useState(false);
   const [copyOutcome, setCopyOutcome] = useState<'copied' | 'failed' | null>(null);
   useAnnouncement(copyOutcome === 'copied' ? t('sync.code.copied') : null);
@@ -62,14 +62,14 @@ export function SyncCodeCard({ code, instruction }: { code: SyncCode; instructio
         style={[styles.codeBox, { backgroundColor: colors.background }]}
       >
         <AppText
-          variant="subtitle"
+          variant={isNarrow ? 'headline' : 'subtitle'}
           tone={isShown ? 'text' : 'secondaryText'}
           selectable={isShown}
           isTabular
           isCentered
-          style={styles.code}
+          style={!isNarrow && styles.code}
         >
-          {formatCodeLines(isShown ? code : MASKED_CODE, isNarrow)}
+          {formatCodeLines(isShown ? code : MASKED_CODE, isLargeText)}
         </AppText>
       </View>
       <View style={styles.buttons}>

@@ -6,15 +6,14 @@ import { Touchable } from '../../components/ui/Touchable';
 import { joinClassName } from '../../domain/classes/classNames';
 import type { SlotFields } from '../../domain/timetable/timetable';
 import { useLocale } from '../../locales/LocaleProvider';
-import { withAlpha } from '../../theme/colors';
+import { mixColors, withAlpha } from '../../theme/colors';
 import { useTheme } from '../../theme/ThemeProvider';
-import { textVariants } from '../../theme/tokens';
+import { textVariants, tintAlpha } from '../../theme/tokens';
 
 const FREE_BORDER_ALPHA = 0.5;
 const LINE_HEIGHT = textVariants.caption.lineHeight;
 const TEXT_PROPS = {
   variant: 'captionStrong',
-  tone: 'onSolid',
   maxFontSizeMultiplier: 1,
 } as const;
 
@@ -47,13 +46,15 @@ export function SlotBlock({ slot, position, onPress }: BlockProps) {
   const isRotating = slot.rotation !== 'every';
   // One word a line, because a narrow column would break a word in the middle.
   const [firstWord, ...otherWords] = slot.className?.split(' ') ?? [];
+  const maxLineCount = Math.floor(position.height / LINE_HEIGHT);
   const lines = [
     isRotating && slot.rotation.toUpperCase(),
     firstWord,
     !isRotating && otherWords.join(' '),
   ]
     .flatMap((line) => line || [])
-    .slice(0, Math.floor(position.height / LINE_HEIGHT));
+    .slice(0, maxLineCount);
+  const hasIcon = lines.length === 0 || lines.length < maxLineCount;
   return (
     <Touchable
       accessibilityLabel={t('timetable.grid.edit', {
@@ -61,14 +62,20 @@ export function SlotBlock({ slot, position, onPress }: BlockProps) {
         name: joinClassName(name, slot),
       })}
       onPress={onPress}
-      style={[styles.block, ROTATION_STYLES[slot.rotation], position, { backgroundColor: color }]}
+      style={[
+        styles.block,
+        styles.filled,
+        ROTATION_STYLES[slot.rotation],
+        position,
+        { borderColor: color, backgroundColor: mixColors(colors.surface, color, tintAlpha.block) },
+      ]}
     >
+      {hasIcon && <Icon name={icon} size={14} color={color} />}
       {lines.map((line, index) => (
         <AppText key={index} {...TEXT_PROPS} numberOfLines={1} style={styles.line}>
           {line}
         </AppText>
       ))}
-      {lines.length === 0 && <Icon name={icon} size={14} color={colors.onSolid} />}
     </Touchable>
   );
 }
@@ -104,6 +111,7 @@ const styles = StyleSheet.create({
     borderRadius: 6,
     overflow: 'hidden',
   },
+  filled: { borderTopWidth: 2 },
   line: { maxWidth: '100%' },
   free: { borderWidth: 1, borderStyle: 'dashed' },
 });

@@ -57,6 +57,7 @@ function DayContent({ day, hasForgottenTimer, scaleMinutes }: DayRowProps) {
 
 export function DayRow(props: DayRowProps) {
   const { day, isToday } = props;
+  const isDue = day.plan.dueMinutes > 0;
   const { colors } = useTheme();
   const { isLargeText } = useLayout();
   const locale = useLocale();
@@ -82,10 +83,14 @@ export function DayRow(props: DayRowProps) {
         </View>
         <View style={styles.content}>{!isLargeText && <DayContent {...props} />}</View>
         <View style={styles.metrics}>
-          <DurationText variant="calloutStrong" minutes={day.recordedMinutes} />
-          <AppText variant="footnote" tone="secondaryText" isTabular>
-            {t('common.ofPlanned', { duration: formatDuration(day.plan.dueMinutes) })}
-          </AppText>
+          {(day.recordedMinutes > 0 || isDue) && (
+            <DurationText variant="calloutStrong" minutes={day.recordedMinutes} />
+          )}
+          {isDue && (
+            <AppText variant="footnote" tone="secondaryText" isTabular>
+              {t('common.ofPlanned', { duration: formatDuration(day.plan.dueMinutes) })}
+            </AppText>
+          )}
         </View>
       </View>
       {isLargeText && <DayContent {...props} />}

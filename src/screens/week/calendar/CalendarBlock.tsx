@@ -8,7 +8,6 @@ import { useTheme } from '../../../theme/ThemeProvider';
 import { spacing, textVariants, tintAlpha } from '../../../theme/tokens';
 import { BLOCK_RADIUS } from './calendarScale';
 
-const FILL_ALPHA = 0.2;
 const PADDING = 2;
 const LINE_HEIGHT = textVariants.caption.lineHeight;
 
@@ -33,7 +32,7 @@ export function CalendarBlock({ frame, color, isOutlined, ...props }: CalendarBl
   const { colors } = useTheme();
   const lineCount = Math.floor((frame.height - 2 * PADDING) / LINE_HEIGHT);
   const details = props.details.slice(0, Math.max(0, lineCount - 1));
-  const fillAlpha = isOutlined ? tintAlpha.label : FILL_ALPHA;
+  const fillAlpha = isOutlined ? tintAlpha.label : tintAlpha.block;
   return (
     <Touchable
       accessibilityLabel={props.accessibilityLabel}
