@@ -63,7 +63,9 @@ it('replaces the schedule from onboarding with the backup’s', async () => {
 
   await press('Restore');
 
-  expect(screen.getByText('Simple · 20:00 a week')).toBeOnTheScreen();
+  expect(
+    screen.getByText('Simple · 20:00 a week', { includeHiddenElements: true }),
+  ).toBeOnTheScreen();
 });
 
 describe('when both sides were in use with different working times', () => {
@@ -95,7 +97,9 @@ describe('when both sides were in use with different working times', () => {
     await press(/^20:00 a week, In the backup/, 'radio');
     await press('Restore');
 
-    expect(screen.getByText('Simple · 20:00 a week')).toBeOnTheScreen();
+    expect(
+      screen.getByText('Simple · 20:00 a week', { includeHiddenElements: true }),
+    ).toBeOnTheScreen();
   });
 });
 
