@@ -18,6 +18,15 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'invalid-date',
+    async runSteps({ page, t }) {
+      await openApp(page);
+      await page.keyboard.press('a');
+      await page.getByLabel(t('common.date'), { exact: true }).fill('31.11.2026');
+      await page.getByRole('alert').waitFor();
+    },
+  },
+  {
     name: 'already-open',
     async runSteps({ page, t }) {
       const otherPage = await page.context().newPage();

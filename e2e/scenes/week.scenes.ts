@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { Translate } from '../../src/locales/locale';
+import { createCalendarEntries } from '../support/calendarEntries';
 import { openApp } from '../support/openApp';
 import type { Scene } from '../support/scenes';
 
@@ -20,6 +21,14 @@ export const scenes: Scene[] = [
     name: 'current',
     async runSteps({ page, t }) {
       await openApp(page, { data: 'sample' });
+      await openWeek(page, t);
+    },
+  },
+  {
+    name: 'calendar',
+    async runSteps({ page, t }) {
+      if (page.viewportSize()!.width < 800) await page.setViewportSize({ width: 800, height: 800 });
+      await openApp(page, { records: { entries: createCalendarEntries() } });
       await openWeek(page, t);
     },
   },

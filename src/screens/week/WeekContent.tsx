@@ -14,6 +14,7 @@ import { useNow } from '../../hooks/useClock';
 import { useIsAfterFirstRender } from '../../hooks/useIsAfterFirstRender';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
+import { WideWeek } from './calendar/WideWeek';
 import { DayRow } from './DayRow';
 import { WeekCategories } from './WeekCategories';
 import { WeekSuggestions } from './WeekSuggestions';
@@ -35,12 +36,27 @@ export function WeekContent({ mondayDate }: { mondayDate: CalendarDate }) {
   const summary = <WeekSummary week={week} isThisWeek={isThisWeek} />;
   if (!showsDetails) return <Columns leading={<>{summary}</>} trailing={null} />;
 
+  const absencesRow = (
+    <RowGroup>
+      <Row
+        isEmphasized
+        icon="sun"
+        iconColor={getHueColor('amber')}
+        title={t('week.absences')}
+        onPress={() =>
+          navigation.navigate('Absences', { date: isThisWeek ? undefined : mondayDate })
+        }
+      />
+    </RowGroup>
+  );
+  if (hasColumns) return <WideWeek week={week} summary={summary} absencesRow={absencesRow} />;
+
   const overview = (
     <>
       {summary}
       <LongEntryNotice entries={week.entries} />
       <UntrackedTimeNotice report={week} />
-      {!hasColumns && <WeekSuggestions range={range} />}
+      <WeekSuggestions range={range} />
       <RowGroup>
         {week.days.map((day) => (
           <DayRow
@@ -60,18 +76,7 @@ export function WeekContent({ mondayDate }: { mondayDate: CalendarDate }) {
 
   const details = (
     <>
-      {hasColumns && <WeekSuggestions range={range} />}
-      <RowGroup>
-        <Row
-          isEmphasized
-          icon="sun"
-          iconColor={getHueColor('amber')}
-          title={t('week.absences')}
-          onPress={() =>
-            navigation.navigate('Absences', { date: isThisWeek ? undefined : mondayDate })
-          }
-        />
-      </RowGroup>
+      {absencesRow}
       <WeekCategories week={week} />
     </>
   );

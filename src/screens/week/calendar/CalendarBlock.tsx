@@ -32,6 +32,7 @@ export function CalendarBlock({ frame, color, isOutlined, ...props }: CalendarBl
   const { colors } = useTheme();
   const lineCount = Math.floor((frame.height - 2 * PADDING) / LINE_HEIGHT);
   const details = props.details.slice(0, Math.max(0, lineCount - 1));
+  const linesPerDetail = lineCount > 2 * details.length ? 2 : 1;
   const fillAlpha = isOutlined ? tintAlpha.label : tintAlpha.block;
   return (
     <Touchable
@@ -59,7 +60,12 @@ export function CalendarBlock({ frame, color, isOutlined, ...props }: CalendarBl
           </AppText>
         </View>
         {details.map((detail, index) => (
-          <AppText key={index} variant="caption" numberOfLines={1} maxFontSizeMultiplier={1}>
+          <AppText
+            key={index}
+            variant="caption"
+            numberOfLines={linesPerDetail}
+            maxFontSizeMultiplier={1}
+          >
             {detail}
           </AppText>
         ))}

@@ -13,11 +13,9 @@ import { useTheme } from '../../../theme/ThemeProvider';
 import { spacing } from '../../../theme/tokens';
 import { BLOCK_RADIUS, getIntervalStyle, POINTS_PER_MINUTE } from './calendarScale';
 
-/** A finger that moves at once scrolls. A browser itself cancels the drag in that case. */
-const DRAG_ACTIVATION =
-  Platform.OS === 'web'
-    ? { activeOffsetY: [-6, 6] as [number, number] }
-    : { activateAfterLongPress: 300 };
+/** A finger that moves at once scrolls. A browser cancels the drag itself in that case. */
+const LONG_PRESS_MS = Platform.OS === 'web' ? 0 : 300;
+const ACTIVE_OFFSET: [number, number] | undefined = Platform.OS === 'web' ? [-6, 6] : undefined;
 
 interface FreeTimeProps {
   date: CalendarDate;
@@ -39,8 +37,9 @@ export function FreeTime({ date, axis, freeIntervals, onSelect }: FreeTimeProps)
     getDragSelection(freeIntervals, toMinute(dragStartY.get()), toMinute(y));
 
   const gesture = usePanGesture({
-    ...DRAG_ACTIVATION,
-    runOnJS: true,
+    activeOffsetY: ACTIVE_OFFSET,
+    activateAfterLongPress: LONG_PRESS_MS,
+    disableReanimated: true,
     onBegin: ({ y }) => dragStartY.set(y),
     onActivate: ({ pointerType }) => {
       if (pointerType === PointerType.MOUSE) onMouseDrag?.();

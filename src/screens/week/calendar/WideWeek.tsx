@@ -5,8 +5,8 @@ import { UntrackedTimeNotice } from '../../../components/reports/UntrackedTimeNo
 import { Columns } from '../../../components/ui/Columns';
 import type { Report } from '../../../domain/counting/report';
 import { spacing } from '../../../theme/tokens';
-import { WeekCategories } from '../WeekCategories';
 import { WeekSuggestions } from '../WeekSuggestions';
+import { CategoryLegend } from './CategoryLegend';
 import { WeekCalendar } from './WeekCalendar';
 
 interface WideWeekProps {
@@ -24,6 +24,7 @@ export function WideWeek({ week, summary, absencesRow }: WideWeekProps) {
         trailing={
           <>
             <WeekSuggestions range={week.range} />
+            <CategoryLegend week={week} />
             {absencesRow}
           </>
         }
@@ -31,7 +32,6 @@ export function WideWeek({ week, summary, absencesRow }: WideWeekProps) {
       <LongEntryNotice entries={week.entries} />
       <UntrackedTimeNotice report={week} />
       <WeekCalendar week={week} />
-      <WeekCategories week={week} />
     </View>
   );
 }
