@@ -83,7 +83,6 @@ it('undoes an earlier import, including an entry that was edited since', async (
   await press('Marking', 'radio');
   await press('Save');
   await press('Settings', 'tab');
-  await press('Backup and import');
   await press(/^Import hours/);
   services.dialogs.requestConfirmation.mockResolvedValue(true);
 
