@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 import { findChromium } from './scripts/findChromium';
 
 const TIME_ZONE = 'Europe/Berlin';
@@ -28,7 +29,8 @@ export const devWebServer = createWebServer('dev/dist', DEV_PORT, 'npm run build
 export default defineConfig({
   testDir: 'e2e',
   testMatch: '**/*.spec.ts',
-  workers: 1,
+  fullyParallel: true,
+  workers: Math.min(Math.max(availableParallelism(), 2), 4),
   timeout: 60_000,
   expect: { timeout: 10_000 },
   forbidOnly: Boolean(process.env.CI),
@@ -50,6 +52,9 @@ export default defineConfig({
     {
       name: 'desktop',
       testDir: 'e2e/desktop',
+      // These tests share the sync server's port, and one of them rewrites the service worker.
+      fullyParallel: false,
+      workers: 1,
       dependencies: process.env.E2E_SKIP_BUILD ? [] : ['desktop-build'],
       use: { baseURL: `http://127.0.0.1:${DESKTOP_PORT}`, viewport: { width: 1280, height: 800 } },
     },
