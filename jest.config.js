@@ -6,18 +6,35 @@ const SOURCE_FILES = '\\.[jt]sx?$';
 /** These packages ship ES modules only. */
 const ESM_PACKAGES = '@noble|@scure';
 
+/** Name prefixes of the packages whose imports Jest defers. The presets set up the others. */
+const LAZY_PACKAGES = 'react-native-|@react-navigation/|@expo/ui/|expo-';
+
 const sharedOptions = {
   modulePathIgnorePatterns: ['<rootDir>/(.*/)?dist/', '<rootDir>/(ios|android|server)/'],
   clearMocks: true,
 };
 
-/** Returns the preset's transform with the React Compiler turned on, as it is in the app. */
-function createCompilerTransform(platform) {
+/**
+ * Compiles as Metro does: for Hermes, with the React Compiler outside node_modules, and with
+ * imports that are evaluated on first use. Test code imports eagerly, for its `jest.mock` calls.
+ */
+function createPhoneTransform(platform) {
   const [transformer, options] = require(`jest-expo/${platform}/jest-preset`).transform[
     SOURCE_FILES
   ];
-  const caller = { ...options.caller, supportsReactCompiler: true };
-  return { [SOURCE_FILES]: [transformer, { ...options, caller }] };
+  const caller = { ...options.caller, engine: 'hermes', supportsReactCompiler: true };
+  const appOptions = { ...options, caller };
+  const libraryOptions = { ...options, caller: { ...caller, isNodeModule: true } };
+  const lazyImports = { extends: require.resolve('./test/lazyImports.babel.js') };
+  return {
+    [`/node_modules/(${LAZY_PACKAGES}).*${SOURCE_FILES}`]: [
+      transformer,
+      { ...libraryOptions, ...lazyImports },
+    ],
+    [`/node_modules/.*${SOURCE_FILES}`]: [transformer, libraryOptions],
+    [`/src/.*(?<!\\.test)${SOURCE_FILES}`]: [transformer, { ...appOptions, ...lazyImports }],
+    [SOURCE_FILES]: [transformer, appOptions],
+  };
 }
 
 function createPhoneProject(platform) {
@@ -25,7 +42,7 @@ function createPhoneProject(platform) {
     ...sharedOptions,
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    transform: createCompilerTransform(platform),
+    transform: createPhoneTransform(platform),
     transformIgnorePatterns: require(
       `jest-expo/${platform}/jest-preset`,
     ).transformIgnorePatterns.map((pattern) => pattern.replace('(?!(', `(?!(${ESM_PACKAGES}|`)),
@@ -38,8 +55,8 @@ function createPhoneProject(platform) {
 
 /** @type {import('jest').Config} */
 module.exports = {
-  // The first render of a test file also compiles the React Native modules that it loads.
-  testTimeout: 60_000,
+  // Without a cache, a worker's first test also compiles the modules that it loads.
+  testTimeout: 180_000,
   projects: [
     {
       ...sharedOptions,

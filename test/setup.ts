@@ -1,6 +1,3 @@
-import { setTimeout } from 'node:timers/promises';
-import { setUpTests } from 'react-native-reanimated';
-
 // Reanimated's Jest resolver selects the web build of worklets. Its `getUIRuntimeHolder` throws,
 // and gesture-handler calls it on import.
 jest.mock('react-native-worklets', () => ({
@@ -23,7 +20,6 @@ jest.mock('react-native/Libraries/Components/Switch/AndroidSwitchNativeComponent
   Commands: { setNativeValue: jest.fn() },
 }));
 
-setUpTests();
-
-// Importing Reanimated schedules a frame, which would otherwise run after a short test file ends.
-beforeAll(() => setTimeout(1));
+// React reads this clock for every fiber, and the preset's `jest.fn` would record each call. While
+// it is constant, React also stops capturing a stack trace per element after the first 10,000.
+performance.now = () => 0;
