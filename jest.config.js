@@ -32,7 +32,10 @@ function createPhoneTransform(platform) {
       { ...libraryOptions, ...lazyImports },
     ],
     [`/node_modules/.*${SOURCE_FILES}`]: [transformer, libraryOptions],
-    [`/src/.*(?<!\\.test)${SOURCE_FILES}`]: [transformer, { ...appOptions, ...lazyImports }],
+    [`/src/(?!.*/test/).*(?<!\\.test)${SOURCE_FILES}`]: [
+      transformer,
+      { ...appOptions, ...lazyImports },
+    ],
     [SOURCE_FILES]: [transformer, appOptions],
   };
 }
