@@ -184,3 +184,10 @@ export function createImportEntries(
     return { ...entry, categoryId, place, importId };
   });
 }
+
+/** More names come from a column of notes, and their ids would not fit in one synchronized record. */
+export const MAX_NEW_CATEGORY_COUNT = 200;
+
+export function countNewCategories(plan: ImportPlan): number {
+  return plan.groups.filter(({ categoryId }) => categoryId === null).length;
+}

@@ -105,6 +105,9 @@ export const imports: typeof english = {
     title: 'Pausen abziehen',
     hint: 'Eine Zeile mit Pause behält dann ihre Dauer, ohne Uhrzeit',
   },
+  tooManyNames:
+    'Das ergäbe %{count} neue Kategorien, möglich sind %{limit}. Die Kategorie-Spalte enthält vermutlich Notizen.',
+  chooseCategoryColumn: 'Andere Spalte wählen',
   truncatedNotes: {
     one: '1 Notiz wird auf %{limit} Zeichen gekürzt.',
     other: '%{count} Notizen werden auf %{limit} Zeichen gekürzt.',

@@ -101,6 +101,9 @@ export const imports = {
     title: 'Deduct breaks',
     hint: 'A row with a break then keeps its duration, without clock times',
   },
+  tooManyNames:
+    'This would add %{count} categories, and an import can add %{limit}. The category column probably holds notes.',
+  chooseCategoryColumn: 'Choose another column',
   truncatedNotes: {
     one: '1 note is shortened to %{limit} characters.',
     other: '%{count} notes are shortened to %{limit} characters.',

@@ -65,6 +65,15 @@ it('imports with the selected category, class column and tracking start', async 
   expect(screen.queryByText('Importing your hours…')).toBeNull();
 });
 
+it('refuses a file that would add 201 categories', async () => {
+  const rows = Array.from({ length: 201 }, (_, index) => `2027-01-07,0:05,Essay ${index}`);
+
+  await chooseFile(toPickedFile(['Date,Duration,Category', ...rows].join('\n')));
+
+  expect(screen.getByText(/^This would add 201 categories/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Import 201 entries' })).toBeDisabled();
+});
+
 it('undoes the import from the toast', async () => {
   const { listImported } = await chooseFile();
   await press('Import 2 entries');

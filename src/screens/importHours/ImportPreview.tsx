@@ -7,7 +7,12 @@ import { RowGroup } from '../../components/ui/RowGroup';
 import { RowList } from '../../components/ui/RowList';
 import { Section } from '../../components/ui/Section';
 import { SwitchRow } from '../../components/ui/SwitchRow';
-import { type ImportPlan, planImport } from '../../domain/imports/importPlan';
+import {
+  countNewCategories,
+  type ImportPlan,
+  MAX_NEW_CATEGORY_COUNT,
+  planImport,
+} from '../../domain/imports/importPlan';
 import type { EntryCsv } from '../../domain/imports/parseEntryCsv';
 import { MAX_NOTE_LENGTH } from '../../domain/records/records';
 import type { CalendarDate } from '../../domain/time/calendarDate';
@@ -75,6 +80,8 @@ export function ImportPreview({ file, csv, choices, onChange, ...props }: Import
     .concat(csv.skippedRows)
     .sort((left, right) => left.lineNumber - right.lineNumber);
   const [firstOmittedRow] = omittedRows;
+  const newCategoryCount = countNewCategories(plan);
+  const hasTooManyNames = newCategoryCount > MAX_NEW_CATEGORY_COUNT;
 
   if (showsSkippedRows)
     return <SkippedRows rows={omittedRows} onDone={() => setShowsSkippedRows(false)} />;
@@ -88,6 +95,16 @@ export function ImportPreview({ file, csv, choices, onChange, ...props }: Import
     <>
       <FileRow file={file} />
       <ImportSummary plan={plan} skippedRowCount={omittedRows.length} />
+      {hasTooManyNames && (
+        <Notice
+          kind="error"
+          message={t('imports.tooManyNames', {
+            count: newCategoryCount,
+            limit: MAX_NEW_CATEGORY_COUNT,
+          })}
+          actions={[{ label: t('imports.chooseCategoryColumn'), onPress: props.onEditColumns }]}
+        />
+      )}
       {entries.length > 0 && <Section title={t('imports.categories.title')}>{null}</Section>}
     </>
   );
@@ -161,6 +178,7 @@ export function ImportPreview({ file, csv, choices, onChange, ...props }: Import
         <SheetFooter>
           <Button
             label={t('imports.action', { count: entries.length })}
+            isDisabled={hasTooManyNames}
             onPress={() =>
               props.onImport(plan, choices.movesTrackingStart ? earlierStartDate : null)
             }
