@@ -12,6 +12,8 @@ import { textVariants, tintAlpha } from '../../theme/tokens';
 
 const FREE_BORDER_ALPHA = 0.5;
 const LINE_HEIGHT = textVariants.caption.lineHeight;
+/** The height that the icon takes with its margins, in lines of text. */
+const ICON_LINE_COUNT = 2;
 const TEXT_PROPS = {
   variant: 'captionStrong',
   maxFontSizeMultiplier: 1,
@@ -46,15 +48,15 @@ export function SlotBlock({ slot, position, onPress }: BlockProps) {
   const isRotating = slot.rotation !== 'every';
   // One word a line, because a narrow column would break a word in the middle.
   const [firstWord, ...otherWords] = slot.className?.split(' ') ?? [];
-  const maxLineCount = Math.floor(position.height / LINE_HEIGHT);
   const lines = [
     isRotating && slot.rotation.toUpperCase(),
     firstWord,
     !isRotating && otherWords.join(' '),
   ]
     .flatMap((line) => line || [])
-    .slice(0, maxLineCount);
-  const hasIcon = lines.length === 0 || lines.length < maxLineCount;
+    .slice(0, Math.floor(position.height / LINE_HEIGHT));
+  const hasIcon =
+    lines.length === 0 || position.height >= (lines.length + ICON_LINE_COUNT) * LINE_HEIGHT;
   return (
     <Touchable
       accessibilityLabel={t('timetable.grid.edit', {

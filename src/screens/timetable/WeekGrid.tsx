@@ -4,7 +4,6 @@ import type { TimetableSlot } from '../../domain/records/records';
 import type { DayInterval } from '../../domain/time/dayInterval';
 import type { FreeCell } from '../../domain/timetable/freeCells';
 import { useLocale } from '../../locales/LocaleProvider';
-import { useTheme } from '../../theme/ThemeProvider';
 import { spacing, textVariants } from '../../theme/tokens';
 import { FreeBlock, SlotBlock } from './GridBlocks';
 import { createGridScale } from './gridScale';
@@ -27,7 +26,6 @@ interface WeekGridProps {
 
 export function WeekGrid({ slots, cells, weekdays, onSlotPress, onCellPress }: WeekGridProps) {
   const { formatTime, formatWeekday } = useLocale();
-  const { colors } = useTheme();
   const { labels, height, getOffset } = createGridScale([...slots, ...cells]);
 
   function getPosition({ startMinuteOfDay, endMinuteOfDay }: DayInterval) {
@@ -67,7 +65,7 @@ export function WeekGrid({ slots, cells, weekdays, onSlotPress, onCellPress }: W
           <AppText aria-hidden {...LABEL_PROPS} variant="captionStrong" isCentered>
             {formatWeekday(weekday, 'weekdayShort')}
           </AppText>
-          <View style={[styles.track, { height, backgroundColor: colors.fill }]}>
+          <View style={{ height }}>
             {[...slots, ...cells]
               .filter((item) => item.weekday === weekday)
               .sort((left, right) => left.startMinuteOfDay - right.startMinuteOfDay)
@@ -84,5 +82,4 @@ const styles = StyleSheet.create({
   // Centres each label on its position in the columns, which start under their own label.
   axis: { paddingTop: LABEL_HEIGHT / 2 + spacing.xs },
   column: { flex: 1, gap: spacing.xs },
-  track: { borderRadius: spacing.sm },
 });
