@@ -49,6 +49,20 @@ describe('on Thursday 2027-01-14 at 16:42', () => {
     expect(longWeeks.map((week) => week.range.fromDate)).toEqual(['2026-10-12', '2026-12-07']);
   });
 
+  it('has entries for four classes', () => {
+    const classNames = new Set(records.entries.flatMap(({ className }) => className ?? []));
+
+    expect([...classNames].sort()).toEqual(['10a', '6c', '7a', '9b']);
+  });
+
+  it('has annual hours, budgets and adjustments', () => {
+    expect(records).toMatchObject({
+      workSchedules: [{ annualMinutes: expect.any(Number) }],
+      budgets: { length: 2 },
+      balanceAdjustments: [{ minutes: 3720 }, { minutes: -600 }],
+    });
+  });
+
   it('has a timetable without an open suggestion', () => {
     const listSlots = createSlotLookup(records);
     const context = { now: toMoment(nowMs, deviceTimeZone), timeZone: deviceTimeZone };

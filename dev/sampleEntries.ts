@@ -10,11 +10,12 @@ import {
   getWeekRange,
   listDates,
   MS_PER_MINUTE,
+  toEpochDay,
 } from '../src/domain/time/calendarDate';
 import { deviceTimeZone, findMoments } from '../src/domain/time/localTime';
 import { isTermDay } from './sampleAbsences';
 import { createRecordFields } from './sampleRecordFields';
-import type { SampleTexts } from './sampleTexts';
+import { SAMPLE_CLASS_NAMES, type SampleTexts } from './sampleTexts';
 
 /** Work that occurs on a day with the given probability. The activities of one list never overlap. */
 interface Activity {
@@ -71,6 +72,8 @@ const EXAM_SEED = 20_261_207;
 const TERM_WEEKS_PER_EXAM_WEEK = 6;
 const MAX_START_DELAY_MINUTES = 10;
 const NOTE_PROBABILITY = 0.3;
+/** A morning at school spans several classes, so it has none. */
+const CLASS_CATEGORIES: DefaultCategoryKey[] = ['lessonPreparation', 'marking', 'tests'];
 
 /** Returns a Lehmer generator of numbers between 0 and 1. */
 function createRandom(seed: number): () => number {
@@ -98,9 +101,13 @@ function createEntry(
     start.timestampMs + getInteger(activity.minMinutes, activity.maxMinutes) * MS_PER_MINUTE;
   const categoryId = DEFAULT_CATEGORY_IDS[activity.category];
   const note = getRandom() < NOTE_PROBABILITY ? notes[getInteger(0, notes.length - 1)] : undefined;
+  const classIndex = (toEpochDay(date) + activity.minMinutes) % SAMPLE_CLASS_NAMES.length;
   return {
     ...createRecordFields(`${date}-${activity.startHour}`),
     categoryId,
+    ...(CLASS_CATEGORIES.includes(activity.category) && {
+      className: SAMPLE_CLASS_NAMES[classIndex],
+    }),
     start: start.timestampMs,
     startOffsetMinutes: start.offsetMinutes,
     end,

@@ -47,3 +47,5 @@ const de: SampleTexts = {
 };
 
 export const SAMPLE_TEXTS = { en, de };
+
+export const SAMPLE_CLASS_NAMES = ['9b', '7a', '6c', '10a'];

@@ -2,6 +2,7 @@ import { DEFAULT_CATEGORY_IDS, type DefaultCategoryKey } from '../src/domain/rec
 import type { TimetableRotation, TimetableSlot } from '../src/domain/records/records';
 import { type CalendarDate, MONDAY_TO_FRIDAY } from '../src/domain/time/calendarDate';
 import { createRecordFields } from './sampleRecordFields';
+import { SAMPLE_CLASS_NAMES } from './sampleTexts';
 
 interface SlotPattern {
   weekdays: readonly number[];
@@ -38,8 +39,6 @@ const SLOT_PATTERNS: SlotPattern[] = [
   { weekdays: [3], startHour: 11.25, endHour: 12, category: 'school', rotation: 'a' },
   { weekdays: [3], startHour: 11.25, endHour: 12, category: 'parentMeetings', rotation: 'b' },
 ];
-
-const SAMPLE_CLASS_NAMES = ['9b', '7a', '6c', '10a'];
 
 export function createTimetable(validFromDate: CalendarDate): TimetableSlot[] {
   return SLOT_PATTERNS.flatMap(({ weekdays, startHour, endHour, category, rotation }, index) =>
