@@ -102,6 +102,32 @@ function pressWidget(label, time) {
   mockNative.widgetProps = { ...mockNative.widgetProps, ...changes };
 }
 
+describe('the widget’s week balance', () => {
+  it('is displayed with its date', async () => {
+    await launchApp();
+
+    expect(listTexts(renderWidget())).toEqual(
+      expect.arrayContaining(['Thu 14 Jan', 'Week so far −24:00']),
+    );
+  });
+
+  it('is omitted on a later day', async () => {
+    await launchApp();
+
+    jest.setSystemTime(parseTimestamp('2027-01-15 00:20'));
+
+    expect(listTexts(renderWidget()).join()).not.toContain('Week so far');
+  });
+
+  it('is omitted while a command waits', async () => {
+    await launchApp({ entries: [RUNNING_MARKING] });
+
+    pressWidget('Stop Marking', '2027-01-14 17:00');
+
+    expect(listTexts(renderWidget()).join()).not.toContain('Week so far');
+  });
+});
+
 describe('the widget', () => {
   it.each([
     [0, []],
