@@ -1,9 +1,12 @@
 import type { Page } from '@playwright/test';
+import { createOnboardedRecords } from '../dev/sampleData';
+import { serializeBackup } from '../src/domain/backups/backup';
 import { createEntry } from '../test/records';
 import { createSchoolDay } from '../test/timetable';
 import { waitForLayout } from './support/appearance';
-import { openApp } from './support/openApp';
-import { expect, test } from './support/test';
+import { DEFAULT_NOW, openApp } from './support/openApp';
+import { pickBackupFile } from './support/settingsSteps';
+import { createTestLocale, expect, test } from './support/test';
 
 const THURSDAY = { records: { timetableSlots: createSchoolDay(4) } };
 
@@ -87,6 +90,22 @@ test('starts no timer on a double tap on Start tracking', async ({ page }) => {
   await doubleTap(page, 'Start tracking');
 
   await expect(page.getByText('No timer running')).toBeVisible();
+});
+
+test('opens no editor on a double tap on Restore', async ({ page, t }) => {
+  const nowMs = Date.parse(DEFAULT_NOW);
+  const records = {
+    ...createOnboardedRecords({ nowMs, locale: createTestLocale('en-GB') }),
+    entries: [createEntry('2027-01-14 08:00', '09:00')],
+  };
+  await openApp(page, { data: 'fresh' });
+  await getButton(page, 'Restore from a backup').click();
+  await pickBackupFile(page, t, serializeBackup({ createdAt: nowMs, records }));
+
+  await doubleTap(page, 'Restore');
+
+  await expect(getButton(page, /^Today, 1 hour,/)).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
 });
 
 test('toggles a switch once on a double click', async ({ page }) => {
