@@ -1,22 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
 import { useAppStore, useStoreState } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import { dismissCutOffReason, dismissUnreadableRows } from '../../store/actions/syncActions';
 import { Notice } from '../ui/Notice';
 import { useSyncEngine, useSyncState } from './useSync';
 
-interface SyncNoticeProps {
-  /** Rendered while there is nothing to report. */
-  fallback?: ReactNode;
-}
-
 /** Reports the rows that could not be decrypted, until the user dismisses it. */
-export function UnreadableRowsNotice({ fallback }: SyncNoticeProps) {
+export function UnreadableRowsNotice() {
   const store = useAppStore();
   const { t } = useLocale();
   const count = useStoreState((state) => state.syncLink?.unreadableRowCount ?? 0);
-  if (count === 0) return fallback;
+  if (count === 0) return null;
   return (
     <Notice
       kind="warning"
@@ -27,13 +21,13 @@ export function UnreadableRowsNotice({ fallback }: SyncNoticeProps) {
 }
 
 /** The banner that shows for as long as sync is failing, and after the device was cut off. */
-export function SyncNotice({ fallback }: SyncNoticeProps) {
+export function SyncNotice() {
   const store = useAppStore();
   const navigation = useNavigation();
   const engine = useSyncEngine();
   const state = useSyncState();
   const { t } = useLocale();
-  if (!engine) return fallback;
+  if (!engine) return null;
   const message = t(`sync.states.${state}.message`);
   switch (state) {
     case 'offline':
@@ -62,6 +56,6 @@ export function SyncNotice({ fallback }: SyncNoticeProps) {
         />
       );
     default:
-      return <UnreadableRowsNotice fallback={fallback} />;
+      return <UnreadableRowsNotice />;
   }
 }

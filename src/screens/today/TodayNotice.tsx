@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import type { PropsWithChildren } from 'react';
 import { PlanPromptNotice } from '../../components/balance/PlanPromptNotice';
 import { usePlanPrompt } from '../../components/balance/usePlanPrompt';
 import { listLongEntries, LongEntryNotice } from '../../components/entries/LongEntryNotice';
 import { useMissedDays } from '../../components/entries/useMissedDays';
+import { SyncNotice } from '../../components/sync/SyncNotice';
 import { Row } from '../../components/ui/Row';
 import { RowGroup } from '../../components/ui/RowGroup';
 import type { Report } from '../../domain/counting/report';
@@ -66,8 +68,8 @@ interface TodayNoticeProps {
   nowMs: number;
 }
 
-/** The one notice under the tiles while sync has none: the first that applies, in order of urgency. */
-export function TodayNotice({ report, week, suggestedDay, nowMs }: TodayNoticeProps) {
+/** Returns the first notice that applies, in order of urgency. */
+function useHoursNotice({ report, week, suggestedDay, nowMs }: TodayNoticeProps) {
   const overLimitEntries = useStoreState((state) => state.entries.overLimit);
   const isTimerRunning = useStoreState((state) => state.entries.running !== null);
   const earlierDaysNotice = useEarlierDaysNotice(week, report.range.fromDate);
@@ -86,4 +88,19 @@ export function TodayNotice({ report, week, suggestedDay, nowMs }: TodayNoticePr
     return earlierDaysNotice ?? <CatchUpRow days={missedDays} firstDate={missedDays[0].date} />;
   if (suggestedDay && isTimerRunning) return <WaitingSlotsRow day={suggestedDay} />;
   return null;
+}
+
+/**
+ * Renders one notice before `children`. A sync failure can last for days, so its banner follows
+ * `children` instead of replacing a notice about the hours.
+ */
+export function TodayNotice({ children, ...props }: PropsWithChildren<TodayNoticeProps>) {
+  const notice = useHoursNotice(props);
+  return (
+    <>
+      {notice ?? <SyncNotice />}
+      {children}
+      {notice && <SyncNotice />}
+    </>
+  );
 }

@@ -3,7 +3,6 @@ import { TimerClassChips } from '../../components/classes/TimerClassChips';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { useDayReport, useReport } from '../../components/reports/useReport';
-import { SyncNotice } from '../../components/sync/SyncNotice';
 import { QuickStartGrid } from '../../components/timer/QuickStartGrid';
 import { TimerCard } from '../../components/timer/TimerCard';
 import { useTimer } from '../../components/timer/useTimer';
@@ -73,17 +72,9 @@ export function TodayScreen({ navigation }: ScreenProps<'Today'>) {
 
   const details = (
     <>
-      <SyncNotice
-        fallback={
-          <TodayNotice
-            report={report}
-            week={week}
-            suggestedDay={suggestedDay}
-            nowMs={now.timestampMs}
-          />
-        }
-      />
-      <TodayEntries report={report} nowMs={now.timestampMs} />
+      <TodayNotice report={report} week={week} suggestedDay={suggestedDay} nowMs={now.timestampMs}>
+        <TodayEntries report={report} nowMs={now.timestampMs} />
+      </TodayNotice>
       <SetupCard />
     </>
   );
