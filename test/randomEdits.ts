@@ -82,7 +82,8 @@ const TIMETABLE_EDITS = {
   editSlot: (store, { slot, category, date }) =>
     slot && editSlot(store, slot, { ...slot, categoryId: category.id }, date),
   removeSlot: (store, { slot, date }) => slot && removeSlots(store, [slot], date),
-  copyTimetable: (store, { date }) => addTimetable(store, date, 'copy'),
+  copyTimetable: (store, { date }) =>
+    addTimetable(store, { fromDate: date, todayDate: TODAY }, 'copy'),
   deleteTimetable: (store, { timetable }) => timetable && deleteTimetable(store, timetable),
   setWeek: (store, { date }) => saveCurrentWeek(store, 'b', { fromDate: date, todayDate: TODAY }),
 };

@@ -5,7 +5,7 @@ import { useEditorSheet } from '../../components/layout/useEditorSheet';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { Section } from '../../components/ui/Section';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
-import { addDays, getWeekRange, SUPPORTED_DATES } from '../../domain/time/calendarDate';
+import { addDays, getWeekRange, isInRange, SUPPORTED_DATES } from '../../domain/time/calendarDate';
 import { useTodayDate } from '../../hooks/useClock';
 import { useAppStore } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
@@ -32,14 +32,16 @@ export function NewTimetableSheet({ route }: ScreenProps<'NewTimetable'>) {
   const sheet = useEditorSheet({ fromDate, content });
 
   function findDateError(): string | undefined {
-    if (fromDate <= todayDate) return t('timetable.new.notLater');
-    if (fromDate > SUPPORTED_DATES.toDate) return t('common.unsupportedDate');
+    if (original && fromDate <= todayDate) return t('timetable.new.notLater');
+    if (!isInRange(fromDate, SUPPORTED_DATES)) return t('common.unsupportedDate');
     return otherDates.includes(fromDate) ? t('timetable.new.dateInUse') : undefined;
   }
 
   const error = findDateError();
   const saveTimetable = () =>
-    original ? moveTimetable(store, original, fromDate) : addTimetable(store, fromDate, content);
+    original
+      ? moveTimetable(store, original, fromDate)
+      : addTimetable(store, { fromDate, todayDate }, content);
 
   return (
     <Sheet

@@ -5,7 +5,7 @@ import type { CalendarDate } from '../../domain/time/calendarDate';
 import { listTimetableSlots } from '../../domain/timetable/slotLookup';
 import type { ChangeDates } from '../../domain/timetable/timetable';
 import { useTodayDate } from '../../hooks/useClock';
-import { useStoreState } from '../../hooks/useStoreState';
+import { useAppStore, useStoreState } from '../../hooks/useStoreState';
 
 export interface EditedTimetable {
   laterTimetables: Timetable[];
@@ -18,39 +18,54 @@ export interface EditedTimetable {
   finishFirstEntry: () => void;
 }
 
+interface FirstEntry {
+  /** The date on which the user began it. */
+  beginDate: CalendarDate;
+  /** The date from which it applies while it has no slots. */
+  fromDate: CalendarDate;
+}
+
 /**
- * A timetable's first entry begins when it has no slots, and lasts until the user leaves the screen
- * or the day ends. During it, changes apply from the date that was chosen for the first slot.
+ * A timetable's first entry begins when it is new or has no slots, and lasts until the user leaves
+ * the screen or the day ends. During it, changes apply from the date that was chosen for its start.
  */
 export function useEditedTimetable(): EditedTimetable {
   const navigation = useNavigation();
+  const store = useAppStore();
   const todayDate = useTodayDate();
-  const laterTimetables = useStoreState((state) =>
-    state.timetables.filter(({ validFromDate }) => validFromDate > todayDate),
-  );
+  const timetables = useStoreState((state) => state.timetables);
   const [selectedId, selectTimetable] = useState<string>();
-  const [knownTimetables, setKnownTimetables] = useState(laterTimetables);
-  if (knownTimetables !== laterTimetables) {
-    const added = laterTimetables.find(
-      ({ id }) => !knownTimetables.some((known) => known.id === id),
-    );
-    setKnownTimetables(laterTimetables);
-    if (added) selectTimetable(added.id);
-  }
+  const [firstEntry, setFirstEntry] = useState<FirstEntry | null>(null);
+  useEffect(
+    () =>
+      store.subscribe((state, previousState) => {
+        const added = state.timetables.find(
+          ({ id }) => !previousState.timetables.some((previous) => previous.id === id),
+        );
+        if (!added) return;
+        selectTimetable(added.id);
+        if (added.validFromDate <= todayDate)
+          setFirstEntry({ beginDate: todayDate, fromDate: added.validFromDate });
+      }),
+    [store, todayDate],
+  );
+  const laterTimetables = timetables.filter(({ validFromDate }) => validFromDate > todayDate);
   const laterTimetable = laterTimetables.find(({ id }) => id === selectedId);
   const shownDate = laterTimetable?.validFromDate ?? todayDate;
   const slots = useStoreState((state) => listTimetableSlots(state, shownDate));
 
-  const [firstEntryDate, setFirstEntryDate] = useState<CalendarDate | null>(null);
-  if (!laterTimetable && slots.length === 0 && firstEntryDate !== todayDate)
-    setFirstEntryDate(todayDate);
+  const isFirstEntry = !laterTimetable && firstEntry?.beginDate === todayDate;
+  if (!laterTimetable && slots.length === 0 && !isFirstEntry)
+    setFirstEntry({ beginDate: todayDate, fromDate: todayDate });
   // The screen stays mounted on another tab. A sheet does not change the state of the tabs.
   useEffect(
-    () => navigation.getParent()?.addListener('state', () => setFirstEntryDate(null)),
+    () => navigation.getParent()?.addListener('state', () => setFirstEntry(null)),
     [navigation],
   );
-  const [startDate = shownDate] = slots.map(({ validFromDate }) => validFromDate).sort();
-  const appliesFromStart = startDate > todayDate || firstEntryDate === todayDate;
+  const [startDate = isFirstEntry ? firstEntry.fromDate : shownDate] = slots
+    .map(({ validFromDate }) => validFromDate)
+    .sort();
+  const appliesFromStart = startDate > todayDate || isFirstEntry;
 
   return {
     laterTimetables,
@@ -58,6 +73,6 @@ export function useEditedTimetable(): EditedTimetable {
     selectTimetable,
     slots,
     dates: { fromDate: appliesFromStart ? startDate : todayDate, todayDate },
-    finishFirstEntry: () => setFirstEntryDate(null),
+    finishFirstEntry: () => setFirstEntry(null),
   };
 }

@@ -61,15 +61,19 @@ export function removeSlots(
   });
 }
 
-/** Starts a timetable on `fromDate`, empty or as a copy of the one that it follows. */
+/**
+ * Starts a timetable on `fromDate`, empty or as a copy of the one that it follows. With a past
+ * `fromDate`, it copies the current one, and replaces the timetables up to `todayDate`.
+ */
 export function addTimetable(
   store: AppStore,
-  fromDate: CalendarDate,
+  { fromDate, todayDate }: ChangeDates,
   content: 'copy' | 'empty',
 ): Promise<boolean> {
   const state = store.getState();
-  const slots = content === 'copy' ? listTimetableSlots(state, fromDate) : [];
-  return store.saveRecords(planNewTimetable(state, slots, fromDate));
+  const sourceDate = fromDate > todayDate ? fromDate : todayDate;
+  const slots = content === 'copy' ? listTimetableSlots(state, sourceDate) : [];
+  return store.saveRecords(planNewTimetable(state, slots, fromDate, sourceDate));
 }
 
 /** Moves the start of a timetable that does not apply yet. */

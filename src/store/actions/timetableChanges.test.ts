@@ -20,6 +20,7 @@ import {
 
 const FRIDAY = '2027-01-15';
 const FROM_FRIDAY = { fromDate: FRIDAY, todayDate: FRIDAY };
+const FROM_FEBRUARY = { fromDate: '2027-02-01', todayDate: '2027-01-14' };
 const MONDAY_SLOT = createSlot(1, '08:00-08:45');
 
 beforeEach(() => {
@@ -127,10 +128,21 @@ it.each([
 ])('applies a timetable until the next one starts: %s', async (content, expectedTimes) => {
   const store = await createDevice([MONDAY_SLOT]);
 
-  await addTimetable(store, '2027-02-01', content);
+  await addTimetable(store, FROM_FEBRUARY, content);
 
   expect(listSlotTimes(store, '2027-01-25')).toEqual(['08:00-08:45']);
   expect(listSlotTimes(store, '2027-02-01')).toEqual(expectedTimes);
+});
+
+it('replaces the timetables up to today with one that starts in the past', async () => {
+  const store = await createDevice([MONDAY_SLOT]);
+  await addTimetable(store, { fromDate: '2027-02-08', todayDate: '2027-01-14' }, 'copy');
+
+  await addTimetable(store, { fromDate: '2027-02-01', todayDate: '2027-02-17' }, 'empty');
+
+  expect(listSlotTimes(store, '2027-01-25')).toEqual(['08:00-08:45']);
+  expect(listSlotTimes(store, '2027-02-01')).toEqual([]);
+  expect(listSlotTimes(store, '2027-02-22')).toEqual([]);
 });
 
 it("counts back from this week's letter when a first entry's rotation pauses", async () => {
@@ -173,7 +185,7 @@ describe('on two devices', () => {
 
   it('has one later timetable after both prepared it', async () => {
     const devices = [await createDevice([MONDAY_SLOT]), await createDevice([MONDAY_SLOT])];
-    for (const store of devices) await addTimetable(store, '2027-02-01', 'copy');
+    for (const store of devices) await addTimetable(store, FROM_FEBRUARY, 'copy');
 
     await syncDevices(...devices);
 
@@ -222,7 +234,7 @@ describe('a change made today', () => {
     if (kind === 'week') return saveCurrentWeek(store, week, dates);
     if (kind === 'rule') return saveHolidayRule(store, rule, dates);
     if (kind === 'copy' || kind === 'empty')
-      return addTimetable(store, addDays(todayDate, index + 1), kind);
+      return addTimetable(store, { fromDate: addDays(todayDate, index + 1), todayDate }, kind);
     if (kind === 'add' || !slot) return enterSlot(store, fields, dates);
     if (kind === 'edit') return editSlot(store, slot, fields, todayDate);
     return removeSlots(store, kind === 'clear' ? slots : [slot], todayDate);
