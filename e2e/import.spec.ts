@@ -16,7 +16,6 @@ test('imports a file, finds its entries after a reload, and undoes it', async ({
   await expect(page.getByRole('group', { name: '10 entries, 52 hours 30 minutes' })).toBeVisible();
 
   await page.getByRole('tab', { name: 'Settings' }).click();
-  await page.getByRole('button', { name: 'Backup and import' }).click();
   await page.getByRole('button', { name: 'Import hours' }).click();
   await page.getByRole('button', { name: 'Undo the import of autumn.csv' }).click();
   await page.getByRole('button', { name: 'Undo import' }).click();

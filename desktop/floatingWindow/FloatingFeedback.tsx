@@ -14,14 +14,16 @@ import { type TimerChange, undoTimerChange } from '../../src/store/actions/timer
 import { FLOATING_SHADOW, radius, spacing } from '../../src/theme/tokens';
 
 const OVERLAY_STYLE: CSSProperties = {
-  position: 'fixed',
-  inset: `auto ${spacing.sm}px ${spacing.sm}px`,
+  // Under the tiles, and above the last ones only in a window without room for both.
+  position: 'sticky',
+  bottom: spacing.sm,
+  margin: `0 ${spacing.sm}px`,
   borderRadius: radius.card,
   boxShadow: FLOATING_SHADOW,
 };
 
 interface Feedback {
-  /** A `warning` is a prompt, which stays until it is answered. */
+  /** A `warning` is a prompt, which has no timeout. */
   kind: 'info' | 'warning';
   message: string;
   actions: { label: string; onPress: () => void }[];
@@ -46,6 +48,14 @@ export function FloatingFeedback({ floatingWindow, onEditEntry, children }: Floa
     const timeoutId = floatingWindow.setTimeout(() => setFeedback(null), TOAST_DURATION_MS);
     return () => floatingWindow.clearTimeout(timeoutId);
   }, [feedback, floatingWindow]);
+
+  useEffect(() => {
+    if (feedback?.kind !== 'warning') return;
+    // After a change in the main window, the prompt's actions would apply to an outdated entry.
+    return store.subscribe(({ entries }, previousState) => {
+      if (entries !== previousState.entries) setFeedback(null);
+    });
+  }, [feedback, store]);
 
   function showToast(toast: ToastContent | null): void {
     const actions = toast?.action ? [toast.action] : [];

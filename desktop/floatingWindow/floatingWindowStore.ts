@@ -9,7 +9,7 @@ declare global {
   var documentPictureInPicture: DocumentPictureInPicture | undefined;
 }
 
-const INITIAL_SIZE = { width: 380, height: 320 };
+const INITIAL_SIZE = { width: 380, height: 410 };
 
 /** Holds the window into which `FloatingWindow` renders, while it is open. */
 export const floatingWindowStore = createStore<{ floatingWindow: Window | null }>(() => ({

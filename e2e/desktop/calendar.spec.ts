@@ -55,6 +55,15 @@ test('adds time at the start of a free interval with the keyboard', async ({ pag
   expect(await listDraftValues(page)).toEqual(['11/01/2027', '14:00', '15:00']);
 });
 
+test('opens a timetable slot for confirmation', async ({ page }) => {
+  await openApp(page, { data: 'sample', path: '/?page=Week' });
+  await page.clock.fastForward(4 * 24 * 60 * 60 * 1000);
+
+  await page.getByRole('button', { name: /Monday, 07:45–09:15/ }).click();
+
+  expect(await listDraftValues(page)).toEqual(['18/01/2027', '07:45', '09:15']);
+});
+
 test('displays a night and an entry without clock times above the next day', async ({ page }) => {
   await expect(getButton(page, 'Marking, Tuesday, 21:30–00:30')).toBeVisible();
   await expect(getButton(page, 'Marking, Wednesday, Until 00:30')).toBeVisible();
