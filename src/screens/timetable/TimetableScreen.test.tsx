@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { CATEGORY_IDS, createEntry } from '../../../test/records';
 import { fillField, press, renderApp } from '../../../test/renderApp';
 import { createSchoolDay, createSlot, listSlotTimes } from '../../../test/timetable';
+import { addTimetable } from '../../store/actions/timetableActions';
 
 const MONDAY_LESSON = { timetableSlots: [createSlot(1, '08:00-09:30')] };
 
@@ -283,6 +284,16 @@ describe('a new timetable with a past date', () => {
 
     expect(listSlotTimes(store, '2027-01-04')).toEqual(['08:00-09:30']);
     expect(listSlotTimes(store, '2027-01-11')).toEqual(['08:00-10:00']);
+  });
+
+  it('begins no first entry when it comes from another device', async () => {
+    const { store } = await openTimetable(MONDAY_LESSON);
+
+    await act(() =>
+      addTimetable(store, { fromDate: '2027-01-11', todayDate: '2027-01-14' }, 'copy'),
+    );
+
+    expect(screen.queryByRole('button', { name: 'Done entering' })).not.toBeOnTheScreen();
   });
 
   it('applies the first slot of an empty week from that date', async () => {

@@ -44,10 +44,11 @@ export function useEditedTimetable(): EditedTimetable {
         );
         if (!added) return;
         selectTimetable(added.id);
-        if (added.validFromDate <= todayDate)
+        // The user adds a timetable in a sheet. With the screen focused, it came from another device.
+        if (added.validFromDate <= todayDate && !navigation.isFocused())
           setFirstEntry({ beginDate: todayDate, fromDate: added.validFromDate });
       }),
-    [store, todayDate],
+    [navigation, store, todayDate],
   );
   const laterTimetables = timetables.filter(({ validFromDate }) => validFromDate > todayDate);
   const laterTimetable = laterTimetables.find(({ id }) => id === selectedId);
