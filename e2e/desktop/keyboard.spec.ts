@@ -18,6 +18,7 @@ test('adds time with a typed start and duration, without the mouse', async ({ pa
   await page.keyboard.press('a');
   await getField(page, 'Start').focus();
   await page.keyboard.type('915');
+  await page.keyboard.press('Tab');
   await getField(page, 'Hours').fill('1');
   await getField(page, 'Minutes').fill('30');
 
