@@ -45,7 +45,7 @@ for (const { name, localeTag, format, scale } of PAGE_SETUPS) {
       createSchedule({ validFromDate: '2027-02-01', model: 'teachingLoad' }),
     ];
     const records = { entries, absences, categories, workSchedules };
-    const options = { ...ALL_PDF_OPTIONS, includesEntries: false };
+    const options = { ...ALL_PDF_OPTIONS, includesClasses: false, includesEntries: false };
     const now = '2027-07-14 18:00';
     await page.setContent(
       buildPdfHtml(createPdfInput({ ...records, range: SCHOOL_YEAR, now, options, locale })),
