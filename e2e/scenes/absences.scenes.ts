@@ -3,6 +3,7 @@ import type { Translate } from '../../src/locales/locale';
 import { createAbsence } from '../../test/records';
 import { openApp } from '../support/openApp';
 import type { Scene } from '../support/scenes';
+import { fillField } from '../support/userSteps';
 
 const LEAVE = createAbsence('leave', '2027-01-21', {
   endDate: '2027-01-22',
@@ -56,7 +57,7 @@ export const scenes: Scene[] = [
       await openApp(page, { records: { absences: [LEAVE] } });
       await openAbsences(page, t);
       await page.getByRole('button', { name: LEAVE.note }).click();
-      await page.getByLabel(t('absences.lastDay')).fill('2027-01-20');
+      await fillField(page, t('absences.lastDay'), '2027-01-20');
       await page.getByRole('alert').waitFor();
     },
   },

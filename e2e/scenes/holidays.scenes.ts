@@ -58,7 +58,7 @@ export const scenes: Scene[] = [
       await importCalendar(page, t, SCHOOL_CALENDAR);
       const name = t('holidays.import.edit', { name: 'Winter break' });
       await page.getByRole('button', { name }).click();
-      await page.getByLabel(t('absences.lastDay')).waitFor();
+      await page.getByLabel(t('absences.lastDay'), { exact: true }).waitFor();
     },
   },
   {

@@ -4,6 +4,7 @@ import { createSchedule } from '../../test/records';
 import { openApp } from '../support/openApp';
 import { openSettingsRow } from '../support/openSettingsRow';
 import type { Scene } from '../support/scenes';
+import { fillField } from '../support/userSteps';
 
 const workSchedules = [
   createSchedule({ validFromDate: '2025-08-01' }),
@@ -37,7 +38,7 @@ export const scenes: Scene[] = [
     name: 'tracking-start-prompt',
     async runSteps({ page, t }) {
       await openPage(page, t, 'settings.workingTime');
-      await page.getByLabel(t('settings.trackingStart.title')).fill('2026-11-02');
+      await fillField(page, t('settings.trackingStart.title'), '2026-11-02');
       await page
         .getByRole('button', { name: t('settings.trackingStart.confirm') })
         .scrollIntoViewIfNeeded();
@@ -49,7 +50,7 @@ export const scenes: Scene[] = [
     async runSteps({ page, t }) {
       await openPage(page, t, 'settings.workingTime');
       await page.getByRole('button', { name: t('settings.schedules.change') }).click();
-      await page.getByLabel(t('settings.scheduleEditor.validFrom')).waitFor();
+      await page.getByLabel(t('settings.scheduleEditor.validFrom'), { exact: true }).waitFor();
     },
   },
   {
@@ -60,7 +61,7 @@ export const scenes: Scene[] = [
         .getByRole('button', { name: t('workTerms.models.weeklyHours') })
         .first()
         .click();
-      await page.getByLabel(t('settings.scheduleEditor.validFrom')).fill('2025-08-01');
+      await fillField(page, t('settings.scheduleEditor.validFrom'), '2025-08-01');
       await page.getByRole('alert').waitFor();
     },
   },
