@@ -1,7 +1,7 @@
 import { getDurationMs, isOverLimit } from '../domain/entries/timeEntry';
 import type { TimeEntry } from '../domain/records/records';
 import { type CalendarDate, MINUTES_PER_DAY, toEpochDay } from '../domain/time/calendarDate';
-import { type DayInterval, getIntervalMinutes } from '../domain/time/dayInterval';
+import { type DayInterval, subtractIntervals } from '../domain/time/dayInterval';
 import { toEpochMinute } from '../domain/time/localTime';
 
 const DEFAULT_AXIS: DayInterval = { startMinuteOfDay: 7 * 60, endMinuteOfDay: 21 * 60 };
@@ -88,14 +88,7 @@ export function listFreeIntervals(
   intervals: readonly DayInterval[],
   axis: DayInterval,
 ): DayInterval[] {
-  const freeIntervals: DayInterval[] = [];
-  let startMinuteOfDay = axis.startMinuteOfDay;
-  for (const interval of [...intervals].sort((a, b) => a.startMinuteOfDay - b.startMinuteOfDay)) {
-    freeIntervals.push({ startMinuteOfDay, endMinuteOfDay: interval.startMinuteOfDay });
-    startMinuteOfDay = Math.max(startMinuteOfDay, interval.endMinuteOfDay);
-  }
-  freeIntervals.push({ startMinuteOfDay, endMinuteOfDay: axis.endMinuteOfDay });
-  return freeIntervals.filter((interval) => getIntervalMinutes(interval) >= STEP_MINUTES);
+  return subtractIntervals(axis, intervals, STEP_MINUTES);
 }
 
 function floorToStep(minuteOfDay: number): number {

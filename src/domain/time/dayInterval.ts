@@ -13,3 +13,23 @@ export function getIntervalMinutes(interval: DayInterval): number {
 export function sumIntervalMinutes(intervals: readonly DayInterval[]): number {
   return sumBy(intervals, getIntervalMinutes);
 }
+
+/** Returns the parts of `interval` outside `usedIntervals`, in order, of at least `minMinutes`. */
+export function subtractIntervals(
+  interval: DayInterval,
+  usedIntervals: readonly DayInterval[],
+  minMinutes: number,
+): DayInterval[] {
+  let remainders = [
+    { startMinuteOfDay: interval.startMinuteOfDay, endMinuteOfDay: interval.endMinuteOfDay },
+  ];
+  for (const other of usedIntervals) {
+    remainders = remainders
+      .flatMap(({ startMinuteOfDay, endMinuteOfDay }) => [
+        { startMinuteOfDay, endMinuteOfDay: Math.min(endMinuteOfDay, other.startMinuteOfDay) },
+        { startMinuteOfDay: Math.max(startMinuteOfDay, other.endMinuteOfDay), endMinuteOfDay },
+      ])
+      .filter((remainder) => getIntervalMinutes(remainder) >= minMinutes);
+  }
+  return remainders;
+}

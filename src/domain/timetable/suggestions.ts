@@ -3,7 +3,7 @@ import { sumBy } from '../counting/sum';
 import { type EntryDraft, resolveEntryDraft } from '../entries/entryDraft';
 import type { TimeEntry, TimetableSlot } from '../records/records';
 import { addDays, type CalendarDate, MINUTES_PER_DAY, MS_PER_MINUTE } from '../time/calendarDate';
-import { type DayInterval, getIntervalMinutes } from '../time/dayInterval';
+import { type DayInterval, getIntervalMinutes, subtractIntervals } from '../time/dayInterval';
 import { type Moment, type TimeZone, toLocalTime } from '../time/localTime';
 import { getSeriesId, MIN_INTERVAL_MINUTES } from './timetable';
 
@@ -72,18 +72,7 @@ export function listFreeIntervals(
   usedIntervals: readonly DayInterval[],
 ): DayInterval[] {
   const minMinutes = Math.min(MIN_INTERVAL_MINUTES, getIntervalMinutes(slot));
-  let remainders = [
-    { startMinuteOfDay: slot.startMinuteOfDay, endMinuteOfDay: slot.endMinuteOfDay },
-  ];
-  for (const other of usedIntervals) {
-    remainders = remainders
-      .flatMap(({ startMinuteOfDay, endMinuteOfDay }) => [
-        { startMinuteOfDay, endMinuteOfDay: Math.min(endMinuteOfDay, other.startMinuteOfDay) },
-        { startMinuteOfDay: Math.max(startMinuteOfDay, other.endMinuteOfDay), endMinuteOfDay },
-      ])
-      .filter((interval) => getIntervalMinutes(interval) >= minMinutes);
-  }
-  return remainders;
+  return subtractIntervals(slot, usedIntervals, minMinutes);
 }
 
 function createDraft(slot: TimetableSlot, date: CalendarDate, interval: DayInterval): EntryDraft {
