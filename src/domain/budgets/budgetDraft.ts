@@ -3,7 +3,7 @@ import { DEFAULT_CATEGORY_IDS } from '../records/defaults';
 import { type Budget, MAX_BUDGET_NAME_LENGTH } from '../records/records';
 import { MAX_ANNUAL_MINUTES } from '../records/recordSchemas';
 import { formatDuration } from '../time/duration';
-import { parseDecimal, parseHours } from '../time/numberInput';
+import { parseDecimal, parseHours, validateRange } from '../time/numberInput';
 import { type BudgetFields, DIRECTED_TIME_MINUTES } from './budget';
 
 export const BUDGET_UNITS = ['hours', 'percentage'] as const;
@@ -58,18 +58,14 @@ export function toBudgetDraft(
   };
 }
 
-function keepInRange(value: number | null, maximum: number): number | null {
-  return value !== null && value > 0 && value <= maximum ? value : null;
-}
-
 /** Both values are `null` if the text of the selected unit is invalid. */
 export function parseBudgetAmount(draft: BudgetDraft): Pick<Budget, 'minutes' | 'percentage'> {
   if (draft.unit === 'hours') {
-    const minutes = keepInRange(parseHours(draft.hoursText), MAX_ANNUAL_MINUTES);
+    const minutes = validateRange(parseHours(draft.hoursText), MAX_ANNUAL_MINUTES);
     return { minutes, percentage: null };
   }
   const percentage = parseDecimal(draft.percentageText.replace(/%\s*$/, ''));
-  return { minutes: null, percentage: keepInRange(percentage, 100) };
+  return { minutes: null, percentage: validateRange(percentage, 100) };
 }
 
 /** `fields` is `null` unless `invalidFields` is empty. */

@@ -1,6 +1,6 @@
 import { MAX_ANNUAL_MINUTES, MAX_LESSON_COUNT, MAX_WEEKLY_MINUTES } from '../records/recordSchemas';
 import { formatDuration } from '../time/duration';
-import { parseAnnualHours, parseDecimal, parseHours } from '../time/numberInput';
+import { parseAnnualHours, parseDecimal, parseHours, validateRange } from '../time/numberInput';
 import { calculateAnnualMinutes } from './annualHours';
 import {
   type AnnualHours,
@@ -34,10 +34,6 @@ export interface ParsedWorkTerms {
   /** `null` when there is an error. */
   terms: WorkTerms | null;
   errors: WorkTermsErrors;
-}
-
-function validateRange(value: number | null, maximum: number, allowsZero = false): number | null {
-  return value !== null && (value > 0 || allowsZero) && value <= maximum ? value : null;
 }
 
 /** Returns the terms without annual hours. An invalid field has its default value. */

@@ -24,3 +24,12 @@ export function parseHours(text: string): number | null {
 export function parseAnnualHours(text: string): number | null {
   return parseHours(text.trim().replace(THOUSANDS_SEPARATOR_PATTERN, '$1'));
 }
+
+/** Returns `value` if it is above 0 (or 0, with `allowsZero`) and at most `maximum`, or else `null`. */
+export function validateRange(
+  value: number | null,
+  maximum: number,
+  allowsZero = false,
+): number | null {
+  return value !== null && (value > 0 || allowsZero) && value <= maximum ? value : null;
+}
