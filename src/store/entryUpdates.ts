@@ -1,3 +1,4 @@
+import { groupBy } from '../domain/counting/groupBy';
 import { isRunning } from '../domain/entries/timeEntry';
 import { isNewerVersion, upsertRecords } from '../domain/records/merge';
 import type { TimeEntry } from '../domain/records/records';
@@ -15,14 +16,7 @@ export interface MonthWrite {
 }
 
 function groupByMonth(entries: readonly TimeEntry[]): Map<string, TimeEntry[]> {
-  const entriesByMonth = new Map<string, TimeEntry[]>();
-  for (const entry of entries) {
-    const month = getMonthKey(entry.start);
-    const monthEntries = entriesByMonth.get(month);
-    if (monthEntries) monthEntries.push(entry);
-    else entriesByMonth.set(month, [entry]);
-  }
-  return entriesByMonth;
+  return groupBy(entries, (entry) => getMonthKey(entry.start));
 }
 
 function updateIdBuckets(

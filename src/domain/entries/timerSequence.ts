@@ -1,3 +1,4 @@
+import { groupBy } from '../counting/groupBy';
 import { compareIds } from '../records/merge';
 import type { TimeEntry } from '../records/records';
 import { MS_PER_DAY } from '../time/calendarDate';
@@ -78,15 +79,8 @@ export function findLastEvent(sequence: TimerSequence): TimerStartEvent | undefi
 }
 
 export function createTimerSequence(entries: readonly TimeEntry[]): TimerSequence {
-  const chunks = new Map<number, TimerStartEvent[]>();
-  for (const entry of entries) {
-    const event = toStartEvent(entry);
-    if (!event) continue;
-    const key = getChunkKey(event);
-    const chunk = chunks.get(key);
-    if (chunk) chunk.push(event);
-    else chunks.set(key, [event]);
-  }
+  const events = entries.flatMap((entry) => toStartEvent(entry) ?? []);
+  const chunks = groupBy(events, getChunkKey);
   chunks.forEach((chunk) => chunk.sort(compareEvents));
   return chunks;
 }
