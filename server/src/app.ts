@@ -1,7 +1,13 @@
 import cors from '@fastify/cors';
 import rateLimit from '@fastify/rate-limit';
 import fastify, { type FastifyError, type FastifyInstance, type FastifyReply } from 'fastify';
-import { ERROR_STATUSES, LIMITS, PATHS, ProtocolError } from '../../src/sync/protocol';
+import {
+  ERROR_STATUSES,
+  type ErrorResponse,
+  LIMITS,
+  PATHS,
+  ProtocolError,
+} from '../../src/sync/protocol';
 import { logError } from './log';
 import { registerAccountRoutes, type Services } from './routes';
 
@@ -23,7 +29,8 @@ function toProtocolError(error: FastifyError): ProtocolError {
 
 function sendError(reply: FastifyReply, { code, message, details }: ProtocolError): void {
   if (details.retryAfterMs) reply.header('retry-after', Math.ceil(details.retryAfterMs / 1000));
-  reply.status(ERROR_STATUSES[code]).send({ code, message, ...details, serverTimeMs: Date.now() });
+  const response: ErrorResponse = { code, message, ...details, serverTimeMs: Date.now() };
+  reply.status(ERROR_STATUSES[code]).send(response);
 }
 
 export async function createApp(services: Services): Promise<FastifyInstance> {
