@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { joinClassName } from '../../domain/classes/classNames';
 import { type CalendarDate, getDayRange } from '../../domain/time/calendarDate';
-import { type Suggestion, toAdjustmentDraft } from '../../domain/timetable/suggestions';
+import { type Suggestion, toSuggestionDraft } from '../../domain/timetable/suggestions';
 import { useLocale } from '../../locales/LocaleProvider';
 import { spacing } from '../../theme/tokens';
 import { useCategoryLookup } from '../categories/useCategoryLookup';
@@ -34,7 +34,7 @@ export function SuggestionRow({ suggestion }: { suggestion: Suggestion }) {
       onPress={() =>
         navigation.navigate('EntryEditor', {
           entryId: suggestion.id,
-          draft: toAdjustmentDraft(suggestion),
+          draft: toSuggestionDraft(suggestion),
         })
       }
       actions={

@@ -35,7 +35,7 @@ function listNeededCategories(
 }
 
 /** Returns `categories` with the needed tombstones undeleted. */
-export function returnNeededCategories(
+export function undeleteNeededCategories(
   lists: CategoryLists,
   entryCategoryIds: Iterable<string>,
 ): Category[] {
@@ -45,12 +45,12 @@ export function returnNeededCategories(
     (left, right) =>
       Number(left.name === '') - Number(right.name === '') || compareIds(left, right),
   );
-  const isReturning = ({ id }: Category) => {
+  const shouldUndelete = ({ id }: Category) => {
     const chain = listReplacementChain(replacementIds, id);
     return candidates.find((candidate) => chain.includes(candidate.id))?.id === id;
   };
   return lists.categories.map((category) =>
-    isReturning(category)
+    shouldUndelete(category)
       ? { ...markUndeleted(category), name: category.name || LOST_NAME }
       : category,
   );

@@ -37,7 +37,7 @@ function isSameValue(left: unknown, right: unknown): boolean {
   return left === right || toCanonicalJson(left) === toCanonicalJson(right);
 }
 
-function looksEqual(left: object, right: object): boolean {
+function hasEqualVisibleFields(left: object, right: object): boolean {
   if (hasEqualFields(left, right)) return true;
   return Object.keys({ ...left, ...right }).every(
     (key) =>
@@ -74,7 +74,7 @@ export function* getMergeEffects(
       }
       keptIds.add(successor.id);
       const redirected = RECORD_RULES[type].mapCategoryIds?.(record, mapCategoryId) ?? record;
-      if (!looksEqual(redirected, successor)) {
+      if (!hasEqualVisibleFields(redirected, successor)) {
         effects.changed.push({ previous: record, next: successor });
       }
     }

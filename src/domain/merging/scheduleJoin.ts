@@ -18,7 +18,7 @@ export interface ScheduleJoin {
   leadingSide: MergeSide;
   /** The other side's tracking start. */
   fromDate: CalendarDate;
-  /** Each side's schedule on the first date on which they differ. `null` asks no question. */
+  /** Each side's schedule on the first date on which they differ. `null` needs no prompt. */
   conflict: Record<MergeSide, WorkSchedule> | null;
   suggestedSide: MergeSide;
 }

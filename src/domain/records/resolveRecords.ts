@@ -1,4 +1,4 @@
-import { returnNeededCategories } from '../categories/removedCategories';
+import { undeleteNeededCategories } from '../categories/removedCategories';
 import { applyClassRenames, sortClassRenames } from '../classes/classRenames';
 import {
   applyAllImpliedEnds,
@@ -73,7 +73,7 @@ export function resolveLists(
 ): ResolvedLists {
   const lists: { [Type in ListType]: readonly RecordsByType[Type][] } = {
     ...stored,
-    categories: returnNeededCategories(stored, entryCategoryIds),
+    categories: undeleteNeededCategories(stored, entryCategoryIds),
     workSchedules: resolveSchedules(stored.workSchedules),
   };
   const categories = resolveList(lists.categories, RECORD_RULES.categories, new Map());

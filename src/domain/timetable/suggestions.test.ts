@@ -19,7 +19,7 @@ import {
   isSuggestionOpen,
   listSuggestions,
   sumSuggestedMinutes,
-  toAdjustmentDraft,
+  toSuggestionDraft,
 } from './suggestions';
 
 const THURSDAY = '2027-01-14';
@@ -153,7 +153,7 @@ it('adjusts a split slot from its first free minute to its last', () => {
     createEntry(`${THURSDAY} 10:00`, '10:30'),
   ];
 
-  const draft = toAdjustmentDraft(buildDay({ entries }).suggestions[0]);
+  const draft = toSuggestionDraft(buildDay({ entries }).suggestions[0]);
 
   expect(draft).toMatchObject({ startMinuteOfDay: 510, endMinuteOfDay: 780 });
 });

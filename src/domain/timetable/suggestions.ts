@@ -92,7 +92,7 @@ function createDraft(slot: TimetableSlot, date: CalendarDate, interval: DayInter
 }
 
 /** Returns the draft for adjusting a suggestion: from its first free minute to its last. */
-export function toAdjustmentDraft({ slot, date, intervals }: Suggestion): EntryDraft {
+export function toSuggestionDraft({ slot, date, intervals }: Suggestion): EntryDraft {
   return createDraft(slot, date, {
     startMinuteOfDay: Math.min(...intervals.map((interval) => interval.startMinuteOfDay)),
     endMinuteOfDay: Math.max(...intervals.map((interval) => interval.endMinuteOfDay)),

@@ -8,7 +8,7 @@ import { type CalendarDate, MS_PER_MINUTE } from '../../../domain/time/calendarD
 import type { DayInterval } from '../../../domain/time/dayInterval';
 import { formatDuration } from '../../../domain/time/duration';
 import { toLocalTime } from '../../../domain/time/localTime';
-import { type Suggestion, toAdjustmentDraft } from '../../../domain/timetable/suggestions';
+import { type Suggestion, toSuggestionDraft } from '../../../domain/timetable/suggestions';
 import { useLocale } from '../../../locales/LocaleProvider';
 import { type BlockFrame, CalendarBlock } from './CalendarBlock';
 
@@ -84,7 +84,7 @@ export function SuggestionBlock({ suggestion, interval, frame }: SuggestionBlock
         times: `${formatDate(date, 'weekday')}, ${times}`,
       })}
       onPress={() =>
-        navigation.navigate('EntryEditor', { entryId: id, draft: toAdjustmentDraft(suggestion) })
+        navigation.navigate('EntryEditor', { entryId: id, draft: toSuggestionDraft(suggestion) })
       }
     />
   );
