@@ -233,11 +233,11 @@ it('never changes a plan or a balance when budgets are saved, copied or deleted'
     workSchedules: [createSchedule({ annualMinutes: 1265 * 60, schoolDayCount: 195 })],
     entries: createDailyEntries('2027-01-04', '2027-01-15', '15:00'),
   });
-  const getFigures = () => ({
+  const getMetrics = () => ({
     weeks: buildReport(selectReportInput(store.getState(), range, now)).weeks,
     overallMinutes: selectOverallBalance(store.getState(), now),
   });
-  const expectedFigures = getFigures();
+  const expectedMetrics = getMetrics();
   const budgetArbitrary = fc.record({
     id: fc.constantFrom('first', 'second'),
     startYear: fc.integer({ min: 2025, max: 2027 }),
@@ -255,7 +255,7 @@ it('never changes a plan or a balance when budgets are saved, copied or deleted'
     fc.asyncProperty(budgetArbitrary, actions, async (fields, runAction) => {
       await runAction(createBudget(fields));
 
-      expect(getFigures()).toEqual(expectedFigures);
+      expect(getMetrics()).toEqual(expectedMetrics);
     }),
     { seed: 1, numRuns: 40 },
   );

@@ -28,7 +28,7 @@ export const deviceDataSchemas = {
     isSetupCardDismissed: z.boolean(),
     areShortcutsDisabled: z.optional(z.boolean()),
   }),
-  /** The storefront's answer on this device. */
+  /** The storefront's response on this device. */
   entitlement: entitlementSchema,
   /** What the subscription of a linked device grants. */
   linkedEntitlement: entitlementSchema,

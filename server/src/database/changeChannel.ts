@@ -14,7 +14,7 @@ export interface ChangeListener {
 }
 
 export interface ChangeChannel {
-  /** Tells every instance, this one included, that the account has a committed change. */
+  /** Notifies every instance, this one included, that the account has a committed change. */
   publish(accountKey: string): void;
   close(): Promise<void>;
 }

@@ -50,7 +50,7 @@ export function BudgetRow({ status }: { status: BudgetStatus }) {
         <AppText variant="calloutStrong" maxFontSizeMultiplier={1.5} style={styles.name}>
           {name}
         </AppText>
-        <View style={[styles.line, styles.figures]}>
+        <View style={[styles.line, styles.metrics]}>
           <DurationText variant="calloutStrong" minutes={usedMinutes} />
           <AppText variant="footnote" tone="secondaryText" isTabular>
             {describeTotal(formatDuration)}
@@ -75,6 +75,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
-  figures: { maxWidth: '100%', columnGap: spacing.xs },
+  metrics: { maxWidth: '100%', columnGap: spacing.xs },
   name: { flexShrink: 1 },
 });

@@ -1,6 +1,6 @@
 import { useLocale } from '../../locales/LocaleProvider';
 import { MergeEffectsSection } from './MergeEffectsSection';
-import { type MergeSource, ScheduleQuestion } from './ScheduleQuestion';
+import { type MergeSource, SchedulePrompt } from './SchedulePrompt';
 import type { MergeState } from './useMergePlan';
 
 /** Asks which working time applies, if the sides differ, and lists what the merge will change. */
@@ -12,7 +12,7 @@ export function MergePreview({ merge, source }: { merge: MergeState; source: Mer
   return (
     <>
       {join && (
-        <ScheduleQuestion
+        <SchedulePrompt
           join={join}
           source={source}
           chosenSide={options.scheduleSide ?? join.suggestedSide}

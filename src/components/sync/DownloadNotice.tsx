@@ -2,7 +2,7 @@ import { useLocale } from '../../locales/LocaleProvider';
 import { ProgressNotice } from '../ui/ProgressNotice';
 import { useSyncStatus } from './useSync';
 
-/** Says that the totals are incomplete during a first sync. */
+/** Warns that the totals are incomplete during a first sync. */
 export function DownloadNotice() {
   const { t } = useLocale();
   const { progress } = useSyncStatus();

@@ -48,7 +48,7 @@ export function useIsDownloadingAccount(): boolean {
   return useStoreState((state) => hasEngine && state.syncLink?.firstSyncStep === 'download');
 }
 
-/** Tells the engine whether the app is in the foreground. */
+/** Reports to the engine whether the app is in the foreground. */
 export function useSync(): void {
   const engine = useSyncEngine();
   // The floating window stays visible while the main window is hidden.

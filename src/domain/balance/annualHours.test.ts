@@ -45,7 +45,7 @@ it.each([
   expect(report).toEqual(buildYearReport({ range }));
 });
 
-it('gives the same figures from September with and without the past summer holidays', () => {
+it('returns the same metrics from September with and without the past summer holidays', () => {
   const workSchedules = [createAnnualSchedule({ validFromDate: '2026-09-07' })];
   const absences = HOLIDAYS_2026.filter((absence) => absence !== SUMMER_HOLIDAYS_2026);
 

@@ -10,7 +10,7 @@ import {
 /** The longest month and the 7 days of grace. */
 const VALIDITY_WITHOUT_EXPIRY_MS = 38 * MS_PER_DAY;
 
-/** What a device with the storefront's subscription tells its linked devices. */
+/** What a device with the storefront's subscription publishes to its linked devices. */
 export interface SharedSubscription {
   productId: string | null;
   expiresAt: number | null;

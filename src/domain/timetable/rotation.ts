@@ -118,7 +118,7 @@ function listReferenceWeeks({ rotationChanges, absences }: RotationRecords): Ref
   return references;
 }
 
-/** Returns the function that tells whether a date is in week A or B. */
+/** Returns the function that determines whether a date is in week A or B. */
 export function createWeekLookup(records: RotationRecords): (date: CalendarDate) => RotationWeek {
   const references = listReferenceWeeks(records);
   return (date) =>

@@ -20,13 +20,13 @@ import { useTodayDate } from '../../hooks/useClock';
 import { useAppStore, useStoreState } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { ScreenProps } from '../../navigation/routes';
-import { answerHolidayPrompt } from '../../store/actions/settingsActions';
+import { completeHolidayPrompt } from '../../store/actions/settingsActions';
 import { selectSettings } from '../../store/selectors';
 import { useTheme } from '../../theme/ThemeProvider';
 
-const ANSWERS = ['allOff', 'leaveOnly'] as const;
+const OPTIONS = ['allOff', 'leaveOnly'] as const;
 
-type Answer = (typeof ANSWERS)[number];
+type HolidayOption = (typeof OPTIONS)[number];
 
 /** Asks whether all school holidays are off. If not, the schedules of `year` get annual hours. */
 export function HolidayPromptSheet({ route }: ScreenProps<'HolidayPrompt'>) {
@@ -41,7 +41,7 @@ export function HolidayPromptSheet({ route }: ScreenProps<'HolidayPrompt'>) {
   const contractMinutes = useStoreState((state) => selectSettings(state).annualTargetMinutes);
   const [original] = useState(() => findYearSchedule(schedules, year, todayDate));
   const [newId] = useState(store.createId);
-  const [answer, setAnswer] = useState<Answer | null>(null);
+  const [selectedOption, setSelectedOption] = useState<HolidayOption | null>(null);
   const form = useWorkTermsForm({
     schedule: original,
     validFromDate: year.fromDate,
@@ -53,13 +53,14 @@ export function HolidayPromptSheet({ route }: ScreenProps<'HolidayPrompt'>) {
   const sheet = useEditorSheet(form.draft);
   const { terms } = form;
   const annualSchedules = terms && addAnnualHours(schedules, { year, newId, terms });
-  const nextSchedules = answer && { allOff: schedules, leaveOnly: annualSchedules }[answer];
+  const nextSchedules =
+    selectedOption && { allOff: schedules, leaveOnly: annualSchedules }[selectedOption];
 
-  function submitAnswer(): void {
-    if (nextSchedules) void sheet.submit(() => answerHolidayPrompt(store, nextSchedules));
+  function submitSelection(): void {
+    if (nextSchedules) void sheet.submit(() => completeHolidayPrompt(store, nextSchedules));
   }
 
-  function renderAnswer(option: Answer) {
+  function renderOption(option: HolidayOption) {
     const title = t(`balance.holidays.${option}`);
     const optionTerms = option === 'allOff' ? original : terms;
     const describePlan = (formatMinutes: (minutes: number) => string) =>
@@ -70,40 +71,40 @@ export function HolidayPromptSheet({ route }: ScreenProps<'HolidayPrompt'>) {
       <Row
         key={option}
         role="radio"
-        aria-checked={option === answer}
+        aria-checked={option === selectedOption}
         isEmphasized
         title={title}
         subtitle={describePlan(formatDuration)}
         accessibilityLabel={`${title}, ${describePlan(locale.formatSpokenDuration)}`}
-        trailingIcon={option === answer ? 'checkCircle' : 'circle'}
-        onPress={() => setAnswer(option)}
+        trailingIcon={option === selectedOption ? 'checkCircle' : 'circle'}
+        onPress={() => setSelectedOption(option)}
       />
     );
   }
 
   const days = locale.formatNumber(countCalendarDays(absences, year).holidayCount);
-  const question = t('balance.holidays.question', { days });
+  const promptText = t('balance.holidays.question', { days });
   // The effect is in the footer, so it is visible whenever the button is.
   const footer = (
     <>
       {nextSchedules && <PlanEffectNotice workSchedules={nextSchedules} />}
-      <Button label={t('common.save')} isDisabled={!nextSchedules} onPress={submitAnswer} />
+      <Button label={t('common.save')} isDisabled={!nextSchedules} onPress={submitSelection} />
     </>
   );
   return (
     <Sheet title={t('balance.holidays.title')} footer={footer}>
       <Card tint={colors.accent}>
         <AppText role="heading" variant="subtitle">
-          {question}
+          {promptText}
         </AppText>
         <AppText variant="callout" tone="secondaryText">
           {t('balance.holidays.explanation')}
         </AppText>
       </Card>
-      <View role="radiogroup" aria-label={question}>
-        <RowGroup>{ANSWERS.map(renderAnswer)}</RowGroup>
+      <View role="radiogroup" aria-label={promptText}>
+        <RowGroup>{OPTIONS.map(renderOption)}</RowGroup>
       </View>
-      {answer === 'leaveOnly' && <AnnualHoursFields form={form} />}
+      {selectedOption === 'leaveOnly' && <AnnualHoursFields form={form} />}
     </Sheet>
   );
 }

@@ -26,7 +26,7 @@ async function openSchoolYearReport(schoolDayCount: number) {
 }
 
 describe('the holiday prompt', () => {
-  it('displays the weekly plan under each answer', async () => {
+  it('displays the weekly plan under each option', async () => {
     await openHolidayPrompt();
 
     expect(screen.getByRole('radio', { name: /^Yes/ })).toHaveTextContent(/41:00 a week/);

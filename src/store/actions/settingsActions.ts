@@ -66,8 +66,8 @@ export function deleteSchedule(store: AppStore, schedule: WorkSchedule): Promise
   return replaceAllSchedules(store, omitSchedule(getSchedules(store), schedule));
 }
 
-/** Saves the schedules that the answer results in, and ends the prompt on every device. */
-export function answerHolidayPrompt(
+/** Saves the schedules that the response results in, and ends the prompt on every device. */
+export function completeHolidayPrompt(
   store: AppStore,
   schedules: readonly WorkSchedule[],
 ): Promise<boolean> {

@@ -11,13 +11,13 @@ import { saveSettings } from '../actions/settingsActions';
 import type { AppStore } from '../appStore';
 import { selectReportInput, selectSettings } from '../selectors';
 
-// 1.0.0 wrote the storage and the backup, and computed the figures, at `NOW`.
+// 1.0.0 wrote the storage and the backup, and computed the metrics, at `NOW`.
 const STORED_VALUES = Object.entries<string>(JSON.parse(readFixture('release-1.0.0-storage.json')));
 const BACKUP_TEXT = readFixture('release-1.0.0-backup.json');
-const EXPECTED_FIGURES = JSON.parse(readFixture('release-1.0.0-figures.json'));
+const EXPECTED_METRICS = JSON.parse(readFixture('release-1.0.0-figures.json'));
 const NOW = parseMoment('2027-01-14 16:42');
 
-function getFigures(store: AppStore) {
+function getMetrics(store: AppStore) {
   const range = { fromDate: '2026-07-27', toDate: '2027-02-07' };
   const report = buildReport(selectReportInput(store.getState(), range, NOW));
   const getName = (id: string) => store.findRecord('categories', id)?.name;
@@ -53,8 +53,8 @@ describe.each([
   ['storage', openStorage],
   ['backup', () => openBackup()],
 ])('the %s of 1.0.0', (_name, openStore) => {
-  it('produces the figures of 1.0.0', async () => {
-    expect(getFigures(await openStore())).toEqual(EXPECTED_FIGURES);
+  it('produces the metrics of 1.0.0', async () => {
+    expect(getMetrics(await openStore())).toEqual(EXPECTED_METRICS);
   });
 
   it('keeps the settings', async () => {
@@ -155,7 +155,7 @@ it('opens on a full storage, and stores the migration with the next change', asy
   await saveSettings(store, { schoolName: 'Hill School' });
 
   const restarted = await loadStore(storage);
-  expect(getFigures(restarted)).toEqual(EXPECTED_FIGURES);
+  expect(getMetrics(restarted)).toEqual(EXPECTED_METRICS);
   expect(selectSettings(restarted.getState()).schoolName).toBe('Hill School');
 });
 
@@ -171,7 +171,7 @@ it.each([
 
     await store.quarantineAndLoad(CATEGORIES);
 
-    expect(getFigures(store)).toEqual(EXPECTED_FIGURES);
+    expect(getMetrics(store)).toEqual(EXPECTED_METRICS);
     expect(selectSettings(store.getState()).annualLeaveDays).toBe(expectedLeaveDays);
   },
 );
@@ -197,11 +197,11 @@ it('does not let a default value of format 1 overwrite an earlier decision', asy
   expect(selectSettings(store.getState()).schoolName).toBe('Hill School');
 });
 
-it('produces the same figures from a new backup of the migrated records', async () => {
+it('produces the same metrics from a new backup of the migrated records', async () => {
   const text = serializeBackup({
     createdAt: NOW.timestampMs,
     records: exportRecords(await openStorage()),
   });
 
-  expect(getFigures(await openBackup(text))).toEqual(EXPECTED_FIGURES);
+  expect(getMetrics(await openBackup(text))).toEqual(EXPECTED_METRICS);
 });

@@ -97,7 +97,7 @@ describe('an unreadable storage', () => {
     ['a list without a version', JSON.stringify([entry])],
     ['an entry without a start', encodeValue([{ ...entry, start: undefined }])],
     ['an entry that ends before it starts', encodeValue([{ ...entry, end: entry.start - 1 }])],
-  ])('reports %s as damaged', async (_name, text) => {
+  ])('reports %s as corrupt', async (_name, text) => {
     const store = await loadStore(createMemoryStorage([[JANUARY_KEY, text]]));
 
     expect(store.getState()).toMatchObject({

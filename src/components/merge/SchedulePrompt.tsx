@@ -9,14 +9,14 @@ import { describeWeeklyHours } from './describeEffects';
 
 export type MergeSource = 'backup' | 'account';
 
-interface ScheduleQuestionProps {
+interface SchedulePromptProps {
   join: ScheduleJoin;
   source: MergeSource;
   chosenSide: MergeSide;
   onChange: (side: MergeSide) => void;
 }
 
-export function ScheduleQuestion({ join, source, chosenSide, onChange }: ScheduleQuestionProps) {
+export function SchedulePrompt({ join, source, chosenSide, onChange }: SchedulePromptProps) {
   const locale = useLocale();
   const { t, formatDate, formatWeekday } = locale;
   const { conflict } = join;
