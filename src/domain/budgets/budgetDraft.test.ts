@@ -10,6 +10,8 @@ const VALID_DRAFT = { ...EMPTY_BUDGET_DRAFT, name: 'Training', hoursText: '30' }
 
 it.each<[Partial<BudgetDraft>, object]>([
   [{ name: '  In-service   training ' }, { name: 'In-service training' }],
+  [{ hoursText: '1,265' }, { minutes: 75_900 }],
+  [{ hoursText: '1.265' }, { minutes: 75_900 }],
   [{ hoursText: '77:36' }, { minutes: 4656, percentage: null }],
   [
     { unit: 'percentage', percentageText: '12,5 %' },

@@ -3,7 +3,7 @@ import { DEFAULT_CATEGORY_IDS } from '../records/defaults';
 import { type Budget, MAX_BUDGET_NAME_LENGTH } from '../records/records';
 import { MAX_ANNUAL_MINUTES } from '../records/recordSchemas';
 import { formatDuration } from '../time/duration';
-import { parseDecimal, parseHours, validateRange } from '../time/numberInput';
+import { parseAnnualHours, parseDecimal, validateRange } from '../time/numberInput';
 import { type BudgetFields, DIRECTED_TIME_MINUTES } from './budget';
 
 export const BUDGET_UNITS = ['hours', 'percentage'] as const;
@@ -61,7 +61,7 @@ export function toBudgetDraft(
 /** Both values are `null` if the text of the selected unit is invalid. */
 export function parseBudgetAmount(draft: BudgetDraft): Pick<Budget, 'minutes' | 'percentage'> {
   if (draft.unit === 'hours') {
-    const minutes = validateRange(parseHours(draft.hoursText), MAX_ANNUAL_MINUTES);
+    const minutes = validateRange(parseAnnualHours(draft.hoursText), MAX_ANNUAL_MINUTES);
     return { minutes, percentage: null };
   }
   const percentage = parseDecimal(draft.percentageText.replace(/%\s*$/, ''));
