@@ -19,8 +19,8 @@ export interface RecordRules<Item> {
   erasedFields: Partial<Item>;
   /** Records with the same key are equal, and resolve to the one with the smallest id. */
   getEqualityKey?: (record: Item) => string;
-  /** Returns `kept` with the values of `duplicate` that must stay visible. */
-  combineEqual?: (kept: Item, duplicate: Item) => Item;
+  /** Returns `kept` with the values of `duplicate` that must stay visible, or `null` to keep both. */
+  combineEqual?: (kept: Item, duplicate: Item) => Item | null;
   /** Returns the record with `mapId` applied to each category id. */
   mapCategoryIds?: (record: Item, mapId: IdMapper) => Item;
 }
@@ -43,11 +43,12 @@ function mapBudgetCategoryIds(budget: Budget, mapId: IdMapper): Budget {
 }
 
 /** The note of a public holiday is its name, which differs only by language. */
-function combineNotes(kept: Absence, { note }: Absence): Absence {
+function combineNotes(kept: Absence, { note }: Absence): Absence | null {
   if (kept.note === '') return { ...kept, note };
   if (kept.type === 'publicHoliday' || kept.note.toLowerCase().includes(note.toLowerCase()))
     return kept;
-  return { ...kept, note: `${kept.note} · ${note}`.slice(0, MAX_NOTE_LENGTH) };
+  const joinedNote = `${kept.note} · ${note}`;
+  return joinedNote.length <= MAX_NOTE_LENGTH ? { ...kept, note: joinedNote } : null;
 }
 
 function combineSlots(kept: TimetableSlot, duplicate: TimetableSlot): TimetableSlot {

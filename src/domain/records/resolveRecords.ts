@@ -33,20 +33,26 @@ export interface ResolvedLists extends RecordLists {
 
 function resolveList<Item extends SyncedRecord>(
   storedRecords: readonly Item[],
-  { getEqualityKey, combineEqual, mapCategoryIds }: RecordRules<Item>,
+  { getEqualityKey, combineEqual = (kept) => kept, mapCategoryIds }: RecordRules<Item>,
   categoryRedirects: Redirects,
 ): { records: Item[]; redirects: Redirects } {
   const replacementIds = getReplacementIds(storedRecords);
-  const recordsByKey = new Map<string, Item>();
+  const recordsByKey = new Map<string, Item[]>();
   for (const storedRecord of omitDeleted(storedRecords).sort(compareIds)) {
     const record =
       mapCategoryIds?.(storedRecord, (id) => followRedirect(categoryRedirects, id)) ?? storedRecord;
     const key = getEqualityKey?.(record) ?? record.id;
-    const kept = recordsByKey.get(key);
-    if (kept) replacementIds.set(record.id, kept.id);
-    recordsByKey.set(key, kept ? (combineEqual?.(kept, record) ?? kept) : record);
+    const keptRecords = recordsByKey.get(key) ?? [];
+    const combined = keptRecords.map((kept) => combineEqual(kept, record)).find(Boolean);
+    if (combined) replacementIds.set(record.id, combined.id);
+    recordsByKey.set(
+      key,
+      combined
+        ? keptRecords.map((kept) => (kept.id === combined.id ? combined : kept))
+        : [...keptRecords, record],
+    );
   }
-  return { records: [...recordsByKey.values()], redirects: toRedirects(replacementIds) };
+  return { records: [...recordsByKey.values()].flat(), redirects: toRedirects(replacementIds) };
 }
 
 /** A category that `order` does not list takes the index of its duplicate, or comes last. */

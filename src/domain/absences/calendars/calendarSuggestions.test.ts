@@ -55,3 +55,9 @@ it('truncates a name to the maximum note length', () => {
 
   expect(draft.note).toHaveLength(500);
 });
+
+it('truncates a long name without splitting a surrogate pair', () => {
+  const [{ draft }] = suggestCalendarHolidays([createPeriod('🎄'.repeat(251))], '');
+
+  expect(draft.note).toBe(`${'🎄'.repeat(249)}…`);
+});

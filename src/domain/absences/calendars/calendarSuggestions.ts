@@ -1,3 +1,4 @@
+import { truncateText } from '../../imports/truncateText';
 import { MAX_NOTE_LENGTH } from '../../records/records';
 import { countPeriodDates } from '../absence';
 import type { HolidaySuggestion } from '../holidayCandidates';
@@ -31,7 +32,7 @@ export function suggestCalendarHolidays(
 
   return periods.map((period, index) => {
     const { name, startDate, endDate, times } = period;
-    const note = name.slice(0, MAX_NOTE_LENGTH).trim();
+    const note = truncateText(name, MAX_NOTE_LENGTH).trim();
     return {
       key: JSON.stringify(period),
       draft: { type, startDate, endDate, halfDay: false, note },
