@@ -41,6 +41,8 @@ export interface Calendar {
   events: CalendarEvent[];
   /** By UID, the epoch days of the occurrences that an event with a RECURRENCE-ID replaces. */
   replacedDays: Map<string | undefined, number[]>;
+  /** The UIDs of the series that have a RECURRENCE-ID with a RANGE, which is unsupported. */
+  unsupportedUids: Set<string | undefined>;
   skippedEvents: SkippedEvent[];
 }
 
@@ -107,6 +109,9 @@ function addEvent(calendar: Calendar, lines: readonly string[], localTimeZone: T
   if (replacedDays.length > 0) {
     calendar.replacedDays.set(uid, [...(calendar.replacedDays.get(uid) ?? []), ...replacedDays]);
   }
+  if (uid && event.getFirstProperty('recurrence-id')?.getParameter('range')) {
+    calendar.unsupportedUids.add(uid);
+  }
   if (listValues(event, 'status')[0]?.toUpperCase() === 'CANCELLED') return;
   calendar.events.push({
     ...readEventTimes(event, timeZone),
@@ -127,7 +132,13 @@ function addEvent(calendar: Calendar, lines: readonly string[], localTimeZone: T
 export function* readCalendar(icsText: string, timeZone: TimeZone): Task<Calendar> {
   assertCalendar(icsText);
   const name = /^X-WR-CALNAME[;:](.*)/im.exec(icsText.slice(0, 2000))?.[1] ?? '';
-  const calendar: Calendar = { name, events: [], replacedDays: new Map(), skippedEvents: [] };
+  const calendar: Calendar = {
+    name,
+    events: [],
+    replacedDays: new Map(),
+    unsupportedUids: new Set(),
+    skippedEvents: [],
+  };
   for (const [content, endIndex] of splitEvents(icsText)) {
     const lines = listUsedLines(content);
     try {

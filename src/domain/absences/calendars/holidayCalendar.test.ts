@@ -177,6 +177,25 @@ describe('recurrence', () => {
     expect(listPeriods(events)).toEqual(['2026-10-05', '2026-10-09']);
   });
 
+  it.each(['CONFIRMED', 'CANCELLED'])('skips a series with a %s THISANDFUTURE change', (status) => {
+    const icsText = createCalendar(
+      ['UID:a', 'SUMMARY:Faulty', 'DTSTART:20261005', 'RRULE:FREQ=WEEKLY;COUNT=4'],
+      [
+        'UID:a',
+        'SUMMARY:Faulty',
+        `STATUS:${status}`,
+        'DTSTART:20261013',
+        'RECURRENCE-ID;RANGE=THISANDFUTURE:20261012',
+      ],
+      createEvent('Valid', '20261005', '20261006'),
+    );
+
+    const { periods, skippedEvents } = parseHolidayCalendar(icsText, SCHOOL_YEAR);
+
+    expect(periods.map(({ name }) => name)).toEqual(['Valid']);
+    expect(skippedEvents).toEqual([{ name: 'Faulty', reason: 'unsupportedRecurrence' }]);
+  });
+
   it.each([
     'FREQ=SECONDLY',
     'FREQ=HOURLY;COUNT=5',

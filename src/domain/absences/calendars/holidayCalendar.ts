@@ -39,10 +39,18 @@ export function* listCalendarPeriods(calendar: Calendar, range: DateRange): Task
   const expandRules = createRuleExpander(fromDay, toDay);
   const periodsByJson = new Map<string, HolidayPeriod>();
   const skippedEvents = [...calendar.skippedEvents];
+  const skippedUids = new Set<string | undefined>();
 
   for (const [index, event] of calendar.events.entries()) {
     const progress = index / calendar.events.length;
     yield progress;
+    if (calendar.unsupportedUids.has(event.uid)) {
+      if (!skippedUids.has(event.uid)) {
+        skippedEvents.push({ name: event.name, reason: 'unsupportedRecurrence' });
+      }
+      skippedUids.add(event.uid);
+      continue;
+    }
     const startDays = [floorToEpochDay(event.start.localMs), ...event.addedDays];
     try {
       for (const day of expandRules(event)) {
