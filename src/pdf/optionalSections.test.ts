@@ -50,7 +50,7 @@ describe('evenings, weekends and holidays', () => {
   it('displays each with its share', () => {
     expect(buildPdfText({ entries, absences })).toContain(
       'Evenings from 18:00 1:00 10% of the recorded time Weekends 2:00 20% of the recorded time ' +
-        'Holidays 5:00 50% of the recorded time',
+        'Holidays and absences 5:00 50% of the recorded time',
     );
   });
 

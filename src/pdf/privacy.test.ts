@@ -45,6 +45,16 @@ it('does not mention sickness while types are hidden', () => {
   expect(buildText({ includesEntries: true, includesNotes: true })).not.toMatch(/sick|Migraine/i);
 });
 
+it.each([
+  [false, 'Holidays and absences 1:00'],
+  [true, 'Holidays 0:00'],
+])('labels work on a sick day with includesAbsenceTypes %s', (includesAbsenceTypes, expected) => {
+  const entries = [createEntry('2027-01-13 08:00', '09:00')];
+  const options = { ...ALL_PDF_OPTIONS, includesAbsenceTypes };
+
+  expect(buildPdfText({ entries, absences: [SICK_DAY], options })).toContain(expected);
+});
+
 it('omits notes unless they are included', () => {
   expect(buildText({ includesEntries: true, includesAbsenceTypes: true })).not.toMatch(
     /Call with a parent|Migraine/,

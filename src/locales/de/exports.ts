@@ -136,8 +136,9 @@ export const exports: typeof english = {
     },
     offHours: {
       share: '%{percentage} % der erfassten Zeit',
+      maskedHolidayMinutes: 'Ferien und Abwesenheiten',
       maskedFootnote:
-        'Zu den Ferien zählt hier jeder ganze Tag Abwesenheit. Eine Stunde kann in mehreren Spalten zählen.',
+        'Es zählen nur ganztägige Abwesenheiten. Eine Stunde kann in mehreren Spalten zählen.',
     },
     longHours: {
       title: 'Lange Tage, lange Wochen und kurze Ruhezeiten',

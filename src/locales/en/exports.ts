@@ -134,8 +134,9 @@ export const exports = {
     },
     offHours: {
       share: '%{percentage}% of the recorded time',
+      maskedHolidayMinutes: 'Holidays and absences',
       maskedFootnote:
-        'Holidays include every whole day of absence. An hour can count under more than one heading.',
+        'Absences count if they last the whole day. An hour can count under more than one heading.',
     },
     longHours: {
       title: 'Long days, long weeks and short rests',

@@ -42,11 +42,14 @@ export function renderOffHours({ report, options, locale: { t, formatTime } }: P
   const footnote = options.includesAbsenceTypes
     ? t('reports.offHours.footnote')
     : t('exports.pdf.offHours.maskedFootnote');
+  const holidayLabel = options.includesAbsenceTypes
+    ? t('reports.offHours.holidayMinutes')
+    : t('exports.pdf.offHours.maskedHolidayMinutes');
   return renderSection(t('reports.offHours.title'), [
     renderMetrics([
       createMetric(t('reports.offHours.eveningMinutes', { time }), eveningMinutes),
       createMetric(t('reports.offHours.weekendMinutes'), weekendMinutes),
-      createMetric(t('reports.offHours.holidayMinutes'), holidayMinutes),
+      createMetric(holidayLabel, holidayMinutes),
     ]),
     html`<p class="small">${footnote}</p>`,
   ]);
