@@ -4,6 +4,7 @@ import * as Notifications from 'expo-notifications';
 import { setItems } from 'expo-quick-actions';
 import { AppRegistry, AppState, NativeModules, PixelRatio, Platform } from 'react-native';
 import { updateApplicationContext, watchEvents } from 'react-native-watch-connectivity';
+import { createTestLogger } from '../../test/logger';
 import { CATEGORY_IDS, createEntry, parseTimestamp } from '../../test/records';
 import { createSeededStore, loadStore, createTestStore } from '../../test/stores';
 import { createTestServices } from '../../test/testServices';
@@ -13,6 +14,7 @@ import {
   describeEntries,
   grantEntitlement,
 } from '../../test/timerCommands';
+import { readQueueFile, writeQueueFile } from './android/widgetQueueFile';
 import { subscribeToLinks } from './linkInbox';
 import { startPhoneSurfaces } from './startPhoneSurfaces';
 
@@ -74,6 +76,7 @@ beforeEach(() => {
   AppIntents.getPendingInvocationsAsync.mockResolvedValue([]);
   Linking.clearInitialURL.mockImplementation(() => Linking.getLinkingURL.mockReturnValue(null));
   subscribeToLinks(onLink);
+  writeQueueFile([], createTestLogger());
 });
 
 /** Starts as the entry point does: with a store that is not loaded yet, and no screen. */
@@ -376,6 +379,19 @@ if (Platform.OS === 'ios') {
       await runHeadlessTask({ widgetAction: 'WIDGET_UPDATE' });
 
       expect(describeEntries(await loadStore(storage))).toEqual(['Marking 16:00–']);
+    });
+
+    it('applies a press once after a failed write and a restart', async () => {
+      const { storage } = await launchSurfaces({ isStorageFull: true });
+      await pressWidget('Start Marking');
+      storage.isFull = false;
+      jest.setSystemTime(parseTimestamp('2027-01-14 16:30'));
+
+      await startPhoneSurfaces(createTestStore(storage), createTestServices(storage));
+      await flushPromises();
+
+      expect(describeEntries(await loadStore(storage))).toEqual(['Marking 16:00–']);
+      expect(readQueueFile(createTestLogger())).toEqual([]);
     });
 
     it('displays the total with its date', async () => {

@@ -54,7 +54,7 @@ export async function startPhoneSurfaces(
     const { createIosSurfaces } = await import('./ios/iosSurfaces');
     return connectSurfaces(store, notifications, createIosSurfaces()).updateSurfaces;
   }
-  const widget = createAndroidWidgetSurface(store.createId);
+  const widget = createAndroidWidgetSurface(store);
   const androidSurfaces = [widget, createNotificationSurface()];
   const { updateSurfaces, openLink } = connectSurfaces(store, notifications, androidSurfaces);
   registerWidgetTaskHandler(async (task) => {

@@ -4,12 +4,14 @@ import {
   type WidgetTaskHandlerProps,
 } from 'react-native-android-widget';
 import { getDeviceLocale } from '../../locales/deviceLocale';
+import type { AppStore } from '../../store/appStore';
 import { getCurrentMoment } from '../../store/clock';
 import { isCommandPending, type Surface } from '../surface';
 import type { UpdateSurfaces } from '../surfaceUpdates';
 import type { TimerSnapshot } from '../timerSnapshot';
 import { AndroidFailureWidget } from './AndroidFailureWidget';
 import { AndroidTimerWidget } from './AndroidTimerWidget';
+import { readQueueFile, writeQueueFile } from './widgetQueueFile';
 
 /** The widget's name in `app.config.ts`. */
 const WIDGET_NAME = 'TimerWidget';
@@ -34,14 +36,26 @@ function renderFailure() {
   };
 }
 
-export function createAndroidWidgetSurface(createId: () => string): AndroidWidgetSurface {
-  let queuedCommands: unknown[] = [];
+export function createAndroidWidgetSurface({
+  createId,
+  logger,
+}: Pick<AppStore, 'createId' | 'logger'>): AndroidWidgetSurface {
+  let queuedCommands = readQueueFile(logger);
+
+  function saveQueue(commands: unknown[]): void {
+    queuedCommands = commands;
+    writeQueueFile(commands, logger);
+  }
+
   return {
     name: 'androidWidget',
     readCommands: async () => queuedCommands,
 
     async publish(snapshot) {
-      queuedCommands = queuedCommands.filter((command) => isCommandPending(command, snapshot));
+      const pendingCommands = queuedCommands.filter((command) =>
+        isCommandPending(command, snapshot),
+      );
+      if (pendingCommands.length < queuedCommands.length) saveQueue(pendingCommands);
       await requestWidgetUpdate({
         widgetName: WIDGET_NAME,
         renderWidget: (widgetInfo) => renderSnapshot(snapshot, widgetInfo),
@@ -52,7 +66,7 @@ export function createAndroidWidgetSurface(createId: () => string): AndroidWidge
       const { widgetAction, widgetInfo, clickAction, clickActionData, renderWidget } = task;
       if (widgetAction === 'WIDGET_CLICK') {
         const fields = { id: createId(), action: clickAction, source: 'widget' };
-        queuedCommands.push({ ...clickActionData, ...fields, ...getCurrentMoment() });
+        saveQueue([...queuedCommands, { ...clickActionData, ...fields, ...getCurrentMoment() }]);
       }
       const snapshot = await updateSurfaces();
       renderWidget(snapshot ? renderSnapshot(snapshot, widgetInfo) : renderFailure());
