@@ -20,6 +20,7 @@ export function createMemoryStorage(initialValues: Iterable<[string, string]> = 
       storage.values.set(key, value);
       storage.writtenKeys.push(key);
     },
+    removeValues: async (keys) => keys.forEach((key) => storage.values.delete(key)),
   };
   return storage;
 }

@@ -1,4 +1,4 @@
-import { createStore, get, keys, set } from 'idb-keyval';
+import { createStore, delMany, get, keys, set } from 'idb-keyval';
 import type { KeyValueStorage } from '../../src/services/storage';
 
 export const DATABASE_NAME = 'afterbell';
@@ -13,5 +13,6 @@ export function createBrowserStorage(): KeyValueStorage {
     listKeys: () => keys<string>(objectStore),
     readValue: async (key) => (await get<string>(key, objectStore)) ?? null,
     writeValue: (key, value) => set(key, value, objectStore),
+    removeValues: (removedKeys) => delMany([...removedKeys], objectStore),
   };
 }

@@ -47,6 +47,7 @@ async function buildStoredValues(
     listKeys: async () => [...values.keys()],
     readValue: async (key) => values.get(key) ?? null,
     writeValue: async (key, value) => void values.set(key, value),
+    removeValues: async (keys) => keys.forEach((key) => values.delete(key)),
   };
   const locale = createTestLocale(languageTag);
   await writeRecords(storage, RECORD_FACTORIES[data]({ nowMs: Date.parse(now), locale }));

@@ -9,7 +9,7 @@ import { listRecordKeys } from '../sync/typedRecords';
 import type { DeviceData, DeviceDataKey } from './deviceData';
 import { getExpectedValues } from './persistence/expectedValues';
 import { listOutboxWrites } from './persistence/outboxChunks';
-import { quarantineCorruptValues } from './persistence/quarantine';
+import { quarantineCorruptValues, removeQuarantinedValues } from './persistence/quarantine';
 import { readStorage } from './persistence/readStorage';
 import { createWriteQueue } from './persistence/writeQueue';
 import { selectIncomingChanges, stampLocalChanges } from './recordChanges';
@@ -33,6 +33,8 @@ export interface AppStore extends Pick<
   load(): Promise<void>;
   /** Like `load`, after `quarantineCorruptValues`. If that fails, `status` stays `unreadable`. */
   quarantineAndLoad(defaultCategories: readonly Category[]): Promise<void>;
+  /** Rejects when the storage fails. */
+  removeQuarantinedValues(): Promise<void>;
   createId(): string;
   /** The entry point's logger, for the actions. */
   logger: Logger;
@@ -165,6 +167,10 @@ export function createAppStore({ storage, createId, logger }: AppStoreOptions): 
         .catch((error: unknown) => logger.logError('The quarantine failed', error))
         .then(readIntoState);
       return pendingLoad;
+    },
+    async removeQuarantinedValues() {
+      await removeQuarantinedValues(storage);
+      setState({ hasQuarantinedValues: false });
     },
     saveRecords(changes) {
       const nowMs = Date.now() + getState().clockOffsetMs;

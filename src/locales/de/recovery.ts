@@ -29,6 +29,14 @@ export const recovery: typeof english = {
     confirm: 'Öffnen',
     exportHint: 'Enthält die Kopie der beschädigten Daten',
   },
+  deletion: {
+    action: 'Beschädigte Daten löschen',
+    title: 'Die beschädigten Daten löschen?',
+    message:
+      'Das lässt sich nicht rückgängig machen. Deine übrigen Daten bleiben. Exportiere vorher die Rohdaten, wenn du eine Kopie behalten möchtest.',
+    confirm: 'Löschen',
+    failed: 'Die beschädigten Daten ließen sich nicht löschen. Versuche es erneut.',
+  },
   failedAttempts: {
     retry: 'Deine Daten lassen sich weiterhin nicht öffnen.',
     quarantine:

@@ -26,6 +26,14 @@ export const recovery = {
     confirm: 'Open',
     exportHint: 'Includes the damaged data that was set aside',
   },
+  deletion: {
+    action: 'Delete damaged data',
+    title: 'Delete the damaged data?',
+    message:
+      'This cannot be undone. Your other data stays. To keep a copy, export the raw data first.',
+    confirm: 'Delete',
+    failed: 'The damaged data could not be deleted. Try again.',
+  },
   failedAttempts: {
     retry: 'Your data still could not be opened.',
     quarantine: 'The damaged data could not be set aside. Free up some storage, then try again.',

@@ -49,6 +49,46 @@ it('displays an error when a retry fails too', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent('Your data still could not be opened.');
 });
 
+describe('Delete damaged data', () => {
+  async function openBackupScreen() {
+    const app = await renderWithMonth('{');
+    await press('Open the rest');
+    await press('Settings', 'tab');
+    await press('Backup and import');
+    return app;
+  }
+
+  it('removes only the quarantined key, and then its row', async () => {
+    const { storage } = await openBackupScreen();
+    const previousKeys = await storage.listKeys();
+
+    await press('Delete damaged data');
+
+    expect(previousKeys.filter((key) => !storage.values.has(key))).toEqual([
+      expect.stringContaining('afterbell/quarantine/entries/2026-11/'),
+    ]);
+    expect(screen.queryByText('Delete damaged data')).toBeNull();
+  });
+
+  it('removes nothing without confirmation', async () => {
+    const { services, storage } = await openBackupScreen();
+    services.dialogs.requestConfirmation.mockResolvedValue(false);
+
+    await press('Delete damaged data');
+
+    expect([...storage.values.values()]).toContain('{');
+  });
+
+  it('displays an error when the removal fails', async () => {
+    const { storage } = await openBackupScreen();
+    storage.removeValues = jest.fn().mockRejectedValue(new Error('I/O error'));
+
+    await press('Delete damaged data');
+
+    expect(screen.getByText(/could not be deleted/)).toBeOnTheScreen();
+  });
+});
+
 describe('Open the rest', () => {
   it('opens the app, where Settings still exports the corrupt text', async () => {
     const { services } = await renderWithMonth('{"version":1,"data":[{');

@@ -12,6 +12,7 @@ import { useStoreState } from '../../hooks/useStoreState';
 import type { Locale } from '../../locales/locale';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
+import { DeleteDamagedDataRow } from './DeleteDamagedDataRow';
 import { ShareFileRow } from './ShareFileRow';
 
 function RawDataRow() {
@@ -92,6 +93,7 @@ export function BackupScreen() {
           <ShareBackupRow />
           {files.saveTextFile && <SaveBackupRow />}
           {hasQuarantinedValues && <RawDataRow />}
+          {hasQuarantinedValues && <DeleteDamagedDataRow />}
         </RowGroup>
       </Section>
       <RowGroup>

@@ -17,7 +17,7 @@ function createAndroidStorage() {
         if (Buffer.byteLength(value ?? '') > MAX_ROW_BYTES) throw new Error('Row too big');
         return value;
       },
-      removeValues: async (keys) => keys.forEach((key) => rows.values.delete(key)),
+      removeValues: rows.removeValues,
     },
     randomUUID,
   );
@@ -67,4 +67,14 @@ it('rejects a read when a chunk is missing', async () => {
   rows.values.delete(rows.writtenKeys[0]);
 
   await expect(storage.readValue('month')).rejects.toThrow('is missing');
+});
+
+it('removes a value with its chunks, and no other value', async () => {
+  const { storage, rows } = createAndroidStorage();
+  await storage.writeValue('long', LONG_TEXT);
+  await storage.writeValue('short', '{}');
+
+  await storage.removeValues(['long']);
+
+  expect([...rows.values.keys()]).toEqual(['short']);
 });

@@ -6,8 +6,8 @@ const CHUNK_KEY_PREFIX = 'chunk/';
 /** No JSON text starts with it. The chunks' keys follow as a JSON array. */
 const MANIFEST_PREFIX = 'chunks:';
 
-export interface RemovableStorage extends KeyValueStorage {
-  removeValues(keys: readonly string[]): Promise<void>;
+function getChunkKeyPrefix(key: string): string {
+  return `${CHUNK_KEY_PREFIX}${key}#`;
 }
 
 function splitText(text: string): string[] {
@@ -28,7 +28,7 @@ function splitText(text: string): string[] {
  * interruption leaves the previous value whole. Writes must not overlap.
  */
 export function createChunkedStorage(
-  storage: RemovableStorage,
+  storage: KeyValueStorage,
   createId: () => string,
 ): KeyValueStorage {
   async function readChunk(chunkKey: string): Promise<string> {
@@ -59,7 +59,7 @@ export function createChunkedStorage(
     },
 
     async writeValue(key, value) {
-      const keyPrefix = `${CHUNK_KEY_PREFIX}${key}#`;
+      const keyPrefix = getChunkKeyPrefix(key);
       const chunkKeys = value.length > MAX_CHUNK_LENGTH ? await writeChunks(keyPrefix, value) : [];
       const manifest = MANIFEST_PREFIX + JSON.stringify(chunkKeys);
       await storage.writeValue(key, chunkKeys.length > 0 ? manifest : value);
@@ -67,6 +67,13 @@ export function createChunkedStorage(
         (storedKey) => storedKey.startsWith(keyPrefix) && !chunkKeys.includes(storedKey),
       );
       if (staleKeys.length > 0) await storage.removeValues(staleKeys);
+    },
+
+    async removeValues(keys) {
+      const chunkKeys = (await storage.listKeys()).filter((storedKey) =>
+        keys.some((key) => storedKey.startsWith(getChunkKeyPrefix(key))),
+      );
+      await storage.removeValues([...keys, ...chunkKeys]);
     },
   };
 }

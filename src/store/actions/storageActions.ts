@@ -14,6 +14,17 @@ export function dismissInterruptedWrite(store: AppStore): Promise<boolean> {
   return store.saveDeviceData('hasInterruptedWrite', false);
 }
 
+/** Resolves to `false` when the storage fails. */
+export async function deleteQuarantinedValues(store: AppStore): Promise<boolean> {
+  try {
+    await store.removeQuarantinedValues();
+    return true;
+  } catch (error) {
+    store.logger.logError('The removal of the quarantined values failed', error);
+    return false;
+  }
+}
+
 /** Returns this storage's series, and starts one on `todayDate` if it has none. */
 function ensureBackupSeries(store: AppStore, todayDate: CalendarDate) {
   const { backupSeriesId, backupSeriesStartDate } = store.getState();

@@ -6,11 +6,12 @@ import type { KeyValueStorage } from '../../services/storage';
 import { DEFAULT_DEVICE_DATA } from '../deviceData';
 import { isValidFormat1Value } from './migration';
 import { parseOutboxChunkName } from './outboxChunks';
-import { type ReadError, readStorage } from './readStorage';
+import { listNames, type ReadError, readStorage } from './readStorage';
 import {
   decodeValue,
   encodeValue,
   getQuarantineName,
+  isQuarantineName,
   parsePartitionName,
   toStorageKey,
 } from './storageFormat';
@@ -77,4 +78,9 @@ export async function quarantineCorruptValues(
       encodeReplacement(corruptValue, options),
     );
   }
+}
+
+export async function removeQuarantinedValues(storage: KeyValueStorage): Promise<void> {
+  const names = (await listNames(storage)).filter(isQuarantineName);
+  await storage.removeValues(names.map(toStorageKey));
 }

@@ -48,7 +48,7 @@ const storedValueSchema = z.partial(
   z.object({ ...recordListSchemas, ...deviceDataSchemas, [JOURNAL_NAME]: journalSchema }),
 );
 
-async function listNames(storage: KeyValueStorage): Promise<string[]> {
+export async function listNames(storage: KeyValueStorage): Promise<string[]> {
   return (await storage.listKeys()).flatMap((key) => parseStorageKey(key) ?? []);
 }
 
