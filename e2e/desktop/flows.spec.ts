@@ -173,11 +173,11 @@ test('warns before it unloads with a failed write', async ({ page }) => {
   await dialog.dismiss();
 });
 
-test('displays a notice in a browser without a storefront', async ({ page }) => {
+test('offers linking in a browser without a storefront', async ({ page }) => {
   await openApp(page);
   await page.getByRole('tab', { name: 'Reports' }).click();
 
   await getButton(page, 'See Afterbell Plus').click();
 
-  await expect(page.getByRole('dialog').getByText(/^This device has no app store/)).toBeVisible();
+  await expect(getButton(page, 'Link to my phone')).toBeVisible();
 });

@@ -3,6 +3,7 @@ import { execSync } from 'node:child_process';
 import { DEV_URL, SYNC_PORT } from '../../playwright.config';
 import { createDatabase, type TestDatabase } from '../../server/test/database';
 import { type ServerProcess, startServer } from '../../server/test/serverProcess';
+import { addClickInterval } from '../support/clickInterval';
 import { openApp } from '../support/openApp';
 import { openExport } from '../support/openExport';
 import { openSyncScreen, setUpSync, submitSyncCode } from '../support/syncSteps';
@@ -62,6 +63,7 @@ test('links two browser profiles through the server', async ({ page: laptop, bro
   test.setTimeout(180_000);
   const viewport = { width: 390, height: 844 };
   const phone = await (await browser.newContext({ baseURL: DEV_URL, viewport })).newPage();
+  for (const page of [phone, laptop]) await page.addInitScript(addClickInterval);
   await openApp(phone, { path: `/?billing=expired&syncUrl=${server.url}` });
   const code = await test.step('the phone subscribes', () => subscribeAndSetUpSync(phone));
   await test.step('the phone records offline', () => recordOffline(phone));
