@@ -61,9 +61,11 @@ export function TodayTotals({ day, week, onOpenDay, onOpenWeek }: TodayTotalsPro
       >
         <View style={styles.metrics}>
           <DurationText variant="title" minutes={day.recordedMinutes} />
-          <AppText variant="footnote" tone="secondaryText" isTabular>
-            {t('common.ofPlanned', { duration: formatDuration(dueMinutes) })}
-          </AppText>
+          {dueMinutes > 0 && (
+            <AppText variant="footnote" tone="secondaryText" isTabular>
+              {t('common.ofPlanned', { duration: formatDuration(dueMinutes) })}
+            </AppText>
+          )}
         </View>
         <View style={styles.progress}>
           <ProgressBar value={day.recordedMinutes} maximum={dueMinutes} height={6} />
