@@ -81,7 +81,9 @@ it('sets the class of the running timer in one tap', async () => {
   await press('10a', 'checkbox');
 
   expect(screen.getByRole('checkbox', { name: '10a' })).toBeChecked();
-  expect(screen.getByRole('button', { name: /^Edit the running timer: School · 10a/ })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: /^Edit the running timer: School · 10a/ }),
+  ).toBeOnTheScreen();
 });
 
 it('displays nothing about classes on Today to a teacher who uses none', async () => {
