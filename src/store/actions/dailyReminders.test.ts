@@ -4,11 +4,16 @@ import {
   createSchedule,
   parseMoment,
   parseTimestamp,
+  BERLIN,
 } from '../../../test/records';
 import { createSeededStore } from '../../../test/stores';
 import { createSlot } from '../../../test/timetable';
+import { setDeviceTimeZone } from '../../domain/time/localTime';
 import { selectDailyReminders } from './dailyReminders';
 import { savePreferences } from './settingsActions';
+
+// The times below are those of a device in Berlin.
+beforeAll(() => setDeviceTimeZone(BERLIN));
 
 async function listReminders(
   records = {},

@@ -1,11 +1,12 @@
 import fc from 'fast-check';
 import { setClock, syncDevices } from '../../../test/mergeDevices';
-import { CATEGORIES, CATEGORY_IDS, createAbsence } from '../../../test/records';
+import { CATEGORIES, CATEGORY_IDS, createAbsence, BERLIN } from '../../../test/records';
 import { createSeededStore } from '../../../test/stores';
 import { formatSuggestion, listOpenSuggestions } from '../../../test/suggestions';
 import { createSlot, listSlotTimes } from '../../../test/timetable';
 import { HOLIDAY_RULES, ROTATION_WEEKS, TIMETABLE_ROTATIONS } from '../../domain/records/records';
 import { addDays, getWeekRange } from '../../domain/time/calendarDate';
+import { setDeviceTimeZone } from '../../domain/time/localTime';
 import { createWeekLookup } from '../../domain/timetable/rotation';
 import { listTimetableSlots } from '../../domain/timetable/slotLookup';
 import {
@@ -17,6 +18,9 @@ import {
   saveCurrentWeek,
   saveHolidayRule,
 } from './timetableActions';
+
+// The times below are those of a device in Berlin.
+beforeAll(() => setDeviceTimeZone(BERLIN));
 
 const FRIDAY = '2027-01-15';
 const FROM_FRIDAY = { fromDate: FRIDAY, todayDate: FRIDAY };

@@ -8,15 +8,19 @@ import {
   setClock,
   syncDevices,
 } from '../../../test/mergeDevices';
-import { createAbsence, createEntry } from '../../../test/records';
+import { createAbsence, createEntry, BERLIN } from '../../../test/records';
 import { listOpenSuggestions } from '../../../test/suggestions';
 import { createSlot } from '../../../test/timetable';
 import { planMerge } from '../../domain/merging/mergePlan';
 import { markDeleted } from '../../domain/records/records';
 import { runTask } from '../../domain/tasks/task';
 import { addDays } from '../../domain/time/calendarDate';
+import { setDeviceTimeZone } from '../../domain/time/localTime';
 import { saveAbsences } from '../actions/absenceActions';
 import { saveCategory } from '../actions/categoryActions';
+
+// The times below are those of a device in Berlin.
+beforeAll(() => setDeviceTimeZone(BERLIN));
 
 const DRAFT = { colour: '#15803D', icon: 'tag', quickStart: true, archived: false };
 
