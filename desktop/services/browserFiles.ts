@@ -61,6 +61,11 @@ export const browserFiles: Files = {
     if (file.size > maxBytes) {
       return { status: 'tooLarge', fileName: file.name };
     }
-    return decodePickedFile(file.name, new Uint8Array(await file.arrayBuffer()));
+    let offset = 0;
+    return decodePickedFile(file.name, async (length) => {
+      const chunk = file.slice(offset, offset + length);
+      offset += length;
+      return new Uint8Array(await chunk.arrayBuffer());
+    });
   },
 };

@@ -19,14 +19,29 @@ export type PickFileResult =
   /** The file has another encoding, or is no text at all, such as a workbook. */
   | { status: 'notUtf8'; fileName: string };
 
-/** Removes a byte-order mark. A lenient decoder would replace each invalid byte without an error. */
-export function decodePickedFile(fileName: string, bytes: Uint8Array): PickFileResult {
+const CHUNK_BYTES = 1024 * 1024;
+
+/**
+ * Decodes a file chunk by chunk, so that a video or an archive of any size is rejected at its
+ * start. Removes a byte-order mark. `readBytes` resolves to an empty array at the end of the file.
+ */
+export async function decodePickedFile(
+  fileName: string,
+  readBytes: (length: number) => Promise<Uint8Array>,
+): Promise<PickFileResult> {
+  // A lenient decoder would replace each invalid byte without an error.
   const decoder = new TextDecoder('utf-8', { fatal: true });
-  try {
-    return { status: 'picked', fileName, text: decoder.decode(bytes) };
-  } catch {
-    return { status: 'notUtf8', fileName };
+  const parts: string[] = [];
+  for (let hasMore = true; hasMore;) {
+    const bytes = await readBytes(CHUNK_BYTES);
+    hasMore = bytes.length > 0;
+    try {
+      parts.push(decoder.decode(bytes, { stream: hasMore }));
+    } catch {
+      return { status: 'notUtf8', fileName };
+    }
   }
+  return { status: 'picked', fileName, text: parts.join('') };
 }
 
 /** Each call rejects when the file cannot be written or read. */

@@ -4,9 +4,6 @@ import { type RecordSet, type RecordType } from '../records/records';
 import { parseRecordSet } from '../records/recordSchemas';
 import type { CalendarDate } from '../time/calendarDate';
 
-export const MAX_BACKUP_MEGABYTES = 50;
-export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1024 * 1024;
-
 const BACKUP_FORMAT = 'afterbell-backup';
 const BACKUP_VERSION = 2;
 /** `format` is the first field, so it identifies a file that is no longer valid JSON. */
@@ -38,11 +35,6 @@ export function getBackupFileName(date: CalendarDate): string {
 
 export function serializeBackup({ createdAt, records }: Backup): string {
   return JSON.stringify({ format: BACKUP_FORMAT, version: BACKUP_VERSION, createdAt, records });
-}
-
-/** Whether a restore would reject `text` for its size as a UTF-8 file. */
-export function exceedsBackupLimit(text: string): boolean {
-  return new TextEncoder().encode(text).length > MAX_BACKUP_BYTES;
 }
 
 /** Validates the whole file. It returns all of its records, or none. */

@@ -8,11 +8,7 @@ export const backup: typeof english = {
   save: 'Backup in Ordner speichern',
   lastSaved: 'Zuletzt gespeichert: %{date}',
   noBackup: 'Noch kein Backup',
-  createErrors: {
-    failed: 'Das Backup ließ sich nicht erstellen. Gib Speicher frei und versuche es erneut.',
-    tooLarge:
-      'Es wurde kein Backup erstellt: Es wäre größer als die %{megabytes} MB, die Afterbell einspielen kann. Exportiere deine Einträge stattdessen als CSV.',
-  },
+  createFailed: 'Das Backup ließ sich nicht erstellen. Gib Speicher frei und versuche es erneut.',
   restore: 'Backup einspielen',
   restoreAction: 'Einspielen',
   restored: 'Backup eingespielt',
@@ -61,7 +57,6 @@ export const backup: typeof english = {
     newerVersion: 'Dieses Backup stammt aus einer neueren Version. Aktualisiere zuerst Afterbell.',
     corrupt: 'Dieses Backup ist beschädigt. Versuche eine andere Kopie.',
     invalidRecords: 'Der Teil „%{part}“ dieses Backups ist beschädigt. Versuche eine andere Kopie.',
-    tooLarge: 'Diese Datei ist größer als %{megabytes} MB, die Grenze für ein Backup.',
     notUtf8: 'Diese Datei ist kein UTF-8-Text. Sie ist also kein Afterbell-Backup oder beschädigt.',
     readFailed: 'Diese Datei ließ sich nicht lesen. Liegt sie in der Cloud, lade sie zuerst.',
   },

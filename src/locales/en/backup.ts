@@ -5,11 +5,7 @@ export const backup = {
   save: 'Save backup to a folder',
   lastSaved: 'Last saved: %{date}',
   noBackup: 'No backup yet',
-  createErrors: {
-    failed: 'The backup could not be created. Free up some storage, then try again.',
-    tooLarge:
-      'No backup was made: it would be larger than the %{megabytes} MB that Afterbell can restore. Export your entries as CSV from Reports instead.',
-  },
+  createFailed: 'The backup could not be created. Free up some storage, then try again.',
   restore: 'Restore from a backup',
   restoreAction: 'Restore',
   restored: 'Backup restored',
@@ -58,7 +54,6 @@ export const backup = {
     newerVersion: 'This backup is from a newer version of Afterbell. Update the app first.',
     corrupt: 'This backup is damaged. Try another copy.',
     invalidRecords: 'The “%{part}” part of this backup is damaged. Try another copy.',
-    tooLarge: 'This file is larger than %{megabytes} MB, the limit for a backup.',
     notUtf8: 'This file is not UTF-8 text, so it is not an Afterbell backup, or it is damaged.',
     readFailed: 'This file could not be read. If it is in the cloud, download it first.',
   },

@@ -15,7 +15,9 @@ export const phoneBackupDirectory: BackupDirectory = {
     openDirectory()
       .list()
       .map((file) => file.name),
-  readFile: async (fileName) => new File(openDirectory(), fileName).text(),
+  // On Android, `text()` would hold a large file on the Java heap twice.
+  readFile: async (fileName) =>
+    new TextDecoder().decode(await new File(openDirectory(), fileName).bytes()),
   async writeFile(fileName, parts) {
     const file = new File(Paths.document, TEMPORARY_FILE_NAME);
     file.create({ overwrite: true });

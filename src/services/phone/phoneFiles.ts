@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
@@ -26,6 +26,11 @@ function shareFile(file: File, mimeType: keyof typeof UNIFORM_TYPE_IDENTIFIERS):
   return shareAsync(file.uri, { mimeType, UTI: UNIFORM_TYPE_IDENTIFIERS[mimeType] });
 }
 
+/** Android would copy a string to the Java heap twice, which a large backup can exhaust. */
+function writeText(file: File, text: string): Promise<void> {
+  return file.write(new TextEncoder().encode(text));
+}
+
 function isPickerCancellation(error: unknown): boolean {
   return error instanceof Error && 'code' in error && error.code === 'ERR_PICKER_CANCELLED';
 }
@@ -40,7 +45,7 @@ export async function saveTextFile({
   });
   if (!directory) return 'cancelled';
   // Android's document provider numbers the name if it is taken, so no file is overwritten.
-  await directory.createFile(fileName, mimeType).write(text);
+  await writeText(directory.createFile(fileName, mimeType), text);
   return 'saved';
 }
 
@@ -51,7 +56,7 @@ export const phoneFiles: Files = {
   async shareTextFile({ fileName, mimeType, text }) {
     const file = new File(Paths.cache, fileName);
     file.create({ overwrite: true });
-    await file.write(text);
+    await writeText(file, text);
     await shareFile(file, mimeType);
   },
 
@@ -80,6 +85,9 @@ export const phoneFiles: Files = {
     if (file.size > maxBytes) {
       return { status: 'tooLarge', fileName: asset.name };
     }
-    return decodePickedFile(asset.name, await file.bytes());
+    const handle = file.open(FileMode.ReadOnly);
+    return decodePickedFile(asset.name, (length) => handle.readBytes(length)).finally(() =>
+      handle.close(),
+    );
   },
 };
