@@ -1,10 +1,7 @@
 import { registerRootComponent } from 'expo';
-import { randomUUID } from 'expo-crypto';
 import { createElement } from 'react';
-import { expoCipher } from '../src/services/expoCipher';
-import { createAppStore } from '../src/store/appStore';
+import { startStoreAndSync } from '../src/startStoreAndSync';
 import { createHttpTransport } from '../src/sync/httpTransport';
-import { createSyncEngine } from '../src/sync/syncEngine';
 import { BrowserApp } from './BrowserApp';
 import { createBrowserBilling } from './services/browserBilling';
 import { createBrowserKeyStore } from './services/browserKeyStore';
@@ -12,20 +9,9 @@ import { createBrowserServices } from './services/browserServices';
 
 const browserServices = createBrowserServices();
 const services = { ...browserServices, billing: createBrowserBilling(browserServices.logger) };
-const store = createAppStore({
-  storage: services.storage,
-  logger: services.logger,
-  createId: randomUUID,
-});
 const syncUrl = process.env.EXPO_PUBLIC_SYNC_URL;
-const syncEngine = syncUrl
-  ? createSyncEngine(store, {
-      transport: createHttpTransport(syncUrl),
-      cipher: expoCipher,
-      keyStore: createBrowserKeyStore(),
-    })
-  : null;
-syncEngine?.start();
+const transport = syncUrl ? createHttpTransport(syncUrl) : null;
+const { store, syncEngine } = startStoreAndSync(services, createBrowserKeyStore(), transport);
 
 function DesktopApp() {
   return createElement(BrowserApp, { store, services, syncEngine });

@@ -1,13 +1,10 @@
-import { randomUUID } from 'expo-crypto';
 import { clear, createStore } from 'idb-keyval';
 import { BrowserApp } from '../desktop/BrowserApp';
 import { createBrowserKeyStore } from '../desktop/services/browserKeyStore';
 import { createBrowserServices } from '../desktop/services/browserServices';
 import { DATABASE_NAME, OBJECT_STORE_NAME } from '../desktop/services/browserStorage';
 import { MIN_WIDE_WIDTH } from '../src/components/ui/useLayout';
-import { expoCipher } from '../src/services/expoCipher';
-import { createAppStore } from '../src/store/appStore';
-import { createSyncEngine } from '../src/sync/syncEngine';
+import { startStoreAndSync } from '../src/startStoreAndSync';
 import { createFakeServices } from './fakeServices';
 import { DataSection } from './menu/DataSection';
 import { DevMenu } from './menu/DevMenu';
@@ -20,16 +17,11 @@ const services = {
   ...(isPhonePreview && { FloatingWindowButton: null, ShortcutSection: undefined }),
   ...createFakeServices(new URLSearchParams(location.search)),
 };
-const store = createAppStore({
-  storage: services.storage,
-  logger: services.logger,
-  createId: randomUUID,
-});
-const transport = services.syncTransport;
-const syncEngine =
-  transport &&
-  createSyncEngine(store, { transport, cipher: expoCipher, keyStore: createBrowserKeyStore() });
-syncEngine?.start();
+const { store, syncEngine } = startStoreAndSync(
+  services,
+  createBrowserKeyStore(),
+  services.syncTransport,
+);
 
 export default function BrowserDevApp() {
   return (

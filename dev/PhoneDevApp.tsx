@@ -1,27 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { isRunningInExpoGo } from 'expo';
-import { randomUUID } from 'expo-crypto';
 import { App } from '../src/App';
 import { createPhoneServices } from '../src/phoneServices';
-import { expoCipher } from '../src/services/expoCipher';
 import { phoneKeyStore } from '../src/services/phone/phoneKeyStore';
-import { createAppStore } from '../src/store/appStore';
-import { createSyncEngine } from '../src/sync/syncEngine';
+import { startStoreAndSync } from '../src/startStoreAndSync';
 import { createFakeServices } from './fakeServices';
 import { DataSection } from './menu/DataSection';
 import { DevMenu } from './menu/DevMenu';
 import { FakeServiceSections } from './menu/FakeServiceSections';
 
 const services = { ...createPhoneServices(), ...createFakeServices() };
-const store = createAppStore({
-  storage: services.storage,
-  logger: services.logger,
-  createId: randomUUID,
-});
-const transport = services.syncTransport;
-const syncEngine =
-  transport && createSyncEngine(store, { transport, cipher: expoCipher, keyStore: phoneKeyStore });
-syncEngine?.start();
+const { store, syncEngine } = startStoreAndSync(services, phoneKeyStore, services.syncTransport);
 
 // Expo Go lacks the surfaces' native modules.
 if (!isRunningInExpoGo()) {

@@ -1,8 +1,8 @@
 import { isNewerVersion } from '../domain/records/merge';
+import { runInBatches } from '../services/timeSlices';
 import type { AppStore } from '../store/appStore';
 import { selectAllRecords } from '../store/selectors';
 import { LIMITS } from './protocol';
-import { runInBatches } from './runInBatches';
 import type { PulledPage, SyncClient } from './syncClient';
 import { getSyncLink, requireStored, updateSyncLink } from './syncLink';
 import { addToOutbox, countOutboxKeys, listFirstKeys, removeFromOutbox } from './syncOutbox';

@@ -3,6 +3,7 @@ import { recordListSchemas } from '../domain/records/recordSchemas';
 import type { SharedSubscription } from '../domain/subscription/sharedSubscription';
 import type { Cipher } from '../services/cipher';
 import type { Logger } from '../services/logger';
+import { mapInBatches } from '../services/timeSlices';
 import { FORMAT_VERSION } from '../store/persistence/storageFormat';
 import { deriveAccountKeys } from './encryption/accountKeys';
 import { decryptRow, encryptRow, type RowContent } from './encryption/rowCipher';
@@ -16,7 +17,6 @@ import {
   type RetireReason,
   type ServerResponse,
 } from './protocol';
-import { mapInBatches } from './runInBatches';
 import type { SyncTransport } from './transport';
 import { getRecordKey, isRecordType, type RecordKey, type TypedRecord } from './typedRecords';
 

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { MS_PER_MINUTE, MS_PER_SECOND } from '../domain/time/calendarDate';
-import { createSerialTask } from '../services/serialTask';
+import { createSerialTask, createTaskQueue } from '../services/serialTask';
 import type { AppStore } from '../store/appStore';
 import type { StoreState } from '../store/storeState';
 import { type AccountOperations, createAccountOperations } from './accountOperations';
@@ -62,16 +62,10 @@ export function createSyncEngine(store: AppStore, services: SyncServices): SyncE
   let isForeground = false;
   let retryDelayMs = FIRST_RETRY_DELAY_MS;
   let pendingOperationCount = 0;
-  let latestTask: Promise<unknown> = Promise.resolve();
   let cancelScheduledRound = () => {};
 
-  function enqueueTask(task: () => Promise<void>): Promise<void> {
-    const run = latestTask.then(task, task);
-    latestTask = run;
-    return run;
-  }
-
-  const requestSync = createSerialTask(() => enqueueTask(runRound));
+  const enqueueTask = createTaskQueue();
+  const requestSync = createSerialTask(runRound, enqueueTask);
 
   function schedule(callback: () => void, delayMs: number): void {
     const timeoutId = setTimeout(callback, delayMs);

@@ -8,7 +8,7 @@ import {
 import type { RecordSet } from '../../domain/records/records';
 import type { Task } from '../../domain/tasks/task';
 import { useAppStore } from '../../hooks/useStoreState';
-import { runTaskInSlices } from '../../services/runTaskInSlices';
+import { runTaskInSlices } from '../../services/timeSlices';
 import { selectAllRecords } from '../../store/selectors';
 
 export interface MergeState<Plan extends MergePlan = MergePlan> {

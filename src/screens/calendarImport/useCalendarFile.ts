@@ -12,7 +12,7 @@ import type { Task } from '../../domain/tasks/task';
 import type { CalendarDate, DateRange } from '../../domain/time/calendarDate';
 import { deviceTimeZone } from '../../domain/time/localTime';
 import { useServices } from '../../hooks/useServices';
-import { runTaskInSlices } from '../../services/runTaskInSlices';
+import { runTaskInSlices } from '../../services/timeSlices';
 
 /** The share of the progress bar for parsing. The rest is for listing the year's periods. */
 const PARSING_PROGRESS_SHARE = 0.9;
