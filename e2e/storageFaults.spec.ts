@@ -1,8 +1,13 @@
 import { openApp } from './support/openApp';
-import { delayStorage, restoreEntries, waitForAutomaticBackup } from './support/storageFaults';
+import {
+  countStoredEntries,
+  delayStorage,
+  restoreEntries,
+  waitForAutomaticBackup,
+} from './support/storageFaults';
 import { expect, test } from './support/test';
 
-test('reports a restore of 20,000 entries that a reload interrupted', async ({ page, t }) => {
+test('completes a restore of 20,000 entries that a reload interrupted', async ({ page, t }) => {
   await openApp(page, { data: 'fresh' });
   await delayStorage(page, 100);
   await restoreEntries(page, t, 20_000);
@@ -10,7 +15,7 @@ test('reports a restore of 20,000 entries that a reload interrupted', async ({ p
 
   await page.reload();
 
-  await expect(page.getByRole('alert')).toContainText('Part of it may be missing');
+  await expect.poll(() => countStoredEntries(page)).toBe(20_000);
 });
 
 test('warns before the page closes while a write hangs', async ({ page }) => {

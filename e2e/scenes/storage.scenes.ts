@@ -33,13 +33,6 @@ export const scenes: Scene[] = [
     },
   },
   {
-    name: 'interrupted',
-    async runSteps({ page, t }) {
-      await openApp(page, { deviceData: { hasInterruptedWrite: true } });
-      await page.getByText(t('storage.interrupted')).waitFor();
-    },
-  },
-  {
     name: 'automatic-backup-offer',
     async runSteps({ page, t }) {
       await openEmptiedApp(page, t);

@@ -66,3 +66,24 @@ export async function waitForAutomaticBackup(page: Page): Promise<void> {
     while ((await countFiles()) === 0) await new Promise((resolve) => setTimeout(resolve, 100));
   });
 }
+
+/** Counts the entries under the keys of the months, and so not those in the journal. */
+export function countStoredEntries(page: Page): Promise<number> {
+  return page.evaluate(
+    ({ databaseName, objectStoreName }) =>
+      new Promise<number>((resolve) => {
+        const request = indexedDB.open(databaseName);
+        request.onsuccess = () => {
+          const objectStore = request.result
+            .transaction(objectStoreName)
+            .objectStore(objectStoreName);
+          const months = objectStore.getAll(
+            IDBKeyRange.bound('afterbell/entries/0', 'afterbell/entries/9'),
+          );
+          months.onsuccess = () =>
+            resolve(months.result.flatMap((text) => JSON.parse(text).data).length);
+        };
+      }),
+    { databaseName: DATABASE_NAME, objectStoreName: OBJECT_STORE_NAME },
+  );
+}

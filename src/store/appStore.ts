@@ -16,7 +16,7 @@ import { selectIncomingChanges, stampLocalChanges } from './recordChanges';
 import { applyRecordChanges, createRecordState, findRecordIn } from './storedRecords';
 import { INITIAL_STATE, type StoreState } from './storeState';
 
-/** A change of more records is a large write: see `WriteQueue.enqueueLargeWrite`. */
+/** A change of more records is a large write: see `WriteQueue.markLargeWrite`. */
 const MAX_SMALL_WRITE_RECORD_COUNT = 20;
 
 export type RecordChanges = Partial<RecordSet>;
@@ -107,14 +107,12 @@ export function createAppStore({ storage, createId, logger }: AppStoreOptions): 
   }
 
   function commitDeviceChanges(changes: RecordSet): Promise<boolean> {
-    const applyRecords = () => applyChanges(changes, changes);
-    if (countRecords(changes) > MAX_SMALL_WRITE_RECORD_COUNT)
-      writeQueue.enqueueLargeWrite(applyRecords);
-    else applyRecords();
+    applyChanges(changes, changes);
+    if (countRecords(changes) > MAX_SMALL_WRITE_RECORD_COUNT) writeQueue.markLargeWrite();
     return flushWrites();
   }
 
-  /** An interrupted pull resumes from its cursor, so it is never a large write. */
+  /** A pull has a progress of its own, so it is never a large write. */
   function mergePulledRecords(pulledChanges: RecordChanges): Promise<boolean> {
     const pulled = parseChanges(pulledChanges);
     const changes = selectIncomingChanges(getState(), pulled);
@@ -137,6 +135,8 @@ export function createAppStore({ storage, createId, logger }: AppStoreOptions): 
     }
     const { lists, months, deviceData, syncOutbox, hasQuarantinedValues, writes } = result.data;
     for (const { name, data } of writes) writeQueue.enqueue(name, data);
+    // This also clears the journal of an interrupted batch.
+    if (writes.length > 0) writeQueue.markLargeWrite();
     const records = createRecordState(lists, months);
     setState({
       ...INITIAL_STATE,

@@ -34,8 +34,6 @@ export const deviceDataSchemas = {
   linkedEntitlement: entitlementSchema,
   /** The ids of the latest timer commands, so that a second delivery changes nothing. */
   appliedCommandIds: z.array(z.string()),
-  /** Whether an earlier launch ended during a large write, such as a restore or an import. */
-  hasInterruptedWrite: z.boolean(),
   /** Names the automatic backup that this storage may replace. An emptied storage gets a new one. */
   backupSeriesId: z.nullable(z.string()),
   /** The date on which `backupSeriesId` was created. */
@@ -74,7 +72,6 @@ export const DEFAULT_DEVICE_DATA: DeviceData = {
   entitlement: null,
   linkedEntitlement: null,
   appliedCommandIds: [],
-  hasInterruptedWrite: false,
   backupSeriesId: null,
   backupSeriesStartDate: null,
   syncLink: null,

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStoreState, useAppStore } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
-import { dismissInterruptedWrite } from '../../store/actions/storageActions';
 import { spacing } from '../../theme/tokens';
 import { useBackupExport } from '../backups/useBackupExport';
 import { Notice } from '../ui/Notice';
@@ -27,21 +26,14 @@ function useWriteNotice(): ReactNode {
   const hasWriteFailed = useStoreState((state) => state.hasWriteFailed);
   const isWriteSlow = useStoreState((state) => state.isWriteSlow);
   const progress = useStoreState((state) => state.writeProgress);
-  const hasInterruptedWrite = useStoreState((state) => state.hasInterruptedWrite);
   if (isWriteSlow) return <SlowWriteNotice />;
   if (hasWriteFailed) {
     const retry = { label: t('common.retry'), onPress: store.flushWrites };
     return <Notice kind="error" message={t('common.writeFailed')} actions={[retry]} />;
   }
-  if (progress) {
-    const { storedCount, totalCount } = progress;
-    return (
-      <ProgressNotice message={t('storage.saving')} value={storedCount} maximum={totalCount} />
-    );
-  }
-  if (!hasInterruptedWrite) return null;
-  const dismiss = { label: t('storage.dismiss'), onPress: () => dismissInterruptedWrite(store) };
-  return <Notice kind="error" message={t('storage.interrupted')} actions={[dismiss]} />;
+  if (!progress) return null;
+  const { storedCount, totalCount } = progress;
+  return <ProgressNotice message={t('storage.saving')} value={storedCount} maximum={totalCount} />;
 }
 
 /** Every screen and sheet shows it outside its scroll view. */

@@ -3,9 +3,6 @@ import type { storage as english } from '../en/storage';
 export const storage: typeof english = {
   saving: 'Wird gesichert … Lass Afterbell geöffnet.',
   slow: 'Noch nicht gesichert: Der Speicher dieses Geräts antwortet nicht. Lass Afterbell geöffnet oder erstelle zur Sicherheit ein Backup.',
-  interrupted:
-    'Eine große Änderung, etwa ein Import, wurde unterbrochen. Ein Teil kann fehlen. Wiederhole sie: Nichts wird doppelt angelegt.',
-  dismiss: 'Verstanden',
   automatic: {
     title: 'Automatische Backups',
     footer:

@@ -1,9 +1,6 @@
 export const storage = {
   saving: 'Saving… Keep Afterbell open.',
   slow: 'Not saved yet: this device’s storage is not responding. Keep Afterbell open, or back up now to be safe.',
-  interrupted:
-    'A restore, import or other large change was cut off. Part of it may be missing. Repeat it: nothing is added twice.',
-  dismiss: 'Got it',
   automatic: {
     title: 'Automatic backups',
     footer:

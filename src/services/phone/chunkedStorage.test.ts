@@ -78,3 +78,22 @@ it('removes a value with its chunks, and no other value', async () => {
 
   expect([...rows.values.keys()]).toEqual(['short']);
 });
+
+it('removes the chunks that an earlier launch wrote', async () => {
+  const { storage, rows } = createAndroidStorage();
+  await storage.writeValue('month', LONG_TEXT);
+
+  await createChunkedStorage(rows, randomUUID).writeValue('month', '[]');
+
+  expect([...rows.values]).toEqual([['month', '[]']]);
+});
+
+it('lists the keys for the first write only', async () => {
+  const rows = createMemoryStorage();
+  const listKeys = jest.spyOn(rows, 'listKeys');
+  const storage = createChunkedStorage(rows, randomUUID);
+
+  for (const text of ['[]', LONG_TEXT, '[]']) await storage.writeValue('month', text);
+
+  expect(listKeys).toHaveBeenCalledTimes(1);
+});

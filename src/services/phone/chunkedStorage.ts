@@ -10,6 +10,10 @@ function getChunkKeyPrefix(key: string): string {
   return `${CHUNK_KEY_PREFIX}${key}#`;
 }
 
+function isChunkKey(key: string): boolean {
+  return key.startsWith(CHUNK_KEY_PREFIX);
+}
+
 function splitText(text: string): string[] {
   const chunks: string[] = [];
   for (let startIndex = 0; startIndex < text.length;) {
@@ -31,16 +35,34 @@ export function createChunkedStorage(
   storage: KeyValueStorage,
   createId: () => string,
 ): KeyValueStorage {
+  let storedChunkKeys: Set<string> | undefined;
+
+  /** Lists the keys once, so that a write does not grow with their number. */
+  async function getStoredChunkKeys(): Promise<Set<string>> {
+    storedChunkKeys ??= new Set((await storage.listKeys()).filter(isChunkKey));
+    return storedChunkKeys;
+  }
+
+  async function removeChunks(key: string, keptKeys: readonly string[] = []): Promise<void> {
+    const chunkKeys = await getStoredChunkKeys();
+    const staleKeys = [...chunkKeys].filter(
+      (chunkKey) => chunkKey.startsWith(getChunkKeyPrefix(key)) && !keptKeys.includes(chunkKey),
+    );
+    if (staleKeys.length > 0) await storage.removeValues(staleKeys);
+    for (const staleKey of staleKeys) chunkKeys.delete(staleKey);
+  }
+
   async function readChunk(chunkKey: string): Promise<string> {
     const chunk = await storage.readValue(chunkKey);
     if (chunk === null) throw new Error(`The chunk at key "${chunkKey}" is missing`);
     return chunk;
   }
 
-  async function writeChunks(keyPrefix: string, value: string): Promise<string[]> {
+  async function writeChunks(key: string, value: string): Promise<string[]> {
     const chunkKeys: string[] = [];
     for (const chunk of splitText(value)) {
-      const chunkKey = keyPrefix + createId();
+      const chunkKey = getChunkKeyPrefix(key) + createId();
+      (await getStoredChunkKeys()).add(chunkKey);
       await storage.writeValue(chunkKey, chunk);
       chunkKeys.push(chunkKey);
     }
@@ -48,8 +70,7 @@ export function createChunkedStorage(
   }
 
   return {
-    listKeys: async () =>
-      (await storage.listKeys()).filter((key) => !key.startsWith(CHUNK_KEY_PREFIX)),
+    listKeys: async () => (await storage.listKeys()).filter((key) => !isChunkKey(key)),
 
     async readValue(key) {
       const text = await storage.readValue(key);
@@ -59,21 +80,15 @@ export function createChunkedStorage(
     },
 
     async writeValue(key, value) {
-      const keyPrefix = getChunkKeyPrefix(key);
-      const chunkKeys = value.length > MAX_CHUNK_LENGTH ? await writeChunks(keyPrefix, value) : [];
+      const chunkKeys = value.length > MAX_CHUNK_LENGTH ? await writeChunks(key, value) : [];
       const manifest = MANIFEST_PREFIX + JSON.stringify(chunkKeys);
       await storage.writeValue(key, chunkKeys.length > 0 ? manifest : value);
-      const staleKeys = (await storage.listKeys()).filter(
-        (storedKey) => storedKey.startsWith(keyPrefix) && !chunkKeys.includes(storedKey),
-      );
-      if (staleKeys.length > 0) await storage.removeValues(staleKeys);
+      await removeChunks(key, chunkKeys);
     },
 
     async removeValues(keys) {
-      const chunkKeys = (await storage.listKeys()).filter((storedKey) =>
-        keys.some((key) => storedKey.startsWith(getChunkKeyPrefix(key))),
-      );
-      await storage.removeValues([...keys, ...chunkKeys]);
+      await storage.removeValues(keys);
+      for (const key of keys) await removeChunks(key);
     },
   };
 }

@@ -10,10 +10,6 @@ import type { BackupDirectory } from '../../services/backupDirectory';
 import type { AppStore } from '../appStore';
 import { selectAllRecords, selectIsOnboarded } from '../selectors';
 
-export function dismissInterruptedWrite(store: AppStore): Promise<boolean> {
-  return store.saveDeviceData('hasInterruptedWrite', false);
-}
-
 /** Resolves to `false` when the storage fails. */
 export async function deleteQuarantinedValues(store: AppStore): Promise<boolean> {
   try {

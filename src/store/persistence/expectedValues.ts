@@ -6,10 +6,7 @@ import { getPartitionName } from './storageFormat';
 
 const DEVICE_DATA_KEYS = Object.keys(DEFAULT_DEVICE_DATA) as DeviceDataKey[];
 
-/**
- * Returns the data, by name, that loading needs to rebuild `state`. Device data comes last, so that
- * a sync cursor is never stored ahead of its records.
- */
+/** Returns the data, by name, that loading needs to rebuild `state`. */
 export function getExpectedValues(state: StoreState): Map<string, unknown> {
   const values = new Map<string, unknown>();
   for (const type of LIST_TYPES) {

@@ -128,6 +128,10 @@ it('writes nothing at the second launch', async () => {
   expect(storage.writtenKeys).toEqual([]);
 });
 
+function listDataValues({ values }) {
+  return new Map([...values].filter(([key]) => key !== 'afterbell/sentinel'));
+}
+
 it('completes the migration after an interruption at any write', async () => {
   const storage = createMemoryStorage(STORED_VALUES);
   const crashPoints: [string, string][][] = [];
@@ -142,7 +146,7 @@ it('completes the migration after an interruption at any write', async () => {
   for (const values of crashPoints) {
     const restartedStorage = createMemoryStorage(values);
     expect(exportRecords(await loadStore(restartedStorage))).toEqual(expectedRecords);
-    expect(restartedStorage.values).toEqual(storage.values);
+    expect(listDataValues(restartedStorage)).toEqual(listDataValues(storage));
   }
 });
 

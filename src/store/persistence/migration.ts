@@ -1,4 +1,3 @@
-import * as z from 'zod/mini';
 import { convertFormat1Part } from '../../domain/records/format1';
 import { selectNewerVersions } from '../../domain/records/merge';
 import {
@@ -7,18 +6,9 @@ import {
   type RecordSet,
   type TimeEntry,
 } from '../../domain/records/records';
-import { recordListSchemas } from '../../domain/records/recordSchemas';
 import { mapRecordSet, toRecordSet, upsertRecordSet } from '../../domain/records/recordSet';
 import type { ValueWrite } from '../storedRecords';
 import { getPartitionName, parsePartitionName } from './storageFormat';
-
-/**
- * Holds all converted lists while they are written, and then `null`. The lists are converted
- * together, so a launch after an interruption must not convert the remaining ones alone.
- */
-export const JOURNAL_NAME = 'migrationJournal';
-
-export const journalSchema = z.nullable(z.omit(z.object(recordListSchemas), { entries: true }));
 
 export interface RecordValues {
   lists: Partial<RecordLists>;
@@ -49,23 +39,17 @@ function convertLists(
 }
 
 /**
- * Adds the values of format 1 to `current`, and returns the writes that replace them. The writes
- * must keep their order. The storage is complete after each of them.
+ * Adds the values of format 1 to `current`, and returns the writes that replace them. The lists are
+ * converted together, so the writes must be stored atomically.
  */
 export function migrateValues(
   current: RecordValues,
   format1Values: ReadonlyMap<string, unknown>,
-  journal: RecordLists | null,
 ): RecordValues & { writes: ValueWrite[] } {
   const format1Lists = [...format1Values].filter(([name]) => !parsePartitionName(name));
-  const lists =
-    journal ?? (format1Lists.length > 0 ? convertLists(format1Lists, current.lists) : null);
+  const lists = format1Lists.length > 0 ? convertLists(format1Lists, current.lists) : null;
   const writes: ValueWrite[] = lists
-    ? [
-        { name: JOURNAL_NAME, data: lists },
-        ...LIST_TYPES.map((type) => ({ name: type, data: lists[type] })),
-        { name: JOURNAL_NAME, data: null },
-      ]
+    ? LIST_TYPES.map((type) => ({ name: type, data: lists[type] }))
     : [];
 
   const months = new Map(current.months);

@@ -1,23 +1,19 @@
 import * as z from 'zod/mini';
 import { FORMAT_1_TYPES } from '../../domain/records/format1';
-import { LIST_TYPES, type RecordLists } from '../../domain/records/records';
+import { LIST_TYPES } from '../../domain/records/records';
 import { isTimeEntry, recordListSchemas } from '../../domain/records/recordSchemas';
 import type { Logger } from '../../services/logger';
 import type { KeyValueStorage } from '../../services/storage';
 import type { SyncOutbox } from '../../sync/syncOutbox';
 import { type DeviceData, deviceDataSchemas, type Preferences } from '../deviceData';
 import type { ValueWrite } from '../storedRecords';
-import {
-  isValidFormat1Value,
-  JOURNAL_NAME,
-  journalSchema,
-  migrateValues,
-  type RecordValues,
-} from './migration';
+import { JOURNAL_NAME, journalSchema } from './journal';
+import { isValidFormat1Value, migrateValues, type RecordValues } from './migration';
 import { joinOutboxChunks, outboxChunkSchema, parseOutboxChunkName } from './outboxChunks';
 import {
   type DecodeFailure,
   decodeValue,
+  FORMAT_VERSION,
   isQuarantineName,
   parsePartitionName,
   parseStorageKey,
@@ -33,7 +29,7 @@ export interface StoredData extends RecordValues {
   deviceData: Partial<DeviceData>;
   syncOutbox: SyncOutbox;
   hasQuarantinedValues: boolean;
-  /** The writes that migrate the storage to the current format. */
+  /** The writes that complete an interrupted batch, and that migrate to the current format. */
   writes: ValueWrite[];
 }
 
@@ -41,12 +37,10 @@ interface ReadValues extends RecordValues {
   deviceData: Partial<DeviceData>;
   outboxChunks: Map<number, string[]>;
   format1Values: Map<string, unknown>;
-  journal: RecordLists | null;
+  journalWrites: ValueWrite[];
 }
 
-const storedValueSchema = z.partial(
-  z.object({ ...recordListSchemas, ...deviceDataSchemas, [JOURNAL_NAME]: journalSchema }),
-);
+const storedValueSchema = z.partial(z.object({ ...recordListSchemas, ...deviceDataSchemas }));
 
 export async function listNames(storage: KeyValueStorage): Promise<string[]> {
   return (await storage.listKeys()).flatMap((key) => parseStorageKey(key) ?? []);
@@ -67,6 +61,7 @@ function readTexts(storage: KeyValueStorage, names: readonly string[], logger: L
 
 /** Adds `data` to `values` if it is valid under `name`, and returns whether it was. */
 function addValue(values: ReadValues, name: string, data: unknown, version: number): boolean {
+  if (name === JOURNAL_NAME) return addJournal(values, data);
   const month = parsePartitionName(name);
   if (version === 1 && (month !== null || FORMAT_1_TYPES.some((type) => type === name))) {
     values.format1Values.set(name, data);
@@ -84,10 +79,18 @@ function addValue(values: ReadValues, name: string, data: unknown, version: numb
     return keys !== undefined;
   }
   const value = storedValueSchema.safeParse({ [name]: data }).data;
-  if (name === JOURNAL_NAME) values.journal = value?.[JOURNAL_NAME] ?? null;
-  else if (LIST_TYPES.some((type) => type === name)) Object.assign(values.lists, value);
+  if (LIST_TYPES.some((type) => type === name)) Object.assign(values.lists, value);
   else if (name in deviceDataSchemas) Object.assign(values.deviceData, value);
   return value !== undefined;
+}
+
+function addJournal(values: ReadValues, data: unknown): boolean {
+  const journal = journalSchema.safeParse(data);
+  if (!journal.success) return false;
+  const writes = Object.entries(journal.data ?? {}).map(([name, data]) => ({ name, data }));
+  if (!writes.every(({ name, data }) => addValue(values, name, data, FORMAT_VERSION))) return false;
+  values.journalWrites = writes;
+  return true;
 }
 
 /** Reads and validates everything. A value that cannot be read is an error, never an empty value. */
@@ -108,10 +111,13 @@ export async function readStorage(
     deviceData: {},
     outboxChunks: new Map(),
     format1Values: new Map(),
-    journal: null,
+    journalWrites: [],
   };
   const errors: ReadError[] = [];
+  // The journal is read first, because it supersedes the values that it names.
+  names.sort((left, right) => Number(right === JOURNAL_NAME) - Number(left === JOURNAL_NAME));
   for (const [name, text] of await readTexts(storage, names, logger)) {
+    if (values.journalWrites.some((write) => write.name === name)) continue;
     if (text === null) {
       errors.push({ name, cause: 'readFailed' });
       continue;
@@ -122,12 +128,14 @@ export async function readStorage(
       errors.push({ name, text, cause: 'corrupt' });
     }
   }
-  const { deviceData, format1Values, journal } = values;
+  const { deviceData, format1Values, journalWrites } = values;
   // The recovery screen follows the appearance setting.
   if (errors.length > 0) return { errors, preferences: deviceData.preferences };
+  const migrated = migrateValues(values, format1Values);
   return {
     data: {
-      ...migrateValues(values, format1Values, journal),
+      ...migrated,
+      writes: [...journalWrites, ...migrated.writes],
       deviceData,
       syncOutbox: joinOutboxChunks(values.outboxChunks),
       hasQuarantinedValues,

@@ -39,8 +39,12 @@ export function isQuarantineName(name: string): boolean {
   return name.startsWith(QUARANTINE_NAME_PREFIX);
 }
 
+export function encodeJson(dataJson: string, version = FORMAT_VERSION): string {
+  return `{"version":${version},"data":${dataJson}}`;
+}
+
 export function encodeValue(data: unknown, version = FORMAT_VERSION): string {
-  return JSON.stringify({ version, data });
+  return encodeJson(JSON.stringify(data), version);
 }
 
 export function decodeValue(

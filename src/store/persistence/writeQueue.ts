@@ -1,11 +1,13 @@
 import type { Logger } from '../../services/logger';
 import { createSerialTask } from '../../services/serialTask';
 import type { KeyValueStorage } from '../../services/storage';
-import type { DeviceDataKey } from '../deviceData';
-import { encodeValue, toStorageKey } from './storageFormat';
+import type { ValueWrite } from '../storedRecords';
+import { needsJournal, type SerializedWrite, serializeWrite, toJournaledWrites } from './journal';
+import { encodeJson, toStorageKey } from './storageFormat';
 
 const SLOW_WRITE_THRESHOLD_MS = 4000;
-const INTERRUPTION_MARKER: DeviceDataKey = 'hasInterruptedWrite';
+/** Written once, so it is missing only from a storage that is new or was emptied. */
+const SENTINEL_NAME = 'sentinel';
 
 export interface WriteStatus {
   /** Whether a change is in memory only, because its write failed. */
@@ -23,13 +25,10 @@ export const IDLE_WRITE_STATUS: WriteStatus = {
 };
 
 export interface WriteQueue {
-  /** `data` must not be mutated afterwards: it is serialized when it reaches the queue head. */
+  /** `data` must not be mutated afterwards: it is serialized when its batch starts. */
   enqueue(name: string, data: unknown): void;
-  /**
-   * Reports the progress of the writes that `enqueueWrites` adds. Until the last one is stored,
-   * the storage holds `hasInterruptedWrite: true`, which the next launch finds after a crash.
-   */
-  enqueueLargeWrite(enqueueWrites: () => void): void;
+  /** Makes the next batch use the journal and report its progress. */
+  markLargeWrite(): void;
   /** Resolves to `true` once everything enqueued is stored, and to `false` if a write fails. */
   flush(): Promise<boolean>;
   hasPendingWrites(): boolean;
@@ -40,16 +39,22 @@ interface WriteQueueOptions {
   logger: Logger;
   /** Returns the data, by name, that the storage must hold when the queue is empty. */
   getExpectedValues: () => ReadonlyMap<string, unknown>;
-  onStatusChange: (change: Partial<WriteStatus & { hasInterruptedWrite: false }>) => void;
+  onStatusChange: (status: WriteStatus) => void;
 }
 
 /**
  * Writes one value at a time, in order. A failed write stays at the queue head for a retry. A slow
  * write is never repeated, because it could still complete and overwrite a newer value.
+ *
+ * A batch takes everything that is enqueued, so the records that an action saves without an `await`
+ * between them are stored atomically.
  */
 export function createWriteQueue(options: WriteQueueOptions): WriteQueue {
   const { storage, logger, getExpectedValues, onStatusChange } = options;
-  const pendingWrites: { name: string; data: unknown }[] = [];
+  const enqueuedWrites: ValueWrite[] = [];
+  /** The remaining writes of the batch in progress. */
+  let batchWrites: SerializedWrite[] = [];
+  let isNextBatchLarge = false;
   let status = IDLE_WRITE_STATUS;
   let slowWriteTimeoutId: ReturnType<typeof setTimeout> | undefined;
 
@@ -65,16 +70,24 @@ export function createWriteQueue(options: WriteQueueOptions): WriteQueue {
   }
 
   function enqueue(name: string, data: unknown): void {
-    pendingWrites.push({ name, data });
+    enqueuedWrites.push({ name, data });
   }
 
-  function enqueueLargeWrite(enqueueWrites: () => void): void {
-    enqueue(INTERRUPTION_MARKER, true);
-    enqueueWrites();
-    enqueue(INTERRUPTION_MARKER, false);
-    const storedCount = status.writeProgress?.storedCount ?? 0;
-    setStatus('writeProgress', { storedCount, totalCount: storedCount + pendingWrites.length });
-    onStatusChange({ hasInterruptedWrite: false });
+  function markLargeWrite(): void {
+    isNextBatchLarge = true;
+  }
+
+  function hasPendingWrites(): boolean {
+    return batchWrites.length > 0 || enqueuedWrites.length > 0;
+  }
+
+  function startBatch(): void {
+    const writes = enqueuedWrites.splice(0);
+    const isLarge = isNextBatchLarge;
+    isNextBatchLarge = false;
+    batchWrites =
+      isLarge || needsJournal(writes) ? toJournaledWrites(writes) : writes.map(serializeWrite);
+    if (isLarge) setStatus('writeProgress', { storedCount: 0, totalCount: batchWrites.length });
   }
 
   function advanceProgress(): void {
@@ -88,42 +101,53 @@ export function createWriteQueue(options: WriteQueueOptions): WriteQueue {
     restartSlowWriteTimeout();
   }
 
-  async function writePendingValues(): Promise<boolean> {
-    for (let write = pendingWrites[0]; write; write = pendingWrites[0]) {
+  async function writeBatch(): Promise<boolean> {
+    for (let write = batchWrites[0]; write; write = batchWrites[0]) {
       try {
-        await storage.writeValue(toStorageKey(write.name), encodeValue(write.data));
+        await storage.writeValue(toStorageKey(write.name), encodeJson(write.dataJson));
       } catch (error) {
         logger.logError(`Writing "${write.name}" failed`, error);
         return false;
       }
-      pendingWrites.shift();
+      batchWrites.shift();
       advanceProgress();
     }
     return true;
   }
 
-  /** A browser can clear the site's data, and Android can delete its database, while the app runs. */
+  async function writePendingValues(): Promise<boolean> {
+    while (hasPendingWrites()) {
+      if (batchWrites.length === 0) startBatch();
+      if (!(await writeBatch())) return false;
+    }
+    return true;
+  }
+
+  /**
+   * A browser can clear the site's data, and Android can delete its database, while the app runs.
+   * Resolves to `null` if the sentinel shows that neither happened.
+   */
+  async function listMissingValues(): Promise<ValueWrite[] | null> {
+    if ((await storage.readValue(toStorageKey(SENTINEL_NAME))) !== null) return null;
+    const storedKeys = new Set(await storage.listKeys());
+    const enqueuedNames = new Set(enqueuedWrites.map(({ name }) => name));
+    return [...getExpectedValues()]
+      .filter(([name]) => !storedKeys.has(toStorageKey(name)) && !enqueuedNames.has(name))
+      .map(([name, data]) => ({ name, data }));
+  }
+
   async function rewriteMissingValues(): Promise<boolean> {
-    const expectedNames = [...getExpectedValues().keys()];
-    const keys = await storage.listKeys().catch((error: unknown) => {
-      logger.logError('Listing the storage keys after a write failed', error);
+    const missingValues = await listMissingValues().catch((error: unknown) => {
+      logger.logError('Checking the storage after a write failed', error);
     });
-    if (!keys) return true;
-    const storedKeys = new Set(keys);
-    const missingNames = new Set(
-      expectedNames.filter((name) => !storedKeys.has(toStorageKey(name))),
-    );
-    if (missingNames.size === 0) return true;
-    enqueueLargeWrite(() => {
-      for (const [name, data] of getExpectedValues()) {
-        if (missingNames.has(name)) enqueue(name, data);
-      }
-    });
+    if (!missingValues) return true;
+    enqueuedWrites.push({ name: SENTINEL_NAME, data: true }, ...missingValues);
+    if (missingValues.length > 0) markLargeWrite();
     return writePendingValues();
   }
 
   async function flush(): Promise<boolean> {
-    if (pendingWrites.length === 0) return true;
+    if (!hasPendingWrites()) return true;
     restartSlowWriteTimeout();
     const isStored = (await writePendingValues()) && (await rewriteMissingValues());
     clearTimeout(slowWriteTimeoutId);
@@ -132,10 +156,5 @@ export function createWriteQueue(options: WriteQueueOptions): WriteQueue {
     return isStored;
   }
 
-  return {
-    enqueue,
-    enqueueLargeWrite,
-    flush: createSerialTask(flush),
-    hasPendingWrites: () => pendingWrites.length > 0,
-  };
+  return { enqueue, markLargeWrite, flush: createSerialTask(flush), hasPendingWrites };
 }
