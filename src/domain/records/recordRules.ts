@@ -26,6 +26,7 @@ export interface RecordRules<Item> {
 }
 
 const ERASED_DATE = '2000-01-01';
+const NOTE_SEPARATOR = ' · ';
 
 /** Returns `record` itself if its category is unchanged. */
 export function mapCategoryId<Item extends { categoryId: string }>(
@@ -42,13 +43,15 @@ function mapBudgetCategoryIds(budget: Budget, mapId: IdMapper): Budget {
   return { ...budget, categoryIds: [...new Set(categoryIds.map(mapId))] };
 }
 
-/** The note of a public holiday is its name, which differs only by language. */
-function combineNotes(kept: Absence, { note }: Absence): Absence | null {
-  if (kept.note === '') return { ...kept, note };
-  if (kept.type === 'publicHoliday' || kept.note.toLowerCase().includes(note.toLowerCase()))
-    return kept;
-  const joinedNote = `${kept.note} · ${note}`;
-  return joinedNote.length <= MAX_NOTE_LENGTH ? { ...kept, note: joinedNote } : null;
+/** Appends each part of the duplicate's note that `kept` lacks. A note can be a joined one. */
+function combineNotes(kept: Absence, duplicate: Absence): Absence | null {
+  const keptParts = kept.note.toLowerCase().split(NOTE_SEPARATOR);
+  const addedParts = duplicate.note
+    .split(NOTE_SEPARATOR)
+    .filter((part) => part !== '' && !keptParts.includes(part.toLowerCase()));
+  if (addedParts.length === 0) return kept;
+  const note = [kept.note, ...addedParts].filter(Boolean).join(NOTE_SEPARATOR);
+  return note.length <= MAX_NOTE_LENGTH ? { ...kept, note } : null;
 }
 
 function combineSlots(kept: TimetableSlot, duplicate: TimetableSlot): TimetableSlot {
