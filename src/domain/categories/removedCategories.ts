@@ -7,9 +7,6 @@ import {
   toRedirects,
 } from '../records/redirects';
 
-/** For a category that has to return although no device has its name any more. */
-const LOST_NAME = '?';
-
 type CategoryLists = Pick<RecordLists, 'categories' | 'timetableSlots'>;
 
 /**
@@ -34,25 +31,25 @@ function listNeededCategories(
   });
 }
 
-/** Returns `categories` with the needed tombstones undeleted. */
+/**
+ * Returns `categories` with the needed tombstones undeleted. One whose name is erased stays deleted
+ * until `completeNeededTombstones` finds the name, and its records have an unknown category.
+ */
 export function undeleteNeededCategories(
   lists: CategoryLists,
   entryCategoryIds: Iterable<string>,
 ): Category[] {
   const replacementIds = getReplacementIds(lists.categories);
-  // One category breaks a cycle, and every device selects the same: named first, then by id.
-  const candidates = listNeededCategories(lists, entryCategoryIds).sort(
-    (left, right) =>
-      Number(left.name === '') - Number(right.name === '') || compareIds(left, right),
-  );
+  // One category breaks a cycle, and every device selects the same.
+  const candidates = listNeededCategories(lists, entryCategoryIds)
+    .filter(({ name }) => name !== '')
+    .sort(compareIds);
   const shouldUndelete = ({ id }: Category) => {
     const chain = listReplacementChain(replacementIds, id);
     return candidates.find((candidate) => chain.includes(candidate.id))?.id === id;
   };
   return lists.categories.map((category) =>
-    shouldUndelete(category)
-      ? { ...markUndeleted(category), name: category.name || LOST_NAME }
-      : category,
+    shouldUndelete(category) ? markUndeleted(category) : category,
   );
 }
 

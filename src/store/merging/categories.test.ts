@@ -123,13 +123,30 @@ it('keeps the replacement when the other device deletes the category later as un
   ]);
 });
 
-it('lists a deleted category that an entry uses although its name is lost', async () => {
-  const [store] = await createSyncedDevices();
-  await deleteCategory(store, tests, null);
+describe('an entry that arrives for a deleted category whose name is erased', () => {
+  async function pullEntryAfterDeletion() {
+    const [deviceA, deviceB] = await createSyncedDevices();
+    await deleteCategory(deviceA, tests, null);
+    await saveEntry(deviceB, twoHours);
+    await deviceA.mergePulledRecords({ entries: exportRecords(deviceB).entries });
+    return [deviceA, deviceB];
+  }
 
-  await store.mergePulledRecords({ entries: [twoHours] });
+  it('counts without adding a category', async () => {
+    const [deviceA] = await pullEntryAfterDeletion();
 
-  expect(getMinutesByCategory(store)).toEqual({ '?': 120 });
+    expect(getMinutesByCategory(deviceA)).toEqual({ Unknown: 120 });
+    expect(deviceA.getState().categories).toHaveLength(5);
+  });
+
+  it('has its category once the other device has synchronized', async () => {
+    const [deviceA, deviceB] = await pullEntryAfterDeletion();
+
+    await deviceB.mergePulledRecords({ categories: exportRecords(deviceA).categories });
+    await deviceA.mergePulledRecords({ categories: exportRecords(deviceB).categories });
+
+    expect(getMinutesByCategory(deviceA)).toEqual({ Tests: 120 });
+  });
 });
 
 it('follows a replacement that arrives before its target', async () => {

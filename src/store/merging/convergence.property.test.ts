@@ -124,7 +124,7 @@ it(
         const [visible, ...others] = [...devices, newDevice, restartedDevice].map(getVisibleState);
         expect(others).toEqual([visible, visible, visible, visible]);
         expect(visible.minutesByCategory).not.toHaveProperty('Unknown');
-        expect(visible.categoryNames).not.toContain('?');
+        expect(visible.categoryNames).not.toContain('');
         expect(visible.weeklyHoursByDate).not.toEqual({});
         expect(visible.entries.filter(isRunning).length).toBeLessThanOrEqual(1);
         expectNoDuplicates(visible.categoryNames.map(toCategoryNameKey));
