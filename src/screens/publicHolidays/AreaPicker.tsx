@@ -5,6 +5,7 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { Row } from '../../components/ui/Row';
 import { RowList } from '../../components/ui/RowList';
 import { TextField } from '../../components/ui/TextField';
+import { foldText } from '../../domain/search/foldText';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { AreaLevel } from './useAreaSelection';
 
@@ -17,15 +18,6 @@ interface AreaPickerProps {
   onClose: () => void;
 }
 
-/** Ignores letter case and diacritics. */
-function toSearchText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-    .trim();
-}
-
 /** Replaces the sheet's content. Close and Android's Back return to the form. */
 export function AreaPicker({ level, onSelect, onClose }: AreaPickerProps) {
   const { t } = useLocale();
@@ -34,11 +26,11 @@ export function AreaPicker({ level, onSelect, onClose }: AreaPickerProps) {
   usePreventRemove(true, onClose);
 
   const noArea = { code: '', name: t('holidays.public.noArea'), searchNames: [] };
-  const searchText = toSearchText(query);
+  const searchText = foldText(query.trim());
   const areas = (level.index > 0 ? [noArea, ...level.areas] : level.areas).filter(
     ({ code, name, searchNames }) =>
-      [name, ...searchNames].some((text) => toSearchText(text).includes(searchText)) ||
-      toSearchText(code) === searchText,
+      [name, ...searchNames].some((text) => foldText(text).includes(searchText)) ||
+      foldText(code) === searchText,
   );
 
   return (
