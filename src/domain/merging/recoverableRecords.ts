@@ -1,7 +1,7 @@
+import { wasMovedByFormat1Deletion } from '../records/format1References';
 import { isNewerVersion, stampChange } from '../records/merge';
 import { type Category, omitDeleted, type RecordSet, type TimeEntry } from '../records/records';
 import { createRecordSet } from '../records/recordSet';
-import { MS_PER_MINUTE } from '../time/calendarDate';
 
 /**
  * Returns the incoming records that the device has deleted since, in versions that win the merge.
@@ -26,11 +26,10 @@ export function selectRecoverableRecords(
 
 type CategoryReference = Pick<TimeEntry, 'id' | 'updatedAt' | 'deleted' | 'categoryId'>;
 
-/** A tombstone that was converted from format 1 names no replacement, but has the move's time. */
 function wasMovedByDeletion(record: CategoryReference, tombstone: Category): boolean {
   return tombstone.replacedById
     ? record.categoryId === tombstone.replacedById && record.updatedAt >= tombstone.updatedAt
-    : Math.abs(record.updatedAt - tombstone.updatedAt) < MS_PER_MINUTE;
+    : wasMovedByFormat1Deletion(record, tombstone);
 }
 
 /**

@@ -2,13 +2,14 @@ import * as z from 'zod/mini';
 import { NO_ANNUAL_HOURS } from '../schedules/workSchedule';
 import { createInitialWeekChange } from '../timetable/rotation';
 import { convertContractHours } from './format1Budgets';
+import { isFormat1SuggestionId } from './format1References';
 import { toCanonicalJson } from './merge';
 import { eraseIfDeleted } from './recordRules';
 import { type RecordSet, type RecordType, type TimeEntry } from './records';
 import { findInvalidType, parseRecordSet, type RecordSetResult } from './recordSchemas';
 import { createRecordSet, toRecordSet } from './recordSet';
 
-// With format1Budgets.ts, the only code that knows format 1, in which 1.0.0 stored records and wrote backups.
+// Only the format1*.ts files know the records of format 1, which 1.0.0 stored and backed up.
 
 export const FORMAT_1_TYPES = [
   'categories',
@@ -55,11 +56,8 @@ function convertReferenceWeek({ weekAStartDate, updatedAt }: Format1Records['set
   return weekAStartDate === null ? [] : { ...createInitialWeekChange(weekAStartDate), updatedAt };
 }
 
-/** The id of a confirmed suggestion ends in its date, and a later part's in its first minute. */
-const SUGGESTION_ID_PATTERN = /_\d{4}-\d{2}-\d{2}(_\d+)?$/;
-
 function convertEntrySource(entry: TimeEntry): TimeEntry {
-  return SUGGESTION_ID_PATTERN.test(entry.id) ? { ...entry, source: 'timetable' } : entry;
+  return isFormat1SuggestionId(entry.id) ? { ...entry, source: 'timetable' } : entry;
 }
 
 /** A type that is missing in the result is empty. */

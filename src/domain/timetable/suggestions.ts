@@ -1,6 +1,7 @@
 import type { DayReport } from '../counting/report';
 import { sumBy } from '../counting/sum';
 import { type EntryDraft, resolveEntryDraft } from '../entries/entryDraft';
+import { getFormat1SuggestionId } from '../records/format1References';
 import type { TimeEntry, TimetableSlot } from '../records/records';
 import { addDays, type CalendarDate, MINUTES_PER_DAY, MS_PER_MINUTE } from '../time/calendarDate';
 import { type DayInterval, getIntervalMinutes, subtractIntervals } from '../time/dayInterval';
@@ -49,10 +50,9 @@ export function listDecisionIds(
       !dateSlots.some(({ startMinuteOfDay }) => startMinuteOfDay === version.startMinuteOfDay),
   );
   const versions = [slot, ...movedVersions];
-  // An entry that was converted from format 1 has the id of its slot and its date.
   const convertedIds = weekdaySlots
     .filter((other) => versions.some((item) => item.startMinuteOfDay === other.startMinuteOfDay))
-    .map(({ id }) => `${id}_${date}`);
+    .map(({ id }) => getFormat1SuggestionId(id, date));
   return [...versions.map((version) => getSuggestionId(version, date)), ...convertedIds];
 }
 
