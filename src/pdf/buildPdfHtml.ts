@@ -4,9 +4,10 @@ import { renderAbsenceTable } from './sections/absenceTable';
 import { renderBudgetTable } from './sections/budgetTable';
 import { renderCategoryChart } from './sections/categoryChart';
 import { renderClassTable } from './sections/classTable';
-import { renderClosing } from './sections/closing';
 import { renderEntryTable } from './sections/entryTable';
 import { renderPlanExplanation } from './sections/planExplanation';
+import { renderRecordingMethods } from './sections/recordingMethods';
+import { renderSignedTables } from './sections/signedTables';
 import { renderBalanceStatement, renderPersonalStatement } from './sections/statements';
 import { renderSummary } from './sections/summary';
 import { renderWeeklyChart } from './sections/weeklyChart';
@@ -18,6 +19,7 @@ export function buildPdfHtml(input: PdfInput): string {
   const content = buildPdfContent(input);
   const { options, range, locale } = content;
   const hasRecordedTime = content.report.recordedMinutes > 0;
+  const entryBlocks = options.includesEntries ? renderEntryTable(content) : [];
   const sections = [
     renderSummary(content),
     renderBalanceStatement(content),
@@ -25,14 +27,13 @@ export function buildPdfHtml(input: PdfInput): string {
     renderWeeklyChart(content),
     renderCategoryChart(content),
     renderPlanExplanation(content),
+    renderRecordingMethods(content),
     options.includesOffHours && hasRecordedTime && renderOffHours(content),
     options.includesLongHours && hasRecordedTime && renderLongHours(content),
     options.includesClasses && renderClassTable(content),
     options.includesBudgets && renderBudgetTable(content),
-    renderWeeklyTable(content),
     renderAbsenceTable(content),
-    options.includesEntries && renderEntryTable(content),
-    renderClosing(content),
+    renderSignedTables([...renderWeeklyTable(content), ...entryBlocks], content),
   ];
   const title = locale.t('exports.pdf.title');
   return buildDocument({ title, period: locale.formatDateRange(range), sections }, content);

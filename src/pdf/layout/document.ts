@@ -37,7 +37,7 @@ function renderHeader({ title, period }: DocumentParts, context: DocumentContext
   </header>`;
 }
 
-/** The signatures can land on a page of their own, so `subjectParts` identify what is signed. */
+/** `subjectParts` identify what is signed, since the document's header may be on another page. */
 export function renderSignatures(
   subjectParts: readonly HtmlValue[],
   { settings, locale: { t } }: DocumentContext,

@@ -38,9 +38,11 @@ h1 { font-size: 26px; line-height: 32px; letter-spacing: -0.4px }
 .name { font-size: 14px; line-height: 20px; font-weight: 700 }
 
 section { break-inside: avoid; margin-bottom: 18px }
+section.continued { margin-bottom: 6px }
 body > :last-child { margin-bottom: 0 }
 h2 { break-after: avoid; margin-bottom: 5px; font-size: 13px; line-height: 18px }
-.subsections section { margin-top: -8px }
+.subsections { margin-bottom: 18px }
+.subsections section:not(.continued) { margin-bottom: 10px }
 .subsections h2 { margin-bottom: 0; font-size: 11px }
 
 dl { display: flex; margin-bottom: 6px }

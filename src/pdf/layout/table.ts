@@ -1,12 +1,15 @@
+import { sumBy } from '../../domain/counting/sum';
 import { html, type Html, type HtmlValue, renderUserText } from './html';
 
 export const NO_VALUE = '–';
 
 /**
  * WebKit, which prints on iOS, neither repeats a table's header nor avoids row breaks. So a long
- * table is split into unbreakable blocks that fit the smallest page, each with its own header.
+ * table is split into unbreakable blocks, each with its own header. Four fit the smallest page, so
+ * a block that moves to the next page leaves about a quarter of a page empty at most.
  */
-const MAX_BLOCK_LINE_COUNT = 54;
+const BLOCK_LINE_COUNT = 13;
+const PAGE_LINE_COUNT = 4 * BLOCK_LINE_COUNT;
 const NOTE_CHARACTERS_PER_LINE = 105;
 /** The capacity of the narrowest column that holds a user's text. */
 const CELL_CHARACTERS_PER_LINE = 32;
@@ -41,22 +44,30 @@ function estimateLineCount({ wrappingText = '', note }: TableRow): number {
   );
 }
 
-/** Returns the rows of each page. */
-export function splitIntoBlocks(rows: readonly TableRow[]): TableRow[][] {
-  let block: TableRow[] = [];
-  let blockLineCount = 0;
-  const blocks = [block];
-  for (const row of rows) {
-    const rowLineCount = estimateLineCount(row);
-    if (block.length > 0 && blockLineCount + rowLineCount > MAX_BLOCK_LINE_COUNT) {
-      block = [];
-      blockLineCount = 0;
-      blocks.push(block);
+export function estimatePageCount(rows: readonly TableRow[]): number {
+  let pageCount = 0;
+  let freeLineCount = 0;
+  for (const lineCount of rows.map(estimateLineCount)) {
+    if (lineCount > freeLineCount) {
+      pageCount += 1;
+      freeLineCount = PAGE_LINE_COUNT;
     }
-    block.push(row);
-    blockLineCount += rowLineCount;
+    freeLineCount -= lineCount;
   }
-  return blocks;
+  return pageCount;
+}
+
+/** Returns blocks of about equal height, so that the last one is no single row. */
+function splitIntoBlocks(rows: readonly TableRow[]): TableRow[][] {
+  const lineCount = sumBy(rows, estimateLineCount);
+  const blockCount = Math.ceil(lineCount / BLOCK_LINE_COUNT);
+  const blocks = Array.from({ length: blockCount }, (): TableRow[] => []);
+  let lineIndex = 0;
+  for (const row of rows) {
+    blocks[Math.floor((lineIndex * blockCount) / lineCount)]?.push(row);
+    lineIndex += estimateLineCount(row);
+  }
+  return blocks.filter((block) => block.length > 0);
 }
 
 export function renderTable({ columns, rows, totalCells }: Table): Html {
@@ -108,13 +119,13 @@ export function renderSection(title: HtmlValue, content: HtmlValue): Html {
   </section>`;
 }
 
-/** Renders a table of any length as one section per page. The total follows the last row. */
-export function renderPagedTable(title: string, table: Table): Html[] {
-  return splitIntoBlocks(table.rows).map((rows, index, blocks) => {
-    const totalCells = index === blocks.length - 1 ? table.totalCells : undefined;
-    return renderSection(
-      blocks.length > 1 ? `${title} (${index + 1}/${blocks.length})` : title,
-      renderTable({ columns: table.columns, rows, totalCells }),
-    );
+/** Renders a table of any length as one section per block. The total follows the last row. */
+export function renderPagedTable(title: string, { columns, rows, totalCells }: Table): Html[] {
+  return splitIntoBlocks(rows).map((blockRows, index, blocks) => {
+    const isLast = index === blocks.length - 1;
+    return html`<section class="${!isLast && 'continued'}">
+      ${index === 0 && html`<h2>${title}</h2>`}
+      ${renderTable({ columns, rows: blockRows, totalCells: isLast ? totalCells : undefined })}
+    </section>`;
   });
 }

@@ -2,21 +2,20 @@ import type { TimeEntry } from '../../domain/records/records';
 import { type EntryRow, listEntryRows } from '../../domain/reports/entryRows';
 import { getRecordingMethod } from '../../domain/reports/recordingMethods';
 import { formatDuration } from '../../domain/time/duration';
-import { type HtmlValue, joinParts, renderUserText } from '../layout/html';
-import { NO_VALUE, renderPagedTable, splitIntoBlocks, type TableRow } from '../layout/table';
+import { type Html, joinParts, renderUserText } from '../layout/html';
+import { estimatePageCount, NO_VALUE, renderPagedTable, type TableRow } from '../layout/table';
 import type { PdfContent, PdfOptions } from '../pdfContent';
 
 /** Estimates the pages of the list of entries, without formatting a row. */
 export function countEntryPages(entries: readonly TimeEntry[], options: PdfOptions): number {
   if (!options.includesEntries) return 0;
   const rows = entries.map(({ note }) => ({ cells: [], note: options.includesNotes ? note : '' }));
-  return splitIntoBlocks(rows).length;
+  return estimatePageCount(rows);
 }
 
-export function renderEntryTable(content: PdfContent): HtmlValue {
+export function renderEntryTable(content: PdfContent): Html[] {
   const { report, nowMs, options, getCategory } = content;
   const { t, formatDate, formatTime } = content.locale;
-  if (report.entries.length === 0) return false;
   const formatClockTime = (minuteOfDay: number | null) =>
     minuteOfDay === null ? NO_VALUE : formatTime(minuteOfDay);
 

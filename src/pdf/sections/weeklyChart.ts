@@ -14,7 +14,7 @@ import type { PdfContent } from '../pdfContent';
 const CHART_SIZE: ChartSize = { width: 660, height: 160, fontSize: 9 };
 const MAX_LABELLED_COLUMN_COUNT = 7;
 
-function renderBar(className: 'actual' | 'planned', { x, y, width, height }: Rectangle): Html {
+function renderRectangle(className: 'actual' | 'planned', { x, y, width, height }: Rectangle): Html {
   return html`<path class="${className}" d="M${x} ${y}h${width}v${height}H${x}Z" />`;
 }
 
@@ -63,8 +63,8 @@ export function renderWeeklyChart(content: PdfContent): Html {
       >
         ${[
           gridLines.map((line) => renderGridLine(line, plot)),
-          columns.map(({ plannedBar }) => renderBar('planned', plannedBar)),
-          columns.map(({ actualBar }) => renderBar('actual', actualBar)),
+          columns.map(({ plannedBar }) => renderRectangle('planned', plannedBar)),
+          columns.map(({ actualBar }) => renderRectangle('actual', actualBar)),
           columns.length <= MAX_LABELLED_COLUMN_COUNT && columns.map(renderBarValues),
           timeLabels.map(renderTimeLabel),
         ]}

@@ -20,7 +20,7 @@ import { type Metric, renderMetrics } from '../layout/metrics';
 import { renderPagedTable, renderSection } from '../layout/table';
 import type { PdfContent } from '../pdfContent';
 
-const LIST_COLUMN_COUNT = 3;
+const LIST_COLUMN_INDEXES = [0, 1, 2];
 
 interface PeriodList {
   key: 'days' | 'weeks' | 'rests';
@@ -67,24 +67,24 @@ function createListMetric({ key, title, periods }: PeriodList, { t }: Locale): M
   };
 }
 
-/** The list runs down one column after the other, so that it takes few lines. */
+/** Each row holds several periods, so that the list takes few lines. */
 function renderList({ key, title, periods, formatPeriod }: PeriodList, { t }: Locale): HtmlValue {
-  if (periods.length === 0) return false;
-  const rowCount = Math.ceil(periods.length / LIST_COLUMN_COUNT);
-  const startIndexes = Array.from({ length: LIST_COLUMN_COUNT }, (_, index) => index * rowCount);
   const createCells = (period: PeriodDuration | undefined) =>
     period ? [formatPeriod(period.range), formatDuration(period.minutes)] : ['', ''];
+  const rowCount = Math.ceil(periods.length / LIST_COLUMN_INDEXES.length);
   return renderPagedTable(title, {
-    columns: startIndexes.flatMap((startIndex) => {
+    columns: LIST_COLUMN_INDEXES.flatMap((columnIndex) => {
       const getTitle = (part: 'period' | 'duration') =>
-        startIndex < periods.length ? t(`exports.pdf.longHours.${key}.${part}`) : '';
+        columnIndex < periods.length ? t(`exports.pdf.longHours.${key}.${part}`) : '';
       return [
         { title: getTitle('period') },
         { title: getTitle('duration'), widthPercent: 7, isNumeric: true },
       ];
     }),
     rows: Array.from({ length: rowCount }, (_, rowIndex) => ({
-      cells: startIndexes.flatMap((startIndex) => createCells(periods[startIndex + rowIndex])),
+      cells: LIST_COLUMN_INDEXES.flatMap((columnIndex) =>
+        createCells(periods[rowIndex * LIST_COLUMN_INDEXES.length + columnIndex]),
+      ),
     })),
   });
 }

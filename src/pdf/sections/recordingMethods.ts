@@ -1,8 +1,7 @@
 import { isOverLimit } from '../../domain/entries/timeEntry';
 import { addPercentages } from '../../domain/reports/percentages';
 import { listMethodTotals } from '../../domain/reports/recordingMethods';
-import { formatBalance, formatDuration } from '../../domain/time/duration';
-import { renderSignatures } from '../layout/document';
+import { formatDuration } from '../../domain/time/duration';
 import { html, type Html } from '../layout/html';
 import { renderMetrics } from '../layout/metrics';
 import { renderSection } from '../layout/table';
@@ -18,17 +17,10 @@ function renderMethodShares({ report, locale: { t } }: PdfContent): Html {
   );
 }
 
-/** Renders the recording methods, the counting rules and the signature lines. */
-export function renderClosing(content: PdfContent): Html {
-  const { report, wholeReport, nowMs } = content;
-  const { t, formatDateRange } = content.locale;
-  const subjectParts = [
-    formatDateRange(report.range),
-    t('exports.pdf.signatures.total', { duration: formatDuration(report.recordedMinutes) }),
-    t('exports.pdf.signatures.balance', {
-      balance: formatBalance(wholeReport.balanceToDateMinutes),
-    }),
-  ];
+/** Renders the recording methods and the counting rules. */
+export function renderRecordingMethods(content: PdfContent): Html {
+  const { report, nowMs } = content;
+  const { t } = content.locale;
   const overLimitCount = report.entries.filter((entry) => isOverLimit(entry, nowMs)).length;
   return renderSection(t('exports.pdf.method.title'), [
     report.recordedMinutes > 0 && renderMethodShares(content),
@@ -36,6 +28,5 @@ export function renderClosing(content: PdfContent): Html {
       ${t('exports.pdf.method.rules')}
       ${overLimitCount > 0 && t('exports.pdf.method.overLimit', { count: overLimitCount })}
     </p>`,
-    renderSignatures(subjectParts, content),
   ]);
 }
