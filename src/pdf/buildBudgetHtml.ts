@@ -1,6 +1,6 @@
 import { getYearRange } from '../domain/budgets/budget';
 import type { BudgetStatus } from '../domain/budgets/budgetStatus';
-import { sumBy } from '../domain/counting/sum';
+import { sumBy, sumByKey } from '../domain/counting/sum';
 import type { Category } from '../domain/records/records';
 import type { Settings } from '../domain/records/settings';
 import { type CalendarDate, getMonthStart } from '../domain/time/calendarDate';
@@ -94,11 +94,11 @@ function renderCategoryTable({ status, categories, locale: { t } }: BudgetPdfInp
 }
 
 function renderMonthTable({ status, locale: { t, formatDate } }: BudgetPdfInput): Html {
-  const minutesByMonth = new Map<CalendarDate, number>();
-  for (const { date, usedMinutes } of status.days.filter((day) => day.usedMinutes > 0)) {
-    const month = getMonthStart(date);
-    minutesByMonth.set(month, (minutesByMonth.get(month) ?? 0) + usedMinutes);
-  }
+  const minutesByMonth = sumByKey(
+    status.days.filter((day) => day.usedMinutes > 0),
+    (day) => getMonthStart(day.date),
+    (day) => day.usedMinutes,
+  );
   const maximum = Math.max(...minutesByMonth.values());
   return renderSection(
     t('exports.pdf.budget.byMonth'),

@@ -1,7 +1,7 @@
 import type { Segment } from '../counting/countedTime';
 import { listElapsedSegments } from '../counting/elapsedTime';
 import type { Report } from '../counting/report';
-import { sumBy } from '../counting/sum';
+import { sumBy, sumByKey } from '../counting/sum';
 import type { Budget, WorkSchedule } from '../records/records';
 import { type CalendarDate, type DateRange, getWeekday } from '../time/calendarDate';
 import { getIntervalMinutes } from '../time/dayInterval';
@@ -46,18 +46,6 @@ export interface BudgetStatus {
   categories: { categoryId: string; usedMinutes: number }[];
 }
 
-function sumMinutesBy<Key>(
-  segments: readonly Segment[],
-  getKey: (segment: Segment) => Key,
-): Map<Key, number> {
-  const minutesByKey = new Map<Key, number>();
-  for (const segment of segments) {
-    const key = getKey(segment);
-    minutesByKey.set(key, (minutesByKey.get(key) ?? 0) + getIntervalMinutes(segment));
-  }
-  return minutesByKey;
-}
-
 function findPassedDate(days: readonly BudgetDay[], limitMinutes: number): CalendarDate | null {
   let totalMinutes = 0;
   for (const { date, usedMinutes, upcomingMinutes } of days) {
@@ -72,12 +60,12 @@ function buildDays(
   usedSegments: readonly Segment[],
   { report, remainingSlots }: BudgetInput,
 ): BudgetDay[] {
-  const usedMinutesByDay = sumMinutesBy(usedSegments, ({ dayIndex }) => dayIndex);
-  const slotMinutesByDate = new Map<CalendarDate, number>();
-  for (const { date, categoryId, minutes } of remainingSlots) {
-    if (!isCategoryCounted(budget, categoryId)) continue;
-    slotMinutesByDate.set(date, (slotMinutesByDate.get(date) ?? 0) + minutes);
-  }
+  const usedMinutesByDay = sumByKey(usedSegments, ({ dayIndex }) => dayIndex, getIntervalMinutes);
+  const slotMinutesByDate = sumByKey(
+    remainingSlots.filter((slot) => isCategoryCounted(budget, slot.categoryId)),
+    (slot) => slot.date,
+    (slot) => slot.minutes,
+  );
   return report.days.map(({ date, segments }, dayIndex) => {
     const usedMinutes = usedMinutesByDay.get(dayIndex) ?? 0;
     const enteredMinutes = sumBy(segments, (segment) =>
@@ -115,7 +103,7 @@ export function buildBudgetStatuses(
       ),
       limitPassedDate: isLimit ? findPassedDate(days, budgetMinutes) : null,
       days,
-      categories: [...sumMinutesBy(segments, ({ entry }) => entry.categoryId)]
+      categories: [...sumByKey(segments, ({ entry }) => entry.categoryId, getIntervalMinutes)]
         .map(([categoryId, minutes]) => ({ categoryId, usedMinutes: minutes }))
         .sort((left, right) => right.usedMinutes - left.usedMinutes),
     };

@@ -1,4 +1,5 @@
 import type { Segment } from '../counting/countedTime';
+import { sumByKey } from '../counting/sum';
 import { getIntervalMinutes } from '../time/dayInterval';
 
 export interface ClassTotal {
@@ -8,16 +9,8 @@ export interface ClassTotal {
 
 /** Returns the classes with recorded time, largest first. Time without a class is omitted. */
 export function listClassTotals(segments: readonly Segment[]): ClassTotal[] {
-  const minutesByClass = new Map<string, number>();
-  for (const segment of segments) {
-    const { className } = segment.entry;
-    if (!className) continue;
-    minutesByClass.set(
-      className,
-      (minutesByClass.get(className) ?? 0) + getIntervalMinutes(segment),
-    );
-  }
-  return [...minutesByClass]
+  return [...sumByKey(segments, ({ entry }) => entry.className ?? '', getIntervalMinutes)]
+    .filter(([className]) => className !== '')
     .map(([className, recordedMinutes]) => ({ className, recordedMinutes }))
     .sort((left, right) => right.recordedMinutes - left.recordedMinutes);
 }

@@ -14,7 +14,10 @@ import type { PdfContent } from '../pdfContent';
 const CHART_SIZE: ChartSize = { width: 660, height: 160, fontSize: 9 };
 const MAX_LABELLED_COLUMN_COUNT = 7;
 
-function renderRectangle(className: 'actual' | 'planned', { x, y, width, height }: Rectangle): Html {
+function renderRectangle(
+  className: 'actual' | 'planned',
+  { x, y, width, height }: Rectangle,
+): Html {
   return html`<path class="${className}" d="M${x} ${y}h${width}v${height}H${x}Z" />`;
 }
 
