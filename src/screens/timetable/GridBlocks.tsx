@@ -9,6 +9,7 @@ import { useLocale } from '../../locales/LocaleProvider';
 import { mixColors, withAlpha } from '../../theme/colors';
 import { useTheme } from '../../theme/ThemeProvider';
 import { textVariants, tintAlpha } from '../../theme/tokens';
+import { listClassLines } from './classLabel';
 
 const FREE_BORDER_ALPHA = 0.5;
 const LINE_HEIGHT = textVariants.caption.lineHeight;
@@ -41,20 +42,23 @@ function useTimeLabel(slot: SlotFields): string {
     : `${label}, ${t(`timetable.rotations.${slot.rotation}`)}`;
 }
 
-export function SlotBlock({ slot, position, onPress }: BlockProps) {
+export function SlotBlock({
+  slot,
+  position,
+  columnWidth,
+  onPress,
+}: BlockProps & { columnWidth: number }) {
   const { t } = useLocale();
   const { colors } = useTheme();
   const { name, color, icon } = useCategoryLookup()(slot.categoryId);
-  const isRotating = slot.rotation !== 'every';
-  // One word a line, because a narrow column would break a word in the middle.
-  const [firstWord, ...otherWords] = slot.className?.split(' ') ?? [];
-  const lines = [
-    isRotating && slot.rotation.toUpperCase(),
-    firstWord,
-    !isRotating && otherWords.join(' '),
-  ]
-    .flatMap((line) => line || [])
-    .slice(0, Math.floor(position.height / LINE_HEIGHT));
+  const allLines =
+    slot.rotation === 'every'
+      ? listClassLines(slot.className, columnWidth)
+      : [
+          slot.rotation.toUpperCase(),
+          ...listClassLines(slot.className, columnWidth / 2).slice(0, 1),
+        ];
+  const lines = allLines.slice(0, Math.floor(position.height / LINE_HEIGHT));
   const hasIcon =
     lines.length === 0 || position.height >= (lines.length + ICON_LINE_COUNT) * LINE_HEIGHT;
   return (

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
 import type { TimetableSlot } from '../../domain/records/records';
@@ -26,6 +27,7 @@ interface WeekGridProps {
 
 export function WeekGrid({ slots, cells, weekdays, onSlotPress, onCellPress }: WeekGridProps) {
   const { formatTime, formatWeekday } = useLocale();
+  const [columnWidth, setColumnWidth] = useState(Infinity);
   const { labels, height, getOffset } = createGridScale([...slots, ...cells]);
 
   function getPosition({ startMinuteOfDay, endMinuteOfDay }: DayInterval) {
@@ -36,7 +38,12 @@ export function WeekGrid({ slots, cells, weekdays, onSlotPress, onCellPress }: W
   function renderBlock(item: TimetableSlot | FreeCell) {
     const props = { slot: item, position: getPosition(item) };
     return 'id' in item ? (
-      <SlotBlock key={item.id} {...props} onPress={() => onSlotPress(item)} />
+      <SlotBlock
+        key={item.id}
+        {...props}
+        columnWidth={columnWidth}
+        onPress={() => onSlotPress(item)}
+      />
     ) : (
       <FreeBlock
         key={item.rotation + item.startMinuteOfDay}
@@ -65,7 +72,10 @@ export function WeekGrid({ slots, cells, weekdays, onSlotPress, onCellPress }: W
           <AppText aria-hidden {...LABEL_PROPS} variant="captionStrong" isCentered>
             {formatWeekday(weekday, 'weekdayShort')}
           </AppText>
-          <View style={{ height }}>
+          <View
+            style={{ height }}
+            onLayout={({ nativeEvent }) => setColumnWidth(nativeEvent.layout.width)}
+          >
             {[...slots, ...cells]
               .filter((item) => item.weekday === weekday)
               .sort((left, right) => left.startMinuteOfDay - right.startMinuteOfDay)
