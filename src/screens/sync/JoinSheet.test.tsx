@@ -48,7 +48,7 @@ it.each([
   expect(screen.getByLabelText('Sync code')).toHaveDisplayValue(text);
 });
 
-it('displays that hours are still arriving after a restart, until they have', async () => {
+it('displays the download instead of missed days after a restart, until it ends', async () => {
   const { server, phone } = await createServerWithAccount({ entries: createEntries(600) });
   const { storage, keyStore, engine, transport } = await launchDevice(server);
   const pull = jest.spyOn(transport, 'pull').mockImplementation(async (token, request) => {
@@ -59,11 +59,14 @@ it('displays that hours are still arriving after a restart, until they have', as
   await engine.requestSync();
 
   await renderApp({ storage, keyStore, syncTransport: transport });
+  await advanceTime(100);
   expect(screen.getByRole('progressbar', { name: /still arriving/ })).toBeOnTheScreen();
+  expect(screen.queryByText(/days without hours/)).not.toBeOnTheScreen();
 
   pull.mockRestore();
   await advanceTime(2000);
   expect(screen.queryByRole('progressbar', { name: /still arriving/ })).not.toBeOnTheScreen();
+  expect(screen.getByText(/days without hours/)).toBeOnTheScreen();
 });
 
 describe('with records of its own', () => {
