@@ -20,6 +20,21 @@ async function openFromOnboarding(page: Page, t: Translate): Promise<void> {
   await page.getByRole('button', { name: t('backup.chooseFile') }).waitFor();
 }
 
+/** Suspends the next task after its first slice: time advances quickly, and no slice is scheduled. */
+function suspendTaskSlices(page: Page) {
+  return page.evaluateHandle(() => {
+    const original = { now: Date.now, setTimeout: window.setTimeout };
+    let nowMs = Date.now();
+    Date.now = () => (nowMs += 100);
+    window.setTimeout = (handler, delayMs) =>
+      delayMs === 0 ? 0 : original.setTimeout(handler, delayMs);
+    return function restoreTimers() {
+      Date.now = original.now;
+      window.setTimeout = original.setTimeout;
+    };
+  });
+}
+
 export const scenes: Scene[] = [
   { name: 'choose-file', runSteps: ({ page, t }) => openFromOnboarding(page, t) },
   {
@@ -28,6 +43,16 @@ export const scenes: Scene[] = [
       await openFromOnboarding(page, t);
       await pickBackupFile(page, t, createBackupText().slice(0, 400));
       await page.getByRole('alert').waitFor();
+    },
+  },
+  {
+    name: 'comparing',
+    async runSteps({ page, t }) {
+      await openFromOnboarding(page, t);
+      const restoreTimers = await suspendTaskSlices(page);
+      await pickBackupFile(page, t, createBackupText());
+      await page.getByRole('progressbar', { name: t('merge.comparing') }).waitFor();
+      await restoreTimers.evaluate((restore) => restore());
     },
   },
   {

@@ -35,6 +35,16 @@ function waitForState(state: SyncState): Steps {
     page.getByRole('heading', { name: t(`sync.states.${state}.title`) }).waitFor();
 }
 
+function showBanner(state: SyncState): Steps {
+  return async ({ page, t }) => {
+    await page.getByRole('tab', { name: t('common.tabs.today') }).click();
+    await page
+      .getByText(t(`sync.states.${state}.message`))
+      .first()
+      .scrollIntoViewIfNeeded();
+  };
+}
+
 function submitCode(code: string): Steps {
   return ({ page, t }) => submitSyncCode(page, t, code);
 }
@@ -99,10 +109,34 @@ export const scenes: Scene[] = [
     'failing-banner',
     openScreen({ path: '/?sync=failing' }),
     setUp,
-    async ({ page, t }) => {
-      await page.getByRole('tab', { name: t('common.tabs.today') }).click();
-      await page.getByRole('alert').scrollIntoViewIfNeeded();
-    },
+    showBanner('failed'),
+  ),
+  createScene(
+    'offline-banner',
+    openScreen({ path: '/?sync=offline' }),
+    setUp,
+    showBanner('offline'),
+  ),
+  createScene(
+    'over-quota-banner',
+    openScreen({ path: '/?sync=overQuota' }),
+    setUp,
+    showBanner('overQuota'),
+  ),
+  createScene(
+    'cut-off-banner',
+    openScreen({ deviceData: { syncCutOffReason: 'codeChanged' } }),
+    showBanner('codeChanged'),
+  ),
+  createScene(
+    'deleted-banner',
+    openScreen({ deviceData: { syncCutOffReason: 'deleted' } }),
+    showBanner('deleted'),
+  ),
+  createScene(
+    'key-missing-banner',
+    openScreen({ deviceData: { syncLink: LINK } }),
+    showBanner('keyMissing'),
   ),
   createScene('cut-off', openScreen({ deviceData: { syncCutOffReason: 'codeChanged' } })),
   createScene('deleted', openScreen({ deviceData: { syncCutOffReason: 'deleted' } })),
@@ -155,6 +189,12 @@ export const scenes: Scene[] = [
     ...joinFromFirstScreen('/?syncAccount=corrupt'),
     ({ page, t }) => openSyncScreen(page, t),
     waitForState('synced'),
+  ),
+  createScene(
+    'unreadable-row-banner',
+    ...joinFromFirstScreen('/?syncAccount=corrupt'),
+    ({ page, t }) =>
+      page.getByText(t('sync.unreadableRows', { count: 1 })).scrollIntoViewIfNeeded(),
   ),
   createScene(
     'needs-update',

@@ -32,6 +32,12 @@ async function openNewTimetable(page: Page, t: Translate): Promise<void> {
   await page.getByText(t('timetable.new.hint')).waitFor();
 }
 
+async function openPastTimetable(page: Page, t: Translate): Promise<void> {
+  await openNewTimetable(page, t);
+  await page.getByLabel(t('timetable.validFrom'), { exact: true }).fill('2027-01-04');
+  await page.keyboard.press('Tab');
+}
+
 async function openClasses(page: Page, t: Translate, options?: OpenAppOptions): Promise<void> {
   await openApp(page, options);
   await openSettingsRow(page, t, 'classes.title');
@@ -78,6 +84,26 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'new', runSteps: ({ page, t }) => openNewTimetable(page, t) },
+  { name: 'new-past', runSteps: ({ page, t }) => openPastTimetable(page, t) },
+  {
+    name: 'past-entry',
+    async runSteps({ page, t }) {
+      await openPastTimetable(page, t);
+      await page.getByRole('button', { name: t('common.save') }).click();
+      await page.getByText(t('timetable.finishEntry')).waitFor();
+    },
+  },
+  {
+    name: 'later-moved-to-past',
+    async runSteps({ page, t }) {
+      await openNewTimetable(page, t);
+      await page.getByRole('button', { name: t('common.save') }).click();
+      await page.getByRole('button', { name: t('timetable.new.moveTitle') }).click();
+      await page.getByLabel(t('timetable.validFrom'), { exact: true }).fill('2027-01-04');
+      await page.keyboard.press('Tab');
+      await page.getByText(t('timetable.new.notLater')).waitFor();
+    },
+  },
   {
     name: 'later-empty',
     async runSteps({ page, t }) {
