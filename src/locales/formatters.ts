@@ -65,7 +65,8 @@ export function createFormatters(languageTag: string, uses24hourClock: boolean |
 
   function formatDate(date: CalendarDate, style: DateStyle): string {
     dateFormats[style] ??= createFormat(DATE_STYLES[style]);
-    return dateFormats[style].format(new Date(date));
+    // A line that ends in an ordinal, such as the German "14.", reads as the end of a sentence.
+    return dateFormats[style].format(new Date(date)).replace(/(\d\.) /, '$1\u00a0');
   }
 
   function formatTime(minuteOfDay: number): string {

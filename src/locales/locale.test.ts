@@ -57,3 +57,9 @@ it.each(['%{time}', '%{records}', '{{time}}', '$& _#$#_'])(
     expect(message).toBe(`Started ${date}, %{date}`);
   },
 );
+
+it('joins a German day and month with a no-break space', () => {
+  const { formatDate } = createTestLocale({ languageCodes: ['de'], regionCode: 'DE' });
+
+  expect(formatDate('2027-01-14', 'full')).toBe('Donnerstag, 14.\u00a0Januar');
+});

@@ -9,7 +9,7 @@ import { GradientFill } from './GradientFill';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-type ButtonVariant = 'primary' | 'secondary' | 'plain' | 'inverse' | 'destructive';
+type ButtonVariant = 'primary' | 'secondary' | 'onTint' | 'plain' | 'inverse' | 'destructive';
 
 interface ButtonProps {
   label: string;
@@ -30,6 +30,8 @@ function getVariantColors(colors: ThemeColors): Record<ButtonVariant, [string, s
   return {
     primary: [ON_BRAND_COLOR, BRAND_GRADIENT[0]],
     secondary: [colors.accent, mixColors(colors.surface, colors.accent, tintAlpha.chip)],
+    // The background of `secondary` is the color of a tinted card.
+    onTint: [colors.accent, colors.surface],
     plain: [colors.accent, 'transparent'],
     inverse: [colors.onSolid, colors.text],
     destructive: [colors.negative, colors.surface],

@@ -11,7 +11,8 @@ import { IconChip } from './IconChip';
 import { Touchable, type TouchableProps } from './Touchable';
 import { useLayout } from './useLayout';
 
-const MIN_TEXTS_WIDTH = 110;
+const MIN_TITLE_WIDTH = 76;
+const MIN_SUBTITLE_WIDTH = 110;
 
 export interface RowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'disabled'> {
   title: string;
@@ -42,7 +43,7 @@ export function Row({ title, subtitle, value, icon, onPress, children, ...props 
   const { trailingIcon = onPress ? 'forward' : null } = props;
   // With less width than this beside it, the trailing content wraps under the texts.
   const flexBasis = Math.max(
-    MIN_TEXTS_WIDTH,
+    subtitle ? MIN_SUBTITLE_WIDTH : MIN_TITLE_WIDTH,
     estimateLongestWordWidth(title, 'calloutStrong') * fontScale,
   );
 

@@ -50,7 +50,7 @@ export function SheetHeader({ title, action }: SheetHeaderProps) {
   const navigation = useNavigation();
   const { t } = useLocale();
   const { windowWidth, fontScale } = useLayout();
-  const inlineWidth = estimateTextWidth(title, 'headline') + 2 * (MIN_SIDE_WIDTH + spacing.lg);
+  const inlineWidth = estimateTextWidth(title, 'headline') + 2 * (MIN_SIDE_WIDTH + spacing.xl);
   const isTitleInline = windowWidth / fontScale >= Math.min(inlineWidth, MIN_INLINE_TITLE_WIDTH);
   const heading = (
     <AppText
@@ -58,7 +58,7 @@ export function SheetHeader({ title, action }: SheetHeaderProps) {
       variant="headline"
       isCentered
       maxFontSizeMultiplier={MAX_HEADER_TEXT_SCALE}
-      style={styles.title}
+      style={isTitleInline ? styles.title : styles.stackedTitle}
     >
       {title}
     </AppText>
@@ -88,5 +88,6 @@ const styles = StyleSheet.create({
   side: { flex: 1, flexDirection: 'row', minWidth: MIN_SIDE_WIDTH },
   trailingSide: { justifyContent: 'flex-end' },
   title: { flexShrink: 1 },
+  stackedTitle: { paddingBottom: spacing.xs },
   button: { justifyContent: 'center', paddingHorizontal: spacing.xs },
 });

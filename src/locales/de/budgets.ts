@@ -28,7 +28,7 @@ export const budgets: typeof english = {
   noAnnualHours:
     'Dieses Budget ist ein Anteil deiner Jahresstunden, und für dieses Schuljahr fehlen sie noch.',
   openWorkingTime: 'Jahresstunden festlegen',
-  noCategories: 'Seine Kategorien wurden gelöscht, daher zählt es nichts',
+  noCategories: 'Die Kategorien dieses Budgets wurden gelöscht',
   chooseCategories: 'Kategorien wählen',
   page: {
     title: 'Budget',
@@ -41,7 +41,7 @@ export const budgets: typeof english = {
     weekForecastValues: '%{used} genutzt · Prognose %{forecast}',
     days: { one: 'An 1 Tag genutzt', other: 'An %{count} Tagen genutzt' },
     unusedTitle: 'Noch nicht genutzt',
-    unused: 'Zeit, die du in seinen Kategorien erfasst, erscheint hier.',
+    unused: 'Hier erscheint die Zeit, die du in den Kategorien dieses Budgets erfasst.',
   },
   editor: {
     newTitle: 'Neues Budget',

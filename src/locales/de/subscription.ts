@@ -31,7 +31,7 @@ export const subscription: typeof english = {
     },
     otherWidgets: {
       title: 'Widgets auf dem Smartphone',
-      message: 'Wenn es das Abo hat oder verbunden ist',
+      message: 'Mit einem Abo dort oder über den Sync',
     },
     sync: { title: 'Sync', message: 'Dieselben Einträge auf all deinen Geräten' },
   },

@@ -42,7 +42,7 @@ export const timetable: typeof english = {
     moveTitle: 'Beginn',
     hint: 'Dein bisheriger Stundenplan gilt bis zum Tag davor.',
     content: 'Beginnen mit',
-    copy: 'Einer Kopie',
+    copy: 'Kopie',
     empty: 'Leerer Woche',
     notLater:
       'Wähle ein Datum nach heute. Für eine Änderung ab heute bearbeitest du den aktuellen Stundenplan.',

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useCategoryLookup } from '../../components/categories/useCategoryLookup';
 import { Button } from '../../components/ui/Button';
 import { ChipGroup, ChoiceChip } from '../../components/ui/ChoiceChip';
+import { Section } from '../../components/ui/Section';
 import { PLACES } from '../../domain/records/records';
 import {
   type ListFilters,
@@ -76,24 +77,26 @@ export function FilterBar({ index, reportRange, filters, onChange }: FilterBarPr
         })}
       </ChipGroup>
       {openKey && (
-        <ChipGroup role="radiogroup" aria-label={t(`entryList.filters.${openKey}`)}>
-          {[
-            { label: t('entryList.filters.any'), change: { [openKey]: undefined } },
-            ...options[openKey],
-          ].map((option: FilterOption, optionIndex) => (
-            <ChoiceChip
-              key={optionIndex}
-              label={option.label}
-              icon={option.icon}
-              color={option.color}
-              isSelected={isSelected(openKey, option)}
-              onPress={() => {
-                setOpenKey(null);
-                onChange({ ...filters, ...option.change });
-              }}
-            />
-          ))}
-        </ChipGroup>
+        <Section title={t(`entryList.filters.${openKey}`)}>
+          <ChipGroup role="radiogroup" aria-label={t(`entryList.filters.${openKey}`)}>
+            {[
+              { label: t('entryList.filters.any'), change: { [openKey]: undefined } },
+              ...options[openKey],
+            ].map((option: FilterOption, optionIndex) => (
+              <ChoiceChip
+                key={optionIndex}
+                label={option.label}
+                icon={option.icon}
+                color={option.color}
+                isSelected={isSelected(openKey, option)}
+                onPress={() => {
+                  setOpenKey(null);
+                  onChange({ ...filters, ...option.change });
+                }}
+              />
+            ))}
+          </ChipGroup>
+        </Section>
       )}
     </>
   );

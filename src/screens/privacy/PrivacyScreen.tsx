@@ -1,6 +1,8 @@
+import { StyleSheet, View } from 'react-native';
 import { Screen } from '../../components/layout/Screen';
 import { BackHeader } from '../../components/layout/ScreenHeader';
 import { useSyncEngine } from '../../components/sync/useSync';
+import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { Hero } from '../../components/ui/Hero';
 import { IconChip } from '../../components/ui/IconChip';
@@ -10,6 +12,7 @@ import { Section } from '../../components/ui/Section';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { useTheme } from '../../theme/ThemeProvider';
+import { spacing } from '../../theme/tokens';
 
 const DEVICE_TOPICS = [
   { key: 'settings.privacy.device', icon: 'smartphone', hue: 'blue' },
@@ -36,14 +39,12 @@ function TopicRows({ topics }: { topics: readonly Topic[] }) {
   return (
     <RowGroup>
       {topics.map(({ key, icon, hue }) => (
-        <Row
-          key={key}
-          isEmphasized
-          icon={icon}
-          iconColor={getHueColor(hue)}
-          title={t(`${key}.title`)}
-          subtitle={t(`${key}.text`)}
-        />
+        <View key={key}>
+          <Row isEmphasized icon={icon} iconColor={getHueColor(hue)} title={t(`${key}.title`)} />
+          <AppText variant="callout" tone="secondaryText" style={styles.text}>
+            {t(`${key}.text`)}
+          </AppText>
+        </View>
       ))}
     </RowGroup>
   );
@@ -72,3 +73,7 @@ export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  text: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+});

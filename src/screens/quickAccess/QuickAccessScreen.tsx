@@ -30,7 +30,7 @@ export function QuickAccessScreen({ navigation }: ScreenProps<'QuickAccess'>) {
       </AppText>
       <SurfaceCategories />
       <Button
-        variant="secondary"
+        variant="onTint"
         label={t('surfaces.intro.action')}
         onPress={() => navigation.navigate('Categories')}
       />

@@ -49,7 +49,6 @@ function BalanceDetails({ report, todayDate }: { report: Report; todayDate: Cale
     <AppText
       variant="footnote"
       tone="secondaryText"
-      isTabular
       aria-label={listLines(locale.formatSpokenDuration).join(', ')}
     >
       {listLines(formatDuration).join('\n')}
@@ -88,7 +87,7 @@ export function ReportSummary({ report }: { report: Report }) {
           <Stat variant="display" label={t('common.recorded')} minutes={report.recordedMinutes} />
         )}
         <Button
-          variant="secondary"
+          variant="onTint"
           isSmall
           label={t('balance.adjustments.adjust')}
           accessibilityLabel={t('balance.adjustments.adjustLabel')}
@@ -117,6 +116,6 @@ export function ReportSummary({ report }: { report: Report }) {
 }
 
 const styles = StyleSheet.create({
-  headline: { gap: 2 },
+  headline: { gap: spacing.xs },
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: spacing.sm },
 });

@@ -23,6 +23,7 @@ import {
 } from '../../sync/encryption/syncCode';
 import type { SyncProgress } from '../../sync/recordExchange';
 import { useTheme } from '../../theme/ThemeProvider';
+import { spacing } from '../../theme/tokens';
 import { JoinPreview } from './JoinPreview';
 import { SyncProgressBar } from './SyncProgressBar';
 import { useAccountOperation } from './useAccountOperation';
@@ -101,5 +102,5 @@ export function JoinSheet() {
 }
 
 const styles = StyleSheet.create({
-  field: { minHeight: 72, letterSpacing: 1, textAlignVertical: 'top' },
+  field: { paddingVertical: spacing.lg, letterSpacing: 1, textAlignVertical: 'top' },
 });

@@ -27,6 +27,7 @@ function SyncSwitch() {
   return (
     <RowGroup>
       <SwitchRow
+        isEmphasized
         icon="sync"
         iconColor={useTheme().getHueColor('blue')}
         title={t('sync.switch.title')}

@@ -47,7 +47,7 @@ function RetryButton() {
   return (
     <Button
       isSmall
-      variant="secondary"
+      variant="onTint"
       label={t('common.retry')}
       isBusy={isBusy}
       onPress={retrySync}
