@@ -1,5 +1,5 @@
 import { parse } from 'csv-parse/sync';
-import { createEntry } from '../../../test/records';
+import { BERLIN, createEntry } from '../../../test/records';
 import { createReportInput } from '../../../test/reportInput';
 import { buildReport } from '../counting/report';
 import { buildCsv } from './csv';
@@ -8,7 +8,11 @@ import { listEntryRows } from './entryRows';
 function exportCsv(entries, { decimalSeparator = '.', categoryName = 'School', now } = {}) {
   const input = createReportInput({ entries, now });
   const rows = listEntryRows(buildReport(input), input.nowMs);
-  return buildCsv(rows, { decimalSeparator, getCategoryName: () => categoryName });
+  return buildCsv(rows, {
+    decimalSeparator,
+    getCategoryName: () => categoryName,
+    timeZone: BERLIN,
+  });
 }
 
 function parseCsv(text, delimiter = ',') {
@@ -134,8 +138,22 @@ it('writes 0 minutes for an entry over 24 hours', () => {
   ]);
 });
 
-it('writes the end in the UTC offset that was recorded with it', () => {
-  const entry = createEntry('2027-01-12 08:00', '10:00', { endOffsetMinutes: 120 });
+it('adds UTC offsets to an entry during which the zone changed, and to no other', () => {
+  const entries = [
+    createEntry('2027-01-11 08:00', '10:00'),
+    createEntry('2027-01-12 08:00', '10:00', { endOffsetMinutes: -210 }),
+  ];
 
-  expect(exportTimes([entry])).toEqual(['2027-01-12 08:00–11:00 120']);
+  expect(exportTimes(entries)).toEqual([
+    '2027-01-11 08:00–10:00 120',
+    '2027-01-12 08:00+01:00–05:30-03:30 120',
+  ]);
+});
+
+it('adds no UTC offsets where all entries are from one other zone', () => {
+  const offsets = { startOffsetMinutes: 0, endOffsetMinutes: 0 };
+
+  expect(exportTimes([createEntry('2027-01-12 08:00', '10:00', offsets)])).toEqual([
+    '2027-01-12 07:00–09:00 120',
+  ]);
 });

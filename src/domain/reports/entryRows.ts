@@ -8,7 +8,7 @@ import {
   MS_PER_MINUTE,
   toEpochDay,
 } from '../time/calendarDate';
-import { toEpochMinute } from '../time/localTime';
+import { type Moment, toEpochMinute } from '../time/localTime';
 
 /** An entry as an export lists it, clipped to the report's range. */
 export interface EntryRow {
@@ -18,6 +18,9 @@ export interface EntryRow {
   startMinuteOfDay: number | null;
   /** `null` while the entry runs, and for an entry without clock times. */
   endMinuteOfDay: number | null;
+  /** The instants of `startMinuteOfDay` and `endMinuteOfDay`, and `null` where they are. */
+  start: Moment | null;
+  end: Moment | null;
   countedMinutes: number;
   /** The minutes that count for an overlapping entry instead. */
   overlapMinutes: number;
@@ -46,14 +49,23 @@ export function listEntryRows(report: Report, nowMs: number): EntryRow[] {
     if (!day) throw new RangeError(`entry ${entry.id} starts after the report's range`);
 
     const isEndClipped = endEpochMinute + rangeOffsetMinutes > rangeMinuteCount;
-    const endClockMinute = isEndClipped ? 0 : endEpochMinute + (entry.endOffsetMinutes ?? 0);
+    const toRowMoment = (minute: number, offsetMinutes: number): Moment => ({
+      timestampMs: (minute - rangeOffsetMinutes) * MS_PER_MINUTE,
+      offsetMinutes,
+    });
+    const start = entry.hasNoClockTimes ? null : toRowMoment(startMinute, entry.startOffsetMinutes);
+    const end =
+      entry.endOffsetMinutes === null || entry.hasNoClockTimes
+        ? null
+        : toRowMoment(endMinute, isEndClipped ? entry.startOffsetMinutes : entry.endOffsetMinutes);
     const countedMinutes = minutesByEntryId.get(entry.id) ?? 0;
     return {
       entry,
       date: day.date,
-      startMinuteOfDay: entry.hasNoClockTimes ? null : startMinute % MINUTES_PER_DAY,
-      endMinuteOfDay:
-        entry.end === null || entry.hasNoClockTimes ? null : endClockMinute % MINUTES_PER_DAY,
+      startMinuteOfDay: start && startMinute % MINUTES_PER_DAY,
+      endMinuteOfDay: end && (toEpochMinute(end.timestampMs) + end.offsetMinutes) % MINUTES_PER_DAY,
+      start,
+      end,
       countedMinutes,
       overlapMinutes: isOverLimit(entry, nowMs) ? 0 : endMinute - startMinute - countedMinutes,
     };
