@@ -16,8 +16,8 @@ export function summarizeRows(text: string, options: EntryCsvOptions = {}): stri
 }
 
 /** Plans the import on a device that has the default categories. */
-export function planCsv(text: string, overrides = {}) {
-  const { rows } = parseCsv(text);
+export function planCsv(text: string, overrides = {}, options: EntryCsvOptions = {}) {
+  const { rows } = parseCsv(text, options);
   return planImport({
     rows,
     entries: [],
@@ -28,8 +28,8 @@ export function planCsv(text: string, overrides = {}) {
 }
 
 /** Returns the entries that an import on an empty device stores. */
-export function importCsv(text: string) {
-  const plan = planCsv(text);
+export function importCsv(text: string, options: EntryCsvOptions = {}) {
+  const plan = planCsv(text, {}, options);
   const categoryIdsByKey = new Map(
     plan.groups.map(({ key, categoryId }) => [key, categoryId ?? key]),
   );

@@ -58,6 +58,17 @@ export const scenes: Scene[] = [
     'Datum;Beginn;Ende;Pause\n12.01.27;8:00;16:00;30\n13.01.27;8:00;15:00;45',
     (t) => t('imports.breaks.title'),
   ),
+  createFileScene('notes', 'Date,Start,End,Note\n2027-01-12,8:00,13:00,Open day', (t) =>
+    t('imports.notes.hint', { count: 1 }),
+  ),
+  createFileScene(
+    'too-many-categories',
+    [
+      'Date,Hours,Task',
+      ...Array.from({ length: 201 }, (_, index) => `2026-11-17,0:05,Essay ${index + 1}`),
+    ].join('\n'),
+    (t) => t('imports.chooseCategoryColumn'),
+  ),
   createFileScene(
     'columns',
     'Jour;Début;Fin;Travail\n17/11/2026;8:00;9:30;Cours\n18/11/2026;14:00;15:00;Copies',

@@ -137,6 +137,7 @@ export function resolveEntryDraft(draft: EntryDraft, context: DraftContext): Dra
       ...(confirmedUntil !== undefined && { confirmedUntil }),
       ...(draft.hasNoClockTimes && { hasNoClockTimes: true }),
       ...(original?.importId && { importId: original.importId }),
+      ...(original?.addedNotes && { addedNotes: original.addedNotes }),
       updatedAt: original?.updatedAt ?? 0,
       deleted: false,
     },

@@ -5,23 +5,32 @@ import type { CalendarDate } from '../time/calendarDate';
 export interface ImportListItem {
   record: EntryImport;
   entryCount: number;
+  /** The notes that it appended to other entries. */
+  noteCount: number;
 }
 
 /**
- * Returns the imports that have entries, newest first. If two devices imported one file, all its
+ * Returns the imports that have entries or notes, newest first. If two devices imported one file, all its
  * entries belong to the later import, so the file is listed once.
  */
 export function listImports(
   imports: readonly EntryImport[],
   entries: readonly TimeEntry[],
 ): ImportListItem[] {
-  const countsById = new Map<string, number>();
-  for (const { importId, deleted } of entries) {
-    if (importId && !deleted) countsById.set(importId, (countsById.get(importId) ?? 0) + 1);
+  const itemsById = new Map(
+    imports.map((record) => [record.id, { record, entryCount: 0, noteCount: 0 }]),
+  );
+  function increment(importId: string, key: 'entryCount' | 'noteCount'): void {
+    const item = itemsById.get(importId);
+    if (item) item[key] += 1;
   }
-  return imports
-    .map((record) => ({ record, entryCount: countsById.get(record.id) ?? 0 }))
-    .filter(({ entryCount }) => entryCount > 0)
+  for (const { importId, addedNotes, deleted } of entries) {
+    if (deleted) continue;
+    if (importId) increment(importId, 'entryCount');
+    addedNotes?.forEach((added) => increment(added.importId, 'noteCount'));
+  }
+  return [...itemsById.values()]
+    .filter(({ entryCount, noteCount }) => entryCount + noteCount > 0)
     .sort((left, right) => right.record.createdAt - left.record.createdAt);
 }
 

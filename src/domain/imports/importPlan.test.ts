@@ -142,7 +142,39 @@ it('creates entries that do not count as timed', () => {
 it('truncates a name and a note to their limits, and counts the note', () => {
   const plan = planCsv(createText(`2026-11-17,8:00,9:00,,${'n'.repeat(41)},${'x'.repeat(498)}😀y`));
 
-  expect(plan.groups[0].name).toBe(`${'n'.repeat(39)}…`);
+  expect(plan.groups[0].name).toBe(`${'n'.repeat(25)}…${'n'.repeat(14)}`);
   expect(plan.entries[0].note).toBe(`${'x'.repeat(498)}…`);
   expect(plan.truncatedNoteCount).toBe(1);
+});
+
+it('keeps two long names apart that differ at their end', () => {
+  const name = 'Unterrichtsvorbereitung und Nachbereitung';
+  const plan = planCsv(createText(`2026-11-17,,,2,${name} 7a,`, `2026-11-17,,,1,${name} 9b,`));
+
+  expect(plan.groups.map((group) => group.name)).toEqual([
+    'Unterrichtsvorbereitung u…chbereitung 7a',
+    'Unterrichtsvorbereitung u…chbereitung 9b',
+  ]);
+});
+
+describe('a row with a break', () => {
+  const text = 'Date,Start,End,Break,Note\n2026-11-17,8:00,16:00,30,Open day';
+
+  it('keeps its clock times in the note when the break is deducted', () => {
+    expect(importCsv(text, { deductsBreaks: true })).toMatchObject([
+      { hasNoClockTimes: true, note: '08:00–16:00 (−0:30) Open day' },
+    ]);
+  });
+
+  it.each([true, false])(
+    'is not added again after an import with deductsBreaks %s',
+    (deductsBreaks) => {
+      const entries = importCsv(text, { deductsBreaks });
+
+      expect(planCsv(text, { entries }, { deductsBreaks: !deductsBreaks })).toMatchObject({
+        existingRowCount: 1,
+        noteAdditions: [],
+      });
+    },
+  );
 });

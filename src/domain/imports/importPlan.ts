@@ -2,6 +2,7 @@ import { countCharacters, toCategoryNameKey } from '../categories/categoryName';
 import { countClassNames } from '../classes/classNames';
 import { countTime } from '../counting/countedTime';
 import { memoize } from '../counting/memoize';
+import { sumBy } from '../counting/sum';
 import { getDefaultPlace } from '../records/defaults';
 import {
   type Category,
@@ -14,9 +15,12 @@ import {
 } from '../records/records';
 import { addDays, type DateRange } from '../time/calendarDate';
 import { getIntervalMinutes } from '../time/dayInterval';
+import { formatBalance, formatMinuteOfDay } from '../time/duration';
+import { toLocalTime } from '../time/localTime';
+import { type NoteAddition, planNoteAdditions } from './addedNotes';
 import type { ImportRow } from './importRow';
 import { type MatchedRow, matchRows } from './rowMatching';
-import { truncateText } from './truncateText';
+import { truncateName, truncateText } from './truncateText';
 
 /** The new rows that have one category name. */
 export interface NameGroup {
@@ -33,6 +37,8 @@ export interface ImportPlan {
   /** The new rows as entries. Each `categoryId` is the `key` of a group until they are stored. */
   entries: TimeEntry[];
   existingRowCount: number;
+  /** The notes of existing rows that their entries lack. */
+  noteAdditions: NoteAddition[];
   /** The rows without clock times whose date has entries with times, whether included or not. */
   recordedDateRows: ImportRow[];
   /** The dates of the new rows, or `null` if there are none. */
@@ -58,11 +64,20 @@ function createClassResolver(entries: readonly TimeEntry[]): (name: string) => s
   const storedNames = [...countClassNames(entries).keys()];
   const namesByKey = new Map(storedNames.map((name) => [toCategoryNameKey(name), name]));
   return memoize((cellText: string) => {
-    const name = truncateText(cellText, MAX_CLASS_NAME_LENGTH);
+    const name = truncateName(cellText, MAX_CLASS_NAME_LENGTH);
     const key = toCategoryNameKey(name);
     if (key !== '' && !namesByKey.has(key)) namesByKey.set(key, name);
     return namesByKey.get(key) ?? '';
   });
+}
+
+/** A row whose break was deducted keeps its clock times in its note, as `08:00–16:00 (−0:30)`. */
+function getEntryNote({ note, clockSpan, startMinuteOfDay, breakMinutes }: ImportRow): string {
+  if (!clockSpan || startMinuteOfDay !== null) return note;
+  const times = [clockSpan.start, clockSpan.end].map((moment) =>
+    formatMinuteOfDay(toLocalTime(moment).minuteOfDay),
+  );
+  return `${times.join('–')} (${formatBalance(-breakMinutes)}) ${note}`.trimEnd();
 }
 
 function toEntry({ id, row }: MatchedRow, groupKey: string, className: string): TimeEntry {
@@ -74,7 +89,7 @@ function toEntry({ id, row }: MatchedRow, groupKey: string, className: string): 
     end: row.end.timestampMs,
     endOffsetMinutes: row.end.offsetMinutes,
     place: row.place ?? 'other',
-    note: truncateText(row.note, MAX_NOTE_LENGTH),
+    note: truncateText(getEntryNote(row), MAX_NOTE_LENGTH),
     source: 'import',
     updatedAt: 0,
     deleted: false,
@@ -99,7 +114,7 @@ export function planImport(input: ImportPlanInput): ImportPlan {
   const groupsByKey = new Map<string, NameGroup>();
   const getGroup = memoize((categoryName: string): NameGroup => {
     const isTooLong = countCharacters(categoryName) > MAX_CATEGORY_NAME_LENGTH;
-    const name = truncateText(
+    const name = truncateName(
       categoryName,
       isTooLong ? MAX_CATEGORY_NAME_LENGTH : MAX_CATEGORY_NAME_CODE_UNITS,
     );
@@ -154,18 +169,22 @@ export function planImport(input: ImportPlanInput): ImportPlan {
     totalMinutes += minutes;
   }
 
+  const notes = planNoteAdditions(matches);
   const usedKeys = new Set(entries.map((entry) => entry.categoryId));
   return {
     newRows,
     entries,
     existingRowCount,
+    noteAdditions: notes.additions,
     recordedDateRows,
     range,
     totalMinutes,
     groups: [...groupsByKey.values()]
       .filter((group) => usedKeys.has(group.key))
       .sort((left, right) => right.minutes - left.minutes),
-    truncatedNoteCount: newRows.filter(({ row }) => row.note.length > MAX_NOTE_LENGTH).length,
+    truncatedNoteCount:
+      notes.truncatedNoteCount +
+      newRows.filter(({ row }) => getEntryNote(row).length > MAX_NOTE_LENGTH).length,
   };
 }
 
@@ -190,4 +209,8 @@ export const MAX_NEW_CATEGORY_COUNT = 200;
 
 export function countNewCategories(plan: ImportPlan): number {
   return plan.groups.filter(({ categoryId }) => categoryId === null).length;
+}
+
+export function countAddedNotes(plan: ImportPlan): number {
+  return sumBy(plan.noteAdditions, ({ texts }) => texts.length);
 }

@@ -3,6 +3,11 @@ import type { CalendarDate } from '../time/calendarDate';
 import type { Moment } from '../time/localTime';
 import type { SkipReason } from './csv/rowTimes';
 
+export interface ClockSpan {
+  start: Moment;
+  end: Moment;
+}
+
 export interface ImportRow {
   lineNumber: number;
   date: CalendarDate;
@@ -12,6 +17,8 @@ export interface ImportRow {
   /** The date's midnight for a row without clock times. */
   start: Moment;
   end: Moment;
+  /** The clock times that the file states. Unlike `start` and `end`, a deducted break keeps them. */
+  clockSpan: ClockSpan | null;
   /** Each text is empty where the row has none. */
   categoryName: string;
   note: string;

@@ -9,13 +9,13 @@ import { joinSplitHours, splitSecondSpan } from './csv/recordShapes';
 import { createRowReader } from './csv/rowReader';
 import { createTimeTextReader } from './csv/timeValues';
 import type { ImportRow, SkippedRow } from './importRow';
-import { findOverLimitRows } from './overLimitRows';
+import { extendPastLimit, findOverLimitRows } from './overLimitRows';
 
 export interface EntryCsvOptions {
   /** Replaces the detected columns. */
   columns?: Columns;
   dateOrder?: DateOrder;
-  /** Subtracts the break column. The file does not date a break, so its row loses its clock times. */
+  /** Subtracts the break column. The file does not date a break, so its row becomes a duration. */
   deductsBreaks?: boolean;
   /** Whether invalid UTF-8 was rejected earlier, so that a U+FFFD is part of the user's text. */
   isStrictlyDecoded?: boolean;
@@ -84,9 +84,14 @@ export function parseEntryCsv(csvText: string, options: EntryCsvOptions = {}): E
   }
 
   const overLimitRows = findOverLimitRows(rows);
-  for (const { lineNumber } of overLimitRows) skippedRows.push({ lineNumber, reason: 'noLength' });
+  const importableRows: ImportRow[] = [];
+  for (const row of rows) {
+    if (!overLimitRows.has(row)) importableRows.push(row);
+    else if (row.note !== '') importableRows.push(extendPastLimit(row));
+    else skippedRows.push({ lineNumber: row.lineNumber, reason: 'tooLong' });
+  }
   return {
-    rows: rows.filter((row) => !overLimitRows.has(row)),
+    rows: importableRows,
     skippedRows: skippedRows.sort((left, right) => left.lineNumber - right.lineNumber),
     layout,
   };

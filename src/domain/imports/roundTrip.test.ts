@@ -25,6 +25,7 @@ function exportCsv(entries: TimeEntry[], decimalSeparator = '.'): string {
     getCategoryName: (id) => CATEGORIES.find((category) => category.id === id).name,
     decimalSeparator,
     includesClass: true,
+    timeZone: BERLIN,
   });
 }
 
@@ -104,10 +105,95 @@ it('preserves the note of an entry that others cover entirely', () => {
   expect(importCsv(exportCsv(entries)).map(({ note }) => note)).toEqual(['Covered', '', '']);
 });
 
-it('skips an entry that counted as 0 for exceeding 24 hours', () => {
-  const text = exportCsv([createEntry('2026-10-22 08:00', '2026-10-23 10:00')]);
+it('preserves the totals and the notes across zone changes and the end of DST', () => {
+  const offsetArbitrary = fc.constantFrom(null, null, null, 0, -300, 330, 780);
+  const travelEntryArbitrary = fc
+    .record({
+      startHalfHour: fc.integer({ min: 0, max: 144 }),
+      minutes: fc.constantFrom(0.2, 30, 60, 600, 1410, 1440, 1470, 4000),
+      startOffset: offsetArbitrary,
+      endOffset: offsetArbitrary,
+      categoryId: fc.constantFrom(...CATEGORIES.map(({ id }) => id)),
+    })
+    .map(({ startHalfHour, minutes, startOffset, endOffset, categoryId }) => {
+      const id = `entry-${startHalfHour}`;
+      const start = parseTimestamp('2026-10-23 12:00') + startHalfHour * 30 * 60_000;
+      const end = start + minutes * 60_000;
+      return {
+        ...createEntry('2026-10-23 12:00', null, { id, categoryId, note: id }),
+        start,
+        startOffsetMinutes: startOffset ?? BERLIN(start),
+        end,
+        endOffsetMinutes: endOffset ?? BERLIN(end),
+      };
+    });
+  const homeEntry = createEntry('2026-10-22 08:00', '09:00', { note: 'At home' });
+  const listNotes = (entries: TimeEntry[]) => entries.map(({ note }) => note).sort();
 
-  expect(parseCsv(text)).toMatchObject({ rows: [], skippedRows: [{ lineNumber: 2 }] });
+  fc.assert(
+    fc.property(
+      fc.uniqueArray(travelEntryArbitrary, { selector: ({ start }) => start }),
+      (travel) => {
+        const entries = [homeEntry, ...travel];
+
+        const imported = importCsv(exportCsv(entries));
+
+        expect(getTotals(imported)).toEqual(getTotals(entries));
+        expect(listNotes(imported)).toEqual(listNotes(entries));
+      },
+    ),
+    { seed: 1, numRuns: 150 },
+  );
+});
+
+it('preserves the length and both clock times of an entry during which the zone changed', () => {
+  const entry = createEntry('2026-10-22 00:30', '02:30', { endOffsetMinutes: -240 });
+
+  expect(importCsv(exportCsv([entry]))).toMatchObject([
+    {
+      start: Date.parse('2026-10-22T00:30+02:00'),
+      startOffsetMinutes: 120,
+      end: Date.parse('2026-10-21T20:30-04:00'),
+      endOffsetMinutes: -240,
+    },
+  ]);
+});
+
+describe.each([
+  ['under a minute', '2026-10-22 08:00:30', 'noLength', '2026-10-22T08:00:01+02:00'],
+  ['over 24 hours', '2026-10-24 10:00', 'tooLong', '2026-10-23T10:00+02:00'],
+])('an entry %s', (_name, end, expectedReason, expectedEnd) => {
+  it('is imported with its note, and counts as 0 again', () => {
+    const text = exportCsv([createEntry('2026-10-22 08:00', end, { note: 'Call parents' })]);
+
+    expect(planCsv(text)).toMatchObject({
+      entries: [{ note: 'Call parents', end: Date.parse(expectedEnd) }],
+      totalMinutes: 0,
+    });
+  });
+
+  it('is listed as skipped without a note', () => {
+    expect(parseCsv(exportCsv([createEntry('2026-10-22 08:00', end)]))).toMatchObject({
+      rows: [],
+      skippedRows: [{ lineNumber: 2, reason: expectedReason }],
+    });
+  });
+
+  it('is not added again on the device that exported it', () => {
+    const entries = [createEntry('2026-10-22 08:00', end, { note: 'Call parents' })];
+
+    expect(planCsv(exportCsv(entries), { entries })).toMatchObject({
+      entries: [],
+      noteAdditions: [],
+    });
+  });
+});
+
+it('adds no entry from another zone on the device that exported it', () => {
+  const offsets = { startOffsetMinutes: 60, endOffsetMinutes: 60 };
+  const entries = [createEntry('2026-10-22 08:00', '10:00', offsets)];
+
+  expect(planCsv(exportCsv(entries), { entries }).entries).toEqual([]);
 });
 
 it('exports no times for an entry without clock times', () => {

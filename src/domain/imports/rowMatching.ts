@@ -1,9 +1,10 @@
 import { toCategoryNameKey } from '../categories/categoryName';
 import { memoize } from '../counting/memoize';
+import { getEndMoment, getStartMoment, MAX_ENTRY_MS } from '../entries/timeEntry';
 import type { Category, TimeEntry } from '../records/records';
 import { MINUTES_PER_DAY } from '../time/calendarDate';
-import { toEpochMinute } from '../time/localTime';
-import type { ImportRow } from './importRow';
+import { type Moment, toEpochMinute } from '../time/localTime';
+import type { ClockSpan, ImportRow } from './importRow';
 import { createRowIdGenerator } from './rowIds';
 
 export interface MatchedRow {
@@ -16,20 +17,50 @@ export interface MatchedRow {
   status: 'new' | 'existing' | 'onRecordedDate';
   /** The category that an earlier import of the row is in now. */
   storedCategoryId: string | null;
+  /** The entries that make the row `existing`. The one with the row's id comes first. */
+  storedEntries: readonly TimeEntry[];
 }
 
-function getEpochDay(timestampMs: number, offsetMinutes: number): number {
-  return Math.floor((toEpochMinute(timestampMs) + offsetMinutes) / MINUTES_PER_DAY);
+const NO_ENTRIES: readonly TimeEntry[] = [];
+/** Separates the two parts of a numeric key. */
+const KEY_FACTOR = 1_000_000;
+
+function getLocalMinute({ timestampMs, offsetMinutes }: Moment): number {
+  return toEpochMinute(timestampMs) + offsetMinutes;
+}
+
+function getEpochDay(moment: Moment): number {
+  return Math.floor(getLocalMinute(moment) / MINUTES_PER_DAY);
 }
 
 /** One number for a start and a length, in whole minutes. */
-function getSpanKey(startMs: number, endMs: number): number {
-  const startMinute = toEpochMinute(startMs);
-  return startMinute * 1_000_000 + toEpochMinute(endMs) - startMinute;
+function getSpanKey({ start, end }: ClockSpan): number {
+  const startMinute = toEpochMinute(start.timestampMs);
+  return startMinute * KEY_FACTOR + toEpochMinute(end.timestampMs) - startMinute;
 }
 
-function getDurationKey(epochDay: number, lengthMs: number, nameKey: string): string {
-  return `${epochDay} ${lengthMs} ${nameKey}`;
+/**
+ * One number for what the clock showed, which is all that a file without UTC offsets states about
+ * an entry from another zone. It ignores the end date of an entry over 24 hours, as the export does.
+ */
+function getClockKey({ start, end }: ClockSpan): number {
+  const startMinute = getLocalMinute(start);
+  const minutes = getLocalMinute(end) - startMinute;
+  const isOverLimit = end.timestampMs - start.timestampMs > MAX_ENTRY_MS;
+  return (
+    startMinute * KEY_FACTOR +
+    (isOverLimit ? 2 * MINUTES_PER_DAY + (minutes % MINUTES_PER_DAY) : minutes)
+  );
+}
+
+function getDurationKey({ start, end }: ClockSpan, nameKey: string): string {
+  return `${getEpochDay(start)} ${end.timestampMs - start.timestampMs} ${nameKey}`;
+}
+
+function appendEntry<Key>(groups: Map<Key, TimeEntry[]>, key: Key, entry: TimeEntry): void {
+  const group = groups.get(key);
+  if (group) group.push(entry);
+  else groups.set(key, [entry]);
 }
 
 /** Compares a file's rows with the stored `entries`, which must exclude tombstones. */
@@ -44,61 +75,68 @@ export function matchRows(
     id: createId(row),
     status: 'new',
     storedCategoryId: null,
+    storedEntries: NO_ENTRIES,
   }));
   const matchesById = new Map<string, MatchedRow>();
   for (const match of matches) matchesById.set(match.id, match);
 
   const getNameKey = memoize(toCategoryNameKey);
   const nameKeysById = new Map(categories.map(({ id, name }) => [id, getNameKey(name)]));
-  const storedSpans = new Set<number>();
+  const entriesBySpan = new Map<number, TimeEntry[]>();
+  const entriesByClock = new Map<number, TimeEntry[]>();
+  const unmatchedByDuration = new Map<string, TimeEntry[]>();
   const recordedDays = new Set<number>();
-  const unmatchedCounts = new Map<string, number>();
   for (const entry of entries) {
     // The id still matches after the user has edited the entry.
     const match = matchesById.get(entry.id);
     if (match) {
-      match.status = 'existing';
       match.storedCategoryId = entry.categoryId;
+      match.storedEntries = [entry];
     }
-    const epochDay = getEpochDay(entry.start, entry.startOffsetMinutes);
-    const endMs = entry.end ?? entry.start;
+    const start = getStartMoment(entry);
+    const span = { start, end: getEndMoment(entry) ?? start };
     if (!entry.hasNoClockTimes) {
-      storedSpans.add(getSpanKey(entry.start, endMs));
-      recordedDays.add(epochDay);
+      appendEntry(entriesBySpan, getSpanKey(span), entry);
+      appendEntry(entriesByClock, getClockKey(span), entry);
+      recordedDays.add(getEpochDay(start));
     } else if (!match) {
-      const key = getDurationKey(
-        epochDay,
-        endMs - entry.start,
-        nameKeysById.get(entry.categoryId) ?? '',
-      );
-      unmatchedCounts.set(key, (unmatchedCounts.get(key) ?? 0) + 1);
+      const key = getDurationKey(span, nameKeysById.get(entry.categoryId) ?? '');
+      appendEntry(unmatchedByDuration, key, entry);
     }
   }
 
-  const previousMatchesBySpan = new Map<number, MatchedRow>();
+  function findStoredEntries({ row, storedEntries }: MatchedRow): readonly TimeEntry[] {
+    const { clockSpan } = row;
+    const sameSpanEntries =
+      clockSpan &&
+      (entriesBySpan.get(getSpanKey(clockSpan)) ?? entriesByClock.get(getClockKey(clockSpan)));
+    if (sameSpanEntries) return [...storedEntries, ...sameSpanEntries];
+    if (storedEntries.length > 0 || row.startMinuteOfDay !== null) return storedEntries;
+    // Two equal rows without clock times are two entries, so each entry matches one row.
+    const unmatched = unmatchedByDuration.get(getDurationKey(row, getNameKey(row.categoryName)));
+    if (!unmatched) return NO_ENTRIES;
+    return unmatched.splice(
+      Math.max(
+        0,
+        unmatched.findIndex(({ note }) => note === row.note),
+      ),
+      1,
+    );
+  }
+
+  const previousRowsBySpan = new Map<number, ImportRow>();
   for (const match of matches) {
-    if (match.status === 'existing') continue;
-    const { start, end, startMinuteOfDay, categoryName } = match.row;
-    if (startMinuteOfDay === null) {
-      const epochDay = getEpochDay(start.timestampMs, start.offsetMinutes);
-      const key = getDurationKey(
-        epochDay,
-        end.timestampMs - start.timestampMs,
-        getNameKey(categoryName),
-      );
-      const unmatchedCount = unmatchedCounts.get(key) ?? 0;
-      if (unmatchedCount > 0) {
-        unmatchedCounts.set(key, unmatchedCount - 1);
-        match.status = 'existing';
-      } else if (recordedDays.has(epochDay)) match.status = 'onRecordedDate';
-      continue;
+    const { row } = match;
+    match.storedEntries = findStoredEntries(match);
+    if (match.storedEntries.length > 0) match.status = 'existing';
+    else if (row.startMinuteOfDay === null && recordedDays.has(getEpochDay(row.start))) {
+      match.status = 'onRecordedDate';
     }
-    const spanKey = getSpanKey(start.timestampMs, end.timestampMs);
-    const previous = previousMatchesBySpan.get(spanKey);
-    if (storedSpans.has(spanKey) || (previous && hasSameTexts(previous.row, match.row))) {
-      match.status = 'existing';
-    }
-    previousMatchesBySpan.set(spanKey, match);
+    if (!row.clockSpan) continue;
+    const spanKey = getSpanKey(row.clockSpan);
+    const previous = previousRowsBySpan.get(spanKey);
+    if (previous && hasSameTexts(previous, row)) match.status = 'existing';
+    previousRowsBySpan.set(spanKey, row);
   }
   return matches;
 }

@@ -116,7 +116,10 @@ export const RECORD_RULES: { [Type in RecordType]: RecordRules<RecordsByType[Typ
   settings: { erasedFields: {} },
   // Created categories follow no redirect, or an undo would delete the one that replaced them.
   imports: { erasedFields: { fileName: '', createdCategoryIds: [] } },
-  entries: { erasedFields: { note: '', className: undefined }, mapCategoryIds: mapCategoryId },
+  entries: {
+    erasedFields: { note: '', addedNotes: undefined, className: undefined },
+    mapCategoryIds: mapCategoryId,
+  },
 };
 
 /** Removes the user's texts from a tombstone. Any other record is returned as it is. */

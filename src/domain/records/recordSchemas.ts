@@ -32,6 +32,10 @@ export const MAX_OFFSET_MINUTES = 18 * 60;
 const VALID_PLACES = new Set<unknown>(PLACES);
 const VALID_SOURCES = new Set<unknown>(ENTRY_SOURCES);
 
+const addedNotesSchema = z.array(
+  z.object({ importId: z.string(), length: z.int(), hash: z.string() }),
+);
+
 function isOffset(value: unknown): boolean {
   return (
     typeof value === 'number' &&
@@ -71,6 +75,7 @@ export function isTimeEntry(value: unknown): value is TimeEntry {
     Number.isFinite(entry.classVersion ?? 0) &&
     (entry.hasNoClockTimes === undefined || (entry.hasNoClockTimes === true && end !== null)) &&
     (entry.importId === undefined || typeof entry.importId === 'string') &&
+    (entry.addedNotes === undefined || addedNotesSchema.safeParse(entry.addedNotes).success) &&
     VALID_PLACES.has(entry.place) &&
     VALID_SOURCES.has(entry.source)
   );

@@ -89,6 +89,8 @@ export interface TimeEntry extends SyncedRecord, ClassReference {
   hasNoClockTimes?: true;
   /** The import that created the entry. Edits keep it, so that the import can still be undone. */
   importId?: string;
+  /** The texts that imports appended to `note`, so that each is added once and can be undone. */
+  addedNotes?: AddedNote[];
   /** Set where `getTimerStartMs` cannot be derived from the other fields. `null` after Undo. */
   timerStartedAt?: number | null;
   /** The `updatedAt` of the last stop that Undo took back. */
@@ -97,6 +99,13 @@ export interface TimeEntry extends SyncedRecord, ClassReference {
   confirmedUntil?: number;
   /** Set by Undo on the tombstone of a timetable suggestion, which otherwise means "dismissed". */
   isSuggestionReopened?: true;
+}
+
+/** Identifies a part of a note without repeating it. */
+export interface AddedNote {
+  importId: string;
+  length: number;
+  hash: string;
 }
 
 export interface Absence extends SyncedRecord {

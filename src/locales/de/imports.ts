@@ -67,6 +67,7 @@ export const imports: typeof english = {
     new: 'Neu',
     existing: 'Schon da',
     skipped: 'Ausgelassen',
+    onlyNotes: 'Keine neuen Stunden, nur Notizen',
     nothingNew: 'Nichts Neues zu importieren',
   },
   categories: {
@@ -103,7 +104,16 @@ export const imports: typeof english = {
   },
   breaks: {
     title: 'Pausen abziehen',
-    hint: 'Eine Zeile mit Pause behält dann ihre Dauer, ohne Uhrzeit',
+    hint: 'Eine Zeile mit Pause zählt dann als Dauer, und ihre Uhrzeiten stehen in der Notiz',
+  },
+  notes: {
+    hint: {
+      one: '1 Zeile ist schon da, aber ohne ihre Notiz. Die Notiz wird in deinem Eintrag ergänzt.',
+      other:
+        '%{count} Zeilen sind schon da, aber ohne ihre Notizen. Die Notizen werden in deinen Einträgen ergänzt.',
+    },
+    action: { one: '1 Notiz ergänzen', other: '%{count} Notizen ergänzen' },
+    added: { one: '1 Notiz ergänzt', other: '%{count} Notizen ergänzt' },
   },
   tooManyNames:
     'Das ergäbe %{count} neue Kategorien, möglich sind %{limit}. Die Kategorie-Spalte enthält vermutlich Notizen.',
@@ -119,12 +129,17 @@ export const imports: typeof english = {
   history: {
     title: 'Frühere Importe',
     entries: { one: '1 Eintrag', other: '%{count} Einträge' },
+    notes: { one: '1 Notiz', other: '%{count} Notizen' },
     undo: 'Import von %{fileName} zurücknehmen',
     confirmTitle: 'Import zurücknehmen?',
     confirmMessage: {
       one: 'Der Eintrag aus %{fileName} wird gelöscht, auch wenn du ihn bearbeitet hast. Du kannst die Datei erneut importieren.',
       other:
         'Die %{count} Einträge aus %{fileName} werden gelöscht, auch bearbeitete. Du kannst die Datei erneut importieren.',
+    },
+    removesNotes: {
+      one: 'Die ergänzte Notiz wird entfernt, wenn du sie nicht geändert hast.',
+      other: 'Die %{count} ergänzten Notizen werden entfernt, wenn du sie nicht geändert hast.',
     },
     restoresStart: 'Dein Saldo zählt wieder ab %{date}.',
     confirm: 'Zurücknehmen',

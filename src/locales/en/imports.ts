@@ -63,6 +63,7 @@ export const imports = {
     new: 'New',
     existing: 'Already here',
     skipped: 'Skipped',
+    onlyNotes: 'No new hours, only notes',
     nothingNew: 'Nothing new to import',
   },
   categories: {
@@ -99,7 +100,16 @@ export const imports = {
   },
   breaks: {
     title: 'Deduct breaks',
-    hint: 'A row with a break then keeps its duration, without clock times',
+    hint: 'A row with a break then counts as a duration, and its clock times go into its note',
+  },
+  notes: {
+    hint: {
+      one: '1 row is already here without its note. The note is added to your entry.',
+      other:
+        '%{count} rows are already here without their notes. The notes are added to your entries.',
+    },
+    action: { one: 'Add 1 note', other: 'Add %{count} notes' },
+    added: { one: '1 note added', other: '%{count} notes added' },
   },
   tooManyNames:
     'This would add %{count} categories, and an import can add %{limit}. The category column probably holds notes.',
@@ -115,12 +125,18 @@ export const imports = {
   history: {
     title: 'Earlier imports',
     entries: { one: '1 entry', other: '%{count} entries' },
+    notes: { one: '1 note', other: '%{count} notes' },
     undo: 'Undo the import of %{fileName}',
     confirmTitle: 'Undo this import?',
     confirmMessage: {
       one: 'This deletes the entry from %{fileName}, even if you have edited it. You can import the file again.',
       other:
         'This deletes the %{count} entries from %{fileName}, including any you have edited. You can import the file again.',
+    },
+    removesNotes: {
+      one: 'The note it added to your entry is removed, unless you have changed it.',
+      other:
+        'The %{count} notes it added to your entries are removed, unless you have changed them.',
     },
     restoresStart: 'Your balance counts from %{date} again.',
     confirm: 'Undo import',

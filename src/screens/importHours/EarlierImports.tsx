@@ -26,18 +26,19 @@ export function EarlierImports() {
   const items = useMemo(() => listImports(imports, listAllEntries(entries)), [imports, entries]);
   const isDialogOpenRef = useRef(false);
 
-  async function requestUndo({ record, entryCount }: ImportListItem): Promise<void> {
+  async function requestUndo({ record, entryCount, noteCount }: ImportListItem): Promise<void> {
     if (isDialogOpenRef.current) return;
     isDialogOpenRef.current = true;
     const startDate = findRestoredTrackingStart(record, store.getState().workSchedules);
     const sentences = [
-      t('imports.history.confirmMessage', { count: entryCount, fileName: record.fileName }),
+      entryCount > 0 &&
+        t('imports.history.confirmMessage', { count: entryCount, fileName: record.fileName }),
+      noteCount > 0 && t('imports.history.removesNotes', { count: noteCount }),
+      startDate && t('imports.history.restoresStart', { date: formatDate(startDate, 'medium') }),
     ];
-    if (startDate)
-      sentences.push(t('imports.history.restoresStart', { date: formatDate(startDate, 'medium') }));
     const isConfirmed = await dialogs.requestConfirmation({
       title: t('imports.history.confirmTitle'),
-      message: sentences.join(' '),
+      message: sentences.filter(Boolean).join(' '),
       confirmLabel: t('imports.history.confirm'),
       cancelLabel: t('common.cancel'),
       isDestructive: true,
@@ -54,13 +55,18 @@ export function EarlierImports() {
         {items.map((item) => {
           const { id, fileName, createdAt } = item.record;
           const date = formatDate(toLocalTime(toMoment(createdAt, deviceTimeZone)).date, 'medium');
+          const details = [
+            item.entryCount > 0 && t('imports.history.entries', { count: item.entryCount }),
+            item.noteCount > 0 && t('imports.history.notes', { count: item.noteCount }),
+            date,
+          ];
           return (
             <Row
               key={id}
               isEmphasized
               icon="document"
               title={fileName}
-              subtitle={`${t('imports.history.entries', { count: item.entryCount })} · ${date}`}
+              subtitle={details.filter(Boolean).join(' · ')}
             >
               <Button
                 isSmall

@@ -5,7 +5,7 @@ import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Notice } from '../../components/ui/Notice';
 import { useToast } from '../../components/ui/useToast';
-import type { ImportPlan } from '../../domain/imports/importPlan';
+import { countAddedNotes, type ImportPlan } from '../../domain/imports/importPlan';
 import type { CalendarDate } from '../../domain/time/calendarDate';
 import { useAppStore } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
@@ -45,7 +45,10 @@ export function ImportHoursSheet() {
       });
       if (isStored) {
         showToast({
-          message: t('imports.imported', { count: plan.entries.length }),
+          message:
+            plan.entries.length > 0
+              ? t('imports.imported', { count: plan.entries.length })
+              : t('imports.notes.added', { count: countAddedNotes(plan) }),
           action: { label: t('common.undo'), onPress: () => void undoImport(store, id) },
         });
       }

@@ -8,6 +8,7 @@ import { RowList } from '../../components/ui/RowList';
 import { Section } from '../../components/ui/Section';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import {
+  countAddedNotes,
   countNewCategories,
   type ImportPlan,
   MAX_NEW_CATEGORY_COUNT,
@@ -81,6 +82,7 @@ export function ImportPreview({ file, csv, choices, onChange, ...props }: Import
     .sort((left, right) => left.lineNumber - right.lineNumber);
   const [firstOmittedRow] = omittedRows;
   const newCategoryCount = countNewCategories(plan);
+  const addedNoteCount = countAddedNotes(plan);
   const hasTooManyNames = newCategoryCount > MAX_NEW_CATEGORY_COUNT;
 
   if (showsSkippedRows)
@@ -104,6 +106,9 @@ export function ImportPreview({ file, csv, choices, onChange, ...props }: Import
           })}
           actions={[{ label: t('imports.chooseCategoryColumn'), onPress: props.onEditColumns }]}
         />
+      )}
+      {addedNoteCount > 0 && (
+        <Notice kind="info" message={t('imports.notes.hint', { count: addedNoteCount })} />
       )}
       {entries.length > 0 && <Section title={t('imports.categories.title')}>{null}</Section>}
     </>
@@ -174,10 +179,14 @@ export function ImportPreview({ file, csv, choices, onChange, ...props }: Import
           />
         )}
       />
-      {entries.length > 0 && (
+      {entries.length + addedNoteCount > 0 && (
         <SheetFooter>
           <Button
-            label={t('imports.action', { count: entries.length })}
+            label={
+              entries.length > 0
+                ? t('imports.action', { count: entries.length })
+                : t('imports.notes.action', { count: addedNoteCount })
+            }
             isDisabled={hasTooManyNames}
             onPress={() =>
               props.onImport(plan, choices.movesTrackingStart ? earlierStartDate : null)

@@ -40,7 +40,11 @@ export function ImportSummary({
         </View>
       ) : (
         <AppText role="heading" variant="subtitle">
-          {t('imports.summary.nothingNew')}
+          {t(
+            plan.noteAdditions.length > 0
+              ? 'imports.summary.onlyNotes'
+              : 'imports.summary.nothingNew',
+          )}
         </AppText>
       )}
       <StatRow>

@@ -89,6 +89,44 @@ it('undoes the entries, the category and the tracking start after a relaunch', a
   );
 });
 
+describe('a row that matches a stored entry', () => {
+  const text = 'Date,Start,End,Note\n2026-06-16,8:00,9:30,Museum';
+
+  async function importNote() {
+    const entry = createEntry('2026-06-16 08:00', '09:30', { note: 'Bus' });
+    const { store, storage } = await createSeededStore({ entries: [entry] });
+    const id = await importText(store, { text });
+    return { id, store: await loadStore(storage) };
+  }
+
+  it('adds its note once', async () => {
+    const { store } = await importNote();
+
+    await importText(store, { text });
+
+    expect(listEntries(store)).toMatchObject([{ note: 'Bus · Museum', source: 'timer' }]);
+    expect(listImports(store.getState().imports, listEntries(store))).toMatchObject([
+      { entryCount: 0, noteCount: 1 },
+    ]);
+  });
+
+  it('loses its note on undo, and the entry stays', async () => {
+    const { id, store } = await importNote();
+
+    await undoImport(store, id);
+
+    expect(listEntries(store)).toMatchObject([{ note: 'Bus' }]);
+  });
+
+  it('leaves no hash of its note in the tombstone of the entry', async () => {
+    const { store } = await importNote();
+
+    await deleteEntry(store, listEntries(store)[0]);
+
+    expect(JSON.stringify(selectAllRecords(store.getState()).entries)).not.toContain('hash');
+  });
+});
+
 it('keeps a created category that another entry uses', async () => {
   const { store } = await createSeededStore();
   const id = await importText(store);

@@ -1,10 +1,12 @@
 import { stampClassVersion } from '../../domain/classes/classRenames';
+import { addNotes, hasAddedNotes, removeAddedNotes } from '../../domain/imports/addedNotes';
 import { findRestoredTrackingStart, listImports } from '../../domain/imports/importHistory';
 import { createImportEntries, type ImportPlan } from '../../domain/imports/importPlan';
 import {
   type Category,
   type EntryImport,
   markDeleted,
+  omitDeleted,
   type TimeEntry,
 } from '../../domain/records/records';
 import { listEffectiveSchedules } from '../../domain/schedules/workSchedule';
@@ -35,7 +37,7 @@ function stampImportedEntry(store: AppStore, entry: TimeEntry, importedAt: numbe
   return stampClassVersion({ ...entry, updatedAt }, store.getState().classRenames);
 }
 
-/** Stores the plan's entries, its new categories and the record through which it is undone. */
+/** Stores the plan's entries and notes, its new categories and the record through which it is undone. */
 export function importEntries(store: AppStore, request: ImportRequest): Promise<boolean> {
   const { id, fileName, plan, colours, trackingStartDate } = request;
   const state = store.getState();
@@ -76,12 +78,15 @@ export function importEntries(store: AppStore, request: ImportRequest): Promise<
     updatedAt: createdAt,
     deleted: false,
   };
-  const write = store.mergeRecords({
+  void store.mergeRecords({
     categories,
     imports: [record],
     entries: createImportEntries(plan, categoryIdsByKey, id).map((entry) =>
       stampImportedEntry(store, entry, createdAt),
     ),
+  });
+  const write = store.saveRecords({
+    entries: plan.noteAdditions.map((addition) => addNotes(addition, id)),
   });
   return trackingStartDate ? setTrackingStart(store, trackingStartDate) : write;
 }
@@ -97,7 +102,7 @@ function inheritTrackingStart(imports: readonly EntryImport[], undone: EntryImpo
 }
 
 /**
- * Deletes the import's entries, then the categories that it created and that nothing else uses,
+ * Deletes the import's entries and notes, then the categories that it created and that nothing else uses,
  * and restores the tracking start. The record is deleted last, so an interrupted undo can be repeated.
  */
 export function undoImport(store: AppStore, id: string): Promise<boolean> {
@@ -107,10 +112,12 @@ export function undoImport(store: AppStore, id: string): Promise<boolean> {
 
   const trackingStartDate = findRestoredTrackingStart(record, workSchedules);
   if (trackingStartDate) void setTrackingStart(store, trackingStartDate);
-  const importedEntries = listAllEntries(entries).filter(
-    (entry) => entry.importId === id && !entry.deleted,
-  );
-  void store.saveRecords({ entries: importedEntries.map(markDeleted) });
+  void store.saveRecords({
+    entries: omitDeleted(listAllEntries(entries)).flatMap((entry) => {
+      if (entry.importId === id) return markDeleted(entry);
+      return hasAddedNotes(entry, id) ? removeAddedNotes(entry, id) : [];
+    }),
+  });
 
   const state = store.getState();
   // Another device's import of the same file has lost its entries to this one, and ends with it.

@@ -1,13 +1,19 @@
 import { normalizeCategoryName } from '../../categories/categoryName';
 import { memoize } from '../../counting/memoize';
-import { fromEpochDay, MINUTES_PER_DAY } from '../../time/calendarDate';
+import { fromEpochDay, MINUTES_PER_DAY, MS_PER_SECOND } from '../../time/calendarDate';
 import { type TimeZone, toEpochMinute } from '../../time/localTime';
 import type { ImportRow } from '../importRow';
 import type { Columns, CsvFormat } from './columns';
 import type { DateOrder, DateParser } from './dateCells';
 import { getCell } from './layout';
 import type { CsvRecord } from './records';
-import { createTimeResolver, getElapsedMinutes, type SkipReason } from './rowTimes';
+import {
+  createTimeResolver,
+  getElapsedMinutes,
+  type RowTimes,
+  type SkipReason,
+  type TimeValues,
+} from './rowTimes';
 import { isDecorationRow, isTotalLabel, parsePlaceCell, parseTextCell } from './textCells';
 import { parseBreakCell, parseClockTime } from './timeCells';
 import { createTimeValueReader, type TimeTexts } from './timeValues';
@@ -31,13 +37,28 @@ export function createRowReader(
   const { format, columns } = options;
   const isOwnExport = format === 'afterbell';
   const readTimeValues = createTimeValueReader(columns, options.dateOrder, options.parseDate);
-  const resolveTimes = createTimeResolver(options.timeZone);
+  const resolveTimes = createTimeResolver(options.timeZone, isOwnExport);
   const getDate = memoize(fromEpochDay);
   const parsePlace = memoize(parsePlaceCell);
   const parseBreak = memoize(parseBreakCell);
   const parseText = (cell: string) =>
     format === 'toggl' && cell === TOGGL_EMPTY_CELL ? '' : parseTextCell(cell);
   const parseName = memoize((cell: string) => normalizeCategoryName(parseText(cell)));
+
+  /** Resolves a row of Afterbell's export whose times alone give it no length. */
+  function resolveOwnEmptySpan(values: TimeValues, note: string): RowTimes | SkipReason {
+    // The minutes exclude overlaps, so a 24-hour entry can state any number above 0.
+    if (values.durationMinutes)
+      return resolveTimes({ ...values, durationMinutes: MINUTES_PER_DAY });
+    if (note === '' || !values.startTime) return 'noLength';
+    // An entry under a minute counts as 0 again, and keeps its note.
+    const times = resolveTimes({ ...values, endTime: null, durationMinutes: 1 });
+    if (typeof times === 'string') return times;
+    return {
+      ...times,
+      end: { ...times.start, timestampMs: times.start.timestampMs + MS_PER_SECOND },
+    };
+  }
 
   return ({ lineNumber, cells }, timeTexts) => {
     const values = readTimeValues(timeTexts, cells);
@@ -51,18 +72,17 @@ export function createRowReader(
     if (!values.startTime && !isOwnExport && isTotalLabel(categoryName || note)) return null;
 
     let times = resolveTimes(values);
-    // Afterbell's minutes exclude overlaps, so a 24-hour entry can state any number above 0.
-    if (times === 'noLength' && isOwnExport && values.durationMinutes) {
-      times = resolveTimes({ ...values, durationMinutes: MINUTES_PER_DAY });
-    }
+    if (times === 'noLength' && isOwnExport) times = resolveOwnEmptySpan(values, note);
+    if (typeof times === 'string') return times;
+    const clockSpan = times.hasNoClockTimes ? null : { start: times.start, end: times.end };
     const hasSpan = values.startTime !== null && values.endTime !== null;
     const breakMinutes =
       hasSpan && columns.break !== undefined ? (parseBreak(getCell(cells, columns.break)) ?? 0) : 0;
-    if (typeof times !== 'string' && options.deductsBreaks && breakMinutes > 0) {
+    if (options.deductsBreaks && breakMinutes > 0) {
       const durationMinutes = getElapsedMinutes(times.start, times.end) - breakMinutes;
       times = resolveTimes({ ...values, startTime: null, endTime: null, durationMinutes });
+      if (typeof times === 'string') return times;
     }
-    if (typeof times === 'string') return times;
 
     const { start, end } = times;
     const localMinute = toEpochMinute(start.timestampMs) + start.offsetMinutes;
@@ -73,6 +93,7 @@ export function createRowReader(
       durationMinutes: getElapsedMinutes(start, end),
       start,
       end,
+      clockSpan,
       categoryName,
       note,
       className: parseName(getCell(cells, columns.className)),

@@ -8,7 +8,13 @@ import {
   MS_PER_MINUTE,
   toEpochDay,
 } from '../../time/calendarDate';
-import { findMoments, type Moment, type TimeZone, toMoment } from '../../time/localTime';
+import {
+  findMoments,
+  type Moment,
+  type TimeZone,
+  toEpochMinute,
+  toMoment,
+} from '../../time/localTime';
 import type { ClockTime } from './timeCells';
 
 export type SkipReason =
@@ -39,12 +45,16 @@ export interface RowTimes {
 }
 
 export function getElapsedMinutes(start: Moment, end: Moment): number {
-  return (end.timestampMs - start.timestampMs) / MS_PER_MINUTE;
+  return toEpochMinute(end.timestampMs) - toEpochMinute(start.timestampMs);
 }
 
-/** Returns a function that places a row in `timeZone`, or names why it has no valid length. */
+/**
+ * Returns a function that places a row in `timeZone`, or names why it has no valid length. With
+ * `keepsOffsets`, a time that has a UTC offset keeps its clock time instead of being converted.
+ */
 export function createTimeResolver(
   timeZone: TimeZone,
+  keepsOffsets: boolean,
 ): (values: TimeValues) => RowTimes | SkipReason {
   // A zone lookup is slow, and the offset is constant around all but a few dates of a year.
   const getDay = memoize((date: CalendarDate) => {
@@ -54,11 +64,17 @@ export function createTimeResolver(
     return { midnightMs, offsetMinutes, isOffsetConstant };
   });
 
+  function createMoment(timestampMs: number, { offsetMinutes }: ClockTime): Moment {
+    return keepsOffsets && offsetMinutes !== null
+      ? { timestampMs, offsetMinutes }
+      : toMoment(timestampMs, timeZone);
+  }
+
   function listMoments(date: CalendarDate, time: ClockTime): Moment[] {
     const { midnightMs, offsetMinutes, isOffsetConstant } = getDay(date);
     const localMs = midnightMs + time.minuteOfDay * MS_PER_MINUTE;
     if (time.offsetMinutes !== null) {
-      return [toMoment(localMs - time.offsetMinutes * MS_PER_MINUTE, timeZone)];
+      return [createMoment(localMs - time.offsetMinutes * MS_PER_MINUTE, time)];
     }
     if (!isOffsetConstant) return findMoments({ date, minuteOfDay: time.minuteOfDay }, timeZone);
     return [{ timestampMs: localMs - offsetMinutes * MS_PER_MINUTE, offsetMinutes }];
@@ -101,8 +117,18 @@ export function createTimeResolver(
     if (!start) return 'skippedTime';
     if (!endTime) {
       if (durationMinutes === null) return 'noEnd';
-      const end = toMoment(start.timestampMs + durationMinutes * MS_PER_MINUTE, timeZone);
+      const end = createMoment(start.timestampMs + durationMinutes * MS_PER_MINUTE, startTime);
       return { start, end, hasNoClockTimes: false };
+    }
+
+    // With an offset, the end is the next instant that has its clock time, on whichever date.
+    if (endTime.offsetMinutes !== null && values.endDate === null) {
+      const minutes =
+        endTime.minuteOfDay - endTime.offsetMinutes - toEpochMinute(start.timestampMs);
+      const lengthMinutes = ((minutes % MINUTES_PER_DAY) + MINUTES_PER_DAY) % MINUTES_PER_DAY;
+      const isDayLong = lengthMinutes === 0 && durationMinutes === MINUTES_PER_DAY;
+      const endMs = start.timestampMs + (isDayLong ? MS_PER_DAY : lengthMinutes * MS_PER_MINUTE);
+      return { start, end: createMoment(endMs, endTime), hasNoClockTimes: false };
     }
 
     const endDate = values.endDate ?? date;
