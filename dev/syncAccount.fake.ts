@@ -17,9 +17,10 @@ export interface FakeRow extends EncryptedRecord {
 /** One account of the fake server, as plain data that survives JSON. */
 export interface FakeAccount {
   retireReason: RetireReason | null;
-  /** In the order of `sequence`. */
-  rows: FakeRow[];
-  lastSequence: number;
+  rowsById: Record<string, FakeRow>;
+  /** The id of each row ever stored. Its index is the row's `sequence` minus 1. */
+  storedIds: string[];
+  byteCount: number;
   pushIds: string[];
   /** The least recently written is first. */
   subscriptions: EncryptedRecord[];
@@ -31,8 +32,9 @@ const INITIAL_PUSH_ID = 'initial';
 export function createFakeAccount(retireReason: RetireReason | null = null): FakeAccount {
   return {
     retireReason,
-    rows: [],
-    lastSequence: 0,
+    rowsById: {},
+    storedIds: [],
+    byteCount: 0,
     pushIds: [INITIAL_PUSH_ID],
     subscriptions: [],
     subscriptionRevision: 0,
@@ -46,35 +48,32 @@ function formatCursor(account: FakeAccount, sequence: number): Cursor {
 function getCursorSequence(account: FakeAccount, cursor: Cursor | null): number {
   if (cursor === null) return 0;
   const [sequence, pushId = ''] = cursor.split('.');
-  if (account.pushIds.includes(pushId)) return Number(sequence);
+  if (account.pushIds.lastIndexOf(pushId) !== -1) return Number(sequence);
   throw new ProtocolError('unknownCursor', "The cursor's push is unknown");
 }
 
-function sumRowBytes(rows: FakeRow[]): number {
+function sumRowBytes(rows: EncryptedRecord[]): number {
   const ciphertextBytes = rows.reduce((sum, row) => sum + getCiphertextBytes(row.ciphertext), 0);
   return ciphertextBytes + rows.length * LIMITS.recordOverheadBytes;
 }
 
 /** Returns the cursor after the push. */
 export function storePush(account: FakeAccount, push: PushRequest, accountBytes: number): Cursor {
-  if (getCursorSequence(account, push.baseCursor) !== account.lastSequence) {
+  if (getCursorSequence(account, push.baseCursor) !== account.storedIds.length) {
     throw new ProtocolError('staleCursor', 'The account has records after baseCursor');
   }
-  const pushedIds = new Set(push.records.map(({ id }) => id));
-  const rows = [
-    ...account.rows.filter(({ id }) => !pushedIds.has(id)),
-    ...push.records.map((record, index) => ({
-      ...record,
-      sequence: account.lastSequence + index + 1,
-    })),
-  ];
-  if (sumRowBytes(rows) > Math.max(accountBytes, sumRowBytes(account.rows))) {
+  const replacedRows = push.records.flatMap(({ id }) => account.rowsById[id] ?? []);
+  const addedBytes = sumRowBytes(push.records) - sumRowBytes(replacedRows);
+  if (addedBytes > 0 && account.byteCount + addedBytes > accountBytes) {
     throw new ProtocolError('quotaExceeded', `The account would exceed ${accountBytes} bytes`);
   }
-  account.rows = rows;
-  account.lastSequence += push.records.length;
+  for (const record of push.records) {
+    account.storedIds.push(record.id);
+    account.rowsById[record.id] = { ...record, sequence: account.storedIds.length };
+  }
+  account.byteCount += addedBytes;
   account.pushIds.push(Math.random().toString(36).slice(2));
-  return formatCursor(account, account.lastSequence);
+  return formatCursor(account, account.storedIds.length);
 }
 
 export function readPage(
@@ -82,19 +81,23 @@ export function readPage(
   { cursor, limit = LIMITS.pullRecordCount }: PullRequest,
 ): Omit<PullResponse, 'serverTimeMs'> {
   const startSequence = getCursorSequence(account, cursor);
+  const lastSequence = account.storedIds.length;
   const page: FakeRow[] = [];
   let pageBytes = 0;
-  for (const row of account.rows.filter(({ sequence }) => sequence > startSequence)) {
+  for (let sequence = startSequence + 1; sequence <= lastSequence; sequence++) {
     if (page.length === limit || pageBytes >= LIMITS.pullBytes) break;
+    const row = account.rowsById[account.storedIds[sequence - 1] ?? ''];
+    // A later version has replaced it.
+    if (row?.sequence !== sequence) continue;
     page.push(row);
     pageBytes += getCiphertextBytes(row.ciphertext);
   }
-  const endSequence = page.at(-1)?.sequence ?? account.lastSequence;
+  const endSequence = page.at(-1)?.sequence ?? lastSequence;
   return {
     records: page.map(({ id, ciphertext }) => ({ id, ciphertext })),
     cursor: formatCursor(account, endSequence),
-    hasMore: endSequence < account.lastSequence,
-    remainingCount: account.lastSequence - endSequence,
+    hasMore: endSequence < lastSequence,
+    remainingCount: lastSequence - endSequence,
     subscriptionRevision: account.subscriptionRevision,
   };
 }

@@ -2,12 +2,14 @@ import {
   assertValidPull,
   assertValidPush,
   assertValidRecord,
-  assertValidRecordId,
+  assertValidId,
   assertValidToken,
+  type Cursor,
   DEFAULT_ACCOUNT_BYTES,
   type EncryptedRecord,
   LIMITS,
   ProtocolError,
+  type PullRequest,
 } from '../src/sync/protocol';
 import type { SyncTransport } from '../src/sync/transport';
 import { createFakeAccount, type FakeAccount, readPage, storePush } from './syncAccount.fake';
@@ -31,7 +33,7 @@ export function createFakeSyncBackend({
   getTimeMs = () => Date.now(),
 } = {}): FakeSyncBackend {
   let accounts: FakeDump = {};
-  const waitingPulls = new Set<{ token: string; wake: () => void }>();
+  const waitingPulls = new Set<{ token: string; request: PullRequest; wake: () => void }>();
 
   function getAccount(token: string): FakeAccount {
     assertValidToken(token);
@@ -46,15 +48,29 @@ export function createFakeSyncBackend({
     for (const pull of waitingPulls) if (pull.token === token) pull.wake();
   }
 
-  function waitForChange(token: string, waitMs: number, signal?: AbortSignal): Promise<void> {
+  function notifyPullsOfPush(token: string, sessionId: string | undefined, cursor: Cursor): void {
+    for (const pull of waitingPulls) {
+      if (pull.token !== token) continue;
+      if (sessionId && pull.request.sessionId === sessionId)
+        pull.request = { ...pull.request, cursor };
+      else pull.wake();
+    }
+  }
+
+  /** Resolves to `request`, with the cursor of its session's latest push. */
+  function waitForChange(
+    token: string,
+    request: PullRequest,
+    signal?: AbortSignal,
+  ): Promise<PullRequest> {
     return new Promise((resolve) => {
-      const pull = { token, wake };
-      const timeoutId = setTimeout(wake, waitMs);
+      const pull = { token, request, wake };
+      const timeoutId = setTimeout(wake, request.waitMs);
       function wake() {
         clearTimeout(timeoutId);
         signal?.removeEventListener('abort', wake);
         waitingPulls.delete(pull);
-        resolve();
+        resolve(pull.request);
       }
       signal?.addEventListener('abort', wake);
       waitingPulls.add(pull);
@@ -95,17 +111,16 @@ export function createFakeSyncBackend({
       }
       assertValidPush(request);
       const cursor = storePush(getAccount(token), request, accountBytes);
-      wakePulls(token);
+      notifyPullsOfPush(token, request.sessionId, cursor);
       return { cursor, serverTimeMs: getTimeMs() };
     },
     async pull(token, request, signal) {
       assertValidPull(request);
       const isEmpty = readPage(getAccount(token), request).records.length === 0;
-      if (isEmpty && request.waitMs && !signal?.aborted) {
-        await waitForChange(token, request.waitMs, signal);
-      }
+      const isWaiting = isEmpty && request.waitMs && !signal?.aborted;
+      const finalRequest = isWaiting ? await waitForChange(token, request, signal) : request;
       if (signal?.aborted) throw new Error('The request was aborted');
-      return { ...readPage(getAccount(token), request), serverTimeMs: getTimeMs() };
+      return { ...readPage(getAccount(token), finalRequest), serverTimeMs: getTimeMs() };
     },
     async listSubscriptions(token) {
       return { records: copyAsJson(getAccount(token).subscriptions), serverTimeMs: getTimeMs() };
@@ -115,7 +130,7 @@ export function createFakeSyncBackend({
       return replaceSubscription(token, record.id, [{ ...record }]);
     },
     async deleteSubscription(token, id) {
-      assertValidRecordId(id);
+      assertValidId(id);
       return replaceSubscription(token, id, []);
     },
   };

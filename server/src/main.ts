@@ -22,7 +22,7 @@ async function startServer(): Promise<void> {
   const pool = createPool(config.databaseUrl, config.databasePoolSize);
   const waitingPulls = createWaitingPulls(config);
   const changeChannel = await openChangeChannel(config.databaseUrl, {
-    onChange: waitingPulls.wakeAccount,
+    onChange: waitingPulls.handleChange,
     onReconnect: waitingPulls.wakeAll,
   });
   const app = await createApp({ config, pool, changeChannel, waitingPulls });

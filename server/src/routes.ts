@@ -4,7 +4,7 @@ import {
   assertValidPull,
   assertValidPush,
   assertValidRecord,
-  assertValidRecordId,
+  assertValidId,
   type EncryptedRecord,
   PATHS,
   type PullRequest,
@@ -38,12 +38,16 @@ function createObjectSchema(required: Record<string, object>, optional = {}) {
 }
 
 const CURSOR = { type: ['string', 'null'] };
+const SESSION = { sessionId: { type: 'string' } };
 const RECORD = createObjectSchema({ id: { type: 'string' }, ciphertext: { type: 'string' } });
 const RETIRE = createObjectSchema({ reason: { enum: RETIRE_REASONS } });
-const PUSH = createObjectSchema({ baseCursor: CURSOR, records: { type: 'array', items: RECORD } });
+const PUSH = createObjectSchema(
+  { baseCursor: CURSOR, records: { type: 'array', items: RECORD } },
+  SESSION,
+);
 const PULL = createObjectSchema(
   { cursor: CURSOR },
-  { limit: { type: 'number' }, waitMs: { type: 'number' } },
+  { ...SESSION, limit: { type: 'number' }, waitMs: { type: 'number' } },
 );
 
 /** Registers the routes that need a token. */
@@ -52,16 +56,15 @@ export async function registerAccountRoutes(app: FastifyInstance, services: Serv
   const { limitRequests, limitNewAccounts } = createRateLimits(app, config);
 
   function publishChange(request: FastifyRequest): void {
-    changeChannel.publish(getAccountKey(request));
+    changeChannel.publish({ accountKey: getAccountKey(request) });
   }
 
   async function waitForPage(
     request: FastifyRequest<{ Body: PullRequest }>,
     reply: FastifyReply,
-    waitMs: number,
   ): Promise<Page> {
     // Added before the first read, so that no change falls between that read and the wait.
-    const pull = waitingPulls.addPull(getAccountKey(request), waitMs);
+    const pull = waitingPulls.addPull(getAccountKey(request), request.body);
     reply.raw.once('close', pull.end);
     try {
       let page = await readPage(pool, request.tokenHash, request.body);
@@ -73,7 +76,7 @@ export async function registerAccountRoutes(app: FastifyInstance, services: Serv
       ) {
         await pull.waitForWake();
         if (reply.raw.destroyed) break;
-        page = await readPage(pool, request.tokenHash, request.body);
+        page = await readPage(pool, request.tokenHash, { ...request.body, cursor: pull.cursor });
       }
       return page;
     } finally {
@@ -98,7 +101,8 @@ export async function registerAccountRoutes(app: FastifyInstance, services: Serv
   app.post<{ Body: PushRequest }>(PATHS.push, { schema: { body: PUSH } }, async (request) => {
     assertValidPush(request.body);
     const cursor = await storePush(pool, request.tokenHash, request.body, config.maxAccountBytes);
-    publishChange(request);
+    const { sessionId } = request.body;
+    changeChannel.publish({ accountKey: getAccountKey(request), sessionId, cursor });
     return { cursor };
   });
 
@@ -108,9 +112,7 @@ export async function registerAccountRoutes(app: FastifyInstance, services: Serv
     async (request, reply) => {
       const { tokenHash, body } = request;
       assertValidPull(body);
-      return body.waitMs
-        ? waitForPage(request, reply, body.waitMs)
-        : readPage(pool, tokenHash, body);
+      return body.waitMs ? waitForPage(request, reply) : readPage(pool, tokenHash, body);
     },
   );
 
@@ -130,7 +132,7 @@ export async function registerAccountRoutes(app: FastifyInstance, services: Serv
   );
 
   app.delete<{ Params: { id: string } }>(`${PATHS.subscriptions}/:id`, async (request) => {
-    assertValidRecordId(request.params.id);
+    assertValidId(request.params.id);
     await deleteSubscription(pool, request.tokenHash, request.params.id);
     publishChange(request);
     return {};

@@ -1,9 +1,12 @@
-import { ProtocolError } from '../../src/sync/protocol';
+import { type Cursor, ProtocolError, type PullRequest } from '../../src/sync/protocol';
 import type { Config } from './config';
+import type { AccountChange } from './database/changeChannel';
 
 const RETRY_AFTER_MS = 10_000;
 
 export interface WaitingPull {
+  /** The request's cursor, or that of its session's latest push. */
+  cursor: Cursor | null;
   /** `true` after the timeout, `end` or the shutdown. */
   readonly isEnded: boolean;
   /** Resolves when the pull is woken or ended, also if that happened since the previous call. */
@@ -16,11 +19,11 @@ export type WaitingPulls = ReturnType<typeof createWaitingPulls>;
 
 /** The pulls that wait on this instance, by account. */
 export function createWaitingPulls({ maxWaitingPulls, maxWaitingPullsPerAccount }: Config) {
-  const pullsByAccount = new Map<string, Set<WaitingPull & { wake(): void }>>();
+  const pullsByAccount = new Map<string, Set<WaitingPull & { sessionId?: string; wake(): void }>>();
   let pullCount = 0;
   let isClosed = false;
 
-  function addPull(accountKey: string, waitMs: number): WaitingPull {
+  function addPull(accountKey: string, { cursor, sessionId, waitMs }: PullRequest): WaitingPull {
     const accountPulls = pullsByAccount.get(accountKey) ?? new Set();
     if (pullCount >= maxWaitingPulls || accountPulls.size >= maxWaitingPullsPerAccount) {
       const message = 'Too many pulls are waiting; pull without waitMs';
@@ -30,6 +33,8 @@ export function createWaitingPulls({ maxWaitingPulls, maxWaitingPullsPerAccount 
     let woken = new Promise<void>((resolve) => (resolveWoken = resolve));
     const timeoutId = setTimeout(() => pull.end(), isClosed ? 0 : waitMs);
     const pull = {
+      cursor,
+      sessionId,
       isEnded: false,
       wake: () => resolveWoken(),
       async waitForWake() {
@@ -51,14 +56,21 @@ export function createWaitingPulls({ maxWaitingPulls, maxWaitingPullsPerAccount 
     return pull;
   }
 
+  function handleChange({ accountKey, sessionId, cursor }: AccountChange): void {
+    for (const pull of pullsByAccount.get(accountKey) ?? []) {
+      // A push is accepted only from a device that has every earlier record.
+      if (cursor && pull.sessionId === sessionId) pull.cursor = cursor;
+      else pull.wake();
+    }
+  }
+
   function listPulls() {
     return [...pullsByAccount.values()].flatMap((accountPulls) => [...accountPulls]);
   }
 
   return {
     addPull,
-    wakeAccount: (accountKey: string) =>
-      pullsByAccount.get(accountKey)?.forEach((pull) => pull.wake()),
+    handleChange,
     wakeAll: () => listPulls().forEach((pull) => pull.wake()),
     /** Ends the current pulls, and lets later ones not wait. */
     close() {

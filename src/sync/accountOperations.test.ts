@@ -150,7 +150,7 @@ describe('deleting the synced data', () => {
     await phone.engine.deleteSyncedData();
     await laptop.engine.requestSync();
 
-    expect(Object.values(server.dump())).toMatchObject([{ rows: [], subscriptions: [] }]);
+    expect(Object.values(server.dump())).toMatchObject([{ storedIds: [], subscriptions: [] }]);
     expect(await phone.keyStore.readSecret()).toBeNull();
     expect([getRecordsByKey(phone), getRecordsByKey(laptop)]).toEqual([records, records]);
     expect(laptop.store.getState().syncCutOffReason).toBe('deleted');

@@ -35,7 +35,7 @@ export const DEFAULT_ACCOUNT_BYTES = 256 * 1024 * 1024;
 const TOKEN_PATTERN = /^[A-Za-z0-9_-]{43}$/;
 
 /** 16 to 32 bytes in base64url without padding, or 16 bytes in hexadecimal. */
-const RECORD_ID_PATTERN = /^[A-Za-z0-9_-]{22,43}$/;
+const ID_PATTERN = /^[A-Za-z0-9_-]{22,43}$/;
 
 const BASE64_PATTERN = /^[A-Za-z0-9+/]+={0,2}$/;
 
@@ -66,7 +66,15 @@ export interface RetireRequest {
   reason: RetireReason;
 }
 
-export interface PushRequest {
+interface SessionRequest {
+  /**
+   * Random, in the format of a record's id, and never stored. A push does not wake a waiting pull
+   * with the same `sessionId`: that pull continues to wait, from the push's cursor.
+   */
+  sessionId?: string;
+}
+
+export interface PushRequest extends SessionRequest {
   /** The cursor of the last pull or push. `null` is accepted only for an empty account. */
   baseCursor: Cursor | null;
   /** At least one, with distinct ids. They are stored atomically. */
@@ -78,7 +86,7 @@ export interface PushResponse extends ServerResponse {
   cursor: Cursor;
 }
 
-export interface PullRequest {
+export interface PullRequest extends SessionRequest {
   /** `null` starts at the beginning. */
   cursor: Cursor | null;
   /** The page size, at most and by default `LIMITS.pullRecordCount`. */
@@ -165,13 +173,13 @@ export function assertValidToken(token: string): void {
   throw new ProtocolError('unauthorized', 'The bearer token must be 43 base64url characters');
 }
 
-export function assertValidRecordId(id: string): void {
-  if (RECORD_ID_PATTERN.test(id)) return;
-  throw new ProtocolError('invalidRequest', 'id must be 22 to 43 base64url characters');
+export function assertValidId(id: string, name = 'id'): void {
+  if (ID_PATTERN.test(id)) return;
+  throw new ProtocolError('invalidRequest', `${name} must be 22 to 43 base64url characters`);
 }
 
 export function assertValidRecord({ id, ciphertext }: EncryptedRecord): void {
-  assertValidRecordId(id);
+  assertValidId(id);
   if (ciphertext.length % 4 !== 0 || !BASE64_PATTERN.test(ciphertext)) {
     throw new ProtocolError('invalidRequest', 'ciphertext must be padded base64 and not empty');
   }
@@ -185,7 +193,8 @@ function assertIntegerInRange(name: string, value: number, min: number, max: num
   throw new ProtocolError('invalidRequest', `${name} must be an integer from ${min} to ${max}`);
 }
 
-export function assertValidPush({ records }: PushRequest): void {
+export function assertValidPush({ records, sessionId }: PushRequest): void {
+  if (sessionId !== undefined) assertValidId(sessionId, 'sessionId');
   assertIntegerInRange('records.length', records.length, 1, LIMITS.pushRecordCount);
   records.forEach(assertValidRecord);
   if (new Set(records.map(({ id }) => id)).size < records.length) {
@@ -193,7 +202,8 @@ export function assertValidPush({ records }: PushRequest): void {
   }
 }
 
-export function assertValidPull({ limit = 1, waitMs = 0 }: PullRequest): void {
+export function assertValidPull({ limit = 1, waitMs = 0, sessionId }: PullRequest): void {
+  if (sessionId !== undefined) assertValidId(sessionId, 'sessionId');
   assertIntegerInRange('limit', limit, 1, LIMITS.pullRecordCount);
   assertIntegerInRange('waitMs', waitMs, 0, LIMITS.waitMs);
 }

@@ -26,6 +26,8 @@ export interface SyncProgress {
 export interface ExchangeOptions {
   store: AppStore;
   client: SyncClient;
+  /** Whether the previous exchange ended in sync, so that the account has probably not moved on. */
+  wasSynced: boolean;
   /** Called before each request. On `false` the exchange stops, and a later one continues it. */
   canContinue: () => boolean;
   /** Called between the requests of an exchange that needs several. */
@@ -121,10 +123,16 @@ async function pushChanges({ store, client, canContinue, onProgress }: ExchangeO
   return false;
 }
 
+/** The server refuses a push whose cursor is stale, so an accepted one replaces the pull. */
+function canSkipPull({ store, wasSynced }: ExchangeOptions): boolean {
+  const hasChanges = countOutboxKeys(store.getState().syncOutbox) > 0;
+  return wasSynced && hasChanges && getSyncLink(store).firstSyncStep === null;
+}
+
 /** Pulls, merges and pushes. Returns `false` if `canContinue` stopped it. */
 export async function exchangeRecords(options: ExchangeOptions): Promise<boolean> {
   const { store } = options;
-  if (!(await pullChanges(options))) return false;
+  if (!canSkipPull(options) && !(await pullChanges(options))) return false;
   if (getSyncLink(store).firstSyncStep === 'download') {
     await updateSyncLink(store, { firstSyncStep: 'upload' });
   }

@@ -1,3 +1,4 @@
+import { bytesToHex } from '@noble/hashes/utils.js';
 import * as z from 'zod/mini';
 import { recordListSchemas } from '../domain/records/recordSchemas';
 import type { SharedSubscription } from '../domain/subscription/sharedSubscription';
@@ -20,8 +21,9 @@ import {
 import type { SyncTransport } from './transport';
 import { getRecordKey, isRecordType, type RecordKey, type TypedRecord } from './typedRecords';
 
-const PULL_PAGE_SIZE = 500;
+export const PULL_PAGE_SIZE = 500;
 const CIPHER_BATCH_SIZE = 25;
+const SESSION_ID_BYTES = 16;
 /** Covers a row's id and JSON syntax, and its share of the cursor. */
 const ROW_OVERHEAD_BYTES = 128;
 /** A subscription's version is apart from the records', so it is read while sync is paused. */
@@ -63,7 +65,10 @@ export interface SyncClient {
     changes: readonly TypedRecord[],
     baseCursor: Cursor | null,
   ): Promise<{ pushedRecords: TypedRecord[]; cursor: Cursor }>;
-  /** Resolves to `true` once a row follows `since`, and to `false` when the server's wait ends. */
+  /**
+   * Resolves to `true` once a row follows `since`, and to `false` when the server's wait ends. The
+   * rows that this client pushes meanwhile do not count.
+   */
   waitForChanges(since: Cursor | null, signal: AbortSignal): Promise<boolean>;
   /** Returns those of `keys` whose rows are `rowIds`. */
   findKeysOfRows(keys: readonly RecordKey[], rowIds: readonly string[]): Promise<RecordKey[]>;
@@ -80,7 +85,7 @@ export interface SyncClientOptions {
   transport: SyncTransport;
   cipher: Cipher;
   logger: Logger;
-  /** Receives the time of each pull and subscription read, and the device's time before it. */
+  /** Receives the time of each push, pull and subscription read, and the device's time before it. */
   onServerTime: (serverTimeMs: number, requestedAtMs: number) => void;
 }
 
@@ -109,6 +114,7 @@ export async function createSyncClient(
   const { accessToken, encryptionKey, getRowId } = deriveAccountKeys(code);
   const key = await cipher.importKey(encryptionKey);
   const getSubscriptionId = (deviceId: string) => getRowId(`subscription:${deviceId}`);
+  const sessionId = bytesToHex(cipher.getRandomBytes(SESSION_ID_BYTES));
   let pulledRevision: number | undefined;
   let readRevision: number | undefined;
 
@@ -148,11 +154,12 @@ export async function createSyncClient(
         encryptRow(key, getRowId(getRecordKey(value)), { formatVersion: FORMAT_VERSION, value }),
       );
       const records = takeFittingRows(rows);
-      const { cursor } = await transport.push(accessToken, { baseCursor, records });
+      const request = transport.push(accessToken, { baseCursor, records, sessionId });
+      const { cursor } = await reportServerTime(request);
       return { pushedRecords: changes.slice(0, records.length), cursor };
     },
     async waitForChanges(since, signal) {
-      const request = { cursor: since, limit: 1, waitMs: LIMITS.waitMs };
+      const request = { cursor: since, limit: 1, waitMs: LIMITS.waitMs, sessionId };
       return (await pullRows(request, signal)).records.length > 0;
     },
     async findKeysOfRows(keys, rowIds) {

@@ -62,6 +62,35 @@ it('only waits, and writes nothing, while nothing changes', async () => {
   expect([pullSeconds, laptop.storage.writtenKeys]).toEqual([[], []]);
 });
 
+it('sends one push for a change, and no pull', async () => {
+  const push = jest.spyOn(laptop.transport, 'push');
+  const pull = jest.spyOn(laptop.transport, 'pull');
+
+  await laptop.store.saveRecords({ entries: [RUNNING_ENTRY] });
+  await jest.advanceTimersByTimeAsync(24_000);
+
+  expect([push.mock.calls.length, pull.mock.calls.length]).toEqual([1, 0]);
+});
+
+it('does not pull its own change when the wait ends', async () => {
+  const pullSeconds = recordPullSeconds();
+
+  await laptop.store.saveRecords({ entries: [RUNNING_ENTRY] });
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  expect(pullSeconds).toEqual([]);
+});
+
+it('receives a timer from the phone through the wait that its own push left open', async () => {
+  await laptop.store.saveRecords({ entries: createEntries(1) });
+  await jest.advanceTimersByTimeAsync(0);
+
+  await phone.store.saveRecords({ entries: [RUNNING_ENTRY] });
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(laptop.store.getState().entries.running?.id).toBe('timer');
+});
+
 it('does not wait in the background, and catches up in the foreground', async () => {
   laptop.engine.setForeground(false);
   await phone.store.saveRecords({ entries: [RUNNING_ENTRY] });
@@ -109,7 +138,9 @@ it('polls while the server refuses waiting pulls', async () => {
   const error = new ProtocolError('tooManyWaitingPulls', 'Limit', { retryAfterMs: 10_000 });
   laptop.transport.pull = (token, request) =>
     request.waitMs ? Promise.reject(error) : server.pull(token, request);
-  await laptop.engine.requestSync();
+  laptop.engine.setForeground(false);
+  laptop.engine.setForeground(true);
+  await jest.advanceTimersByTimeAsync(0);
 
   await phone.store.saveRecords({ entries: [RUNNING_ENTRY] });
   await jest.advanceTimersByTimeAsync(10_000);

@@ -62,19 +62,29 @@ export function createSyncEngine(store: AppStore, services: SyncServices): SyncE
   let isForeground = false;
   let retryDelayMs = FIRST_RETRY_DELAY_MS;
   let pendingOperationCount = 0;
-  let cancelScheduledRound = () => {};
+  let timeoutId: ReturnType<typeof setTimeout> | undefined;
+  /** Of the open waiting pull. It stays open through rounds that end in sync. */
+  let waitController: AbortController | null = null;
 
   const enqueueTask = createTaskQueue();
   const requestSync = createSerialTask(runRound, enqueueTask);
 
   function schedule(callback: () => void, delayMs: number): void {
-    const timeoutId = setTimeout(callback, delayMs);
-    cancelScheduledRound = () => clearTimeout(timeoutId);
+    clearTimeout(timeoutId);
+    timeoutId = setTimeout(callback, delayMs);
+  }
+
+  /** Cancels the waiting pull and the scheduled callback. */
+  function stopWaiting(): void {
+    clearTimeout(timeoutId);
+    waitController?.abort();
+    waitController = null;
   }
 
   async function waitForChanges(): Promise<void> {
+    if (waitController) return;
     const controller = new AbortController();
-    cancelScheduledRound = () => controller.abort();
+    waitController = controller;
     try {
       const account = await accounts.loadAccount();
       if (!account) return;
@@ -87,6 +97,8 @@ export function createSyncEngine(store: AppStore, services: SyncServices): SyncE
       // The round meets the same error, if it lasts, and reports it.
       if (controller.signal.aborted) return;
       schedule(requestSync, Math.max(FIRST_RETRY_DELAY_MS, getRetryAfterMs(error)));
+    } finally {
+      if (waitController === controller) waitController = null;
     }
   }
 
@@ -103,6 +115,7 @@ export function createSyncEngine(store: AppStore, services: SyncServices): SyncE
   function scheduleNextRound(result: SyncResult, retryAfterMs: number): void {
     const hasFailed = result !== 'synced' && result !== 'idle';
     if (!hasFailed) retryDelayMs = FIRST_RETRY_DELAY_MS;
+    if (result !== 'synced') stopWaiting();
     if (!isForeground || !store.getState().syncLink) return;
     if (hasFailed) scheduleRetry(result, retryAfterMs);
     else if (result === 'synced') void waitForChanges();
@@ -115,7 +128,7 @@ export function createSyncEngine(store: AppStore, services: SyncServices): SyncE
   }
 
   async function runRound(): Promise<void> {
-    cancelScheduledRound();
+    clearTimeout(timeoutId);
     if (store.getState().status !== 'ready') return;
     let result: SyncResult;
     let retryAfterMs = 0;
@@ -140,7 +153,7 @@ export function createSyncEngine(store: AppStore, services: SyncServices): SyncE
   function runExclusively(operation: () => Promise<void>): Promise<void> {
     pendingOperationCount++;
     return enqueueTask(async () => {
-      cancelScheduledRound();
+      stopWaiting();
       try {
         await operation();
         status.setState({ result: 'idle' });
@@ -175,7 +188,7 @@ export function createSyncEngine(store: AppStore, services: SyncServices): SyncE
     setForeground(value) {
       isForeground = value;
       if (isForeground) void syncWithSubscriptions();
-      else cancelScheduledRound();
+      else stopWaiting();
     },
   };
 }

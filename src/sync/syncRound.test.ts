@@ -32,7 +32,7 @@ async function saveAndSync({ store, engine }: TestDevice, id: string, note = '')
 }
 
 function findCiphertext(id: string): string {
-  return server.dump()[accessToken].rows.find((row) => row.id === id)!.ciphertext;
+  return server.dump()[accessToken].rowsById[id].ciphertext;
 }
 
 async function replaceEntryRow(ciphertext: string) {
@@ -60,6 +60,17 @@ describe('after a database restore', () => {
       expect.arrayContaining(['entries/lost', 'entries/later']),
     );
     expect(getRecordsByKey(phone)).toEqual(getRecordsByKey(laptop));
+  });
+
+  it('detects the rollback by a push without a pull', async () => {
+    const phone = await createSyncedDevice(server);
+    const dump = server.dump();
+    await saveAndSync(phone, 'lost');
+    server.restore(dump);
+
+    await saveAndSync(phone, 'later');
+
+    expect(getRecordsByKey(await createJoinedDevice(server))).toEqual(getRecordsByKey(phone));
   });
 
   it('creates an unknown account again, with its subscription', async () => {
@@ -105,6 +116,18 @@ describe.each([
     expect(getRecordsByKey(phone)).toEqual(getRecordsByKey(laptop));
     expect(getRecordsByKey(await createJoinedDevice(server))).toEqual(getRecordsByKey(laptop));
   });
+});
+
+it('pulls and pushes again when the server refuses a push without a pull', async () => {
+  const phone = await createSyncedDevice(server);
+  const laptop = await createJoinedDevice(server);
+  await saveAndSync(laptop, 'first');
+
+  await saveAndSync(phone, 'second');
+
+  await laptop.engine.requestSync();
+  expect(Object.keys(getRecordsByKey(phone))).toContain('entries/first');
+  expect(getRecordsByKey(laptop)).toEqual(getRecordsByKey(phone));
 });
 
 it('pushes its version when a pulled row loses the merge', async () => {
@@ -157,6 +180,15 @@ describe('the clock', () => {
     await phone.engine.requestSync();
 
     expect(phone.store.getState().clockOffsetMs).toBe(0);
+  });
+
+  it('is corrected by a push without a pull', async () => {
+    const phone = await createSyncedDevice(server);
+    jest.setSystemTime(NOW_MS + 10 * MS_PER_MINUTE);
+
+    await saveAndSync(phone, 'entry');
+
+    expect(phone.store.getState().clockOffsetMs).toBe(-600_000);
   });
 
   it('is not corrected by a response that arrives after a suspension', async () => {

@@ -32,6 +32,7 @@ export function createSyncRound(
   onProgress: (progress: SyncProgress) => void,
 ): SyncRound {
   let subscriptionsExchangedAtMs = -Infinity;
+  let wasSynced = false;
 
   function invalidateSubscriptions(): void {
     subscriptionsExchangedAtMs = -Infinity;
@@ -65,7 +66,7 @@ export function createSyncRound(
     // A change of the code finishes in any case, because the old code works until then.
     const isForced = options.isForced || retiringCode !== undefined;
     const canContinue = () => !options.isInterrupted?.() && (isForced || isSyncAllowed());
-    const isSynced = await exchangeRecords({ store, client, canContinue, onProgress });
+    const isSynced = await exchangeRecords({ store, client, wasSynced, canContinue, onProgress });
     if (isSynced && retiringCode) {
       const retiringClient = await accounts.createClient(retiringCode);
       await ignoreMissingAccount(retiringClient.retireAccount('codeChanged'));
@@ -93,8 +94,10 @@ export function createSyncRound(
       const account = await accounts.loadAccount();
       if (!account) return false;
       try {
-        return await runAttempt(account, options);
+        wasSynced = await runAttempt(account, options);
+        return wasSynced;
       } catch (error) {
+        wasSynced = false;
         await resolveRefusal(error, account);
       }
     }

@@ -21,7 +21,7 @@ export interface SyncTransport {
   /** Deletes the account's rows. Succeeds if it was already retired for the same reason. */
   retireAccount(token: string, request: RetireRequest): Promise<ServerResponse>;
   push(token: string, request: PushRequest): Promise<PushResponse>;
-  /** Any change of the account ends the wait, so a response can be early and have no records. */
+  /** A change by another session ends the wait, so a response can be early and have no records. */
   pull(token: string, request: PullRequest, signal?: AbortSignal): Promise<PullResponse>;
   /** Subscription records are outside the cursor and the quota. */
   listSubscriptions(token: string): Promise<SubscriptionsResponse>;

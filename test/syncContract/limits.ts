@@ -26,16 +26,20 @@ export function describeLimits({ getTransport }: ContractSubject): void {
     expect(await pullRecords()).toEqual([]);
   });
 
-  it.each([{ limit: 0 }, { limit: 1001 }, { limit: 1.5 }, { waitMs: -1 }, { waitMs: 25_001 }])(
-    'rejects a pull with %j',
-    async (options) => {
-      const { transport, token } = await openAccount(getTransport());
+  it.each([
+    { limit: 0 },
+    { limit: 1001 },
+    { limit: 1.5 },
+    { waitMs: -1 },
+    { waitMs: 25_001 },
+    { sessionId: 'a b' },
+  ])('rejects a pull with %j', async (options) => {
+    const { transport, token } = await openAccount(getTransport());
 
-      await expect(transport.pull(token, { cursor: null, ...options })).rejects.toMatchObject({
-        code: 'invalidRequest',
-      });
-    },
-  );
+    await expect(transport.pull(token, { cursor: null, ...options })).rejects.toMatchObject({
+      code: 'invalidRequest',
+    });
+  });
 
   it('rejects a subscription record of 65,537 bytes', async () => {
     const { transport, token } = await openAccount(getTransport());

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { type ContractSubject, createRecord, openAccount, startWaitingPull } from './fixtures';
 
 export function describeWaiting({ getTransport }: ContractSubject): void {
@@ -19,6 +20,29 @@ export function describeWaiting({ getTransport }: ContractSubject): void {
       records: [],
       cursor,
     });
+  });
+
+  it('keeps waiting through a push of its session, and continues from its cursor', async () => {
+    const { transport, token } = await openAccount(getTransport());
+    const sessionId = 'a'.repeat(22);
+    const pull = transport.pull(token, { cursor: null, waitMs: 1500, sessionId });
+    await sleep(300);
+
+    const records = [createRecord('a')];
+    const { cursor } = await transport.push(token, { baseCursor: null, records, sessionId });
+
+    expect(await pull).toMatchObject({ records: [], cursor });
+  });
+
+  it('wakes a pull with a push of another session', async () => {
+    const { transport, token } = await openAccount(getTransport());
+    const pull = transport.pull(token, { cursor: null, waitMs: 25_000, sessionId: 'a'.repeat(22) });
+    await sleep(300);
+
+    const records = [createRecord('a')];
+    await transport.push(token, { baseCursor: null, records, sessionId: 'b'.repeat(22) });
+
+    expect(await pull).toMatchObject({ records });
   });
 
   it('wakes every pull of the account with a push', async () => {

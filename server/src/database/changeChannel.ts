@@ -1,22 +1,41 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
+import type { Cursor } from '../../../src/sync/protocol';
 import { logError } from '../log';
 import { getConnectionOptions } from './pool';
 
 const CHANNEL = 'account_changed';
+const NOTIFY_SQL = `SELECT pg_notify('${CHANNEL}', payload) FROM unnest($1::text[]) AS payload`;
 const RECONNECT_DELAY_MS = 1000;
 const BATCH_INTERVAL_MS = 10;
 
+export interface AccountChange {
+  accountKey: string;
+  /** For a push: the session that sent it, and the cursor after it. */
+  sessionId?: string;
+  cursor?: Cursor;
+}
+
 export interface ChangeListener {
-  onChange(accountKey: string): void;
+  onChange(change: AccountChange): void;
   /** Notifications may have been missed since the previous connection. */
   onReconnect(): void;
 }
 
 export interface ChangeChannel {
   /** Notifies every instance, this one included, that the account has a committed change. */
-  publish(accountKey: string): void;
+  publish(change: AccountChange): void;
   close(): Promise<void>;
+}
+
+// No field contains a space.
+function formatPayload({ accountKey, sessionId, cursor }: AccountChange): string {
+  return sessionId ? `${accountKey} ${sessionId} ${cursor}` : accountKey;
+}
+
+function parsePayload(payload: string): AccountChange {
+  const [accountKey = '', sessionId, cursor] = payload.split(' ');
+  return { accountKey, sessionId, cursor };
 }
 
 /**
@@ -28,7 +47,8 @@ export async function openChangeChannel(
   databaseUrl: string,
   listener: ChangeListener,
 ): Promise<ChangeChannel> {
-  const pendingKeys = new Set<string>();
+  /** Holds the latest change of each account and session. */
+  const pendingChanges = new Map<string, AccountChange>();
   let isClosed = false;
   let client = await connectClient();
   let isPublishing = false;
@@ -37,7 +57,7 @@ export async function openChangeChannel(
   async function connectClient(): Promise<pg.Client> {
     const newClient = new pg.Client(getConnectionOptions(databaseUrl));
     newClient.on('error', (error) => logError('The notification connection failed', error));
-    newClient.on('notification', ({ payload = '' }) => listener.onChange(payload));
+    newClient.on('notification', ({ payload = '' }) => listener.onChange(parsePayload(payload)));
     try {
       await newClient.connect();
       await newClient.query(`LISTEN ${CHANNEL}`);
@@ -61,13 +81,13 @@ export async function openChangeChannel(
     }
   }
 
-  async function publishPendingKeys(): Promise<void> {
+  async function publishPendingChanges(): Promise<void> {
     isPublishing = true;
-    while (pendingKeys.size > 0) {
-      const keys = [...pendingKeys];
-      pendingKeys.clear();
+    while (pendingChanges.size > 0) {
+      const payloads = [...pendingChanges.values()].map(formatPayload);
+      pendingChanges.clear();
       await client
-        .query(`SELECT pg_notify('${CHANNEL}', key) FROM unnest($1::text[]) AS key`, [keys])
+        .query({ name: 'notify', text: NOTIFY_SQL, values: [payloads] })
         .catch((error) => logError('Cannot send notifications', error));
       await sleep(BATCH_INTERVAL_MS);
     }
@@ -75,9 +95,9 @@ export async function openChangeChannel(
   }
 
   return {
-    publish(accountKey) {
-      pendingKeys.add(accountKey);
-      if (!isPublishing) publishing = publishPendingKeys();
+    publish(change) {
+      pendingChanges.set(`${change.accountKey} ${change.sessionId}`, change);
+      if (!isPublishing) publishing = publishPendingChanges();
     },
     async close() {
       isClosed = true;
