@@ -4,13 +4,12 @@ import {
   useNavigation,
 } from '@react-navigation/native';
 import { use } from 'react';
-import { useTimerFeedback } from '../../src/components/timer/useTimer';
+import { useTimerChange, useTimerFeedback } from '../../src/components/timer/useTimer';
 import { useAppStore } from '../../src/hooks/useStoreState';
 import { useLocale } from '../../src/locales/LocaleProvider';
 import type { StackParamList } from '../../src/navigation/routes';
 import { useOpenShortcuts } from '../../src/navigation/useOpenShortcuts';
 import { stopTimer, toggleTimer } from '../../src/store/actions/timerActions';
-import { getCurrentMoment } from '../../src/store/clock';
 import { selectIsOnboarded, selectQuickStartCategories } from '../../src/store/selectors';
 import { useFloatingWindowToggle } from '../floatingWindow/FloatingWindowButton';
 import { type Command, findShortcut } from './shortcuts';
@@ -41,17 +40,24 @@ export function KeyboardShortcuts({ targetWindow }: { targetWindow: Window }) {
   const isMainWindow = targetWindow === window;
   // The timer is not on every screen, so each change shows a toast, a plain start included.
   const showFeedback = useTimerFeedback();
+  const runChange = useTimerChange();
   const openShortcuts = useOpenShortcuts();
   const toggleFloatingWindow = useFloatingWindowToggle();
 
   function toggleCategory(categoryIndex: number): void {
     const categoryId = selectQuickStartCategories(store.getState())[categoryIndex]?.id;
     if (!categoryId) return;
-    showFeedback(toggleTimer(store, { categoryId, moment: getCurrentMoment(), source: 'timer' }));
+    const change = runChange((moment) =>
+      toggleTimer(store, { categoryId, moment, source: 'timer' }),
+    );
+    if (change) showFeedback(change);
   }
 
   const commands: Record<Command, () => void> = {
-    stop: () => showFeedback(stopTimer(store, getCurrentMoment())),
+    stop: () => {
+      const change = runChange((moment) => stopTimer(store, moment));
+      if (change) showFeedback(change);
+    },
     addTime: () => {
       window.focus();
       const page = listPages(container?.getRootState()).at(-1);

@@ -49,6 +49,8 @@ export function useTimerFeedback(): (change: TimerChange) => void {
   };
 }
 
+type ApplyChange = (moment: Moment) => TimerChange;
+
 export interface Timer {
   /** Starts or switches to the category, or stops it if it is the running one. */
   toggle: (categoryId: string) => void;
@@ -57,21 +59,31 @@ export interface Timer {
   startAgain: (entry: TimeEntry) => void;
 }
 
+/**
+ * Returns the function that applies a timer change now. If the running timer starts in the future,
+ * it opens the editor and returns `null`, because ending that timer would store one second.
+ */
+export function useTimerChange(): (applyChange: ApplyChange) => TimerChange | null {
+  const store = useAppStore();
+  const navigation = useNavigation();
+  return (applyChange) => {
+    const moment = getCurrentMoment();
+    const { running } = store.getState().entries;
+    if (!running || !isInFuture(running, moment.timestampMs)) return applyChange(moment);
+    navigation.navigate('EntryEditor', { entryId: running.id });
+    return null;
+  };
+}
+
 export function useTimer(): Timer {
   const store = useAppStore();
   const showToast = useToast();
-  const navigation = useNavigation();
   const showFeedback = useTimerFeedback();
+  const runChange = useTimerChange();
 
-  function changeTimer(applyChange: (moment: Moment) => TimerChange): void {
-    const moment = getCurrentMoment();
-    const { running } = store.getState().entries;
-    // Ending a timer that starts in the future would store one second at its wrong start.
-    if (running && isInFuture(running, moment.timestampMs)) {
-      navigation.navigate('EntryEditor', { entryId: running.id });
-      return;
-    }
-    const change = applyChange(moment);
+  function changeTimer(applyChange: ApplyChange): void {
+    const change = runChange(applyChange);
+    if (!change) return;
     void impactAsync(ImpactFeedbackStyle.Light);
     // A plain start needs no Undo: the same tile stops it.
     if (change.stoppedEntry) showFeedback(change);

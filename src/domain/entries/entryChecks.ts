@@ -28,6 +28,10 @@ export function isForgottenTimer(entry: TimeEntry, nowMs: number): boolean {
   );
 }
 
+export function startsInFuture(entry: TimeEntry, nowMs: number): boolean {
+  return entry.start >= nowMs + CLOCK_TOLERANCE_MS;
+}
+
 /** Whether a part of the entry lies after `nowMs`. Without clock times, its date decides. */
 export function isInFuture(entry: TimeEntry, nowMs: number): boolean {
   const lastMs = entry.hasNoClockTimes ? entry.start : (entry.end ?? entry.start);

@@ -15,6 +15,7 @@ export const surfaces: typeof english = {
     archivedCategory: '%{name} ist archiviert. Es wurde nichts geändert.',
     alreadyRunning: '%{name} läuft bereits',
     notRunning: 'Es läuft kein Timer',
+    startsInFuture: 'Der Beginn des Timers liegt in der Zukunft und muss erst korrigiert werden.',
     alreadyStopped: 'Dieser Timer ist schon gestoppt. Es wurde nichts geändert.',
   },
   intro: {

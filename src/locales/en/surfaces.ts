@@ -13,6 +13,7 @@ export const surfaces = {
     archivedCategory: '%{name} is archived. Nothing was changed.',
     alreadyRunning: '%{name} is already running',
     notRunning: 'No timer is running',
+    startsInFuture: 'The timer starts in the future. Correct it first.',
     alreadyStopped: 'That timer has already stopped. Nothing was changed.',
   },
   intro: {

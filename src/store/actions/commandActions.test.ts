@@ -249,3 +249,35 @@ describe('appliedCommandIds', () => {
     expect([appliedCommandIds.length, appliedCommandIds.at(-1)]).toEqual([200, 'marking']);
   });
 });
+
+describe('with a running timer that starts in the future', () => {
+  const futureSchool = createEntry('2027-01-14 20:00', null, { id: 'school' });
+
+  it.each(['school', undefined])('keeps it running after a stop for entryId %s', async (id) => {
+    const store = await createStoreWithCommands([futureSchool], [createStopCommand(id, '10:00')]);
+
+    expect(describeEntries(store)).toEqual(['School 20:00–']);
+  });
+
+  it('runs a started timer, and moves the other one to before it', async () => {
+    const store = await createStoreWithCommands([futureSchool], [START_MARKING]);
+
+    expect(describeEntries(store)).toEqual(['School 08:59–09:00', 'Marking 09:00–']);
+  });
+});
+
+it('does not end a started timer at an ended one that starts in the future', async () => {
+  const futureSchool = createEntry('2027-01-14 20:00', '21:00');
+
+  const store = await createStoreWithCommands([futureSchool], [START_MARKING]);
+
+  expect(describeEntries(store)).toEqual(['Marking 09:00–', 'School 20:00–21:00']);
+});
+
+it('does not shorten an entry to one second for a stop before its start', async () => {
+  const school = createEntry('2027-01-14 11:00', '12:00', { id: 'school' });
+
+  const store = await createStoreWithCommands([school], [createStopCommand('school', '10:00')]);
+
+  expect(describeEntries(store)).toEqual(['School 11:00–12:00']);
+});

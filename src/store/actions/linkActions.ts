@@ -1,3 +1,4 @@
+import { startsInFuture } from '../../domain/entries/entryChecks';
 import { findLinkedCategory } from '../../domain/timer/timerLink';
 import type { AppStore } from '../appStore';
 import { getCurrentMoment } from '../clock';
@@ -12,6 +13,7 @@ export interface LinkRefusal {
     | 'archivedCategory'
     | 'alreadyRunning'
     | 'notRunning'
+    | 'startsInFuture'
     | 'alreadyStopped';
   categoryName?: string;
 }
@@ -40,6 +42,7 @@ export function startLinkedTimer(store: AppStore, categoryIdOrName: string): Lin
 export function stopLinkedTimer(store: AppStore, entryId?: string): LinkResult {
   const { running } = store.getState().entries;
   if (!running) return { reason: 'notRunning' };
+  if (startsInFuture(running, Date.now())) return { reason: 'startsInFuture' };
   const command = {
     ...createCommandFields(store),
     action: 'stop',
