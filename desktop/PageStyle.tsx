@@ -4,9 +4,11 @@ import { useTheme } from '../src/theme/ThemeProvider';
 import { radius } from '../src/theme/tokens';
 
 const CONTROL = `:where(button, [role=tab], [role=radio], [role=checkbox], [role=link]):where(:not([aria-disabled=true]))`;
+/** The most that the calendar's day headings cover of a control that takes the focus. */
+const STICKY_HEIGHT = 96;
 
 /**
- * What only CSS can express: `:focus-visible`, and the scheme of scrollbars and pickers. Hover is an
+ * What only CSS can express: `:focus-visible`, sticky headings, and the scheme of scrollbars and pickers. Hover is an
  * overlay, because a lower opacity would reduce the contrast of the text. `:where` has no
  * specificity, so a control's own radius wins.
  */
@@ -34,6 +36,8 @@ export function PageStyle() {
       }
       :focus-visible { outline: 2px solid ${colors.accent}; outline-offset: -2px; }
       ${CONTROL}:focus-visible { outline-offset: 1px; z-index: 1; }
+      [data-sticky] { position: sticky !important; top: 0; z-index: 1 !important; }
+      [data-sticky] ~ * button { scroll-margin-top: ${STICKY_HEIGHT}px; }
       [role=dialog] { outline: none; }
       ::backdrop { background: ${SCRIM_COLOR}; }
     `}</style>

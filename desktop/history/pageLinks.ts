@@ -1,5 +1,10 @@
 import type { InitialState, NavigationState, PartialState } from '@react-navigation/native';
 import { z } from 'zod';
+import {
+  findRangeError,
+  RANGE_PRESETS,
+  type ReportPeriod,
+} from '../../src/domain/reports/reportRange';
 import { isInRange, SUPPORTED_DATES } from '../../src/domain/time/calendarDate';
 import type { StackParamList } from '../../src/navigation/routes';
 
@@ -13,19 +18,26 @@ const VALUE_SEPARATOR = '.';
 const dateSchema = z.iso.date().refine((date) => isInRange(date, SUPPORTED_DATES));
 const noParams = z.tuple([]).transform(() => undefined);
 const dateParams = z.tuple([dateSchema]).transform(([date]) => ({ date }));
+const rangeSchema = z
+  .tuple([dateSchema, dateSchema])
+  .transform(([fromDate, toDate]) => ({ fromDate, toDate }))
+  .refine((range) => findRangeError(range) === null);
+const periodSchema = z.union([
+  z
+    .tuple([z.enum(RANGE_PRESETS), dateSchema.optional()])
+    .transform(([mode, date]) => ({ mode, date })),
+  rangeSchema.transform((range) => ({ mode: 'custom' as const, range })),
+]);
 
 /** Converts the values in a link to the page's parameters. */
 const PARAM_SCHEMAS: { [Name in PageName]: z.ZodType<StackParamList[Name]> } = {
   Today: noParams,
   Week: noParams.or(dateParams),
-  Reports: noParams,
+  Reports: noParams.or(periodSchema.transform((period) => ({ period }))),
   Settings: noParams,
   DayDetail: dateParams,
   Absences: noParams.or(dateParams),
-  EntryList: z
-    .tuple([dateSchema, dateSchema])
-    .refine(([fromDate, toDate]) => fromDate <= toDate)
-    .transform(([fromDate, toDate]) => ({ reportRange: { fromDate, toDate } })),
+  EntryList: rangeSchema.transform((reportRange) => ({ reportRange })),
   Budget: z.tuple([z.string()]).transform(([budgetId]) => ({ budgetId })),
   Categories: noParams,
   Classes: noParams,
@@ -43,12 +55,22 @@ const PARAM_SCHEMAS: { [Name in PageName]: z.ZodType<StackParamList[Name]> } = {
 
 /** A link holds dates and ids only, because the browser's history keeps it. */
 type LinkedParams = Partial<
-  StackParamList['DayDetail'] & StackParamList['Budget'] & StackParamList['EntryList']
+  StackParamList['DayDetail'] &
+    StackParamList['Budget'] &
+    StackParamList['EntryList'] &
+    StackParamList['Reports']
 >;
 
+function listPeriodValues(period: ReportPeriod) {
+  return period.mode === 'custom'
+    ? [period.range.fromDate, period.range.toDate]
+    : [period.mode, period.date];
+}
+
 function formatPage({ name, params }: { name: string; params?: object }): string {
-  const { date, budgetId, reportRange }: LinkedParams = params ?? {};
-  return [name, date, budgetId, reportRange?.fromDate, reportRange?.toDate]
+  const { date, budgetId, reportRange, period }: LinkedParams = params ?? {};
+  const periodValues = period ? listPeriodValues(period) : [];
+  return [name, date, budgetId, reportRange?.fromDate, reportRange?.toDate, ...periodValues]
     .filter(Boolean)
     .join(VALUE_SEPARATOR);
 }

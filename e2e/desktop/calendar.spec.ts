@@ -69,3 +69,10 @@ test('displays a night and an entry without clock times above the next day', asy
   await expect(getButton(page, 'Marking, Wednesday, Until 00:30')).toBeVisible();
   await expect(getButton(page, 'School, Wednesday, 3 hours')).toBeVisible();
 });
+
+test('keeps the day headings in view above the evening', async ({ page }) => {
+  await getButton(page, 'Marking, Tuesday, 21:30–00:30').scrollIntoViewIfNeeded();
+
+  await expect(page.getByText('08:00', { exact: true })).not.toBeInViewport();
+  await expect(page.getByRole('button', { name: /^Monday/ }).first()).toBeInViewport({ ratio: 1 });
+});

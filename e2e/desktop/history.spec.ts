@@ -58,6 +58,32 @@ test('keeps the selected week across a reload', async ({ page }) => {
   await expect(page.getByText(/^Week 1 ·/)).toBeVisible();
 });
 
+test("keeps Reports' preset and period across a reload", async ({ page }) => {
+  await page.getByRole('tab', { name: 'Reports' }).click();
+  await page.getByRole('radio', { name: 'School year' }).click();
+  await page
+    .getByRole('button', { name: /^Previous/ })
+    .first()
+    .click();
+  await expect(page).toHaveURL('/?page=Reports.schoolYear.2026-07-31');
+
+  await page.reload();
+
+  await expect(page.getByRole('radio', { name: 'School year' })).toBeChecked();
+  await expect(page.getByText('1 Aug 2025 – 31 Jul 2026').first()).toBeVisible();
+});
+
+test("keeps Reports' custom range across a reload", async ({ page }) => {
+  await page.getByRole('tab', { name: 'Reports' }).click();
+  await page.getByRole('radio', { name: 'Custom' }).click();
+  await getField(page, 'From').fill('17.12.26');
+  await expect(page).toHaveURL('/?page=Reports.2026-12-17.2027-01-31');
+
+  await page.reload();
+
+  await expect(getField(page, 'From')).toHaveValue('17/12/2026');
+});
+
 test('prompts before Back discards an edited dialog', async ({ page }) => {
   await page.keyboard.press('a');
   await getField(page, 'Note').fill('Essays');

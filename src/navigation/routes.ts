@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { EntryDraft } from '../domain/entries/entryDraft';
 import type { AbsenceType } from '../domain/records/records';
+import type { ReportPeriod } from '../domain/reports/reportRange';
 import type { ListFilters } from '../domain/search/entrySearch';
 import type { CalendarDate, DateRange } from '../domain/time/calendarDate';
 import type { SlotFields } from '../domain/timetable/timetable';
@@ -11,7 +12,8 @@ export type StackParamList = {
   Today: undefined;
   /** Shows the week that contains `date`, and this week without one. */
   Week: { date?: CalendarDate } | undefined;
-  Reports: undefined;
+  /** Shows this month without a `period`. */
+  Reports: { period: ReportPeriod } | undefined;
   Settings: undefined;
   DayDetail: { date: CalendarDate };
   Absences: { date?: CalendarDate } | undefined;

@@ -3,25 +3,15 @@ import {
   findRangePreset,
   findRangeError,
   getPresetRange,
-  type RangePreset,
+  type ReportPeriod,
   type DateRangeError,
 } from '../../domain/reports/reportRange';
-import {
-  addDays,
-  type CalendarDate,
-  type DateRange,
-  isInRange,
-} from '../../domain/time/calendarDate';
+import { addDays, type DateRange, isInRange } from '../../domain/time/calendarDate';
 import { useTodayDate } from '../../hooks/useClock';
 import { useStoreState } from '../../hooks/useStoreState';
 import { selectSettings } from '../../store/selectors';
 
-export type RangeMode = RangePreset | 'custom';
-
-type SelectionState =
-  /** Without a `date` the preset follows the clock. */
-  | { mode: RangePreset; date?: CalendarDate }
-  | { mode: 'custom'; draft: DateRange; validRange: DateRange };
+export type RangeMode = ReportPeriod['mode'];
 
 /** The state of a `RangePicker`. */
 export interface RangeSelection {
@@ -39,40 +29,54 @@ export interface RangeSelection {
   setDraft: (draft: DateRange) => void;
 }
 
-/** `initial` is a preset, or a range, for which the matching preset is selected if there is one. */
-export function useRangeSelection(initial: RangePreset | DateRange): RangeSelection {
+function useSchoolYearStart(): string {
+  return useStoreState((state) => selectSettings(state).schoolYearStart);
+}
+
+/** The caller holds `period`. `setPeriod` receives only valid ranges. */
+export function useRangeSelection(
+  period: ReportPeriod,
+  setPeriod: (period: ReportPeriod) => void,
+): RangeSelection {
   const todayDate = useTodayDate();
-  const schoolYearStart = useStoreState((storeState) => selectSettings(storeState).schoolYearStart);
-  const [state, setState] = useState((): SelectionState => {
-    if (typeof initial === 'string') return { mode: initial };
-    const mode = findRangePreset(initial, schoolYearStart);
-    return mode
-      ? { mode, date: initial.fromDate }
-      : { mode: 'custom', draft: initial, validRange: initial };
-  });
+  const schoolYearStart = useSchoolYearStart();
+  const [invalidDraft, setInvalidDraft] = useState<DateRange | null>(null);
+  if (invalidDraft && period.mode !== 'custom') setInvalidDraft(null);
 
   const range =
-    state.mode === 'custom'
-      ? state.validRange
-      : getPresetRange(state.mode, state.date ?? todayDate, schoolYearStart);
+    period.mode === 'custom'
+      ? period.range
+      : getPresetRange(period.mode, period.date ?? todayDate, schoolYearStart);
 
   function setDraft(draft: DateRange): void {
-    setState({ mode: 'custom', draft, validRange: findRangeError(draft) ? range : draft });
+    const isValid = findRangeError(draft) === null;
+    setInvalidDraft(isValid ? null : draft);
+    if (isValid) setPeriod({ mode: 'custom', range: draft });
   }
 
   return {
-    mode: state.mode,
+    mode: period.mode,
     range,
-    draft: state.mode === 'custom' ? state.draft : range,
-    rangeError: state.mode === 'custom' ? findRangeError(state.draft) : null,
+    draft: invalidDraft ?? range,
+    rangeError: invalidDraft && findRangeError(invalidDraft),
     includesToday: isInRange(todayDate, range),
-    selectMode: (mode) => (mode === 'custom' ? setDraft(range) : setState({ mode })),
+    selectMode: (mode) => (mode === 'custom' ? setDraft(range) : setPeriod({ mode })),
     movePeriod(direction) {
-      if (state.mode === 'custom') return;
+      if (period.mode === 'custom') return;
       const date = addDays(direction < 0 ? range.fromDate : range.toDate, direction);
-      const isCurrent = isInRange(todayDate, getPresetRange(state.mode, date, schoolYearStart));
-      setState({ mode: state.mode, date: isCurrent ? undefined : date });
+      const isCurrent = isInRange(todayDate, getPresetRange(period.mode, date, schoolYearStart));
+      setPeriod({ mode: period.mode, date: isCurrent ? undefined : date });
     },
     setDraft,
   };
+}
+
+/** Holds the period itself. It starts as the preset that matches `initialRange`, if there is one. */
+export function useLocalRangeSelection(initialRange: DateRange): RangeSelection {
+  const schoolYearStart = useSchoolYearStart();
+  const [period, setPeriod] = useState((): ReportPeriod => {
+    const mode = findRangePreset(initialRange, schoolYearStart);
+    return mode ? { mode, date: initialRange.fromDate } : { mode: 'custom', range: initialRange };
+  });
+  return useRangeSelection(period, setPeriod);
 }

@@ -14,6 +14,10 @@ export const MAX_RANGE_YEARS = 10;
 export type RangePreset = (typeof RANGE_PRESETS)[number];
 export type DateRangeError = 'unsupportedDate' | 'endBeforeStart' | 'tooLong';
 
+/** A report's range as it was chosen. Without a `date`, a preset follows the clock. */
+export type ReportPeriod =
+  { mode: RangePreset; date?: CalendarDate } | { mode: 'custom'; range: DateRange };
+
 export function getPresetRange(
   preset: RangePreset,
   date: CalendarDate,

@@ -71,8 +71,7 @@ export const reports: typeof english = {
     eveningMinutes: 'Abends ab %{time}',
     weekendMinutes: 'Wochenenden',
     holidayMinutes: 'Ferien',
-    footnote:
-      'Zu den Ferien zählen auch Feiertage und Urlaub. Eine Stunde kann in mehreren Zeilen zählen.',
+    footnote: 'Zu den Ferien zählen auch Feiertage und Urlaub. Eine Stunde kann mehrfach zählen.',
   },
   longHours: {
     title: 'Lange Tage und kurze Nächte',

@@ -67,7 +67,7 @@ export const reports = {
     weekendMinutes: 'Weekends',
     holidayMinutes: 'Holidays',
     footnote:
-      'Holidays include public holidays and leave. An hour can count in more than one line.',
+      'Holidays include public holidays and leave. An hour can count under more than one heading.',
   },
   longHours: {
     title: 'Long days and short nights',

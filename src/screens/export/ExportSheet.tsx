@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { RangePicker } from '../../components/dates/RangePicker';
-import { useRangeSelection } from '../../components/dates/useRangeSelection';
+import { useLocalRangeSelection } from '../../components/dates/useRangeSelection';
 import { Sheet } from '../../components/layout/Sheet';
 import { useReport } from '../../components/reports/useReport';
 import { LockedFeatureCard } from '../../components/subscription/LockedFeatureCard';
@@ -52,7 +52,7 @@ export function ExportSheet({ route }: ScreenProps<'Export'>) {
   const { t } = locale;
   const now = useNow();
   const isEntitled = useIsEntitled();
-  const selection = useRangeSelection(route.params.range);
+  const selection = useLocalRangeSelection(route.params.range);
   const report = useReport(selection.range);
   const [format, setFormat] = useState<ExportFormat>(isEntitled ? 'pdf' : 'csv');
   // Not stored: each export starts without notes and absence types.

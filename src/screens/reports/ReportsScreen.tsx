@@ -6,6 +6,7 @@ import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { useReport } from '../../components/reports/useReport';
 import { IconButton } from '../../components/ui/IconButton';
 import { SectionTitle } from '../../components/ui/Section';
+import type { ReportPeriod } from '../../domain/reports/reportRange';
 import { useTodayDate } from '../../hooks/useClock';
 import { useIsAfterFirstRender } from '../../hooks/useIsAfterFirstRender';
 import { useLocale } from '../../locales/LocaleProvider';
@@ -15,10 +16,14 @@ import { ReportCards } from './ReportCards';
 import { ReportSummary } from './ReportSummary';
 import { WeekTableHeader, WeekTableRow } from './WeekTable';
 
-export function ReportsScreen({ navigation }: ScreenProps<'Reports'>) {
+const DEFAULT_PERIOD: ReportPeriod = { mode: 'month' };
+
+export function ReportsScreen({ navigation, route }: ScreenProps<'Reports'>) {
   const { t, formatDateRange } = useLocale();
   const scrollProps = useScreenScrollProps('columns');
-  const selection = useRangeSelection('month');
+  const selection = useRangeSelection(route.params?.period ?? DEFAULT_PERIOD, (period) =>
+    navigation.setParams({ period }),
+  );
   const { range } = selection;
   const todayDate = useTodayDate();
   const report = useReport(range);

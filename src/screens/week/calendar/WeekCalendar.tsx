@@ -21,6 +21,8 @@ import { EntryBlock } from './RecordBlocks';
 const AXIS_WIDTH = 56;
 const OFF_AXIS_FRAME = { height: 36 };
 const DAY_OFF_ALPHA = 0.025;
+/** React Native has no sticky position, so the desktop app's style sheet sets it. */
+const STICKY_PROPS = { dataSet: { sticky: true } };
 
 /** Hidden from screen readers, since each block has its times in its label. */
 function HourLines({ axis }: { axis: DayInterval }) {
@@ -72,10 +74,16 @@ export function WeekCalendar({ week }: { week: Report }) {
 
   return (
     <Card style={styles.card}>
-      <View style={styles.days}>
-        {columns.map(({ day, offAxis }) => (
+      <View {...STICKY_PROPS} style={[styles.days, { backgroundColor: colors.surface }]}>
+        {week.days.map((day) => (
           <View key={day.plan.weekday} style={styles.day}>
             <DayHeading day={day} isToday={day.date === todayDate} />
+          </View>
+        ))}
+      </View>
+      <View style={[styles.days, styles.offAxis]}>
+        {columns.map(({ day, offAxis }) => (
+          <View key={day.plan.weekday} style={styles.day}>
             {offAxis.map((entry) => (
               <EntryBlock
                 key={entry.id}
@@ -110,9 +118,10 @@ export function WeekCalendar({ week }: { week: Report }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs, paddingLeft: spacing.xs, paddingTop: spacing.sm },
+  card: { gap: 0, paddingLeft: spacing.xs, paddingTop: spacing.sm },
   days: { flexDirection: 'row', marginLeft: AXIS_WIDTH },
   day: { flex: 1 },
+  offAxis: { paddingBottom: spacing.xs },
   column: { borderLeftWidth: StyleSheet.hairlineWidth },
   hour: { flexDirection: 'row', height: 60 * POINTS_PER_MINUTE },
   hourLabel: { width: AXIS_WIDTH, marginTop: -7, paddingRight: 6, textAlign: 'right' },
