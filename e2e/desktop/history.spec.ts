@@ -84,6 +84,16 @@ test("keeps Reports' custom range across a reload", async ({ page }) => {
   await expect(getField(page, 'From')).toHaveValue('17/12/2026');
 });
 
+test("keeps Absences' school year across a reload", async ({ page }) => {
+  await page.goto('/?page=Settings-to-Absences');
+  await getButton(page, 'Next school year').click();
+  await expect(page).toHaveURL('/?page=Settings-to-Absences.2027-08-01');
+
+  await page.reload();
+
+  await expect(page.getByText('2027/28').first()).toBeVisible();
+});
+
 test('prompts before Back discards an edited dialog', async ({ page }) => {
   await page.keyboard.press('a');
   await getField(page, 'Note').fill('Essays');

@@ -1,14 +1,17 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { addDays, type CalendarDate, getSchoolYearRange } from '../../domain/time/calendarDate';
 import { useTodayDate } from '../../hooks/useClock';
 import { useStoreState } from '../../hooks/useStoreState';
 import { selectSettings } from '../../store/selectors';
 
-/** Holds a date, initially `initialDate` or today, and returns the school year that contains it. */
-export function useSchoolYear(initialDate?: CalendarDate) {
+/** Returns the school year that contains `selectedDate`, or today without one. */
+export function useSchoolYear(
+  selectedDate: CalendarDate | undefined,
+  setDate: (date: CalendarDate) => void,
+) {
   const todayDate = useTodayDate();
   const schoolYearStart = useStoreState((state) => selectSettings(state).schoolYearStart);
-  const [date, setDate] = useState(initialDate ?? todayDate);
+  const date = selectedDate ?? todayDate;
   const range = useMemo(() => getSchoolYearRange(date, schoolYearStart), [date, schoolYearStart]);
 
   /** Moves to today in the current school year, and to the first day in any other. */
@@ -19,5 +22,5 @@ export function useSchoolYear(initialDate?: CalendarDate) {
     setDate(isCurrentYear ? todayDate : fromDate);
   }
 
-  return { date, range, setDate, moveYear };
+  return { date, range, moveYear };
 }

@@ -14,6 +14,7 @@ export const week: typeof english = {
   fillGap: 'Zeit für die Lücke %{times} nachtragen',
   calendar: {
     addTime: 'Zeit am %{weekday} nachtragen, %{times}',
+    empty: 'Noch keine Stunden. Wähle eine freie Zeit im Kalender, um welche einzutragen.',
     until: 'Bis %{time}',
     unconfirmed: 'Zu bestätigen',
   },

@@ -12,6 +12,7 @@ export const week = {
   fillGap: 'Add time for the gap %{times}',
   calendar: {
     addTime: 'Add time on %{weekday}, %{times}',
+    empty: 'No hours yet. Choose free time in the calendar to add some.',
     until: 'Until %{time}',
     unconfirmed: 'To confirm',
   },

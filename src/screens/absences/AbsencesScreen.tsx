@@ -25,7 +25,8 @@ export function AbsencesScreen({ navigation, route }: ScreenProps<'Absences'>) {
   const { hasColumns } = useLayout();
   const width = hasColumns ? 'columns' : 'single';
   const scrollProps = useScreenScrollProps(width);
-  const { date, range, setDate, moveYear } = useSchoolYear(route.params?.date);
+  const setDate = (date: CalendarDate) => navigation.setParams({ date });
+  const { date, range, moveYear } = useSchoolYear(route.params?.date, setDate);
   const absences = useStoreState((state) => state.absences);
   const yearAbsences = listAbsencesIn(absences, range);
   const columnScrollProps = {

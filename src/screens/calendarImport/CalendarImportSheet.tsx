@@ -21,7 +21,8 @@ import { useCalendarPreview } from './useCalendarPreview';
 export function CalendarImportSheet({ navigation, route }: ScreenProps<'CalendarImport'>) {
   const { t, formatDateRange } = useLocale();
   const scrollProps = useSheetScrollProps();
-  const { date, range, moveYear } = useSchoolYear(route.params?.date);
+  const [selectedDate, setSelectedDate] = useState(route.params?.date);
+  const { date, range, moveYear } = useSchoolYear(selectedDate, setSelectedDate);
   const { file, preview, calendarType, setCalendarType, replaceFile } = useCalendarPreview(range);
   const { fileName, year, pickError, isPicking, progress } = file;
   const errorCode =

@@ -24,7 +24,8 @@ export function PublicHolidaysForm(props: { source: HolidaySource; initialDate?:
   const { source } = props;
   const { t, language } = useLocale();
   const scrollProps = useSheetScrollProps();
-  const { range, moveYear } = useSchoolYear(props.initialDate);
+  const [selectedDate, setSelectedDate] = useState(props.initialDate);
+  const { range, moveYear } = useSchoolYear(selectedDate, setSelectedDate);
   const { path, levels, selectArea } = useAreaSelection(source.listAreas);
   const [pickerIndex, setPickerIndex] = useState<number | null>(null);
 

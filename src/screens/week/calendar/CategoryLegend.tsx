@@ -12,15 +12,17 @@ import { spacing } from '../../../theme/tokens';
 export function CategoryLegend({ week }: { week: Report }) {
   const { t } = useLocale();
   const getCategory = useCategoryLookup();
-  if (week.categories.length === 0) return null;
   return (
     <Card role="group" aria-label={t('week.byCategory')} style={styles.card}>
+      <AppText variant="footnote" tone="secondaryText" style={styles.line}>
+        {t(week.categories.length > 0 ? 'week.byCategory' : 'week.calendar.empty')}
+      </AppText>
       {week.categories.map(({ categoryId, recordedMinutes }) => {
         const { name, icon, color } = getCategory(categoryId);
         return (
           <View key={categoryId} style={styles.item}>
             <Icon name={icon} color={color} size={16} />
-            <AppText variant="footnote" tone="secondaryText" style={styles.name}>
+            <AppText variant="footnote" style={styles.name}>
               {name}
             </AppText>
             <DurationText variant="footnoteStrong" minutes={recordedMinutes} />
@@ -38,8 +40,9 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignContent: 'center',
     columnGap: spacing.lg,
-    rowGap: spacing.sm,
+    rowGap: spacing.xs,
   },
+  line: { width: '100%' },
   item: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },
   name: { flexShrink: 1 },
 });
