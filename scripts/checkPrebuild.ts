@@ -83,7 +83,7 @@ function checkIosProject(): void {
   assert.match(infoPlist, /<key>NSSupportsLiveActivities<\/key>\s*<true\/>/);
   assertIncludes('ios/Afterbell/Info.plist', ['<string>afterbell</string>']);
   assertIncludes('ios/Afterbell/PrivacyInfo.xcprivacy', ['1C8F.1']);
-  assertIncludes('ios/Afterbell/AppDelegate.swift', ['performActionFor', 'observeWidgetPresses']);
+  assertIncludes('ios/Afterbell/AppDelegate.swift', ['performActionFor', 'TimerBridge.start()']);
   assertIncludes('ios/ExpoWidgetsTarget/index.swift', ['TimerWidget()', 'WidgetLiveActivity()']);
 }
 
@@ -128,11 +128,13 @@ function checkNativeSources(): void {
   assertIncludes('node_modules/expo-widgets/ios/Widgets/AppIntent.swift', [
     'WidgetUserInteraction: LiveActivityIntent',
     'WidgetsHost.onPress?(',
+    'WidgetsHost.loadRenewalProps()',
   ]);
   assertIncludes(
     'node_modules/react-native-android-widget/android/src/main/java/com/reactnativeandroidwidget/RNWidget.java',
-    ['getImageToken() + ".png"'],
+    ['getImageToken() + ".png"', 'nextRequestCode.getAndIncrement()'],
   );
+  assertIncludes('app-intents/TimerBridge.swift', ['"TimerWidget"']);
   assertIncludes('app-intents/TimerNotices.swift', ['"timer-reminder"']);
   assertIncludes('src/services/phone/phoneNotifications.ts', ["'timer-reminder'"]);
   for (const platform of ['apple', 'android']) {
@@ -157,6 +159,7 @@ function checkAndroidProject(): void {
     '.widget.TimerWidget',
     'android:scheme="afterbell"',
     '@xml/shortcuts',
+    'TransportBackendDiscovery" tools:node="remove"',
   ]);
   assertIncludes('android/app/src/main/res/xml/shortcuts.xml', ['afterbell://stop']);
   assertIncludes('android/app/src/main/java/app/afterbell/MainActivity.kt', ['toLinkIntent']);
@@ -166,12 +169,9 @@ function checkAndroidProject(): void {
   ]);
   assert.ok(existsSync(path.join(projectRoot, 'android/app/src/main/assets/fonts/Ionicons.ttf')));
 
-  // Only iOS uses these, and the Android source of the last one does not match its own spec.
+  // Only iOS uses these.
   const libraries = listAndroidLibraries();
-  assert.deepEqual(
-    listMatches(libraries.join(), /@expo\W+ui|expo-widgets|watch-connectivity/g),
-    [],
-  );
+  assert.deepEqual(listMatches(libraries.join(), /@expo\W+ui|expo-widgets/g), []);
 
   const manifests = libraries
     .map((directory) => path.join(directory, 'src/main/AndroidManifest.xml'))

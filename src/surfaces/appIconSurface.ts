@@ -15,7 +15,7 @@ const MAX_ACTION_COUNT = 5;
 
 /**
  * The id is the link that the action opens: see `plugins/withLinkLaunches.js`. `drawable` names a
- * file in `plugins/android-res/drawable`.
+ * file in `plugins/android-res/shortcuts/drawable`.
  */
 function createAction(link: string, title: string, icon: IconGlyphs, drawable: string): Action {
   return { id: link, title, icon: Platform.OS === 'ios' ? `symbol:${icon.symbol}` : drawable };

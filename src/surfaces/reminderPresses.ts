@@ -2,7 +2,7 @@ import type { Notifications } from '../services/notifications';
 
 /**
  * Reports a press on the reminder only after the queued commands are applied. A start from an iOS
- * widget or Siri has a reminder before its entry exists.
+ * widget, Siri or the watch has a reminder before its entry exists.
  */
 export function deferReminderPresses(
   notifications: Notifications,

@@ -47,7 +47,7 @@ export interface TimerSnapshot {
   running?: SnapshotTimer & { sinceText: string };
   quickStartCategories: SnapshotCategory[];
   /** Every category that can be started by name. */
-  activeCategories: { id: string; name: string }[];
+  activeCategories: SnapshotCategory[];
   /** The commands whose effect is stored. A surface removes these from its queue. */
   appliedCommandIds: string[];
   /** Lets native code schedule the reminder of a start. Absent while the reminder is switched off. */
@@ -64,6 +64,10 @@ export interface TimerSnapshot {
     locked: string;
     lockedHint: string;
     noCategories: string;
+    /** Native code replaces `%@` with a timer's start time. */
+    sinceFormat: string;
+    /** The body of the daily reminder that native code cancels when a timer starts. */
+    nothingRecorded: string;
   };
 }
 
@@ -122,7 +126,7 @@ export function buildTimerSnapshot(state: StoreState, now: Moment, locale: Local
       },
     }),
     quickStartCategories: selectSurfaceCategories(state).map(({ id }) => describeCategory(id)),
-    activeCategories: activeCategories.map(({ id, name }) => ({ id, name })),
+    activeCategories: activeCategories.map(({ id }) => describeCategory(id)),
     appliedCommandIds: state.appliedCommandIds,
     ...(state.preferences.remindersEnabled && {
       reminder: {
@@ -144,6 +148,8 @@ export function buildTimerSnapshot(state: StoreState, now: Moment, locale: Local
       locked: t('common.locked.badge'),
       lockedHint: t('surfaces.lockedHint'),
       noCategories: t('surfaces.noCategories'),
+      sinceFormat: t('timer.since', { time: '%@' }),
+      nothingRecorded: t('reminders.daily.notification.nothingRecorded'),
     },
   };
 }

@@ -66,7 +66,8 @@ export function createAndroidWidgetSurface({
       const { widgetAction, widgetInfo, clickAction, clickActionData, renderWidget } = task;
       if (widgetAction === 'WIDGET_CLICK') {
         const fields = { id: createId(), action: clickAction, source: 'widget' };
-        saveQueue([...queuedCommands, { ...clickActionData, ...fields, ...getCurrentMoment() }]);
+        // Android can delay this task, so `patches/` adds the press's `timestampMs` to the data.
+        saveQueue([...queuedCommands, { ...getCurrentMoment(), ...clickActionData, ...fields }]);
       }
       const snapshot = await updateSurfaces();
       renderWidget(snapshot ? renderSnapshot(snapshot, widgetInfo) : renderFailure());

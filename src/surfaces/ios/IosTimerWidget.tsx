@@ -23,9 +23,9 @@ import type { SnapshotCategory, SnapshotTimer, TimerSnapshot } from '../timerSna
 
 export interface IosTimerWidgetProps {
   snapshot: TimerSnapshot;
-  /** The presses that the app has not stored yet, oldest first. */
+  /** The commands of the widgets, Siri and the watch that the app has not stored yet, oldest first. */
   pendingCommands: TimerCommand[];
-  /** Native code sets it from StoreKit at each press, so a renewal needs no launch of the app. */
+  /** Native code sets it from StoreKit at each reload and press, so a renewal needs no launch of the app. */
   renewedUntilMs?: number;
   themeColors: typeof THEME_COLORS;
   links: { today: string; locked: string };
@@ -53,6 +53,21 @@ export function IosTimerWidget(
   const now = new Date();
   const isLocked = now.getTime() > Math.max(snapshot.unlockedUntilMs, props.renewedUntilMs ?? 0);
 
+  /** Returns the timer that runs after `command`. */
+  function applyCommand(command: TimerCommand, timer: SnapshotTimer | undefined) {
+    if (command.action === 'stop' && command.entryId) {
+      return command.entryId === timer?.entryId ? undefined : timer;
+    }
+    // A late command does not end a timer that started after it.
+    if (timer && timer.startMs > command.timestampMs && timer.startMs <= snapshot.createdAtMs) {
+      return timer;
+    }
+    const category = snapshot.activeCategories.find(
+      ({ id }) => command.action === 'start' && id === command.categoryId,
+    );
+    return category && { entryId: command.id, startMs: command.timestampMs, category };
+  }
+
   /** Advances the snapshot to `now`, applying `pendingCommands`. */
   function projectSnapshot() {
     const toMinute = (timestampMs: number) => Math.floor(timestampMs / MS_PER_MINUTE);
@@ -70,10 +85,7 @@ export function IosTimerWidget(
     }
     pendingCommands.forEach((command) => {
       countUntil(command.timestampMs);
-      const category = quickStartCategories.find(
-        ({ id }) => command.action === 'start' && id === command.categoryId,
-      );
-      timer = category && { entryId: command.id, startMs: command.timestampMs, category };
+      timer = applyCommand(command, timer);
     });
     countUntil(now.getTime());
     return {
