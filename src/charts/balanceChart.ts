@@ -1,4 +1,4 @@
-import type { Report } from '../domain/counting/report';
+import { getDayBalanceToDateMinutes, type Report } from '../domain/counting/report';
 import { type CalendarDate, getDayRange } from '../domain/time/calendarDate';
 import { buildChartFrame, type ChartFrame, type ChartSize } from './chartFrame';
 
@@ -16,10 +16,9 @@ export interface BalanceChart extends ChartFrame {
 export function listRunningBalances({ days }: Report, todayDate: CalendarDate): number[] {
   let balanceMinutes = 0;
   const balances = [balanceMinutes];
-  for (const { date, plan, recordedMinutes } of days) {
-    if (date > todayDate) break;
-    const dayMinutes = plan.isTracked ? recordedMinutes - plan.dueMinutes : 0;
-    balanceMinutes += date === todayDate ? Math.max(dayMinutes, 0) : dayMinutes;
+  for (const day of days) {
+    if (day.date > todayDate) break;
+    balanceMinutes += getDayBalanceToDateMinutes(day, todayDate);
     balances.push(balanceMinutes);
   }
   return balances;

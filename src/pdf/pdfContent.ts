@@ -58,8 +58,6 @@ export interface PdfContent extends PdfInput {
   report: Report;
   /** Covers all of `range`, as Reports does. */
   wholeReport: Report;
-  /** The time entered for later today that the balance includes and `report` does not. */
-  laterTodayMinutes: number;
   getCategory: (categoryId: string) => CategoryAppearance;
 }
 
@@ -73,7 +71,6 @@ export function buildPdfContent(input: PdfInput): PdfContent {
     ...maskedInput,
     report,
     wholeReport,
-    laterTodayMinutes: wholeReport.balanceToDateMinutes - report.balanceToDateMinutes,
     getCategory: createCategoryLookup(categories, 'light', locale.t('common.unknownCategory')),
   };
 }

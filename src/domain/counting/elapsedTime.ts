@@ -6,7 +6,10 @@ import type { Report } from './report';
  * Returns the report's segments, truncated at `nowMs`. An entry without clock times has elapsed as
  * soon as its date has begun.
  */
-export function listElapsedSegments({ range, segments }: Report, nowMs: number): Segment[] {
+export function listElapsedSegments(
+  { range, segments }: Pick<Report, 'range' | 'segments'>,
+  nowMs: number,
+): Segment[] {
   const nowMinute =
     Math.floor(nowMs / MS_PER_MINUTE) - toEpochDay(range.fromDate) * MINUTES_PER_DAY;
   return segments.flatMap((segment) => {

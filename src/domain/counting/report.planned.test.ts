@@ -148,6 +148,26 @@ describe('balanceToDateMinutes', () => {
   it('adds today once today is over its plan', () => {
     expect(buildThursdayReport('16:30').balanceToDateMinutes).toBe(155);
   });
+
+  it('counts an entry that ends later today up to now', () => {
+    expect(buildThursdayReport('21:00')).toMatchObject({
+      recordedMinutes: 1865,
+      balanceToDateMinutes: 245,
+    });
+  });
+
+  it.each([
+    ['09:00', 0],
+    ['14:30', 30],
+    ['16:00', 90],
+  ])("at %s has %i minutes of a Saturday's entry from 14:00 to 15:30", (time, expectedMinutes) => {
+    const entries = [createEntry('2027-01-16 14:00', '15:30')];
+    const range = { fromDate: '2027-01-16', toDate: '2027-01-16' };
+
+    const report = buildReport(createReportInput({ entries, range, now: `2027-01-16 ${time}` }));
+
+    expect(report.balanceToDateMinutes).toBe(expectedMinutes);
+  });
 });
 
 it('clips the first and last week to the range', () => {

@@ -27,11 +27,9 @@ it('accounts for every minute of balanceToDateMinutes', () => {
       const input = createReportInput(overrides);
       const report = buildReport(input);
 
-      const futureDays = report.days.filter(
-        ({ date, plan }) => date > input.todayDate && plan.isTracked,
-      );
-      const omittedMinutes =
-        report.untrackedMinutes + sumBy(futureDays, (day) => day.recordedMinutes);
+      const trackedDays = report.days.filter(({ plan }) => plan.isTracked);
+      const futureMinutes = sumBy(trackedDays, (day) => day.recordedMinutes - day.elapsedMinutes);
+      const omittedMinutes = report.untrackedMinutes + futureMinutes;
       const plannedMinutes = sumPlannedToDateMinutes(report.days, input.todayDate);
 
       expect(report.actualMinutes - omittedMinutes - plannedMinutes).toBe(

@@ -78,7 +78,6 @@ export const exports: typeof english = {
     balanceSoFar: 'Saldo bisher',
     untracked:
       '%{duration} der erfassten Zeit liegen vor dem Beginn des Solls und zählen nicht zum Saldo.',
-    laterToday: 'Der Saldo enthält %{duration}, die für später am letzten Tag eingetragen sind.',
     soFar:
       'Der Zeitraum läuft noch: Gezählt wird bis zum %{date}, dessen Soll nur so weit zählt, wie es erfüllt ist.',
     toGo: 'Bis zum Soll des ganzen Zeitraums fehlen noch %{duration} Stunden.',

@@ -76,7 +76,6 @@ export const exports = {
     balanceSoFar: 'Balance so far',
     untracked:
       '%{duration} of the recorded time lies before the plan starts and is not in the balance.',
-    laterToday: 'The balance includes %{duration} entered for later on the last day.',
     soFar:
       'The period has not ended: it is counted up to %{date}, whose plan counts only as far as it is worked.',
     toGo: '%{duration} hours are still to go to meet the whole period’s plan.',

@@ -5,13 +5,13 @@ import type { PdfContent } from '../pdfContent';
 
 /** Keeps the signature lines on the page of the last of `tableBlocks`, which has the totals. */
 export function renderSignedTables(tableBlocks: readonly Html[], content: PdfContent): HtmlValue {
-  const { report, wholeReport } = content;
+  const { report } = content;
   const { t, formatDateRange } = content.locale;
   const subjectParts = [
     formatDateRange(report.range),
     t('exports.pdf.signatures.total', { duration: formatDuration(report.recordedMinutes) }),
     t('exports.pdf.signatures.balance', {
-      balance: formatBalance(wholeReport.balanceToDateMinutes),
+      balance: formatBalance(report.balanceToDateMinutes),
     }),
   ];
   return [

@@ -7,18 +7,10 @@ import { html, type Html } from '../layout/html';
 import { renderBar, renderMetrics } from '../layout/metrics';
 import type { PdfContent } from '../pdfContent';
 
-/** Describes the time by which a period's balance differs from its recorded less planned time. */
-export function listBalanceRemarks(
-  { untrackedMinutes, isInProgress }: Totals,
-  { laterTodayMinutes, locale: { t } }: PdfContent,
-): string[] {
-  const differences = [
-    { key: 'untracked', minutes: untrackedMinutes },
-    { key: 'laterToday', minutes: isInProgress ? laterTodayMinutes : 0 },
-  ] as const;
-  return differences
-    .filter(({ minutes }) => minutes > 0)
-    .map(({ key, minutes }) => t(`exports.pdf.${key}`, { duration: formatDuration(minutes) }));
+/** Describes the recorded time that is not in the balance. Is empty without such time. */
+export function describeUntrackedTime({ untrackedMinutes }: Totals, { t }: Locale): string {
+  if (untrackedMinutes === 0) return '';
+  return t('exports.pdf.untracked', { duration: formatDuration(untrackedMinutes) });
 }
 
 function describeBalance(minutes: number, { t }: Locale): string {
@@ -27,10 +19,9 @@ function describeBalance(minutes: number, { t }: Locale): string {
   return t(minutes > 0 ? 'exports.pdf.summary.over' : 'exports.pdf.summary.under', { duration });
 }
 
-function renderBalance({ report, wholeReport, todayDate, locale }: PdfContent): Html {
+function renderBalance({ report, todayDate, locale }: PdfContent): Html {
   const { t } = locale;
-  const { isInProgress, creditedMinutes } = report;
-  const { balanceToDateMinutes } = wholeReport;
+  const { isInProgress, creditedMinutes, balanceToDateMinutes } = report;
   return html`<div class="panel lead">
     <div>
       <h2>${t(isInProgress ? 'exports.pdf.balanceSoFar' : 'common.balance')}</h2>
@@ -89,7 +80,7 @@ export function renderSummary(content: PdfContent): Html {
     t('exports.pdf.unit'),
     report.isInProgress && t('exports.pdf.soFar', { date: formatDate(todayDate, 'medium') }),
     remainingMinutes > 0 && t('exports.pdf.toGo', { duration: formatDuration(remainingMinutes) }),
-    ...listBalanceRemarks(report, content),
+    describeUntrackedTime(report, locale),
   ];
   return html`<section>
     <div class="panels">

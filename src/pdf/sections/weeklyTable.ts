@@ -7,7 +7,7 @@ import { formatBalance, formatDuration } from '../../domain/time/duration';
 import type { Html } from '../layout/html';
 import { NO_VALUE, renderPagedTable, type TableRow } from '../layout/table';
 import type { PdfContent } from '../pdfContent';
-import { listBalanceRemarks } from './summary';
+import { describeUntrackedTime } from './summary';
 
 /** One week or the whole range. */
 interface Period extends Totals {
@@ -26,7 +26,7 @@ function isTracked({ days }: Period): boolean {
 
 /** In each row, recorded and credited time minus planned time equals the balance. */
 function listMetricColumns(content: PdfContent): MetricColumn[] {
-  const { report, todayDate, laterTodayMinutes } = content;
+  const { report, todayDate } = content;
   const { t, formatNumber } = content.locale;
   const columns: (MetricColumn | false)[] = [
     {
@@ -51,9 +51,7 @@ function listMetricColumns(content: PdfContent): MetricColumn[] {
     },
     {
       title: t(report.isInProgress ? 'exports.pdf.balanceSoFar' : 'common.balance'),
-      formatCell: (period) =>
-        isTracked(period) &&
-        formatBalance(period.balanceToDateMinutes + (period.isInProgress ? laterTodayMinutes : 0)),
+      formatCell: (period) => isTracked(period) && formatBalance(period.balanceToDateMinutes),
     },
   ];
   return columns.filter((column) => column !== false);
@@ -74,7 +72,7 @@ export function renderWeeklyTable(content: PdfContent): Html[] {
         formatDateRange(week.range),
         ...formatMetrics(period),
       ],
-      note: isTracked(period) ? listBalanceRemarks(week, content).join(' ') : '',
+      note: isTracked(period) ? describeUntrackedTime(week, content.locale) : '',
     };
   }
 
