@@ -13,6 +13,8 @@ const LINE_HEIGHT = textVariants.caption.lineHeight;
 
 export interface BlockFrame extends ViewStyle {
   height: number;
+  /** A narrow block has only its title, since the words of its details would break. */
+  isNarrow?: boolean;
 }
 
 interface CalendarBlockProps {
@@ -28,10 +30,11 @@ interface CalendarBlockProps {
   onPress: () => void;
 }
 
-export function CalendarBlock({ frame, color, isOutlined, ...props }: CalendarBlockProps) {
+export function CalendarBlock({ color, isOutlined, ...props }: CalendarBlockProps) {
+  const { isNarrow, ...frame } = props.frame;
   const { colors } = useTheme();
   const lineCount = Math.floor((frame.height - 2 * PADDING) / LINE_HEIGHT);
-  const details = props.details.slice(0, Math.max(0, lineCount - 1));
+  const details = isNarrow ? [] : props.details.slice(0, Math.max(0, lineCount - 1));
   const linesPerDetail = lineCount > 2 * details.length ? 2 : 1;
   const fillAlpha = isOutlined ? tintAlpha.label : tintAlpha.block;
   return (
@@ -44,12 +47,12 @@ export function CalendarBlock({ frame, color, isOutlined, ...props }: CalendarBl
         style={[
           styles.fill,
           isOutlined ? styles.outlined : styles.solid,
-          details.length === 0 && styles.singleLine,
+          lineCount <= 1 && styles.singleLine,
           { borderColor: color, backgroundColor: mixColors(colors.surface, color, fillAlpha) },
         ]}
       >
         <View style={styles.titleLine}>
-          <Icon name={props.icon} color={color} size={11} />
+          {!isNarrow && <Icon name={props.icon} color={color} size={11} />}
           <AppText
             variant="captionStrong"
             numberOfLines={1}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { type EntryInterval, layOutBlocks, listFreeIntervals } from '../../../charts/weekCalendar';
 import { type CalendarDate, MINUTES_PER_DAY } from '../../../domain/time/calendarDate';
 import type { DayInterval } from '../../../domain/time/dayInterval';
@@ -9,6 +9,9 @@ import { useTheme } from '../../../theme/ThemeProvider';
 import { getIntervalStyle, POINTS_PER_MINUTE } from './calendarScale';
 import { FreeTime } from './FreeTime';
 import { EntryBlock, SuggestionBlock } from './RecordBlocks';
+
+/** Each block of overlapping entries needs this much of the window's width for its details. */
+const MIN_WINDOW_WIDTH_PER_LANE = 600;
 
 export type CalendarItem = EntryInterval | (DayInterval & { suggestion: Suggestion });
 
@@ -22,6 +25,7 @@ interface DayColumnProps {
 export function DayColumn({ date, items, axis, now }: DayColumnProps) {
   const navigation = useNavigation();
   const { colors } = useTheme();
+  const { width: windowWidth } = useWindowDimensions();
   const { date: todayDate, minuteOfDay } = toLocalTime(now);
   const hasNowLine =
     date === todayDate && axis.startMinuteOfDay <= minuteOfDay && minuteOfDay < axis.endMinuteOfDay;
@@ -43,6 +47,7 @@ export function DayColumn({ date, items, axis, now }: DayColumnProps) {
       ...getIntervalStyle(interval, axis),
       left: `${(100 * laneIndex) / laneCount}%`,
       width: `${100 / laneCount}%`,
+      isNarrow: windowWidth < laneCount * MIN_WINDOW_WIDTH_PER_LANE,
     } as const;
     if ('entry' in item) {
       const { entry } = item;
