@@ -1,6 +1,7 @@
 import { type ChangeEvent, type KeyboardEvent, type ReactNode, useId, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../src/components/ui/AppText';
+import { useLayout } from '../../src/components/ui/useLayout';
 import { useTheme } from '../../src/theme/ThemeProvider';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../../src/theme/tokens';
 import { useTextStyle } from '../../src/theme/useTextStyle';
@@ -34,6 +35,7 @@ interface TypedFieldProps<Value> {
  */
 export function TypedField<Value>({ value, format, parse, ...props }: TypedFieldProps<Value>) {
   const { colors } = useTheme();
+  const { isLargeText } = useLayout();
   const { fontFamily, fontSize } = useTextStyle('calloutStrong').style;
   const errorId = useId();
   const [isFocused, setIsFocused] = useState(false);
@@ -70,7 +72,7 @@ export function TypedField<Value>({ value, format, parse, ...props }: TypedField
   }
 
   return (
-    <View style={styles.field}>
+    <View style={[styles.field, isLargeText && styles.stackedField]}>
       <View style={[styles.pill, { backgroundColor: colors.fill }]}>
         <View style={styles.value}>
           <AppText
@@ -140,6 +142,7 @@ export function TypedField<Value>({ value, format, parse, ...props }: TypedField
 
 const styles = StyleSheet.create({
   field: { alignItems: 'flex-end', flexShrink: 1, gap: spacing.xs },
+  stackedField: { alignItems: 'flex-start' },
   pill: { flexDirection: 'row', borderRadius: radius.control },
   value: { justifyContent: 'center', minHeight: MIN_TOUCH_SIZE },
   text: { paddingHorizontal: spacing.md, textAlign: 'center' },

@@ -47,7 +47,7 @@ export function BudgetRow({ status }: { status: BudgetStatus }) {
       style={styles.row}
     >
       <View style={styles.line}>
-        <AppText variant="calloutStrong" maxFontSizeMultiplier={1.5} style={styles.name}>
+        <AppText variant="calloutStrong" style={styles.name}>
           {name}
         </AppText>
         <View style={[styles.line, styles.metrics]}>

@@ -34,7 +34,7 @@ export function ClassField({ title, initialName, onChange }: ClassFieldProps) {
   }
 
   return (
-    <Section title={title ?? (chipNames.length > 0 || initialName ? label : undefined)}>
+    <Section title={label}>
       <ClassChips
         accessibilityLabel={t('classes.recent')}
         classNames={chipNames}

@@ -8,6 +8,9 @@ import { spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 
+/** Keeps the longest month on one line, so that the buttons do not move between presses. */
+const MAX_TEXT_SCALE = 1.4;
+
 interface PeriodStepperProps {
   preset: RangePreset;
   range: DateRange;
@@ -33,7 +36,13 @@ export function PeriodStepper({ preset, range, onMove }: PeriodStepperProps) {
         accessibilityLabel={locale.t(`reports.range.previous.${preset}`)}
         onPress={() => onMove(-1)}
       />
-      <AppText aria-live="polite" variant="headline" isCentered style={styles.period}>
+      <AppText
+        aria-live="polite"
+        variant="headline"
+        isCentered
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        style={styles.period}
+      >
         {formatPeriod(preset, range, locale)}
       </AppText>
       <IconButton

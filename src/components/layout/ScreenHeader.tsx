@@ -3,8 +3,17 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../../locales/LocaleProvider';
 import { spacing } from '../../theme/tokens';
+import { estimateLongestWordWidth } from '../../theme/wordWidth';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
+import { useLayout } from '../ui/useLayout';
+
+/** Keeps the eyebrow on one line, so that the buttons under it do not move when it changes. */
+const MAX_EYEBROW_SCALE = 1.3;
+const MAX_BACK_TITLE_SCALE = 1.5;
+/** The width of a `BackHeader`'s margins and Back button, and of its two actions at most. */
+const BACK_BUTTON_CLEARANCE = 110;
+const ACTIONS_CLEARANCE = 96;
 
 export interface ScreenHeaderProps {
   title: string;
@@ -19,7 +28,12 @@ export function ScreenHeader({ title, eyebrow, actions }: ScreenHeaderProps) {
   return (
     <View>
       {eyebrow && (
-        <AppText variant="footnote" tone="secondaryText" style={styles.inset}>
+        <AppText
+          variant="footnote"
+          tone="secondaryText"
+          maxFontSizeMultiplier={MAX_EYEBROW_SCALE}
+          style={styles.inset}
+        >
           {eyebrow}
         </AppText>
       )}
@@ -37,15 +51,26 @@ export function ScreenHeader({ title, eyebrow, actions }: ScreenHeaderProps) {
 export function BackHeader({ title, eyebrow, actions }: ScreenHeaderProps) {
   const navigation = useNavigation();
   const { t } = useLocale();
+  const titleWidth =
+    useLayout().windowWidth - BACK_BUTTON_CLEARANCE - (actions ? ACTIONS_CLEARANCE : 0);
+  const fittingScale = titleWidth / estimateLongestWordWidth(title, 'subtitle');
   return (
     <View style={styles.backHeader}>
       <IconButton icon="back" accessibilityLabel={t('common.back')} onPress={navigation.goBack} />
       <View style={styles.backTitles}>
-        <AppText role="heading" variant="subtitle" maxFontSizeMultiplier={1.1}>
+        <AppText
+          role="heading"
+          variant="subtitle"
+          maxFontSizeMultiplier={Math.max(1, Math.min(fittingScale, MAX_BACK_TITLE_SCALE))}
+        >
           {title}
         </AppText>
         {eyebrow && (
-          <AppText variant="footnote" tone="secondaryText" maxFontSizeMultiplier={1.3}>
+          <AppText
+            variant="footnote"
+            tone="secondaryText"
+            maxFontSizeMultiplier={MAX_EYEBROW_SCALE}
+          >
             {eyebrow}
           </AppText>
         )}
@@ -58,7 +83,7 @@ export function BackHeader({ title, eyebrow, actions }: ScreenHeaderProps) {
 const styles = StyleSheet.create({
   titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   inset: { paddingHorizontal: spacing.xs },
-  actions: { flexDirection: 'row', gap: spacing.sm, marginLeft: 'auto' },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginLeft: 'auto' },
   backHeader: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   backTitles: { flex: 1 },
 });

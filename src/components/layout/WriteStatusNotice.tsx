@@ -13,6 +13,7 @@ function SlowWriteNotice() {
   const { error, exportBackup } = useBackupExport('share');
   return (
     <Notice
+      isPinned
       kind="error"
       message={[t('storage.slow'), error].filter(Boolean).join(' ')}
       actions={[{ label: t('backup.create'), onPress: exportBackup }]}
@@ -29,7 +30,7 @@ function useWriteNotice(): ReactNode {
   if (isWriteSlow) return <SlowWriteNotice />;
   if (hasWriteFailed) {
     const retry = { label: t('common.retry'), onPress: store.flushWrites };
-    return <Notice kind="error" message={t('common.writeFailed')} actions={[retry]} />;
+    return <Notice isPinned kind="error" message={t('common.writeFailed')} actions={[retry]} />;
   }
   if (!progress) return null;
   const { storedCount, totalCount } = progress;

@@ -7,6 +7,8 @@ import { radius, spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 
+const MAX_TEXT_SCALE = 1.6;
+
 export interface ColumnValuesProps {
   column: BarColumn;
   isAverage: boolean;
@@ -44,10 +46,20 @@ export function ColumnValues({ column, previousColumn, nextColumn, ...props }: C
         aria-label={`${period}, ${formatValues(formatSpokenDuration)}`}
         style={styles.texts}
       >
-        <AppText variant="footnote" tone="secondaryText" isCentered>
+        <AppText
+          variant="footnote"
+          tone="secondaryText"
+          isCentered
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        >
           {period}
         </AppText>
-        <AppText variant="calloutStrong" isTabular isCentered maxFontSizeMultiplier={1.6}>
+        <AppText
+          variant="calloutStrong"
+          isTabular
+          isCentered
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        >
           {formatValues(formatDuration)}
         </AppText>
       </View>

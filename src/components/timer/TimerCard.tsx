@@ -123,7 +123,7 @@ function WarningCard({ entry, onEdit, onStop }: EntryCardProps) {
         {!isFuture && isCounted && (
           <Button
             isSmall
-            variant="secondary"
+            variant="onTint"
             label={t('timer.confirmLength')}
             onPress={() => confirmTimerLength(store, entry, Date.now())}
             style={buttonStyle}

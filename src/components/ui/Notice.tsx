@@ -17,23 +17,32 @@ const KINDS = {
   error: { tone: 'negative', icon: 'error' },
 } as const satisfies Record<string, { tone: keyof ThemeColors; icon: IconName }>;
 
+const MAX_PINNED_TEXT_SCALE = 1.4;
+
 interface NoticeProps {
   kind: keyof typeof KINDS;
   message: string;
   actions?: readonly { label: string; onPress: () => void }[];
+  /** For a notice outside the scroll view, where large text would leave no room for the content. */
+  isPinned?: boolean;
 }
 
-export function Notice({ kind, message, actions = [] }: NoticeProps) {
+export function Notice({ kind, message, actions = [], isPinned }: NoticeProps) {
   const { colors } = useTheme();
-  const { isLargeText } = useLayout();
+  const isStacked = useLayout().isLargeText && !isPinned;
+  const maxScale = isPinned ? MAX_PINNED_TEXT_SCALE : undefined;
   const { tone, icon } = KINDS[kind];
   const backgroundColor = mixColors(colors.surface, colors[tone], tintAlpha.notice);
   useAnnouncement(kind === 'error' ? message : null);
   return (
-    <View style={[styles.notice, isLargeText && styles.stacked, { backgroundColor }]}>
+    <View style={[styles.notice, isStacked && styles.stacked, { backgroundColor }]}>
       <Icon name={icon} color={colors[tone]} />
-      <View style={!isLargeText && styles.body}>
-        <AppText role={kind === 'error' ? 'alert' : undefined} variant="callout">
+      <View style={!isStacked && styles.body}>
+        <AppText
+          role={kind === 'error' ? 'alert' : undefined}
+          variant="callout"
+          maxFontSizeMultiplier={maxScale}
+        >
           {message}
         </AppText>
         {actions.length > 0 && (
@@ -45,7 +54,7 @@ export function Notice({ kind, message, actions = [] }: NoticeProps) {
                 onPress={() => onPress()}
                 style={styles.action}
               >
-                <AppText variant="calloutStrong" tone={tone}>
+                <AppText variant="calloutStrong" tone={tone} maxFontSizeMultiplier={maxScale}>
                   {label}
                 </AppText>
               </Touchable>
@@ -67,5 +76,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.xl,
     marginBottom: -spacing.md,
   },
-  action: { justifyContent: 'center', maxWidth: '100%' },
+  action: { justifyContent: 'center', maxWidth: '100%', paddingVertical: spacing.sm },
 });

@@ -3,8 +3,8 @@ import type { classes as english } from '../en/classes';
 export const classes: typeof english = {
   title: 'Klassen',
   field: 'Klasse',
-  placeholder: 'Klasse (optional), etwa 9b Deutsch',
-  shortPlaceholder: 'Klasse (optional)',
+  placeholder: 'Optional, etwa 9b Deutsch',
+  shortPlaceholder: 'Optional',
   recent: 'Zuletzt verwendete Klassen',
   forTimer: 'Klasse für den laufenden Timer',
   tooLong: 'Verwende höchstens %{limit} Zeichen.',

@@ -5,6 +5,7 @@ export const entryList: typeof english = {
   open: 'Einträge suchen',
   search: 'Notizen, Klassen und Kategorien durchsuchen',
   searchPlaceholder: 'Notiz, Klasse oder Kategorie',
+  shortSearchPlaceholder: 'Suchen',
   clearSearch: 'Suche leeren',
   count: { one: '1 Eintrag', other: '%{count} Einträge' },
   filters: {

@@ -1,8 +1,8 @@
 export const classes = {
   title: 'Classes',
   field: 'Class',
-  placeholder: 'Class (optional), such as 9b German',
-  shortPlaceholder: 'Class (optional)',
+  placeholder: 'Optional, such as 9b German',
+  shortPlaceholder: 'Optional',
   recent: 'Recent classes',
   forTimer: 'Class for the running timer',
   tooLong: 'Use at most %{limit} characters.',

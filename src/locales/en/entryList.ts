@@ -3,6 +3,7 @@ export const entryList = {
   open: 'Find entries',
   search: 'Search notes, classes and categories',
   searchPlaceholder: 'Note, class or category',
+  shortSearchPlaceholder: 'Search',
   clearSearch: 'Clear the search',
   count: { one: '1 entry', other: '%{count} entries' },
   filters: {

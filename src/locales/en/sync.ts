@@ -166,7 +166,7 @@ export const sync = {
     },
     code: {
       title: 'Your code is the only key',
-      text: 'It is never sent to the server and is in no backup. Anyone who has it can see and change your hours. Without it, nobody can recover them from the server, not even we.',
+      text: 'It is never sent to the server and is in no backup. Anyone who has it can see and change your hours. Without it, nobody can recover them from the server, not even us.',
     },
     deletion: {
       title: 'Deleting synced data',

@@ -26,7 +26,7 @@ export function BudgetSummary({ status, onEdit }: { status: BudgetStatus; onEdit
   return (
     <>
       <Card tint={color}>
-        <AppText role="heading" variant="headline" maxFontSizeMultiplier={1.2}>
+        <AppText role="heading" variant="headline">
           {getBudgetName(budget, locale)}
         </AppText>
         <Stat variant="display" label={t('budgets.used')} minutes={usedMinutes} />

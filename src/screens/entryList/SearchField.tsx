@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/ui/Icon';
 import { TextField } from '../../components/ui/TextField';
 import { Touchable } from '../../components/ui/Touchable';
+import { useLayout } from '../../components/ui/useLayout';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
@@ -15,11 +16,14 @@ export function SearchField({
 }) {
   const { t } = useLocale();
   const { colors } = useTheme();
+  const { isLargeText } = useLayout();
   return (
     <View>
       <TextField
         accessibilityLabel={t('entryList.search')}
-        placeholder={t('entryList.searchPlaceholder')}
+        placeholder={t(
+          isLargeText ? 'entryList.shortSearchPlaceholder' : 'entryList.searchPlaceholder',
+        )}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

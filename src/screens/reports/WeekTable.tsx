@@ -70,7 +70,9 @@ export const WeekTableRow = memo(function WeekTableRow(props: WeekTableRowProps)
 
   function listDetails(format: (minutes: number) => string): string[] {
     const details = [formatDateRange(week.range)];
-    if (isInRange(todayDate, week.range)) details.push(t('reports.table.inProgress'));
+    // With large text, the balance has a label of its own.
+    if (isInRange(todayDate, week.range) && !isLargeText)
+      details.push(t('reports.table.inProgress'));
     if (week.creditedMinutes > 0) {
       details.push(t('reports.table.credit', { duration: format(week.creditedMinutes) }));
     }
@@ -88,6 +90,12 @@ export const WeekTableRow = memo(function WeekTableRow(props: WeekTableRowProps)
     ...(isFuture ? [] : [`${balanceLabel} ${formatSpokenBalance(week.balanceToDateMinutes)}`]),
   ];
 
+  const emptyText = (
+    <AppText variant="callout" tone="secondaryText" style={!isLargeText && styles.emptyCell}>
+      {t('balance.nothingPlanned')}
+    </AppText>
+  );
+
   return (
     <View style={[isLast && styles.lastRow, { backgroundColor: colors.surface }]}>
       <Touchable
@@ -99,11 +107,7 @@ export const WeekTableRow = memo(function WeekTableRow(props: WeekTableRowProps)
           <AppText variant="calloutStrong" style={styles.weekCell}>
             {title}
           </AppText>
-          {isEmpty && (
-            <AppText variant="callout" tone="secondaryText" style={styles.emptyCell}>
-              {t('balance.nothingPlanned')}
-            </AppText>
-          )}
+          {isEmpty && !isLargeText && emptyText}
           {!isEmpty && !isLargeText && (
             <>
               <DurationText
@@ -132,11 +136,20 @@ export const WeekTableRow = memo(function WeekTableRow(props: WeekTableRowProps)
           </AppText>
           <Icon name="forward" color={colors.muted} size={16} />
         </View>
+        {isEmpty && isLargeText && emptyText}
         {!isEmpty && isLargeText && (
           <StatRow>
-            <Stat label={t('reports.chart.actual')} minutes={week.actualMinutes} />
-            <Stat label={t('common.planned')} minutes={week.plannedMinutes} />
-            {!isFuture && <Stat label={balanceLabel} {...balanceProps} />}
+            <Stat
+              variant="calloutStrong"
+              label={t('reports.chart.actual')}
+              minutes={week.actualMinutes}
+            />
+            <Stat
+              variant="calloutStrong"
+              label={t('common.planned')}
+              minutes={week.plannedMinutes}
+            />
+            {!isFuture && <Stat variant="calloutStrong" label={balanceLabel} {...balanceProps} />}
           </StatRow>
         )}
       </Touchable>

@@ -19,10 +19,12 @@ export function WeeklyHoursCard({ report }: { report: Report }) {
       actualLabel={t('reports.chart.actual')}
       plannedLabel={t('common.planned')}
       formatValues={({ actualMinutes, plannedMinutes }, format) =>
-        t('reports.chart.values', {
-          actual: format(actualMinutes),
-          planned: format(plannedMinutes),
-        })
+        plannedMinutes === 0
+          ? format(actualMinutes)
+          : t('reports.chart.values', {
+              actual: format(actualMinutes),
+              planned: format(plannedMinutes),
+            })
       }
     />
   );
