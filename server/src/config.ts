@@ -2,6 +2,12 @@ import { DEFAULT_ACCOUNT_BYTES } from '../../src/sync/protocol';
 
 export type Config = ReturnType<typeof readConfig>;
 
+export function readDatabaseUrl(environment: NodeJS.ProcessEnv, name: string): string {
+  const url = environment[name] ?? '';
+  if (/^postgres(ql)?:\/\//.test(url)) return url;
+  throw new Error(`${name} must be set to a URL such as postgres://user@localhost/afterbell`);
+}
+
 /** Throws an error that names the variable if `environment` has an invalid value. */
 export function readConfig(environment: NodeJS.ProcessEnv) {
   function readInteger(name: string, defaultValue: number, min = 1): number {
@@ -11,14 +17,8 @@ export function readConfig(environment: NodeJS.ProcessEnv) {
     throw new Error(`${name} must be an integer of at least ${min}, received "${text}"`);
   }
 
-  const databaseUrl = environment.DATABASE_URL ?? '';
-  if (!/^postgres(ql)?:\/\//.test(databaseUrl)) {
-    throw new Error(
-      'DATABASE_URL must be set to a URL such as postgres://user@localhost/afterbell',
-    );
-  }
   return {
-    databaseUrl,
+    databaseUrl: readDatabaseUrl(environment, 'DATABASE_URL'),
     databasePoolSize: readInteger('DATABASE_POOL_SIZE', 10),
     host: environment.HOST || '127.0.0.1',
     port: readInteger('PORT', 4181, 0),

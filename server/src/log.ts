@@ -9,3 +9,8 @@ export function describeError(error: unknown): string {
 export function logError(context: string, error: unknown): void {
   console.error(`${context}: ${describeError(error)}`);
 }
+
+export function exitWithError(context: string, error: unknown): never {
+  logError(context, error);
+  process.exit(1);
+}

@@ -4,17 +4,12 @@ import { readConfig } from './config';
 import { deleteUnusedAccounts } from './database/accounts';
 import { openChangeChannel } from './database/changeChannel';
 import { applyMigrations, createPool } from './database/pool';
-import { logError } from './log';
+import { exitWithError, logError } from './log';
 import { createWaitingPulls } from './waitingPulls';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.url));
 const EXPIRY_INTERVAL_MS = 24 * 60 * 60 * 1000;
 const SHUTDOWN_TIMEOUT_MS = 10_000;
-
-function exitWithError(context: string, error: unknown): never {
-  logError(context, error);
-  process.exit(1);
-}
 
 async function startServer(): Promise<void> {
   const config = readConfig(process.env);

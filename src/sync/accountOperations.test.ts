@@ -99,6 +99,24 @@ describe('changing the code', () => {
     expect(laptop.store.getState().syncCutOffReason).toBeNull();
   });
 
+  it.each([
+    ['has the old account', () => server.dump()],
+    ['is older than both accounts', () => ({})],
+  ])('retires the old code again after the restore of a dump that %s', async (_name, getDump) => {
+    const dump = getDump();
+    await phone.engine.changeCode(newCode);
+    await phone.engine.changeCode(phone.engine.generateCode());
+    await phone.engine.requestSync();
+    server.restore(dump);
+
+    await (await launchDevice(server, phone)).engine.requestSync();
+
+    await laptop.engine.requestSync();
+    expect(laptop.store.getState().syncLink).toBeNull();
+    expect(await joinFreshDevice(SAMPLE_SYNC_CODE)).toEqual({ failure: 'codeChanged' });
+    expect(await joinFreshDevice(newCode)).toEqual({ failure: 'codeChanged' });
+  });
+
   it('changes nothing without a connection', async () => {
     phone.transport.condition.setState('offline');
 
@@ -154,6 +172,17 @@ describe('deleting the synced data', () => {
     expect(await phone.keyStore.readSecret()).toBeNull();
     expect([getRecordsByKey(phone), getRecordsByKey(laptop)]).toEqual([records, records]);
     expect(laptop.store.getState().syncCutOffReason).toBe('deleted');
+  });
+
+  it('keeps another device from uploading again to an account that the server had lost', async () => {
+    server.restore({});
+
+    await phone.engine.deleteSyncedData();
+
+    await laptop.engine.requestSync();
+    expect(Object.values(server.dump())).toMatchObject([
+      { retireReason: 'deleted', storedIds: [] },
+    ]);
   });
 
   it('removes both accounts during a change of the code', async () => {

@@ -108,17 +108,17 @@ export function createAccountOperations(options: OperationOptions): AccountOpera
     await round.run({ isForced: true });
     const account = await accounts.loadAccount();
     if (!account) throw new Error('changeCode requires a linked account');
-    const secret = { code: newCode, deviceId: account.deviceId, retiringCode: account.code };
-    await accounts.linkAccount(secret, 'upload');
+    const { code: retiringCode, deviceId, retiredCodes } = account;
+    await accounts.linkAccount({ code: newCode, deviceId, retiringCode, retiredCodes }, 'upload');
   }
 
   async function deleteSyncedData(): Promise<void> {
     const account = await accounts.loadAccount();
-    for (const code of [account?.retiringCode, account?.code]) {
-      if (!code) continue;
-      const client = await accounts.createClient(code);
-      await ignoreMissingAccount(client.retireAccount('deleted'));
-    }
+    const codes = [...(account?.retiredCodes ?? []), account?.retiringCode, account?.code];
+    await accounts.retireCodes(
+      codes.filter((code) => code !== undefined),
+      'deleted',
+    );
     await accounts.unlinkAccount(null);
   }
 

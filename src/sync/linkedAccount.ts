@@ -6,9 +6,14 @@ import type { CutOffReason, SyncLink } from '../store/deviceData';
 import { updateClockOffset } from './clockOffset';
 import { deriveAccountId } from './encryption/accountKeys';
 import type { SyncCode } from './encryption/syncCode';
+import type { RetireReason } from './protocol';
 import { createSyncClient, type SyncClient } from './syncClient';
+import { hasErrorCode, ignoreMissingAccount } from './syncErrors';
 import { requireStored, resetSyncLink } from './syncLink';
 import type { SyncTransport } from './transport';
+
+/** Keeps the secret under 2 KB, above which a phone's secure store may refuse it. */
+const MAX_RETIRED_CODE_COUNT = 32;
 
 const secretSchema = z.object({
   code: z.string(),
@@ -16,6 +21,8 @@ const secretSchema = z.object({
   deviceId: z.string(),
   /** The previous code, from a change of the code until its account is retired. */
   retiringCode: z.optional(z.string()),
+  /** The codes that this device has replaced. A database restore can make them valid again. */
+  retiredCodes: z.optional(z.array(z.string())),
 });
 
 type Secret = z.infer<typeof secretSchema>;
@@ -37,7 +44,10 @@ export interface AccountStore {
   /** Returns `null` on a device that is not linked. */
   loadAccount(): Promise<LinkedAccount | null>;
   linkAccount(secret: Secret, firstSyncStep: SyncLink['firstSyncStep']): Promise<LinkedAccount>;
-  clearRetiringCode(account: LinkedAccount): Promise<void>;
+  /** Resolves once none of `codes` is valid, whether by this call or by an earlier one. */
+  retireCodes(codes: readonly SyncCode[], reason: RetireReason): Promise<void>;
+  /** Retires the account's `retiringCode`, if it has one. */
+  finishCodeChange(account: LinkedAccount): Promise<void>;
   /** Leaves the device's records as they are. `reason` is `null` if its user chose to unlink. */
   unlinkAccount(reason: CutOffReason | null): Promise<void>;
 }
@@ -100,8 +110,22 @@ export function createAccountStore(store: AppStore, services: SyncServices): Acc
     return cacheAccount(secret);
   }
 
+  async function retireCodes(codes: readonly SyncCode[], reason: RetireReason): Promise<void> {
+    for (const code of codes) {
+      const client = await createClient(code);
+      const retirement = client.retireAccount(reason).catch(async (error: unknown) => {
+        if (!hasErrorCode(error, 'unknownAccount')) throw error;
+        // Another device would create an unknown account again, but not a retired one.
+        await client.createAccount();
+        await client.retireAccount(reason);
+      });
+      await ignoreMissingAccount(retirement);
+    }
+  }
+
   return {
     createClient,
+    retireCodes,
     loadAccount,
     unlinkAccount,
     async linkAccount(secret, firstSyncStep) {
@@ -110,8 +134,11 @@ export function createAccountStore(store: AppStore, services: SyncServices): Acc
       await store.saveDeviceData('syncCutOffReason', null);
       return account;
     },
-    async clearRetiringCode({ code, deviceId }) {
-      await saveSecret({ code, deviceId });
+    async finishCodeChange({ code, deviceId, retiringCode, retiredCodes = [] }) {
+      if (!retiringCode) return;
+      await retireCodes([retiringCode], 'codeChanged');
+      const latestCodes = [...retiredCodes, retiringCode].slice(-MAX_RETIRED_CODE_COUNT);
+      await saveSecret({ code, deviceId, retiredCodes: latestCodes });
     },
   };
 }

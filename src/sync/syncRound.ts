@@ -4,7 +4,7 @@ import { selectIsEntitled } from '../store/selectors';
 import type { AccountStore, LinkedAccount } from './linkedAccount';
 import { exchangeRecords, type SyncProgress } from './recordExchange';
 import { exchangeSubscriptions } from './subscriptionExchange';
-import { hasErrorCode, ignoreMissingAccount } from './syncErrors';
+import { hasErrorCode } from './syncErrors';
 import { getSyncLink, resetSyncLink } from './syncLink';
 
 const SUBSCRIPTION_INTERVAL_MS = 15 * MS_PER_MINUTE;
@@ -67,11 +67,7 @@ export function createSyncRound(
     const isForced = options.isForced || retiringCode !== undefined;
     const canContinue = () => !options.isInterrupted?.() && (isForced || isSyncAllowed());
     const isSynced = await exchangeRecords({ store, client, wasSynced, canContinue, onProgress });
-    if (isSynced && retiringCode) {
-      const retiringClient = await accounts.createClient(retiringCode);
-      await ignoreMissingAccount(retiringClient.retireAccount('codeChanged'));
-      await accounts.clearRetiringCode(account);
-    }
+    if (isSynced) await accounts.finishCodeChange(account);
     if (client.hasNewSubscriptions()) await exchangeSubscriptions(store, account);
     return isSynced;
   }
@@ -82,10 +78,12 @@ export function createSyncRound(
     if (hasErrorCode(error, 'accountRetired')) {
       return accounts.unlinkAccount(error.details.reason ?? 'deleted');
     }
-    if (hasErrorCode(error, 'unknownAccount')) await account.client.createAccount();
-    else if (hasErrorCode(error, 'unknownCursor'))
-      await resetSyncLink(store, getSyncLink(store).firstSyncStep);
-    else throw error;
+    const isAccountUnknown = hasErrorCode(error, 'unknownAccount');
+    if (!isAccountUnknown && !hasErrorCode(error, 'unknownCursor')) throw error;
+    // Both can mean a database restore. This comes first, since the steps below hide the restore.
+    await accounts.retireCodes(account.retiredCodes ?? [], 'codeChanged');
+    if (isAccountUnknown) await account.client.createAccount();
+    else await resetSyncLink(store, getSyncLink(store).firstSyncStep);
     invalidateSubscriptions();
   }
 
