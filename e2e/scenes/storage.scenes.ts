@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { Translate } from '../../src/locales/locale';
 import { openApp } from '../support/openApp';
+import { openSettingsRow } from '../support/openSettingsRow';
 import type { Scene } from '../support/scenes';
 import { delayStorage, restoreEntries, waitForAutomaticBackup } from '../support/storageFaults';
 
@@ -36,6 +37,18 @@ export const scenes: Scene[] = [
     name: 'automatic-backup-offer',
     async runSteps({ page, t }) {
       await openEmptiedApp(page, t);
+    },
+  },
+  {
+    name: 'automatic-backup-deletion',
+    async runSteps({ page, t }) {
+      await openApp(page);
+      await waitForAutomaticBackup(page);
+      await openApp(page);
+      await openSettingsRow(page, t, 'settings.backupAndImport');
+      await page.getByRole('button', { name: t('backup.restore') }).click();
+      const name = t('storage.automatic.deletion.action', { count: 1 });
+      await page.getByRole('button', { name }).scrollIntoViewIfNeeded();
     },
   },
   {

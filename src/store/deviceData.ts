@@ -36,8 +36,6 @@ export const deviceDataSchemas = {
   appliedCommandIds: z.array(z.string()),
   /** Names the automatic backup that this storage may replace. An emptied storage gets a new one. */
   backupSeriesId: z.nullable(z.string()),
-  /** The date on which `backupSeriesId` was created. */
-  backupSeriesStartDate: z.nullable(z.iso.date()),
   /** `null` on a device that is not linked to a sync account. */
   syncLink: z.nullable(
     z.object({
@@ -73,7 +71,6 @@ export const DEFAULT_DEVICE_DATA: DeviceData = {
   linkedEntitlement: null,
   appliedCommandIds: [],
   backupSeriesId: null,
-  backupSeriesStartDate: null,
   syncLink: null,
   syncAccountId: null,
   syncCutOffReason: null,

@@ -7,7 +7,7 @@ import { useAutomaticBackups } from './useAutomaticBackups';
 export function AutomaticBackupOffer() {
   const navigation = useNavigation();
   const { t, formatDate } = useLocale();
-  const [backup] = useAutomaticBackups();
+  const [backup] = useAutomaticBackups().backups;
   if (!backup) return null;
   return (
     <Notice

@@ -1,9 +1,6 @@
 import type { CalendarDate } from '../time/calendarDate';
 import { type Backup, serializeBackup } from './backup';
 
-/** How long a backup from before a data loss is kept, from the start of the next series. */
-export const LOST_SERIES_RETENTION_DAYS = 90;
-
 const ENTRIES_PER_PART = 250;
 const EMPTY_ENTRIES_JSON = '"entries":[]';
 const FILE_NAME_PATTERN = /^(\d{4}-\d{2}-\d{2})_(.+)\.json$/;

@@ -30,6 +30,13 @@ function getDurationMinutes(entry) {
   return toEpochMinute(entry.end) - toEpochMinute(entry.start);
 }
 
+it('keeps the record of imported notes through an edit', () => {
+  const addedNotes = [{ importId: 'import-id', length: 6, hash: 'abc' }];
+  const original = createEntry('2027-01-11 08:00', '09:00', { note: 'Essays', addedNotes });
+
+  expect(editEnd(original, '10:00').addedNotes).toEqual(addedNotes);
+});
+
 describe('a new entry', () => {
   it.each([
     ['23:00', '01:00', 120],

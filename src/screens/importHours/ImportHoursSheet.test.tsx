@@ -130,6 +130,15 @@ it('imports a row without clock times on a recorded date only on request', async
   expect(listImported()).toMatchObject([{ hasNoClockTimes: true }]);
 });
 
+it('adds the note of a row that is already there', async () => {
+  const { store } = await chooseFile(toPickedFile('Date,Start,End,Note\n2027-01-11,8:00,9:00,Zoo'));
+
+  await press('Add 1 note');
+
+  expect(screen.getByText('1 note added')).toBeOnTheScreen();
+  expect(listAllEntries(store.getState().entries)).toMatchObject([{ note: 'Zoo' }]);
+});
+
 it('deducts a break column unless that is switched off', async () => {
   await chooseFile(toPickedFile('Date,Start,End,Break\n2027-01-12,8:00,16:15,0:30'));
   expect(screen.getByText('7:45')).toBeOnTheScreen();

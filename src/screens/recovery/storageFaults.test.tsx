@@ -57,6 +57,23 @@ it('restores the automatic backup on request when the storage opens empty', asyn
   expect(store.findRecord('entries', ENTRY.id)).toEqual(ENTRY);
 });
 
+it('deletes the backup from before a data loss on request, and keeps the current one', async () => {
+  const { services } = await renderApp();
+  await services.backupDirectory.writeFile('2026-03-02_lost-series.json', ['{}']);
+  jest.mocked(services.dialogs.requestConfirmation).mockResolvedValue(true);
+  await advanceTime(2000);
+  await press('Settings', 'tab');
+  await press('Backup and import');
+  await press('Restore from a backup');
+
+  await press('Delete the old copy');
+
+  expect(screen.queryByText('From before this device lost data')).toBeNull();
+  expect(await services.backupDirectory.listFileNames()).toEqual([
+    expect.stringMatching(/^2027-01-14_/),
+  ]);
+});
+
 it('writes the next automatic backup when the app stays open past midnight', async () => {
   const { services } = await renderApp({ now: '2027-01-14 23:59' });
   await advanceTime(60_000);

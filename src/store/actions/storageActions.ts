@@ -1,10 +1,9 @@
 import {
+  type AutomaticBackup,
   getAutomaticBackupFileName,
-  LOST_SERIES_RETENTION_DAYS,
   parseAutomaticBackups,
   serializeBackupInParts,
 } from '../../domain/backups/automaticBackup';
-import { type CalendarDate, getDayDifference } from '../../domain/time/calendarDate';
 import { type Moment, toLocalTime } from '../../domain/time/localTime';
 import type { BackupDirectory } from '../../services/backupDirectory';
 import type { AppStore } from '../appStore';
@@ -21,22 +20,27 @@ export async function deleteQuarantinedValues(store: AppStore): Promise<boolean>
   }
 }
 
-/** Returns this storage's series, and starts one on `todayDate` if it has none. */
-function ensureBackupSeries(store: AppStore, todayDate: CalendarDate) {
-  const { backupSeriesId, backupSeriesStartDate } = store.getState();
-  if (backupSeriesId && backupSeriesStartDate) {
-    return { seriesId: backupSeriesId, startDate: backupSeriesStartDate };
-  }
+/** Returns the id of this storage's series, and starts one if it has none. */
+function ensureBackupSeries(store: AppStore): string {
+  const { backupSeriesId } = store.getState();
+  if (backupSeriesId) return backupSeriesId;
   const seriesId = store.createId();
-  void store.saveDeviceData('backupSeriesStartDate', todayDate);
   void store.saveDeviceData('backupSeriesId', seriesId);
-  return { seriesId, startDate: todayDate };
+  return seriesId;
+}
+
+/** Rejects when the directory fails. */
+export async function deleteAutomaticBackups(
+  directory: BackupDirectory,
+  backups: readonly AutomaticBackup[],
+): Promise<void> {
+  for (const { fileName } of backups) await directory.deleteFile(fileName);
 }
 
 /**
  * Writes the backup for the date of `now`, unless it exists, and then deletes the older ones of the
  * same series. An emptied storage starts a new series, so the file that holds the lost data is kept
- * for `LOST_SERIES_RETENTION_DAYS`. Rejects when the directory fails.
+ * until the user deletes it. Rejects when the directory fails.
  */
 export async function writeDailyBackup(
   store: AppStore,
@@ -45,7 +49,7 @@ export async function writeDailyBackup(
 ): Promise<void> {
   if (!selectIsOnboarded(store.getState())) return;
   const { date } = toLocalTime(now);
-  const { seriesId, startDate } = ensureBackupSeries(store, date);
+  const seriesId = ensureBackupSeries(store);
   const backups = parseAutomaticBackups(await directory.listFileNames());
   const seriesBackups = backups.filter((backup) => backup.seriesId === seriesId);
   if (seriesBackups.some((backup) => backup.date === date)) return;
@@ -54,8 +58,5 @@ export async function writeDailyBackup(
     getAutomaticBackupFileName(date, seriesId),
     serializeBackupInParts({ createdAt: now.timestampMs, records }),
   );
-  const hasRetentionEnded = getDayDifference(startDate, date) >= LOST_SERIES_RETENTION_DAYS;
-  for (const { fileName } of hasRetentionEnded ? backups : seriesBackups) {
-    await directory.deleteFile(fileName);
-  }
+  await deleteAutomaticBackups(directory, seriesBackups);
 }
