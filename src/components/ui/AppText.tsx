@@ -1,4 +1,4 @@
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { ThemeColors } from '../../theme/palette';
 import { useTheme } from '../../theme/ThemeProvider';
 import { type TextVariant, textVariants } from '../../theme/tokens';
@@ -22,7 +22,7 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps) {
-  const { colors, maxWordWidth } = useTheme();
+  const { toneStyles, maxWordWidth } = useTheme();
   let maxScale = maxFontSizeMultiplier ?? textVariants[variant].maxScale;
   // Enlarged text stops growing where its longest word would have to break.
   if (maxWordWidth !== null && typeof textProps.children === 'string') {
@@ -35,12 +35,17 @@ export function AppText({
       maxFontSizeMultiplier={textStyle.maxFontSizeMultiplier}
       style={[
         textStyle.style,
-        { color: colors[tone] },
-        isTabular && { fontVariant: ['tabular-nums'] },
-        isCentered && { textAlign: 'center' },
+        toneStyles[tone],
+        isTabular && styles.tabular,
+        isCentered && styles.centered,
         style,
       ]}
       {...textProps}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  tabular: { fontVariant: ['tabular-nums'] },
+  centered: { textAlign: 'center' },
+});

@@ -27,7 +27,7 @@ export function TextField({
       style={[
         { ...textStyle.style, lineHeight },
         styles.field,
-        { backgroundColor: colors.surface },
+        { color: colors.text, backgroundColor: colors.surface },
         style,
       ]}
       {...inputProps}

@@ -1,4 +1,10 @@
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../theme/tokens';
 import { acceptPress } from './pressGuard';
 
@@ -7,11 +13,6 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'aria-lab
   /** Accepts quick repeated presses, as an arrow that moves by one week does. */
   isStepper?: boolean;
   style?: StyleProp<ViewStyle>;
-}
-
-function getOpacity(isDisabled: boolean, isPressed: boolean): number {
-  if (isDisabled) return 0.4;
-  return isPressed ? 0.6 : 1;
 }
 
 /**
@@ -31,11 +32,18 @@ export function Touchable({
       aria-label={accessibilityLabel}
       onPress={(event) => acceptPress(event, isStepper) && onPress?.(event)}
       style={({ pressed }) => [
-        { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE },
+        styles.control,
         style,
-        { opacity: getOpacity(!!pressableProps.disabled, pressed) },
+        pressed && styles.pressed,
+        pressableProps.disabled && styles.disabled,
       ]}
       {...pressableProps}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  control: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE },
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.4 },
+});
