@@ -3,30 +3,34 @@ import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { Button } from '../../components/ui/Button';
 import { IconButton } from '../../components/ui/IconButton';
+import { PendingContent } from '../../components/ui/PendingContent';
 import { addDays, getIsoWeek, getWeekRange, isInRange } from '../../domain/time/calendarDate';
 import { useTodayDate } from '../../hooks/useClock';
 import { useLocale } from '../../locales/LocaleProvider';
-import type { ScreenProps } from '../../navigation/routes';
+import { usePageParams } from '../../navigation/usePageParams';
 import { WeekContent } from './WeekContent';
 import { WeekSwipe } from './WeekSwipe';
 
-export function WeekScreen({ navigation, route }: ScreenProps<'Week'>) {
+function SelectedWeek() {
+  const [params, setParams] = usePageParams<'Week'>();
   const { t, formatDateRange } = useLocale();
   const todayDate = useTodayDate();
-  const range = getWeekRange(route.params?.date ?? todayDate);
+  const range = getWeekRange(params?.date ?? todayDate);
   const isThisWeek = isInRange(todayDate, range);
   const { weekNumber } = getIsoWeek(range.fromDate);
   // The header responds first, and quick presses skip the content of the weeks between.
   const contentDate = useDeferredValue(range.fromDate);
 
   function moveByWeeks(weekCount: number): void {
-    const target = getWeekRange(addDays(range.fromDate, weekCount * 7));
-    // Without `date`, the screen shows the current week, also after a week boundary.
-    navigation.setParams({ date: isInRange(todayDate, target) ? undefined : target.fromDate });
+    setParams((current) => {
+      const target = getWeekRange(addDays(current?.date ?? todayDate, weekCount * 7));
+      // Without `date`, the screen shows the current week, also after a week boundary.
+      return { date: isInRange(todayDate, target) ? undefined : target.fromDate };
+    });
   }
 
   return (
-    <Screen width="columns">
+    <>
       <ScreenHeader
         title={t('common.tabs.week')}
         eyebrow={`${t('common.weekNumber', { number: weekNumber })} · ${formatDateRange(range)}`}
@@ -38,7 +42,7 @@ export function WeekScreen({ navigation, route }: ScreenProps<'Week'>) {
                 isSmall
                 label={t('common.tabs.today')}
                 accessibilityLabel={t('week.thisWeek')}
-                onPress={() => navigation.setParams({ date: undefined })}
+                onPress={() => setParams({ date: undefined })}
               />
             )}
             <IconButton
@@ -56,9 +60,19 @@ export function WeekScreen({ navigation, route }: ScreenProps<'Week'>) {
           </>
         }
       />
-      <WeekSwipe onSwipe={moveByWeeks} isPending={contentDate !== range.fromDate}>
-        <WeekContent mondayDate={contentDate} />
-      </WeekSwipe>
+      <PendingContent isPending={contentDate !== range.fromDate}>
+        <WeekSwipe onSwipe={moveByWeeks}>
+          <WeekContent mondayDate={contentDate} />
+        </WeekSwipe>
+      </PendingContent>
+    </>
+  );
+}
+
+export function WeekScreen() {
+  return (
+    <Screen width="columns">
+      <SelectedWeek />
     </Screen>
   );
 }

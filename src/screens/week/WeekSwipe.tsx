@@ -1,11 +1,6 @@
 import type { ReactNode } from 'react';
 import { GestureDetector, PointerType, usePanGesture } from 'react-native-gesture-handler';
-import Animated, {
-  css,
-  useAnimatedStyle,
-  useSharedValue,
-  withSpring,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useMouseDragHandler } from '../../hooks/useMouseDragHandler';
 
@@ -17,12 +12,10 @@ const FOLLOW_RATIO = 0.4;
 interface WeekSwipeProps {
   /** `weekCount` is 1 for the next week and -1 for the previous one. */
   onSwipe: (weekCount: number) => void;
-  /** Dims the content while it still belongs to the previously selected week. */
-  isPending: boolean;
   children: ReactNode;
 }
 
-export function WeekSwipe({ onSwipe, isPending, children }: WeekSwipeProps) {
+export function WeekSwipe({ onSwipe, children }: WeekSwipeProps) {
   const onMouseDrag = useMouseDragHandler();
   const offset = useSharedValue(0);
   const gesture = usePanGesture({
@@ -49,17 +42,7 @@ export function WeekSwipe({ onSwipe, isPending, children }: WeekSwipeProps) {
   const style = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
-      <Animated.View
-        aria-busy={isPending}
-        style={[style, styles.content, isPending && styles.pending]}
-      >
-        {children}
-      </Animated.View>
+      <Animated.View style={style}>{children}</Animated.View>
     </GestureDetector>
   );
 }
-
-const styles = css.create({
-  content: { opacity: 1, transitionProperty: 'opacity', transitionDuration: 100 },
-  pending: { opacity: 0.3 },
-});
