@@ -25,6 +25,7 @@ import { WorkSchedulesScreen } from '../screens/workSchedules/WorkSchedulesScree
 import type { StackParamList, TabParamList } from './routes';
 import { Sidebar } from './Sidebar';
 import { TabBar } from './TabBar';
+import { TabPreloader } from './TabPreloader';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 const Stack = createNativeStackNavigator<StackParamList>();
@@ -62,7 +63,12 @@ export function TabNavigator() {
     <Tabs.Navigator
       // A browser's Back button leads to the previous page, and Android's to the first tab.
       backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
-      tabBar={(props) => (isWide ? <Sidebar {...props} /> : <TabBar {...props} />)}
+      tabBar={(props) => (
+        <>
+          {isWide ? <Sidebar {...props} /> : <TabBar {...props} />}
+          <TabPreloader navigation={props.navigation} />
+        </>
+      )}
       screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
     >
       <Tabs.Screen name="TodayTab">{() => <TabStack initialRouteName="Today" />}</Tabs.Screen>
