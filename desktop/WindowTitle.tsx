@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { useCategoryLookup } from '../src/components/categories/useCategoryLookup';
 import type { TimeEntry } from '../src/domain/records/records';
 import { MS_PER_MINUTE } from '../src/domain/time/calendarDate';
@@ -23,6 +23,6 @@ function RunningTitle({ entry }: { entry: TimeEntry }) {
 }
 
 export function WindowTitle() {
-  const entry = useStoreState((state) => state.entries.running);
+  const entry = useDeferredValue(useStoreState((state) => state.entries.running));
   return entry && <RunningTitle entry={entry} />;
 }

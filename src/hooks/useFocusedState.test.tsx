@@ -1,22 +1,26 @@
 import { useIsFocused } from '@react-navigation/native';
 import { act, renderHook } from '@testing-library/react-native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useLayoutEffect } from 'react';
 import { createEntry } from '../../test/records';
 import { createSeededStore } from '../../test/stores';
 import { useFocusedStoreState } from './useFocusedState';
-import { AppStoreContext } from './useStoreState';
+import { AppStoreContext, useStoreState } from './useStoreState';
 
 jest.mock('@react-navigation/native', () => ({ useIsFocused: jest.fn() }));
 
-/** `renderedNotes` has the note of every render since the last step began. */
-async function renderNoteHook() {
+/** `renderedNotes` has the hook's result in every committed render since the last step began. */
+async function renderNoteHook({ hasDirectSubscription } = { hasDirectSubscription: false }) {
   const { store } = await createSeededStore();
   const entry = createEntry('2027-01-14 08:00', null, { note: 'old' });
   await store.saveRecords({ entries: [entry] });
   const renderedNotes: (string | undefined)[] = [];
   jest.mocked(useIsFocused).mockReturnValue(true);
   const { rerender } = await renderHook(
-    () => renderedNotes.push(useFocusedStoreState((state) => state.entries.running?.note)),
+    () => {
+      const note = useFocusedStoreState((state) => state.entries.running?.note);
+      useStoreState((state) => hasDirectSubscription && state.entries.running?.note);
+      useLayoutEffect(() => void renderedNotes.push(note));
+    },
     {
       wrapper: ({ children }: { children: ReactNode }) => (
         <AppStoreContext value={store}>{children}</AppStoreContext>
@@ -37,8 +41,8 @@ async function renderNoteHook() {
   };
 }
 
-it('returns a change in a later render', async () => {
-  const { renderedNotes, changeNote } = await renderNoteHook();
+it('returns a change in a later render than useStoreState', async () => {
+  const { renderedNotes, changeNote } = await renderNoteHook({ hasDirectSubscription: true });
 
   await changeNote();
 

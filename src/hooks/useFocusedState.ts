@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useDeferredValue, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { StoreState } from '../store/storeState';
-import { useStoreState, useAppStore } from './useStoreState';
+import { useAppStore } from './useStoreState';
 
 /**
  * Returns `value` while the screen is focused, and otherwise the last one that it returned. A
@@ -25,12 +26,19 @@ export function useFocusedStoreState<Selection>(
 ): Selection {
   const store = useAppStore();
   const isFocused = useIsFocused();
-  const [initialSelection] = useState(() => selector(store.getState()));
-  const selection = useLastFocusedValue(
-    useStoreState(isFocused ? selector : () => initialSelection),
-  );
-  const deferredSelection = useDeferredValue(selection);
-  // A screen that regains the focus must not display what it had when it lost it.
-  const wasFocused = useDeferredValue(isFocused);
-  return wasFocused ? deferredSelection : selection;
+  const [state, setState] = useState(store.getState);
+  const [wasFocused, setWasFocused] = useState(isFocused);
+  if (isFocused !== wasFocused) {
+    setWasFocused(isFocused);
+    // A screen that regains the focus must not display what it had when it lost it.
+    if (isFocused) setState(store.getState());
+  }
+  // `useStore` would render the component at once, together with the control.
+  useEffect(() => {
+    if (!isFocused) return;
+    const updateState = () => startTransition(() => setState(store.getState()));
+    updateState();
+    return store.subscribe(updateState);
+  }, [store, isFocused]);
+  return useShallow(selector)(state);
 }

@@ -1,3 +1,4 @@
+import { useFocusedStoreState } from '../../hooks/useFocusedState';
 import { useAppStore, useStoreState } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import { setTimerClass } from '../../store/actions/classActions';
@@ -5,8 +6,9 @@ import { Section } from '../ui/Section';
 import { ClassChips } from './ClassChips';
 import { useRecentClassNames } from './useRecentClassNames';
 
-function RunningTimerChips({ selectedName }: { selectedName: string | undefined }) {
+function RunningTimerChips() {
   const store = useAppStore();
+  const selectedName = useStoreState((state) => state.entries.running?.className);
   const { t } = useLocale();
   const { chipNames } = useRecentClassNames();
   if (chipNames.length === 0) return null;
@@ -24,6 +26,6 @@ function RunningTimerChips({ selectedName }: { selectedName: string | undefined 
 
 /** Belongs under the quick-start grid, which must not move when a timer starts. */
 export function TimerClassChips() {
-  const timer = useStoreState((state) => state.entries.running);
-  return timer && <RunningTimerChips selectedName={timer.className} />;
+  const isTimerRunning = useFocusedStoreState((state) => state.entries.running !== null);
+  return isTimerRunning && <RunningTimerChips />;
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { useServices } from '../../hooks/useServices';
 import { useStoreState, useAppStore } from '../../hooks/useStoreState';
@@ -15,7 +15,8 @@ export function useTimerReminder(): void {
   const { notifications } = useServices();
   const { t } = useLocale();
   const { permission, requestPermission } = useNotificationPermission();
-  const running = useStoreState((state) => state.entries.running);
+  // Deferred, because the effect of a press runs before the screen is painted.
+  const running = useDeferredValue(useStoreState((state) => state.entries.running));
   const categories = useStoreState((state) => state.categories);
   const isEnabled = useStoreState((state) => state.preferences.remindersEnabled);
 

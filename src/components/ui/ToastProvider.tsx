@@ -1,4 +1,4 @@
-import { type ReactNode, useDeferredValue, useEffect, useState } from 'react';
+import { type ReactNode, startTransition, useEffect, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown, FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,7 +9,7 @@ import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
 import { useLayout } from './useLayout';
-import { type ToastContent, ToastContext, ToastPositionContext } from './useToast';
+import { type ShowToast, type ToastContent, ToastContext, ToastPositionContext } from './useToast';
 
 export const TOAST_DURATION_MS = 8000;
 const TAB_BAR_CLEARANCE = 76;
@@ -77,17 +77,17 @@ function Overlay({ children }: { children: ReactNode }) {
 }
 
 export function ToastProvider({ children }: { children: ReactNode }) {
-  const [latestContent, setContent] = useState<ToastContent | null>(null);
+  const [content, setContent] = useState<ToastContent | null>(null);
   // The control that caused a toast responds first.
-  const content = useDeferredValue(latestContent);
+  const showToast: ShowToast = (newContent) => startTransition(() => setContent(newContent));
   const [position, setPosition] = useState<ToastProps['position']>('bottom');
   useEffect(() => {
-    if (!latestContent) return;
+    if (!content) return;
     const timeoutId = setTimeout(() => setContent(null), TOAST_DURATION_MS);
     return () => clearTimeout(timeoutId);
-  }, [latestContent]);
+  }, [content]);
   return (
-    <ToastContext value={setContent}>
+    <ToastContext value={showToast}>
       <ToastPositionContext value={setPosition}>{children}</ToastPositionContext>
       {content && (
         <Overlay key={content.message}>
