@@ -55,16 +55,14 @@ export function IosTimerWidget(
 
   /** Returns the timer that runs after `command`. */
   function applyCommand(command: TimerCommand, timer: SnapshotTimer | undefined) {
-    if (command.action === 'stop' && command.entryId) {
-      return command.entryId === timer?.entryId ? undefined : timer;
+    const isLate = timer && timer.startMs > command.timestampMs;
+    if (command.action === 'stop') {
+      const isTarget = !command.entryId || command.entryId === timer?.entryId;
+      return isTarget && !isLate ? undefined : timer;
     }
-    // A late command does not end a timer that started after it.
-    if (timer && timer.startMs > command.timestampMs && timer.startMs <= snapshot.createdAtMs) {
-      return timer;
-    }
-    const category = snapshot.activeCategories.find(
-      ({ id }) => command.action === 'start' && id === command.categoryId,
-    );
+    // A late start does not end a timer that started after it.
+    if (isLate && timer.startMs <= snapshot.createdAtMs) return timer;
+    const category = snapshot.activeCategories.find(({ id }) => id === command.categoryId);
     return category && { entryId: command.id, startMs: command.timestampMs, category };
   }
 

@@ -274,6 +274,7 @@ describe('the widget with a command from Siri or the watch', () => {
   it.each([
     ['a stop of the timer', createStopCommand('marking', '15:30'), 'Thu 14 Jan'],
     ['a stop without entryId', createStopCommand(undefined, '15:30'), 'Thu 14 Jan'],
+    ['a stop from before the timer', createStopCommand('marking', '14:00'), 'Marking'],
     ['a stop of another timer', createStopCommand('school', '15:30'), 'Marking'],
     ['a start from before the timer', createStartCommand('late', 'school', '14:00'), 'Marking'],
     [
