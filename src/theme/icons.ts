@@ -91,6 +91,7 @@ export const ICONS = {
   sync: { symbol: 'arrow.triangle.2.circlepath', ionicon: 'sync' },
   timer: { symbol: 'stopwatch.fill', ionicon: 'timer' },
   timerOutline: { symbol: 'stopwatch', ionicon: 'timer-outline' },
+  today: { symbol: 'calendar.badge.clock', ionicon: 'today-outline' },
   trash: { symbol: 'trash.fill', ionicon: 'trash' },
   trend: { symbol: 'chart.line.uptrend.xyaxis', ionicon: 'trending-up' },
   up: { symbol: 'chevron.up', ionicon: 'chevron-up' },

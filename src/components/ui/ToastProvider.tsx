@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { THEME_COLORS } from '../../theme/palette';
 import { FLOATING_SHADOW, MIN_TOUCH_SIZE, radius, spacing } from '../../theme/tokens';
+import { estimateLongestWordWidth } from '../../theme/wordWidth';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
@@ -12,6 +13,7 @@ import { useLayout } from './useLayout';
 import { type ShowToast, type ToastContent, ToastContext, ToastPositionContext } from './useToast';
 
 export const TOAST_DURATION_MS = 8000;
+const MIN_MESSAGE_WIDTH = 90;
 const TAB_BAR_CLEARANCE = 76;
 /** Leaves the screen header's trailing button uncovered. */
 const HEADER_BUTTON_CLEARANCE = spacing.lg + MIN_TOUCH_SIZE + spacing.sm;
@@ -26,7 +28,7 @@ interface ToastProps {
 
 function Toast({ content, position, onHide }: ToastProps) {
   const { message, action } = content;
-  const { isWide } = useLayout();
+  const { isWide, fontScale } = useLayout();
   const insets = useSafeAreaInsets();
   const isAtTop = position === 'top' && !isWide;
   const positionStyle = isAtTop
@@ -36,6 +38,9 @@ function Toast({ content, position, onHide }: ToastProps) {
         right: insets.right + HEADER_BUTTON_CLEARANCE,
       }
     : { bottom: insets.bottom + (isWide ? spacing.xl : TAB_BAR_CLEARANCE) };
+  // The action moves under the message before a word of it would break.
+  const flexBasis =
+    Math.max(MIN_MESSAGE_WIDTH, estimateLongestWordWidth(message, 'callout')) * fontScale;
   useAnnouncement(message);
   return (
     <View style={[styles.container, positionStyle]}>
@@ -44,7 +49,7 @@ function Toast({ content, position, onHide }: ToastProps) {
         entering={(isAtTop ? FadeInUp : FadeInDown).duration(180)}
         style={[styles.toast, isAtTop && styles.topToast]}
       >
-        <AppText variant="callout" style={styles.message}>
+        <AppText variant="callout" style={[styles.message, { flexBasis }]}>
           {message}
         </AppText>
         {action && (
@@ -126,7 +131,6 @@ const styles = StyleSheet.create({
   message: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 90,
     paddingVertical: spacing.md,
     color: colors.text,
   },

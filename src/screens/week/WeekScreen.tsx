@@ -4,6 +4,7 @@ import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { Button } from '../../components/ui/Button';
 import { IconButton } from '../../components/ui/IconButton';
 import { PendingContent } from '../../components/ui/PendingContent';
+import { useLayout } from '../../components/ui/useLayout';
 import { addDays, getIsoWeek, getWeekRange, isInRange } from '../../domain/time/calendarDate';
 import { useTodayDate } from '../../hooks/useClock';
 import { useLocale } from '../../locales/LocaleProvider';
@@ -11,9 +12,13 @@ import { usePageParams } from '../../navigation/usePageParams';
 import { WeekContent } from './WeekContent';
 import { WeekSwipe } from './WeekSwipe';
 
+/** In a narrower window, the label Today would wrap the arrows onto a second line. */
+const MIN_LABELLED_BUTTON_WIDTH = 340;
+
 function SelectedWeek() {
   const [params, setParams] = usePageParams<'Week'>();
   const { t, formatDateRange } = useLocale();
+  const { windowWidth, fontScale } = useLayout();
   const todayDate = useTodayDate();
   const range = getWeekRange(params?.date ?? todayDate);
   const isThisWeek = isInRange(todayDate, range);
@@ -29,6 +34,17 @@ function SelectedWeek() {
     });
   }
 
+  const thisWeekProps = {
+    accessibilityLabel: t('week.thisWeek'),
+    onPress: () => setParams({ date: undefined }),
+  };
+  const thisWeekButton =
+    windowWidth / fontScale < MIN_LABELLED_BUTTON_WIDTH ? (
+      <IconButton icon="today" {...thisWeekProps} />
+    ) : (
+      <Button variant="secondary" isSmall label={t('common.tabs.today')} {...thisWeekProps} />
+    );
+
   return (
     <>
       <ScreenHeader
@@ -36,15 +52,7 @@ function SelectedWeek() {
         eyebrow={`${t('common.weekNumber', { number: weekNumber })} · ${formatDateRange(range)}`}
         actions={
           <>
-            {!isThisWeek && (
-              <Button
-                variant="secondary"
-                isSmall
-                label={t('common.tabs.today')}
-                accessibilityLabel={t('week.thisWeek')}
-                onPress={() => setParams({ date: undefined })}
-              />
-            )}
+            {!isThisWeek && thisWeekButton}
             <IconButton
               isStepper
               icon="back"
