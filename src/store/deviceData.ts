@@ -26,6 +26,8 @@ export const deviceDataSchemas = {
     /** When a backup was last written to a directory that the user picked. */
     lastSavedBackupAt: z.optional(z.number()),
     isSetupCardDismissed: z.boolean(),
+    /** A dismissal lasts until the end of this date's school year. */
+    setupCardDismissedDate: z.optional(z.iso.date()),
     areShortcutsDisabled: z.optional(z.boolean()),
   }),
   /** The storefront's response on this device. */

@@ -23,14 +23,17 @@ it("sets up a year's public and school holidays in seven presses", async () => {
   expect(screen.getByLabelText('Holiday, 21 days')).toBeOnTheScreen();
 });
 
-it('stays hidden after a restart once it is dismissed', async () => {
-  const { storage } = await renderApp();
+it.each([
+  ['2028-07-31 08:00', 0],
+  ['2028-08-01 08:00', 1],
+])('at %s, has %i cards after a dismissal in September 2027', async (now, expectedCount) => {
+  const { storage } = await renderApp({ now: '2027-09-06 08:00' });
   await press('Hide this card');
   await screen.unmount();
 
-  await renderApp({ storage });
+  await renderApp({ storage, now });
 
-  expect(screen.queryByText('Set up your school year')).toBeNull();
+  expect(screen.queryAllByText('Set up your school year')).toHaveLength(expectedCount);
 });
 
 it('displays the number of entered days, and stays while they are few', async () => {

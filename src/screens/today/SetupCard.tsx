@@ -16,16 +16,24 @@ import { selectSettings } from '../../store/selectors';
 import { useTheme } from '../../theme/ThemeProvider';
 import { spacing } from '../../theme/tokens';
 
-/** Shown until it is dismissed, while a step is incomplete for the current school year. */
+/** 1.0.0 stored a dismissal without its date. It applies to the school year of that release. */
+const DEFAULT_DISMISSED_DATE = '2027-01-10';
+
+/** Shown in each school year while a step is incomplete, until it is dismissed for that year. */
 export function SetupCard() {
   const navigation = useNavigation();
   const store = useAppStore();
   const { t } = useLocale();
   const { colors, getHueColor } = useTheme();
   const todayDate = useTodayDate();
-  const isDismissed = useStoreState((state) => state.preferences.isSetupCardDismissed);
   const schoolYearStart = useStoreState((state) => selectSettings(state).schoolYearStart);
-  const dayCounts = useAbsenceDayCounts(getSchoolYearRange(todayDate, schoolYearStart));
+  const schoolYear = getSchoolYearRange(todayDate, schoolYearStart);
+  const isDismissed = useStoreState(
+    ({ preferences }) =>
+      preferences.isSetupCardDismissed &&
+      (preferences.setupCardDismissedDate ?? DEFAULT_DISMISSED_DATE) >= schoolYear.fromDate,
+  );
+  const dayCounts = useAbsenceDayCounts(schoolYear);
   const hasTimetable = useStoreState((state) => state.timetableSlots.some((slot) => !slot.deleted));
   const hasHolidays =
     isYearComplete('publicHoliday', dayCounts.publicHoliday) &&
@@ -47,7 +55,12 @@ export function SetupCard() {
           isPlain
           icon="close"
           accessibilityLabel={t('holidays.setup.dismiss')}
-          onPress={() => savePreferences(store, { isSetupCardDismissed: true })}
+          onPress={() =>
+            savePreferences(store, {
+              isSetupCardDismissed: true,
+              setupCardDismissedDate: todayDate,
+            })
+          }
         />
       </View>
       <HolidaySetupRow type="publicHoliday" date={todayDate} dayCount={dayCounts.publicHoliday} />
