@@ -46,6 +46,6 @@ it("adds only the period's school year to the report", async () => {
   await press('Export PDF');
 
   expect(extractText(files.sharePdf.mock.lastCall[0].html)).toContain(
-    'Forecast Directed time 2026/27 Limit 1265:00 5:00 1260:00 left – Weeks',
+    'Forecast Directed time 2026/27 Limit 1265:00 5:00 1260:00 left – Absences',
   );
 });
