@@ -7,8 +7,10 @@ import { type DateRange, MS_PER_DAY } from '../domain/time/calendarDate';
 export interface EntryIndex {
   /** By the UTC month of `start` as `YYYY-MM`. Includes tombstones. */
   byMonth: ReadonlyMap<string, readonly TimeEntry[]>;
-  /** By id, split by `getIdBucketIndex`, so that a change copies one small map. */
-  idBuckets: readonly (ReadonlyMap<string, TimeEntry> | undefined)[];
+  /** Returns the version with which the index was built. */
+  findInitialEntry: (id: string) => TimeEntry | undefined;
+  /** The later versions by id, split by `getIdBucketIndex`, so that a change copies one small map. */
+  changeBuckets: readonly (ReadonlyMap<string, TimeEntry> | undefined)[];
   /** Meaningful in the index of resolved entries, of which at most one has no end. */
   running: TimeEntry | null;
   /** Ended entries over 24 hours, which can overlap dates far from their start month. */
@@ -17,14 +19,14 @@ export interface EntryIndex {
 
 const ID_BUCKET_COUNT = 251;
 
-/** Hashes only the last two characters, because it runs for each entry at launch. */
+/** Hashes only the last two characters, because it runs for each lookup. */
 export function getIdBucketIndex(id: string): number {
   return ((id.charCodeAt(id.length - 2) << 7) | id.charCodeAt(id.length - 1)) % ID_BUCKET_COUNT;
 }
 
 /** Finds tombstones too. */
 export function findEntry(index: EntryIndex, id: string): TimeEntry | undefined {
-  return index.idBuckets[getIdBucketIndex(id)]?.get(id);
+  return index.changeBuckets[getIdBucketIndex(id)]?.get(id) ?? index.findInitialEntry(id);
 }
 
 export function getMonthKey(timestampMs: number): string {
@@ -52,7 +54,7 @@ export function listEntriesNear(index: EntryIndex, range: DateRange): TimeEntry[
 
 /** Includes tombstones. */
 export function listAllEntries(index: EntryIndex): TimeEntry[] {
-  return [...index.byMonth.values()].flat();
+  return Array<TimeEntry>().concat(...index.byMonth.values());
 }
 
 /** Returns the entry of the category that started last. */

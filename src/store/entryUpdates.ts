@@ -1,7 +1,9 @@
 import { groupBy } from '../domain/counting/groupBy';
+import { memoize } from '../domain/counting/memoize';
 import { isRunning } from '../domain/entries/timeEntry';
-import { isNewerVersion, upsertRecords } from '../domain/records/merge';
+import { selectNewerVersions, upsertRecords } from '../domain/records/merge';
 import type { TimeEntry } from '../domain/records/records';
+import { MS_PER_DAY } from '../domain/time/calendarDate';
 import {
   type EntryIndex,
   findEntry,
@@ -16,28 +18,25 @@ export interface MonthWrite {
 }
 
 function groupByMonth(entries: readonly TimeEntry[]): Map<string, TimeEntry[]> {
-  return groupBy(entries, (entry) => getMonthKey(entry.start));
+  const getMonthOfDay = memoize((epochDay: number) => getMonthKey(epochDay * MS_PER_DAY));
+  return groupBy(entries, (entry) => getMonthOfDay(Math.floor(entry.start / MS_PER_DAY)));
 }
 
-function updateIdBuckets(
+function updateChangeBuckets(
   index: EntryIndex,
   changedEntries: readonly TimeEntry[],
-): EntryIndex['idBuckets'] {
-  const idBuckets = index.idBuckets.slice();
+): EntryIndex['changeBuckets'] {
+  const changeBuckets = index.changeBuckets.slice();
   const copiedBuckets: Map<string, TimeEntry>[] = [];
   for (const entry of changedEntries) {
     const bucketIndex = getIdBucketIndex(entry.id);
-    const bucket = (copiedBuckets[bucketIndex] ??= new Map(idBuckets[bucketIndex]));
-    idBuckets[bucketIndex] = bucket.set(entry.id, entry);
+    const bucket = (copiedBuckets[bucketIndex] ??= new Map(changeBuckets[bucketIndex]));
+    changeBuckets[bucketIndex] = bucket.set(entry.id, entry);
   }
-  return idBuckets;
+  return changeBuckets;
 }
 
-/**
- * Returns the new months and the writes that store them. An entry that changes month is written to
- * its new month before it is removed from the old one, so an interruption leaves a duplicate,
- * which loading resolves, and never a loss.
- */
+/** Returns the new months and the writes that store them. */
 export function updateMonths(
   index: EntryIndex,
   changedEntries: readonly TimeEntry[],
@@ -54,7 +53,8 @@ export function updateMonths(
   });
   const movedEntries = changedEntries.flatMap((entry) => {
     const previous = findEntry(index, entry.id);
-    return previous && getMonthKey(previous.start) !== getMonthKey(entry.start) ? [previous] : [];
+    if (!previous || previous.start === entry.start) return [];
+    return getMonthKey(previous.start) === getMonthKey(entry.start) ? [] : previous;
   });
   groupByMonth(movedEntries).forEach((entries, month) => {
     const staleEntries = new Set(entries);
@@ -76,7 +76,8 @@ export function updateEntryIndex(
   return {
     index: {
       byMonth,
-      idBuckets: updateIdBuckets(index, changedEntries),
+      findInitialEntry: index.findInitialEntry,
+      changeBuckets: updateChangeBuckets(index, changedEntries),
       running: changedEntries.find(isRunning) ?? unchangedRunning,
       overLimit: [
         ...index.overLimit.filter((entry) => !changedIds.has(entry.id)),
@@ -94,44 +95,43 @@ export function replaceEntries(
 ): Omit<EntryIndex, 'running'> {
   if (replacements.size === 0) return index;
   const replaceEntry = (entry: TimeEntry) => replacements.get(entry) ?? entry;
-  const newEntries = [...replacements.values()];
   return {
     byMonth: new Map(
       [...index.byMonth].map(([month, entries]) => [month, entries.map(replaceEntry)]),
     ),
-    idBuckets: updateIdBuckets(index, newEntries),
+    findInitialEntry(id) {
+      const entry = findEntry(index, id);
+      return entry && replaceEntry(entry);
+    },
+    changeBuckets: [],
     overLimit: [
       ...index.overLimit.filter((entry) => !replacements.has(entry)),
-      ...newEntries.filter(isEndedOverLimit),
+      ...[...replacements.values()].filter(isEndedOverLimit),
     ],
   };
 }
 
-/** Indexes the stored months. For an id duplicated by an interrupted write, keeps the newest. */
-export function indexStoredMonths(
-  storedMonths: ReadonlyMap<string, readonly TimeEntry[]>,
-): EntryIndex {
-  const idBuckets: Map<string, TimeEntry>[] = [];
-  const staleEntries = new Set<TimeEntry>();
-  const overLimitEntries: TimeEntry[] = [];
-  for (const entries of storedMonths.values()) {
+/** 1.0.0 left an entry in two months when it was interrupted while moving it. */
+function omitOlderVersions(months: EntryIndex['byMonth']): EntryIndex['byMonth'] {
+  const newestEntries = new Set(selectNewerVersions([...months.values()].flat(), () => undefined));
+  // `delete` is true once, so an entry that occurs twice is kept once.
+  const isNewest = (entry: TimeEntry) => newestEntries.delete(entry);
+  return new Map([...months].map(([month, entries]) => [month, entries.filter(isNewest)]));
+}
+
+/** Indexes the stored months. Of several versions of an id, it keeps the newest. */
+export function indexStoredMonths(byMonth: EntryIndex['byMonth']): EntryIndex {
+  const entriesById = new Map<string, TimeEntry>();
+  const overLimit: TimeEntry[] = [];
+  let entryCount = 0;
+  for (const entries of byMonth.values()) {
+    entryCount += entries.length;
     for (const entry of entries) {
-      const bucket = (idBuckets[getIdBucketIndex(entry.id)] ??= new Map());
-      const otherVersion = bucket.get(entry.id);
-      if (otherVersion && !isNewerVersion(entry, otherVersion)) {
-        staleEntries.add(entry);
-        continue;
-      }
-      if (otherVersion) staleEntries.add(otherVersion);
-      bucket.set(entry.id, entry);
-      if (isEndedOverLimit(entry)) overLimitEntries.push(entry);
+      entriesById.set(entry.id, entry);
+      if (isEndedOverLimit(entry)) overLimit.push(entry);
     }
   }
-
-  const isCurrent = (entry: TimeEntry) => !staleEntries.has(entry);
-  const byMonth = new Map(storedMonths);
-  if (staleEntries.size > 0) {
-    storedMonths.forEach((entries, month) => byMonth.set(month, entries.filter(isCurrent)));
-  }
-  return { byMonth, idBuckets, running: null, overLimit: overLimitEntries.filter(isCurrent) };
+  if (entriesById.size < entryCount) return indexStoredMonths(omitOlderVersions(byMonth));
+  const findInitialEntry = (id: string) => entriesById.get(id);
+  return { byMonth, findInitialEntry, changeBuckets: [], running: null, overLimit };
 }

@@ -1,5 +1,5 @@
+import { groupBy } from '../domain/counting/groupBy';
 import type { DayReport } from '../domain/counting/report';
-import type { TimetableSlot } from '../domain/records/records';
 import type { CalendarDate } from '../domain/time/calendarDate';
 import { deviceTimeZone, type Moment } from '../domain/time/localTime';
 import { createSlotLookup } from '../domain/timetable/slotLookup';
@@ -40,18 +40,6 @@ export function isDayUnworked(state: SuggestionRecords, day: DayReport): boolean
   return day.recordedMinutes === 0 && state.unworkedDays.some(({ id }) => id === day.date);
 }
 
-/** Decisions are found by id, because an adjusted entry can lie on another date. */
-function isSlotUndecided(
-  { entries, stored }: SuggestionRecords,
-  slot: TimetableSlot,
-  date: CalendarDate,
-  dateSlots: readonly TimetableSlot[],
-): boolean {
-  return listDecisionIds(slot, date, { storedSlots: stored.timetableSlots, dateSlots }).every(
-    (id) => isSuggestionOpen(findEntry(entries, id)),
-  );
-}
-
 /** Returns one element for each of `days`, with the slots that wait for a decision at `now`. */
 export function selectSuggestedDays(
   state: SuggestionRecords,
@@ -59,10 +47,16 @@ export function selectSuggestedDays(
   now: Moment,
 ): SuggestedDay[] {
   const listSlots = createSlotLookup(state);
+  const storedSlotsByWeekday = groupBy(state.stored.timetableSlots, ({ weekday }) => weekday);
+  // Decisions are found by id, because an adjusted entry can lie on another date.
+  const isOpen = (id: string) => isSuggestionOpen(findEntry(state.entries, id));
   return days.map((day) => {
     const { date } = day;
     const dateSlots = isDayUnworked(state, day) ? [] : listSlots(date);
-    const slots = dateSlots.filter((slot) => isSlotUndecided(state, slot, date, dateSlots));
+    const weekdaySlots = storedSlotsByWeekday.get(day.plan.weekday) ?? [];
+    const slots = dateSlots.filter((slot) =>
+      listDecisionIds(slot, date, { weekdaySlots, dateSlots }).every(isOpen),
+    );
     const context = { slots, now, timeZone: deviceTimeZone };
     return {
       date,

@@ -1,5 +1,6 @@
 import type { Segment } from '../counting/countedTime';
 import { listElapsedSegments } from '../counting/elapsedTime';
+import { groupBy } from '../counting/groupBy';
 import type { Report } from '../counting/report';
 import { sumBy, sumByKey } from '../counting/sum';
 import type { Budget, WorkSchedule } from '../records/records';
@@ -55,22 +56,45 @@ function findPassedDate(days: readonly BudgetDay[], limitMinutes: number): Calen
   return null;
 }
 
-function buildDays(
-  budget: Budget,
-  usedSegments: readonly Segment[],
-  { report, remainingSlots }: BudgetInput,
-): BudgetDay[] {
-  const usedMinutesByDay = sumByKey(usedSegments, ({ dayIndex }) => dayIndex, getIntervalMinutes);
+/** The time of the categories that one budget counts. */
+interface CountedBudgetTime {
+  usedSegments: Segment[];
+  enteredSegments: Segment[];
+  remainingSlots: RemainingSlot[];
+}
+
+/** Groups the year once, so that each budget reads only its own categories. */
+function createTimeLookup(input: BudgetInput): (budget: Budget) => CountedBudgetTime {
+  const groupSegments = (segments: Segment[]) => groupBy(segments, ({ entry }) => entry.categoryId);
+  const usedSegments = groupSegments(listElapsedSegments(input.report, input.nowMs));
+  const enteredSegments = groupSegments(input.report.segments);
+  const remainingSlots = groupBy(input.remainingSlots, (slot) => slot.categoryId);
+  return (budget) => {
+    const listCounted = <Item>(groups: Map<string, Item[]>) =>
+      [...groups].flatMap(([id, items]) => (isCategoryCounted(budget, id) ? items : []));
+    return {
+      usedSegments: listCounted(usedSegments),
+      enteredSegments: listCounted(enteredSegments),
+      remainingSlots: listCounted(remainingSlots),
+    };
+  };
+}
+
+function sumMinutesByDay(segments: readonly Segment[]): Map<number, number> {
+  return sumByKey(segments, ({ dayIndex }) => dayIndex, getIntervalMinutes);
+}
+
+function buildDays(report: Report, time: CountedBudgetTime): BudgetDay[] {
+  const usedMinutesByDay = sumMinutesByDay(time.usedSegments);
+  const enteredMinutesByDay = sumMinutesByDay(time.enteredSegments);
   const slotMinutesByDate = sumByKey(
-    remainingSlots.filter((slot) => isCategoryCounted(budget, slot.categoryId)),
+    time.remainingSlots,
     (slot) => slot.date,
     (slot) => slot.minutes,
   );
-  return report.days.map(({ date, segments }, dayIndex) => {
+  return report.days.map(({ date }, dayIndex) => {
     const usedMinutes = usedMinutesByDay.get(dayIndex) ?? 0;
-    const enteredMinutes = sumBy(segments, (segment) =>
-      isCategoryCounted(budget, segment.entry.categoryId) ? getIntervalMinutes(segment) : 0,
-    );
+    const enteredMinutes = enteredMinutesByDay.get(dayIndex) ?? 0;
     const upcomingMinutes = enteredMinutes - usedMinutes + (slotMinutesByDate.get(date) ?? 0);
     return { date, usedMinutes, upcomingMinutes };
   });
@@ -82,13 +106,11 @@ export function buildBudgetStatuses(
   input: BudgetInput,
 ): BudgetStatus[] {
   const annualMinutes = getAnnualMinutes(input.workSchedules, input.report.range);
-  const elapsedSegments = listElapsedSegments(input.report, input.nowMs);
+  const getCountedTime = createTimeLookup(input);
 
   return budgets.map((budget) => {
-    const segments = elapsedSegments.filter(({ entry }) =>
-      isCategoryCounted(budget, entry.categoryId),
-    );
-    const days = buildDays(budget, segments, input);
+    const time = getCountedTime(budget);
+    const days = buildDays(input.report, time);
     const budgetMinutes = getBudgetMinutes(budget, annualMinutes);
     const usedMinutes = sumBy(days, (day) => day.usedMinutes);
     const isLimit = budget.kind === 'limit' && budgetMinutes !== null;
@@ -98,12 +120,10 @@ export function buildBudgetStatuses(
       usedMinutes,
       leftMinutes: budgetMinutes === null ? null : budgetMinutes - usedMinutes,
       forecastMinutes: usedMinutes + sumBy(days, (day) => day.upcomingMinutes),
-      hasRemainingSlots: input.remainingSlots.some((slot) =>
-        isCategoryCounted(budget, slot.categoryId),
-      ),
+      hasRemainingSlots: time.remainingSlots.length > 0,
       limitPassedDate: isLimit ? findPassedDate(days, budgetMinutes) : null,
       days,
-      categories: [...sumByKey(segments, ({ entry }) => entry.categoryId, getIntervalMinutes)]
+      categories: [...sumByKey(time.usedSegments, ({ entry }) => entry.categoryId, getIntervalMinutes)]
         .map(([categoryId, minutes]) => ({ categoryId, usedMinutes: minutes }))
         .sort((left, right) => right.usedMinutes - left.usedMinutes),
     };

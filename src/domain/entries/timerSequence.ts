@@ -79,7 +79,11 @@ export function findLastEvent(sequence: TimerSequence): TimerStartEvent | undefi
 }
 
 export function createTimerSequence(entries: readonly TimeEntry[]): TimerSequence {
-  const events = entries.flatMap((entry) => toStartEvent(entry) ?? []);
+  const events: TimerStartEvent[] = [];
+  for (const entry of entries) {
+    const timestampMs = getTimerStartMs(entry);
+    if (timestampMs !== null) events.push({ entry, timestampMs });
+  }
   const chunks = groupBy(events, getChunkKey);
   chunks.forEach((chunk) => chunk.sort(compareEvents));
   return chunks;

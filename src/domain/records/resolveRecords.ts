@@ -113,7 +113,9 @@ export function resolveEntry(
 }
 
 export function listEntryCategoryIds(entries: readonly TimeEntry[]): Set<string> {
-  return new Set(omitDeleted(entries).map(({ categoryId }) => categoryId));
+  const categoryIds = new Set<string>();
+  for (const { categoryId, deleted } of entries) if (!deleted) categoryIds.add(categoryId);
+  return categoryIds;
 }
 
 /** Returns what a device with exactly these stored records displays. It has no tombstones. */

@@ -20,10 +20,13 @@ export function subtractIntervals(
   usedIntervals: readonly DayInterval[],
   minMinutes: number,
 ): DayInterval[] {
+  if (getIntervalMinutes(interval) < minMinutes) return [];
   let remainders = [
     { startMinuteOfDay: interval.startMinuteOfDay, endMinuteOfDay: interval.endMinuteOfDay },
   ];
   for (const other of usedIntervals) {
+    if (other.endMinuteOfDay <= interval.startMinuteOfDay) continue;
+    if (other.startMinuteOfDay >= interval.endMinuteOfDay) continue;
     remainders = remainders
       .flatMap(({ startMinuteOfDay, endMinuteOfDay }) => [
         { startMinuteOfDay, endMinuteOfDay: Math.min(endMinuteOfDay, other.startMinuteOfDay) },

@@ -1,4 +1,4 @@
-import type { RecordLists, TimetableSlot } from '../records/records';
+import type { RecordLists, RotationWeek, TimetableSlot } from '../records/records';
 import { type CalendarDate, getWeekday } from '../time/calendarDate';
 import { createWeekLookup, findLatestOn, type RotationRecords } from './rotation';
 import { getSeriesId, getSlotKey, isInRotationWeek, sortSlots } from './timetable';
@@ -42,20 +42,32 @@ export function listTimetableSlots(records: SlotRecords, date: CalendarDate): Ti
   return sortDistinctSlots(selectLatestVersions(listOpenVersions(records, date)));
 }
 
+/** Returns the function that numbers the periods in which no slot or timetable starts or ends. */
+function createPeriodLookup(records: SlotRecords): (date: CalendarDate) => number {
+  const { timetables, timetableSlots } = records;
+  const startDates = [
+    ...new Set([...timetables, ...timetableSlots].map((item) => item.validFromDate)),
+  ];
+  const endDates = [...new Set(timetableSlots.flatMap((slot) => slot.validToDate ?? []))];
+  return (date) =>
+    startDates.filter((startDate) => startDate <= date).length +
+    endDates.filter((endDate) => endDate < date).length;
+}
+
 /**
  * Returns the function that lists the slots of a date in order of start, without those of archived
  * categories. It does not check whether the date has an absence.
  */
 export function createSlotLookup(
   records: TimetableRecords,
-): (date: CalendarDate) => TimetableSlot[] {
+): (date: CalendarDate) => readonly TimetableSlot[] {
   const getWeek = createWeekLookup(records);
+  const getPeriodIndex = createPeriodLookup(records);
   const archivedIds = new Set(
     records.categories.flatMap(({ id, archived }) => (archived ? id : [])),
   );
-  return (date) => {
-    const weekday = getWeekday(date);
-    const week = getWeek(date);
+
+  function listSlots(date: CalendarDate, weekday: number, week: RotationWeek): TimetableSlot[] {
     const versions = listOpenVersions(records, date).filter((slot) => slot.validFromDate <= date);
     const dateSlots = selectLatestVersions(versions).filter(
       (slot) =>
@@ -64,5 +76,14 @@ export function createSlotLookup(
         !archivedIds.has(slot.categoryId),
     );
     return sortDistinctSlots(dateSlots);
+  }
+
+  const slotsByKey = new Map<string, TimetableSlot[]>();
+  return (date) => {
+    const [weekday, week] = [getWeekday(date), getWeek(date)];
+    const key = `${getPeriodIndex(date)} ${week} ${weekday}`;
+    const slots = slotsByKey.get(key) ?? listSlots(date, weekday, week);
+    slotsByKey.set(key, slots);
+    return slots;
   };
 }

@@ -33,14 +33,14 @@ export function getSuggestionId(slot: DayInterval, date: CalendarDate): string {
 
 /**
  * Returns the entry ids under which the decision about `slot` on `date` can be stored.
- * `storedSlots` includes tombstones, and `dateSlots` are all slots that apply on `date`.
+ * `weekdaySlots` are the stored slots of that weekday, with tombstones, and `dateSlots` those that
+ * apply on `date`.
  */
 export function listDecisionIds(
   slot: TimetableSlot,
   date: CalendarDate,
-  { storedSlots, dateSlots }: Record<'storedSlots' | 'dateSlots', readonly TimetableSlot[]>,
+  { weekdaySlots, dateSlots }: Record<'weekdaySlots' | 'dateSlots', readonly TimetableSlot[]>,
 ): string[] {
-  const weekdaySlots = storedSlots.filter(({ weekday }) => weekday === slot.weekday);
   // The slot can have been decided at its old time, and then moved on the same day.
   const movedVersions = weekdaySlots.filter(
     (version) =>
