@@ -58,6 +58,17 @@ describe('the balance of earlier months', () => {
     expect(getOverallBalance(store) - previousMinutes).toBe(480);
   });
 
+  it('is counted again only in the month of a new absence', async () => {
+    const { store } = await createSeededStore({ workSchedules: [NO_PLAN] });
+    getOverallBalance(store);
+    await store.saveRecords({ absences: [createAbsence('sick', '2020-09-15')] });
+    const buildReport = jest.spyOn(reportModule, 'buildReport');
+
+    selectBalanceBefore(store.getState(), '2026-12-01', NOW);
+
+    expect(buildReport.mock.calls.map(([{ range }]) => range.fromDate)).toEqual(['2020-09-01']);
+  });
+
   it('is not counted again after a timer start, with ten years of history', async () => {
     const { store } = await createSeededStore({ workSchedules: [NO_PLAN], entries: [entry] });
     getOverallBalance(store);

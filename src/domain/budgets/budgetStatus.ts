@@ -123,7 +123,9 @@ export function buildBudgetStatuses(
       hasRemainingSlots: time.remainingSlots.length > 0,
       limitPassedDate: isLimit ? findPassedDate(days, budgetMinutes) : null,
       days,
-      categories: [...sumByKey(time.usedSegments, ({ entry }) => entry.categoryId, getIntervalMinutes)]
+      categories: [
+        ...sumByKey(time.usedSegments, ({ entry }) => entry.categoryId, getIntervalMinutes),
+      ]
         .map(([categoryId, minutes]) => ({ categoryId, usedMinutes: minutes }))
         .sort((left, right) => right.usedMinutes - left.usedMinutes),
     };

@@ -46,10 +46,10 @@ function isOffset(value: unknown): boolean {
 }
 
 /** Avoids zod because it runs for each entry at launch, where a zod object is ten times slower. */
-export function isTimeEntry(value: unknown): value is TimeEntry {
+function isTimeEntry(value: unknown): value is TimeEntry {
   if (typeof value !== 'object' || value === null) return false;
   const entry: Partial<Record<keyof TimeEntry, unknown>> = value;
-  const { start, end, className, note } = entry;
+  const { start, end, className, note, timerStartedAt, confirmedUntil, classVersion } = entry;
   return (
     typeof entry.id === 'string' &&
     typeof entry.categoryId === 'string' &&
@@ -67,18 +67,22 @@ export function isTimeEntry(value: unknown): value is TimeEntry {
         end > start &&
         end < MAX_TIMESTAMP_MS &&
         isOffset(entry.endOffsetMinutes)) &&
-    Number.isFinite(entry.timerStartedAt ?? 0) &&
+    (timerStartedAt === undefined || Number.isFinite(timerStartedAt ?? 0)) &&
     (entry.undoneStopAt === undefined || Number.isFinite(entry.undoneStopAt)) &&
-    Number.isFinite(entry.confirmedUntil ?? 0) &&
+    (confirmedUntil === undefined || Number.isFinite(confirmedUntil ?? 0)) &&
     (className === undefined ||
       (typeof className === 'string' && className.length <= MAX_CLASS_NAME_LENGTH)) &&
-    Number.isFinite(entry.classVersion ?? 0) &&
+    (classVersion === undefined || Number.isFinite(classVersion ?? 0)) &&
     (entry.hasNoClockTimes === undefined || (entry.hasNoClockTimes === true && end !== null)) &&
     (entry.importId === undefined || typeof entry.importId === 'string') &&
     (entry.addedNotes === undefined || addedNotesSchema.safeParse(entry.addedNotes).success) &&
     VALID_PLACES.has(entry.place) &&
     VALID_SOURCES.has(entry.source)
   );
+}
+
+export function isEntryList(value: unknown): value is TimeEntry[] {
+  return Array.isArray(value) && value.every(isTimeEntry);
 }
 
 function createIntegerSchema(minimum: number, maximum: number) {
@@ -228,7 +232,7 @@ export const recordListSchemas: { [Type in RecordType]: z.ZodMiniType<RecordSet[
   unworkedDays: z.array(z.object({ ...syncedFields, id: dateSchema })),
   settings: z.array(settingSchema),
   imports: z.array(entryImportSchema),
-  entries: z.array(z.custom<TimeEntry>(isTimeEntry)),
+  entries: z.custom<TimeEntry[]>(isEntryList),
 };
 
 const recordSetSchema = z.object(recordListSchemas);

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import { FORMAT_1_TYPES } from '../../domain/records/format1';
 import { LIST_TYPES } from '../../domain/records/records';
-import { isTimeEntry, recordListSchemas } from '../../domain/records/recordSchemas';
+import { isEntryList, recordListSchemas } from '../../domain/records/recordSchemas';
 import type { Logger } from '../../services/logger';
 import type { KeyValueStorage } from '../../services/storage';
 import type { SyncOutbox } from '../../sync/syncOutbox';
@@ -68,7 +68,7 @@ function addValue(values: ReadValues, name: string, data: unknown, version: numb
     return isValidFormat1Value(name, data);
   }
   if (month !== null) {
-    if (!Array.isArray(data) || !data.every(isTimeEntry)) return false;
+    if (!isEntryList(data)) return false;
     values.months.set(month, data);
     return true;
   }
