@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: spacing.xl,
+    marginHorizontal: -spacing.md,
     marginBottom: -spacing.md,
   },
   action: { justifyContent: 'center', maxWidth: '100%', paddingVertical: spacing.sm },
