@@ -49,7 +49,7 @@ export function BarChartCard({ periods, ...props }: BarChartCardProps) {
   const { colors } = useTheme();
   const { t } = useLocale();
   const todayDate = useTodayDate();
-  const { size, onLayout } = useChartSize();
+  const { size, viewProps } = useChartSize();
   const chart = useMemo(() => buildBarChart(periods, size), [periods, size]);
   const { columns, isPaired, weeksPerColumn } = chart;
   const color = props.color ?? colors.accent;
@@ -87,7 +87,7 @@ export function BarChartCard({ periods, ...props }: BarChartCardProps) {
         accessible
         role="img"
         aria-label={props.description}
-        onLayout={onLayout}
+        {...viewProps}
         onStartShouldSetResponder={() => true}
         onResponderRelease={selectTappedColumn}
       >

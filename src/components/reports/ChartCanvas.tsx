@@ -52,4 +52,7 @@ export function ChartCanvas({ frame, size, children }: ChartCanvasProps) {
   );
 }
 
-const styles = StyleSheet.create({ canvas: { pointerEvents: 'none' } });
+const styles = StyleSheet.create({
+  // Out of the layout, so that the parent can shrink again after the chart has grown.
+  canvas: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+});

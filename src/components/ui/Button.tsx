@@ -1,5 +1,5 @@
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
-import { mixColors } from '../../theme/colors';
+import { mixColors, withAlpha } from '../../theme/colors';
 import type { IconName } from '../../theme/icons';
 import { BRAND_GRADIENT, ON_BRAND_COLOR, type ThemeColors } from '../../theme/palette';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -47,7 +47,13 @@ export function Button({ label, variant = 'primary', icon, isSmall, ...props }: 
       isStepper={props.isStepper}
       disabled={props.isDisabled}
       onPress={props.isBusy ? undefined : () => props.onPress()}
-      style={[styles.button, isSmall && styles.small, { backgroundColor }, props.style]}
+      style={[
+        styles.button,
+        isSmall && styles.small,
+        { backgroundColor },
+        variant === 'onTint' && { borderWidth: 1, borderColor: withAlpha(color, tintAlpha.block) },
+        props.style,
+      ]}
     >
       {variant === 'primary' && <GradientFill colors={BRAND_GRADIENT} borderRadius={radius.pill} />}
       {props.isBusy && <ActivityIndicator aria-hidden color={color} />}

@@ -14,7 +14,7 @@ export const holidays = {
   update: {
     startDate: 'Changes the first day from %{previous} to %{next}',
     endDate: 'Changes the last day from %{previous} to %{next}',
-    dates: 'Changes the dates from %{previous}',
+    dates: 'Changes the dates, previously %{previous}',
     type: 'Changes from %{previous} to %{next}',
     keepStored: 'Keep the existing dates too',
   },

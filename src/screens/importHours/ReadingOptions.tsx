@@ -62,8 +62,8 @@ export function ReadingOptions({
       )}
       {classCandidates.length > 0 && (
         <ChoiceRow
-          icon="people"
-          iconColor={getHueColor('pink')}
+          icon="tag"
+          iconColor={getHueColor('blue')}
           title={t('imports.classColumn.title')}
           subtitle={
             columns.className === undefined

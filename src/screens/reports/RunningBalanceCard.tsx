@@ -18,7 +18,7 @@ export function RunningBalanceCard({ report }: { report: Report }) {
   const { colors } = useTheme();
   const { t, formatSpokenBalance } = useLocale();
   const todayDate = useTodayDate();
-  const { size, onLayout } = useChartSize();
+  const { size, viewProps } = useChartSize();
   const balances = useMemo(() => listRunningBalances(report, todayDate), [report, todayDate]);
   const chart = useMemo(
     () => buildBalanceChart(report, balances, { ...size, width: size.width - END_POINT_RADIUS }),
@@ -46,7 +46,7 @@ export function RunningBalanceCard({ report }: { report: Report }) {
           highest: formatSpokenBalance(Math.max(...balances)),
           last: formatSpokenBalance(balanceToDateMinutes),
         })}
-        onLayout={onLayout}
+        {...viewProps}
       >
         <ChartCanvas frame={chart} size={size}>
           <Path d={chart.areaPath} fill={colors.accent} fillOpacity={tintAlpha.chip} />

@@ -18,7 +18,7 @@ import type { SuggestedDay } from '../../store/suggestedDays';
 import { useTheme } from '../../theme/ThemeProvider';
 
 /** In a narrower window, the labels and Confirm fit on a line only in their short form. */
-const MIN_FULL_HEADER_WIDTH = 375;
+const MIN_FULL_HEADER_WIDTHS = { single: 375, columns: 840 };
 
 interface DayCardProps {
   day: DayReport;
@@ -31,8 +31,9 @@ interface DayCardProps {
 export function DayCard({ day, suggestedDay, onOpenDay }: DayCardProps) {
   const { colors } = useTheme();
   const { t, formatSpokenDuration } = useLocale();
-  const { isLargeText, windowWidth, fontScale } = useLayout();
-  const isNarrow = !isLargeText && windowWidth / fontScale < MIN_FULL_HEADER_WIDTH;
+  const { isLargeText, hasColumns, windowWidth, fontScale } = useLayout();
+  const minFullWidth = MIN_FULL_HEADER_WIDTHS[hasColumns ? 'columns' : 'single'];
+  const isNarrow = !isLargeText && windowWidth / fontScale < minFullWidth;
   const decideSuggestions = useSuggestionDecision();
   const suggestions = suggestedDay?.suggestions ?? [];
   const title = suggestedDay

@@ -23,12 +23,12 @@ export function WideWeek({ week, summary, absencesRow }: WideWeekProps) {
         leading={summary}
         trailing={
           <>
-            <WeekSuggestions range={week.range} />
             <CategoryLegend week={week} />
             {absencesRow}
           </>
         }
       />
+      <WeekSuggestions range={week.range} />
       <LongEntryNotice entries={week.entries} />
       <UntrackedTimeNotice report={week} />
       <WeekCalendar week={week} />
