@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { RangePicker } from '../../components/dates/RangePicker';
 import { useRangeSelection } from '../../components/dates/useRangeSelection';
@@ -5,12 +6,14 @@ import { ScreenFrame, useScreenScrollProps } from '../../components/layout/Scree
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { useReport } from '../../components/reports/useReport';
 import { IconButton } from '../../components/ui/IconButton';
+import { PendingContent } from '../../components/ui/PendingContent';
 import { SectionTitle } from '../../components/ui/Section';
 import type { ReportPeriod } from '../../domain/reports/reportRange';
 import { useTodayDate } from '../../hooks/useClock';
 import { useIsAfterFirstRender } from '../../hooks/useIsAfterFirstRender';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { ScreenProps } from '../../navigation/routes';
+import { usePageParams } from '../../navigation/usePageParams';
 import { spacing } from '../../theme/tokens';
 import { ReportCards } from './ReportCards';
 import { ReportSummary } from './ReportSummary';
@@ -18,15 +21,19 @@ import { WeekTableHeader, WeekTableRow } from './WeekTable';
 
 const DEFAULT_PERIOD: ReportPeriod = { mode: 'month' };
 
-export function ReportsScreen({ navigation, route }: ScreenProps<'Reports'>) {
+export function ReportsScreen({ navigation }: ScreenProps<'Reports'>) {
   const { t, formatDateRange } = useLocale();
   const scrollProps = useScreenScrollProps('columns');
-  const selection = useRangeSelection(route.params?.period ?? DEFAULT_PERIOD, (period) =>
-    navigation.setParams({ period }),
+  const [params, setParams] = usePageParams<'Reports'>();
+  const selection = useRangeSelection(params?.period ?? DEFAULT_PERIOD, (period) =>
+    setParams({ period }),
   );
   const { range } = selection;
   const todayDate = useTodayDate();
-  const report = useReport(range);
+  // The header and the picker respond first.
+  const fromDate = useDeferredValue(range.fromDate);
+  const toDate = useDeferredValue(range.toDate);
+  const report = useReport({ fromDate, toDate });
   const showsDetails = useIsAfterFirstRender();
 
   const header = (
@@ -50,8 +57,10 @@ export function ReportsScreen({ navigation, route }: ScreenProps<'Reports'>) {
         }
       />
       <RangePicker selection={selection} hasColumns />
-      <ReportSummary report={report} />
-      {showsDetails && <ReportCards report={report} />}
+      <PendingContent isPending={fromDate !== range.fromDate || toDate !== range.toDate}>
+        <ReportSummary report={report} />
+        {showsDetails && <ReportCards report={report} />}
+      </PendingContent>
       {showsDetails && <SectionTitle title={t('reports.table.title')} />}
     </View>
   );
