@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { CategoryPicker } from '../../components/categories/CategoryPicker';
 import { ClassField } from '../../components/classes/ClassField';
 import { NoteField } from '../../components/entries/NoteField';
@@ -57,11 +57,17 @@ export function EntryForm({ entryId, isNew, initialDraft }: EntryFormProps) {
   const saveEntry = useEntrySaving();
   const timer = useTimer();
 
-  const draft = copyEntryEnd(editedDraft, original);
-  const context: DraftContext = { id: entryId, original, timeZone: deviceTimeZone, nowMs };
+  const draft = useMemo(() => copyEntryEnd(editedDraft, original), [editedDraft, original]);
+  const context = useMemo(
+    (): DraftContext => ({ id: entryId, original, timeZone: deviceTimeZone, nowMs }),
+    [entryId, original, nowMs],
+  );
   const resolution = resolveEntryDraft(draft, context);
   // An error in the note must not hide what the times give.
-  const timeResolution = resolveEntryDraft({ ...draft, note: '' }, context);
+  const timeResolution = useMemo(
+    () => resolveEntryDraft({ ...draft, note: '' }, context),
+    [draft, context],
+  );
   const entry = isDurationValid ? resolution.entry : undefined;
   const overlap = useOverlap(isDurationValid ? timeResolution.entry : undefined, draft.date, nowMs);
   const hasEnd = draft.endMinuteOfDay !== null;
@@ -109,9 +115,14 @@ export function EntryForm({ entryId, isNew, initialDraft }: EntryFormProps) {
     );
   }
 
+  // It does not depend on the draft, so that typing in one field does not render the others.
+  function changeFields(fields: Partial<EntryDraft>): void {
+    setDraft((current) => ({ ...current, ...fields }));
+  }
+
   function changeCategory(categoryId: string): void {
-    const place = isPlaceChosen ? draft.place : selectLastPlace(store.getState(), categoryId);
-    setDraft({ ...draft, categoryId, place });
+    changeFields({ categoryId });
+    if (!isPlaceChosen) changeFields({ place: selectLastPlace(store.getState(), categoryId) });
   }
 
   const categoryPicker = <CategoryPicker categoryId={draft.categoryId} onChange={changeCategory} />;
@@ -141,16 +152,16 @@ export function EntryForm({ entryId, isNew, initialDraft }: EntryFormProps) {
       {areTimesFirst && categoryPicker}
       <ClassField
         initialName={draft.className}
-        onChange={(className) => setDraft({ ...draft, className })}
+        onChange={(className) => changeFields({ className })}
       />
       <PlacePicker
         place={draft.place}
         onChange={(place) => {
           setIsPlaceChosen(true);
-          setDraft({ ...draft, place });
+          changeFields({ place });
         }}
       />
-      <NoteField text={draft.note} onChange={(note) => setDraft({ ...draft, note })} />
+      <NoteField text={draft.note} onChange={(note) => changeFields({ note })} />
       {hasEnd && chosenDates && (
         <CopyDaysPicker
           entryDate={draft.date}
