@@ -64,7 +64,8 @@ export function MonthCalendar({ date, onChangeDate, onPressDate }: MonthCalendar
   const records = useStoreState(({ absences, workSchedules }) => ({ absences, workSchedules }));
   const range = getMonthRange(date);
   const plans = buildDayPlans({ ...records, range });
-  const weekCount = Math.ceil((getWeekday(range.fromDate) - 1 + plans.length) / 7);
+  const cellCount = getWeekday(range.fromDate) - 1 + plans.length;
+  const weekCount = Math.ceil(cellCount / 7);
 
   function moveMonth(direction: -1 | 1): void {
     const month = getMonthRange(getMonthStart(date, direction));

@@ -63,9 +63,8 @@ export function useEditedTimetable(): EditedTimetable {
     () => navigation.getParent()?.addListener('state', () => setFirstEntry(null)),
     [navigation],
   );
-  const [startDate = isFirstEntry ? firstEntry.fromDate : shownDate] = slots
-    .map(({ validFromDate }) => validFromDate)
-    .sort();
+  const [firstSlotDate] = slots.map(({ validFromDate }) => validFromDate).sort();
+  const startDate = firstSlotDate ?? (isFirstEntry ? firstEntry.fromDate : shownDate);
   const appliesFromStart = startDate > todayDate || isFirstEntry;
 
   return {
