@@ -49,3 +49,14 @@ test('moves to the next week on a swipe without opening a day', async ({ page })
   await expect(page.getByText('Week 3 · 18 Jan – 24 Jan 2027')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Back', exact: true })).toBeHidden();
 });
+
+test("leaves the timer's pulse to the browser", async ({ page }) => {
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
+  await openApp(page);
+
+  await page.getByRole('button', { name: 'Start School' }).click();
+
+  await expect
+    .poll(() => page.evaluate(() => document.getAnimations().map(({ playState }) => playState)))
+    .toEqual(['running']);
+});

@@ -63,6 +63,48 @@ it('returns to this week in one tap', async () => {
   expect(screen.getByText('Week 2 · 11 Jan – 17 Jan 2027')).toBeOnTheScreen();
 });
 
+it('returns to this week when it is opened from Today', async () => {
+  await renderWeek();
+  await press('Previous week');
+  await press('Today', 'tab');
+
+  await press(/^Week so far/);
+
+  expect(screen.getByText('Week 2 · 11 Jan – 17 Jan 2027')).toBeOnTheScreen();
+});
+
+it('renders behind Today after the launch', async () => {
+  await renderApp();
+
+  await advanceTime(2000);
+
+  const heading = screen.getByText('Week 2 · 11 Jan – 17 Jan 2027', {
+    includeHiddenElements: true,
+  });
+  expect(heading).not.toBeVisible();
+});
+
+it('displays the time recorded since it rendered behind Today', async () => {
+  await renderApp();
+  await advanceTime(2000);
+  await press('Start School');
+  await advanceTime(5 * 60_000);
+
+  await press('Week', 'tab');
+
+  expect(screen.getByRole('button', { name: /^Thursday.*, 5 minutes,/ })).toBeOnTheScreen();
+});
+
+it('keeps a week that was opened from Reports before the tabs are preloaded', async () => {
+  await renderApp();
+  await press('Reports', 'tab');
+  await press(/^Week 1,/);
+
+  await advanceTime(5000);
+
+  expect(screen.getByText('Week 1 · 4 Jan – 10 Jan 2027')).toBeOnTheScreen();
+});
+
 it('advances to the next week at midnight after it was opened from Today', async () => {
   await renderApp({ now: '2027-01-17 23:59' });
   await press(/^Week so far/);
