@@ -9,7 +9,8 @@ declare global {
   var documentPictureInPicture: DocumentPictureInPicture | undefined;
 }
 
-const INITIAL_SIZE = { width: 380, height: 410 };
+/** Fits six tiles, and the prompt about a forgotten timer under them. */
+const INITIAL_SIZE = { width: 380, height: 420 };
 
 /** Holds the window into which `FloatingWindow` renders, while it is open. */
 export const floatingWindowStore = createStore<{ floatingWindow: Window | null }>(() => ({

@@ -76,5 +76,10 @@ const styles = StyleSheet.create({
     marginHorizontal: -spacing.md,
     marginBottom: -spacing.md,
   },
-  action: { justifyContent: 'center', maxWidth: '100%', paddingVertical: spacing.sm },
+  action: {
+    justifyContent: 'center',
+    maxWidth: '100%',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
 });
