@@ -14,6 +14,15 @@ async function openQuarantineDialog(page: Page, t: Translate) {
   return dialog;
 }
 
+async function openDeletionRow(page: Page, t: Translate) {
+  const dialog = await openQuarantineDialog(page, t);
+  await dialog.getByRole('button', { name: t('recovery.quarantine.confirm') }).click();
+  await openSettingsRow(page, t, 'settings.backupAndImport');
+  const row = page.getByRole('button', { name: t('recovery.deletion.action') });
+  await row.scrollIntoViewIfNeeded();
+  return row;
+}
+
 export const scenes: Scene[] = [
   {
     name: 'corrupt',
@@ -37,12 +46,16 @@ export const scenes: Scene[] = [
     },
   },
   {
-    name: 'raw-export-in-settings',
+    name: 'damaged-data-in-settings',
     async runSteps({ page, t }) {
-      const dialog = await openQuarantineDialog(page, t);
-      await dialog.getByRole('button', { name: t('recovery.quarantine.confirm') }).click();
-      await openSettingsRow(page, t, 'settings.backupAndImport');
-      await page.getByRole('button', { name: t('recovery.export') }).scrollIntoViewIfNeeded();
+      await openDeletionRow(page, t);
+    },
+  },
+  {
+    name: 'deletion-confirmation',
+    async runSteps({ page, t }) {
+      await (await openDeletionRow(page, t)).click();
+      await page.getByRole('dialog', { name: t('recovery.deletion.title') }).waitFor();
     },
   },
 ];

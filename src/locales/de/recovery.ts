@@ -7,15 +7,8 @@ export const recovery: typeof english = {
   export: 'Rohdaten exportieren',
   exportFailed: 'Der Export hat nicht geklappt. Versuche es erneut.',
   monthEntries: 'Einträge aus dem %{month}',
-  subjects: {
-    storage: 'Der Gerätespeicher',
-    categories: 'Kategorien',
-    workSchedules: 'Arbeitszeit',
-    balanceAdjustments: 'Saldobuchungen',
-    absences: 'Abwesenheiten',
-    timetableSlots: 'Stundenplan',
-    settings: 'Einstellungen',
-  },
+  storage: 'Der Gerätespeicher',
+  lastChange: 'Deine letzte Änderung',
   causes: {
     corrupt: 'Beschädigt',
     newerVersion: 'Von einer neueren Version gesichert. Aktualisiere Afterbell.',

@@ -4,15 +4,8 @@ export const recovery = {
   export: 'Export raw data',
   exportFailed: 'The export did not work. Try again.',
   monthEntries: 'Entries from %{month}',
-  subjects: {
-    storage: 'The device’s storage',
-    categories: 'Categories',
-    workSchedules: 'Working time',
-    balanceAdjustments: 'Balance adjustments',
-    absences: 'Absences',
-    timetableSlots: 'Timetable',
-    settings: 'Settings',
-  },
+  storage: 'The device’s storage',
+  lastChange: 'Your last change',
   causes: {
     corrupt: 'Damaged',
     newerVersion: 'Saved by a newer version. Update Afterbell.',

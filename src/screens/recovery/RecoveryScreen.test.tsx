@@ -17,6 +17,16 @@ it('displays the corrupt month and writes nothing', async () => {
   expect(storage.writtenKeys).toEqual([]);
 });
 
+it('displays the name of each other corrupt value', async () => {
+  const { storage } = await createSeededStore();
+  for (const name of ['budgets', 'journal']) storage.values.set(`afterbell/${name}`, '{');
+
+  await renderApp({ storage });
+
+  expect(screen.getByText('Budgets')).toBeOnTheScreen();
+  expect(screen.getByText('Your last change')).toBeOnTheScreen();
+});
+
 it('prompts for an update when the data has a newer format', async () => {
   await renderWithMonth('{"version":3,"data":[]}');
 

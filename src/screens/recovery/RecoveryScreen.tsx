@@ -4,27 +4,22 @@ import { Notice } from '../../components/ui/Notice';
 import { Row } from '../../components/ui/Row';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { createDefaultCategories } from '../../domain/records/defaults';
+import { RECORD_TYPES } from '../../domain/records/records';
 import { useServices } from '../../hooks/useServices';
 import { useStoreState, useAppStore } from '../../hooks/useStoreState';
 import type { Locale } from '../../locales/locale';
 import { useLocale } from '../../locales/LocaleProvider';
+import { JOURNAL_NAME } from '../../store/persistence/journal';
 import { canQuarantine } from '../../store/persistence/quarantine';
 import { parsePartitionName } from '../../store/persistence/storageFormat';
 import { FailureScreen } from './FailureScreen';
 
-const NAMED_SUBJECTS = [
-  'categories',
-  'workSchedules',
-  'balanceAdjustments',
-  'absences',
-  'timetableSlots',
-] as const;
-
 function describeSubject(name: string | null, { t, formatDate }: Locale): string {
-  if (name === null) return t('recovery.subjects.storage');
+  if (name === null) return t('recovery.storage');
+  if (name === JOURNAL_NAME) return t('recovery.lastChange');
   const month = parsePartitionName(name);
   if (month) return t('recovery.monthEntries', { month: formatDate(`${month}-01`, 'monthYear') });
-  return t(`recovery.subjects.${NAMED_SUBJECTS.find((subject) => subject === name) ?? 'settings'}`);
+  return t(`backup.recordTypes.${RECORD_TYPES.find((type) => type === name) ?? 'settings'}`);
 }
 
 /** A successful load unmounts this screen, so an attempt that ends with it mounted has failed. */

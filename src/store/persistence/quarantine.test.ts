@@ -53,6 +53,30 @@ it('keeps the valid entries of a corrupt month', async () => {
   expect(store.getState().entries.byMonth.get('2026-11')).toEqual([validEntry]);
 });
 
+describe('in a month that is no longer JSON', () => {
+  const addedNotes = ['a', 'b'].map((importId) => ({ importId, length: 1, hash: 'h' }));
+  const entries = [
+    createEntry('2026-11-02 08:00', '09:00', { note: 'a "},{" \\ b', addedNotes }),
+    createEntry('2026-11-03 08:00', '09:00', { note: 'second' }),
+    createEntry('2026-11-04 08:00', '09:00'),
+  ];
+  const text = encodeValue(entries);
+
+  it.each([
+    ['a truncated end', text.slice(0, -9), [0, 1]],
+    ['a lost quote', text.replace('second"', 'second'), [0, 2]],
+    ['a lost start', text.slice(5), [0, 1, 2]],
+  ])('keeps the complete entries after %s', async (_name, corruptText, expectedIndexes) => {
+    const { store } = await loadWithValues({ [MONTH_KEY]: corruptText });
+
+    await store.quarantineAndLoad(CATEGORIES);
+
+    expect(store.getState().entries.byMonth.get('2026-11')).toEqual(
+      expectedIndexes.map((index) => entries[index]),
+    );
+  });
+});
+
 it('replaces lost categories with the default ones', async () => {
   const { store } = await loadWithValues({ 'afterbell/categories': CORRUPT_TEXT });
 

@@ -1,5 +1,5 @@
 import { upsertRecords } from '../../domain/records/merge';
-import { type Category, RECORD_TYPES } from '../../domain/records/records';
+import { type Category, RECORD_TYPES, type SyncedRecord } from '../../domain/records/records';
 import { recordListSchemas } from '../../domain/records/recordSchemas';
 import type { Logger } from '../../services/logger';
 import type { KeyValueStorage } from '../../services/storage';
@@ -7,8 +7,8 @@ import { DEFAULT_DEVICE_DATA } from '../deviceData';
 import { isValidFormat1Value } from './migration';
 import { parseOutboxChunkName } from './outboxChunks';
 import { listNames, type ReadError, readStorage } from './readStorage';
+import { salvageItems } from './salvage';
 import {
-  decodeValue,
   encodeValue,
   getQuarantineName,
   isQuarantineName,
@@ -35,15 +35,16 @@ function encodeReplacement({ name, text }: CorruptValue, options: QuarantineOpti
   if (parseOutboxChunkName(name) !== null) return encodeValue([]);
   const type = parsePartitionName(name) ? 'entries' : RECORD_TYPES.find((item) => item === name);
   if (!type) return encodeValue(new Map(Object.entries(DEFAULT_DEVICE_DATA)).get(name) ?? null);
-  const decoded = decodeValue(text);
-  const { data, version } = 'data' in decoded ? decoded : { data: [], version: undefined };
-  const records = (Array.isArray(data) ? data : []).filter((item) =>
+  const { items, version } = salvageItems(text);
+  const records = items.filter((item): item is SyncedRecord =>
     version === 1
       ? isValidFormat1Value(name, [item])
       : recordListSchemas[type].safeParse([item]).success,
   );
   return encodeValue(
-    type === 'categories' ? upsertRecords(options.defaultCategories, records) : records,
+    type === 'categories'
+      ? upsertRecords<SyncedRecord>(options.defaultCategories, records)
+      : records,
     version,
   );
 }
