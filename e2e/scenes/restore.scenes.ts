@@ -23,13 +23,13 @@ async function openFromOnboarding(page: Page, t: Translate): Promise<void> {
 /** Suspends the next task after its first slice: time advances quickly, and no slice is scheduled. */
 function suspendTaskSlices(page: Page) {
   return page.evaluateHandle(() => {
-    const original = { now: Date.now, setTimeout: window.setTimeout };
-    let nowMs = Date.now();
-    Date.now = () => (nowMs += 100);
+    const original = { now: performance.now, setTimeout: window.setTimeout };
+    let nowMs = performance.now();
+    performance.now = () => (nowMs += 100);
     window.setTimeout = (handler, delayMs) =>
       delayMs === 0 ? 0 : original.setTimeout(handler, delayMs);
     return function restoreTimers() {
-      Date.now = original.now;
+      performance.now = original.now;
       window.setTimeout = original.setTimeout;
     };
   });
@@ -51,7 +51,10 @@ export const scenes: Scene[] = [
       await openFromOnboarding(page, t);
       const restoreTimers = await suspendTaskSlices(page);
       await pickBackupFile(page, t, createBackupText());
-      await page.getByRole('progressbar', { name: t('merge.comparing') }).waitFor();
+      await page
+        .getByRole('progressbar', { name: t('merge.comparing') })
+        .and(page.locator('[aria-valuenow="20"]'))
+        .waitFor();
       await restoreTimers.evaluate((restore) => restore());
     },
   },

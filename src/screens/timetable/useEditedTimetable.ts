@@ -58,11 +58,14 @@ export function useEditedTimetable(): EditedTimetable {
   const isFirstEntry = !laterTimetable && firstEntry?.beginDate === todayDate;
   if (!laterTimetable && slots.length === 0 && !isFirstEntry)
     setFirstEntry({ beginDate: todayDate, fromDate: todayDate });
-  // The screen stays mounted on another tab. A sheet does not change the state of the tabs.
-  useEffect(
-    () => navigation.getParent()?.addListener('state', () => setFirstEntry(null)),
-    [navigation],
-  );
+  // The screen stays mounted on another tab. A sheet or a preloaded tab does not change the index.
+  useEffect(() => {
+    const tabs = navigation.getParent();
+    const tabIndex = tabs?.getState().index;
+    return tabs?.addListener('state', () => {
+      if (tabs.getState().index !== tabIndex) setFirstEntry(null);
+    });
+  }, [navigation]);
   const [firstSlotDate] = slots.map(({ validFromDate }) => validFromDate).sort();
   const startDate = firstSlotDate ?? (isFirstEntry ? firstEntry.fromDate : shownDate);
   const appliesFromStart = startDate > todayDate || isFirstEntry;
