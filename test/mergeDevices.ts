@@ -52,7 +52,7 @@ export function exportRecords(store: AppStore): RecordSet {
 }
 
 export function compareWithDevice(store: AppStore, records: RecordSet) {
-  return compareRecordSets(records, selectAllRecords(store.getState()), Date.now());
+  return runTask(compareRecordSets(records, selectAllRecords(store.getState()), Date.now()));
 }
 
 export async function restoreInto(store: AppStore, records: RecordSet, options?: MergeOptions) {

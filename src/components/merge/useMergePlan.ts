@@ -30,14 +30,23 @@ export function useMergePlan<Plan extends MergePlan>(
   createPlan: (comparison: MergeComparison, options: MergeOptions) => Task<Plan>,
 ): { merge: MergeState<Plan> | null; progress: number } {
   const store = useAppStore();
-  const [comparison] = useState(() =>
-    compareRecordSets(incoming, selectAllRecords(store.getState()), Date.now()),
-  );
+  const [firstIncoming] = useState(incoming);
+  const [comparison, setComparison] = useState<MergeComparison | null>(null);
   const [options, setOptions] = useState<MergeOptions>({});
   const [planned, setPlanned] = useState<{ plan: Plan; options: MergeOptions }>();
   const [progress, setProgress] = useState(0);
 
   useEffect(() => {
+    const controller = new AbortController();
+    const task = compareRecordSets(firstIncoming, selectAllRecords(store.getState()), Date.now());
+    void runTaskInSlices(task, controller.signal, setProgress).then(
+      (result) => result && setComparison(result),
+    );
+    return () => controller.abort();
+  }, [firstIncoming, store]);
+
+  useEffect(() => {
+    if (!comparison) return;
     const controller = new AbortController();
     void runTaskInSlices(createPlan(comparison, options), controller.signal, setProgress).then(
       (plan) => plan && setPlanned({ plan, options }),
@@ -45,7 +54,7 @@ export function useMergePlan<Plan extends MergePlan>(
     return () => controller.abort();
   }, [createPlan, comparison, options]);
 
-  if (!planned) return { merge: null, progress };
+  if (!comparison || !planned) return { merge: null, progress };
   const isPlanStale = planned.options !== options;
   return { merge: { comparison, options, setOptions, plan: planned.plan, isPlanStale }, progress };
 }

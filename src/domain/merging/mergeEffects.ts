@@ -61,6 +61,7 @@ export function* getMergeEffects(
   function* compareType<Type extends RecordType>(type: Type) {
     const nextRecords: RecordSet = next;
     const nextById = new Map(nextRecords[type].map((record) => [record.id, record]));
+    yield progress;
     const deletedIds = new Set(merged[type].filter(({ deleted }) => deleted).map(({ id }) => id));
     const effects: TypeEffects<RecordsByType[Type]> = { added: [], changed: [], deleted: [] };
     const keptIds = new Set<string>();
@@ -78,6 +79,7 @@ export function* getMergeEffects(
         effects.changed.push({ previous: record, next: successor });
       }
     }
+    yield progress;
     effects.added = nextRecords[type].filter(({ id }) => !keptIds.has(id));
     return effects;
   }

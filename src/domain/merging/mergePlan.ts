@@ -1,11 +1,11 @@
-import { selectNewerVersions, upsertRecords } from '../records/merge';
-import { selectMergedVersions } from '../records/mergeRecordSets';
-import { type Category, omitDeleted, type RecordSet } from '../records/records';
+import { selectNewerVersions } from '../records/merge';
+import { type MergeTarget, selectMergedVersions } from '../records/mergeRecordSets';
+import { type Category, omitDeleted, type RecordSet, type TimeEntry } from '../records/records';
 import { createRecordSet, mapRecordSet, toRecordSet, upsertRecordSet } from '../records/recordSet';
 import {
   listEntryCategoryIds,
   type ResolvedLists,
-  resolveRecords,
+  resolveRecordsInSteps,
 } from '../records/resolveRecords';
 import type { Task } from '../tasks/task';
 import { getMergeEffects, type MergeEffects } from './mergeEffects';
@@ -16,6 +16,8 @@ import {
   type MergeSide,
   type ScheduleJoin,
 } from './scheduleJoin';
+
+const ENTRIES_PER_STEP = 2000;
 
 /** The stored records of a backup or an account, and of the device, before their first merge. */
 export interface MergeComparison {
@@ -50,12 +52,17 @@ export interface MergePlan extends MergeOutcome {
   merged: RecordSet;
 }
 
-export function compareRecordSets(
+/** It precedes `planMerge`, and yields the progress 0. */
+export function* compareRecordSets(
   incoming: RecordSet,
   device: RecordSet,
   nowMs: number,
-): MergeComparison {
-  const resolved = { incoming: resolveRecords(incoming), device: resolveRecords(device) };
+): Task<MergeComparison> {
+  const resolved = {
+    incoming: yield* resolveRecordsInSteps(incoming, 0),
+    device: yield* resolveRecordsInSteps(device, 0),
+  };
+  yield 0;
   const deviceScheduleIds = new Set(device.workSchedules.map(({ id }) => id));
   const needsJoin =
     deviceScheduleIds.size > 0 &&
@@ -101,6 +108,41 @@ function listDecisions(comparison: MergeComparison, options: MergeOptions): Reco
   return decisions.map(toRecordSet);
 }
 
+/** Merges the entries in steps, and then the lists, whose tombstones depend on the merged entries. */
+function* mergeVersions(
+  versions: RecordSet,
+  device: RecordSet,
+): Task<Pick<MergePlan, 'changes' | 'merged'>> {
+  const storedById = new Map(device.entries.map((entry) => [entry.id, entry]));
+  yield 0.2;
+  const mergedById = new Map(storedById);
+  const changedById = new Map<string, TimeEntry>();
+  const deviceLists = { ...device, entries: [] };
+  const target: MergeTarget = {
+    lists: device,
+    findEntry: (id) => storedById.get(id),
+    selectNewer: (records) => ({
+      ...mapRecordSet({ ...records, entries: [] }, deviceLists, selectNewerVersions),
+      entries: selectNewerVersions(records.entries, (id) => mergedById.get(id)),
+    }),
+    listEntryCategoryIds: () => listEntryCategoryIds([...mergedById.values()]),
+  };
+  for (let index = 0; index < versions.entries.length; index += ENTRIES_PER_STEP) {
+    yield 0.2 + 0.4 * (index / versions.entries.length);
+    const entries = versions.entries.slice(index, index + ENTRIES_PER_STEP);
+    for (const entry of selectMergedVersions(toRecordSet({ entries }), target).entries) {
+      mergedById.set(entry.id, entry);
+      changedById.set(entry.id, entry);
+    }
+  }
+  yield 0.6;
+  const listChanges = selectMergedVersions({ ...versions, entries: [] }, target);
+  return {
+    changes: { ...listChanges, entries: [...changedById.values()] },
+    merged: { ...upsertRecordSet(deviceLists, listChanges), entries: [...mergedById.values()] },
+  };
+}
+
 /** Yields before each pass over the entries, so that a long history does not block input. */
 export function* planMerge(
   comparison: MergeComparison,
@@ -109,18 +151,9 @@ export function* planMerge(
   const { device, incoming } = comparison.stored;
   const sources = [incoming, ...listDecisions(comparison, options)];
   const versions = createRecordSet((type) => sources.flatMap((records) => records[type]));
-  const entriesById = new Map(device.entries.map((entry) => [entry.id, entry]));
-  yield 0.2;
-  const changes = selectMergedVersions(versions, {
-    lists: device,
-    findEntry: (id) => entriesById.get(id),
-    selectNewer: (records) => mapRecordSet(records, device, selectNewerVersions),
-    listEntryCategoryIds: (entries) => listEntryCategoryIds(upsertRecords(device.entries, entries)),
-  });
-  yield 0.4;
-  const merged = upsertRecordSet(device, changes);
-  yield 0.6;
-  const result = resolveRecords(merged);
+  yield 0.1;
+  const { changes, merged } = yield* mergeVersions(versions, device);
+  const result = yield* resolveRecordsInSteps(merged, 0.7);
   yield 0.8;
   const previous = comparison.resolved.device;
   const effects = yield* getMergeEffects(previous, result, merged, 0.9);

@@ -7,6 +7,7 @@ import {
   type TimerSequence,
 } from '../entries/timerSequence';
 import { resolveSchedules } from '../schedules/resolveSchedules';
+import { runTask, type Task } from '../tasks/task';
 import { compareIds } from './merge';
 import { mapCategoryId, RECORD_RULES, type RecordRules } from './recordRules';
 import {
@@ -118,13 +119,25 @@ export function listEntryCategoryIds(entries: readonly TimeEntry[]): Set<string>
   return categoryIds;
 }
 
-/** Returns what a device with exactly these stored records displays. It has no tombstones. */
-export function resolveRecords(stored: RecordSet): RecordSet & ResolvedLists {
+/** `resolveRecords`, which yields `progress` before each pass over the entries. */
+export function* resolveRecordsInSteps(
+  stored: RecordSet,
+  progress: number,
+): Task<RecordSet & ResolvedLists> {
+  yield progress;
   const lists = resolveLists(stored, listEntryCategoryIds(stored.entries));
+  yield progress;
   const timers = createTimerSequence(stored.entries);
+  yield progress;
   const endedEntries = applyAllImpliedEnds(timers);
+  yield progress;
   const entries = omitDeleted(stored.entries).map((entry) =>
     resolveEntry(endedEntries.get(entry) ?? entry, timers, lists),
   );
   return { ...lists, entries };
+}
+
+/** Returns what a device with exactly these stored records displays. It has no tombstones. */
+export function resolveRecords(stored: RecordSet): RecordSet & ResolvedLists {
+  return runTask(resolveRecordsInSteps(stored, 0));
 }

@@ -23,7 +23,10 @@ const entry = createEntry('2027-01-11 08:00', '13:00', { updatedAt: 10 });
 async function restoreBackup(store: AppStore, text: string, options: MergeOptions = {}) {
   const { records } = parseValidBackup(text);
   const plan = runTask(
-    planMerge(compareRecordSets(records, selectAllRecords(store.getState()), NOW_MS), options),
+    planMerge(
+      runTask(compareRecordSets(records, selectAllRecords(store.getState()), NOW_MS)),
+      options,
+    ),
   );
   await store.mergeRecords(plan.changes);
   return plan.effects;

@@ -58,7 +58,7 @@ it('keeps a dismissal through a restore that recovers deleted records', async ()
   decideSuggestions(store, getTodayState(store).suggestions, 'dismissed');
   const records = selectAllRecords(store.getState());
 
-  const comparison = compareRecordSets(records, records, NOW.timestampMs);
+  const comparison = runTask(compareRecordSets(records, records, NOW.timestampMs));
   const options = { recoversDeleted: true };
   await store.mergeRecords(runTask(planMerge(comparison, options)).changes);
 
