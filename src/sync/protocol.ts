@@ -37,8 +37,6 @@ const TOKEN_PATTERN = /^[A-Za-z0-9_-]{43}$/;
 /** 16 to 32 bytes in base64url without padding, or 16 bytes in hexadecimal. */
 const ID_PATTERN = /^[A-Za-z0-9_-]{22,43}$/;
 
-const BASE64_PATTERN = /^[A-Za-z0-9+/]+={0,2}$/;
-
 export interface EncryptedRecord {
   id: string;
   /** Standard base64 with padding, not empty. It includes the format version and the nonce. */
@@ -178,9 +176,18 @@ export function assertValidId(id: string, name = 'id'): void {
   throw new ProtocolError('invalidRequest', `${name} must be 22 to 43 base64url characters`);
 }
 
+/** A regular expression is several times slower. `atob` alone accepts spaces and missing padding. */
+function isPaddedBase64(text: string): boolean {
+  try {
+    return text.length % 4 === 0 && atob(text).length === getCiphertextBytes(text);
+  } catch {
+    return false;
+  }
+}
+
 export function assertValidRecord({ id, ciphertext }: EncryptedRecord): void {
   assertValidId(id);
-  if (ciphertext.length % 4 !== 0 || !BASE64_PATTERN.test(ciphertext)) {
+  if (ciphertext === '' || !isPaddedBase64(ciphertext)) {
     throw new ProtocolError('invalidRequest', 'ciphertext must be padded base64 and not empty');
   }
   if (getCiphertextBytes(ciphertext) > LIMITS.recordBytes) {

@@ -17,6 +17,11 @@ export function describeLimits({ getTransport }: ContractSubject): void {
     ['empty ciphertext', [createRecord('a', 0)], 'invalidRequest'],
     ['unpadded ciphertext', [{ ...createRecord('a'), ciphertext: 'AAA' }], 'invalidRequest'],
     ['ciphertext in base64url', [{ ...createRecord('a'), ciphertext: 'A-_A' }], 'invalidRequest'],
+    [
+      'ciphertext with spaces',
+      [{ ...createRecord('a'), ciphertext: 'AA    AA' }],
+      'invalidRequest',
+    ],
     ['a record of 65,537 bytes', [createRecord('a'), createRecord('b', 65_537)], 'recordTooLarge'],
     ['a body over 1 MiB', createRecords(12, 65_536), 'requestTooLarge'],
   ])('rejects a push with %s', async (_description, records, code) => {

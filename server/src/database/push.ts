@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import type pg from 'pg';
-import { type Cursor, LIMITS, ProtocolError, type PushRequest } from '../../../src/sync/protocol';
+import {
+  type Cursor,
+  type EncryptedRecord,
+  LIMITS,
+  ProtocolError,
+  type PushRequest,
+} from '../../../src/sync/protocol';
 import { type AccountRow, getActiveAccount } from './accounts';
 import {
   createUnknownCursorError,
@@ -22,9 +28,9 @@ interface PushRow extends AccountRow {
 // `last_push_id` and stores nothing. Sequence numbers therefore become visible in order.
 const PUSH_SQL = `
   WITH incoming AS (
-    SELECT id, decode(base64, 'base64') AS ciphertext, position
-    FROM unnest($6::text[], string_to_array($7, ','))
-      WITH ORDINALITY AS pushed (id, base64, position)
+    SELECT id, substring($7::bytea FROM start + 1 FOR length) AS ciphertext, position
+    FROM unnest($6::text[], $9::integer[], $10::integer[])
+      WITH ORDINALITY AS pushed (id, start, length, position)
   ),
   account AS MATERIALIZED (
     SELECT id, retire_reason, last_sequence, byte_count, (
@@ -67,6 +73,19 @@ const PUSH_SQL = `
     EXISTS (SELECT FROM advanced) AS is_stored
   FROM account AS accounts, quota`;
 
+/** One buffer travels as binary. An array would be escaped and parsed character by character. */
+function joinCiphertexts(records: readonly EncryptedRecord[]) {
+  const ciphertexts = records.map(({ ciphertext }) => Buffer.from(ciphertext, 'base64'));
+  const lengths = ciphertexts.map(({ length }) => length);
+  const starts: number[] = [];
+  let byteCount = 0;
+  for (const length of lengths) {
+    starts.push(byteCount);
+    byteCount += length;
+  }
+  return { bytes: Buffer.concat(ciphertexts), starts, lengths };
+}
+
 /** Resolves with the new cursor once the records are committed. */
 export async function storePush(
   pool: pg.Pool,
@@ -76,6 +95,7 @@ export async function storePush(
 ): Promise<Cursor> {
   const base = parseCursor(baseCursor);
   const pushId = randomUUID();
+  const { bytes, starts, lengths } = joinCiphertexts(records);
   const { rows } = await pool.query<PushRow>({
     name: 'push',
     text: PUSH_SQL,
@@ -86,9 +106,10 @@ export async function storePush(
       base.pushId,
       pushId,
       records.map(({ id }) => id),
-      // An array parameter would be escaped and parsed character by character.
-      records.map(({ ciphertext }) => ciphertext).join(','),
+      bytes,
       maxAccountBytes,
+      starts,
+      lengths,
     ],
   });
   const account = getActiveAccount(rows);
