@@ -125,12 +125,12 @@ export const scenes: Scene[] = [
   ),
   createScene(
     'cut-off-banner',
-    openScreen({ deviceData: { syncCutOffReason: 'codeChanged' } }),
+    openScreen({ deviceData: { syncUnlinkReason: 'codeChanged' } }),
     showBanner('codeChanged'),
   ),
   createScene(
     'deleted-banner',
-    openScreen({ deviceData: { syncCutOffReason: 'deleted' } }),
+    openScreen({ deviceData: { syncUnlinkReason: 'deleted' } }),
     showBanner('deleted'),
   ),
   createScene(
@@ -138,8 +138,8 @@ export const scenes: Scene[] = [
     openScreen({ deviceData: { syncLink: LINK } }),
     showBanner('keyMissing'),
   ),
-  createScene('cut-off', openScreen({ deviceData: { syncCutOffReason: 'codeChanged' } })),
-  createScene('deleted', openScreen({ deviceData: { syncCutOffReason: 'deleted' } })),
+  createScene('code-changed', openScreen({ deviceData: { syncUnlinkReason: 'codeChanged' } })),
+  createScene('deleted', openScreen({ deviceData: { syncUnlinkReason: 'deleted' } })),
   createScene(
     'key-missing',
     openScreen({ deviceData: { syncLink: LINK } }),

@@ -35,7 +35,7 @@ function dropNextPushResponse({ transport }: TestDevice): void {
 
 function getDisplayedState({ store, engine }: TestDevice) {
   const { syncLink } = store.getState();
-  const access = { cutOffReason: null, isEntitled: true, isSyncEnabled: true };
+  const access = { unlinkReason: null, isEntitled: true, isSyncEnabled: true };
   return getSyncState({ ...engine.status.getState(), ...access, syncLink });
 }
 

@@ -50,7 +50,7 @@ export const deviceDataSchemas = {
   /** The account that the cursor and the outbox refer to. If it is not the key's, both are reset. */
   syncAccountId: z.nullable(z.string()),
   /** Why the device is no longer linked, until the user dismisses the notice. */
-  syncCutOffReason: z.nullable(z.enum([...RETIRE_REASONS, 'keyMissing'])),
+  syncUnlinkReason: z.nullable(z.enum([...RETIRE_REASONS, 'keyMissing'])),
   /** Added to the device's time in `updatedAt`. It is 0 unless the sync server's time differs. */
   clockOffsetMs: z.number(),
 };
@@ -59,7 +59,7 @@ export type DeviceDataKey = keyof typeof deviceDataSchemas;
 export type DeviceData = { [Key in DeviceDataKey]: z.infer<(typeof deviceDataSchemas)[Key]> };
 export type Preferences = DeviceData['preferences'];
 export type SyncLink = NonNullable<DeviceData['syncLink']>;
-export type CutOffReason = NonNullable<DeviceData['syncCutOffReason']>;
+export type UnlinkReason = NonNullable<DeviceData['syncUnlinkReason']>;
 
 export const DEFAULT_DEVICE_DATA: DeviceData = {
   preferences: {
@@ -75,6 +75,6 @@ export const DEFAULT_DEVICE_DATA: DeviceData = {
   backupSeriesId: null,
   syncLink: null,
   syncAccountId: null,
-  syncCutOffReason: null,
+  syncUnlinkReason: null,
   clockOffsetMs: 0,
 };

@@ -70,7 +70,7 @@ describe('changing the code', () => {
     expect(getRecordsByKey(tablet)).toEqual(getRecordsByKey(laptop));
   });
 
-  it('cuts off the other device, which keeps its records and loses Plus', async () => {
+  it('unlinks the other device, which keeps its records and loses Plus', async () => {
     await phone.engine.changeCode(newCode);
     await phone.engine.requestSync();
 
@@ -78,14 +78,14 @@ describe('changing the code', () => {
 
     expect(laptop.store.getState()).toMatchObject({
       syncLink: null,
-      syncCutOffReason: 'codeChanged',
+      syncUnlinkReason: 'codeChanged',
       linkedEntitlement: null,
     });
     expect(getRecordsByKey(laptop)).toEqual(getRecordsByKey(phone));
     expect(await joinFreshDevice(SAMPLE_SYNC_CODE)).toEqual({ failure: 'codeChanged' });
   });
 
-  it('uploads the changes of a device that was cut off once it has the new code', async () => {
+  it('uploads the changes of an unlinked device once it has the new code', async () => {
     await phone.engine.changeCode(newCode);
     await phone.engine.requestSync();
     await laptop.store.saveRecords({ entries: [ENTRY] });
@@ -96,7 +96,7 @@ describe('changing the code', () => {
 
     await phone.engine.requestSync();
     expect(phone.store.findRecord('entries', 'entry')).toBeDefined();
-    expect(laptop.store.getState().syncCutOffReason).toBeNull();
+    expect(laptop.store.getState().syncUnlinkReason).toBeNull();
   });
 
   it.each([
@@ -171,7 +171,7 @@ describe('deleting the synced data', () => {
     expect(Object.values(server.dump())).toMatchObject([{ storedIds: [], subscriptions: [] }]);
     expect(await phone.keyStore.readSecret()).toBeNull();
     expect([getRecordsByKey(phone), getRecordsByKey(laptop)]).toEqual([records, records]);
-    expect(laptop.store.getState().syncCutOffReason).toBe('deleted');
+    expect(laptop.store.getState().syncUnlinkReason).toBe('deleted');
   });
 
   it('keeps another device from uploading again to an account that the server had lost', async () => {
@@ -203,7 +203,7 @@ it('asks for the code when a system backup restored the storage without the key'
 
   await engine.requestSync();
 
-  expect(store.getState()).toMatchObject({ syncLink: null, syncCutOffReason: 'keyMissing' });
+  expect(store.getState()).toMatchObject({ syncLink: null, syncUnlinkReason: 'keyMissing' });
 });
 
 it('stays linked when the key store fails', async () => {

@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 import type { Cipher } from '../services/cipher';
 import type { KeyStore } from '../services/keyStore';
 import type { AppStore } from '../store/appStore';
-import type { CutOffReason, SyncLink } from '../store/deviceData';
+import type { UnlinkReason, SyncLink } from '../store/deviceData';
 import { updateClockOffset } from './clockOffset';
 import { deriveAccountId } from './encryption/accountKeys';
 import type { SyncCode } from './encryption/syncCode';
@@ -49,7 +49,7 @@ export interface AccountStore {
   /** Retires the account's `retiringCode`, if it has one. */
   finishCodeChange(account: LinkedAccount): Promise<void>;
   /** Leaves the device's records as they are. `reason` is `null` if its user chose to unlink. */
-  unlinkAccount(reason: CutOffReason | null): Promise<void>;
+  unlinkAccount(reason: UnlinkReason | null): Promise<void>;
 }
 
 export function createAccountStore(store: AppStore, services: SyncServices): AccountStore {
@@ -81,9 +81,9 @@ export function createAccountStore(store: AppStore, services: SyncServices): Acc
     await requireStored(store.saveDeviceData('syncAccountId', deriveAccountId(code)));
   }
 
-  async function unlinkAccount(reason: CutOffReason | null): Promise<void> {
+  async function unlinkAccount(reason: UnlinkReason | null): Promise<void> {
     cachedAccount = null;
-    void store.saveDeviceData('syncCutOffReason', reason);
+    void store.saveDeviceData('syncUnlinkReason', reason);
     void store.saveDeviceData('linkedEntitlement', null);
     void store.saveDeviceData('clockOffsetMs', 0);
     void store.saveDeviceData('syncLink', null);
@@ -131,7 +131,7 @@ export function createAccountStore(store: AppStore, services: SyncServices): Acc
     async linkAccount(secret, firstSyncStep) {
       const account = await saveSecret(secret);
       await startFirstSync(secret.code, firstSyncStep);
-      await store.saveDeviceData('syncCutOffReason', null);
+      await store.saveDeviceData('syncUnlinkReason', null);
       return account;
     },
     async finishCodeChange({ code, deviceId, retiringCode, retiredCodes = [] }) {

@@ -1,8 +1,8 @@
-import type { CutOffReason, SyncLink } from '../store/deviceData';
+import type { UnlinkReason, SyncLink } from '../store/deviceData';
 import type { SyncStatus } from './syncEngine';
 import type { SyncFailure } from './syncErrors';
 
-/** What the user is told about sync. A `CutOffReason` is the state of a device that was cut off. */
+/** What the user is told about sync. An `UnlinkReason` is the state of a device that was unlinked. */
 export type SyncState =
   | 'notSetUp'
   | 'locked'
@@ -13,18 +13,18 @@ export type SyncState =
   | 'syncing'
   | 'synced'
   | SyncFailure
-  | CutOffReason;
+  | UnlinkReason;
 
 export interface SyncStateInput extends Pick<SyncStatus, 'result' | 'progress' | 'isChangingCode'> {
   syncLink: SyncLink | null;
-  cutOffReason: CutOffReason | null;
+  unlinkReason: UnlinkReason | null;
   isEntitled: boolean;
   isSyncEnabled: boolean;
 }
 
 export function getSyncState(input: SyncStateInput): SyncState {
   const { syncLink, result, progress, isEntitled } = input;
-  if (!syncLink) return input.cutOffReason ?? (isEntitled ? 'notSetUp' : 'locked');
+  if (!syncLink) return input.unlinkReason ?? (isEntitled ? 'notSetUp' : 'locked');
   if (!input.isChangingCode && !isEntitled) return 'locked';
   if (!input.isChangingCode && !input.isSyncEnabled) return 'off';
   // Progress shows that a retry has got past the last failure.

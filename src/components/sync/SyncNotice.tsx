@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAppStore, useStoreState } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
-import { dismissCutOffReason, dismissUnreadableRows } from '../../store/actions/syncActions';
+import { dismissUnlinkReason, dismissUnreadableRows } from '../../store/actions/syncActions';
 import { Notice } from '../ui/Notice';
 import { useSyncEngine, useSyncState } from './useSync';
 
@@ -20,7 +20,7 @@ export function UnreadableRowsNotice() {
   );
 }
 
-/** The banner that shows for as long as sync is failing, and after the device was cut off. */
+/** The banner that shows for as long as sync is failing, and after the device was unlinked. */
 export function SyncNotice() {
   const store = useAppStore();
   const navigation = useNavigation();
@@ -51,7 +51,7 @@ export function SyncNotice() {
           message={message}
           actions={[
             { label: t('sync.enterCode'), onPress: () => navigation.navigate('JoinSync') },
-            { label: t('sync.dismiss'), onPress: () => dismissCutOffReason(store) },
+            { label: t('sync.dismiss'), onPress: () => dismissUnlinkReason(store) },
           ]}
         />
       );

@@ -32,7 +32,7 @@ export function useSyncState(): SyncState {
   return getSyncState({
     ...useSyncStatus(),
     syncLink: useStoreState((state) => state.syncLink),
-    cutOffReason: useStoreState((state) => state.syncCutOffReason),
+    unlinkReason: useStoreState((state) => state.syncUnlinkReason),
     isSyncEnabled: useStoreState((state) => state.preferences.syncEnabled),
     isEntitled: useIsEntitled(),
   });

@@ -1,7 +1,7 @@
 import type { AppStore } from '../appStore';
 
-export function dismissCutOffReason(store: AppStore): Promise<boolean> {
-  return store.saveDeviceData('syncCutOffReason', null);
+export function dismissUnlinkReason(store: AppStore): Promise<boolean> {
+  return store.saveDeviceData('syncUnlinkReason', null);
 }
 
 export function dismissUnreadableRows(store: AppStore): Promise<boolean> {

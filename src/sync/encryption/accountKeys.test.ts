@@ -1,6 +1,6 @@
 import { deriveAccountKeys } from './accountKeys';
 
-// The expected values come from Python's `hmac`. A change here cuts off every existing account.
+// The expected values come from Python's `hmac`. A change here invalidates every existing account.
 const keys = deriveAccountKeys('000G40R40M30E209185GR38E1YZ4');
 
 it('derives the access token with HKDF-SHA256', () => {
