@@ -3,7 +3,8 @@ const { getDefaultConfig } = require('expo/metro-config');
 const config = getDefaultConfig(__dirname);
 
 // A phone evaluates a module on the first use of one of its exports, not at launch. A module that
-// is imported for a side effect therefore needs a bare `import 'name'`.
+// is imported for a side effect therefore needs a bare `import 'name'`. A browser evaluates all at
+// launch, because the floating window copies the style rules once.
 config.transformer.getTransformOptions = async (_entryPoints, { platform }) => ({
   transform: { experimentalImportSupport: true, inlineRequires: platform !== 'web' },
 });
