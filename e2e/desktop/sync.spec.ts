@@ -86,8 +86,14 @@ test('links two browser profiles through the server', async ({ page: laptop, bro
     await expect(getButton(laptop, 'Stop Tests')).toBeVisible();
   });
 
-  await test.step('the laptop exports a PDF after a restart', async () => {
+  await test.step('the laptop still syncs after a restart', async () => {
     await laptop.reload();
+    await phone.clock.setSystemTime('2027-01-14T17:15+01:00');
+    await getButton(phone, 'Stop').click();
+    await expect(getButton(laptop, 'Start Tests')).toBeVisible();
+  });
+
+  await test.step('the laptop exports a PDF', async () => {
     await openExport(laptop, t, { format: 'pdf', mode: 'week' });
     await getButton(laptop, 'Export PDF').click();
     await expect(laptop.locator('iframe').contentFrame().locator('body')).toContainText('Marking');
