@@ -1,16 +1,11 @@
-import fc from 'fast-check';
-import { setClock, syncDevices } from '../../../test/mergeDevices';
+import { setClock } from '../../../test/mergeDevices';
 import { CATEGORIES, CATEGORY_IDS, createAbsence, BERLIN } from '../../../test/records';
-import { createSeededStore } from '../../../test/stores';
-import { formatSuggestion, listOpenSuggestions } from '../../../test/suggestions';
+import { listOpenSuggestions } from '../../../test/suggestions';
 import { createSlot, listSlotTimes } from '../../../test/timetable';
-import { HOLIDAY_RULES, ROTATION_WEEKS, TIMETABLE_ROTATIONS } from '../../domain/records/records';
-import { addDays, getWeekRange } from '../../domain/time/calendarDate';
+import { createDevice, enterSlot, listSuggested } from '../../../test/timetableDevices';
 import { setDeviceTimeZone } from '../../domain/time/localTime';
 import { createWeekLookup } from '../../domain/timetable/rotation';
-import { listTimetableSlots } from '../../domain/timetable/slotLookup';
 import {
-  addSlots,
   addTimetable,
   decideSuggestions,
   editSlot,
@@ -31,18 +26,6 @@ beforeEach(() => {
   jest.useFakeTimers();
   setClock(`${FRIDAY} 16:00`);
 });
-
-async function createDevice(timetableSlots = [], records = {}) {
-  return (await createSeededStore({ timetableSlots, ...records })).store;
-}
-
-function enterSlot(store, slot, dates) {
-  return addSlots(store, [{ ...slot, id: store.createId() }], dates);
-}
-
-function listSuggested(store, fromDate, toDate) {
-  return listOpenSuggestions(store, fromDate, toDate).map(formatSuggestion);
-}
 
 it('suggests nothing for four confirmed weeks after "This week is" changes', async () => {
   const store = await createDevice([
@@ -159,118 +142,4 @@ it("counts back from this week's letter when a first entry's rotation pauses", a
 
   const weeks = ['2026-12-21', '2026-12-28', FRIDAY].map(createWeekLookup(store.getState()));
   expect(weeks).toEqual(['b', 'a', 'b']);
-});
-
-describe('on two devices', () => {
-  it('has one slot and one entry after both entered and confirmed the same lesson', async () => {
-    const devices = [await createDevice(), await createDevice()];
-    for (const store of devices) {
-      await enterSlot(store, MONDAY_SLOT, { fromDate: '2027-01-11', todayDate: FRIDAY });
-      decideSuggestions(store, listOpenSuggestions(store, '2027-01-11'), 'confirmed');
-    }
-
-    await syncDevices(...devices);
-
-    expect(devices[0].getState().timetableSlots).toHaveLength(1);
-    expect(devices[0].getState().entries.byMonth.get('2027-01')).toHaveLength(1);
-  });
-
-  it('deletes a slot together with the equal one that the other device edited', async () => {
-    const otherSlot = createSlot(1, '09:00-09:45');
-    const [first, second] = [await createDevice([MONDAY_SLOT]), await createDevice([otherSlot])];
-    await editSlot(second, otherSlot, MONDAY_SLOT, FRIDAY);
-    await syncDevices(first, second);
-    expect(listSlotTimes(first, '2027-01-18')).toEqual(['08:00-08:45']);
-
-    await removeSlots(first, listTimetableSlots(first.getState(), FRIDAY), FRIDAY);
-
-    expect(listSlotTimes(first, '2027-01-18')).toEqual([]);
-  });
-
-  it('has one later timetable after both prepared it', async () => {
-    const devices = [await createDevice([MONDAY_SLOT]), await createDevice([MONDAY_SLOT])];
-    for (const store of devices) await addTimetable(store, FROM_FEBRUARY, 'copy');
-
-    await syncDevices(...devices);
-
-    expect(devices[0].getState().timetables).toHaveLength(1);
-    expect(listSlotTimes(devices[0], '2027-02-01')).toEqual(['08:00-08:45']);
-  });
-
-  it('applies the later of two edits of one slot from its date', async () => {
-    const [first, second] = [await createDevice([MONDAY_SLOT]), await createDevice([MONDAY_SLOT])];
-    await editSlot(first, MONDAY_SLOT, createSlot(1, '09:00-10:00'), FRIDAY);
-    setClock('2027-01-20 16:00');
-    await editSlot(second, MONDAY_SLOT, createSlot(1, '11:00-12:00'), '2027-01-20');
-
-    await syncDevices(first, second);
-
-    expect(
-      ['2027-01-11', '2027-01-18', '2027-01-25'].map((date) => listSlotTimes(first, date)),
-    ).toEqual([['08:00-08:45'], ['09:00-10:00'], ['11:00-12:00']]);
-  });
-});
-
-describe('a change made today', () => {
-  const FIRST_DATE = '2026-12-14';
-  const slotFields = fc
-    .record({
-      weekday: fc.integer({ min: 1, max: 3 }),
-      hour: fc.integer({ min: 8, max: 10 }),
-      rotation: fc.constantFrom(...TIMETABLE_ROTATIONS),
-    })
-    .map(({ weekday, hour, rotation }) =>
-      createSlot(weekday, `${hour}:00-${hour}:45`, { rotation }),
-    );
-  const step = fc.record({
-    dayCount: fc.integer({ min: 0, max: 6 }),
-    kind: fc.constantFrom('add', 'add', 'edit', 'remove', 'clear', 'copy', 'empty', 'week', 'rule'),
-    fields: slotFields,
-    index: fc.nat(5),
-    week: fc.constantFrom(...ROTATION_WEEKS),
-    rule: fc.constantFrom(...HOLIDAY_RULES),
-  });
-
-  function applyStep(store, { kind, fields, index, week, rule }, todayDate) {
-    const dates = { fromDate: todayDate, todayDate };
-    const slots = listTimetableSlots(store.getState(), todayDate);
-    const slot = slots[index % slots.length];
-    if (kind === 'week') return saveCurrentWeek(store, week, dates);
-    if (kind === 'rule') return saveHolidayRule(store, rule, dates);
-    if (kind === 'copy' || kind === 'empty')
-      return addTimetable(store, { fromDate: addDays(todayDate, index + 1), todayDate }, kind);
-    if (kind === 'add' || !slot) return enterSlot(store, fields, dates);
-    if (kind === 'edit') return editSlot(store, slot, fields, todayDate);
-    return removeSlots(store, kind === 'clear' ? slots : [slot], todayDate);
-  }
-
-  it("never alters an earlier date's suggestions", async () => {
-    const absences = [createAbsence('holiday', '2026-12-28', { endDate: '2027-01-01' })];
-    const property = fc.asyncProperty(
-      fc.array(step, { minLength: 8, maxLength: 16 }),
-      async (steps) => {
-        const store = await createDevice(
-          [MONDAY_SLOT, createSlot(2, '08:00-08:45', { rotation: 'a' })],
-          { absences },
-        );
-        let todayDate = addDays(FIRST_DATE, 7);
-        for (const item of steps) {
-          todayDate = addDays(todayDate, item.dayCount);
-          setClock(`${todayDate} 16:00`);
-          // "This week is" names the whole of this week.
-          const lastDate = addDays(
-            item.kind === 'week' ? getWeekRange(todayDate).fromDate : todayDate,
-            -1,
-          );
-          const before = listSuggested(store, FIRST_DATE, lastDate);
-
-          await applyStep(store, item, todayDate);
-
-          expect(listSuggested(store, FIRST_DATE, lastDate)).toEqual(before);
-        }
-      },
-    );
-
-    await fc.assert(property, { seed: 1, numRuns: 50 });
-  });
 });
