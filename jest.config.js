@@ -12,6 +12,19 @@ const LAZY_PACKAGES = 'react-native-|@react-navigation/|@expo/ui/|expo-';
 const sharedOptions = {
   modulePathIgnorePatterns: ['<rootDir>/(.*/)?dist/', '<rootDir>/(ios|android|server)/'],
   clearMocks: true,
+  // Reading a global is slow in Jest's sandbox, so these are passed to each module as parameters.
+  // `Symbol` cannot be one, because react-native-svg declares a class of that name.
+  sandboxInjectedGlobals: [
+    'Array',
+    'Error',
+    'Map',
+    'Math',
+    'Number',
+    'Object',
+    'Set',
+    'String',
+    'globalThis',
+  ],
 };
 
 /**
@@ -23,8 +36,8 @@ function createPhoneTransform(platform) {
     SOURCE_FILES
   ];
   const caller = { ...options.caller, engine: 'hermes', supportsReactCompiler: true };
-  const appOptions = { ...options, caller };
-  const libraryOptions = { ...options, caller: { ...caller, isNodeModule: true } };
+  const appOptions = { ...options, babelrc: false, caller };
+  const libraryOptions = { ...appOptions, caller: { ...caller, isNodeModule: true } };
   const lazyImports = { extends: require.resolve('./test/lazyImports.babel.js') };
   return {
     [`/node_modules/(${LAZY_PACKAGES}).*${SOURCE_FILES}`]: [
@@ -58,13 +71,17 @@ function createPhoneProject(platform) {
 
 /** @type {import('jest').Config} */
 module.exports = {
-  // Without a cache, a worker's first test also compiles the modules that it loads.
-  testTimeout: 180_000,
+  // The default reserves a core for the main process, which is mostly idle.
+  maxWorkers: '100%',
+  testSequencer: '<rootDir>/test/sequencer.js',
+  testTimeout: 60_000,
   projects: [
     {
       ...sharedOptions,
       displayName: 'unit',
       testEnvironment: 'node',
+      // Without an engine, Expo's preset compiles classes and async functions to slower code.
+      transform: { [SOURCE_FILES]: ['babel-jest', { caller: { engine: 'hermes' } }] },
       transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES})/)`],
       testMatch: ['**/*.test.ts'],
       setupFilesAfterEnv: ['<rootDir>/test/failOnConsole.ts'],
