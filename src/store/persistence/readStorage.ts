@@ -40,9 +40,6 @@ interface ReadValues extends RecordValues {
   journalWrites: ValueWrite[];
 }
 
-/** Earlier builds stored `syncUnlinkReason` under this name. The current name takes precedence. */
-const FORMER_UNLINK_REASON_NAME = 'syncCutOffReason';
-
 const storedValueSchema = z.partial(z.object({ ...recordListSchemas, ...deviceDataSchemas }));
 
 export async function listNames(storage: KeyValueStorage): Promise<string[]> {
@@ -65,11 +62,6 @@ function readTexts(storage: KeyValueStorage, names: readonly string[], logger: L
 /** Adds `data` to `values` if it is valid under `name`, and returns whether it was. */
 function addValue(values: ReadValues, name: string, data: unknown, version: number): boolean {
   if (name === JOURNAL_NAME) return addJournal(values, data);
-  if (name === FORMER_UNLINK_REASON_NAME) {
-    return (
-      'syncUnlinkReason' in values.deviceData || addValue(values, 'syncUnlinkReason', data, version)
-    );
-  }
   const month = parsePartitionName(name);
   if (version === 1 && (month !== null || FORMAT_1_TYPES.some((type) => type === name))) {
     values.format1Values.set(name, data);
