@@ -85,6 +85,15 @@ it('asks again after Undo', async () => {
   expect(screen.getByText('3 days')).toBeOnTheScreen();
 });
 
+it('offers Undo after the last day', async () => {
+  await openCatchUp({ timetableSlots: [] });
+  await press('I did not work on the 3 days without slots');
+
+  await press('Undo');
+
+  expect(screen.getByText('3 days')).toBeOnTheScreen();
+});
+
 it('asks again after a press on the day’s page', async () => {
   await openCatchUp();
   await press(/^I did not work, Wednesday/);

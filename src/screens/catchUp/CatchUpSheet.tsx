@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { FlatList } from 'react-native';
 import { useMissedDays } from '../../components/entries/useMissedDays';
-import { Sheet, SheetFooter, SheetFrame, useSheetScrollProps } from '../../components/layout/Sheet';
+import { SheetFooter, SheetFrame, useSheetScrollProps } from '../../components/layout/Sheet';
 import { useSuggestionDecision } from '../../components/timetable/useSuggestions';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
@@ -48,17 +48,7 @@ export function CatchUpSheet({ navigation }: ScreenProps<'CatchUp'>) {
     return `${t('common.weekNumber', { number: getIsoWeek(date).weekNumber })} · ${formatDateRange(week)}`;
   }
 
-  if (days.length === 0) {
-    return (
-      <Sheet title={t('catchUp.title')}>
-        <EmptyState
-          icon="checkCircle"
-          title={t('catchUp.done.title')}
-          message={t('catchUp.done.message')}
-        />
-      </Sheet>
-    );
-  }
+  // One frame holds both states, because a frame that mounts hides the toast with Undo.
   return (
     <SheetFrame title={t('catchUp.title')}>
       <FlatList
@@ -66,7 +56,14 @@ export function CatchUpSheet({ navigation }: ScreenProps<'CatchUp'>) {
         data={days}
         keyExtractor={({ date }) => date}
         initialNumToRender={INITIAL_CARD_COUNT}
-        ListHeaderComponent={<CatchUpSummary days={days} />}
+        ListHeaderComponent={days.length > 0 ? <CatchUpSummary days={days} /> : undefined}
+        ListEmptyComponent={
+          <EmptyState
+            icon="checkCircle"
+            title={t('catchUp.done.title')}
+            message={t('catchUp.done.message')}
+          />
+        }
         ListFooterComponent={
           emptyDates.length > 1 ? (
             <Button
