@@ -1,4 +1,5 @@
-import { useMemo, useRef } from 'react';
+import { useMemo } from 'react';
+import { useConfirmation } from '../../components/layout/useConfirmation';
 import { Button } from '../../components/ui/Button';
 import { Row } from '../../components/ui/Row';
 import { RowGroup } from '../../components/ui/RowGroup';
@@ -10,7 +11,6 @@ import {
   listImports,
 } from '../../domain/imports/importHistory';
 import { deviceTimeZone, toLocalTime, toMoment } from '../../domain/time/localTime';
-import { useServices } from '../../hooks/useServices';
 import { useAppStore, useStoreState } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import { undoImport } from '../../store/actions/importActions';
@@ -18,17 +18,14 @@ import { listAllEntries } from '../../store/entryIndex';
 
 export function EarlierImports() {
   const store = useAppStore();
-  const { dialogs } = useServices();
+  const requestConfirmation = useConfirmation();
   const { t, formatDate } = useLocale();
   const showToast = useToast();
   const imports = useStoreState((state) => state.imports);
   const entries = useStoreState((state) => state.entries);
   const items = useMemo(() => listImports(imports, listAllEntries(entries)), [imports, entries]);
-  const isDialogOpenRef = useRef(false);
 
   async function requestUndo({ record, entryCount, noteCount }: ImportListItem): Promise<void> {
-    if (isDialogOpenRef.current) return;
-    isDialogOpenRef.current = true;
     const startDate = findRestoredTrackingStart(record, store.getState().workSchedules);
     const sentences = [
       entryCount > 0 &&
@@ -36,14 +33,13 @@ export function EarlierImports() {
       noteCount > 0 && t('imports.history.removesNotes', { count: noteCount }),
       startDate && t('imports.history.restoresStart', { date: formatDate(startDate, 'medium') }),
     ];
-    const isConfirmed = await dialogs.requestConfirmation({
+    const isConfirmed = await requestConfirmation({
       title: t('imports.history.confirmTitle'),
       message: sentences.filter(Boolean).join(' '),
       confirmLabel: t('imports.history.confirm'),
       cancelLabel: t('common.cancel'),
       isDestructive: true,
     });
-    isDialogOpenRef.current = false;
     if (isConfirmed && (await undoImport(store, record.id)))
       showToast({ message: t('imports.history.undone') });
   }
