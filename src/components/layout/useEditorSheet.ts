@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { useStoreState } from '../../hooks/useStoreState';
+import { useAppStore, useStoreState } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { ConfirmationRequest } from '../../services/dialogs';
 import { useConfirmation, useDiscardConfirmation } from './useConfirmation';
@@ -11,6 +11,12 @@ type ConfirmationPrompt = Pick<ConfirmationRequest, 'title' | 'message'>;
 export interface EditorSheet {
   /** Runs `write`, and closes the sheet once it is stored, at once or after a retry. */
   submit: (write: Write) => Promise<void>;
+  /**
+   * Like `submit`, for the draft of an existing record. It skips `write` while the draft is
+   * unchanged, since that would overwrite another device's edit.
+   */
+  submitChanges: (write: Write) => Promise<void>;
+  confirmDeletion: (prompt: ConfirmationPrompt) => Promise<boolean>;
   /** Prompts for confirmation, then submits `write`. */
   submitDeletion: (prompt: ConfirmationPrompt, write: Write) => Promise<void>;
 }
@@ -18,6 +24,7 @@ export interface EditorSheet {
 /** Prompts before a sheet closes with changes to `draft`, which holds its fields as plain data. */
 export function useEditorSheet(draft: unknown): EditorSheet {
   const navigation = useNavigation();
+  const store = useAppStore();
   const isFocused = useIsFocused();
   const requestConfirmation = useConfirmation();
   const confirmDiscard = useDiscardConfirmation();
@@ -46,11 +53,18 @@ export function useEditorSheet(draft: unknown): EditorSheet {
     setPhase('submitted');
   }
 
-  async function submitDeletion(prompt: ConfirmationPrompt, write: Write): Promise<void> {
-    const labels = { confirmLabel: t('common.delete'), cancelLabel: t('common.cancel') };
-    if (await requestConfirmation({ ...prompt, ...labels, isDestructive: true }))
-      await submit(write);
+  function submitChanges(write: Write): Promise<void> {
+    return submit(isDirty ? write : store.flushWrites);
   }
 
-  return { submit, submitDeletion };
+  function confirmDeletion(prompt: ConfirmationPrompt): Promise<boolean> {
+    const labels = { confirmLabel: t('common.delete'), cancelLabel: t('common.cancel') };
+    return requestConfirmation({ ...prompt, ...labels, isDestructive: true });
+  }
+
+  async function submitDeletion(prompt: ConfirmationPrompt, write: Write): Promise<void> {
+    if (await confirmDeletion(prompt)) await submit(write);
+  }
+
+  return { submit, submitChanges, confirmDeletion, submitDeletion };
 }

@@ -32,6 +32,7 @@ export function AbsenceForm({ initialAbsence, isNew, pressedDate }: AbsenceFormP
   const editor = useAbsenceDraft(initialAbsence, pressedDate);
   const { scope, draft, absence, changeDraft } = editor;
   const sheet = useEditorSheet(editor.drafts);
+  const submit = isNew ? sheet.submit : sheet.submitChanges;
   const hasValidDates = findRangeError(toDateRange(draft)) === null;
   const periodSummary = [
     formatAbsenceType(initialAbsence, locale),
@@ -54,7 +55,7 @@ export function AbsenceForm({ initialAbsence, isNew, pressedDate }: AbsenceFormP
       action={{
         label: t('common.save'),
         isDisabled: !hasValidDates || absence.note.length > MAX_NOTE_LENGTH,
-        onPress: () => void sheet.submit(() => saveAbsences(store, editor.listSavedRecords())),
+        onPress: () => void submit(() => saveAbsences(store, editor.listSavedRecords())),
       }}
     >
       {pressedDate && (

@@ -77,7 +77,8 @@ export function AdjustmentEditorSheet({ route }: ScreenProps<'AdjustmentEditor'>
 
   function submitAdjustment(): void {
     setShowsEmptyErrors(true);
-    if (fields) void sheet.submit(() => saveAdjustment(store, id, fields));
+    const submit = original ? sheet.submitChanges : sheet.submit;
+    if (fields) void submit(() => saveAdjustment(store, id, fields));
   }
 
   return (

@@ -62,7 +62,8 @@ export function BudgetEditorSheet({ route }: ScreenProps<'BudgetEditor'>) {
 
   function saveDraft(): void {
     setIsSaveAttempted(true);
-    if (fields) void sheet.submit(() => saveBudget(store, id, fields));
+    const submit = original ? sheet.submitChanges : sheet.submit;
+    if (fields) void submit(() => saveBudget(store, id, fields));
   }
 
   function requestDeletion(budget: Budget): void {

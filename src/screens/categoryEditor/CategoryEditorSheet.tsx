@@ -47,6 +47,7 @@ export function CategoryEditorSheet({ navigation, route }: ScreenProps<'Category
   );
   const [isNameEdited, setIsNameEdited] = useState(false);
   const sheet = useEditorSheet(draft);
+  const submit = original ? sheet.submitChanges : sheet.submit;
   const isRunning = useStoreState((state) => state.entries.running?.categoryId === id);
 
   const color = getCategoryColor(draft.colour, scheme);
@@ -54,20 +55,21 @@ export function CategoryEditorSheet({ navigation, route }: ScreenProps<'Category
   const nameError = findCategoryNameError(draft.name, id, categories);
   const isLastCategory = categories.every((category) => category.id === id);
 
-  function requestDeletion({ name }: Category): void {
-    if (isCategoryInUse(store.getState(), id)) {
-      navigation.replace('MoveEntries', { categoryId: id });
-      return;
-    }
+  function confirmDeletion({ name }: Category): Promise<boolean> {
     const deletion = { categoryId: id, target: undefined, categories };
     const budgetEffects = describeDeletionEffects(store.getState().budgets, deletion, locale);
-    void sheet.submitDeletion(
-      {
-        title: t('categories.deleteTitle', { name }),
-        message: [t('categories.editor.deleteMessage'), ...budgetEffects].join(' '),
-      },
-      () => deleteCategory(store, id, null),
-    );
+    return sheet.confirmDeletion({
+      title: t('categories.deleteTitle', { name }),
+      message: [t('categories.editor.deleteMessage'), ...budgetEffects].join(' '),
+    });
+  }
+
+  async function requestDeletion(category: Category): Promise<void> {
+    const isInUse = () => isCategoryInUse(store.getState(), id);
+    if (!isInUse() && !(await confirmDeletion(category))) return;
+    // Sync or a widget can add an entry while the dialog is open.
+    if (isInUse()) navigation.replace('MoveEntries', { categoryId: id });
+    else await sheet.submit(() => deleteCategory(store, id, null));
   }
 
   return (
@@ -76,7 +78,7 @@ export function CategoryEditorSheet({ navigation, route }: ScreenProps<'Category
       action={{
         label: t('common.save'),
         isDisabled: nameError !== null,
-        onPress: () => sheet.submit(() => saveCategory(store, id, draft)),
+        onPress: () => submit(() => saveCategory(store, id, draft)),
       }}
     >
       <Section title={t('categories.editor.name')}>

@@ -50,16 +50,17 @@ export function MoveEntriesSheet({ route }: ScreenProps<'MoveEntries'>) {
     locale,
   );
 
-  function requestDeletion(): void {
+  async function requestDeletion(): Promise<void> {
     if (!target) return;
     const values = { name, records: usageText, target: target.name };
-    void sheet.submitDeletion(
-      {
-        title: t('categories.deleteTitle', { name }),
-        message: [t('categories.move.confirmation', values), ...budgetEffects].join(' '),
-      },
-      () => deleteCategory(store, categoryId, target.id),
-    );
+    const isConfirmed = await sheet.confirmDeletion({
+      title: t('categories.deleteTitle', { name }),
+      message: [t('categories.move.confirmation', values), ...budgetEffects].join(' '),
+    });
+    // Another device can delete `target` while the dialog is open.
+    const hasTarget = store.getState().categories.some(({ id }) => id === target.id);
+    if (isConfirmed && hasTarget)
+      await sheet.submit(() => deleteCategory(store, categoryId, target.id));
   }
 
   const archiveAction = source && {

@@ -58,7 +58,8 @@ export function ScheduleEditorSheet({ route }: ScreenProps<'ScheduleEditor'>) {
   const schedule = terms && !dateCheck.error ? { ...target, ...terms } : null;
 
   function submitSchedule(): void {
-    if (schedule) void sheet.submit(() => saveSchedule(store, schedule));
+    const submit = target.id === original.id ? sheet.submitChanges : sheet.submit;
+    if (schedule) void submit(() => saveSchedule(store, schedule));
   }
 
   function submitDeletion(): void {

@@ -52,17 +52,17 @@ export function SlotEditorSheet({ route }: ScreenProps<'SlotEditor'>) {
   const currentWeek = useStoreState((state) => createWeekLookup(state)(todayDate));
   const { slots, isFirstEntry, initialFromDate } = useTimetableSnapshot(route.params.fromDate);
   const original = slots.find(({ id }) => id === slotId);
-  const [initialDraft] = useState(() => {
+  const [draft, setDraft] = useState(() => {
     const slot = original ?? {
       ...createNextSlot(store.getState(), slots, fields?.weekday),
       ...fields,
     };
     return toSlotDraft(slot, initialFromDate);
   });
-  const [draft, setDraft] = useState(initialDraft);
   // The ids are fixed, so that saving again after a failed write adds no second slot.
   const [idPrefix] = useState(store.createId);
   const sheet = useEditorSheet(draft);
+  const submit = original ? sheet.submitChanges : sheet.submit;
   const error = findSlotDraftError(
     draft,
     slots.filter((slot) => slot !== original),
@@ -81,9 +81,7 @@ export function SlotEditorSheet({ route }: ScreenProps<'SlotEditor'>) {
       return addSlots(store, newSlots, { fromDate, todayDate });
     }
     const [editedSlot] = draftSlots;
-    // Saving an unchanged slot would overwrite another device's edit.
-    if (!editedSlot || draft === initialDraft) return store.flushWrites();
-    return editSlot(store, original, editedSlot, fromDate);
+    return editedSlot ? editSlot(store, original, editedSlot, fromDate) : store.flushWrites();
   }
 
   return (
@@ -92,7 +90,7 @@ export function SlotEditorSheet({ route }: ScreenProps<'SlotEditor'>) {
       action={{
         label: t('common.save'),
         isDisabled: error !== null,
-        onPress: () => sheet.submit(writeDraft),
+        onPress: () => submit(writeDraft),
       }}
     >
       <SlotTimeFields draft={draft} error={error} isNew={!original} onChange={changeDraft} />

@@ -29,7 +29,10 @@ export function NewTimetableSheet({ route }: ScreenProps<'NewTimetable'>) {
     return original?.validFromDate ?? addDays(getWeekRange(lastDate).toDate, 1);
   });
   const [content, setContent] = useState<(typeof CONTENTS)[number]>('copy');
+  // After a failed write, the timetable has already moved in memory.
+  const [savedDate, setSavedDate] = useState(fromDate);
   const sheet = useEditorSheet({ fromDate, content });
+  const submit = original ? sheet.submitChanges : sheet.submit;
 
   function findDateError(): string | undefined {
     if (original && fromDate <= todayDate) return t('timetable.new.notLater');
@@ -38,10 +41,12 @@ export function NewTimetableSheet({ route }: ScreenProps<'NewTimetable'>) {
   }
 
   const error = findDateError();
-  const saveTimetable = () =>
-    original
-      ? moveTimetable(store, original, fromDate)
-      : addTimetable(store, { fromDate, todayDate }, content);
+
+  function saveTimetable(): Promise<boolean> {
+    if (!original) return addTimetable(store, { fromDate, todayDate }, content);
+    setSavedDate(fromDate);
+    return moveTimetable(store, savedDate, fromDate);
+  }
 
   return (
     <Sheet
@@ -49,7 +54,7 @@ export function NewTimetableSheet({ route }: ScreenProps<'NewTimetable'>) {
       action={{
         label: t('common.save'),
         isDisabled: error !== undefined,
-        onPress: () => sheet.submit(saveTimetable),
+        onPress: () => submit(saveTimetable),
       }}
     >
       <Section footer={t('timetable.new.hint')}>

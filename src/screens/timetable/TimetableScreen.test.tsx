@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { CATEGORY_IDS, createEntry } from '../../../test/records';
 import { fillField, press, renderApp } from '../../../test/renderApp';
 import { createSchoolDay, createSlot, listSlotTimes } from '../../../test/timetable';
-import { addTimetable } from '../../store/actions/timetableActions';
+import { addTimetable, deleteTimetable } from '../../store/actions/timetableActions';
 
 const MONDAY_LESSON = { timetableSlots: [createSlot(1, '08:00-09:30')] };
 
@@ -236,6 +236,36 @@ describe('a later timetable', () => {
 
     expect(listSlotTimes(store, '2027-02-05')).toEqual([]);
     expect(listSlotTimes(store, '2027-02-12')).toEqual(['08:00-09:30']);
+  });
+
+  it.each(['2027-02-08', '2027-02-15'])(
+    'keeps its slots when it is saved for %s after a failed move',
+    async (date) => {
+      const { store, storage } = await prepareTimetable('An empty week');
+      await press('Add Friday 08:00–09:30');
+      await press(/^Start date/);
+      await fillField('Applies from', '2027-02-08');
+      storage.isFull = true;
+      await press('Save');
+      storage.isFull = false;
+
+      await fillField('Applies from', date);
+      await press('Save');
+
+      expect(store.getState().timetables).toMatchObject([{ validFromDate: date }]);
+      expect(listSlotTimes(store, '2027-02-19')).toEqual(['08:00-09:30']);
+    },
+  );
+
+  it('does not return when another device deletes it before a move', async () => {
+    const { store } = await prepareTimetable('An empty week');
+    await press(/^Start date/);
+    await fillField('Applies from', '2027-02-08');
+    await act(() => deleteTimetable(store, store.getState().timetables[0]));
+
+    await press('Save');
+
+    expect(store.getState().timetables).toEqual([]);
   });
 
   it('gives way to the current one when it is deleted', async () => {

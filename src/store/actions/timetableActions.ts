@@ -76,19 +76,17 @@ export function addTimetable(
   return store.saveRecords(planNewTimetable(state, slots, fromDate, sourceDate));
 }
 
-/** Moves the start of a timetable that does not apply yet. */
+/** Moves the later timetable that starts on `previousDate`, unless it has been deleted. */
 export function moveTimetable(
   store: AppStore,
-  timetable: Timetable,
+  previousDate: CalendarDate,
   fromDate: CalendarDate,
 ): Promise<boolean> {
   const state = store.getState();
+  const timetable = state.timetables.find(({ validFromDate }) => validFromDate === previousDate);
+  if (!timetable) return store.flushWrites();
   const deleted = planTimetableDeletion(state, [timetable]);
-  const added = planNewTimetable(
-    state,
-    listTimetableSlots(state, timetable.validFromDate),
-    fromDate,
-  );
+  const added = planNewTimetable(state, listTimetableSlots(state, previousDate), fromDate);
   return store.saveRecords({
     timetables: upsertRecords(deleted.timetables, added.timetables),
     timetableSlots: upsertRecords(deleted.timetableSlots, added.timetableSlots),
