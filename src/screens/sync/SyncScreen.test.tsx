@@ -149,7 +149,9 @@ describe('with an account', () => {
     await press(/^Delete synced data/);
 
     expect(getHeading('Not set up')).toBeOnTheScreen();
-    expect(Object.values(server.dump())).toMatchObject([{ retireReason: 'deleted', rows: [] }]);
+    expect(Object.values(server.dump())).toMatchObject([
+      { retireReason: 'deleted', storedIds: [] },
+    ]);
   });
 
   it('stays linked and displays an error if the deletion fails', async () => {
