@@ -21,7 +21,7 @@ export const scenes: Scene[] = [
       await openApp(page, { data: 'fresh' });
       await delayStorage(page, 1000);
       await restoreEntries(page, t, 5000);
-      await page.locator('[role=progressbar][aria-valuenow="3"]').waitFor();
+      await page.locator('[role=progressbar][aria-valuenow="3"]').first().waitFor();
     },
   },
   {

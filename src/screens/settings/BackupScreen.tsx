@@ -92,8 +92,6 @@ export function BackupScreen() {
         <RowGroup>
           <ShareBackupRow />
           {files.saveTextFile && <SaveBackupRow />}
-          {hasQuarantinedValues && <RawDataRow />}
-          {hasQuarantinedValues && <DeleteDamagedDataRow />}
         </RowGroup>
       </Section>
       <RowGroup>
@@ -111,6 +109,12 @@ export function BackupScreen() {
           onPress={() => navigation.navigate('ImportHours')}
         />
       </RowGroup>
+      {hasQuarantinedValues && (
+        <RowGroup>
+          <RawDataRow />
+          <DeleteDamagedDataRow />
+        </RowGroup>
+      )}
     </Screen>
   );
 }

@@ -114,6 +114,17 @@ describe('a storage that is emptied while the app runs', () => {
     expect([listKeys.mock.calls, readValue.mock.calls]).toEqual([[], [['afterbell/sentinel']]]);
   });
 
+  it('has pending writes until it is checked', async () => {
+    const { store, storage } = await createSeededStore();
+    const hasPendingWrites = new Promise((resolve) => {
+      storage.readValue = async () => resolve(store.hasPendingWrites());
+    });
+
+    await store.saveRecords({ entries: [ENTRIES[0]] });
+
+    expect([await hasPendingWrites, store.hasPendingWrites()]).toEqual([true, false]);
+  });
+
   it('stays empty without a change', async () => {
     const { store, storage } = await createSeededStore({ entries: ENTRIES });
     storage.values.clear();

@@ -31,6 +31,7 @@ export interface WriteQueue {
   markLargeWrite(): void;
   /** Resolves to `true` once everything enqueued is stored, and to `false` if a write fails. */
   flush(): Promise<boolean>;
+  /** Also `true` while a flush checks whether the storage was emptied. */
   hasPendingWrites(): boolean;
 }
 
@@ -55,6 +56,7 @@ export function createWriteQueue(options: WriteQueueOptions): WriteQueue {
   /** The remaining writes of the batch in progress. */
   let batchWrites: SerializedWrite[] = [];
   let isNextBatchLarge = false;
+  let isFlushing = false;
   let status = IDLE_WRITE_STATUS;
   let slowWriteTimeoutId: ReturnType<typeof setTimeout> | undefined;
 
@@ -77,7 +79,7 @@ export function createWriteQueue(options: WriteQueueOptions): WriteQueue {
     isNextBatchLarge = true;
   }
 
-  function hasPendingWrites(): boolean {
+  function hasQueuedWrites(): boolean {
     return batchWrites.length > 0 || enqueuedWrites.length > 0;
   }
 
@@ -116,7 +118,7 @@ export function createWriteQueue(options: WriteQueueOptions): WriteQueue {
   }
 
   async function writePendingValues(): Promise<boolean> {
-    while (hasPendingWrites()) {
+    while (hasQueuedWrites()) {
       if (batchWrites.length === 0) startBatch();
       if (!(await writeBatch())) return false;
     }
@@ -147,14 +149,21 @@ export function createWriteQueue(options: WriteQueueOptions): WriteQueue {
   }
 
   async function flush(): Promise<boolean> {
-    if (!hasPendingWrites()) return true;
+    if (!hasQueuedWrites()) return true;
     restartSlowWriteTimeout();
+    isFlushing = true;
     const isStored = (await writePendingValues()) && (await rewriteMissingValues());
+    isFlushing = false;
     clearTimeout(slowWriteTimeoutId);
     setStatus('isWriteSlow', false);
     setStatus('hasWriteFailed', !isStored);
     return isStored;
   }
 
-  return { enqueue, markLargeWrite, flush: createSerialTask(flush), hasPendingWrites };
+  return {
+    enqueue,
+    markLargeWrite,
+    flush: createSerialTask(flush),
+    hasPendingWrites: () => isFlushing || hasQueuedWrites(),
+  };
 }
