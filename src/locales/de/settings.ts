@@ -92,7 +92,7 @@ export const settings: typeof english = {
     },
     deletion: {
       title: 'Daten löschen',
-      text: 'Beim Löschen werden Notiz oder Name und die Art einer Abwesenheit entfernt. Ein Vermerk bleibt, bei Einträgen mit den Zeiten. Deine früheren Backups enthalten weiterhin alles. Die automatische Kopie von Afterbell wird am nächsten Tag ersetzt, an dem du die App öffnest, nach einem Datenverlust erst nach 90 Tagen. Eine Kopie beschädigter Daten bleibt, bis du sie in den Einstellungen löschst. Um alles von diesem Gerät zu entfernen, lösche die App oder im Browser ihre Websitedaten.',
+      text: 'Beim Löschen werden Notiz oder Name und die Art einer Abwesenheit entfernt. Ein Vermerk bleibt, bei Einträgen mit den Zeiten. Deine früheren Backups enthalten weiterhin alles. Die automatische Kopie von Afterbell wird am nächsten Tag ersetzt, an dem du die App öffnest. Eine Kopie aus der Zeit vor einem Datenverlust oder eine Kopie beschädigter Daten bleibt, bis du sie in den Einstellungen löschst. Um alles von diesem Gerät zu entfernen, lösche die App oder im Browser ihre Websitedaten.',
     },
   },
   licences: {

@@ -89,7 +89,7 @@ export const settings = {
     },
     deletion: {
       title: 'Deleting your data',
-      text: 'Deleting erases an item’s note or name, and the kind of an absence. A marker stays, with an entry’s times. Your earlier backups still hold the item. Afterbell’s automatic copy holds it until the next day you open the app, or for 90 days after a data loss. Damaged data that was set aside stays until you delete it in Settings. To erase everything on this device, delete the app, or its site data in a browser.',
+      text: 'Deleting erases an item’s note or name, and the kind of an absence. A marker stays, with an entry’s times. Your earlier backups still hold the item. Afterbell’s automatic copy holds it until the next day you open the app. A copy from before a data loss, and damaged data that was set aside, stay until you delete them in Settings. To erase everything on this device, delete the app, or its site data in a browser.',
     },
   },
   licences: {
