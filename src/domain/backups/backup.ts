@@ -4,6 +4,10 @@ import { type RecordSet, type RecordType } from '../records/records';
 import { parseRecordSet } from '../records/recordSchemas';
 import type { CalendarDate } from '../time/calendarDate';
 
+/** More than the 200 MB that Android's storage holds, and less than a JavaScript string can. */
+export const MAX_BACKUP_MEGABYTES = 250;
+export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1024 * 1024;
+
 const BACKUP_FORMAT = 'afterbell-backup';
 const BACKUP_VERSION = 2;
 /** `format` is the first field, so it identifies a file that is no longer valid JSON. */

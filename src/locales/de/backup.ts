@@ -57,6 +57,7 @@ export const backup: typeof english = {
     newerVersion: 'Dieses Backup stammt aus einer neueren Version. Aktualisiere zuerst Afterbell.',
     corrupt: 'Dieses Backup ist beschädigt. Versuche eine andere Kopie.',
     invalidRecords: 'Der Teil „%{part}“ dieses Backups ist beschädigt. Versuche eine andere Kopie.',
+    tooLarge: 'Diese Datei ist größer als %{megabytes} MB, die Grenze für ein Backup.',
     notUtf8: 'Diese Datei ist kein UTF-8-Text. Sie ist also kein Afterbell-Backup oder beschädigt.',
     readFailed: 'Diese Datei ließ sich nicht lesen. Liegt sie in der Cloud, lade sie zuerst.',
   },

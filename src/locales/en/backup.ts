@@ -54,6 +54,7 @@ export const backup = {
     newerVersion: 'This backup is from a newer version of Afterbell. Update the app first.',
     corrupt: 'This backup is damaged. Try another copy.',
     invalidRecords: 'The “%{part}” part of this backup is damaged. Try another copy.',
+    tooLarge: 'This file is larger than %{megabytes} MB, the limit for a backup.',
     notUtf8: 'This file is not UTF-8 text, so it is not an Afterbell backup, or it is damaged.',
     readFailed: 'This file could not be read. If it is in the cloud, download it first.',
   },

@@ -239,12 +239,14 @@ it.each([
   expect(app.storage.writtenKeys).toEqual([]);
 });
 
-it('sets no size limit for a backup file', async () => {
+it('rejects a file over 250 MB', async () => {
   const { services } = await openFromSettings();
+  jest.mocked(services.files.pickTextFile).mockResolvedValue({ status: 'tooLarge' });
 
   await press('Choose backup file');
 
-  expect(services.files.pickTextFile).toHaveBeenCalledWith({ maxBytes: Infinity });
+  expect(services.files.pickTextFile).toHaveBeenCalledWith({ maxBytes: 262_144_000 });
+  expect(screen.getByRole('alert')).toHaveTextContent(/larger than 250 MB/);
 });
 
 it('displays an error when the file cannot be read', async () => {

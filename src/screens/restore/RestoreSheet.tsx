@@ -4,6 +4,7 @@ import { Button } from '../../components/ui/Button';
 import { Hero } from '../../components/ui/Hero';
 import { IconChip } from '../../components/ui/IconChip';
 import { Notice } from '../../components/ui/Notice';
+import { MAX_BACKUP_MEGABYTES } from '../../domain/backups/backup';
 import type { Translate } from '../../locales/locale';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -14,7 +15,7 @@ function describeFailure(failure: PickFailure, t: Translate): string {
   const cause =
     failure.cause === 'invalidRecords'
       ? t('backup.failures.invalidRecords', { part: t(`backup.recordTypes.${failure.recordType}`) })
-      : t(`backup.failures.${failure.cause}`);
+      : t(`backup.failures.${failure.cause}`, { megabytes: MAX_BACKUP_MEGABYTES });
   return `${cause} ${t('backup.unchanged')}`;
 }
 

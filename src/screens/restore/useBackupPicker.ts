@@ -1,10 +1,15 @@
 import { useState } from 'react';
-import { type Backup, type BackupFailure, parseBackup } from '../../domain/backups/backup';
+import {
+  type Backup,
+  type BackupFailure,
+  MAX_BACKUP_BYTES,
+  parseBackup,
+} from '../../domain/backups/backup';
 import { useServices } from '../../hooks/useServices';
 import type { Files } from '../../services/files';
 import type { Logger } from '../../services/logger';
 
-export type PickFailure = BackupFailure | { cause: 'notUtf8' | 'readFailed' };
+export type PickFailure = BackupFailure | { cause: 'tooLarge' | 'notUtf8' | 'readFailed' };
 type PickResult = { backup: Backup } | { failure: PickFailure };
 
 interface BackupPicker {
@@ -19,12 +24,12 @@ interface BackupPicker {
 
 /** Resolves to `null` when the user cancels. */
 async function readBackupFile(files: Files, logger: Logger): Promise<PickResult | null> {
-  // The history has no size limit, so its backup has none.
-  const file = await files.pickTextFile({ maxBytes: Infinity }).catch((error: unknown) => {
+  const file = await files.pickTextFile({ maxBytes: MAX_BACKUP_BYTES }).catch((error: unknown) => {
     logger.logError('Reading the backup file failed', error);
     return null;
   });
   if (!file) return { failure: { cause: 'readFailed' } };
+  if (file.status === 'tooLarge') return { failure: { cause: 'tooLarge' } };
   if (file.status === 'notUtf8') return { failure: { cause: 'notUtf8' } };
   return file.status === 'picked' ? parseBackup(file.text) : null;
 }
