@@ -28,11 +28,24 @@ async function mockPickedFile(text) {
 }
 
 it('replaces an earlier export of the same name', async () => {
-  await createCacheFile('hours.csv', 'a longer, earlier export');
+  await phoneFiles.shareTextFile({
+    fileName: 'hours.csv',
+    mimeType: 'text/csv',
+    text: 'a longer text',
+  });
 
   await phoneFiles.shareTextFile({ fileName: 'hours.csv', mimeType: 'text/csv', text: 'date' });
 
   expect(await readSharedFile()).toEqual({ fileName: 'hours.csv', text: 'date' });
+});
+
+it('deletes the previous export from the cache', async () => {
+  await phoneFiles.shareTextFile({ fileName: 'january.csv', mimeType: 'text/csv', text: 'date' });
+  const previousFile = new File(shareAsync.mock.lastCall[0]);
+
+  await phoneFiles.shareTextFile({ fileName: 'february.csv', mimeType: 'text/csv', text: 'date' });
+
+  expect(previousFile.exists).toBe(false);
 });
 
 it('shares a PDF under the requested file name', async () => {
@@ -72,6 +85,14 @@ it('reads a picked file of exactly maxBytes', async () => {
   const result = await phoneFiles.pickTextFile({ maxBytes: 5 });
 
   expect(result).toEqual({ status: 'picked', fileName: 'holidays.ics', text: 'BEGIN' });
+});
+
+it("deletes the picker's copy of a file", async () => {
+  await mockPickedFile('BEGIN');
+
+  await phoneFiles.pickTextFile({ maxBytes: 5 });
+
+  expect(new File(Paths.cache, 'copy').exists).toBe(false);
 });
 
 it('returns tooLarge for a picked file larger than maxBytes', async () => {

@@ -3,7 +3,7 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
-import { decodePickedFile, type Files, type TextFile } from '../files';
+import { decodePickedFile, type Files, type PickFileResult, type TextFile } from '../files';
 
 const PAGE_SIZE_POINTS = {
   a4: { width: 595, height: 842 },
@@ -13,7 +13,7 @@ const PAGE_SIZE_POINTS = {
 // Only iOS reads this option. Android takes its margins from the document's `@page` rule.
 const PAGE_MARGIN_POINTS = { top: 40, right: 40, bottom: 40, left: 40 };
 
-// From iOS 18.2, WebKit would add the document's `@page` margin to those margins.
+// From iOS 18.2, WebKit also reads the document's `@page` margin.
 const IOS_PAGE_STYLE = '<style>@page { margin: auto }</style>';
 
 const UNIFORM_TYPE_IDENTIFIERS = {
@@ -26,9 +26,29 @@ function shareFile(file: File, mimeType: keyof typeof UNIFORM_TYPE_IDENTIFIERS):
   return shareAsync(file.uri, { mimeType, UTI: UNIFORM_TYPE_IDENTIFIERS[mimeType] });
 }
 
+/** Deletes the previous export only now, because its recipient can read it after the sheet closes. */
+function prepareExportFile(fileName: string): File {
+  const directory = new Directory(Paths.cache, 'export');
+  if (directory.exists) directory.delete();
+  directory.create();
+  return new File(directory, fileName);
+}
+
 /** Android would copy a string to the Java heap twice, which a large backup can exhaust. */
 function writeText(file: File, text: string): Promise<void> {
   return file.write(new TextEncoder().encode(text));
+}
+
+async function readPickedFile(
+  file: File,
+  fileName: string,
+  maxBytes: number,
+): Promise<PickFileResult> {
+  if (file.size > maxBytes) return { status: 'tooLarge', fileName };
+  const handle = file.open(FileMode.ReadOnly);
+  return decodePickedFile(fileName, (length) => handle.readBytes(length)).finally(() =>
+    handle.close(),
+  );
 }
 
 function isPickerCancellation(error: unknown): boolean {
@@ -54,8 +74,8 @@ export const phoneFiles: Files = {
   saveTextFile: Platform.OS === 'android' ? saveTextFile : undefined,
 
   async shareTextFile({ fileName, mimeType, text }) {
-    const file = new File(Paths.cache, fileName);
-    file.create({ overwrite: true });
+    const file = prepareExportFile(fileName);
+    file.create();
     await writeText(file, text);
     await shareFile(file, mimeType);
   },
@@ -69,25 +89,20 @@ export const phoneFiles: Files = {
       textZoom: 100,
     });
     // expo-print chooses a random file name, which the recipient would see.
-    const file = new File(Paths.cache, fileName);
-    await new File(uri).move(file, { overwrite: true });
+    const file = prepareExportFile(fileName);
+    await new File(uri).move(file);
     await shareFile(file, 'application/pdf');
   },
 
   async pickTextFile({ maxBytes }) {
     // No type filter: Android providers report inconsistent MIME types for .ics and .json files.
-    const { assets } = await getDocumentAsync();
+    const { assets } = await getDocumentAsync({ copyToCacheDirectory: true });
     const asset = assets?.[0];
     if (asset === undefined) {
       return { status: 'cancelled' };
     }
-    const file = new File(asset.uri);
-    if (file.size > maxBytes) {
-      return { status: 'tooLarge', fileName: asset.name };
-    }
-    const handle = file.open(FileMode.ReadOnly);
-    return decodePickedFile(asset.name, (length) => handle.readBytes(length)).finally(() =>
-      handle.close(),
-    );
+    // The picker has copied the file to the cache.
+    const copy = new File(asset.uri);
+    return readPickedFile(copy, asset.name, maxBytes).finally(() => copy.delete());
   },
 };
