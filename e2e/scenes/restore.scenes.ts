@@ -51,10 +51,7 @@ export const scenes: Scene[] = [
       await openFromOnboarding(page, t);
       const restoreTimers = await suspendTaskSlices(page);
       await pickBackupFile(page, t, createBackupText());
-      await page
-        .getByRole('progressbar', { name: t('merge.comparing') })
-        .and(page.locator('[aria-valuenow="20"]'))
-        .waitFor();
+      await page.getByRole('progressbar', { name: t('merge.comparing') }).waitFor();
       await restoreTimers.evaluate((restore) => restore());
     },
   },

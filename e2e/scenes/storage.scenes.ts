@@ -30,7 +30,10 @@ export const scenes: Scene[] = [
       await openApp(page);
       await delayStorage(page, Infinity);
       await page.getByRole('button', { name: t('onboarding.categories.marking') }).click();
-      await page.getByText(t('storage.slow')).waitFor();
+      await page
+        .getByRole('alert')
+        .filter({ hasText: t('storage.slow') })
+        .waitFor();
     },
   },
   {

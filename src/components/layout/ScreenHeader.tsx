@@ -10,9 +10,11 @@ import { useLayout } from '../ui/useLayout';
 
 /** Keeps the eyebrow on one line, so that the buttons under it do not move when it changes. */
 const MAX_EYEBROW_SCALE = 1.3;
+/** In a narrower window, an enlarged title would wrap three actions onto a second line. */
+const MIN_SCALED_TITLE_WIDTH = 360;
 const MAX_BACK_TITLE_SCALE = 1.5;
-/** The width of a `BackHeader`'s margins and Back button, and of its two actions at most. */
-const BACK_BUTTON_CLEARANCE = 110;
+/** A `BackHeader`'s margins and Back button, plus a reserve for the estimate of the title's width. */
+const BACK_BUTTON_CLEARANCE = 135;
 const ACTIONS_CLEARANCE = 96;
 
 export interface ScreenHeaderProps {
@@ -25,6 +27,7 @@ export interface ScreenHeaderProps {
 
 /** The header of a tab's first screen. It scrolls with the content. */
 export function ScreenHeader({ title, eyebrow, actions }: ScreenHeaderProps) {
+  const maxTitleScale = useLayout().windowWidth < MIN_SCALED_TITLE_WIDTH ? 1 : undefined;
   return (
     <View>
       {eyebrow && (
@@ -38,7 +41,12 @@ export function ScreenHeader({ title, eyebrow, actions }: ScreenHeaderProps) {
         </AppText>
       )}
       <View style={styles.titleLine}>
-        <AppText role="heading" variant="largeTitle" style={styles.inset}>
+        <AppText
+          role="heading"
+          variant="largeTitle"
+          maxFontSizeMultiplier={maxTitleScale}
+          style={styles.inset}
+        >
           {title}
         </AppText>
         <View style={styles.actions}>{actions}</View>

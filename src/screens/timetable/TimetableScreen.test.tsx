@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { CATEGORY_IDS, createEntry } from '../../../test/records';
-import { fillField, press, renderApp } from '../../../test/renderApp';
+import { advanceTime, fillField, press, renderApp } from '../../../test/renderApp';
 import { createSchoolDay, createSlot, listSlotTimes } from '../../../test/timetable';
 import { addTimetable, deleteTimetable } from '../../store/actions/timetableActions';
 
@@ -176,6 +176,14 @@ describe('the first entry', () => {
     await press('Add Tuesday 08:00–08:45');
 
     expect(listSlotTimes(store, '2026-12-08')).toEqual(['08:00-08:45']);
+  });
+
+  it('continues while other tabs are preloaded', async () => {
+    await enterFirstSlot();
+
+    await advanceTime(3000);
+
+    expect(screen.getByRole('button', { name: 'Done entering' })).toBeOnTheScreen();
   });
 
   it('ends when the user visits another tab', async () => {
