@@ -1,9 +1,12 @@
-import { type AddedNote, MAX_NOTE_LENGTH, type TimeEntry } from '../records/records';
+import {
+  type AddedNote,
+  MAX_NOTE_LENGTH,
+  NOTE_SEPARATOR,
+  type TimeEntry,
+} from '../records/records';
 import { hashText } from './hashText';
 import type { MatchedRow } from './rowMatching';
 import { truncateText } from './truncateText';
-
-const SEPARATOR = ' · ';
 
 /** The notes that a file's rows append to one stored entry. */
 export interface NoteAddition {
@@ -12,7 +15,7 @@ export interface NoteAddition {
 }
 
 function joinNotes(notes: readonly string[]): string {
-  return notes.filter(Boolean).join(SEPARATOR);
+  return notes.filter(Boolean).join(NOTE_SEPARATOR);
 }
 
 /** Whether `entry` has `text`, or had it from an import before the user edited it away. */
@@ -43,7 +46,7 @@ export function planNoteAdditions(matches: readonly MatchedRow[]): {
     if (texts.includes(note)) continue;
     const previousNote = joinNotes([entry.note, ...texts]);
     const freeLength =
-      MAX_NOTE_LENGTH - (previousNote ? previousNote.length + SEPARATOR.length : 0);
+      MAX_NOTE_LENGTH - (previousNote ? previousNote.length + NOTE_SEPARATOR.length : 0);
     if (row.note.length > freeLength) truncatedNoteCount += 1;
     if (freeLength <= 1) continue;
     additionsById.set(entry.id, { entry, texts: [...texts, truncateText(note, freeLength)] });
@@ -61,11 +64,11 @@ export function addNotes({ entry, texts }: NoteAddition, importId: string): Time
 }
 
 function removeText(note: string, added: AddedNote): string {
-  const parts = note.split(SEPARATOR);
+  const parts = note.split(NOTE_SEPARATOR);
   // The added text can contain the separator itself.
   for (let from = parts.length - 1; from >= 0; from -= 1) {
     for (let to = from + 1; to <= parts.length; to += 1) {
-      if (isText(added, parts.slice(from, to).join(SEPARATOR))) {
+      if (isText(added, parts.slice(from, to).join(NOTE_SEPARATOR))) {
         return joinNotes([...parts.slice(0, from), ...parts.slice(to)]);
       }
     }

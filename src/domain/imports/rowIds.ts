@@ -1,7 +1,7 @@
 import { toCategoryNameKey } from '../categories/categoryName';
 import { memoize } from '../counting/memoize';
 import { MINUTES_PER_DAY } from '../time/calendarDate';
-import { toEpochMinute } from '../time/localTime';
+import { toLocalMinute } from '../time/localTime';
 import { getElapsedMinutes } from './csv/rowTimes';
 import { hashText } from './hashText';
 import type { ImportRow } from './importRow';
@@ -17,7 +17,7 @@ export function createRowIdGenerator(): (row: ImportRow) => string {
   const occurrencesByKey = new Map<string, number>();
   return (row) => {
     const { start, end } = row.clockSpan ?? row;
-    const localMinute = toEpochMinute(start.timestampMs) + start.offsetMinutes;
+    const localMinute = toLocalMinute(start);
     const startKey = row.clockSpan
       ? localMinute.toString(36)
       : `${getNameHash(row.categoryName)}-${(localMinute / MINUTES_PER_DAY).toString(36)}`;

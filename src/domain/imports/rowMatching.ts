@@ -1,9 +1,10 @@
 import { toCategoryNameKey } from '../categories/categoryName';
+import { addToGroup } from '../counting/groupBy';
 import { memoize } from '../counting/memoize';
 import { getEndMoment, getStartMoment, MAX_ENTRY_MS } from '../entries/timeEntry';
 import type { Category, TimeEntry } from '../records/records';
 import { MINUTES_PER_DAY } from '../time/calendarDate';
-import { type Moment, toEpochMinute } from '../time/localTime';
+import { type Moment, toEpochMinute, toLocalMinute } from '../time/localTime';
 import type { ClockSpan, ImportRow } from './importRow';
 import { createRowIdGenerator } from './rowIds';
 
@@ -25,12 +26,8 @@ const NO_ENTRIES: readonly TimeEntry[] = [];
 /** Separates the two parts of a numeric key. */
 const KEY_FACTOR = 1_000_000;
 
-function getLocalMinute({ timestampMs, offsetMinutes }: Moment): number {
-  return toEpochMinute(timestampMs) + offsetMinutes;
-}
-
 function getEpochDay(moment: Moment): number {
-  return Math.floor(getLocalMinute(moment) / MINUTES_PER_DAY);
+  return Math.floor(toLocalMinute(moment) / MINUTES_PER_DAY);
 }
 
 /** One number for a start and a length, in whole minutes. */
@@ -44,8 +41,8 @@ function getSpanKey({ start, end }: ClockSpan): number {
  * an entry from another zone. It ignores the end date of an entry over 24 hours, as the export does.
  */
 function getClockKey({ start, end }: ClockSpan): number {
-  const startMinute = getLocalMinute(start);
-  const minutes = getLocalMinute(end) - startMinute;
+  const startMinute = toLocalMinute(start);
+  const minutes = toLocalMinute(end) - startMinute;
   const isOverLimit = end.timestampMs - start.timestampMs > MAX_ENTRY_MS;
   return (
     startMinute * KEY_FACTOR +
@@ -55,12 +52,6 @@ function getClockKey({ start, end }: ClockSpan): number {
 
 function getDurationKey({ start, end }: ClockSpan, nameKey: string): string {
   return `${getEpochDay(start)} ${end.timestampMs - start.timestampMs} ${nameKey}`;
-}
-
-function appendEntry<Key>(groups: Map<Key, TimeEntry[]>, key: Key, entry: TimeEntry): void {
-  const group = groups.get(key);
-  if (group) group.push(entry);
-  else groups.set(key, [entry]);
 }
 
 /** Compares a file's rows with the stored `entries`, which must exclude tombstones. */
@@ -96,12 +87,12 @@ export function matchRows(
     const start = getStartMoment(entry);
     const span = { start, end: getEndMoment(entry) ?? start };
     if (!entry.hasNoClockTimes) {
-      appendEntry(entriesBySpan, getSpanKey(span), entry);
-      appendEntry(entriesByClock, getClockKey(span), entry);
+      addToGroup(entriesBySpan, getSpanKey(span), entry);
+      addToGroup(entriesByClock, getClockKey(span), entry);
       recordedDays.add(getEpochDay(start));
     } else if (!match) {
       const key = getDurationKey(span, nameKeysById.get(entry.categoryId) ?? '');
-      appendEntry(unmatchedByDuration, key, entry);
+      addToGroup(unmatchedByDuration, key, entry);
     }
   }
 
@@ -115,13 +106,8 @@ export function matchRows(
     // Two equal rows without clock times are two entries, so each entry matches one row.
     const unmatched = unmatchedByDuration.get(getDurationKey(row, getNameKey(row.categoryName)));
     if (!unmatched) return NO_ENTRIES;
-    return unmatched.splice(
-      Math.max(
-        0,
-        unmatched.findIndex(({ note }) => note === row.note),
-      ),
-      1,
-    );
+    const sameNoteIndex = unmatched.findIndex(({ note }) => note === row.note);
+    return unmatched.splice(Math.max(0, sameNoteIndex), 1);
   }
 
   const previousRowsBySpan = new Map<number, ImportRow>();

@@ -6,6 +6,7 @@ import {
   type Absence,
   type Budget,
   MAX_NOTE_LENGTH,
+  NOTE_SEPARATOR,
   type RecordsByType,
   type RecordType,
   type TimetableSlot,
@@ -26,7 +27,6 @@ export interface RecordRules<Item> {
 }
 
 const ERASED_DATE = '2000-01-01';
-const NOTE_SEPARATOR = ' · ';
 
 /** Returns `record` itself if its category is unchanged. */
 export function mapCategoryId<Item extends { categoryId: string }>(

@@ -26,6 +26,8 @@ export const MAX_CATEGORY_NAME_CODE_UNITS = 1000;
 export const MAX_BUDGET_NAME_LENGTH = 40;
 export const MAX_CLASS_NAME_LENGTH = 40;
 export const MAX_NOTE_LENGTH = 500;
+/** Joins the notes that a merge or an import combines. */
+export const NOTE_SEPARATOR = ' · ';
 export const MAX_REASON_LENGTH = 80;
 
 export type Place = (typeof PLACES)[number];

@@ -8,7 +8,7 @@ import {
   MS_PER_MINUTE,
   toEpochDay,
 } from '../time/calendarDate';
-import { type Moment, toEpochMinute } from '../time/localTime';
+import { type Moment, toEpochMinute, toLocalMinute } from '../time/localTime';
 
 /** An entry as an export lists it, clipped to the report's range. */
 export interface EntryRow {
@@ -63,7 +63,7 @@ export function listEntryRows(report: Report, nowMs: number): EntryRow[] {
       entry,
       date: day.date,
       startMinuteOfDay: start && startMinute % MINUTES_PER_DAY,
-      endMinuteOfDay: end && (toEpochMinute(end.timestampMs) + end.offsetMinutes) % MINUTES_PER_DAY,
+      endMinuteOfDay: end && toLocalMinute(end) % MINUTES_PER_DAY,
       start,
       end,
       countedMinutes,

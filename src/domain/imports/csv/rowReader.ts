@@ -1,7 +1,7 @@
 import { normalizeCategoryName } from '../../categories/categoryName';
 import { memoize } from '../../counting/memoize';
 import { fromEpochDay, MINUTES_PER_DAY, MS_PER_SECOND } from '../../time/calendarDate';
-import { type TimeZone, toEpochMinute } from '../../time/localTime';
+import { type TimeZone, toLocalMinute } from '../../time/localTime';
 import type { ImportRow } from '../importRow';
 import type { Columns, CsvFormat } from './columns';
 import type { DateOrder, DateParser } from './dateCells';
@@ -85,7 +85,7 @@ export function createRowReader(
     }
 
     const { start, end } = times;
-    const localMinute = toEpochMinute(start.timestampMs) + start.offsetMinutes;
+    const localMinute = toLocalMinute(start);
     return {
       lineNumber,
       date: getDate(Math.floor(localMinute / MINUTES_PER_DAY)),
