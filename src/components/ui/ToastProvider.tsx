@@ -88,7 +88,9 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   const [position, setPosition] = useState<ToastProps['position']>('bottom');
   useEffect(() => {
     if (!content) return;
-    const timeoutId = setTimeout(() => setContent(null), TOAST_DURATION_MS);
+    // The next toast can be set, and not rendered yet.
+    const hideToast = () => setContent((current) => (current === content ? null : current));
+    const timeoutId = setTimeout(hideToast, TOAST_DURATION_MS);
     return () => clearTimeout(timeoutId);
   }, [content]);
   return (
