@@ -10,12 +10,12 @@ export function UnworkedNotice({ day }: { day: DayReport }) {
   const { t } = useLocale();
   const isUnworked = useStoreState((state) => isDayUnworked(state, day));
   if (!isUnworked) return null;
-  const askAgain = () => setDaysUnworked(store, [day.date], false);
+  const clearUnworkedMark = () => setDaysUnworked(store, [day.date], false);
   return (
     <Notice
       kind="info"
       message={t('catchUp.unworked')}
-      actions={[{ label: t('catchUp.askAgain'), onPress: askAgain }]}
+      actions={[{ label: t('catchUp.askAgain'), onPress: clearUnworkedMark }]}
     />
   );
 }

@@ -1,4 +1,3 @@
-import { useEffect, useState } from 'react';
 import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 import { ScreenFrame, useScreenScrollProps } from '../../components/layout/Screen';
 import { BackHeader } from '../../components/layout/ScreenHeader';
@@ -7,8 +6,8 @@ import { Notice } from '../../components/ui/Notice';
 import { Row } from '../../components/ui/Row';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { Section } from '../../components/ui/Section';
+import { useLazyModule } from '../../hooks/useLazyModule';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
-import { useServices } from '../../hooks/useServices';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
 import { spacing } from '../../theme/tokens';
@@ -19,8 +18,6 @@ async function loadLibraries() {
   const { libraries, texts } = (await import('./libraries.json')).default;
   return libraries.map(({ textIndex, ...fields }) => ({ ...fields, text: texts[textIndex] ?? '' }));
 }
-
-type Libraries = Awaited<ReturnType<typeof loadLibraries>>;
 
 function LicenceRow({ title, credit, url }: { title: string; credit: string; url: string }) {
   const openUrl = useOpenUrl();
@@ -74,32 +71,23 @@ function AssetLicences() {
 
 export function LicencesScreen() {
   const { t } = useLocale();
-  const { logger } = useServices();
   const { colors } = useTheme();
   const scrollProps = useScreenScrollProps();
-  const [libraries, setLibraries] = useState<Libraries | 'loading' | 'failed'>('loading');
-
-  useEffect(() => {
-    if (libraries !== 'loading') return;
-    loadLibraries().then(setLibraries, (error: unknown) => {
-      logger.logError('Loading the licences failed', error);
-      setLibraries('failed');
-    });
-  }, [libraries, logger]);
+  const { module: libraries, hasFailed, retry } = useLazyModule(loadLibraries);
 
   return (
     <ScreenFrame header={<BackHeader title={t('settings.licences.title')} />}>
       <FlatList
         {...scrollProps}
-        data={Array.isArray(libraries) ? libraries : []}
+        data={libraries ?? []}
         keyExtractor={({ name }) => name}
         ListHeaderComponent={AssetLicences}
         ListEmptyComponent={
-          libraries === 'failed' ? (
+          hasFailed ? (
             <Notice
               kind="error"
               message={t('settings.licences.loadFailed')}
-              actions={[{ label: t('common.retry'), onPress: () => setLibraries('loading') }]}
+              actions={[{ label: t('common.retry'), onPress: retry }]}
             />
           ) : (
             <ActivityIndicator aria-hidden color={colors.accent} />

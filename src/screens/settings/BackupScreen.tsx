@@ -12,7 +12,7 @@ import { useStoreState } from '../../hooks/useStoreState';
 import type { Locale } from '../../locales/locale';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
-import { DeleteDamagedDataRow } from './DeleteDamagedDataRow';
+import { DeleteQuarantinedValuesRow } from './DeleteQuarantinedValuesRow';
 import { ShareFileRow } from './ShareFileRow';
 
 function RawDataRow() {
@@ -112,7 +112,7 @@ export function BackupScreen() {
       {hasQuarantinedValues && (
         <RowGroup>
           <RawDataRow />
-          <DeleteDamagedDataRow />
+          <DeleteQuarantinedValuesRow />
         </RowGroup>
       )}
     </Screen>

@@ -6,7 +6,7 @@ import { useLocale } from '../../locales/LocaleProvider';
 import { deleteQuarantinedValues } from '../../store/actions/storageActions';
 import { useTheme } from '../../theme/ThemeProvider';
 
-export function DeleteDamagedDataRow() {
+export function DeleteQuarantinedValuesRow() {
   const store = useAppStore();
   const { dialogs } = useServices();
   const { getHueColor } = useTheme();
