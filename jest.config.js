@@ -74,7 +74,7 @@ module.exports = {
   // The default reserves a core for the main process, which is mostly idle.
   maxWorkers: '100%',
   testSequencer: '<rootDir>/test/sequencer.js',
-  testTimeout: 60_000,
+  testTimeout: 30_000,
   projects: [
     {
       ...sharedOptions,
