@@ -47,6 +47,15 @@ test('ignores single keys once they are turned off', async ({ page }) => {
   await expect(getButton(page, 'Start School')).toBeVisible();
 });
 
+test('toggles a switch with Space', async ({ page }) => {
+  await getButton(page, 'Shortcuts').click();
+  const control = page.getByRole('switch', { name: 'Single-key shortcuts' });
+
+  await control.press('Space');
+
+  await expect(control).not.toBeChecked();
+});
+
 test('moves the focus into a dialog, and back on Escape', async ({ page }) => {
   await getButton(page, 'Add time').press('Enter');
   await expect(page.getByRole('dialog')).toBeFocused();

@@ -80,7 +80,7 @@ export const scenes: Scene[] = [
     async runSteps({ page, t }) {
       await openFirstSlot(page, t);
       await page.getByRole('button', { name: t('common.save') }).click();
-      await page.getByText(t('timetable.finishEntry')).waitFor();
+      await page.getByText(t('timetable.finishEntry')).scrollIntoViewIfNeeded();
     },
   },
   { name: 'new', runSteps: ({ page, t }) => openNewTimetable(page, t) },
@@ -90,7 +90,7 @@ export const scenes: Scene[] = [
     async runSteps({ page, t }) {
       await openPastTimetable(page, t);
       await page.getByRole('button', { name: t('common.save') }).click();
-      await page.getByText(t('timetable.finishEntry')).waitFor();
+      await page.getByText(t('timetable.finishEntry')).scrollIntoViewIfNeeded();
     },
   },
   {
