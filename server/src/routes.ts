@@ -17,6 +17,7 @@ import { createAccount, retireAccount } from './database/accounts';
 import type { ChangeChannel } from './database/changeChannel';
 import { type Page, readPage } from './database/pull';
 import { storePush } from './database/push';
+import { EMPTY_RECORDS_JSON, type RecordList, serializeRecordList } from './database/recordList';
 import { deleteSubscription, listSubscriptions, putSubscription } from './database/subscriptions';
 import { authenticateRequest, createRateLimits, getAccountKey } from './guards';
 import type { WaitingPulls } from './waitingPulls';
@@ -50,6 +51,10 @@ const PULL = createObjectSchema(
   { ...SESSION, limit: { type: 'number' }, waitMs: { type: 'number' } },
 );
 
+function sendRecordList(reply: FastifyReply, body: RecordList): FastifyReply {
+  return reply.type('application/json; charset=utf-8').serializer(serializeRecordList).send(body);
+}
+
 /** Registers the routes that need a token. */
 export async function registerAccountRoutes(app: FastifyInstance, services: Services) {
   const { config, pool, changeChannel, waitingPulls } = services;
@@ -70,7 +75,7 @@ export async function registerAccountRoutes(app: FastifyInstance, services: Serv
       let page = await readPage(pool, request.tokenHash, request.body);
       const { subscriptionRevision } = page;
       while (
-        page.records.length === 0 &&
+        page.recordsJson === EMPTY_RECORDS_JSON &&
         page.subscriptionRevision === subscriptionRevision &&
         !pull.isEnded
       ) {
@@ -112,13 +117,14 @@ export async function registerAccountRoutes(app: FastifyInstance, services: Serv
     async (request, reply) => {
       const { tokenHash, body } = request;
       assertValidPull(body);
-      return body.waitMs ? waitForPage(request, reply) : readPage(pool, tokenHash, body);
+      const page = body.waitMs ? waitForPage(request, reply) : readPage(pool, tokenHash, body);
+      return sendRecordList(reply, await page);
     },
   );
 
-  app.get(PATHS.subscriptions, async ({ tokenHash }) => ({
-    records: await listSubscriptions(pool, tokenHash),
-  }));
+  app.get(PATHS.subscriptions, async ({ tokenHash }, reply) =>
+    sendRecordList(reply, await listSubscriptions(pool, tokenHash)),
+  );
 
   app.put<{ Body: EncryptedRecord }>(
     PATHS.subscriptions,

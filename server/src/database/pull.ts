@@ -2,9 +2,9 @@ import type pg from 'pg';
 import { LIMITS, type PullRequest, type PullResponse } from '../../../src/sync/protocol';
 import { type AccountRow, getActiveAccount, MARK_USED_CTE } from './accounts';
 import { createUnknownCursorError, formatCursor, IS_CURSOR_KNOWN_SQL, parseCursor } from './cursor';
-import { getRecordListSql, parseRecordList } from './recordList';
+import { getRecordListSql, type RecordList } from './recordList';
 
-export type Page = Omit<PullResponse, 'serverTimeMs'>;
+export type Page = RecordList & Omit<PullResponse, 'records' | 'serverTimeMs'>;
 
 interface PullRow extends AccountRow {
   last_sequence: number;
@@ -12,7 +12,7 @@ interface PullRow extends AccountRow {
   last_push_id: string;
   subscription_revision: number;
   is_cursor_known: boolean;
-  records: string | null;
+  records: string;
   end_sequence: number;
 }
 
@@ -49,7 +49,7 @@ export async function readPage(
   if (!account.is_cursor_known) throw createUnknownCursorError();
   const remainingCount = account.last_sequence - account.end_sequence;
   return {
-    records: parseRecordList(account.records),
+    recordsJson: account.records,
     cursor: formatCursor({
       sequence: account.end_sequence,
       pushNumber: account.last_push_number,

@@ -26,24 +26,25 @@ interface PushRow extends AccountRow {
 // One statement is one transaction and one round trip. `advanced` is a compare-and-swap on the
 // account's row: of two concurrent pushes, the second waits for the first's commit, finds another
 // `last_push_id` and stores nothing. Sequence numbers therefore become visible in order.
+// `new_records` is apart from `replaced_records`, because a plain INSERT is faster than an upsert.
 const PUSH_SQL = `
-  WITH incoming AS (
-    SELECT id, substring($7::bytea FROM start + 1 FOR length) AS ciphertext, position
-    FROM unnest($6::text[], $9::integer[], $10::integer[])
+  WITH account AS MATERIALIZED (
+    SELECT id, retire_reason, last_sequence, byte_count FROM accounts WHERE token_hash = $1
+  ),
+  incoming AS MATERIALIZED (
+    SELECT pushed.id, start, length, position, (
+      SELECT octet_length(ciphertext) FROM records WHERE account_id = account.id AND id = pushed.id
+    ) AS stored_length
+    FROM account, unnest($6::text[], $9::integer[], $10::integer[])
       WITH ORDINALITY AS pushed (id, start, length, position)
   ),
-  account AS MATERIALIZED (
-    SELECT id, retire_reason, last_sequence, byte_count, (
-      SELECT sum(octet_length(incoming.ciphertext) - coalesce((
-        SELECT octet_length(ciphertext) FROM records
-        WHERE account_id = accounts.id AND id = incoming.id
-      ), -${LIMITS.recordOverheadBytes}))
-      FROM incoming
-    ) AS added_bytes
-    FROM accounts WHERE token_hash = $1
+  growth AS (
+    SELECT sum(length - coalesce(stored_length, -${LIMITS.recordOverheadBytes})) AS added_bytes
+    FROM incoming
   ),
   quota AS (
-    SELECT added_bytes <= 0 OR byte_count + added_bytes <= $8 AS is_within_quota FROM account
+    SELECT added_bytes <= 0 OR byte_count + added_bytes <= $8 AS is_within_quota, added_bytes
+    FROM account, growth
   ),
   advanced AS (
     UPDATE accounts SET
@@ -57,9 +58,15 @@ const PUSH_SQL = `
       AND (accounts.last_sequence, last_push_number, last_push_id) = ($2, $3, $4::uuid)
     RETURNING accounts.id
   ),
-  stored_records AS (
+  new_records AS (
     INSERT INTO records (account_id, sequence, id, ciphertext)
-    SELECT advanced.id, $2 + position, incoming.id, ciphertext FROM advanced, incoming
+    SELECT advanced.id, $2 + position, incoming.id, substring($7::bytea FROM start + 1 FOR length)
+    FROM advanced, incoming WHERE stored_length IS NULL
+  ),
+  replaced_records AS (
+    INSERT INTO records (account_id, sequence, id, ciphertext)
+    SELECT advanced.id, $2 + position, incoming.id, substring($7::bytea FROM start + 1 FOR length)
+    FROM advanced, incoming WHERE stored_length IS NOT NULL
     ON CONFLICT (account_id, id)
     DO UPDATE SET sequence = excluded.sequence, ciphertext = excluded.ciphertext
   ),

@@ -1,18 +1,22 @@
-import type { EncryptedRecord } from '../../../src/sync/protocol';
+// A list of records leaves PostgreSQL as JSON text, which a response includes without parsing it.
+// Concatenation takes half the time of `json_agg`, and base64 needs no escaping.
 
-// A list of records leaves PostgreSQL as one text, `id:base64,id:base64`, which it builds in half
-// the time of JSON. Neither ids nor base64 contain the separators.
+export interface RecordList {
+  /** A JSON array of `EncryptedRecord`. */
+  recordsJson: string;
+}
 
-/** Aggregates the rows in scope. The result is NULL if there are none. */
+export const EMPTY_RECORDS_JSON = '[]';
+
+/** Aggregates the rows in scope. */
 export function getRecordListSql(orderColumn: string): string {
   // PostgreSQL breaks base64 into lines.
   const base64 = `replace(encode(ciphertext, 'base64'), E'\\n', '')`;
-  return `string_agg(id || ':' || ${base64}, ',' ORDER BY ${orderColumn})`;
+  const record = `concat('{"id":', to_json(id), ',"ciphertext":"', ${base64}, '"}')`;
+  return `concat('[', string_agg(${record}, ',' ORDER BY ${orderColumn}), ']')`;
 }
 
-export function parseRecordList(text: string | null): EncryptedRecord[] {
-  return (text?.split(',') ?? []).map((item) => {
-    const [id = '', ciphertext = ''] = item.split(':');
-    return { id, ciphertext };
-  });
+/** Returns the JSON of a response with `records`. `fields` must not be empty. */
+export function serializeRecordList({ recordsJson, ...fields }: RecordList): string {
+  return `{"records":${recordsJson},${JSON.stringify(fields).slice(1)}`;
 }

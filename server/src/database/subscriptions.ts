@@ -2,7 +2,7 @@ import type pg from 'pg';
 import { type EncryptedRecord, LIMITS } from '../../../src/sync/protocol';
 import { type AccountRow, getActiveAccount, MARK_USED_CTE } from './accounts';
 import { runTransaction } from './pool';
-import { getRecordListSql, parseRecordList } from './recordList';
+import { getRecordListSql, type RecordList } from './recordList';
 
 interface RevisionRow extends AccountRow {
   id: number;
@@ -20,8 +20,8 @@ async function incrementRevision(client: pg.PoolClient, tokenHash: Buffer): Prom
   return getActiveAccount(rows);
 }
 
-export async function listSubscriptions(pool: pg.Pool, tokenHash: Buffer) {
-  const { rows } = await pool.query<AccountRow & { records: string | null }>(
+export async function listSubscriptions(pool: pg.Pool, tokenHash: Buffer): Promise<RecordList> {
+  const { rows } = await pool.query<AccountRow & { records: string }>(
     `WITH ${MARK_USED_CTE}
     SELECT retire_reason, (
       SELECT ${getRecordListSql('revision')} FROM subscriptions WHERE account_id = accounts.id
@@ -29,7 +29,7 @@ export async function listSubscriptions(pool: pg.Pool, tokenHash: Buffer) {
     FROM accounts WHERE token_hash = $1`,
     [tokenHash],
   );
-  return parseRecordList(getActiveAccount(rows).records);
+  return { recordsJson: getActiveAccount(rows).records };
 }
 
 export function putSubscription(pool: pg.Pool, tokenHash: Buffer, record: EncryptedRecord) {
