@@ -10,8 +10,9 @@ const getProjectName = (test) => test.context.config.displayName.name;
 module.exports = class CompileOnceSequencer extends Sequencer {
   async sort(tests) {
     const sortedTests = await super.sort(tests);
-    const testsByProject = Map.groupBy(sortedTests, getProjectName);
-    const firstTests = [...testsByProject.values()].map(([firstTest]) => firstTest);
-    return [...new Set([...firstTests, ...(testsByProject.get('unit') ?? []), ...sortedTests])];
+    const names = sortedTests.map(getProjectName);
+    const firstTests = sortedTests.filter((_test, index) => names.indexOf(names[index]) === index);
+    const unitTests = sortedTests.filter((test) => getProjectName(test) === 'unit');
+    return [...new Set([...firstTests, ...unitTests, ...sortedTests])];
   }
 };

@@ -1,5 +1,3 @@
-import { createElement } from 'react';
-
 // Without a cache, the first test of a platform also compiles the app and React Native.
 jest.setTimeout(120_000);
 
@@ -27,7 +25,3 @@ jest.mock('react-native/Libraries/Components/Switch/AndroidSwitchNativeComponent
 
 // React reads this clock for every fiber, and the preset's `jest.fn` would record each call.
 performance.now = () => 0;
-
-// React captures a stack trace for the first 10,000 elements of each second, which is slow on the
-// deep stack of a render. The clock is constant, so these elements use up the limit for the file.
-for (let index = 0; index < 10_000; index++) createElement('View');
