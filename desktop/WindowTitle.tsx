@@ -1,10 +1,10 @@
-import { useDeferredValue, useEffect } from 'react';
+import { useEffect } from 'react';
 import { useCategoryLookup } from '../src/components/categories/useCategoryLookup';
 import type { TimeEntry } from '../src/domain/records/records';
 import { MS_PER_MINUTE } from '../src/domain/time/calendarDate';
 import { formatDuration } from '../src/domain/time/duration';
 import { useClock } from '../src/hooks/useClock';
-import { useStoreState } from '../src/hooks/useStoreState';
+import { useDeferredStoreState } from '../src/hooks/useStoreState';
 
 const APP_TITLE = 'Afterbell';
 
@@ -23,6 +23,6 @@ function RunningTitle({ entry }: { entry: TimeEntry }) {
 }
 
 export function WindowTitle() {
-  const entry = useDeferredValue(useStoreState((state) => state.entries.running));
+  const entry = useDeferredStoreState((state) => state.entries.running);
   return entry && <RunningTitle entry={entry} />;
 }

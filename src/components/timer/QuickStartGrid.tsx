@@ -7,7 +7,7 @@ import { useTheme } from '../../theme/ThemeProvider';
 import { CARD_SHADOW, radius, spacing } from '../../theme/tokens';
 import { useCategoryLookup } from '../categories/useCategoryLookup';
 import { AppText } from '../ui/AppText';
-import { getTintGradient, GradientFill } from '../ui/GradientFill';
+import { TintFill } from '../ui/GradientFill';
 import { IconChip } from '../ui/IconChip';
 import { Touchable } from '../ui/Touchable';
 import { useLayout } from '../ui/useLayout';
@@ -38,7 +38,8 @@ function CategoryTile({ categoryId, layout, onPress }: CategoryTileProps) {
         { backgroundColor: isRunning ? color : colors.surface },
       ]}
     >
-      {!isRunning && <GradientFill colors={getTintGradient(color)} borderRadius={radius.card} />}
+      {/* It stays mounted, and is invisible on the running tile's background of the same color. */}
+      <TintFill color={color} />
       <IconChip
         icon={isRunning ? 'stop' : icon}
         color={isRunning ? colors.onSolid : color}

@@ -8,7 +8,7 @@ import { MS_PER_MINUTE } from '../../domain/time/calendarDate';
 import { formatDuration } from '../../domain/time/duration';
 import { toLocalTime } from '../../domain/time/localTime';
 import { useNow } from '../../hooks/useClock';
-import { useAppStore, useStoreState } from '../../hooks/useStoreState';
+import { useAppStore, useDeferredStoreState } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import { confirmTimerLength } from '../../store/actions/entryActions';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -156,7 +156,8 @@ interface TimerCardProps {
 }
 
 export function TimerCard({ onEdit, onStop, idleCard }: TimerCardProps) {
-  const entry = useStoreState((state) => state.entries.running);
+  // The tiles respond to a tap first.
+  const entry = useDeferredStoreState((state) => state.entries.running);
   const nowMs = useNow().timestampMs;
   if (!entry) return idleCard ?? <IdleCard />;
   const hasWarning =

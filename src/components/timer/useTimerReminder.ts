@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useEffect } from 'react';
+import { useEffect } from 'react';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { useServices } from '../../hooks/useServices';
-import { useStoreState, useAppStore } from '../../hooks/useStoreState';
+import { useAppStore, useDeferredStoreState, useStoreState } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import { savePreferences } from '../../store/actions/settingsActions';
 import { updateTimerReminder } from '../../store/actions/timerReminder';
@@ -16,7 +16,7 @@ export function useTimerReminder(): void {
   const { t } = useLocale();
   const { permission, requestPermission } = useNotificationPermission();
   // Deferred, because the effect of a press runs before the screen is painted.
-  const running = useDeferredValue(useStoreState((state) => state.entries.running));
+  const running = useDeferredStoreState((state) => state.entries.running);
   const categories = useStoreState((state) => state.categories);
   const isEnabled = useStoreState((state) => state.preferences.remindersEnabled);
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useTheme } from '../../theme/ThemeProvider';
 import { CARD_SHADOW, radius, spacing } from '../../theme/tokens';
-import { getTintGradient, GradientFill } from './GradientFill';
+import { TintFill } from './GradientFill';
 
 interface CardProps extends ViewProps {
   /** The color of the faint gradient. Without it the card is plain. */
@@ -12,7 +12,7 @@ export function Card({ tint, style, children, ...viewProps }: CardProps) {
   const { colors } = useTheme();
   return (
     <View style={[styles.card, { backgroundColor: colors.surface }, style]} {...viewProps}>
-      {tint && <GradientFill colors={getTintGradient(tint)} borderRadius={radius.card} />}
+      {tint && <TintFill color={tint} />}
       {children}
     </View>
   );

@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet } from 'react-native';
 import { withAlpha } from '../../theme/colors';
-import { tintAlpha } from '../../theme/tokens';
+import { radius, tintAlpha } from '../../theme/tokens';
 
 interface GradientFillProps {
   colors: readonly [string, string];
@@ -20,6 +20,11 @@ export function GradientFill({ colors, borderRadius }: GradientFillProps) {
   );
 }
 
-export function getTintGradient(color: string): [string, string] {
-  return [withAlpha(color, tintAlpha.cardStart), withAlpha(color, tintAlpha.cardEnd)];
+/** The faint gradient of a card. */
+export function TintFill({ color }: { color: string }) {
+  const colors = [
+    withAlpha(color, tintAlpha.cardStart),
+    withAlpha(color, tintAlpha.cardEnd),
+  ] as const;
+  return <GradientFill colors={colors} borderRadius={radius.card} />;
 }

@@ -11,8 +11,8 @@ import type { Report } from '../../domain/counting/report';
 import type { CalendarDate } from '../../domain/time/calendarDate';
 import { formatDuration } from '../../domain/time/duration';
 import { sumSuggestedMinutes } from '../../domain/timetable/suggestions';
+import { useFocusedStoreState } from '../../hooks/useFocusedState';
 import { useIsAfterFirstRender } from '../../hooks/useIsAfterFirstRender';
-import { useStoreState } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { MissedDay } from '../../store/missedDays';
 import type { SuggestedDay } from '../../store/suggestedDays';
@@ -70,8 +70,8 @@ interface TodayNoticeProps {
 
 /** Returns the first notice that applies, in order of urgency. */
 function useHoursNotice({ report, week, suggestedDay, nowMs }: TodayNoticeProps) {
-  const overLimitEntries = useStoreState((state) => state.entries.overLimit);
-  const isTimerRunning = useStoreState((state) => state.entries.running !== null);
+  const overLimitEntries = useFocusedStoreState((state) => state.entries.overLimit);
+  const isTimerRunning = useFocusedStoreState((state) => state.entries.running !== null);
   const earlierDaysNotice = useEarlierDaysNotice(week, report.range.fromDate);
   const planPrompt = usePlanPrompt(report.range.fromDate);
   // Deferred, so that a year's report does not delay the first frame.
