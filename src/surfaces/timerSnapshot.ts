@@ -1,10 +1,12 @@
 import { buildReport } from '../domain/counting/report';
 import { FORGOTTEN_TIMER_MS, getStartMoment } from '../domain/entries/timeEntry';
+import { findLastEvent } from '../domain/entries/timerSequence';
 import type { Category } from '../domain/records/records';
 import { getUnlockedUntilMs } from '../domain/subscription/entitlement';
 import { getDayRange, getWeekRange, toEpochDay } from '../domain/time/calendarDate';
 import { formatBalance } from '../domain/time/duration';
 import { type Moment, toLocalTime } from '../domain/time/localTime';
+import { isTimerEntry } from '../domain/timer/timerCommand';
 import type { Locale } from '../locales/locale';
 import {
   selectActiveCategories,
@@ -44,6 +46,8 @@ export interface TimerSnapshot {
   todayMinutes: number;
   /** After this instant a surface offers no start. It is 0 without an entitlement. */
   unlockedUntilMs: number;
+  /** The start of the latest timer, running or ended. It is 0 without one, or if it is in the future. */
+  latestStartMs: number;
   running?: SnapshotTimer & { sinceText: string };
   quickStartCategories: SnapshotCategory[];
   /** Every category that can be started by name. */
@@ -84,6 +88,11 @@ export function countTodayMinutes(state: StoreState, now: Moment): number {
   return buildReport(selectReportInput(state, range, now)).recordedMinutes;
 }
 
+function getLatestStartMs(state: StoreState, now: Moment): number {
+  const entry = findLastEvent(state.stored.timers)?.entry;
+  return entry && isTimerEntry(entry) && entry.start <= now.timestampMs ? entry.start : 0;
+}
+
 export function buildTimerSnapshot(state: StoreState, now: Moment, locale: Locale): TimerSnapshot {
   const { t } = locale;
   const { running } = state.entries;
@@ -115,6 +124,7 @@ export function buildTimerSnapshot(state: StoreState, now: Moment, locale: Local
       getUnlockedUntilMs(state.entitlement, now.timestampMs),
       getUnlockedUntilMs(state.linkedEntitlement, now.timestampMs),
     ),
+    latestStartMs: getLatestStartMs(state, now),
     ...(running && {
       running: {
         entryId: running.id,

@@ -55,13 +55,13 @@ export function IosTimerWidget(
 
   /** Returns the timer that runs after `command`. */
   function applyCommand(command: TimerCommand, timer: SnapshotTimer | undefined) {
-    const isLate = timer && timer.startMs > command.timestampMs;
     if (command.action === 'stop') {
+      const isLate = timer && timer.startMs > command.timestampMs;
       const isTarget = !command.entryId || command.entryId === timer?.entryId;
       return isTarget && !isLate ? undefined : timer;
     }
-    // A late start does not end a timer that started after it.
-    if (isLate && timer.startMs <= snapshot.createdAtMs) return timer;
+    // A late start's entry ends where the next timer starts, so it never runs.
+    if (command.timestampMs < snapshot.latestStartMs) return timer;
     const category = snapshot.activeCategories.find(({ id }) => id === command.categoryId);
     return category && { entryId: command.id, startMs: command.timestampMs, category };
   }

@@ -289,6 +289,16 @@ describe('the widget with a command from Siri or the watch', () => {
 
     expect(listTexts(renderWidget())[0]).toBe(expectedCaption);
   });
+
+  it('displays no timer after a start from before a timer that has ended', async () => {
+    const entry = createEntry('2027-01-14 15:00', '15:30', { source: 'timer' });
+    await launchApp({ entries: [entry] });
+
+    const pendingCommands = [createStartCommand('late', 'school', '14:00')];
+    mockNative.widgetProps = { ...mockNative.widgetProps, pendingCommands };
+
+    expect(listButtonLabels(renderWidget())).toContain('Start School');
+  });
 });
 
 describe('the Live Activity’s layout', () => {
