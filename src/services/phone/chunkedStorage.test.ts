@@ -97,3 +97,38 @@ it('lists the keys for the first write only', async () => {
 
   expect(listKeys).toHaveBeenCalledTimes(1);
 });
+
+it('frees the chunks of a failed write, so that its retry needs no additional space', async () => {
+  const { storage, rows } = createAndroidStorage();
+  const { writeValue } = rows;
+  let maxRowCount = 2;
+  rows.writeValue = (key, value) => {
+    rows.isFull = rows.values.size >= maxRowCount;
+    return writeValue(key, value);
+  };
+  await expect(storage.writeValue('journal', LONG_TEXT)).rejects.toThrow('No space');
+
+  maxRowCount = 4;
+  await storage.writeValue('journal', LONG_TEXT);
+
+  expect((await storage.readValue('journal')) === LONG_TEXT).toBe(true);
+});
+
+it('removes the chunks that an interrupted launch left, at the first write of any key', async () => {
+  const { storage, rows } = createAndroidStorage();
+  await storage.writeValue('journal', LONG_TEXT);
+  rows.values.set('journal', 'null');
+
+  await createChunkedStorage(rows, randomUUID).writeValue('month', '[]');
+
+  expect([...rows.values.keys()]).toEqual(['journal', 'month']);
+});
+
+it('keeps the chunks of another value that an earlier launch wrote', async () => {
+  const { storage, rows } = createAndroidStorage();
+  await storage.writeValue('journal', LONG_TEXT);
+
+  await createChunkedStorage(rows, randomUUID).writeValue('month', '[]');
+
+  expect((await storage.readValue('journal')) === LONG_TEXT).toBe(true);
+});

@@ -14,6 +14,26 @@ function isChunkKey(key: string): boolean {
   return key.startsWith(CHUNK_KEY_PREFIX);
 }
 
+function getValueKey(chunkKey: string): string {
+  return chunkKey.slice(CHUNK_KEY_PREFIX.length, chunkKey.lastIndexOf('#'));
+}
+
+/** Returns the chunks' keys, or `null` for a text that is not a manifest. */
+function parseManifest(text: string | null): string[] | null {
+  return text?.startsWith(MANIFEST_PREFIX) ? JSON.parse(text.slice(MANIFEST_PREFIX.length)) : null;
+}
+
+/** Removes the chunks that an interrupted or failed write left, and returns the keys of the rest. */
+async function removeUnreferencedChunks(storage: KeyValueStorage): Promise<Set<string>> {
+  const chunkKeys = (await storage.listKeys()).filter(isChunkKey);
+  const valueKeys = [...new Set(chunkKeys.map(getValueKey))];
+  const texts = await Promise.all(valueKeys.map((key) => storage.readValue(key)));
+  const referencedKeys = new Set(texts.flatMap((text) => parseManifest(text) ?? []));
+  const staleKeys = chunkKeys.filter((key) => !referencedKeys.has(key));
+  if (staleKeys.length > 0) await storage.removeValues(staleKeys);
+  return referencedKeys;
+}
+
 function splitText(text: string): string[] {
   const chunks: string[] = [];
   for (let startIndex = 0; startIndex < text.length;) {
@@ -35,12 +55,16 @@ export function createChunkedStorage(
   storage: KeyValueStorage,
   createId: () => string,
 ): KeyValueStorage {
-  let storedChunkKeys: Set<string> | undefined;
+  let storedChunkKeys: Promise<Set<string>> | undefined;
 
-  /** Lists the keys once, so that a write does not grow with their number. */
-  async function getStoredChunkKeys(): Promise<Set<string>> {
-    storedChunkKeys ??= new Set((await storage.listKeys()).filter(isChunkKey));
-    return storedChunkKeys;
+  function invalidateAndRethrow(error: unknown): never {
+    storedChunkKeys = undefined;
+    throw error;
+  }
+
+  /** Lists the keys once and after each failure, so that a write does not grow with their number. */
+  function getStoredChunkKeys(): Promise<Set<string>> {
+    return (storedChunkKeys ??= removeUnreferencedChunks(storage).catch(invalidateAndRethrow));
   }
 
   async function removeChunks(key: string, keptKeys: readonly string[] = []): Promise<void> {
@@ -69,22 +93,25 @@ export function createChunkedStorage(
     return chunkKeys;
   }
 
+  async function writeValue(key: string, value: string): Promise<void> {
+    // The write may need the space of unreferenced chunks.
+    await getStoredChunkKeys();
+    const chunkKeys = value.length > MAX_CHUNK_LENGTH ? await writeChunks(key, value) : [];
+    const manifest = MANIFEST_PREFIX + JSON.stringify(chunkKeys);
+    await storage.writeValue(key, chunkKeys.length > 0 ? manifest : value);
+    await removeChunks(key, chunkKeys);
+  }
+
   return {
     listKeys: async () => (await storage.listKeys()).filter((key) => !isChunkKey(key)),
 
     async readValue(key) {
       const text = await storage.readValue(key);
-      if (!text?.startsWith(MANIFEST_PREFIX)) return text;
-      const chunkKeys: string[] = JSON.parse(text.slice(MANIFEST_PREFIX.length));
-      return (await Promise.all(chunkKeys.map(readChunk))).join('');
+      const chunkKeys = parseManifest(text);
+      return chunkKeys ? (await Promise.all(chunkKeys.map(readChunk))).join('') : text;
     },
 
-    async writeValue(key, value) {
-      const chunkKeys = value.length > MAX_CHUNK_LENGTH ? await writeChunks(key, value) : [];
-      const manifest = MANIFEST_PREFIX + JSON.stringify(chunkKeys);
-      await storage.writeValue(key, chunkKeys.length > 0 ? manifest : value);
-      await removeChunks(key, chunkKeys);
-    },
+    writeValue: (key, value) => writeValue(key, value).catch(invalidateAndRethrow),
 
     async removeValues(keys) {
       await storage.removeValues(keys);
