@@ -125,6 +125,31 @@ describe('a row that matches a stored entry', () => {
 
     expect(JSON.stringify(selectAllRecords(store.getState()).entries)).not.toContain('hash');
   });
+
+  it('adds its note to an imported entry again after an undo', async () => {
+    const { store } = await createSeededStore();
+    await importText(store, { text: text.replace('Museum', '') });
+    await undoImport(store, await importText(store, { text }));
+
+    await importText(store, { text });
+
+    expect(listEntries(store)).toMatchObject([{ note: 'Museum' }]);
+  });
+
+  it.each([
+    ['edit', { note: 'Train' }, [{ note: 'Train' }]],
+    ['deletion', { deleted: true }, []],
+  ])('does not override an earlier %s on an unsynced device', async (_name, change, expected) => {
+    const entry = createEntry('2026-06-16 08:00', '09:30', { note: 'Bus' });
+    const { store: phone } = await createSeededStore({ entries: [entry] });
+    const { store: laptop } = await createSeededStore({ entries: [entry] });
+    await phone.mergeRecords({ entries: [{ ...entry, ...change, updatedAt: Date.now() - 1000 }] });
+    await importText(laptop, { text });
+
+    await exchangeRecords(phone, laptop);
+
+    expect(listEntries(laptop)).toMatchObject(expected);
+  });
 });
 
 it('keeps a created category that another entry uses', async () => {

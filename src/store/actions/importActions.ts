@@ -37,6 +37,14 @@ function stampImportedEntry(store: AppStore, entry: TimeEntry, importedAt: numbe
   return stampClassVersion({ ...entry, updatedAt }, store.getState().classRenames);
 }
 
+/**
+ * Like an imported row, an appended note is no decision about its entry. `updatedAt` is incremented
+ * by 1 only, so that an edit or a deletion on another device wins.
+ */
+function stampNoteChange(entry: TimeEntry): TimeEntry {
+  return { ...entry, updatedAt: entry.updatedAt + 1 };
+}
+
 /** Stores the plan's entries and notes, its new categories and the record through which it is undone. */
 export function importEntries(store: AppStore, request: ImportRequest): Promise<boolean> {
   const { id, fileName, plan, colours, trackingStartDate } = request;
@@ -78,15 +86,17 @@ export function importEntries(store: AppStore, request: ImportRequest): Promise<
     updatedAt: createdAt,
     deleted: false,
   };
-  void store.mergeRecords({
+  const newEntries = createImportEntries(plan, categoryIdsByKey, id).map((entry) =>
+    stampImportedEntry(store, entry, createdAt),
+  );
+  const changedEntries = plan.noteAdditions.flatMap(({ entry, texts }) => {
+    const stored = store.findStoredRecord('entries', entry.id);
+    return stored ? stampNoteChange(addNotes({ entry: stored, texts }, id)) : [];
+  });
+  const write = store.mergeRecords({
     categories,
     imports: [record],
-    entries: createImportEntries(plan, categoryIdsByKey, id).map((entry) =>
-      stampImportedEntry(store, entry, createdAt),
-    ),
-  });
-  const write = store.saveRecords({
-    entries: plan.noteAdditions.map((addition) => addNotes(addition, id)),
+    entries: [...newEntries, ...changedEntries],
   });
   return trackingStartDate ? setTrackingStart(store, trackingStartDate) : write;
 }
@@ -107,17 +117,21 @@ function inheritTrackingStart(imports: readonly EntryImport[], undone: EntryImpo
  * repeated.
  */
 export function undoImport(store: AppStore, id: string): Promise<boolean> {
-  const { imports, entries, workSchedules } = store.getState();
+  const { imports, entries, workSchedules, stored } = store.getState();
   const record = imports.find((item) => item.id === id);
   if (!record) return store.flushWrites();
 
   const trackingStartDate = findRestoredTrackingStart(record, workSchedules);
   if (trackingStartDate) void setTrackingStart(store, trackingStartDate);
   void store.saveRecords({
-    entries: omitDeleted(listAllEntries(entries)).flatMap((entry) => {
-      if (entry.importId === id) return markDeleted(entry);
-      return hasAddedNotes(entry, id) ? removeAddedNotes(entry, id) : [];
-    }),
+    entries: omitDeleted(listAllEntries(entries))
+      .filter((entry) => entry.importId === id)
+      .map(markDeleted),
+  });
+  void store.mergeRecords({
+    entries: listAllEntries(stored.entries)
+      .filter((entry) => hasAddedNotes(entry, id))
+      .map((entry) => stampNoteChange(removeAddedNotes(entry, id))),
   });
 
   const state = store.getState();
