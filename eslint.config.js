@@ -142,6 +142,10 @@ module.exports = defineConfig([
           selector: 'MemberExpression[property.name=/^(saveRecords|mergeRecords|saveDeviceData)$/]',
           message: 'The UI writes through a named action in src/store/actions.',
         },
+        {
+          selector: 'ImportSpecifier[imported.name="SectionList"]',
+          message: 'It mixes old and new props after an interrupted render. Use FlatList.',
+        },
       ],
     },
   },

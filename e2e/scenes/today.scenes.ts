@@ -113,7 +113,10 @@ export const scenes: Scene[] = [
         };
       });
       await startMarking(page, t);
-      await page.getByText(t('common.writeFailed')).waitFor();
+      await page
+        .getByRole('alert')
+        .filter({ hasText: t('common.writeFailed') })
+        .waitFor();
     },
   },
 ];

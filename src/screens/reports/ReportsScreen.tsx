@@ -1,5 +1,5 @@
 import { useDeferredValue } from 'react';
-import { SectionList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { RangePicker } from '../../components/dates/RangePicker';
 import { useRangeSelection } from '../../components/dates/useRangeSelection';
 import { ScreenFrame, useScreenScrollProps } from '../../components/layout/Screen';
@@ -20,6 +20,9 @@ import { ReportSummary } from './ReportSummary';
 import { WeekTableHeader, WeekTableRow } from './WeekTable';
 
 const DEFAULT_PERIOD: ReportPeriod = { mode: 'month' };
+const TABLE_HEADER = 'tableHeader' as const;
+/** `ListHeaderComponent` has the index 0. */
+const STICKY_INDICES = [1];
 
 export function ReportsScreen({ navigation }: ScreenProps<'Reports'>) {
   const { t, formatDateRange } = useLocale();
@@ -67,21 +70,20 @@ export function ReportsScreen({ navigation }: ScreenProps<'Reports'>) {
 
   return (
     <ScreenFrame width="columns">
-      <SectionList
+      <FlatList
         {...scrollProps}
         contentContainerStyle={[scrollProps.contentContainerStyle, styles.table]}
         ListHeaderComponent={header}
-        sections={showsDetails ? [{ data: report.weeks }] : []}
-        stickySectionHeadersEnabled
-        renderSectionHeader={() => <WeekTableHeader />}
-        keyExtractor={(week) => week.range.fromDate}
-        renderItem={({ item, index }) => (
-          <WeekTableRow
-            todayDate={todayDate}
-            week={item}
-            isLast={index === report.weeks.length - 1}
-          />
-        )}
+        data={showsDetails ? [TABLE_HEADER, ...report.weeks] : []}
+        stickyHeaderIndices={STICKY_INDICES}
+        keyExtractor={(item) => (item === TABLE_HEADER ? item : item.range.fromDate)}
+        renderItem={({ item }) =>
+          item === TABLE_HEADER ? (
+            <WeekTableHeader />
+          ) : (
+            <WeekTableRow todayDate={todayDate} week={item} isLast={item === report.weeks.at(-1)} />
+          )
+        }
       />
     </ScreenFrame>
   );
