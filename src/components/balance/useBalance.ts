@@ -3,7 +3,6 @@ import type { Statement } from '../../domain/balance/statement';
 import type { Report } from '../../domain/counting/report';
 import { useNow } from '../../hooks/useClock';
 import { useFocusedStoreState, useLastFocusedValue } from '../../hooks/useFocusedState';
-import { useIsAfterFirstRender } from '../../hooks/useIsAfterFirstRender';
 import {
   type BalanceState,
   selectOverallBalance,
@@ -23,14 +22,10 @@ export function useBalanceInput() {
   return { state, now: useLastFocusedValue(useNow()) };
 }
 
-/** Returns `null` in the first render, because the first statement counts the whole history. */
-export function useStatement(report: Report): Statement | null {
+/** The first statement counts the whole history, so it does not belong in a screen's first render. */
+export function useStatement(report: Report): Statement {
   const { state, now } = useBalanceInput();
-  const isEnabled = useIsAfterFirstRender();
-  return useMemo(
-    () => (isEnabled ? selectStatement(state, report, now) : null),
-    [isEnabled, state, report, now],
-  );
+  return useMemo(() => selectStatement(state, report, now), [state, report, now]);
 }
 
 export function useOverallBalance(): number {

@@ -71,9 +71,7 @@ export function ReportSummary({ report }: { report: Report }) {
   const preset = findRangePreset(report.range, schoolYearStart);
   const hasPlan = report.days.some(({ plan }) => plan.isTracked);
   const hasStarted = report.range.fromDate <= todayDate;
-  const hasStatement =
-    statement !== null &&
-    (statement.broughtForwardMinutes !== 0 || statement.adjustments.length > 0);
+  const hasStatement = statement.broughtForwardMinutes !== 0 || statement.adjustments.length > 0;
 
   const headline = (
     <View style={styles.headline}>

@@ -37,7 +37,7 @@ export function ReportsScreen({ navigation }: ScreenProps<'Reports'>) {
   const fromDate = useDeferredValue(range.fromDate);
   const toDate = useDeferredValue(range.toDate);
   const report = useReport({ fromDate, toDate });
-  const showsDetails = useIsAfterFirstRender();
+  const showsContent = useIsAfterFirstRender();
 
   const header = (
     <View style={styles.header}>
@@ -60,11 +60,13 @@ export function ReportsScreen({ navigation }: ScreenProps<'Reports'>) {
         }
       />
       <RangePicker selection={selection} hasColumns />
-      <PendingContent isPending={fromDate !== range.fromDate || toDate !== range.toDate}>
-        <ReportSummary report={report} />
-        {showsDetails && <ReportCards report={report} />}
-      </PendingContent>
-      {showsDetails && <SectionTitle title={t('reports.table.title')} />}
+      {showsContent && (
+        <PendingContent isPending={fromDate !== range.fromDate || toDate !== range.toDate}>
+          <ReportSummary report={report} />
+          <ReportCards report={report} />
+        </PendingContent>
+      )}
+      {showsContent && <SectionTitle title={t('reports.table.title')} />}
     </View>
   );
 
@@ -74,7 +76,7 @@ export function ReportsScreen({ navigation }: ScreenProps<'Reports'>) {
         {...scrollProps}
         contentContainerStyle={[scrollProps.contentContainerStyle, styles.table]}
         ListHeaderComponent={header}
-        data={showsDetails ? [TABLE_HEADER, ...report.weeks] : []}
+        data={showsContent ? [TABLE_HEADER, ...report.weeks] : []}
         stickyHeaderIndices={STICKY_INDICES}
         keyExtractor={(item) => (item === TABLE_HEADER ? item : item.range.fromDate)}
         renderItem={({ item }) =>

@@ -11,7 +11,6 @@ import { isForgottenTimer } from '../../domain/entries/entryChecks';
 import { type CalendarDate, getWeekRange, isInRange } from '../../domain/time/calendarDate';
 import { toLocalTime } from '../../domain/time/localTime';
 import { useNow } from '../../hooks/useClock';
-import { useIsAfterFirstRender } from '../../hooks/useIsAfterFirstRender';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
 import { WideWeek } from './calendar/WideWeek';
@@ -31,11 +30,8 @@ export function WeekContent({ mondayDate }: { mondayDate: CalendarDate }) {
   const isThisWeek = isInRange(todayDate, range);
   const week = useReport(range);
   const scaleMinutes = getDayBarScale(week.days);
-  const showsDetails = useIsAfterFirstRender();
 
   const summary = <WeekSummary week={week} isThisWeek={isThisWeek} />;
-  if (!showsDetails) return <Columns leading={<>{summary}</>} trailing={null} />;
-
   const absencesRow = (
     <RowGroup>
       <Row

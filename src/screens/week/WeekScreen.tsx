@@ -7,6 +7,7 @@ import { PendingContent } from '../../components/ui/PendingContent';
 import { useLayout } from '../../components/ui/useLayout';
 import { addDays, getIsoWeek, getWeekRange, isInRange } from '../../domain/time/calendarDate';
 import { useTodayDate } from '../../hooks/useClock';
+import { useIsAfterFirstRender } from '../../hooks/useIsAfterFirstRender';
 import { useLocale } from '../../locales/LocaleProvider';
 import { usePageParams } from '../../navigation/usePageParams';
 import { WeekContent } from './WeekContent';
@@ -25,6 +26,7 @@ function SelectedWeek() {
   const { weekNumber } = getIsoWeek(range.fromDate);
   // The header responds first, and quick presses skip the content of the weeks between.
   const contentDate = useDeferredValue(range.fromDate);
+  const showsContent = useIsAfterFirstRender();
 
   function moveByWeeks(weekCount: number): void {
     setParams((current) => {
@@ -68,11 +70,13 @@ function SelectedWeek() {
           </>
         }
       />
-      <PendingContent isPending={contentDate !== range.fromDate}>
-        <WeekSwipe onSwipe={moveByWeeks}>
-          <WeekContent mondayDate={contentDate} />
-        </WeekSwipe>
-      </PendingContent>
+      {showsContent && (
+        <PendingContent isPending={contentDate !== range.fromDate}>
+          <WeekSwipe onSwipe={moveByWeeks}>
+            <WeekContent mondayDate={contentDate} />
+          </WeekSwipe>
+        </PendingContent>
+      )}
     </>
   );
 }
