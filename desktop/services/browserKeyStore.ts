@@ -41,7 +41,7 @@ export function createBrowserKeyStore(): KeyStore {
     const stored = await get<EncryptedSecret | string>(ITEM_KEY, objectStore);
     if (stored === undefined) return null;
     if (typeof stored !== 'string') return decryptSecret(stored);
-    // Earlier builds stored plaintext.
+    // A plaintext secret is migrated on its first read.
     await writeSecret(stored);
     return stored;
   }

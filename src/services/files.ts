@@ -22,8 +22,8 @@ export type PickFileResult =
 const CHUNK_BYTES = 1024 * 1024;
 
 /**
- * Decodes a file chunk by chunk, so that a video or an archive is rejected at its
- * start. Removes a byte-order mark. `readBytes` resolves to an empty array at the end of the file.
+ * Decodes a file chunk by chunk, so that a video or an archive is rejected at its start.
+ * Removes a byte-order mark. `readBytes` resolves to an empty array at the end of the file.
  */
 export async function decodePickedFile(
   fileName: string,

@@ -54,6 +54,7 @@ export function listEntriesNear(index: EntryIndex, range: DateRange): TimeEntry[
 
 /** Includes tombstones. */
 export function listAllEntries(index: EntryIndex): TimeEntry[] {
+  // `flat` is slower without a JIT.
   return Array<TimeEntry>().concat(...index.byMonth.values());
 }
 

@@ -113,8 +113,7 @@ function inheritTrackingStart(imports: readonly EntryImport[], undone: EntryImpo
 
 /**
  * Deletes the import's entries and notes, then the categories that it created and that nothing else
- * uses, and restores the tracking start. The record is deleted last, so an interrupted undo can be
- * repeated.
+ * uses, and restores the tracking start.
  */
 export function undoImport(store: AppStore, id: string): Promise<boolean> {
   const { imports, entries, workSchedules, stored } = store.getState();
