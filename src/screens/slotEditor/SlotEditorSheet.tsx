@@ -71,6 +71,14 @@ export function SlotEditorSheet({ route }: ScreenProps<'SlotEditor'>) {
   const date = formatDate(fromDate, 'full');
   const changeDraft = (changes: Partial<SlotDraft>) => setDraft({ ...draft, ...changes });
 
+  /** After a failed write, the slots of the previous Save are in memory. */
+  function removeDeselectedSlots(selectedIds: readonly string[]): void {
+    for (const slot of store.getState().timetableSlots) {
+      if (slot.id.startsWith(idPrefix) && !selectedIds.includes(slot.id))
+        void removeSlots(store, [slot], slot.validFromDate);
+    }
+  }
+
   function writeDraft(): Promise<boolean> {
     const draftSlots = listDraftSlots(draft);
     if (!original) {
@@ -78,6 +86,7 @@ export function SlotEditorSheet({ route }: ScreenProps<'SlotEditor'>) {
         ...slot,
         id: `${idPrefix}_${slot.weekday}`,
       }));
+      removeDeselectedSlots(newSlots.map(({ id }) => id));
       return addSlots(store, newSlots, { fromDate, todayDate });
     }
     const [editedSlot] = draftSlots;

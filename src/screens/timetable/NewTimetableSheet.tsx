@@ -10,7 +10,7 @@ import { useTodayDate } from '../../hooks/useClock';
 import { useAppStore } from '../../hooks/useStoreState';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { ScreenProps } from '../../navigation/routes';
-import { addTimetable, moveTimetable } from '../../store/actions/timetableActions';
+import { addTimetable, deleteTimetable, moveTimetable } from '../../store/actions/timetableActions';
 
 const CONTENTS = ['copy', 'empty'] as const;
 
@@ -29,8 +29,8 @@ export function NewTimetableSheet({ route }: ScreenProps<'NewTimetable'>) {
     return original?.validFromDate ?? addDays(getWeekRange(lastDate).toDate, 1);
   });
   const [content, setContent] = useState<(typeof CONTENTS)[number]>('copy');
-  // After a failed write, the timetable has already moved in memory.
-  const [savedDate, setSavedDate] = useState(fromDate);
+  // After a failed write, the timetable is already in memory at this date.
+  const [savedDate, setSavedDate] = useState(original?.validFromDate);
   const sheet = useEditorSheet({ fromDate, content });
   const submit = original ? sheet.submitChanges : sheet.submit;
 
@@ -43,9 +43,13 @@ export function NewTimetableSheet({ route }: ScreenProps<'NewTimetable'>) {
   const error = findDateError();
 
   function saveTimetable(): Promise<boolean> {
-    if (!original) return addTimetable(store, { fromDate, todayDate }, content);
     setSavedDate(fromDate);
-    return moveTimetable(store, savedDate, fromDate);
+    if (original && savedDate) return moveTimetable(store, savedDate, fromDate);
+    const added = store
+      .getState()
+      .timetables.find(({ validFromDate }) => validFromDate === savedDate);
+    if (added && added.validFromDate > todayDate) void deleteTimetable(store, added);
+    return addTimetable(store, { fromDate, todayDate }, content);
   }
 
   return (

@@ -19,6 +19,20 @@ function listSlotLabels() {
     .map((row) => row.props.accessibilityLabel);
 }
 
+it('keeps only the last weekday of a slot that is saved again after a failed write', async () => {
+  const { storage } = await openTimetable();
+  await press('Add your first slot');
+  storage.isFull = true;
+  await press('Save');
+  storage.isFull = false;
+
+  await press('Thursday', 'checkbox');
+  await press('Monday', 'checkbox');
+  await press('Save');
+
+  expect(listSlotLabels()).toEqual(['School, Thursday, 08:00–08:45, School']);
+});
+
 it('adds a slot to several weekdays at once', async () => {
   await openTimetable();
 
@@ -264,6 +278,21 @@ describe('a later timetable', () => {
       expect(listSlotTimes(store, '2027-02-19')).toEqual(['08:00-09:30']);
     },
   );
+
+  it('exists once when it is saved for another date after a failed write', async () => {
+    const { store, storage } = await openTimetable(MONDAY_LESSON);
+    await press('New timetable from…');
+    storage.isFull = true;
+    await press('Save');
+    storage.isFull = false;
+
+    await fillField('Applies from', '2027-02-08');
+    await press('Save');
+
+    expect(store.getState().timetables).toMatchObject([{ validFromDate: '2027-02-08' }]);
+    expect(listSlotTimes(store, '2027-01-25')).toEqual(['08:00-09:30']);
+    expect(listSlotTimes(store, '2027-02-08')).toEqual(['08:00-09:30']);
+  });
 
   it('does not return when another device deletes it before a move', async () => {
     const { store } = await prepareTimetable('An empty week');
