@@ -102,6 +102,22 @@ describe('a pull while the deletion of a category waits for confirmation', () =>
     expect(screen.getByRole('radio', { name: 'School' })).toBeOnTheScreen();
   });
 
+  it('keeps the category when it deletes all the others', async () => {
+    const app = await renderApp();
+    await openCategory('Marking');
+    const updatedAt = Date.now() + 1000;
+    const categories = CATEGORIES.filter(({ id }) => id !== CATEGORY_IDS.marking).map((other) => ({
+      ...other,
+      deleted: true,
+      updatedAt,
+    }));
+    pullDuringConfirmation(app, { categories });
+
+    await press('Delete category');
+
+    expect(app.store.getState().categories).toMatchObject([{ name: 'Marking' }]);
+  });
+
   it('accepts another target when it deletes the chosen one', async () => {
     const entry = createEntry('2027-01-14 08:00', '09:00');
     const app = await renderApp({ records: { entries: [entry] } });

@@ -34,6 +34,10 @@ function createInitialDraft(categories: readonly Category[]): CategoryDraft {
   return { name: '', colour, icon: 'tag', quickStart: true, archived: false };
 }
 
+function isOnlyCategory(categories: readonly Category[], id: string): boolean {
+  return categories.every((category) => category.id === id);
+}
+
 export function CategoryEditorSheet({ navigation, route }: ScreenProps<'CategoryEditor'>) {
   const store = useAppStore();
   const locale = useLocale();
@@ -53,7 +57,7 @@ export function CategoryEditorSheet({ navigation, route }: ScreenProps<'Category
   const color = getCategoryColor(draft.colour, scheme);
   const icon = getCategoryIconName(draft.icon);
   const nameError = findCategoryNameError(draft.name, id, categories);
-  const isLastCategory = categories.every((category) => category.id === id);
+  const isLastCategory = isOnlyCategory(categories, id);
 
   function confirmDeletion({ name }: Category): Promise<boolean> {
     const deletion = { categoryId: id, target: undefined, categories };
@@ -67,7 +71,8 @@ export function CategoryEditorSheet({ navigation, route }: ScreenProps<'Category
   async function requestDeletion(category: Category): Promise<void> {
     const isInUse = () => isCategoryInUse(store.getState(), id);
     if (!isInUse() && !(await confirmDeletion(category))) return;
-    // Sync or a widget can add an entry while the dialog is open.
+    // While the dialog is open, sync can delete the other categories or add an entry.
+    if (isOnlyCategory(store.getState().categories, id)) return;
     if (isInUse()) navigation.replace('MoveEntries', { categoryId: id });
     else await sheet.submit(() => deleteCategory(store, id, null));
   }
