@@ -1,5 +1,6 @@
 import {
   type AddedNote,
+  type EntryImport,
   MAX_NOTE_LENGTH,
   NOTE_SEPARATOR,
   type TimeEntry,
@@ -27,8 +28,17 @@ function isText({ length, hash }: AddedNote, text: string): boolean {
   return text.length === length && hashText(text) === hash;
 }
 
+/** An import's own `updatedAt` is negative, or follows the tombstone of an undone import. */
+function isEditedSinceImport(entry: TimeEntry, imports: readonly EntryImport[]): boolean {
+  const record = imports.find(({ id }) => id === entry.importId);
+  return record ? entry.updatedAt >= record.createdAt : entry.updatedAt > 0;
+}
+
 /** Collects the notes of the rows that are already stored, where their entries lack them. */
-export function planNoteAdditions(matches: readonly MatchedRow[]): {
+export function planNoteAdditions(
+  matches: readonly MatchedRow[],
+  imports: readonly EntryImport[],
+): {
   additions: NoteAddition[];
   truncatedNoteCount: number;
 } {
@@ -38,7 +48,7 @@ export function planNoteAdditions(matches: readonly MatchedRow[]): {
     const [entry] = storedEntries;
     if (!entry || row.note === '') continue;
     // The row created this entry, and the user's edit since then takes precedence.
-    if (entry.id === id && entry.updatedAt > 0) continue;
+    if (entry.id === id && isEditedSinceImport(entry, imports)) continue;
     const note = truncateText(row.note, MAX_NOTE_LENGTH);
     if (storedEntries.some((stored) => hasReceivedText(stored, note))) continue;
 

@@ -48,9 +48,17 @@ function useImportPlan(
 ): ImportPlan {
   const entries = useStoreState((state) => state.entries);
   const categories = useStoreState((state) => state.categories);
+  const imports = useStoreState((state) => state.imports);
   const plan = useMemo(
-    () => planImport({ rows, entries: listAllEntries(entries), categories, includesRecordedDates }),
-    [rows, entries, categories, includesRecordedDates],
+    () =>
+      planImport({
+        rows,
+        entries: listAllEntries(entries),
+        categories,
+        imports,
+        includesRecordedDates,
+      }),
+    [rows, entries, categories, imports, includesRecordedDates],
   );
   const groups = plan.groups.map((group) => ({
     ...group,

@@ -34,11 +34,12 @@ async function importText(
   store,
   { text = CSV_TEXT, trackingStartDate = null } = {},
 ): Promise<string> {
-  const { entries, categories } = store.getState();
+  const { entries, categories, imports } = store.getState();
   const plan = planImport({
     rows: parseCsv(text).rows,
     entries: listAllEntries(entries),
     categories,
+    imports,
     includesRecordedDates: false,
   });
   const id = store.createId();
@@ -124,6 +125,19 @@ describe('a row that matches a stored entry', () => {
     await deleteEntry(store, listEntries(store)[0]);
 
     expect(JSON.stringify(selectAllRecords(store.getState()).entries)).not.toContain('hash');
+  });
+
+  it('adds its note to an entry that was imported again after an undo', async () => {
+    const { store } = await createSeededStore();
+    const textWithoutNote = text.replace('Museum', '');
+    await undoImport(store, await importText(store, { text: textWithoutNote }));
+    const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 60_000);
+    await importText(store, { text: textWithoutNote });
+    clock.mockRestore();
+
+    await importText(store, { text });
+
+    expect(listEntries(store)).toMatchObject([{ note: 'Museum' }]);
   });
 
   it('adds its note to an imported entry again after an undo', async () => {
