@@ -1,10 +1,8 @@
-import { useState } from 'react';
 import type { AutomaticBackup } from '../../domain/backups/automaticBackup';
 import { useServices } from '../../hooks/useServices';
 import { useLocale } from '../../locales/LocaleProvider';
 import { deleteAutomaticBackups } from '../../store/actions/storageActions';
-import { useTheme } from '../../theme/ThemeProvider';
-import { Row } from '../ui/Row';
+import { DeletionRow } from './DeletionRow';
 
 interface DeleteLostBackupsRowProps {
   /** The backups from before a data loss. */
@@ -14,36 +12,30 @@ interface DeleteLostBackupsRowProps {
 }
 
 export function DeleteLostBackupsRow({ backups, onDeleted }: DeleteLostBackupsRowProps) {
-  const { backupDirectory, dialogs, logger } = useServices();
-  const { getHueColor } = useTheme();
+  const { backupDirectory, logger } = useServices();
   const { t } = useLocale();
-  const [hasFailed, setHasFailed] = useState(false);
   const count = backups.length;
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await dialogs.requestConfirmation({
-      title: t('storage.automatic.deletion.title', { count }),
-      message: t('storage.automatic.deletion.message'),
-      confirmLabel: t('common.delete'),
-      cancelLabel: t('common.cancel'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await deleteAutomaticBackups(backupDirectory, backups).catch((error: unknown) => {
-      logger.logError('Deleting the automatic backups failed', error);
-      setHasFailed(true);
-    });
-    onDeleted();
+  function deleteBackups(): Promise<boolean> {
+    return deleteAutomaticBackups(backupDirectory, backups)
+      .then(() => true)
+      .catch((error: unknown) => {
+        logger.logError('Deleting the automatic backups failed', error);
+        return false;
+      })
+      .finally(onDeleted);
   }
 
   return (
-    <Row
-      icon="trash"
-      iconColor={getHueColor('amber')}
+    <DeletionRow
       title={t('storage.automatic.deletion.action', { count })}
-      trailingIcon={null}
-      error={hasFailed ? t('storage.automatic.deletion.failed') : undefined}
-      onPress={confirmDeletion}
+      prompt={{
+        title: t('storage.automatic.deletion.title', { count }),
+        message: t('storage.automatic.deletion.message'),
+        confirmLabel: t('common.delete'),
+      }}
+      errorMessage={t('storage.automatic.deletion.failed')}
+      onDelete={deleteBackups}
     />
   );
 }
